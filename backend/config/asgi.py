@@ -1,0 +1,15 @@
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.core.asgi import get_asgi_application
+from django.urls import path
+
+http_application = get_asgi_application()
+
+# The consumer imports models, which requires the app registry that the line above loads.
+from onefold.accounts.consumers import EventConsumer  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {
+        "http": http_application,
+        "websocket": URLRouter([path("ws", EventConsumer.as_asgi())]),  # type: ignore[arg-type,list-item]
+    }
+)

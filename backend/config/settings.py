@@ -1,0 +1,133 @@
+"""Production settings, read from the environment. docs/self-hosting.md lists the variables."""
+
+from datetime import timedelta
+from pathlib import Path
+from pkgutil import iter_modules
+from typing import Any
+from urllib.parse import urlsplit
+
+import environ
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+# Addresses and secrets
+
+SECRET_KEY = env.str("SECRET_KEY")
+ENCRYPTION_KEY: str = env.str("ENCRYPTION_KEY")
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+APP_URL: str = env.str("APP_URL", "onefold://")
+REDIS_URL: str = env.str("REDIS_URL")
+ALLOWED_PRIVATE_HOSTS: list[str] = env.list("ALLOWED_PRIVATE_HOSTS", default=[])
+
+PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname or ""
+ALLOWED_HOSTS = [PUBLIC_HOST]
+USES_HTTPS = PUBLIC_URL.startswith("https://")
+CSRF_COOKIE_SECURE = USES_HTTPS
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
+SECURE_HSTS_SECONDS = 365 * 24 * 3600 if USES_HTTPS else 0
+TRUSTED_PROXY_COUNT: int = env.int("TRUSTED_PROXY_COUNT", 0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
+
+# Applications: every package in onefold/ is a Django app.
+
+ONEFOLD_MODULES = [f"onefold.{module.name}" for module in iter_modules([BASE_DIR / "onefold"])]
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+    *ONEFOLD_MODULES,
+]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.middleware.locale.LocaleMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+# Storage
+
+DATABASES: dict[str, Any] = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", 10),
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+MEDIA_ROOT = env.str("MEDIA_ROOT", str(BASE_DIR / "media"))
+STATIC_URL = "/static/"
+WHITENOISE_USE_FINDERS = True
+
+# Sign-in
+
+AUTH_USER_MODEL = "accounts.User"
+ALLOW_SIGN_UP: bool = env.bool("ALLOW_SIGN_UP", False)
+GOOGLE_IOS_CLIENT_ID: str = env.str("GOOGLE_IOS_CLIENT_ID", "")
+GOOGLE_ANDROID_CLIENT_ID: str = env.str("GOOGLE_ANDROID_CLIENT_ID", "")
+GOOGLE_WEB_CLIENT_ID: str = env.str("GOOGLE_WEB_CLIENT_ID", "")
+SIGN_IN_LINKS_PER_EMAIL = 5
+SIGN_IN_LINKS_PER_CLIENT = 60
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=30)}
+
+# System mail
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", f"Onefold <no-reply@{PUBLIC_HOST}>")
+
+# Languages and time
+
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("es", "Español")]
+TIME_ZONE = "UTC"
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["onefold.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["onefold.core.json.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["onefold.core.json.JsonRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "onefold.core.schema.AutoSchema",
+    "EXCEPTION_HANDLER": "onefold.core.exception_handler.handle_exception",
+    "NUM_PROXIES": TRUSTED_PROXY_COUNT,
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Onefold API",
+    "VERSION": "1",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "DEFAULT_GENERATOR_CLASS": "onefold.core.schema.SchemaGenerator",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": ["onefold.core.schema.require_response_fields"],
+    "SCHEMA_PATH_PREFIX": "/",
+}
+
+# Redis. The key prefix lets servers with different databases share one Redis.
+
+REDIS_KEY_PREFIX = f"onefold:{DATABASES['default']['NAME']}:"
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+    }
+}
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": REDIS_KEY_PREFIX}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+}

@@ -1,0 +1,47 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import models
+
+from onefold.core.models import Organization
+
+
+class Role(models.TextChoices):
+    OWNER = "owner"
+    ADMIN = "admin"
+    MEMBER = "member"
+    EDUCATOR = "educator"
+    CLIENT = "client"
+    LEARNER = "learner"
+
+
+ADMIN_ROLES = frozenset({Role.OWNER, Role.ADMIN})
+TEAM_ROLES = ADMIN_ROLES | {Role.MEMBER}
+STAFF_ROLES = TEAM_ROLES | {Role.EDUCATOR}
+ALL_ROLES = frozenset(Role)
+
+
+@dataclass(frozen=True)
+class Actor:
+    """Who performs a write. A public visitor or a background job has no user and no role."""
+
+    organization: Organization
+    user_id: UUID | None = None
+    role: Role | None = None
+    # The contact that a client or learner signs in as.
+    contact_id: UUID | None = None
+    # The path that the write took, such as "api" or "import".
+    source: str = "api"
+
+
+@dataclass(frozen=True)
+class Credentials:
+    """The value of `request.auth`: the caller, with one actor per role in the organization."""
+
+    user_id: UUID
+    session_id: UUID | None
+    language: str
+    actors: tuple[Actor, ...] = ()
+
+    # DRF's IsAuthenticated permission reads this attribute.
+    is_authenticated = True

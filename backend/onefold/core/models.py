@@ -1,0 +1,179 @@
+from typing import Any, ClassVar, Self
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.conf import settings
+from django.db import models
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from uuid_utils.compat import uuid7
+
+from onefold.core.money import validate_currency
+from onefold.core.regions import validate_country, validate_time_zone
+from onefold.core.tenancy import ModelT, TenantManager, get_active_organization_id
+
+
+def generate_id() -> UUID:
+    """Return a time-ordered UUID. It is guessable, so public links need their own token."""
+    return uuid7()
+
+
+class SubscriptionStatus(models.TextChoices):
+    ACTIVE = "active"
+    PAST_DUE = "past_due"
+    INACTIVE = "inactive"
+
+
+class Hosting(models.TextChoices):
+    CLOUD = "cloud"
+    SELF = "self"
+
+
+class Organization(models.Model):
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    name = models.CharField(_("name"), max_length=120)
+    plan = models.CharField(max_length=40, default="standard")
+    subscription_status = models.CharField(
+        choices=SubscriptionStatus, default=SubscriptionStatus.ACTIVE
+    )
+    hosting = models.CharField(choices=Hosting, default=Hosting.SELF)
+    locale = models.CharField(choices=settings.LANGUAGES, default="en")
+    country = models.CharField(_("country"), default="US", validators=[validate_country])
+    currency = models.CharField(_("currency"), default="USD", validators=[validate_currency])
+    time_zone = models.CharField(_("time zone"), default="UTC", validators=[validate_time_zone])
+    brand_color = models.CharField(max_length=7, default="#1565C0")
+    address = models.TextField(_("address"), max_length=500, blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    @property
+    def is_active(self) -> bool:
+        return self.subscription_status == SubscriptionStatus.ACTIVE
+
+    @property
+    def tzinfo(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+
+class OrganizationField(models.ForeignKey):
+    """Defaults to the active organization. Migrations, which have none, see a plain foreign key."""
+
+    def deconstruct(self) -> Any:
+        name, _path, args, options = super().deconstruct()
+        options.pop("default", None)
+        return name, "django.db.models.ForeignKey", args, options
+
+
+class TenantModel(models.Model):
+    """A row of one organization. Queries and inserts use the active organization."""
+
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    organization = OrganizationField(
+        Organization, models.CASCADE, related_name="+", default=get_active_organization_id
+    )
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    objects: ClassVar[TenantManager[Self]] = TenantManager()
+
+    # The first segment of the model's API path, as named in events: "contacts".
+    resource_name: ClassVar[str]
+
+    class Meta:
+        abstract = True
+
+
+class Record(TenantModel):
+    """A tenant row that users edit."""
+
+    updated_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        abstract = True
+
+    def assign_values(self, values: dict[str, Any]) -> list[str]:
+        """Set the attributes in `values` and return the names of those that changed."""
+        changed_names = [name for name in values if not self.has_value(name, values[name])]
+        for name, value in values.items():
+            setattr(self, name, value)
+        if changed_names:
+            self.updated_at = timezone.now()
+        return changed_names
+
+    def has_value(self, name: str, value: Any) -> bool:
+        """Compare attribute `name` with `value`, without loading a related row."""
+        if hasattr(self, f"{name}_id"):
+            return bool(getattr(self, f"{name}_id") == (value and value.pk))
+        return bool(getattr(self, name) == value)
+
+
+class UndeletedManager(TenantManager[ModelT]):
+    def get_queryset(self) -> models.QuerySet[ModelT]:
+        queryset = super().get_queryset()
+        # Outside a scope, DRF still inspects the disabled queryset, and filter() would raise.
+        return queryset.filter(deleted_at=None) if type(queryset) is models.QuerySet else queryset
+
+
+class RestorableRecord(Record):
+    """A record that stays restorable for 30 days after its deletion."""
+
+    deleted_at = models.DateTimeField(null=True, editable=False)
+
+    objects: ClassVar[UndeletedManager[Self]] = UndeletedManager()
+    including_deleted: ClassVar[TenantManager[Self]] = TenantManager()
+
+    class Meta:
+        abstract = True
+
+    def set_deleted(self, is_deleted: bool) -> None:
+        self.updated_at = timezone.now()
+        self.deleted_at = self.updated_at if is_deleted else None
+        self.save(update_fields=["deleted_at", "updated_at"])
+
+
+class Event(TenantModel):
+    """Something that happened, such as `deal.won`. The timeline reads these rows."""
+
+    type = models.CharField()
+    resource = models.CharField()
+    record_id = models.UUIDField()
+    actor = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+", db_index=False
+    )
+    source = models.CharField()
+    contact = models.ForeignKey(
+        "contacts.Contact", models.CASCADE, null=True, related_name="+", db_index=False
+    )
+    data = models.JSONField(default=dict)
+    is_pending = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["contact", "created_at", "id"], name="event_timeline"),
+            models.Index(
+                fields=["organization", "created_at"],
+                condition=models.Q(is_pending=True),
+                name="event_pending",
+            ),
+        ]
+
+
+class IdempotencyRecord(TenantModel):
+    """The first response to a write that carried an Idempotency-Key."""
+
+    user_id = models.UUIDField()
+    key = models.CharField()
+    request_digest = models.CharField()
+    status_code = models.PositiveSmallIntegerField(null=True)
+    response_body = models.BinaryField(default=b"")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["organization", "user_id", "key"], name="idempotency_key_unique"
+            )
+        ]
+
+
+class RateLimitCounter(models.Model):
+    key = models.CharField(primary_key=True)
+    request_count = models.PositiveIntegerField()
+    expires_at = models.DateTimeField(db_index=True)

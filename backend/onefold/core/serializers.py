@@ -1,0 +1,127 @@
+"""Base serializers. Declare fields in snake_case: the API shows them in camelCase."""
+
+from collections.abc import Callable
+from functools import cache
+from typing import Any, TypeVar
+
+from django.db import models
+from rest_framework import serializers
+from rest_framework.fields import Field, empty
+
+from onefold.core.actors import Actor
+from onefold.core.text import to_camel_case
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+Row = dict[str, Any]
+AnyField = Field[Any, Any, Any, Any]
+
+
+class Serializer(serializers.Serializer[Any]):
+    @property
+    def actor(self) -> Actor:
+        actor: Actor = self.context["actor"]
+        return actor
+
+    def get_fields(self) -> dict[str, AnyField]:
+        fields = {}
+        for name, field in super().get_fields().items():
+            api_name = to_camel_case(name)
+            if api_name != name:
+                field.source = field.source or name
+                if isinstance(field, serializers.SerializerMethodField):
+                    field.method_name = field.method_name or f"get_{name}"
+            fields[api_name] = field
+        return fields
+
+
+class TextField(serializers.CharField):
+    """Text in which null means blank, since text columns are never null."""
+
+    def run_validation(self, data: Any = empty) -> Any:
+        is_blank = data is None and self.allow_blank and not self.allow_null
+        return super().run_validation("" if is_blank else data)
+
+
+class RelatedIdField(serializers.PrimaryKeyRelatedField[Any]):
+    """The id of a related row. Pass `queryset=Model.objects`, which applies the tenant scope."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(pk_field=serializers.UUIDField(), **options)
+
+
+class ModelSerializer(Serializer, serializers.ModelSerializer[ModelT]):
+    """Serializes model instances. Use it for responses with nested or computed fields."""
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.CharField: TextField,
+        models.TextField: TextField,
+    }
+
+    @classmethod
+    def read_keyed_rows(
+        cls, queryset: models.QuerySet[ModelT], key_column: str, context: Row | None = None
+    ) -> list[tuple[Any, Row]]:
+        """Return each row's `key_column` value with its representation."""
+        serializer = cls(context=context or {})
+        return [(getattr(row, key_column), serializer.to_representation(row)) for row in queryset]
+
+    @classmethod
+    def read_rows(cls, queryset: models.QuerySet[ModelT], context: Row | None = None) -> list[Row]:
+        return [row for _key, row in cls.read_keyed_rows(queryset, "id", context)]
+
+
+class ColumnSerializer(ModelSerializer[ModelT]):
+    """Reads with values_list(), without model instances. This is the default for resources.
+
+    Every readable field's source must be a column, a path through foreign keys or an
+    annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+    """
+
+    @classmethod
+    @cache
+    def get_columns(cls) -> tuple[list[str], list[str], list[tuple[str, Callable[[Any], Any]]]]:
+        fields = {name: field for name, field in cls().fields.items() if not field.write_only}
+        lookups = ["__".join(field.source_attrs) for field in fields.values()]
+        converters: list[tuple[str, Callable[[Any], Any]]] = [
+            (name, field.to_representation)
+            for name, field in fields.items()
+            if isinstance(field, ConvertedField)
+        ]
+        return list(fields), lookups, converters
+
+    @classmethod
+    def read_keyed_rows(
+        cls, queryset: models.QuerySet[ModelT], key_column: str, context: Row | None = None
+    ) -> list[tuple[Any, Row]]:
+        names, lookups, converters = cls.get_columns()
+        keyed_rows = []
+        for values in queryset.values_list(*lookups, key_column):
+            row = dict(zip(names, values, strict=False))
+            for name, convert in converters:
+                row[name] = convert(row[name])
+            keyed_rows.append((values[-1], row))
+        return keyed_rows
+
+
+class ConvertedField(serializers.ReadOnlyField):
+    """A field of a ColumnSerializer whose to_representation() converts the column's value."""
+
+
+class RecordSerializer(Serializer):
+    """The fields of every record. List it first: `class X(RecordSerializer, ColumnSerializer)`."""
+
+    id = serializers.UUIDField(required=False)
+    org_id = serializers.UUIDField(source="organization_id", read_only=True)
+
+
+RECORD_FIELDS = ("id", "org_id", "created_at", "updated_at")
+
+
+class MoneySerializer(Serializer):
+    amount = serializers.DecimalField(max_digits=None, decimal_places=None)
+    currency = serializers.CharField()
+
+
+class CountSerializer(Serializer):
+    count = serializers.IntegerField()

@@ -1,0 +1,175 @@
+:root {
+  --brand: #1565c0;
+  --background: #f4f6f9;
+  --surface: #fff;
+  --text: #17202a;
+  --secondary-text: #5a6572;
+  --divider: #e3e8ee;
+  --outline: #7b8794;
+  --error: #b71c1c;
+}
+
+* {
+  box-sizing: border-box;
+}
+
+body {
+  margin: 0;
+  background: var(--background);
+  color: var(--text);
+  font:
+    16px/1.5 Roboto,
+    system-ui,
+    sans-serif;
+  overflow-wrap: break-word;
+}
+
+h1,
+h2,
+h3 {
+  margin: 0 0 8px;
+  font-weight: 500;
+  line-height: 1.25;
+}
+
+h1 {
+  font-size: 24px;
+}
+
+h2 {
+  font-size: 18px;
+}
+
+a {
+  color: var(--brand);
+}
+
+:focus-visible {
+  outline: 2px solid var(--brand);
+  outline-offset: 2px;
+}
+
+.masthead {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  justify-content: center;
+  padding: 32px 16px 24px;
+  font-size: 20px;
+  font-weight: 500;
+}
+
+.narrow,
+.wide {
+  max-width: 480px;
+  margin: 0 auto;
+  padding: 0 16px 48px;
+}
+
+.wide {
+  max-width: 880px;
+}
+
+.card {
+  margin-bottom: 16px;
+  padding: 24px;
+  border-radius: 16px;
+  background: var(--surface);
+  box-shadow: 0 1px 2px rgb(23 32 42 / 10%);
+}
+
+.card > :last-child {
+  margin-bottom: 0;
+}
+
+.centered {
+  text-align: center;
+}
+
+.secondary {
+  color: var(--secondary-text);
+}
+
+.field {
+  margin: 16px 0;
+}
+
+.field > label {
+  display: block;
+  margin-bottom: 4px;
+  font-size: 14px;
+  font-weight: 500;
+}
+
+.field :is(input:not([type='checkbox'], [type='radio']), select, textarea) {
+  width: 100%;
+  min-height: 48px;
+  padding: 10px 14px;
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+}
+
+.field [aria-invalid='true'] {
+  outline: 1px solid var(--error);
+}
+
+.field-error {
+  margin: 4px 0 0;
+  color: var(--error);
+  font-size: 13px;
+}
+
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 48px;
+  padding: 8px 24px;
+  border: 1px solid var(--brand);
+  border-radius: 24px;
+  background: var(--brand);
+  color: #fff;
+  font: inherit;
+  font-weight: 500;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.button:hover {
+  filter: brightness(0.92);
+}
+
+.button.outlined {
+  border-color: var(--outline);
+  background: var(--surface);
+  color: var(--brand);
+}
+
+.button.full {
+  width: 100%;
+}
+
+.notice {
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: #e3f2fd;
+  color: #0d47a1;
+}
+
+.notice.success {
+  background: #e3f4e4;
+  color: #1b5e20;
+}
+
+.notice.warning {
+  background: #fff0d9;
+  color: #8a4b00;
+}
+
+.notice.error {
+  background: #ffe9ea;
+  color: var(--error);
+}

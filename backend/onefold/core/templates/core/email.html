@@ -1,0 +1,15 @@
+{% load i18n %}{% get_current_language as language %}<!doctype html>
+<html lang="{{ language }}">
+<body dir="auto" style="margin:0;padding:24px 16px;background:#F4F6F9;color:#17202A;font:16px/1.5 Roboto,-apple-system,'Segoe UI',sans-serif">
+  <div style="max-width:520px;margin:0 auto">
+    <p style="margin:0 0 16px;font-size:18px;font-weight:600;color:{{ brand_color }}">{{ organization.name }}</p>
+    <div style="padding:24px;border-radius:16px;background:#FFFFFF">
+      <h1 style="margin:0 0 16px;font-size:22px;font-weight:600">{{ content.subject }}</h1>
+      {% for paragraph in content.paragraphs %}<p style="margin:0 0 16px">{{ paragraph|linebreaksbr }}</p>{% endfor %}
+      {% if content.code %}<p style="margin:0 0 16px;font-size:32px;font-weight:600;letter-spacing:6px">{{ content.code }}</p>{% endif %}
+      {% if content.action_url %}<p style="margin:0"><a href="{{ content.action_url }}" style="display:inline-block;padding:12px 24px;border-radius:24px;background:{{ brand_color }};color:#FFFFFF;font-weight:600;text-decoration:none">{{ content.action_label }}</a></p>{% endif %}
+    </div>
+    <p style="margin:16px 0 0;font-size:13px;color:#5A6572">{{ content.footnote }}{% if content.footnote and organization.address %}<br>{% endif %}{{ organization.address|linebreaksbr }}</p>
+  </div>
+</body>
+</html>

@@ -1,0 +1,47 @@
+"""The active organization, and the only generic lookups that cross organizations."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import TYPE_CHECKING, Any, TypeVar
+from uuid import UUID
+
+from django.db import models
+from django_scopes import ScopedManager, ScopeError, get_scope, scope, scopes_disabled
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+
+if TYPE_CHECKING:
+    BaseScopedManager = models.Manager
+else:
+    BaseScopedManager = type(ScopedManager(organization="organization"))
+
+
+class TenantManager(BaseScopedManager[ModelT]):
+    """Filters by the active organization, and raises ScopeError when there is none."""
+
+
+@contextmanager
+def organization_scope(organization_id: UUID | str) -> Iterator[None]:
+    # UUID() rejects None, which django-scopes would read as "all organizations".
+    with scope(organization=UUID(str(organization_id))):
+        yield
+
+
+def get_active_organization_id() -> UUID:
+    organization_id: UUID | None = get_scope().get("organization")
+    if organization_id is None:
+        raise ScopeError("No organization is active: enter organization_scope() first.")
+    return organization_id
+
+
+def find_organization_id(model: type[models.Model], **lookup: Any) -> UUID | None:
+    """Resolve a public link or a webhook to the organization of the row matching `lookup`."""
+    with scopes_disabled():
+        rows = model._default_manager.filter(**lookup)
+        return rows.values_list("organization_id", flat=True).first()
+
+
+def list_organization_ids(model: type[models.Model], condition: models.Q) -> list[UUID]:
+    """List the organizations that have a row matching `condition`, for periodic tasks."""
+    rows = model._base_manager.filter(condition).order_by()
+    return list(rows.values_list("organization_id", flat=True).distinct())

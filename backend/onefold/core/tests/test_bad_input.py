@@ -1,0 +1,52 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    "body",
+    ["{", "[]", "[" * 100_000, '{"a":' + "[" * 40 + "]" * 40 + "}", '{"a":{"b":"\\u0000"}}'],
+    ids=["truncated", "array", "unclosed nesting", "deep nesting", "null character"],
+)
+def test_bad_json_is_refused(api, body):
+    response = api.post("/contacts", body, content_type="application/json")
+    assert (response.status_code, response.json()["code"]) == (400, "parse_error")
+
+
+def test_body_over_the_limit_is_refused(api):
+    assert api.post("/contacts", {"firstName": "a" * 2_000_000}).status_code == 413
+
+
+def test_validation_error_names_the_field_and_the_limit(api):
+    error = api.post("/contacts", {"firstName": "a" * 101}).json()
+    assert error["message"] == "First name: Ensure this field has no more than 100 characters."
+    assert list(error["fields"]) == ["firstName"]
+
+
+def test_nested_error_is_keyed_by_its_path(api):
+    error = api.post("/contacts", {"additionalEmails": ["a@example.com", "invalid"]}).json()
+    assert list(error["fields"]) == ["additionalEmails.1"]
+
+
+def test_error_follows_accept_language(api):
+    response = api.post("/contacts", {"firstName": "a" * 101}, headers={"Accept-Language": "es"})
+    assert response.json()["message"].startswith("Nombre: ")
+
+
+def test_error_follows_the_saved_language(api):
+    api.patch("/me", {"language": "es"})
+    assert api.post("/contacts", {}).json()["message"].startswith("Escribe un nombre")
+
+
+@pytest.mark.parametrize(
+    "query",
+    ["limit=0", "limit=201", "limit=x", "ordering=secret", "cursor=x", "ownerId=1", "search=%00"],
+)
+def test_bad_list_parameter_is_named(api, query):
+    assert list(api.get(f"/contacts?{query}").json()["fields"]) == [query.split("=")[0]]
+
+
+def test_unknown_time_zone_is_refused(api):
+    assert api.get("/home", headers={"X-Time-Zone": "../etc"}).status_code == 400
+
+
+def test_unknown_path_answers_the_error_body(api):
+    assert api.get("/contacts/not-an-id").json()["code"] == "not_found"

@@ -1,0 +1,60 @@
+from collections import defaultdict
+from datetime import timedelta
+
+import orjson
+import pytest
+from django.utils import timezone
+from kombu.exceptions import OperationalError
+
+from onefold.contacts.models import Contact
+from onefold.contacts.tests.factories import ContactFactory
+from onefold.core import events
+from onefold.core.tasks import purge_deleted_records, sweep_pending_events
+from onefold.deals.tests.factories import DealFactory
+from tests.support import run_as_new_process
+
+
+@pytest.fixture
+def received_events(monkeypatch):
+    monkeypatch.setattr(events, "subscribers_by_type", defaultdict(list))
+    received = []
+    events.subscribe("contact.created")(received.append)
+    return received
+
+
+def test_write_publishes_record_changed(api, published_events):
+    contact = api.post("/contacts", {"firstName": "Ana"}).json()
+    expected = {"type": "record.changed", "resource": "contacts", "id": contact["id"]}
+    assert expected in [orjson.loads(message["text"]) for message in published_events]
+
+
+def test_refused_write_publishes_nothing(api, published_events):
+    api.post("/contacts", {})
+    assert published_events == []
+
+
+def test_subscriber_receives_an_event_once(api, received_events):
+    api.post("/contacts", {"firstName": "Ana"})
+    with run_as_new_process():
+        sweep_pending_events()
+    assert [event.type for event in received_events] == ["contact.created"]
+
+
+def test_sweep_delivers_an_event_that_the_broker_lost(api, received_events, monkeypatch):
+    def refuse_connection(*args, **kwargs):
+        raise OperationalError
+
+    with monkeypatch.context() as patch:
+        patch.setattr(events.dispatch_events, "apply_async", refuse_connection)
+        assert api.post("/contacts", {"firstName": "Ana"}).status_code == 201
+    with run_as_new_process():
+        sweep_pending_events()
+    assert len(received_events) == 1
+
+
+def test_purge_removes_only_records_deleted_over_30_days_ago(organization):
+    DealFactory(contact__deleted_at=timezone.now() - timedelta(days=31))
+    recent = ContactFactory(deleted_at=timezone.now() - timedelta(days=29))
+    with run_as_new_process():
+        purge_deleted_records()
+    assert list(Contact.including_deleted.all()) == [recent]
