@@ -1,0 +1,97 @@
+from urllib.parse import urlencode
+from uuid import UUID
+
+from django.conf import settings
+from django.http import HttpRequest, HttpResponse
+from django.utils.translation import gettext as _
+from django.views.decorators.cache import never_cache
+from django.views.decorators.http import require_safe
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.exceptions import PermissionDenied
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from onefold.accounts import magic_links, serializers, sessions
+from onefold.accounts.google import get_google_client_ids, redeem_id_token
+from onefold.accounts.models import User
+from onefold.core.pages import render_message, render_page
+from onefold.core.rate_limits import get_client_address
+from onefold.core.views import PublicView, UserView
+
+
+def build_session_response(token: str, user: User) -> Response:
+    return Response(serializers.SessionTokenSerializer({"token": token, "user": user}).data)
+
+
+class SignInOptionsView(PublicView):
+    @extend_schema(responses=serializers.SignInOptionsSerializer)
+    def get(self, request: Request) -> Response:
+        sign_up_url = f"{settings.PUBLIC_URL}/sign-up" if settings.ALLOW_SIGN_UP else None
+        return Response({"googleClientIds": get_google_client_ids(), "signUpUrl": sign_up_url})
+
+
+class MagicLinkView(PublicView):
+    @extend_schema(request=serializers.MagicLinkSerializer, responses={202: None})
+    def post(self, request: Request) -> Response:
+        email = self.validate_body(serializers.MagicLinkSerializer)["email"]
+        magic_links.send_magic_link(email.lower(), get_client_address(request))
+        return Response(status=status.HTTP_202_ACCEPTED)
+
+
+class MagicLinkVerifyView(PublicView):
+    @extend_schema(
+        request=serializers.MagicLinkProofSerializer, responses=serializers.SessionTokenSerializer
+    )
+    def post(self, request: Request) -> Response:
+        proof = self.validate_body(serializers.MagicLinkProofSerializer)
+        if "token" in proof:
+            user = magic_links.redeem_token(proof["token"])
+        else:
+            user = magic_links.redeem_code(proof["email"].lower(), "".join(proof["code"].split()))
+        return build_session_response(sessions.start_session(user, proof["device_name"]), user)
+
+
+class GoogleSignInView(PublicView):
+    @extend_schema(
+        request=serializers.GoogleProofSerializer, responses=serializers.SessionTokenSerializer
+    )
+    def post(self, request: Request) -> Response:
+        proof = self.validate_body(serializers.GoogleProofSerializer)
+        user = redeem_id_token(proof["id_token"])
+        return build_session_response(sessions.start_session(user, proof["device_name"]), user)
+
+
+class SessionView(UserView):
+    def get_session_id(self) -> UUID:
+        if self.credentials.session_id is None:
+            raise PermissionDenied
+        return self.credentials.session_id
+
+
+class RenewView(SessionView):
+    @extend_schema(request=None, responses=serializers.SessionTokenSerializer)
+    def post(self, request: Request) -> Response:
+        """Return a token for the same session that is valid for another 30 days."""
+        user = User.objects.get(id=self.credentials.user_id)
+        return build_session_response(sessions.renew_session(self.get_session_id()), user)
+
+
+class LogoutView(SessionView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        sessions.end_session(self.credentials.user_id, self.get_session_id())
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+@require_safe
+@never_cache
+def render_sign_in_page(request: HttpRequest) -> HttpResponse:
+    """Hand the token to the app. Opening the page consumes nothing, since scanners open links."""
+    token = request.GET.get("token", "")
+    if not magic_links.is_token_usable(token):
+        message = _("This link has expired or was already used. Ask for a new one.")
+        return render_message(request, _("Sign in to Onefold"), message, status=410)
+    query = urlencode({"token": token, "server": settings.PUBLIC_URL})
+    context = {"app_link": f"{settings.APP_URL}sign-in?{query}"}
+    return render_page(request, "accounts/sign_in.html", context)

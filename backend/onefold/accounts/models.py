@@ -1,0 +1,76 @@
+from typing import ClassVar, Self
+
+from django.conf import settings
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+
+from onefold.core.actors import STAFF_ROLES, Role
+from onefold.core.models import Organization, Record, generate_id
+
+
+class User(AbstractBaseUser):
+    """A person who signs in. Users have no password, and belong to any number of organizations."""
+
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    email = models.EmailField(_("email"), unique=True)
+    display_name = models.CharField(_("display name"), max_length=120)
+    language = models.CharField(_("language"), choices=settings.LANGUAGES, default="en")
+    last_organization = models.ForeignKey(
+        Organization, models.SET_NULL, null=True, related_name="+"
+    )
+    google_subject = models.CharField(null=True, unique=True)  # noqa: DJ001
+    created_at = models.DateTimeField(default=timezone.now)
+
+    objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
+
+    USERNAME_FIELD = "email"
+
+
+class MemberStatus(models.TextChoices):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REMOVED = "removed"
+
+
+class Member(Record):
+    """One role of a user. A user has at most one staff role, and may also be a guest."""
+
+    resource_name = "members"
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
+    role = models.CharField(_("role"), choices=Role)
+    status = models.CharField(choices=MemberStatus, default=MemberStatus.INVITED)
+    contact = models.ForeignKey("contacts.Contact", models.CASCADE, null=True, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["organization", "user", "role"], name="member_role_unique"
+            ),
+            models.UniqueConstraint(
+                fields=["organization", "user"],
+                condition=models.Q(role__in=sorted(role.value for role in STAFF_ROLES)),
+                name="member_staff_unique",
+            ),
+        ]
+
+
+class Session(models.Model):
+    """A signed-in device. Deleting the row revokes every token that names it."""
+
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    device_name = models.CharField(max_length=120, blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+    renewed_at = models.DateTimeField(default=timezone.now)
+
+
+class MagicLink(models.Model):
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    email = models.EmailField(db_index=True)
+    token_digest = models.CharField(unique=True)
+    code_digest = models.CharField()
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()

@@ -1,0 +1,115 @@
+from typing import Any
+from uuid import UUID
+
+from django.utils.translation import gettext as _
+from rest_framework import serializers
+
+from onefold.accounts.models import Member, User
+from onefold.accounts.sessions import list_memberships
+from onefold.core.models import Organization
+from onefold.core.serializers import (
+    RECORD_FIELDS,
+    ColumnSerializer,
+    ModelSerializer,
+    RecordSerializer,
+    Serializer,
+)
+
+
+class UserSerializer(ModelSerializer[User]):
+    last_org_id = serializers.UUIDField(
+        source="last_organization_id", allow_null=True, required=False
+    )
+
+    class Meta:
+        model = User
+        fields = ("id", "email", "display_name", "language", "last_org_id")
+        read_only_fields = ("id", "email")
+
+    def validate_lastOrgId(self, organization_id: UUID | None) -> UUID | None:  # noqa: N802
+        memberships = list_memberships(self.context["view"].credentials.user_id)
+        if organization_id and not memberships.filter(organization_id=organization_id).exists():
+            raise serializers.ValidationError(_("You are not a member of this organisation."))
+        return organization_id
+
+
+class OrganizationSerializer(ModelSerializer[Organization]):
+    class Meta:
+        model = Organization
+        fields = (
+            "id",
+            "name",
+            "plan",
+            "subscription_status",
+            "hosting",
+            "locale",
+            "country",
+            "currency",
+            "time_zone",
+            "brand_color",
+            "address",
+            "created_at",
+        )
+        read_only_fields = ("id", "plan", "subscription_status", "hosting", "created_at")
+
+
+class MembershipSerializer(ModelSerializer[Member]):
+    organization = OrganizationSerializer()
+
+    class Meta:
+        model = Member
+        fields = ("id", "organization", "role")
+
+
+class MembershipListSerializer(Serializer):
+    results = MembershipSerializer(many=True)
+    next_cursor = serializers.CharField(allow_null=True)
+
+
+class MemberSerializer(RecordSerializer, ColumnSerializer[Member]):
+    user_id = serializers.UUIDField(read_only=True)
+    email = serializers.EmailField(source="user.email", read_only=True)
+    display_name = serializers.CharField(source="user.display_name", read_only=True)
+
+    class Meta:
+        model = Member
+        fields = (*RECORD_FIELDS, "user_id", "email", "display_name", "role", "status")
+
+
+class MagicLinkSerializer(Serializer):
+    email = serializers.EmailField(max_length=254)
+
+
+class SignInSerializer(Serializer):
+    device_name = serializers.CharField(max_length=120, allow_blank=True, default="")
+
+
+class MagicLinkProofSerializer(SignInSerializer):
+    token = serializers.CharField(max_length=100, required=False)
+    email = serializers.EmailField(max_length=254, required=False)
+    code = serializers.CharField(max_length=20, required=False)
+
+    def validate(self, values: dict[str, Any]) -> dict[str, Any]:
+        if "token" not in values and not {"email", "code"} <= values.keys():
+            raise serializers.ValidationError(_("Send a token, or an email and a code."))
+        return values
+
+
+class GoogleProofSerializer(SignInSerializer):
+    id_token = serializers.CharField(max_length=8192)
+
+
+class SessionTokenSerializer(Serializer):
+    token = serializers.CharField()
+    user = UserSerializer()
+
+
+class GoogleClientIdsSerializer(Serializer):
+    ios = serializers.CharField()
+    android = serializers.CharField()
+    web = serializers.CharField()
+
+
+class SignInOptionsSerializer(Serializer):
+    google_client_ids = GoogleClientIdsSerializer()
+    sign_up_url = serializers.URLField(allow_null=True)

@@ -1,0 +1,13 @@
+from tests.route_table import PUBLIC, SIGNED_IN, Route
+
+ROUTES = [
+    Route("GET", "/auth/options", PUBLIC),
+    Route("POST", "/auth/magic", PUBLIC),
+    Route("POST", "/auth/magic/verify", PUBLIC),
+    Route("POST", "/auth/google", PUBLIC),
+    Route("POST", "/auth/renew", SIGNED_IN),
+    Route("POST", "/auth/logout", SIGNED_IN),
+    Route("GET", "/me", SIGNED_IN),
+    Route("PATCH", "/me", SIGNED_IN),
+    Route("GET", "/me/memberships", SIGNED_IN),
+]

@@ -1,0 +1,66 @@
+"""Tokens are signed with a local key, and google-auth verifies them against its public half."""
+
+import json
+import time
+from types import SimpleNamespace
+
+import jwt
+import pytest
+from cryptography.hazmat.primitives import serialization
+from cryptography.hazmat.primitives.asymmetric import rsa
+
+PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+PUBLIC_KEY = PRIVATE_KEY.public_key().public_bytes(
+    serialization.Encoding.PEM, serialization.PublicFormat.SubjectPublicKeyInfo
+)
+
+
+@pytest.fixture(autouse=True)
+def serve_certificates(settings, monkeypatch):
+    settings.GOOGLE_IOS_CLIENT_ID = "ios-client"
+    response = SimpleNamespace(status=200, data=json.dumps({"key": PUBLIC_KEY.decode()}).encode())
+    monkeypatch.setattr("onefold.accounts.google.Request", lambda: lambda *_, **__: response)
+
+
+def sign_in_with_google(visitor, **overrides):
+    claims = {
+        "iss": "https://accounts.google.com",
+        "aud": "ios-client",
+        "sub": "1001",
+        "email": "maya@gmail.com",
+        "email_verified": True,
+        "iat": int(time.time()),
+        "exp": int(time.time()) + 600,
+        **overrides,
+    }
+    token = jwt.encode(claims, PRIVATE_KEY, "RS256", {"kid": "key"})
+    return visitor.post("/auth/google", {"idToken": token})
+
+
+def test_valid_token_signs_in(visitor):
+    assert sign_in_with_google(visitor).json()["user"]["email"] == "maya@gmail.com"
+
+
+def test_user_is_identified_by_subject(visitor):
+    user = sign_in_with_google(visitor).json()["user"]
+    assert sign_in_with_google(visitor, email="renamed@gmail.com").json()["user"] == user
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"aud": "another-app"},
+        {"iss": "https://issuer.example"},
+        {"exp": 1},
+        {"email_verified": False},
+        {"email": "maya@example.com"},
+    ],
+    ids=str,
+)
+def test_untrusted_token_is_refused(visitor, overrides):
+    assert sign_in_with_google(visitor, **overrides).json()["code"] == "invalid_sign_in"
+
+
+def test_sign_in_is_refused_without_client_ids(visitor, settings):
+    settings.GOOGLE_IOS_CLIENT_ID = ""
+    assert sign_in_with_google(visitor).status_code == 400

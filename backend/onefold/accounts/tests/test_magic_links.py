@@ -1,0 +1,89 @@
+import re
+from datetime import timedelta
+
+import pytest
+import time_machine
+from django.core import mail
+from django.utils import timezone
+
+from onefold.accounts.models import MagicLink, MemberStatus
+from onefold.core.actors import Role
+from tests.support import create_member
+
+EMAIL = "maya@example.com"
+
+
+def request_link(visitor, email=EMAIL):
+    assert visitor.post("/auth/magic", {"email": email}).status_code == 202
+    body = mail.outbox[-1].body
+    return re.search(r"/sign-in\?token=(\S+)", body)[1], re.search(r"^\d{6}$", body, re.M)[0]
+
+
+def verify_proof(visitor, **proof):
+    return visitor.post("/auth/magic/verify", proof)
+
+
+def test_token_signs_in(visitor):
+    token, _code = request_link(visitor, "Maya@Example.com")
+    session = verify_proof(visitor, token=token).json()
+    me = visitor.get("/me", headers={"Authorization": f"Bearer {session['token']}"})
+    assert me.json()["email"] == EMAIL
+
+
+def test_code_signs_in(visitor):
+    _token, code = request_link(visitor)
+    assert verify_proof(visitor, email=EMAIL, code=code).json()["user"]["email"] == EMAIL
+
+
+def test_link_works_once_after_a_scanner_opens_it(visitor):
+    token, _code = request_link(visitor)
+    assert f"onefold://sign-in?token={token}" in visitor.get("/sign-in", {"token": token}).text
+    assert [verify_proof(visitor, token=token).status_code for _ in range(2)] == [200, 400]
+
+
+def test_link_expires_after_15_minutes(visitor):
+    token, _code = request_link(visitor)
+    with time_machine.travel(timezone.now() + timedelta(minutes=15, seconds=1)):
+        assert verify_proof(visitor, token=token).status_code == 400
+
+
+@pytest.mark.parametrize(("wrong_code_count", "expected_status"), [(4, 200), (5, 400)])
+def test_code_allows_five_tries(visitor, wrong_code_count, expected_status):
+    _token, code = request_link(visitor)
+    for _ in range(wrong_code_count):
+        verify_proof(visitor, email=EMAIL, code="wrong")
+    assert verify_proof(visitor, email=EMAIL, code=code).status_code == expected_status
+
+
+def test_secrets_are_stored_hashed(visitor):
+    token, code = request_link(visitor)
+    assert not {token, code} & set(MagicLink.objects.values_list().get())
+
+
+def test_sixth_link_for_an_address_is_rate_limited(visitor):
+    responses = [visitor.post("/auth/magic", {"email": EMAIL}) for _ in range(6)]
+    assert [response.status_code for response in responses] == [202] * 5 + [429]
+    assert int(responses[-1]["Retry-After"]) <= 900
+
+
+def test_client_rate_limit_ignores_a_forwarded_header(visitor, settings):
+    settings.SIGN_IN_LINKS_PER_CLIENT = 1
+    request_link(visitor)
+    headers = {"X-Forwarded-For": "203.0.113.9"}
+    response = visitor.post("/auth/magic", {"email": "leo@example.com"}, headers=headers)
+    assert response.status_code == 429
+
+
+def test_signing_in_accepts_invitations(visitor, organization):
+    member = create_member(Role.MEMBER, status=MemberStatus.INVITED)
+    verify_proof(visitor, token=request_link(visitor, member.user.email)[0])
+    member.refresh_from_db()
+    assert member.status == MemberStatus.ACTIVE
+
+
+def test_mail_failure_is_reported(visitor, monkeypatch):
+    def refuse_connection(*args, **kwargs):
+        raise ConnectionRefusedError
+
+    monkeypatch.setattr(mail.EmailMessage, "send", refuse_connection)
+    assert visitor.post("/auth/magic", {"email": EMAIL}).json()["code"] == "mail_unavailable"
