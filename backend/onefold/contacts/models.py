@@ -1,0 +1,118 @@
+from django.conf import settings
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.db import models
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+
+from onefold.contacts.normalization import get_digits, get_phone_key
+from onefold.contacts.scoring import compute_score
+from onefold.core.models import Record, RestorableRecord, TenantModel
+from onefold.core.text import fold_text
+
+MAX_TAG_LENGTH = 60
+MAX_TAG_COUNT = 50
+MAX_ADDITIONAL_VALUE_COUNT = 20
+SCORE_COLUMNS = ["score", "score_reasons", "score_expires_at"]
+
+UNDELETED = models.Q(deleted_at=None)
+
+
+class Contact(RestorableRecord):
+    resource_name = "contacts"
+
+    first_name = models.CharField(_("first name"), max_length=100, blank=True)
+    last_name = models.CharField(_("last name"), max_length=100, blank=True)
+    company = models.CharField(_("company"), max_length=200, blank=True)
+    job_title = models.CharField(_("job title"), max_length=200, blank=True)
+    email = models.CharField(_("email"), max_length=254, blank=True)
+    phone = models.CharField(_("phone"), max_length=60, blank=True)
+    additional_emails = ArrayField(models.TextField(), default=list, blank=True)
+    additional_phones = ArrayField(models.TextField(), default=list, blank=True)
+    address = models.TextField(_("address"), max_length=500, blank=True)
+    website = models.CharField(_("website"), max_length=500, blank=True)
+    tags = ArrayField(models.TextField(), default=list, blank=True)
+    source = models.CharField(_("source"), max_length=100, default="manual", blank=True)
+    owner = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
+    )
+    email_subscribed = models.BooleanField(default=True)
+    sms_subscribed = models.BooleanField(default=True)
+
+    # Facts that other modules report through record_activity().
+    has_open_deal = models.BooleanField(default=False, editable=False)
+    last_reply_at = models.DateTimeField(null=True, editable=False)
+    last_submission_at = models.DateTimeField(null=True, editable=False)
+    last_activity_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    # Columns that update_derived_columns() computes.
+    display_name = models.TextField(editable=False)
+    sort_name = models.TextField(editable=False, db_collation="C")
+    search_text = models.TextField(editable=False)
+    match_keys = ArrayField(models.TextField(), default=list, editable=False)
+    score = models.PositiveSmallIntegerField(default=0, editable=False)
+    score_reasons = ArrayField(models.TextField(), default=list, editable=False)
+    score_expires_at = models.DateTimeField(null=True, editable=False)
+
+    class Meta:
+        indexes = [
+            *(
+                models.Index(
+                    fields=["organization", column, "id"],
+                    condition=UNDELETED,
+                    name=f"contact_{column}",
+                )
+                for column in ("sort_name", "score", "updated_at", "created_at")
+            ),
+            models.Index(fields=["score_expires_at"], name="contact_score_expiry"),
+            models.Index(fields=["deleted_at"], condition=~UNDELETED, name="contact_deleted"),
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="contact_search"),
+            GinIndex(fields=["match_keys"], name="contact_match_keys"),
+            GinIndex(fields=["tags"], name="contact_tags"),
+        ]
+
+    @property
+    def emails(self) -> list[str]:
+        return [email for email in (self.email, *self.additional_emails) if email]
+
+    @property
+    def phones(self) -> list[str]:
+        return [phone for phone in (self.phone, *self.additional_phones) if phone]
+
+    def update_derived_columns(self) -> None:
+        full_name = f"{self.first_name} {self.last_name}".strip()
+        self.display_name = full_name or self.company or self.email or self.phone
+        self.sort_name = fold_text(self.display_name)[:200]
+        words = [full_name, self.company, *self.emails, *map(get_digits, self.phones)]
+        # The leading space lets a short search term match the start of the first word.
+        self.search_text = " " + fold_text(" ".join(filter(None, words)))
+        self.match_keys = [*self.emails, *map(get_phone_key, self.phones)]
+        self.update_score()
+
+    def update_score(self) -> None:
+        score = compute_score(self, timezone.now())
+        self.score = score.value
+        self.score_reasons = score.rule_codes
+        self.score_expires_at = score.expires_at
+
+
+class Tag(TenantModel):
+    """Each tag name that a contact has carried, so that listing tags scans no contacts."""
+
+    name = models.TextField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["organization", "name"], name="tag_unique")]
+
+
+class Note(Record):
+    resource_name = "notes"
+
+    contact = models.ForeignKey(Contact, models.CASCADE, related_name="notes")
+    author = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
+    )
+    body = models.TextField(_("body"), max_length=20_000)
+
+    class Meta:
+        indexes = [models.Index(fields=["organization", "created_at", "id"], name="note_created")]

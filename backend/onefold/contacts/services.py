@@ -1,0 +1,96 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+from django.utils.translation import gettext as _
+from rest_framework.exceptions import ValidationError
+
+from onefold.contacts.models import SCORE_COLUMNS, Contact, Tag
+from onefold.contacts.normalization import get_phone_key
+from onefold.core.actors import Actor
+from onefold.core.events import build_event, record_event, save_events
+from onefold.core.realtime import publish_change
+from onefold.core.text import to_camel_case
+
+
+def prepare_contact(contact: Contact) -> None:
+    """Check the rules that every contact meets, and compute its derived columns."""
+    emails, phones = list(dict.fromkeys(contact.emails)), list(dict.fromkeys(contact.phones))
+    contact.email, *contact.additional_emails = emails or [""]
+    contact.phone, *contact.additional_phones = phones or [""]
+    contact.update_derived_columns()
+    if not contact.display_name:
+        raise ValidationError(_("Enter a name, a company, an email or a phone number."))
+
+
+def register_tags(contacts: Sequence[Contact]) -> None:
+    names = sorted({name for contact in contacts for name in contact.tags})
+    Tag.objects.bulk_create([Tag(name=name) for name in names], ignore_conflicts=True)
+
+
+def build_contact(actor: Actor, values: dict[str, Any]) -> Contact:
+    """Build an unsaved contact from normalized `values`."""
+    contact = Contact(**values)
+    if not {"owner", "owner_id"} & values.keys():
+        contact.owner_id = actor.user_id
+    prepare_contact(contact)
+    return contact
+
+
+@transaction.atomic(savepoint=False)
+def insert_contacts(actor: Actor, contacts: Sequence[Contact]) -> None:
+    Contact.objects.bulk_create(contacts)
+    register_tags(contacts)
+    save_events(
+        [
+            build_event(actor, "created", contact, contact.id, source=contact.source)
+            for contact in contacts
+        ]
+    )
+
+
+def create_contact(actor: Actor, values: dict[str, Any]) -> Contact:
+    contact = build_contact(actor, values)
+    insert_contacts(actor, [contact])
+    return contact
+
+
+@transaction.atomic
+def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> None:
+    """Apply `values` to `contact`, which the caller loaded with select_for_update()."""
+    previous_tags = contact.tags
+    changed_names = contact.assign_values(values)
+    if not changed_names:
+        return
+    prepare_contact(contact)
+    contact.save()
+    added_tags = [name for name in contact.tags if name not in previous_tags]
+    if added_tags:
+        register_tags([contact])
+    fields = [to_camel_case(name) for name in changed_names]
+    record_event(actor, "updated", contact, contact.id, fields=fields, addedTags=added_tags)
+
+
+def find_contact(email: str = "", phone: str = "") -> Contact | None:
+    """Find the oldest contact with the normalized `email`, or else with the normalized `phone`."""
+    for key in filter(None, (email, get_phone_key(phone))):
+        # Sorting in Python keeps PostgreSQL on the match_keys index.
+        if matches := list(Contact.objects.filter(match_keys__contains=[key])):
+            return min(matches, key=lambda contact: contact.created_at)
+    return None
+
+
+@transaction.atomic(savepoint=False)
+def record_activity(contact_id: UUID | None, **facts: Any) -> None:
+    """Mark the contact as active now, store `facts` such as last_reply_at, and rescore it."""
+    contacts = Contact.including_deleted.select_for_update(no_key=True)
+    contact = contacts.filter(id=contact_id).first() if contact_id else None
+    if contact is None:
+        return
+    values = {"last_activity_at": timezone.now(), **facts}
+    contact.assign_values(values)
+    contact.update_score()
+    contact.save(update_fields=[*values, *SCORE_COLUMNS, "updated_at"])
+    publish_change(Contact.resource_name, contact.id)

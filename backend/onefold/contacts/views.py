@@ -1,0 +1,93 @@
+from typing import Any
+
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import Exists, Func, OuterRef, QuerySet, TextField
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from onefold.contacts import filters, notes, serializers, services
+from onefold.contacts.models import Contact, Note, Tag
+from onefold.core.actors import STAFF_ROLES, TEAM_ROLES
+from onefold.core.models import Event
+from onefold.core.serializers import CountSerializer, Row
+from onefold.core.viewsets import ListViewSet, RecordViewSet, RestorableViewSet
+
+
+class ContactViewSet(RestorableViewSet[Contact]):
+    # Educators read contacts in order to enroll them.
+    roles = STAFF_ROLES
+    write_roles = TEAM_ROLES
+    queryset = Contact.objects.none()
+    serializer_class = serializers.ContactSerializer
+    filterset_class = filters.ContactFilters
+    orderings = {
+        "name": "sort_name",
+        "score": "score",
+        "updatedAt": "updated_at",
+        "createdAt": "created_at",
+    }
+    default_ordering = "name"
+
+    def create_record(self, values: Row) -> Contact:
+        return services.create_contact(self.actor, values)
+
+    def update_record(self, record: Contact, values: Row) -> None:
+        services.update_contact(self.actor, record, values)
+
+    @extend_schema(responses=CountSerializer, filters=True)
+    @action(detail=False)
+    def count(self, request: Request) -> Response:
+        return Response({"count": self.filter_queryset(self.get_queryset()).count()})
+
+
+class TimelineViewSet(ListViewSet[Event]):
+    roles = TEAM_ROLES
+    queryset = Event.objects.none()
+    serializer_class = serializers.TimelineEntrySerializer
+
+    def list(self, request: Request, **kwargs: Any) -> Response:
+        if not Contact.objects.filter(id=kwargs["id"]).exists():
+            raise NotFound
+        return super().list(request)
+
+    def filter_queryset(self, queryset: QuerySet[Any]) -> QuerySet[Any]:
+        return queryset.filter(contact_id=self.kwargs["id"])
+
+
+class TagViewSet(ListViewSet[Tag]):
+    roles = STAFF_ROLES
+    queryset = Tag.objects.none()
+    serializer_class = serializers.TagSerializer
+    filterset_class = filters.TagFilters
+    orderings = {"name": "name"}
+    default_ordering = "name"
+
+    def get_queryset(self) -> QuerySet[Tag]:
+        names = Func(
+            OuterRef("name"),
+            template="ARRAY[%(expressions)s]",
+            output_field=ArrayField(TextField()),
+        )
+        return Tag.objects.filter(Exists(Contact.objects.filter(tags__contains=names)))
+
+
+class NoteViewSet(RecordViewSet[Note]):
+    roles = TEAM_ROLES
+    queryset = Note.objects.none()
+    serializer_class = serializers.NoteSerializer
+    filterset_class = filters.NoteFilters
+
+    def get_queryset(self) -> QuerySet[Note]:
+        return Note.objects.filter(contact__deleted_at=None)
+
+    def create_record(self, values: Row) -> Note:
+        return notes.create_note(self.actor, values)
+
+    def update_record(self, record: Note, values: Row) -> None:
+        notes.update_note(self.actor, record, values.get("body", record.body))
+
+    def delete_record(self, record: Note) -> None:
+        notes.delete_note(self.actor, record)
