@@ -1,0 +1,71 @@
+from django.conf import settings
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+
+from onefold.contacts.models import UNDELETED, Contact
+from onefold.core.models import Record, RestorableRecord, TenantModel
+from onefold.core.money import MoneyField, validate_currency
+
+
+class DealStatus(models.TextChoices):
+    OPEN = "open"
+    WON = "won"
+    LOST = "lost"
+
+
+class Pipeline(Record):
+    resource_name = "pipelines"
+
+    name = models.CharField(_("name"), max_length=100)
+
+
+class Stage(TenantModel):
+    pipeline = models.ForeignKey(Pipeline, models.CASCADE, related_name="stages")
+    name = models.CharField(_("name"), max_length=60)
+    order = models.PositiveSmallIntegerField()
+    probability = models.PositiveSmallIntegerField(
+        _("probability"), default=0, validators=[MaxValueValidator(100)]
+    )
+    # The status of every deal in this stage. A pipeline has one won and one lost stage.
+    kind = models.CharField(choices=DealStatus, default=DealStatus.OPEN)
+
+    class Meta:
+        ordering = ["order"]
+
+
+class Deal(RestorableRecord):
+    resource_name = "deals"
+
+    title = models.CharField(_("title"), max_length=200)
+    contact = models.ForeignKey(Contact, models.SET_NULL, null=True, related_name="deals")
+    pipeline = models.ForeignKey(Pipeline, models.RESTRICT, related_name="deals")
+    stage = models.ForeignKey(Stage, models.RESTRICT, related_name="deals")
+    value = MoneyField(_("value"), default=0, validators=[MinValueValidator(0)])
+    currency = models.CharField(_("currency"), validators=[validate_currency])
+    status = models.CharField(_("status"), choices=DealStatus, default=DealStatus.OPEN)
+    close_date = models.DateField(_("close date"), null=True, blank=True)
+    owner = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
+    )
+    stage_entered_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["stage", "stage_entered_at", "id"], condition=UNDELETED, name="deal_column"
+            ),
+            models.Index(
+                fields=["organization", "updated_at", "id"],
+                condition=UNDELETED,
+                name="deal_updated",
+            ),
+            models.Index(
+                fields=["organization", "pipeline", "stage", "currency"],
+                include=["value", "status"],
+                condition=UNDELETED,
+                name="deal_totals",
+            ),
+            models.Index(fields=["deleted_at"], condition=~UNDELETED, name="deal_deleted"),
+        ]

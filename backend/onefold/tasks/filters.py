@@ -1,0 +1,37 @@
+from datetime import datetime, time, timedelta
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+from django_filters import rest_framework as filters
+
+from onefold.tasks.models import Task
+
+DUE_GROUPS = ("overdue", "today", "upcoming", "done")
+
+
+def get_day_start(day_offset: int) -> datetime:
+    """Return midnight `day_offset` days from today, in the request's time zone."""
+    day = timezone.localdate() + timedelta(days=day_offset)
+    return datetime.combine(day, time.min, timezone.get_current_timezone())
+
+
+def get_due_condition(group: str) -> Q:
+    today, tomorrow = get_day_start(0), get_day_start(1)
+    return {
+        "overdue": Q(done=False, due_sort_key__lt=today),
+        "today": Q(done=False, due_sort_key__gte=today, due_sort_key__lt=tomorrow),
+        "upcoming": Q(done=False, due_sort_key__gte=tomorrow),
+        "done": Q(done=True),
+    }[group]
+
+
+class TaskFilters(filters.FilterSet):
+    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    due = filters.ChoiceFilter(method="filter_due", choices=[(name, name) for name in DUE_GROUPS])
+    done = filters.BooleanFilter()
+    assigneeId = filters.UUIDFilter("assignee_id")
+    contactId = filters.UUIDFilter("contact_id")
+    dealId = filters.UUIDFilter("deal_id")
+
+    def filter_due(self, tasks: QuerySet[Task], _name: str, group: str) -> QuerySet[Task]:
+        return tasks.filter(get_due_condition(group))
