@@ -1,0 +1,65 @@
+from typing import Any
+
+from babel import Locale
+from django import forms
+from django.conf import settings
+from django.db import transaction
+from django.http import Http404, HttpRequest, HttpResponse
+from django.utils import translation
+from django.utils.translation import gettext
+from django.utils.translation import gettext_lazy as _
+from django.views.decorators.http import require_http_methods
+from phonenumbers import SUPPORTED_REGIONS
+from rest_framework.exceptions import APIException
+
+from onefold.accounts.magic_links import send_magic_link
+from onefold.administration.organizations import create_organization
+from onefold.core.pages import render_message, render_page
+from onefold.core.rate_limits import get_client_address
+from onefold.core.regions import get_time_zone_names
+from onefold.core.text import fold_text
+
+
+def list_country_choices() -> list[tuple[str, str]]:
+    names = Locale.parse(translation.to_locale(translation.get_language() or "en")).territories
+    choices = [(code, names.get(code, code)) for code in SUPPORTED_REGIONS]
+    return sorted(choices, key=lambda choice: fold_text(choice[1]))
+
+
+def list_time_zone_choices() -> list[tuple[str, str]]:
+    return [(name, name.replace("_", " ")) for name in sorted(get_time_zone_names())]
+
+
+class SignUpForm(forms.Form):
+    name = forms.CharField(label=_("Business name"), max_length=120)
+    owner_name = forms.CharField(label=_("Your name"), max_length=120)
+    owner_email = forms.EmailField(label=_("Your email"), max_length=254)
+    country = forms.ChoiceField(label=_("Country"), choices=list_country_choices, initial="US")
+    time_zone = forms.ChoiceField(
+        label=_("Time zone"), choices=list_time_zone_choices, initial="UTC"
+    )
+
+
+@transaction.atomic
+def sign_up(request: HttpRequest, values: dict[str, Any]) -> None:
+    create_organization(locale=translation.get_language(), **values)
+    send_magic_link(values["owner_email"].lower(), get_client_address(request))
+
+
+@require_http_methods(["GET", "HEAD", "POST"])
+def render_sign_up_page(request: HttpRequest) -> HttpResponse:
+    if not settings.ALLOW_SIGN_UP:
+        raise Http404
+    form = SignUpForm(request.POST or None)
+    status = 400 if form.errors else 200
+    if form.is_valid():
+        try:
+            sign_up(request, form.cleaned_data)
+        except APIException as error:
+            form.add_error(None, str(error.detail))
+            status = error.status_code
+        else:
+            message = gettext("We sent a sign-in link to %s. Open it on your phone.")
+            email = form.cleaned_data["owner_email"]
+            return render_message(request, gettext("Your organisation is ready"), message % email)
+    return render_page(request, "administration/sign_up.html", {"form": form}, status=status)

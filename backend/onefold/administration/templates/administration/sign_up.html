@@ -1,0 +1,12 @@
+{% extends "core/base.html" %}
+{% load i18n %}
+{% block title %}{% translate "Create your organisation" %}{% endblock %}
+{% block content %}
+<form class="card" method="post">
+  <h1>{% translate "Create your organisation" %}</h1>
+  <p class="secondary">{% translate "Your customers and your work, in one app." %}</p>
+  {% csrf_token %}
+  {% include "core/form_fields.html" %}
+  <button class="button full">{% translate "Create organisation" %}</button>
+</form>
+{% endblock %}

@@ -1,0 +1,26 @@
+from django.utils.module_loading import autodiscover_modules
+from drf_spectacular.utils import extend_schema, inline_serializer
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from onefold.core.actors import STAFF_ROLES
+from onefold.core.home import home_sections
+from onefold.core.views import TenantView
+
+autodiscover_modules("home_sections")
+
+HOME_FIELDS = {name: home_sections[name].field for name in sorted(home_sections)}
+
+
+class HomeView(TenantView):
+    roles = STAFF_ROLES
+
+    @extend_schema(responses=inline_serializer("Home", HOME_FIELDS))
+    def get(self, request: Request) -> Response:
+        """Return every section of Home. A section that the caller's role may not see is null."""
+        return Response(
+            {
+                name: section.read(self.actor) if self.actor.role in section.roles else None
+                for name, section in home_sections.items()
+            }
+        )
