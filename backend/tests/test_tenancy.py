@@ -1,0 +1,73 @@
+import re
+from pathlib import Path
+
+import pytest
+from django.apps import apps
+from django_scopes import ScopeError
+
+from onefold.contacts.tests.factories import ContactFactory
+from onefold.core.actors import Role
+from onefold.core.models import TenantModel
+from onefold.core.tenancy import organization_scope
+from tests.support import create_member, sign_in
+
+SOURCE_DIRECTORY = Path(__file__).parent.parent / "onefold"
+TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, TenantModel)]
+
+# Each file that may query across organizations, with the reason.
+UNSCOPED_FILES = {
+    "accounts/authentication.py": "finds the membership that opens the scope",
+    "accounts/sessions.py": "lists a user's memberships",
+    "core/schema.py": "generates the OpenAPI file, and runs no query",
+    "core/tenancy.py": "resolves public links and finds due rows",
+    "core/viewsets.py": "checks that a client-generated id is unused",
+    "deals/pipelines.py": "checks that a client-generated stage id is unused",
+}
+
+
+def test_only_listed_files_leave_the_scope():
+    unscoped_files = {
+        str(path.relative_to(SOURCE_DIRECTORY))
+        for path in SOURCE_DIRECTORY.rglob("*.py")
+        if not {"tests", "migrations"} & set(path.parts)
+        and re.search("scopes_disabled|_base_manager", path.read_text())
+    }
+    assert unscoped_files == set(UNSCOPED_FILES)
+
+
+@pytest.mark.parametrize("model", TENANT_MODELS)
+def test_query_without_an_organization_raises(model):
+    with pytest.raises(ScopeError):
+        model.objects.count()
+
+
+def test_scope_rejects_none():
+    with pytest.raises(ValueError, match="UUID"), organization_scope(None):
+        pass
+
+
+def test_member_of_another_organization_is_refused(organization, other_organization):
+    member = create_member(Role.OWNER)
+    member.organization = other_organization
+    assert sign_in(member).get("/contacts").json()["code"] == "not_a_member"
+
+
+def test_body_cannot_name_another_organizations_record(api, other_organization):
+    with organization_scope(other_organization.id):
+        contact = ContactFactory()
+    response = api.post("/deals", {"title": "Loft", "contactId": str(contact.id)})
+    assert list(response.json()["fields"]) == ["contactId"]
+
+
+def test_body_cannot_name_another_organizations_user(api, other_organization):
+    with organization_scope(other_organization.id):
+        outsider = create_member(Role.OWNER)
+    response = api.post("/contacts", {"firstName": "Ana", "ownerId": str(outsider.user_id)})
+    assert list(response.json()["fields"]) == ["ownerId"]
+
+
+def test_create_cannot_reuse_another_organizations_id(api, other_organization):
+    with organization_scope(other_organization.id):
+        contact = ContactFactory(first_name="Ana")
+    response = api.post("/contacts", {"id": str(contact.id), "firstName": "Eve"})
+    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
