@@ -1,0 +1,7 @@
+"""Settings for pytest and mypy: production limits, and Celery tasks that run in the caller."""
+
+import dev.settings  # noqa: F401  # Sets the environment's defaults.
+from config.settings import *  # noqa: F403
+
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True

@@ -1,0 +1,1131 @@
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+  "auth",
+  "contacts",
+  "deals",
+  "health",
+  "home",
+  "me",
+  "members",
+  "notes",
+  "organization",
+  "pipelines",
+  "ready",
+  "tags",
+  "tasks",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      authGoogleCreate: build.mutation<
+        AuthGoogleCreateApiResponse,
+        AuthGoogleCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/google`,
+          method: "POST",
+          body: queryArg.googleProofRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      authLogoutCreate: build.mutation<
+        AuthLogoutCreateApiResponse,
+        AuthLogoutCreateApiArg
+      >({
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      authMagicCreate: build.mutation<
+        AuthMagicCreateApiResponse,
+        AuthMagicCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/magic`,
+          method: "POST",
+          body: queryArg.magicLinkRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      authMagicVerifyCreate: build.mutation<
+        AuthMagicVerifyCreateApiResponse,
+        AuthMagicVerifyCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/magic/verify`,
+          method: "POST",
+          body: queryArg.magicLinkProofRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      authOptionsRetrieve: build.query<
+        AuthOptionsRetrieveApiResponse,
+        AuthOptionsRetrieveApiArg
+      >({
+        query: () => ({ url: `/auth/options` }),
+        providesTags: ["auth"],
+      }),
+      authRenewCreate: build.mutation<
+        AuthRenewCreateApiResponse,
+        AuthRenewCreateApiArg
+      >({
+        query: () => ({ url: `/auth/renew`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      contactsList: build.query<ContactsListApiResponse, ContactsListApiArg>({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          params: {
+            cursor: queryArg.cursor,
+            hot: queryArg.hot,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            ownerId: queryArg.ownerId,
+            search: queryArg.search,
+            tag: queryArg.tag,
+          },
+        }),
+        providesTags: ["contacts"],
+      }),
+      contactsCreate: build.mutation<
+        ContactsCreateApiResponse,
+        ContactsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          method: "POST",
+          body: queryArg.contactRequest,
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsTimelineList: build.query<
+        ContactsTimelineListApiResponse,
+        ContactsTimelineListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/timeline`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+          },
+        }),
+        providesTags: ["contacts"],
+      }),
+      contactsRetrieve: build.query<
+        ContactsRetrieveApiResponse,
+        ContactsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/contacts/${queryArg.id}` }),
+        providesTags: ["contacts"],
+      }),
+      contactsPartialUpdate: build.mutation<
+        ContactsPartialUpdateApiResponse,
+        ContactsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedContactRequest,
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsDestroy: build.mutation<
+        ContactsDestroyApiResponse,
+        ContactsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsRestoreCreate: build.mutation<
+        ContactsRestoreCreateApiResponse,
+        ContactsRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsCountRetrieve: build.query<
+        ContactsCountRetrieveApiResponse,
+        ContactsCountRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/count`,
+          params: {
+            hot: queryArg.hot,
+            ownerId: queryArg.ownerId,
+            search: queryArg.search,
+            tag: queryArg.tag,
+          },
+        }),
+        providesTags: ["contacts"],
+      }),
+      dealsList: build.query<DealsListApiResponse, DealsListApiArg>({
+        query: (queryArg) => ({
+          url: `/deals`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            ownerId: queryArg.ownerId,
+            pipelineId: queryArg.pipelineId,
+            search: queryArg.search,
+            stageId: queryArg.stageId,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["deals"],
+      }),
+      dealsCreate: build.mutation<DealsCreateApiResponse, DealsCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/deals`,
+          method: "POST",
+          body: queryArg.dealRequest,
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      dealsRetrieve: build.query<DealsRetrieveApiResponse, DealsRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/deals/${queryArg.id}` }),
+          providesTags: ["deals"],
+        },
+      ),
+      dealsPartialUpdate: build.mutation<
+        DealsPartialUpdateApiResponse,
+        DealsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deals/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedDealRequest,
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      dealsDestroy: build.mutation<DealsDestroyApiResponse, DealsDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/deals/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["deals"],
+        },
+      ),
+      dealsRestoreCreate: build.mutation<
+        DealsRestoreCreateApiResponse,
+        DealsRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deals/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      healthRetrieve: build.query<
+        HealthRetrieveApiResponse,
+        HealthRetrieveApiArg
+      >({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      homeRetrieve: build.query<HomeRetrieveApiResponse, HomeRetrieveApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ["home"],
+      }),
+      meRetrieve: build.query<MeRetrieveApiResponse, MeRetrieveApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      mePartialUpdate: build.mutation<
+        MePartialUpdateApiResponse,
+        MePartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.patchedUserRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      meMembershipsRetrieve: build.query<
+        MeMembershipsRetrieveApiResponse,
+        MeMembershipsRetrieveApiArg
+      >({
+        query: () => ({ url: `/me/memberships` }),
+        providesTags: ["me"],
+      }),
+      membersList: build.query<MembersListApiResponse, MembersListApiArg>({
+        query: (queryArg) => ({
+          url: `/members`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+          },
+        }),
+        providesTags: ["members"],
+      }),
+      membersRetrieve: build.query<
+        MembersRetrieveApiResponse,
+        MembersRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/members/${queryArg.id}` }),
+        providesTags: ["members"],
+      }),
+      notesList: build.query<NotesListApiResponse, NotesListApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["notes"],
+      }),
+      notesCreate: build.mutation<NotesCreateApiResponse, NotesCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          method: "POST",
+          body: queryArg.noteRequest,
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      notesRetrieve: build.query<NotesRetrieveApiResponse, NotesRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/notes/${queryArg.id}` }),
+          providesTags: ["notes"],
+        },
+      ),
+      notesPartialUpdate: build.mutation<
+        NotesPartialUpdateApiResponse,
+        NotesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notes/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedNoteRequest,
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      notesDestroy: build.mutation<NotesDestroyApiResponse, NotesDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/notes/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["notes"],
+        },
+      ),
+      organizationRetrieve: build.query<
+        OrganizationRetrieveApiResponse,
+        OrganizationRetrieveApiArg
+      >({
+        query: () => ({ url: `/organization` }),
+        providesTags: ["organization"],
+      }),
+      pipelinesList: build.query<PipelinesListApiResponse, PipelinesListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/pipelines`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              search: queryArg.search,
+            },
+          }),
+          providesTags: ["pipelines"],
+        },
+      ),
+      pipelinesCreate: build.mutation<
+        PipelinesCreateApiResponse,
+        PipelinesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pipelines`,
+          method: "POST",
+          body: queryArg.pipelineRequest,
+        }),
+        invalidatesTags: ["pipelines"],
+      }),
+      pipelinesRetrieve: build.query<
+        PipelinesRetrieveApiResponse,
+        PipelinesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/pipelines/${queryArg.id}` }),
+        providesTags: ["pipelines"],
+      }),
+      pipelinesPartialUpdate: build.mutation<
+        PipelinesPartialUpdateApiResponse,
+        PipelinesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pipelines/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedPipelineRequest,
+        }),
+        invalidatesTags: ["pipelines"],
+      }),
+      pipelinesDestroy: build.mutation<
+        PipelinesDestroyApiResponse,
+        PipelinesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pipelines/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["pipelines"],
+      }),
+      pipelinesBoardRetrieve: build.query<
+        PipelinesBoardRetrieveApiResponse,
+        PipelinesBoardRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pipelines/${queryArg.id}/board`,
+          params: {
+            ownerId: queryArg.ownerId,
+          },
+        }),
+        providesTags: ["pipelines"],
+      }),
+      readyRetrieve: build.query<ReadyRetrieveApiResponse, ReadyRetrieveApiArg>(
+        {
+          query: () => ({ url: `/ready` }),
+          providesTags: ["ready"],
+        },
+      ),
+      tagsList: build.query<TagsListApiResponse, TagsListApiArg>({
+        query: (queryArg) => ({
+          url: `/tags`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["tags"],
+      }),
+      tasksList: build.query<TasksListApiResponse, TasksListApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          params: {
+            assigneeId: queryArg.assigneeId,
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            dealId: queryArg.dealId,
+            done: queryArg.done,
+            due: queryArg.due,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["tasks"],
+      }),
+      tasksCreate: build.mutation<TasksCreateApiResponse, TasksCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/tasks`,
+          method: "POST",
+          body: queryArg.taskRequest,
+        }),
+        invalidatesTags: ["tasks"],
+      }),
+      tasksRetrieve: build.query<TasksRetrieveApiResponse, TasksRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/tasks/${queryArg.id}` }),
+          providesTags: ["tasks"],
+        },
+      ),
+      tasksPartialUpdate: build.mutation<
+        TasksPartialUpdateApiResponse,
+        TasksPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tasks/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedTaskRequest,
+        }),
+        invalidatesTags: ["tasks"],
+      }),
+      tasksDestroy: build.mutation<TasksDestroyApiResponse, TasksDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tasks/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["tasks"],
+        },
+      ),
+      tasksRestoreCreate: build.mutation<
+        TasksRestoreCreateApiResponse,
+        TasksRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tasks/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["tasks"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type AuthGoogleCreateApiResponse = /** status 200  */ SessionToken;
+export type AuthGoogleCreateApiArg = {
+  googleProofRequest: GoogleProofRequest;
+};
+export type AuthLogoutCreateApiResponse = unknown;
+export type AuthLogoutCreateApiArg = void;
+export type AuthMagicCreateApiResponse = unknown;
+export type AuthMagicCreateApiArg = {
+  magicLinkRequest: MagicLinkRequest;
+};
+export type AuthMagicVerifyCreateApiResponse = /** status 200  */ SessionToken;
+export type AuthMagicVerifyCreateApiArg = {
+  magicLinkProofRequest: MagicLinkProofRequest;
+};
+export type AuthOptionsRetrieveApiResponse = /** status 200  */ SignInOptions;
+export type AuthOptionsRetrieveApiArg = void;
+export type AuthRenewCreateApiResponse = /** status 200  */ SessionToken;
+export type AuthRenewCreateApiArg = void;
+export type ContactsListApiResponse = /** status 200  */ PaginatedContactList;
+export type ContactsListApiArg = {
+  cursor?: string;
+  hot?: boolean;
+  limit?: number;
+  ordering?:
+    | "name"
+    | "-name"
+    | "score"
+    | "-score"
+    | "updatedAt"
+    | "-updatedAt"
+    | "createdAt"
+    | "-createdAt";
+  ownerId?: string;
+  search?: string;
+  tag?: string;
+};
+export type ContactsCreateApiResponse = /** status 201  */ Contact;
+export type ContactsCreateApiArg = {
+  contactRequest: ContactRequest;
+};
+export type ContactsTimelineListApiResponse =
+  /** status 200  */ PaginatedTimelineEntryList;
+export type ContactsTimelineListApiArg = {
+  cursor?: string;
+  id: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+};
+export type ContactsRetrieveApiResponse = /** status 200  */ Contact;
+export type ContactsRetrieveApiArg = {
+  id: string;
+};
+export type ContactsPartialUpdateApiResponse = /** status 200  */ Contact;
+export type ContactsPartialUpdateApiArg = {
+  id: string;
+  patchedContactRequest: PatchedContactRequest;
+};
+export type ContactsDestroyApiResponse = unknown;
+export type ContactsDestroyApiArg = {
+  id: string;
+};
+export type ContactsRestoreCreateApiResponse = /** status 200  */ Contact;
+export type ContactsRestoreCreateApiArg = {
+  id: string;
+};
+export type ContactsCountRetrieveApiResponse = /** status 200  */ Count;
+export type ContactsCountRetrieveApiArg = {
+  hot?: boolean;
+  ownerId?: string;
+  search?: string;
+  tag?: string;
+};
+export type DealsListApiResponse = /** status 200  */ PaginatedDealList;
+export type DealsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "updatedAt" | "-updatedAt" | "stageEnteredAt" | "-stageEnteredAt";
+  ownerId?: string;
+  pipelineId?: string;
+  search?: string;
+  stageId?: string;
+  status?: "lost" | "open" | "won";
+};
+export type DealsCreateApiResponse = /** status 201  */ Deal;
+export type DealsCreateApiArg = {
+  dealRequest: DealRequest;
+};
+export type DealsRetrieveApiResponse = /** status 200  */ Deal;
+export type DealsRetrieveApiArg = {
+  id: string;
+};
+export type DealsPartialUpdateApiResponse = /** status 200  */ Deal;
+export type DealsPartialUpdateApiArg = {
+  id: string;
+  patchedDealRequest: PatchedDealRequest;
+};
+export type DealsDestroyApiResponse = unknown;
+export type DealsDestroyApiArg = {
+  id: string;
+};
+export type DealsRestoreCreateApiResponse = /** status 200  */ Deal;
+export type DealsRestoreCreateApiArg = {
+  id: string;
+};
+export type HealthRetrieveApiResponse = /** status 200  */ Health;
+export type HealthRetrieveApiArg = void;
+export type HomeRetrieveApiResponse = /** status 200  */ Home;
+export type HomeRetrieveApiArg = void;
+export type MeRetrieveApiResponse = /** status 200  */ User;
+export type MeRetrieveApiArg = void;
+export type MePartialUpdateApiResponse = /** status 200  */ User;
+export type MePartialUpdateApiArg = {
+  patchedUserRequest: PatchedUserRequest;
+};
+export type MeMembershipsRetrieveApiResponse =
+  /** status 200  */ MembershipList;
+export type MeMembershipsRetrieveApiArg = void;
+export type MembersListApiResponse = /** status 200  */ PaginatedMemberList;
+export type MembersListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+};
+export type MembersRetrieveApiResponse = /** status 200  */ Member;
+export type MembersRetrieveApiArg = {
+  id: string;
+};
+export type NotesListApiResponse = /** status 200  */ PaginatedNoteList;
+export type NotesListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type NotesCreateApiResponse = /** status 201  */ Note;
+export type NotesCreateApiArg = {
+  noteRequest: NoteRequest;
+};
+export type NotesRetrieveApiResponse = /** status 200  */ Note;
+export type NotesRetrieveApiArg = {
+  id: string;
+};
+export type NotesPartialUpdateApiResponse = /** status 200  */ Note;
+export type NotesPartialUpdateApiArg = {
+  id: string;
+  patchedNoteRequest: PatchedNoteRequest;
+};
+export type NotesDestroyApiResponse = unknown;
+export type NotesDestroyApiArg = {
+  id: string;
+};
+export type OrganizationRetrieveApiResponse = /** status 200  */ Organization;
+export type OrganizationRetrieveApiArg = void;
+export type PipelinesListApiResponse = /** status 200  */ PaginatedPipelineList;
+export type PipelinesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type PipelinesCreateApiResponse = /** status 201  */ Pipeline;
+export type PipelinesCreateApiArg = {
+  pipelineRequest: PipelineRequest;
+};
+export type PipelinesRetrieveApiResponse = /** status 200  */ Pipeline;
+export type PipelinesRetrieveApiArg = {
+  id: string;
+};
+export type PipelinesPartialUpdateApiResponse = /** status 200  */ Pipeline;
+export type PipelinesPartialUpdateApiArg = {
+  id: string;
+  patchedPipelineRequest: PatchedPipelineRequest;
+};
+export type PipelinesDestroyApiResponse = unknown;
+export type PipelinesDestroyApiArg = {
+  id: string;
+};
+export type PipelinesBoardRetrieveApiResponse = /** status 200  */ Board;
+export type PipelinesBoardRetrieveApiArg = {
+  id: string;
+  ownerId?: string;
+};
+export type ReadyRetrieveApiResponse = /** status 200  */ Health;
+export type ReadyRetrieveApiArg = void;
+export type TagsListApiResponse = /** status 200  */ PaginatedTagList;
+export type TagsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "name" | "-name";
+  search?: string;
+};
+export type TasksListApiResponse = /** status 200  */ PaginatedTaskList;
+export type TasksListApiArg = {
+  assigneeId?: string;
+  contactId?: string;
+  cursor?: string;
+  dealId?: string;
+  done?: boolean;
+  due?: "done" | "overdue" | "today" | "upcoming";
+  limit?: number;
+  ordering?: "dueAt" | "-dueAt" | "updatedAt" | "-updatedAt";
+  search?: string;
+};
+export type TasksCreateApiResponse = /** status 201  */ Task;
+export type TasksCreateApiArg = {
+  taskRequest: TaskRequest;
+};
+export type TasksRetrieveApiResponse = /** status 200  */ Task;
+export type TasksRetrieveApiArg = {
+  id: string;
+};
+export type TasksPartialUpdateApiResponse = /** status 200  */ Task;
+export type TasksPartialUpdateApiArg = {
+  id: string;
+  patchedTaskRequest: PatchedTaskRequest;
+};
+export type TasksDestroyApiResponse = unknown;
+export type TasksDestroyApiArg = {
+  id: string;
+};
+export type TasksRestoreCreateApiResponse = /** status 200  */ Task;
+export type TasksRestoreCreateApiArg = {
+  id: string;
+};
+export type User = {
+  id: string;
+  email: string;
+  displayName: string;
+  language: "en" | "es";
+  lastOrgId: string | null;
+};
+export type SessionToken = {
+  token: string;
+  user: User;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields: {
+    [key: string]: string[];
+  };
+  currentValues?: {
+    [key: string]: unknown;
+  };
+};
+export type GoogleProofRequest = {
+  deviceName?: string;
+  idToken: string;
+};
+export type MagicLinkRequest = {
+  email: string;
+};
+export type MagicLinkProofRequest = {
+  deviceName?: string;
+  token?: string;
+  email?: string;
+  code?: string;
+};
+export type GoogleClientIds = {
+  ios: string;
+  android: string;
+  web: string;
+};
+export type SignInOptions = {
+  googleClientIds: GoogleClientIds;
+  signUpUrl: string | null;
+};
+export type Contact = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  displayName: string;
+  firstName: string;
+  lastName: string;
+  company: string;
+  jobTitle: string;
+  email: string;
+  phone: string;
+  additionalEmails: string[];
+  additionalPhones: string[];
+  address: string;
+  website: string;
+  tags: string[];
+  source: string;
+  ownerId: string | null;
+  emailSubscribed: boolean;
+  smsSubscribed: boolean;
+  score: number;
+  scoreReasons: string[];
+  scorePoints: (number | null)[];
+};
+export type PaginatedContactList = {
+  results: Contact[];
+  nextCursor: string | null;
+};
+export type ContactRequest = {
+  id?: string;
+  firstName?: string;
+  lastName?: string;
+  company?: string;
+  jobTitle?: string;
+  email?: string;
+  phone?: string;
+  additionalEmails?: string[];
+  additionalPhones?: string[];
+  address?: string;
+  website?: string;
+  tags?: string[];
+  source?: string;
+  ownerId?: string | null;
+  emailSubscribed?: boolean;
+  smsSubscribed?: boolean;
+};
+export type TimelineEntry = {
+  id: string;
+  type: string;
+  resource: string;
+  recordId: string;
+  actorName: string | null;
+  data: {
+    [key: string]: unknown;
+  };
+  createdAt: string;
+};
+export type PaginatedTimelineEntryList = {
+  results: TimelineEntry[];
+  nextCursor: string | null;
+};
+export type PatchedContactRequest = {
+  id?: string;
+  firstName?: string;
+  lastName?: string;
+  company?: string;
+  jobTitle?: string;
+  email?: string;
+  phone?: string;
+  additionalEmails?: string[];
+  additionalPhones?: string[];
+  address?: string;
+  website?: string;
+  tags?: string[];
+  source?: string;
+  ownerId?: string | null;
+  emailSubscribed?: boolean;
+  smsSubscribed?: boolean;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type Count = {
+  count: number;
+};
+export type Deal = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  contactId: string | null;
+  contactName: string | null;
+  pipelineId: string;
+  stageId: string;
+  stageEnteredAt: string;
+  value: string;
+  currency: string;
+  status: "open" | "won" | "lost";
+  closeDate: string | null;
+  ownerId: string | null;
+};
+export type PaginatedDealList = {
+  results: Deal[];
+  nextCursor: string | null;
+};
+export type DealRequest = {
+  id?: string;
+  title: string;
+  contactId?: string | null;
+  pipelineId?: string;
+  stageId?: string;
+  value?: string;
+  currency?: string;
+  status?: "open" | "won" | "lost";
+  closeDate?: string | null;
+  ownerId?: string | null;
+};
+export type PatchedDealRequest = {
+  id?: string;
+  title?: string;
+  contactId?: string | null;
+  pipelineId?: string;
+  stageId?: string;
+  value?: string;
+  currency?: string;
+  status?: "open" | "won" | "lost";
+  closeDate?: string | null;
+  ownerId?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type Health = {
+  status: string;
+};
+export type Money = {
+  amount: string;
+  currency: string;
+};
+export type OpenDeals = {
+  count: number;
+  totals: Money[];
+};
+export type Task = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  description: string;
+  dueAt: string | null;
+  done: boolean;
+  completedAt: string | null;
+  contactId: string | null;
+  contactName: string | null;
+  dealId: string | null;
+  dealTitle: string | null;
+  assigneeId: string | null;
+};
+export type Home = {
+  hotLeads: Contact[] | null;
+  openDeals: OpenDeals | null;
+  todayTasks: Task[] | null;
+  dueTaskCount: number | null;
+};
+export type PatchedUserRequest = {
+  displayName?: string;
+  language?: "en" | "es";
+  lastOrgId?: string | null;
+};
+export type Organization = {
+  id: string;
+  name: string;
+  plan: string;
+  subscriptionStatus: "active" | "past_due" | "inactive";
+  hosting: "cloud" | "self";
+  locale: "en" | "es";
+  country: string;
+  currency: string;
+  timeZone: string;
+  brandColor: string;
+  address: string;
+  createdAt: string;
+};
+export type Membership = {
+  id: string;
+  organization: Organization;
+  role: "owner" | "admin" | "member" | "educator" | "client" | "learner";
+};
+export type MembershipList = {
+  results: Membership[];
+  nextCursor: string | null;
+};
+export type Member = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  userId: string;
+  email: string;
+  displayName: string;
+  role: "owner" | "admin" | "member" | "educator" | "client" | "learner";
+  status: "invited" | "active" | "removed";
+};
+export type PaginatedMemberList = {
+  results: Member[];
+  nextCursor: string | null;
+};
+export type Note = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  contactId: string;
+  authorId: string | null;
+  body: string;
+};
+export type PaginatedNoteList = {
+  results: Note[];
+  nextCursor: string | null;
+};
+export type NoteRequest = {
+  id?: string;
+  contactId: string;
+  body: string;
+};
+export type PatchedNoteRequest = {
+  id?: string;
+  contactId?: string;
+  body?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type Stage = {
+  id: string;
+  name: string;
+  order: number;
+  probability: number;
+  kind: "open" | "won" | "lost";
+};
+export type Pipeline = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  stages: Stage[];
+};
+export type PaginatedPipelineList = {
+  results: Pipeline[];
+  nextCursor: string | null;
+};
+export type StageRequest = {
+  id?: string;
+  name: string;
+  probability?: number;
+  kind?: "open" | "won" | "lost";
+};
+export type PipelineRequest = {
+  id?: string;
+  name: string;
+  stages?: StageRequest[];
+};
+export type PatchedPipelineRequest = {
+  id?: string;
+  name?: string;
+  stages?: StageRequest[];
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type BoardStage = {
+  id: string;
+  name: string;
+  order: number;
+  probability: number;
+  kind: "open" | "won" | "lost";
+  count: number;
+  totals: Money[];
+  deals: Deal[];
+  nextCursor: string | null;
+};
+export type Board = {
+  id: string;
+  name: string;
+  stages: BoardStage[];
+};
+export type Tag = {
+  id: string;
+  name: string;
+};
+export type PaginatedTagList = {
+  results: Tag[];
+  nextCursor: string | null;
+};
+export type PaginatedTaskList = {
+  results: Task[];
+  nextCursor: string | null;
+};
+export type TaskRequest = {
+  id?: string;
+  title: string;
+  description?: string;
+  dueAt?: string | null;
+  done?: boolean;
+  contactId?: string | null;
+  dealId?: string | null;
+  assigneeId?: string | null;
+};
+export type PatchedTaskRequest = {
+  id?: string;
+  title?: string;
+  description?: string;
+  dueAt?: string | null;
+  done?: boolean;
+  contactId?: string | null;
+  dealId?: string | null;
+  assigneeId?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export const {
+  useAuthGoogleCreateMutation,
+  useAuthLogoutCreateMutation,
+  useAuthMagicCreateMutation,
+  useAuthMagicVerifyCreateMutation,
+  useAuthOptionsRetrieveQuery,
+  useAuthRenewCreateMutation,
+  useContactsListQuery,
+  useContactsCreateMutation,
+  useContactsTimelineListQuery,
+  useContactsRetrieveQuery,
+  useContactsPartialUpdateMutation,
+  useContactsDestroyMutation,
+  useContactsRestoreCreateMutation,
+  useContactsCountRetrieveQuery,
+  useDealsListQuery,
+  useDealsCreateMutation,
+  useDealsRetrieveQuery,
+  useDealsPartialUpdateMutation,
+  useDealsDestroyMutation,
+  useDealsRestoreCreateMutation,
+  useHealthRetrieveQuery,
+  useHomeRetrieveQuery,
+  useMeRetrieveQuery,
+  useMePartialUpdateMutation,
+  useMeMembershipsRetrieveQuery,
+  useMembersListQuery,
+  useMembersRetrieveQuery,
+  useNotesListQuery,
+  useNotesCreateMutation,
+  useNotesRetrieveQuery,
+  useNotesPartialUpdateMutation,
+  useNotesDestroyMutation,
+  useOrganizationRetrieveQuery,
+  usePipelinesListQuery,
+  usePipelinesCreateMutation,
+  usePipelinesRetrieveQuery,
+  usePipelinesPartialUpdateMutation,
+  usePipelinesDestroyMutation,
+  usePipelinesBoardRetrieveQuery,
+  useReadyRetrieveQuery,
+  useTagsListQuery,
+  useTasksListQuery,
+  useTasksCreateMutation,
+  useTasksRetrieveQuery,
+  useTasksPartialUpdateMutation,
+  useTasksDestroyMutation,
+  useTasksRestoreCreateMutation,
+} = injectedRtkApi;
