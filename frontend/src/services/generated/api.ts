@@ -8,6 +8,7 @@ export const addTagTypes = [
   "me",
   "members",
   "notes",
+  "notifications",
   "organization",
   "pipelines",
   "ready",
@@ -326,6 +327,53 @@ const injectedRtkApi = api
           invalidatesTags: ["notes"],
         },
       ),
+      notificationsList: build.query<
+        NotificationsListApiResponse,
+        NotificationsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            unread: queryArg.unread,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      notificationsRetrieve: build.query<
+        NotificationsRetrieveApiResponse,
+        NotificationsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/notifications/${queryArg.id}` }),
+        providesTags: ["notifications"],
+      }),
+      notificationsReadCreate: build.mutation<
+        NotificationsReadCreateApiResponse,
+        NotificationsReadCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${queryArg.id}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      notificationsReadAllCreate: build.mutation<
+        NotificationsReadAllCreateApiResponse,
+        NotificationsReadAllCreateApiArg
+      >({
+        query: () => ({ url: `/notifications/read-all`, method: "POST" }),
+        invalidatesTags: ["notifications"],
+      }),
+      notificationsUnreadCountRetrieve: build.query<
+        NotificationsUnreadCountRetrieveApiResponse,
+        NotificationsUnreadCountRetrieveApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["notifications"],
+      }),
       organizationRetrieve: build.query<
         OrganizationRetrieveApiResponse,
         OrganizationRetrieveApiArg
@@ -634,6 +682,29 @@ export type NotesDestroyApiResponse = unknown;
 export type NotesDestroyApiArg = {
   id: string;
 };
+export type NotificationsListApiResponse =
+  /** status 200  */ PaginatedNotificationList;
+export type NotificationsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  unread?: boolean;
+};
+export type NotificationsRetrieveApiResponse = /** status 200  */ Notification;
+export type NotificationsRetrieveApiArg = {
+  id: string;
+};
+export type NotificationsReadCreateApiResponse =
+  /** status 200  */ Notification;
+export type NotificationsReadCreateApiArg = {
+  id: string;
+};
+export type NotificationsReadAllCreateApiResponse = unknown;
+export type NotificationsReadAllCreateApiArg = void;
+export type NotificationsUnreadCountRetrieveApiResponse =
+  /** status 200  */ Count;
+export type NotificationsUnreadCountRetrieveApiArg = void;
 export type OrganizationRetrieveApiResponse = /** status 200  */ Organization;
 export type OrganizationRetrieveApiArg = void;
 export type PipelinesListApiResponse = /** status 200  */ PaginatedPipelineList;
@@ -989,6 +1060,21 @@ export type PatchedNoteRequest = {
     [key: string]: unknown;
   };
 };
+export type Notification = {
+  id: string;
+  kind: string;
+  title: string;
+  body: string;
+  actorName: string | null;
+  resource: string;
+  recordId: string | null;
+  readAt: string | null;
+  createdAt: string;
+};
+export type PaginatedNotificationList = {
+  results: Notification[];
+  nextCursor: string | null;
+};
 export type Stage = {
   id: string;
   name: string;
@@ -1113,6 +1199,11 @@ export const {
   useNotesRetrieveQuery,
   useNotesPartialUpdateMutation,
   useNotesDestroyMutation,
+  useNotificationsListQuery,
+  useNotificationsRetrieveQuery,
+  useNotificationsReadCreateMutation,
+  useNotificationsReadAllCreateMutation,
+  useNotificationsUnreadCountRetrieveQuery,
   useOrganizationRetrieveQuery,
   usePipelinesListQuery,
   usePipelinesCreateMutation,

@@ -1,0 +1,64 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from django.utils import timezone
+
+from onefold.accounts.models import MemberStatus
+from onefold.core.actors import Role
+from onefold.notifications.services import notify_member
+from onefold.notifications.tasks import email_unread_notifications
+from tests.support import create_member, get_results, run_as_new_process, sign_in
+
+
+@pytest.fixture
+def colleague(organization):
+    return create_member(Role.MEMBER)
+
+
+def run_email_task_after(minute_count):
+    with (
+        time_machine.travel(timezone.now() + timedelta(minutes=minute_count)),
+        run_as_new_process(),
+    ):
+        email_unread_notifications()
+
+
+def test_only_the_recipient_lists_a_notification(api, actor, colleague):
+    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+    assert get_results(sign_in(colleague), "/notifications", field="title") == ["Mentioned you"]
+    assert get_results(api, "/notifications") == []
+
+
+def test_actor_is_not_notified_of_their_own_action(actor):
+    assert notify_member(actor, actor.user_id, "mention", "Mentioned you") is None
+
+
+def test_removed_member_is_not_notified(actor):
+    member = create_member(Role.MEMBER, status=MemberStatus.REMOVED)
+    assert notify_member(actor, member.user_id, "mention", "Mentioned you") is None
+
+
+def test_read_all_clears_the_unread_count(actor, colleague):
+    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+    client = sign_in(colleague)
+    assert client.get("/notifications/unread-count").json() == {"count": 1}
+    client.post("/notifications/read-all")
+    assert client.get("/notifications/unread-count").json() == {"count": 0}
+
+
+def test_unread_notifications_are_emailed_once_in_one_digest(actor, colleague, mailoutbox):
+    notify_member(actor, colleague.user_id, "mention", "First")
+    notify_member(actor, colleague.user_id, "mention", "Second")
+    for minute_count in (5, 16, 40):
+        run_email_task_after(minute_count)
+    assert [(mail.to, mail.subject) for mail in mailoutbox] == [
+        ([colleague.user.email], "2 unread notifications")
+    ]
+
+
+def test_read_notification_is_not_emailed(actor, colleague, mailoutbox):
+    notification = notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+    sign_in(colleague).post(f"/notifications/{notification.id}/read")
+    run_email_task_after(16)
+    assert mailoutbox == []
