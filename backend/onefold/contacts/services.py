@@ -13,6 +13,7 @@ from onefold.core.actors import Actor
 from onefold.core.events import build_event, record_event, save_events
 from onefold.core.realtime import publish_change
 from onefold.core.text import to_camel_case
+from onefold.notifications.assignments import notify_assignee
 
 
 def prepare_contact(contact: Contact) -> None:
@@ -54,6 +55,7 @@ def insert_contacts(actor: Actor, contacts: Sequence[Contact]) -> None:
 def create_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     contact = build_contact(actor, values)
     insert_contacts(actor, [contact])
+    notify_assignee(actor, contact.owner_id, contact, contact.display_name, contact.id)
     return contact
 
 
@@ -66,6 +68,8 @@ def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> No
         return
     prepare_contact(contact)
     contact.save()
+    if {"owner", "owner_id"} & set(changed_names):
+        notify_assignee(actor, contact.owner_id, contact, contact.display_name, contact.id)
     added_tags = [name for name in contact.tags if name not in previous_tags]
     if added_tags:
         register_tags([contact])

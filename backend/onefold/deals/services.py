@@ -13,6 +13,7 @@ from onefold.core.actors import Actor
 from onefold.core.events import record_event
 from onefold.core.money import round_money
 from onefold.deals.models import Deal, DealStatus, Pipeline, Stage
+from onefold.notifications.assignments import notify_assignee
 
 
 def choose_stage(values: dict[str, Any], deal: Deal | None = None) -> Stage | None:
@@ -80,6 +81,7 @@ def create_deal(actor: Actor, values: dict[str, Any]) -> Deal:
     deal.value = round_money(Decimal(deal.value), deal.currency)
     deal.save()
     record_deal_event(actor, "created", deal)
+    notify_assignee(actor, deal.owner_id, deal, deal.title, deal.contact_id)
     update_contact_facts(deal.contact_id)
     return deal
 
@@ -93,6 +95,8 @@ def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
         return
     deal.value = round_money(deal.value, deal.currency)
     deal.save()
+    if {"owner", "owner_id"} & set(changed_names):
+        notify_assignee(actor, deal.owner_id, deal, deal.title, deal.contact_id)
     if "stage" in changed_names:
         record_deal_event(actor, "moved" if deal.status == DealStatus.OPEN else deal.status, deal)
     if set(changed_names) - {"stage", "pipeline_id", "status", "stage_entered_at"}:

@@ -6,6 +6,7 @@ from django.utils import timezone
 from onefold.contacts.services import record_activity
 from onefold.core.actors import Actor
 from onefold.core.events import record_event
+from onefold.notifications.assignments import notify_assignee
 from onefold.tasks.models import Task
 
 
@@ -19,6 +20,7 @@ def create_task(actor: Actor, values: dict[str, Any]) -> Task:
     task.completed_at = timezone.now() if task.done else None
     task.save()
     record_event(actor, "created", task, task.contact_id, title=task.title)
+    notify_assignee(actor, task.assignee_id, task, task.title, task.contact_id)
     return task
 
 
@@ -35,5 +37,7 @@ def update_task(actor: Actor, task: Task, values: dict[str, Any]) -> None:
         verb = "completed" if task.done else "reopened"
         record_event(actor, verb, task, task.contact_id, title=task.title)
         record_activity(task.contact_id)
+    if {"assignee", "assignee_id"} & set(changed_names):
+        notify_assignee(actor, task.assignee_id, task, task.title, task.contact_id)
     if changed_names != ["done"]:
         record_event(actor, "updated", task, fields=changed_names)
