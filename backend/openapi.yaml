@@ -631,6 +631,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /files:
+    post:
+      operationId: files_create
+      description: Store a file of up to 200 MB. A file that no record links is deleted
+        after 30 days.
+      tags:
+      - files
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/File'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /files/{id}:
+    get:
+      operationId: files_retrieve
+      description: Return a new download URL, to the file's uploader or to an admin.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/File'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: health_retrieve
@@ -1980,6 +2038,41 @@ components:
         currentValues:
           type: object
           additionalProperties: true
+    File:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        name:
+          type: string
+        contentType:
+          type: string
+        sizeBytes:
+          type: integer
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - contentType
+      - createdAt
+      - height
+      - id
+      - name
+      - sizeBytes
+      - url
+      - width
     GoogleClientIds:
       type: object
       properties:
@@ -2942,6 +3035,18 @@ components:
       - recordId
       - resource
       - type
+    UploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        isImage:
+          type: boolean
+          default: false
+          description: Scale the image down and remove its metadata.
+      required:
+      - file
     User:
       type: object
       description: Serializes model instances. Use it for responses with nested or

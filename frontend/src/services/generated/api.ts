@@ -3,6 +3,7 @@ export const addTagTypes = [
   "auth",
   "contacts",
   "deals",
+  "files",
   "health",
   "home",
   "me",
@@ -229,6 +230,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["deals"],
       }),
+      filesCreate: build.mutation<FilesCreateApiResponse, FilesCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/files`,
+          method: "POST",
+          body: queryArg.uploadRequest,
+        }),
+        invalidatesTags: ["files"],
+      }),
+      filesRetrieve: build.query<FilesRetrieveApiResponse, FilesRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/files/${queryArg.id}` }),
+          providesTags: ["files"],
+        },
+      ),
       healthRetrieve: build.query<
         HealthRetrieveApiResponse,
         HealthRetrieveApiArg
@@ -634,6 +649,14 @@ export type DealsRestoreCreateApiResponse = /** status 200  */ Deal;
 export type DealsRestoreCreateApiArg = {
   id: string;
 };
+export type FilesCreateApiResponse = /** status 201  */ File;
+export type FilesCreateApiArg = {
+  uploadRequest: UploadRequest;
+};
+export type FilesRetrieveApiResponse = /** status 200  */ File;
+export type FilesRetrieveApiArg = {
+  id: string;
+};
 export type HealthRetrieveApiResponse = /** status 200  */ Health;
 export type HealthRetrieveApiArg = void;
 export type HomeRetrieveApiResponse = /** status 200  */ Home;
@@ -957,6 +980,21 @@ export type PatchedDealRequest = {
     [key: string]: unknown;
   };
 };
+export type File = {
+  id: string;
+  url: string;
+  name: string;
+  contentType: string;
+  sizeBytes: number;
+  width: number | null;
+  height: number | null;
+  createdAt: string;
+};
+export type UploadRequest = {
+  file: Blob;
+  /** Scale the image down and remove its metadata. */
+  isImage?: boolean;
+};
 export type Health = {
   status: string;
 };
@@ -1187,6 +1225,8 @@ export const {
   useDealsPartialUpdateMutation,
   useDealsDestroyMutation,
   useDealsRestoreCreateMutation,
+  useFilesCreateMutation,
+  useFilesRetrieveQuery,
   useHealthRetrieveQuery,
   useHomeRetrieveQuery,
   useMeRetrieveQuery,

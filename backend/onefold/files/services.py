@@ -1,0 +1,87 @@
+import mimetypes
+import re
+import unicodedata
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import PurePosixPath
+from tempfile import TemporaryFile
+from typing import IO
+from uuid import uuid4
+
+from django.core.files.base import ContentFile, File
+from django.db.models import QuerySet
+
+from onefold.core.actors import ADMIN_ROLES, Actor
+from onefold.files.models import MAX_NAME_LENGTH, StoredFile
+from onefold.providers.models import Bucket
+from onefold.providers.storage import read_object, save_object
+
+UNKNOWN_CONTENT_TYPE = "application/octet-stream"
+CONTENT_TYPE_PATTERN = re.compile(r"[a-z0-9.+-]{1,60}/[a-z0-9.+-]{1,120}")
+# Control characters, and the direction overrides that disguise an extension.
+HIDDEN_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
+
+
+def clean_file_name(name: str) -> str:
+    name = HIDDEN_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", name))
+    path = PurePosixPath(name.replace("\\", "/").rpartition("/")[2].strip(" .") or "file")
+    extension = path.suffix[:20]
+    return path.stem[: MAX_NAME_LENGTH - len(extension)] + extension
+
+
+def choose_content_type(name: str, declared_type: str) -> str:
+    declared_type = declared_type.partition(";")[0].strip().lower()
+    if declared_type != UNKNOWN_CONTENT_TYPE and CONTENT_TYPE_PATTERN.fullmatch(declared_type):
+        return declared_type
+    return mimetypes.guess_type(name)[0] or UNKNOWN_CONTENT_TYPE
+
+
+def write_content(stored_file: StoredFile, content: bytes | IO[bytes]) -> None:
+    """Write `content` to the organization's storage. The caller then saves `stored_file`."""
+    if isinstance(content, bytes):
+        content = ContentFile(content)
+    source = content if isinstance(content, File) else File(content)
+    stored_file.size_bytes = source.size
+    stored_file.key = f"{stored_file.organization_id}/{uuid4().hex}"
+    stored_file.bucket = Bucket.objects.filter(
+        organization_id=stored_file.organization_id, providers__isnull=False
+    ).first()
+    save_object(stored_file.bucket, stored_file.key, source)
+
+
+def store_file(
+    actor: Actor, name: str, content: bytes | IO[bytes], content_type: str = ""
+) -> StoredFile:
+    """Store bytes or a seekable binary file. Raises ProviderError if the bucket fails."""
+    name = clean_file_name(name)
+    stored_file = StoredFile(
+        name=name, content_type=choose_content_type(name, content_type), uploader_id=actor.user_id
+    )
+    write_content(stored_file, content)
+    stored_file.save()
+    return stored_file
+
+
+def iterate_content(stored_file: StoredFile) -> Iterator[bytes]:
+    """Return the content in chunks. Raises FileNotFoundError or ProviderError."""
+    return read_object(stored_file.bucket, stored_file.key, 0, stored_file.size_bytes)
+
+
+def read_content(stored_file: StoredFile) -> bytes:
+    return b"".join(iterate_content(stored_file))
+
+
+@contextmanager
+def open_file(stored_file: StoredFile) -> Iterator[IO[bytes]]:
+    """Yield a seekable temporary copy of the content."""
+    with TemporaryFile() as copy:
+        copy.writelines(iterate_content(stored_file))
+        copy.seek(0)
+        yield copy
+
+
+def list_accessible_files(actor: Actor) -> QuerySet[StoredFile]:
+    """The default rule. A module that links a file grants further access by issuing its URL."""
+    if actor.role in ADMIN_ROLES:
+        return StoredFile.objects.all()
+    return StoredFile.objects.filter(uploader_id=actor.user_id, uploader__isnull=False)

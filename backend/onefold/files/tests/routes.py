@@ -1,0 +1,8 @@
+from onefold.core.actors import ALL_ROLES
+from onefold.files.tests.factories import StoredFileFactory
+from tests.route_table import Route
+
+ROUTES = [
+    Route("POST", "/files", ALL_ROLES),
+    Route("GET", "/files/{}", ALL_ROLES, StoredFileFactory),
+]

@@ -1,0 +1,65 @@
+from uuid import UUID
+
+from django.utils.translation import gettext as _
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers, status
+from rest_framework.generics import get_object_or_404
+from rest_framework.parsers import MultiPartParser
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from onefold.core.actors import ALL_ROLES
+from onefold.core.errors import RequestTooLarge
+from onefold.core.serializers import Serializer
+from onefold.core.views import TenantView
+from onefold.files import images
+from onefold.files.fields import FileSerializer
+from onefold.files.models import MAX_FILE_BYTES
+from onefold.files.services import list_accessible_files, store_file
+
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+
+class UploadSerializer(Serializer):
+    file = serializers.FileField()
+    is_image = serializers.BooleanField(
+        default=False, help_text="Scale the image down and remove its metadata."
+    )
+
+
+def check_upload_size(size_bytes: int) -> None:
+    if size_bytes > MAX_FILE_BYTES:
+        raise RequestTooLarge(_("Choose a file smaller than 200 MB."))
+
+
+class UploadView(TenantView):
+    roles = ALL_ROLES
+    parser_classes = (MultiPartParser,)
+    has_atomic_writes = False
+
+    @extend_schema(request=UploadSerializer, responses={201: FileSerializer})
+    def post(self, request: Request) -> Response:
+        """Store a file of up to 200 MB. A file that no record links is deleted after 30 days."""
+        content_length = request.headers.get("Content-Length", "")
+        if content_length.isdecimal():
+            check_upload_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)
+        values = self.validate_body(UploadSerializer)
+        upload = values["file"]
+        check_upload_size(upload.size)
+        if values["is_image"]:
+            images.check_image_size(upload.size, "file")
+            image = images.encode_image(upload, images.DEFAULT_MAX_SIDE)
+            stored_file = images.store_image(self.actor, upload.name, image)
+        else:
+            stored_file = store_file(self.actor, upload.name, upload, upload.content_type)
+        return Response(FileSerializer(stored_file).data, status.HTTP_201_CREATED)
+
+
+class FileView(TenantView):
+    roles = ALL_ROLES
+
+    @extend_schema(responses=FileSerializer)
+    def get(self, request: Request, pk: UUID) -> Response:
+        """Return a new download URL, to the file's uploader or to an admin."""
+        stored_file = get_object_or_404(list_accessible_files(self.actor), pk=pk)
+        return Response(FileSerializer(stored_file).data)
