@@ -689,6 +689,274 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /forms:
+    get:
+      operationId: forms_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          - name
+          - -name
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFormList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: forms_create
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /forms/{id}/submissions:
+    get:
+      operationId: forms_submissions_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSubmissionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /forms/{id}:
+    get:
+      operationId: forms_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: forms_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFormRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: forms_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /forms/{id}/csv:
+    get:
+      operationId: forms_csv_retrieve
+      description: Download every submission of the form.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /forms/{id}/restore:
+    post:
+      operationId: forms_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Form'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: health_retrieve
@@ -1382,6 +1650,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /public/forms/{id}/submissions:
+    post:
+      operationId: public_forms_submissions_create
+      description: Submit a form. `values` maps each field's key to its answer. Other
+        keys are ignored.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnswersRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubmissionReceipt'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ready:
     get:
       operationId: ready_retrieve
@@ -1394,6 +1695,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /submissions/{id}:
+    get:
+      operationId: submissions_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - submissions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: submissions_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - submissions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1663,6 +2015,21 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AnswersRequest:
+      type: object
+      properties:
+        values:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: boolean
+            - type: array
+              items:
+                type: string
+            nullable: true
+      required:
+      - values
     Board:
       type: object
       properties:
@@ -2073,6 +2440,235 @@ components:
       - sizeBytes
       - url
       - width
+    Form:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 1000
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormField'
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+          maxItems: 50
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        submitLabel:
+          type: string
+          maxLength: 40
+        successMessage:
+          type: string
+          maxLength: 1000
+        redirectUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        publicUrl:
+          type: string
+        embedCode:
+          type: string
+        submissionCount:
+          type: integer
+      required:
+      - createdAt
+      - description
+      - embedCode
+      - fields
+      - id
+      - name
+      - orgId
+      - ownerId
+      - publicUrl
+      - redirectUrl
+      - submissionCount
+      - submitLabel
+      - successMessage
+      - tags
+      - updatedAt
+    FormField:
+      type: object
+      properties:
+        key:
+          type: string
+          maxLength: 60
+          pattern: ^[A-Za-z][A-Za-z0-9_-]*$
+        label:
+          type: string
+          maxLength: 300
+        type:
+          enum:
+          - text
+          - long_text
+          - email
+          - phone
+          - number
+          - date
+          - choice
+          - multiple_choice
+          - consent
+          type: string
+          x-spec-enum-id: 799ce58ea69595ee
+        required:
+          type: boolean
+          default: false
+        options:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 30
+        contactField:
+          enum:
+          - ''
+          - fullName
+          - firstName
+          - lastName
+          - email
+          - phone
+          - company
+          - jobTitle
+          - address
+          - website
+          - emailSubscribed
+          - smsSubscribed
+          type: string
+          x-spec-enum-id: 51d7892a7d1b6c96
+          description: The contact field that the answer fills. Defaults to the one
+            named like `key`.
+      required:
+      - contactField
+      - key
+      - label
+      - options
+      - required
+      - type
+    FormFieldRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[A-Za-z][A-Za-z0-9_-]*$
+        label:
+          type: string
+          minLength: 1
+          maxLength: 300
+        type:
+          enum:
+          - text
+          - long_text
+          - email
+          - phone
+          - number
+          - date
+          - choice
+          - multiple_choice
+          - consent
+          type: string
+          x-spec-enum-id: 799ce58ea69595ee
+        required:
+          type: boolean
+          default: false
+        options:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 30
+        contactField:
+          enum:
+          - ''
+          - fullName
+          - firstName
+          - lastName
+          - email
+          - phone
+          - company
+          - jobTitle
+          - address
+          - website
+          - emailSubscribed
+          - smsSubscribed
+          type: string
+          x-spec-enum-id: 51d7892a7d1b6c96
+          description: The contact field that the answer fills. Defaults to the one
+            named like `key`.
+      required:
+      - key
+      - label
+      - type
+    FormRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 1000
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormFieldRequest'
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+          maxItems: 50
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        submitLabel:
+          type: string
+          maxLength: 40
+        successMessage:
+          type: string
+          maxLength: 1000
+        redirectUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+      required:
+      - name
     GoogleClientIds:
       type: object
       properties:
@@ -2455,6 +3051,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedFormList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Form'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -2504,6 +3113,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Pipeline'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedSubmissionList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Submission'
         nextCursor:
           type: string
           nullable: true
@@ -2654,6 +3276,53 @@ components:
           type: string
           format: uuid
           nullable: true
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedFormRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 1000
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormFieldRequest'
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+          maxItems: 50
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        submitLabel:
+          type: string
+          maxLength: 40
+        successMessage:
+          type: string
+          maxLength: 1000
+        redirectUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
         baseValues:
           type: object
           additionalProperties: true
@@ -2883,6 +3552,98 @@ components:
           x-spec-enum-id: cff6b92b8ff4f9a6
       required:
       - name
+    Submission:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        formId:
+          type: string
+          format: uuid
+        formName:
+          type: string
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          nullable: true
+        values:
+          type: object
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: boolean
+            - type: array
+              items:
+                type: string
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/SubmittedField'
+        pageTitle:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - contactId
+      - contactName
+      - createdAt
+      - fields
+      - formId
+      - formName
+      - id
+      - pageTitle
+      - values
+    SubmissionReceipt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        successMessage:
+          type: string
+        redirectUrl:
+          type: string
+      required:
+      - id
+      - redirectUrl
+      - successMessage
+    SubmittedField:
+      type: object
+      properties:
+        key:
+          type: string
+          maxLength: 60
+          pattern: ^[A-Za-z][A-Za-z0-9_-]*$
+        label:
+          type: string
+          maxLength: 300
+        type:
+          enum:
+          - text
+          - long_text
+          - email
+          - phone
+          - number
+          - date
+          - choice
+          - multiple_choice
+          - consent
+          type: string
+          x-spec-enum-id: 799ce58ea69595ee
+      required:
+      - key
+      - label
+      - type
     Tag:
       type: object
       description: |-

@@ -4,6 +4,7 @@ export const addTagTypes = [
   "contacts",
   "deals",
   "files",
+  "forms",
   "health",
   "home",
   "me",
@@ -12,7 +13,9 @@ export const addTagTypes = [
   "notifications",
   "organization",
   "pipelines",
+  "public",
   "ready",
+  "submissions",
   "tags",
   "tasks",
 ] as const;
@@ -244,6 +247,84 @@ const injectedRtkApi = api
           providesTags: ["files"],
         },
       ),
+      formsList: build.query<FormsListApiResponse, FormsListApiArg>({
+        query: (queryArg) => ({
+          url: `/forms`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["forms"],
+      }),
+      formsCreate: build.mutation<FormsCreateApiResponse, FormsCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/forms`,
+          method: "POST",
+          body: queryArg.formRequest,
+        }),
+        invalidatesTags: ["forms"],
+      }),
+      formsSubmissionsList: build.query<
+        FormsSubmissionsListApiResponse,
+        FormsSubmissionsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/forms/${queryArg.id}/submissions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["forms"],
+      }),
+      formsRetrieve: build.query<FormsRetrieveApiResponse, FormsRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/forms/${queryArg.id}` }),
+          providesTags: ["forms"],
+        },
+      ),
+      formsPartialUpdate: build.mutation<
+        FormsPartialUpdateApiResponse,
+        FormsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/forms/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedFormRequest,
+        }),
+        invalidatesTags: ["forms"],
+      }),
+      formsDestroy: build.mutation<FormsDestroyApiResponse, FormsDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/forms/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["forms"],
+        },
+      ),
+      formsCsvRetrieve: build.query<
+        FormsCsvRetrieveApiResponse,
+        FormsCsvRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/forms/${queryArg.id}/csv` }),
+        providesTags: ["forms"],
+      }),
+      formsRestoreCreate: build.mutation<
+        FormsRestoreCreateApiResponse,
+        FormsRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/forms/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["forms"],
+      }),
       healthRetrieve: build.query<
         HealthRetrieveApiResponse,
         HealthRetrieveApiArg
@@ -461,12 +542,40 @@ const injectedRtkApi = api
         }),
         providesTags: ["pipelines"],
       }),
+      publicFormsSubmissionsCreate: build.mutation<
+        PublicFormsSubmissionsCreateApiResponse,
+        PublicFormsSubmissionsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/forms/${queryArg.id}/submissions`,
+          method: "POST",
+          body: queryArg.answersRequest,
+        }),
+        invalidatesTags: ["public"],
+      }),
       readyRetrieve: build.query<ReadyRetrieveApiResponse, ReadyRetrieveApiArg>(
         {
           query: () => ({ url: `/ready` }),
           providesTags: ["ready"],
         },
       ),
+      submissionsRetrieve: build.query<
+        SubmissionsRetrieveApiResponse,
+        SubmissionsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/submissions/${queryArg.id}` }),
+        providesTags: ["submissions"],
+      }),
+      submissionsDestroy: build.mutation<
+        SubmissionsDestroyApiResponse,
+        SubmissionsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/submissions/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["submissions"],
+      }),
       tagsList: build.query<TagsListApiResponse, TagsListApiArg>({
         query: (queryArg) => ({
           url: `/tags`,
@@ -657,6 +766,47 @@ export type FilesRetrieveApiResponse = /** status 200  */ File;
 export type FilesRetrieveApiArg = {
   id: string;
 };
+export type FormsListApiResponse = /** status 200  */ PaginatedFormList;
+export type FormsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt" | "name" | "-name";
+  search?: string;
+};
+export type FormsCreateApiResponse = /** status 201  */ Form;
+export type FormsCreateApiArg = {
+  formRequest: FormRequest;
+};
+export type FormsSubmissionsListApiResponse =
+  /** status 200  */ PaginatedSubmissionList;
+export type FormsSubmissionsListApiArg = {
+  cursor?: string;
+  id: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type FormsRetrieveApiResponse = /** status 200  */ Form;
+export type FormsRetrieveApiArg = {
+  id: string;
+};
+export type FormsPartialUpdateApiResponse = /** status 200  */ Form;
+export type FormsPartialUpdateApiArg = {
+  id: string;
+  patchedFormRequest: PatchedFormRequest;
+};
+export type FormsDestroyApiResponse = unknown;
+export type FormsDestroyApiArg = {
+  id: string;
+};
+export type FormsCsvRetrieveApiResponse = /** status 200  */ string;
+export type FormsCsvRetrieveApiArg = {
+  id: string;
+};
+export type FormsRestoreCreateApiResponse = /** status 200  */ Form;
+export type FormsRestoreCreateApiArg = {
+  id: string;
+};
 export type HealthRetrieveApiResponse = /** status 200  */ Health;
 export type HealthRetrieveApiArg = void;
 export type HomeRetrieveApiResponse = /** status 200  */ Home;
@@ -759,8 +909,22 @@ export type PipelinesBoardRetrieveApiArg = {
   id: string;
   ownerId?: string;
 };
+export type PublicFormsSubmissionsCreateApiResponse =
+  /** status 201  */ SubmissionReceipt;
+export type PublicFormsSubmissionsCreateApiArg = {
+  id: string;
+  answersRequest: AnswersRequest;
+};
 export type ReadyRetrieveApiResponse = /** status 200  */ Health;
 export type ReadyRetrieveApiArg = void;
+export type SubmissionsRetrieveApiResponse = /** status 200  */ Submission;
+export type SubmissionsRetrieveApiArg = {
+  id: string;
+};
+export type SubmissionsDestroyApiResponse = unknown;
+export type SubmissionsDestroyApiArg = {
+  id: string;
+};
 export type TagsListApiResponse = /** status 200  */ PaginatedTagList;
 export type TagsListApiArg = {
   cursor?: string;
@@ -995,6 +1159,144 @@ export type UploadRequest = {
   /** Scale the image down and remove its metadata. */
   isImage?: boolean;
 };
+export type FormField = {
+  key: string;
+  label: string;
+  type:
+    | "text"
+    | "long_text"
+    | "email"
+    | "phone"
+    | "number"
+    | "date"
+    | "choice"
+    | "multiple_choice"
+    | "consent";
+  required: boolean;
+  options: string[];
+  /** The contact field that the answer fills. Defaults to the one named like `key`. */
+  contactField:
+    | ""
+    | "fullName"
+    | "firstName"
+    | "lastName"
+    | "email"
+    | "phone"
+    | "company"
+    | "jobTitle"
+    | "address"
+    | "website"
+    | "emailSubscribed"
+    | "smsSubscribed";
+};
+export type Form = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  description: string;
+  fields: FormField[];
+  tags: string[];
+  ownerId: string | null;
+  submitLabel: string;
+  successMessage: string;
+  redirectUrl: string;
+  publicUrl: string;
+  embedCode: string;
+  submissionCount: number;
+};
+export type PaginatedFormList = {
+  results: Form[];
+  nextCursor: string | null;
+};
+export type FormFieldRequest = {
+  key: string;
+  label: string;
+  type:
+    | "text"
+    | "long_text"
+    | "email"
+    | "phone"
+    | "number"
+    | "date"
+    | "choice"
+    | "multiple_choice"
+    | "consent";
+  required?: boolean;
+  options?: string[];
+  /** The contact field that the answer fills. Defaults to the one named like `key`. */
+  contactField?:
+    | ""
+    | "fullName"
+    | "firstName"
+    | "lastName"
+    | "email"
+    | "phone"
+    | "company"
+    | "jobTitle"
+    | "address"
+    | "website"
+    | "emailSubscribed"
+    | "smsSubscribed";
+};
+export type FormRequest = {
+  id?: string;
+  name: string;
+  description?: string;
+  fields?: FormFieldRequest[];
+  tags?: string[];
+  ownerId?: string | null;
+  submitLabel?: string;
+  successMessage?: string;
+  redirectUrl?: string;
+};
+export type SubmittedField = {
+  key: string;
+  label: string;
+  type:
+    | "text"
+    | "long_text"
+    | "email"
+    | "phone"
+    | "number"
+    | "date"
+    | "choice"
+    | "multiple_choice"
+    | "consent";
+};
+export type Submission = {
+  id: string;
+  formId: string;
+  formName: string;
+  contactId: string | null;
+  contactName: string | null;
+  values: {
+    [key: string]: string | boolean | string[];
+  };
+  fields: SubmittedField[];
+  pageTitle: string;
+  createdAt: string;
+};
+export type PaginatedSubmissionList = {
+  results: Submission[];
+  nextCursor: string | null;
+};
+export type PatchedFormRequest = {
+  id?: string;
+  name?: string;
+  description?: string;
+  fields?: FormFieldRequest[];
+  tags?: string[];
+  ownerId?: string | null;
+  submitLabel?: string;
+  successMessage?: string;
+  redirectUrl?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
 export type Health = {
   status: string;
 };
@@ -1168,6 +1470,17 @@ export type Board = {
   name: string;
   stages: BoardStage[];
 };
+export type SubmissionReceipt = {
+  id: string;
+  successMessage: string;
+  redirectUrl: string;
+};
+export type AnswersRequest = {
+  values: {
+    [key: string]:
+      ((string | null) | (boolean | null) | (string[] | null)) | null;
+  };
+};
 export type Tag = {
   id: string;
   name: string;
@@ -1227,6 +1540,14 @@ export const {
   useDealsRestoreCreateMutation,
   useFilesCreateMutation,
   useFilesRetrieveQuery,
+  useFormsListQuery,
+  useFormsCreateMutation,
+  useFormsSubmissionsListQuery,
+  useFormsRetrieveQuery,
+  useFormsPartialUpdateMutation,
+  useFormsDestroyMutation,
+  useFormsCsvRetrieveQuery,
+  useFormsRestoreCreateMutation,
   useHealthRetrieveQuery,
   useHomeRetrieveQuery,
   useMeRetrieveQuery,
@@ -1251,7 +1572,10 @@ export const {
   usePipelinesPartialUpdateMutation,
   usePipelinesDestroyMutation,
   usePipelinesBoardRetrieveQuery,
+  usePublicFormsSubmissionsCreateMutation,
   useReadyRetrieveQuery,
+  useSubmissionsRetrieveQuery,
+  useSubmissionsDestroyMutation,
   useTagsListQuery,
   useTasksListQuery,
   useTasksCreateMutation,
