@@ -1,0 +1,68 @@
+"""Whether a contact may be messaged. An email opt-out blocks marketing only; the rest block all."""
+
+import re
+from collections.abc import Sequence
+
+from django.db.models import Q
+
+from onefold.contacts.models import Contact
+from onefold.core.realtime import publish_change
+from onefold.inbox.models import Channel, FailureCode, Message, Purpose, Suppression
+
+E164_NUMBER = re.compile(r"\+\d{7,15}")
+
+
+def choose_address(contact: Contact | None, channel: str, preferred_address: str = "") -> str:
+    """Return `preferred_address` while the contact still has it, or else their main address."""
+    if contact is None:
+        return preferred_address
+    addresses = contact.emails if channel == Channel.EMAIL else contact.phones
+    return preferred_address if preferred_address in addresses else next(iter(addresses), "")
+
+
+def get_refusal(message: Message, suppressed: set[str], opted_out: set[str]) -> FailureCode | None:
+    contact, is_sms = message.contact, message.channel == Channel.SMS
+    if contact and contact.deleted_at:
+        return FailureCode.CONTACT_DELETED
+    if is_sms and not E164_NUMBER.fullmatch(message.address):
+        return FailureCode.NO_PHONE
+    if not is_sms and "@" not in message.address:
+        return FailureCode.NO_EMAIL
+    if message.address in suppressed:
+        return FailureCode.STOPPED if is_sms else FailureCode.SUPPRESSED
+    if message.address in opted_out and (is_sms or message.purpose == Purpose.MARKETING):
+        return FailureCode.UNSUBSCRIBED
+    return None
+
+
+def list_opted_out_addresses(addresses: list[str]) -> set[str]:
+    """List the addresses that any contact, a duplicate or a deleted one too, has opted out."""
+    contacts = Contact.including_deleted.filter(
+        Q(email_subscribed=False) | Q(sms_subscribed=False), match_keys__overlap=addresses
+    )
+    rows = contacts.values_list("match_keys", "email_subscribed", "sms_subscribed")
+    return {
+        address
+        for match_keys, email_subscribed, sms_subscribed in rows
+        for address in match_keys
+        if not (email_subscribed if "@" in address else sms_subscribed)
+    }
+
+
+def list_refusals(messages: Sequence[Message]) -> list[FailureCode | None]:
+    """Return why each outbound message may not be sent now, or None where it may."""
+    addresses = [message.address for message in messages]
+    suppressions = Suppression.objects.filter(address__in=addresses)
+    suppressed = set(suppressions.values_list("address", flat=True))
+    opted_out = list_opted_out_addresses(addresses)
+    return [get_refusal(message, suppressed, opted_out) for message in messages]
+
+
+def suppress_address(channel: str, address: str) -> None:
+    Suppression.objects.get_or_create(address=address, defaults={"channel": channel})
+    publish_change(Suppression.resource_name)
+
+
+def unsuppress_address(address: str) -> None:
+    Suppression.objects.filter(address=address).delete()
+    publish_change(Suppression.resource_name)

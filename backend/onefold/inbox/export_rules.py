@@ -1,0 +1,15 @@
+from onefold.inbox import models
+
+EXPORTED_MODELS = [
+    models.Thread,
+    models.ThreadParticipant,
+    models.Message,
+    models.MessageAttachment,
+    models.Suppression,
+    models.SavedReply,
+    models.Call,
+]
+EXCLUDED_MODELS = {
+    models.UnreadMark: "A member's reading state.",
+    models.MailboxCursor: "A position in a mailbox, whose provider is not exported.",
+}
