@@ -126,6 +126,206 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /contact-imports:
+    get:
+      operationId: contact_imports_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - contact-imports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContactImportSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: contact_imports_create
+      description: Upload a CSV, XLSX or vCard file of up to 50 MB and 200,000 rows.
+      tags:
+      - contact-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contact-imports/{id}:
+    get:
+      operationId: contact_imports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contact-imports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contact-imports/{id}/preview:
+    post:
+      operationId: contact_imports_preview_create
+      description: Change the encoding, mapping or tag of an import that has not started.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contact-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contact-imports/{id}/start:
+    post:
+      operationId: contact_imports_start_create
+      description: Queue the import. A `mapping` replaces the suggested one as a whole.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contact-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contact-imports/{id}/stop:
+    post:
+      operationId: contact_imports_stop_create
+      description: Stop a started import after its current batch. The imported contacts
+        stay.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contact-imports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts:
     get:
       operationId: contacts_list
@@ -2200,6 +2400,228 @@ components:
       - tags
       - updatedAt
       - website
+    ContactImport:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - needs_encoding
+          - draft
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: f64815ec950b0c3a
+        fileName:
+          type: string
+        rowCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        updatedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unchangedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        skippedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        failureMessage:
+          type: string
+        encoding:
+          enum:
+          - utf-8
+          - windows-1252
+          - utf-16
+          - macintosh
+          - windows-1250
+          - windows-1251
+          - windows-1253
+          - windows-1254
+          - windows-1255
+          - windows-1256
+          - shift_jis
+          - gb18030
+          - big5
+          - euc-kr
+          type: string
+          x-spec-enum-id: 83bc61506c5bb66a
+        encodingSamples:
+          type: array
+          items:
+            $ref: '#/components/schemas/EncodingSample'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        mapping:
+          type: object
+          additionalProperties:
+            enum:
+            - fullName
+            - firstName
+            - middleName
+            - lastName
+            - company
+            - jobTitle
+            - email
+            - emailDisplayName
+            - phone
+            - website
+            - address
+            - street
+            - city
+            - region
+            - postalCode
+            - country
+            - tags
+            - note
+            - source
+            - emailSubscribed
+            - emailUnsubscribed
+            - smsSubscribed
+            - smsUnsubscribed
+            - null
+            type: string
+            x-spec-enum-id: de68c8bae2b05011
+            nullable: true
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactPreview'
+        tag:
+          type: string
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+      required:
+      - columns
+      - createdAt
+      - createdCount
+      - encoding
+      - encodingSamples
+      - errors
+      - failureMessage
+      - fileName
+      - id
+      - mapping
+      - preview
+      - processedCount
+      - rowCount
+      - skippedCount
+      - status
+      - tag
+      - unchangedCount
+      - updatedCount
+    ContactImportSummary:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - needs_encoding
+          - draft
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: f64815ec950b0c3a
+        fileName:
+          type: string
+        rowCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        updatedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unchangedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        skippedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        failureMessage:
+          type: string
+      required:
+      - createdAt
+      - createdCount
+      - failureMessage
+      - fileName
+      - id
+      - processedCount
+      - rowCount
+      - skippedCount
+      - status
+      - unchangedCount
+      - updatedCount
+    ContactPreview:
+      type: object
+      properties:
+        line:
+          type: integer
+        displayName:
+          type: string
+        company:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        tags:
+          type: array
+          items:
+            type: string
+        emailSubscribed:
+          type: boolean
+        error:
+          type: string
+      required:
+      - company
+      - displayName
+      - email
+      - emailSubscribed
+      - error
+      - line
+      - phone
+      - tags
     ContactRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -2385,6 +2807,32 @@ components:
           nullable: true
       required:
       - title
+    EncodingSample:
+      type: object
+      properties:
+        encoding:
+          enum:
+          - utf-8
+          - windows-1252
+          - utf-16
+          - macintosh
+          - windows-1250
+          - windows-1251
+          - windows-1253
+          - windows-1254
+          - windows-1255
+          - windows-1256
+          - shift_jis
+          - gb18030
+          - big5
+          - euc-kr
+          type: string
+          x-spec-enum-id: 83bc61506c5bb66a
+        text:
+          type: string
+      required:
+      - encoding
+      - text
     ErrorBody:
       type: object
       required:
@@ -2727,6 +3175,109 @@ components:
       - hotLeads
       - openDeals
       - todayTasks
+    ImportColumn:
+      type: object
+      properties:
+        name:
+          type: string
+        samples:
+          type: array
+          items:
+            type: string
+      required:
+      - name
+      - samples
+    ImportOptionsRequest:
+      type: object
+      properties:
+        encoding:
+          enum:
+          - utf-8
+          - windows-1252
+          - utf-16
+          - macintosh
+          - windows-1250
+          - windows-1251
+          - windows-1253
+          - windows-1254
+          - windows-1255
+          - windows-1256
+          - shift_jis
+          - gb18030
+          - big5
+          - euc-kr
+          type: string
+          x-spec-enum-id: 83bc61506c5bb66a
+        mapping:
+          type: object
+          additionalProperties:
+            enum:
+            - fullName
+            - firstName
+            - middleName
+            - lastName
+            - company
+            - jobTitle
+            - email
+            - emailDisplayName
+            - phone
+            - website
+            - address
+            - street
+            - city
+            - region
+            - postalCode
+            - country
+            - tags
+            - note
+            - source
+            - emailSubscribed
+            - emailUnsubscribed
+            - smsSubscribed
+            - smsUnsubscribed
+            - null
+            type: string
+            x-spec-enum-id: de68c8bae2b05011
+            nullable: true
+        tag:
+          type: string
+          maxLength: 60
+    ImportRowError:
+      type: object
+      properties:
+        line:
+          type: integer
+        message:
+          type: string
+      required:
+      - line
+      - message
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        encoding:
+          enum:
+          - utf-8
+          - windows-1252
+          - utf-16
+          - macintosh
+          - windows-1250
+          - windows-1251
+          - windows-1253
+          - windows-1254
+          - windows-1255
+          - windows-1256
+          - shift_jis
+          - gb18030
+          - big5
+          - euc-kr
+          type: string
+          x-spec-enum-id: 83bc61506c5bb66a
+      required:
+      - file
     MagicLinkProofRequest:
       type: object
       properties:
@@ -3025,6 +3576,19 @@ components:
       - plan
       - subscriptionStatus
       - timeZone
+    PaginatedContactImportSummaryList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactImportSummary'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedContactList:
       type: object
       required:

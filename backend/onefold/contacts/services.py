@@ -10,7 +10,9 @@ from rest_framework.exceptions import ValidationError
 from onefold.contacts.models import SCORE_COLUMNS, Contact, Tag
 from onefold.contacts.normalization import get_phone_key
 from onefold.core.actors import Actor
-from onefold.core.events import build_event, record_event, save_events
+from onefold.core.bulk import copy_rows
+from onefold.core.events import build_event, save_events
+from onefold.core.models import Event
 from onefold.core.realtime import publish_change
 from onefold.core.text import to_camel_case
 from onefold.notifications.assignments import notify_assignee
@@ -42,7 +44,7 @@ def build_contact(actor: Actor, values: dict[str, Any]) -> Contact:
 
 @transaction.atomic(savepoint=False)
 def insert_contacts(actor: Actor, contacts: Sequence[Contact]) -> None:
-    Contact.objects.bulk_create(contacts)
+    copy_rows(contacts)
     register_tags(contacts)
     save_events(
         [
@@ -59,6 +61,14 @@ def create_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     return contact
 
 
+def build_update_event(
+    actor: Actor, contact: Contact, previous_tags: list[str], changed_names: list[str]
+) -> Event:
+    fields = [to_camel_case(name) for name in changed_names]
+    added_tags = [name for name in contact.tags if name not in previous_tags]
+    return build_event(actor, "updated", contact, contact.id, fields=fields, addedTags=added_tags)
+
+
 @transaction.atomic
 def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> None:
     """Apply `values` to `contact`, which the caller loaded with select_for_update()."""
@@ -70,11 +80,9 @@ def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> No
     contact.save()
     if {"owner", "owner_id"} & set(changed_names):
         notify_assignee(actor, contact.owner_id, contact, contact.display_name, contact.id)
-    added_tags = [name for name in contact.tags if name not in previous_tags]
-    if added_tags:
+    if "tags" in changed_names:
         register_tags([contact])
-    fields = [to_camel_case(name) for name in changed_names]
-    record_event(actor, "updated", contact, contact.id, fields=fields, addedTags=added_tags)
+    save_events([build_update_event(actor, contact, previous_tags, changed_names)])
 
 
 def find_contact(email: str = "", phone: str = "") -> Contact | None:

@@ -12,6 +12,7 @@ from django.db import transaction
 from django.utils.text import camel_case_to_spaces
 
 from onefold.core.actors import Actor
+from onefold.core.bulk import copy_rows
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.json import dump_json
 from onefold.core.models import Event, TenantModel
@@ -60,7 +61,7 @@ def save_events(events: Sequence[Event]) -> None:
     """Store events of one resource in the current transaction, and announce them after it."""
     if not events:
         return
-    Event.objects.bulk_create(events)
+    copy_rows(events)
     publish_change(events[0].resource, events[0].record_id if len(events) == 1 else None)
     if any(event.is_pending for event in events):
         enqueue_on_commit(dispatch_events, str(events[0].organization_id))

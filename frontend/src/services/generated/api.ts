@@ -1,6 +1,7 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "auth",
+  "contact-imports",
   "contacts",
   "deals",
   "files",
@@ -78,6 +79,71 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/renew`, method: "POST" }),
         invalidatesTags: ["auth"],
+      }),
+      contactImportsList: build.query<
+        ContactImportsListApiResponse,
+        ContactImportsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contact-imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["contact-imports"],
+      }),
+      contactImportsCreate: build.mutation<
+        ContactImportsCreateApiResponse,
+        ContactImportsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contact-imports`,
+          method: "POST",
+          body: queryArg.importUploadRequest,
+        }),
+        invalidatesTags: ["contact-imports"],
+      }),
+      contactImportsRetrieve: build.query<
+        ContactImportsRetrieveApiResponse,
+        ContactImportsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/contact-imports/${queryArg.id}` }),
+        providesTags: ["contact-imports"],
+      }),
+      contactImportsPreviewCreate: build.mutation<
+        ContactImportsPreviewCreateApiResponse,
+        ContactImportsPreviewCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contact-imports/${queryArg.id}/preview`,
+          method: "POST",
+          body: queryArg.importOptionsRequest,
+        }),
+        invalidatesTags: ["contact-imports"],
+      }),
+      contactImportsStartCreate: build.mutation<
+        ContactImportsStartCreateApiResponse,
+        ContactImportsStartCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contact-imports/${queryArg.id}/start`,
+          method: "POST",
+          body: queryArg.importOptionsRequest,
+        }),
+        invalidatesTags: ["contact-imports"],
+      }),
+      contactImportsStopCreate: build.mutation<
+        ContactImportsStopCreateApiResponse,
+        ContactImportsStopCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contact-imports/${queryArg.id}/stop`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contact-imports"],
       }),
       contactsList: build.query<ContactsListApiResponse, ContactsListApiArg>({
         query: (queryArg) => ({
@@ -671,6 +737,40 @@ export type AuthOptionsRetrieveApiResponse = /** status 200  */ SignInOptions;
 export type AuthOptionsRetrieveApiArg = void;
 export type AuthRenewCreateApiResponse = /** status 200  */ SessionToken;
 export type AuthRenewCreateApiArg = void;
+export type ContactImportsListApiResponse =
+  /** status 200  */ PaginatedContactImportSummaryList;
+export type ContactImportsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type ContactImportsCreateApiResponse = /** status 201  */ ContactImport;
+export type ContactImportsCreateApiArg = {
+  importUploadRequest: ImportUploadRequest;
+};
+export type ContactImportsRetrieveApiResponse =
+  /** status 200  */ ContactImport;
+export type ContactImportsRetrieveApiArg = {
+  id: string;
+};
+export type ContactImportsPreviewCreateApiResponse =
+  /** status 200  */ ContactImport;
+export type ContactImportsPreviewCreateApiArg = {
+  id: string;
+  importOptionsRequest: ImportOptionsRequest;
+};
+export type ContactImportsStartCreateApiResponse =
+  /** status 200  */ ContactImport;
+export type ContactImportsStartCreateApiArg = {
+  id: string;
+  importOptionsRequest: ImportOptionsRequest;
+};
+export type ContactImportsStopCreateApiResponse =
+  /** status 200  */ ContactImport;
+export type ContactImportsStopCreateApiArg = {
+  id: string;
+};
 export type ContactsListApiResponse = /** status 200  */ PaginatedContactList;
 export type ContactsListApiArg = {
   cursor?: string;
@@ -1007,6 +1107,190 @@ export type GoogleClientIds = {
 export type SignInOptions = {
   googleClientIds: GoogleClientIds;
   signUpUrl: string | null;
+};
+export type ContactImportSummary = {
+  id: string;
+  createdAt: string;
+  status:
+    "needs_encoding" | "draft" | "queued" | "running" | "ready" | "failed";
+  fileName: string;
+  rowCount: number;
+  processedCount: number;
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  skippedCount: number;
+  failureMessage: string;
+};
+export type PaginatedContactImportSummaryList = {
+  results: ContactImportSummary[];
+  nextCursor: string | null;
+};
+export type EncodingSample = {
+  encoding:
+    | "utf-8"
+    | "windows-1252"
+    | "utf-16"
+    | "macintosh"
+    | "windows-1250"
+    | "windows-1251"
+    | "windows-1253"
+    | "windows-1254"
+    | "windows-1255"
+    | "windows-1256"
+    | "shift_jis"
+    | "gb18030"
+    | "big5"
+    | "euc-kr";
+  text: string;
+};
+export type ImportColumn = {
+  name: string;
+  samples: string[];
+};
+export type ContactPreview = {
+  line: number;
+  displayName: string;
+  company: string;
+  email: string;
+  phone: string;
+  tags: string[];
+  emailSubscribed: boolean;
+  error: string;
+};
+export type ImportRowError = {
+  line: number;
+  message: string;
+};
+export type ContactImport = {
+  id: string;
+  createdAt: string;
+  status:
+    "needs_encoding" | "draft" | "queued" | "running" | "ready" | "failed";
+  fileName: string;
+  rowCount: number;
+  processedCount: number;
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  skippedCount: number;
+  failureMessage: string;
+  encoding:
+    | "utf-8"
+    | "windows-1252"
+    | "utf-16"
+    | "macintosh"
+    | "windows-1250"
+    | "windows-1251"
+    | "windows-1253"
+    | "windows-1254"
+    | "windows-1255"
+    | "windows-1256"
+    | "shift_jis"
+    | "gb18030"
+    | "big5"
+    | "euc-kr";
+  encodingSamples: EncodingSample[];
+  columns: ImportColumn[];
+  mapping: {
+    [key: string]:
+      | (
+          | "fullName"
+          | "firstName"
+          | "middleName"
+          | "lastName"
+          | "company"
+          | "jobTitle"
+          | "email"
+          | "emailDisplayName"
+          | "phone"
+          | "website"
+          | "address"
+          | "street"
+          | "city"
+          | "region"
+          | "postalCode"
+          | "country"
+          | "tags"
+          | "note"
+          | "source"
+          | "emailSubscribed"
+          | "emailUnsubscribed"
+          | "smsSubscribed"
+          | "smsUnsubscribed"
+          | null
+        )
+      | null;
+  };
+  preview: ContactPreview[];
+  tag: string;
+  errors: ImportRowError[];
+};
+export type ImportUploadRequest = {
+  file: Blob;
+  encoding?:
+    | "utf-8"
+    | "windows-1252"
+    | "utf-16"
+    | "macintosh"
+    | "windows-1250"
+    | "windows-1251"
+    | "windows-1253"
+    | "windows-1254"
+    | "windows-1255"
+    | "windows-1256"
+    | "shift_jis"
+    | "gb18030"
+    | "big5"
+    | "euc-kr";
+};
+export type ImportOptionsRequest = {
+  encoding?:
+    | "utf-8"
+    | "windows-1252"
+    | "utf-16"
+    | "macintosh"
+    | "windows-1250"
+    | "windows-1251"
+    | "windows-1253"
+    | "windows-1254"
+    | "windows-1255"
+    | "windows-1256"
+    | "shift_jis"
+    | "gb18030"
+    | "big5"
+    | "euc-kr";
+  mapping?: {
+    [key: string]:
+      | (
+          | "fullName"
+          | "firstName"
+          | "middleName"
+          | "lastName"
+          | "company"
+          | "jobTitle"
+          | "email"
+          | "emailDisplayName"
+          | "phone"
+          | "website"
+          | "address"
+          | "street"
+          | "city"
+          | "region"
+          | "postalCode"
+          | "country"
+          | "tags"
+          | "note"
+          | "source"
+          | "emailSubscribed"
+          | "emailUnsubscribed"
+          | "smsSubscribed"
+          | "smsUnsubscribed"
+          | null
+        )
+      | null;
+  };
+  tag?: string;
 };
 export type Contact = {
   id: string;
@@ -1524,6 +1808,12 @@ export const {
   useAuthMagicVerifyCreateMutation,
   useAuthOptionsRetrieveQuery,
   useAuthRenewCreateMutation,
+  useContactImportsListQuery,
+  useContactImportsCreateMutation,
+  useContactImportsRetrieveQuery,
+  useContactImportsPreviewCreateMutation,
+  useContactImportsStartCreateMutation,
+  useContactImportsStopCreateMutation,
   useContactsListQuery,
   useContactsCreateMutation,
   useContactsTimelineListQuery,

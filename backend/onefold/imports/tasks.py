@@ -1,0 +1,44 @@
+from datetime import timedelta
+
+from celery import shared_task
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from onefold.core.jobs import periodic_task
+from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.files.models import StoredFile
+from onefold.imports.job import run_import
+from onefold.imports.models import UNSTARTED_STATUSES, ContactImport
+
+DRAFT_LIFETIME = timedelta(days=1)
+RESULT_LIFETIME = timedelta(days=30)
+
+
+@shared_task
+def run_contact_import(organization_id: str, import_id: str) -> None:
+    with organization_scope(organization_id):
+        run_import(import_id)
+
+
+@periodic_task(timedelta(seconds=30))
+def resume_due_imports() -> None:
+    is_due = Q(due_at__lte=timezone.now())
+    for organization_id in list_organization_ids(ContactImport, is_due):
+        with organization_scope(organization_id):
+            for import_id in ContactImport.objects.filter(is_due).values_list("id", flat=True):
+                run_contact_import.delay(str(organization_id), str(import_id))
+
+
+@periodic_task(timedelta(hours=1))
+def purge_old_imports() -> None:
+    """Uploads and row errors hold personal data, so they do not outlive their use."""
+    now = timezone.now()
+    is_expired = Q(created_at__lt=now - RESULT_LIFETIME) | Q(
+        created_at__lt=now - DRAFT_LIFETIME, status__in=UNSTARTED_STATUSES
+    )
+    for organization_id in list_organization_ids(ContactImport, is_expired):
+        with organization_scope(organization_id), transaction.atomic():
+            expired = ContactImport.objects.filter(is_expired)
+            StoredFile.objects.filter(id__in=expired.values("file_id")).delete()
+            expired.delete()
