@@ -2036,6 +2036,16 @@ paths:
           - overdue
           - today
           - upcoming
+      - in: query
+        name: dueBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: dueFrom
+        schema:
+          type: string
+          format: date-time
       - name: limit
         in: query
         required: false

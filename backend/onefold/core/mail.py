@@ -20,6 +20,8 @@ class EmailContent:
     action_url: str = ""
     code: str = ""
     footnote: str = ""
+    # Further (label, URL) pairs, shown as links after the action.
+    links: Sequence[tuple[str, str]] = ()
 
 
 def build_email(

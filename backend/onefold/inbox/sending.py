@@ -164,12 +164,14 @@ def send_message(
 
 
 @transaction.atomic(savepoint=False)
-def send_notice(actor: Actor, contact: Contact, content: MessageContent) -> Message | None:
+def send_notice(
+    actor: Actor, contact: Contact, content: MessageContent, address: str = ""
+) -> Message | None:
     """Queue an invitation or a booking or portal notice, or return None if it cannot be sent.
 
     Without an email provider, an email goes through the server's EMAIL_URL.
     """
-    message = build_message(actor, contact, content)
+    message = build_message(actor, contact, content, address)
     message.is_automated = True
     has_provider = find_provider(ProviderKind(content.channel)) is not None
     message.uses_server_mail = not has_provider and content.channel == Channel.EMAIL

@@ -28,6 +28,8 @@ def get_due_condition(group: str) -> Q:
 class TaskFilters(filters.FilterSet):
     search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
     due = filters.ChoiceFilter(method="filter_due", choices=[(name, name) for name in DUE_GROUPS])
+    dueFrom = filters.IsoDateTimeFilter("due_sort_key", "gte")
+    dueBefore = filters.IsoDateTimeFilter("due_sort_key", "lt")
     done = filters.BooleanFilter()
     assigneeId = filters.UUIDFilter("assignee_id")
     contactId = filters.UUIDFilter("contact_id")

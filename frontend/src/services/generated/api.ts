@@ -664,6 +664,8 @@ const injectedRtkApi = api
             dealId: queryArg.dealId,
             done: queryArg.done,
             due: queryArg.due,
+            dueBefore: queryArg.dueBefore,
+            dueFrom: queryArg.dueFrom,
             limit: queryArg.limit,
             ordering: queryArg.ordering,
             search: queryArg.search,
@@ -1040,6 +1042,8 @@ export type TasksListApiArg = {
   dealId?: string;
   done?: boolean;
   due?: "done" | "overdue" | "today" | "upcoming";
+  dueBefore?: string;
+  dueFrom?: string;
   limit?: number;
   ordering?: "dueAt" | "-dueAt" | "updatedAt" | "-updatedAt";
   search?: string;

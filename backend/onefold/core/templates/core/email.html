@@ -8,6 +8,7 @@
       {% for paragraph in content.paragraphs %}<p style="margin:0 0 16px">{{ paragraph|linebreaksbr }}</p>{% endfor %}
       {% if content.code %}<p style="margin:0 0 16px;font-size:32px;font-weight:600;letter-spacing:6px">{{ content.code }}</p>{% endif %}
       {% if content.action_url %}<p style="margin:0"><a href="{{ content.action_url }}" style="display:inline-block;padding:12px 24px;border-radius:24px;background:{{ brand_color }};color:#FFFFFF;font-weight:600;text-decoration:none">{{ content.action_label }}</a></p>{% endif %}
+      {% if content.links %}<p style="margin:16px 0 0">{% for label, url in content.links %}{% if not forloop.first %} · {% endif %}<a href="{{ url }}" style="color:{{ brand_color }};font-weight:600">{{ label }}</a>{% endfor %}</p>{% endif %}
     </div>
     <p style="margin:16px 0 0;font-size:13px;color:#5A6572">{{ content.footnote }}{% if content.footnote and organization.address %}<br>{% endif %}{{ organization.address|linebreaksbr }}</p>
   </div>
