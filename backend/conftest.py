@@ -8,6 +8,8 @@ from onefold.core.actors import Actor, Role
 from onefold.core.tenancy import organization_scope
 from tests.support import ApiClient, create_member, create_test_organization, sign_in
 
+pytest_plugins = ["tests.standin_fixtures"]
+
 settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None, database=None)
 settings.load_profile("seeded")
 

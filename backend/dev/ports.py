@@ -5,4 +5,10 @@ import os
 API_PORT = int(os.environ.get("DEV_PORT", "8000"))
 SMTP_PORT = API_PORT + 1
 MAILBOX_PORT = API_PORT + 2
-# Offsets 3 to 19 are for provider stand-ins. The root dev/ports.ts gives 20 to Expo.
+IMAP_PORT = API_PORT + 3
+EMAIL_CONTROL_PORT = API_PORT + 4
+AI_PORT = API_PORT + 5
+SMS_PORT = API_PORT + 6
+PAYMENTS_PORT = API_PORT + 7
+STORAGE_PORT = API_PORT + 8
+# Offsets up to 19 are for stand-ins. The root dev/ports.ts gives 20 to Expo.

@@ -1,86 +1,103 @@
-"""An SMTP server that keeps mail in memory, with a page and a JSON list to read it."""
+"""An SMTP and an IMAP server that keep mail in memory, with a page that shows the sent mail."""
 
-import json
-from collections import deque
-from email import message_from_bytes, policy
-from html import escape
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+import asyncio
+import imaplib
+from collections.abc import Coroutine
 from threading import Thread
-from typing import Any
-from urllib.parse import parse_qs, urlsplit
+from typing import Any, Self
+from uuid import UUID
 
-from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import Envelope
+from flask import Flask, Response, jsonify, render_template_string, request
 
-from dev.ports import MAILBOX_PORT, SMTP_PORT
+from dev.ports import EMAIL_CONTROL_PORT, IMAP_PORT, MAILBOX_PORT, SMTP_PORT
+from dev.standins._base import DEMO_PROVIDER_IDS, LOOPBACK_HOST, Row, Standin, start_http_server
+from dev.standins._imap import DELIVERY_PASSWORD, start_imap_server
+from dev.standins._smtp import start_smtp_server
 
+DEMO_ADDRESS = "hello@harbor.example"
 PAGE = """<!doctype html><meta charset="utf-8"><title>Development mailbox</title>
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<style>body{{max-width:680px;margin:24px auto;padding:0 16px;font:15px system-ui}}
-details{{padding:12px 0;border-top:1px solid #ddd}}
-iframe{{width:100%;height:460px;border:0}}</style>
-<h1>Development mailbox</h1>{messages}"""
-MESSAGE = """<details {state}><summary><b>{subject}</b> to {to}</summary>
-<iframe sandbox="allow-popups allow-popups-to-escape-sandbox" srcdoc="{body}"></iframe></details>"""
+<style>body{max-width:680px;margin:24px auto;padding:0 16px;font:15px system-ui}
+details{padding:12px 0;border-top:1px solid #ddd}
+iframe{width:100%;height:460px;border:0}pre{white-space:pre-wrap}</style>
+<h1>Development mailbox</h1>
+{% for message in messages %}<details {{ "open" if loop.first }}>
+<summary><b>{{ message.subject }}</b> to {{ message.to | join(", ") }}</summary>
+{% if message.html %}<iframe sandbox="allow-popups allow-popups-to-escape-sandbox"
+srcdoc="{{ '<base target=_blank>' ~ message.html }}"></iframe>
+{% else %}<pre>{{ message.text }}</pre>{% endif %}</details>
+{% else %}No mail yet.{% endfor %}"""
 
-# The newest message is first.
-messages: deque[dict[str, Any]] = deque(maxlen=1000)
 
+class EmailStandin(Standin):
+    """`received` holds the mail that was sent by SMTP. An account is a user name."""
 
-def store_message(recipients: list[str], content: bytes) -> None:
-    message = message_from_bytes(content, policy=policy.default)
-    parts = {subtype: message.get_body([subtype]) for subtype in ("plain", "html")}
-    messages.appendleft(
-        {
-            "to": recipients,
-            "subject": str(message["Subject"]),
-            "text": parts["plain"].get_content() if parts["plain"] else "",
-            "html": parts["html"].get_content() if parts["html"] else "",
-            "attachments": [part.get_filename() for part in message.iter_attachments()],
+    def __init__(self, port: int = 0, smtp_port: int = 0, imap_port: int = 0) -> None:
+        super().__init__(port)
+        self.smtp_port = smtp_port
+        self.imap_port = imap_port
+        self.default_account = DEMO_ADDRESS
+        self.loop = asyncio.new_event_loop()
+        self.app.post("/_control/inbound")(self.receive_inbound)
+
+    def start(self) -> Self:
+        Thread(target=self.loop.run_forever, daemon=True).start()
+        self.smtp_port = self.run_server(start_smtp_server(self, self.smtp_port))
+        self.imap_port = self.run_server(start_imap_server(self, self.imap_port))
+        return super().start()
+
+    def run_server(self, start_server: Coroutine[Any, Any, asyncio.Server]) -> int:
+        server = asyncio.run_coroutine_threadsafe(start_server, self.loop).result()
+        return int(server.sockets[0].getsockname()[1])
+
+    def build_provider_values(self, provider_id: UUID) -> Row:
+        is_demo = provider_id == DEMO_PROVIDER_IDS["email"]
+        self.default_account = DEMO_ADDRESS if is_demo else f"hello@{provider_id.hex[:8]}.example"
+        return {
+            "kind": "email",
+            "smtp_host": LOOPBACK_HOST,
+            "smtp_port": self.smtp_port,
+            "smtp_security": "none",
+            "imap_host": LOOPBACK_HOST,
+            "imap_port": self.imap_port,
+            "imap_security": "none",
+            "username": self.default_account,
+            "secret": "standin-password",
+            "from_address": self.default_account,
+            "sends_per_minute": 60_000,
         }
-    )
 
+    def deliver_message(self, content: bytes, folder: str = "INBOX", account: str = "") -> None:
+        """Append a raw message to a folder of `account`, by default the last one configured."""
+        with imaplib.IMAP4(LOOPBACK_HOST, self.imap_port, timeout=15) as client:
+            client.login(account or self.default_account, DELIVERY_PASSWORD)
+            client.append(folder, "", "", content)
 
-def render_message(index: int, message: dict[str, Any]) -> str:
-    body = message["html"] or f"<pre>{escape(message['text'])}</pre>"
-    return MESSAGE.format(
-        state="" if index else "open",
-        subject=escape(message["subject"]),
-        to=escape(", ".join(message["to"])),
-        body=escape(f'<base target="_blank">{body}'),
-    )
+    def receive_inbound(self) -> Row:
+        query = request.args
+        self.deliver_message(
+            request.get_data(), query.get("folder", "INBOX"), query.get("account", DEMO_ADDRESS)
+        )
+        return {}
 
+    def find_messages(self) -> list[Row]:
+        """Return the mail to every `to` of the query, with the newest first."""
+        recipients = set(request.args.getlist("to"))
+        return [row for row in reversed(list(self.received)) if recipients <= set(row["to"])]
 
-class SmtpHandler:
-    async def handle_DATA(self, server: Any, session: Any, envelope: Envelope) -> str:  # noqa: N802
-        store_message(envelope.rcpt_tos, envelope.original_content or b"")
-        return "250 OK"
+    def list_messages(self) -> Response:
+        response = jsonify(self.find_messages())
+        response.access_control_allow_origin = "*"
+        return response
 
-
-class HttpHandler(BaseHTTPRequestHandler):
-    """GET /messages?to=<address> answers JSON, and any other path the page."""
-
-    def do_GET(self) -> None:
-        url = urlsplit(self.path)
-        recipients = set(parse_qs(url.query).get("to", []))
-        matches = [message for message in list(messages) if recipients <= set(message["to"])]
-        if url.path == "/messages":
-            content_type, body = "application/json", json.dumps(matches)
-        else:
-            items = "".join(render_message(*item) for item in enumerate(matches[:50]))
-            content_type, body = "text/html", PAGE.format(messages=items or "No mail yet.")
-        self.send_response(200)
-        self.send_header("Content-Type", f"{content_type}; charset=utf-8")
-        self.send_header("Access-Control-Allow-Origin", "*")
-        self.end_headers()
-        self.wfile.write(body.encode())
-
-    def log_message(self, format: str, *args: Any) -> None:
-        """Keep requests out of the development console."""
+    def render_messages(self) -> str:
+        return render_template_string(PAGE, messages=self.find_messages()[:50])
 
 
 def start_standin() -> None:
-    Controller(SmtpHandler(), hostname="127.0.0.1", port=SMTP_PORT, ready_timeout=30).start()
+    standin = EmailStandin(EMAIL_CONTROL_PORT, SMTP_PORT, IMAP_PORT).start()
+    page = Flask(__name__)
+    page.get("/")(standin.render_messages)
+    page.get("/messages")(standin.list_messages)
     # A phone on the same network reads its demo sign-in link from this server.
-    server = ThreadingHTTPServer(("0.0.0.0", MAILBOX_PORT), HttpHandler)
-    Thread(target=server.serve_forever, daemon=True).start()
+    start_http_server(page, MAILBOX_PORT, "0.0.0.0")
