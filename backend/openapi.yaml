@@ -126,6 +126,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /catalog-items:
+    get:
+      operationId: catalog_items_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - desc
+          - -desc
+          default: desc
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - catalog-items
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCatalogItemList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: catalog_items_create
+      tags:
+      - catalog-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CatalogItemRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /catalog-items/{id}:
+    get:
+      operationId: catalog_items_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog-items
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: catalog_items_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCatalogItemRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: catalog_items_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog-items
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contact-imports:
     get:
       operationId: contact_imports_list
@@ -831,6 +987,205 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /expenses:
+    get:
+      operationId: expenses_list
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          x-spec-enum-id: 297c0d728b6dda93
+          enum:
+          - advertising
+          - contractors
+          - equipment
+          - fees
+          - meals
+          - office
+          - other
+          - software
+          - travel
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - date
+          - -date
+          default: -date
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - expenses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExpenseList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: expenses_create
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{id}:
+    get:
+      operationId: expenses_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: expenses_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedExpenseRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: expenses_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /expenses/{id}/restore:
+    post:
+      operationId: expenses_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /files:
     post:
       operationId: files_create
@@ -882,6 +1237,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/File'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance/csv:
+    get:
+      operationId: finance_csv_retrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - invoices
+          - payments
+          - expenses
+          type: string
+          x-spec-enum-id: 1c1a0f20cd5cd9d0
+          minLength: 1
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - finance
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance/settings:
+    get:
+      operationId: finance_settings_retrieve
+      tags:
+      - finance
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: finance_settings_partial_update
+      tags:
+      - finance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFinanceSettingsRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance/summary:
+    get:
+      operationId: finance_summary_retrieve
+      description: Summarize a period, by default the last six months. Amounts owed
+        are today's.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - finance
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -1191,6 +1670,285 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices:
+    get:
+      operationId: invoices_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: isUnpaid
+        schema:
+          type: boolean
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          - dueDate
+          - -dueDate
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: e2a24d69283fd474
+          enum:
+          - draft
+          - overdue
+          - paid
+          - sent
+          - void
+      tags:
+      - invoices
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvoiceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: invoices_create
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}:
+    get:
+      operationId: invoices_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: invoices_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedInvoiceRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: invoices_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/duplicate:
+    post:
+      operationId: invoices_duplicate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DuplicateInvoiceRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/pdf:
+    get:
+      operationId: invoices_pdf_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/send:
+    post:
+      operationId: invoices_send_create
+      description: Message the contact with the link. An email also attaches the PDF.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendDocumentRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
           description: ''
         4XX:
           description: The request was refused.
@@ -1660,6 +2418,135 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /payments:
+    get:
+      operationId: payments_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: invoiceId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - date
+          - -date
+          default: -date
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - payments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPaymentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: payments_create
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}:
+    get:
+      operationId: payments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: payments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /pipelines:
     get:
       operationId: pipelines_list
@@ -1843,6 +2730,280 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Board'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /proposals:
+    get:
+      operationId: proposals_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: bd9b00c9578d3cfd
+          enum:
+          - accepted
+          - declined
+          - draft
+          - sent
+      tags:
+      - proposals
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProposalList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: proposals_create
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposalRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /proposals/{id}:
+    get:
+      operationId: proposals_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: proposals_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProposalRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: proposals_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /proposals/{id}/convert:
+    post:
+      operationId: proposals_convert_create
+      description: Win the accepted proposal's deal and return its invoice, which
+        is created once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConvertProposalRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /proposals/{id}/pdf:
+    get:
+      operationId: proposals_pdf_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /proposals/{id}/send:
+    post:
+      operationId: proposals_send_create
+      description: Message the contact with the link. An email also attaches the PDF.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - proposals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendDocumentRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Proposal'
           description: ''
         4XX:
           description: The request was refused.
@@ -2305,6 +3466,65 @@ components:
       - order
       - probability
       - totals
+    CatalogItem:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        desc:
+          type: string
+          maxLength: 500
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+      required:
+      - createdAt
+      - desc
+      - id
+      - orgId
+      - taxRate
+      - unitPrice
+      - updatedAt
+    CatalogItemRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        desc:
+          type: string
+          minLength: 1
+          maxLength: 500
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+      required:
+      - desc
+      - unitPrice
     Contact:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -2691,6 +3911,12 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+    ConvertProposalRequest:
+      type: object
+      properties:
+        winDeal:
+          type: boolean
+          default: true
     Count:
       type: object
       properties:
@@ -2698,6 +3924,52 @@ components:
           type: integer
       required:
       - count
+    CurrencySummary:
+      type: object
+      properties:
+        currency:
+          type: string
+        revenue:
+          type: string
+          format: decimal
+        taxCollected:
+          type: string
+          format: decimal
+        expenses:
+          type: string
+          format: decimal
+        profit:
+          type: string
+          format: decimal
+        outstanding:
+          type: string
+          format: decimal
+        overdue:
+          type: string
+          format: decimal
+        aging:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverdueAge'
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinanceMonth'
+        expenseCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseCategoryTotal'
+      required:
+      - aging
+      - currency
+      - expenseCategories
+      - expenses
+      - months
+      - outstanding
+      - overdue
+      - profit
+      - revenue
+      - taxCollected
     Deal:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -2817,6 +4089,12 @@ components:
           nullable: true
       required:
       - title
+    DuplicateInvoiceRequest:
+      type: object
+      properties:
+        voidOriginal:
+          type: boolean
+          default: false
     EncodingSample:
       type: object
       properties:
@@ -2863,6 +4141,137 @@ components:
         currentValues:
           type: object
           additionalProperties: true
+    Expense:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+          maxLength: 200
+        vendor:
+          type: string
+          maxLength: 200
+        category:
+          enum:
+          - advertising
+          - contractors
+          - equipment
+          - fees
+          - meals
+          - office
+          - software
+          - travel
+          - other
+          type: string
+          x-spec-enum-id: 297c0d728b6dda93
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+        currency:
+          type: string
+        date:
+          type: string
+          format: date
+        receiptId:
+          type: string
+          format: uuid
+          nullable: true
+        receiptUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - amount
+      - category
+      - createdAt
+      - currency
+      - date
+      - description
+      - id
+      - orgId
+      - receiptId
+      - receiptUrl
+      - updatedAt
+      - vendor
+    ExpenseCategoryTotal:
+      type: object
+      properties:
+        category:
+          enum:
+          - advertising
+          - contractors
+          - equipment
+          - fees
+          - meals
+          - office
+          - software
+          - travel
+          - other
+          type: string
+          x-spec-enum-id: 297c0d728b6dda93
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - category
+    ExpenseRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        description:
+          type: string
+          maxLength: 200
+        vendor:
+          type: string
+          maxLength: 200
+        category:
+          enum:
+          - advertising
+          - contractors
+          - equipment
+          - fees
+          - meals
+          - office
+          - software
+          - travel
+          - other
+          type: string
+          x-spec-enum-id: 297c0d728b6dda93
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        date:
+          type: string
+          format: date
+        receiptId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - amount
     File:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -2898,6 +4307,80 @@ components:
       - sizeBytes
       - url
       - width
+    FinanceMonth:
+      type: object
+      properties:
+        month:
+          type: string
+          description: YYYY-MM
+        revenue:
+          type: string
+          format: decimal
+        expenses:
+          type: string
+          format: decimal
+      required:
+      - expenses
+      - month
+      - revenue
+    FinanceSettings:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        taxId:
+          type: string
+          maxLength: 60
+        bankInstructions:
+          type: string
+          maxLength: 1000
+        defaultTerms:
+          type: string
+          maxLength: 5000
+        defaultDueDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        startingNumber:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        reminderDays:
+          type: array
+          items:
+            type: integer
+            maximum: 365
+            minimum: -60
+          description: Days after the due date. A negative number is a reminder before
+            it.
+          maxItems: 10
+        hasInvoices:
+          type: boolean
+      required:
+      - bankInstructions
+      - defaultDueDays
+      - defaultTerms
+      - hasInvoices
+      - reminderDays
+      - startingNumber
+      - taxId
+    FinanceSummary:
+      type: object
+      properties:
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurrencySummary'
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+      required:
+      - currencies
+      - from
+      - to
     Form:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -3172,6 +4655,14 @@ components:
           allOf:
           - $ref: '#/components/schemas/OpenDeals'
           nullable: true
+        overdueInvoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+          nullable: true
+        overdueInvoiceCount:
+          type: integer
+          nullable: true
         todayTasks:
           type: array
           items:
@@ -3184,6 +4675,8 @@ components:
       - dueTaskCount
       - hotLeads
       - openDeals
+      - overdueInvoiceCount
+      - overdueInvoices
       - todayTasks
     ImportColumn:
       type: object
@@ -3288,6 +4781,295 @@ components:
           x-spec-enum-id: 83bc61506c5bb66a
       required:
       - file
+    Invoice:
+      type: object
+      description: contactId becomes null once the contact is erased.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          nullable: true
+        contactCompany:
+          type: string
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        dealTitle:
+          type: string
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - sent
+          - paid
+          - overdue
+          - void
+          type: string
+          x-spec-enum-id: e2a24d69283fd474
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Line'
+        currency:
+          type: string
+        subtotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        publicUrl:
+          type: string
+          format: uri
+        number:
+          type: string
+        issueDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 5000
+        terms:
+          type: string
+          maxLength: 5000
+        clientTaxId:
+          type: string
+          maxLength: 60
+        amountPaid:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        amountRefunded:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        paidDate:
+          type: string
+          format: date
+          nullable: true
+        paymentLink:
+          type: string
+          format: uri
+        sentChannel:
+          type: string
+        sendsReminders:
+          type: boolean
+        repeatInterval:
+          enum:
+          - never
+          - weekly
+          - monthly
+          - quarterly
+          - yearly
+          type: string
+          x-spec-enum-id: fb1369a43bb6ce23
+        repeatUntil:
+          type: string
+          format: date
+          nullable: true
+        sendsRepeats:
+          type: boolean
+        nextRepeatDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amountPaid
+      - amountRefunded
+      - balance
+      - clientTaxId
+      - contactCompany
+      - contactId
+      - contactName
+      - createdAt
+      - currency
+      - dealId
+      - dealTitle
+      - dueDate
+      - id
+      - issueDate
+      - lines
+      - nextRepeatDate
+      - notes
+      - number
+      - orgId
+      - ownerId
+      - paidDate
+      - paymentLink
+      - publicUrl
+      - repeatInterval
+      - repeatUntil
+      - sendsReminders
+      - sendsRepeats
+      - sentAt
+      - sentChannel
+      - status
+      - subtotal
+      - tax
+      - terms
+      - total
+      - updatedAt
+    InvoiceRequest:
+      type: object
+      description: contactId becomes null once the contact is erased.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - sent
+          - paid
+          - overdue
+          - void
+          type: string
+          x-spec-enum-id: e2a24d69283fd474
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineRequest'
+        currency:
+          type: string
+          minLength: 1
+        issueDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 5000
+        terms:
+          type: string
+          maxLength: 5000
+        clientTaxId:
+          type: string
+          maxLength: 60
+        sendsReminders:
+          type: boolean
+        repeatInterval:
+          enum:
+          - never
+          - weekly
+          - monthly
+          - quarterly
+          - yearly
+          type: string
+          x-spec-enum-id: fb1369a43bb6ce23
+        repeatUntil:
+          type: string
+          format: date
+          nullable: true
+        sendsRepeats:
+          type: boolean
+      required:
+      - contactId
+    Line:
+      type: object
+      properties:
+        desc:
+          type: string
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,4})?$
+          description: 'Default: 1.'
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: A negative price is a fixed discount.
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+        discountRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+      required:
+      - desc
+      - discountRate
+      - qty
+      - taxRate
+      - unitPrice
+    LineRequest:
+      type: object
+      properties:
+        desc:
+          type: string
+          minLength: 1
+          maxLength: 500
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,9}(?:\.\d{0,4})?$
+          description: 'Default: 1.'
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: A negative price is a fixed discount.
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+        discountRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+      required:
+      - desc
+      - unitPrice
     MagicLinkProofRequest:
       type: object
       properties:
@@ -3586,6 +5368,37 @@ components:
       - plan
       - subscriptionStatus
       - timeZone
+    OverdueAge:
+      type: object
+      properties:
+        fromDay:
+          type: integer
+        toDay:
+          type: integer
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+        count:
+          type: integer
+      required:
+      - amount
+      - count
+      - fromDay
+      - toDay
+    PaginatedCatalogItemList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CatalogItem'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedContactImportSummaryList:
       type: object
       required:
@@ -3625,6 +5438,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedExpenseList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedFormList:
       type: object
       required:
@@ -3635,6 +5461,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Form'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedInvoiceList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
         nextCursor:
           type: string
           nullable: true
@@ -3677,6 +5516,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedPaymentList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedPipelineList:
       type: object
       required:
@@ -3687,6 +5539,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Pipeline'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedProposalList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Proposal'
         nextCursor:
           type: string
           nullable: true
@@ -3742,6 +5607,31 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PatchedCatalogItemRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        desc:
+          type: string
+          minLength: 1
+          maxLength: 500
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,6})?$
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedContactRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -3855,6 +5745,83 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedExpenseRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        description:
+          type: string
+          maxLength: 200
+        vendor:
+          type: string
+          maxLength: 200
+        category:
+          enum:
+          - advertising
+          - contractors
+          - equipment
+          - fees
+          - meals
+          - office
+          - software
+          - travel
+          - other
+          type: string
+          x-spec-enum-id: 297c0d728b6dda93
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+        currency:
+          type: string
+          minLength: 1
+        date:
+          type: string
+          format: date
+        receiptId:
+          type: string
+          format: uuid
+          nullable: true
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedFinanceSettingsRequest:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        taxId:
+          type: string
+          maxLength: 60
+        bankInstructions:
+          type: string
+          maxLength: 1000
+        defaultTerms:
+          type: string
+          maxLength: 5000
+        defaultDueDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        startingNumber:
+          type: integer
+          maximum: 99999999
+          minimum: 1
+        reminderDays:
+          type: array
+          items:
+            type: integer
+            maximum: 365
+            minimum: -60
+          description: Days after the due date. A negative number is a reminder before
+            it.
+          maxItems: 10
     PatchedFormRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -3902,6 +5869,74 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedInvoiceRequest:
+      type: object
+      description: contactId becomes null once the contact is erased.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - sent
+          - paid
+          - overdue
+          - void
+          type: string
+          x-spec-enum-id: e2a24d69283fd474
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineRequest'
+        currency:
+          type: string
+          minLength: 1
+        issueDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+        notes:
+          type: string
+          maxLength: 5000
+        terms:
+          type: string
+          maxLength: 5000
+        clientTaxId:
+          type: string
+          maxLength: 60
+        sendsReminders:
+          type: boolean
+        repeatInterval:
+          enum:
+          - never
+          - weekly
+          - monthly
+          - quarterly
+          - yearly
+          type: string
+          x-spec-enum-id: fb1369a43bb6ce23
+        repeatUntil:
+          type: string
+          format: date
+          nullable: true
+        sendsRepeats:
+          type: boolean
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedNoteRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -3938,6 +5973,57 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StageRequest'
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedProposalRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - sent
+          - accepted
+          - declined
+          type: string
+          x-spec-enum-id: bd9b00c9578d3cfd
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineRequest'
+        currency:
+          type: string
+          minLength: 1
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: On a create without lines, this adds one line.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 100000
+        validUntil:
+          type: string
+          format: date
+          nullable: true
         baseValues:
           type: object
           additionalProperties: true
@@ -4000,6 +6086,121 @@ components:
           type: string
           format: uuid
           nullable: true
+    Payment:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        invoiceId:
+          type: string
+          format: uuid
+        invoiceNumber:
+          type: string
+        kind:
+          enum:
+          - payment
+          - refund
+          type: string
+          x-spec-enum-id: 9effd70428d07785
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: 'Default: the balance, or all that was paid.'
+        currency:
+          type: string
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - bank_transfer
+          - card
+          - cash
+          - check
+          - online
+          - other
+          type: string
+          x-spec-enum-id: d17cffbcb379b506
+        note:
+          type: string
+          maxLength: 500
+        reopensBalance:
+          type: boolean
+        checkoutId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set if paid online.
+      required:
+      - amount
+      - checkoutId
+      - createdAt
+      - currency
+      - date
+      - id
+      - invoiceId
+      - invoiceNumber
+      - kind
+      - method
+      - note
+      - orgId
+      - reopensBalance
+      - updatedAt
+    PaymentRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        invoiceId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - payment
+          - refund
+          type: string
+          x-spec-enum-id: 9effd70428d07785
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: 'Default: the balance, or all that was paid.'
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - bank_transfer
+          - card
+          - cash
+          - check
+          - online
+          - other
+          type: string
+          x-spec-enum-id: d17cffbcb379b506
+        note:
+          type: string
+          maxLength: 500
+        reopensBalance:
+          type: boolean
+      required:
+      - invoiceId
     Pipeline:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -4049,6 +6250,193 @@ components:
             $ref: '#/components/schemas/StageRequest'
       required:
       - name
+    Proposal:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        contactCompany:
+          type: string
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        dealTitle:
+          type: string
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - sent
+          - accepted
+          - declined
+          type: string
+          x-spec-enum-id: bd9b00c9578d3cfd
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Line'
+        currency:
+          type: string
+        subtotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: On a create without lines, this adds one line.
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        publicUrl:
+          type: string
+          format: uri
+        title:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 100000
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+        respondedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signedName:
+          type: string
+        declineReason:
+          type: string
+        dealStatus:
+          type: string
+          nullable: true
+        invoiceId:
+          type: string
+          format: uuid
+          nullable: true
+        invoiceNumber:
+          type: string
+          nullable: true
+      required:
+      - body
+      - contactCompany
+      - contactId
+      - contactName
+      - createdAt
+      - currency
+      - dealId
+      - dealStatus
+      - dealTitle
+      - declineReason
+      - id
+      - invoiceId
+      - invoiceNumber
+      - lines
+      - orgId
+      - ownerId
+      - publicUrl
+      - respondedAt
+      - sentAt
+      - signedName
+      - status
+      - subtotal
+      - tax
+      - title
+      - total
+      - updatedAt
+      - validUntil
+    ProposalRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - draft
+          - sent
+          - accepted
+          - declined
+          type: string
+          x-spec-enum-id: bd9b00c9578d3cfd
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineRequest'
+        currency:
+          type: string
+          minLength: 1
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,4})?$
+          description: On a create without lines, this adds one line.
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        body:
+          type: string
+          maxLength: 100000
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - contactId
+    SendDocumentRequest:
+      type: object
+      properties:
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+          default: email
+        message:
+          type: string
+          default: ''
+          maxLength: 1000
     SessionToken:
       type: object
       properties:

@@ -1,19 +1,25 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "auth",
+  "catalog-items",
   "contact-imports",
   "contacts",
   "deals",
+  "expenses",
   "files",
+  "finance",
   "forms",
   "health",
   "home",
+  "invoices",
   "me",
   "members",
   "notes",
   "notifications",
   "organization",
+  "payments",
   "pipelines",
+  "proposals",
   "public",
   "ready",
   "submissions",
@@ -79,6 +85,60 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/renew`, method: "POST" }),
         invalidatesTags: ["auth"],
+      }),
+      catalogItemsList: build.query<
+        CatalogItemsListApiResponse,
+        CatalogItemsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalog-items`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["catalog-items"],
+      }),
+      catalogItemsCreate: build.mutation<
+        CatalogItemsCreateApiResponse,
+        CatalogItemsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalog-items`,
+          method: "POST",
+          body: queryArg.catalogItemRequest,
+        }),
+        invalidatesTags: ["catalog-items"],
+      }),
+      catalogItemsRetrieve: build.query<
+        CatalogItemsRetrieveApiResponse,
+        CatalogItemsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/catalog-items/${queryArg.id}` }),
+        providesTags: ["catalog-items"],
+      }),
+      catalogItemsPartialUpdate: build.mutation<
+        CatalogItemsPartialUpdateApiResponse,
+        CatalogItemsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalog-items/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedCatalogItemRequest,
+        }),
+        invalidatesTags: ["catalog-items"],
+      }),
+      catalogItemsDestroy: build.mutation<
+        CatalogItemsDestroyApiResponse,
+        CatalogItemsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalog-items/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["catalog-items"],
       }),
       contactImportsList: build.query<
         ContactImportsListApiResponse,
@@ -299,6 +359,68 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["deals"],
       }),
+      expensesList: build.query<ExpensesListApiResponse, ExpensesListApiArg>({
+        query: (queryArg) => ({
+          url: `/expenses`,
+          params: {
+            category: queryArg.category,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["expenses"],
+      }),
+      expensesCreate: build.mutation<
+        ExpensesCreateApiResponse,
+        ExpensesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/expenses`,
+          method: "POST",
+          body: queryArg.expenseRequest,
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      expensesRetrieve: build.query<
+        ExpensesRetrieveApiResponse,
+        ExpensesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/expenses/${queryArg.id}` }),
+        providesTags: ["expenses"],
+      }),
+      expensesPartialUpdate: build.mutation<
+        ExpensesPartialUpdateApiResponse,
+        ExpensesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/expenses/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedExpenseRequest,
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      expensesDestroy: build.mutation<
+        ExpensesDestroyApiResponse,
+        ExpensesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/expenses/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["expenses"],
+      }),
+      expensesRestoreCreate: build.mutation<
+        ExpensesRestoreCreateApiResponse,
+        ExpensesRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/expenses/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["expenses"],
+      }),
       filesCreate: build.mutation<FilesCreateApiResponse, FilesCreateApiArg>({
         query: (queryArg) => ({
           url: `/files`,
@@ -313,6 +435,51 @@ const injectedRtkApi = api
           providesTags: ["files"],
         },
       ),
+      financeCsvRetrieve: build.query<
+        FinanceCsvRetrieveApiResponse,
+        FinanceCsvRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/finance/csv`,
+          params: {
+            from: queryArg["from"],
+            kind: queryArg.kind,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["finance"],
+      }),
+      financeSettingsRetrieve: build.query<
+        FinanceSettingsRetrieveApiResponse,
+        FinanceSettingsRetrieveApiArg
+      >({
+        query: () => ({ url: `/finance/settings` }),
+        providesTags: ["finance"],
+      }),
+      financeSettingsPartialUpdate: build.mutation<
+        FinanceSettingsPartialUpdateApiResponse,
+        FinanceSettingsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/finance/settings`,
+          method: "PATCH",
+          body: queryArg.patchedFinanceSettingsRequest,
+        }),
+        invalidatesTags: ["finance"],
+      }),
+      financeSummaryRetrieve: build.query<
+        FinanceSummaryRetrieveApiResponse,
+        FinanceSummaryRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/finance/summary`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["finance"],
+      }),
       formsList: build.query<FormsListApiResponse, FormsListApiArg>({
         query: (queryArg) => ({
           url: `/forms`,
@@ -401,6 +568,90 @@ const injectedRtkApi = api
       homeRetrieve: build.query<HomeRetrieveApiResponse, HomeRetrieveApiArg>({
         query: () => ({ url: `/home` }),
         providesTags: ["home"],
+      }),
+      invoicesList: build.query<InvoicesListApiResponse, InvoicesListApiArg>({
+        query: (queryArg) => ({
+          url: `/invoices`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            dealId: queryArg.dealId,
+            isUnpaid: queryArg.isUnpaid,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["invoices"],
+      }),
+      invoicesCreate: build.mutation<
+        InvoicesCreateApiResponse,
+        InvoicesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices`,
+          method: "POST",
+          body: queryArg.invoiceRequest,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      invoicesRetrieve: build.query<
+        InvoicesRetrieveApiResponse,
+        InvoicesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoices/${queryArg.id}` }),
+        providesTags: ["invoices"],
+      }),
+      invoicesPartialUpdate: build.mutation<
+        InvoicesPartialUpdateApiResponse,
+        InvoicesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedInvoiceRequest,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      invoicesDestroy: build.mutation<
+        InvoicesDestroyApiResponse,
+        InvoicesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      invoicesDuplicateCreate: build.mutation<
+        InvoicesDuplicateCreateApiResponse,
+        InvoicesDuplicateCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}/duplicate`,
+          method: "POST",
+          body: queryArg.duplicateInvoiceRequest,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      invoicesPdfRetrieve: build.query<
+        InvoicesPdfRetrieveApiResponse,
+        InvoicesPdfRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoices/${queryArg.id}/pdf` }),
+        providesTags: ["invoices"],
+      }),
+      invoicesSendCreate: build.mutation<
+        InvoicesSendCreateApiResponse,
+        InvoicesSendCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.id}/send`,
+          method: "POST",
+          body: queryArg.sendDocumentRequest,
+        }),
+        invalidatesTags: ["invoices"],
       }),
       meRetrieve: build.query<MeRetrieveApiResponse, MeRetrieveApiArg>({
         query: () => ({ url: `/me` }),
@@ -543,6 +794,47 @@ const injectedRtkApi = api
         query: () => ({ url: `/organization` }),
         providesTags: ["organization"],
       }),
+      paymentsList: build.query<PaymentsListApiResponse, PaymentsListApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            cursor: queryArg.cursor,
+            invoiceId: queryArg.invoiceId,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      paymentsCreate: build.mutation<
+        PaymentsCreateApiResponse,
+        PaymentsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments`,
+          method: "POST",
+          body: queryArg.paymentRequest,
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      paymentsRetrieve: build.query<
+        PaymentsRetrieveApiResponse,
+        PaymentsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/payments/${queryArg.id}` }),
+        providesTags: ["payments"],
+      }),
+      paymentsDestroy: build.mutation<
+        PaymentsDestroyApiResponse,
+        PaymentsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["payments"],
+      }),
       pipelinesList: build.query<PipelinesListApiResponse, PipelinesListApiArg>(
         {
           query: (queryArg) => ({
@@ -607,6 +899,91 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["pipelines"],
+      }),
+      proposalsList: build.query<ProposalsListApiResponse, ProposalsListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/proposals`,
+            params: {
+              contactId: queryArg.contactId,
+              cursor: queryArg.cursor,
+              dealId: queryArg.dealId,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              search: queryArg.search,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["proposals"],
+        },
+      ),
+      proposalsCreate: build.mutation<
+        ProposalsCreateApiResponse,
+        ProposalsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/proposals`,
+          method: "POST",
+          body: queryArg.proposalRequest,
+        }),
+        invalidatesTags: ["proposals"],
+      }),
+      proposalsRetrieve: build.query<
+        ProposalsRetrieveApiResponse,
+        ProposalsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/proposals/${queryArg.id}` }),
+        providesTags: ["proposals"],
+      }),
+      proposalsPartialUpdate: build.mutation<
+        ProposalsPartialUpdateApiResponse,
+        ProposalsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/proposals/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedProposalRequest,
+        }),
+        invalidatesTags: ["proposals"],
+      }),
+      proposalsDestroy: build.mutation<
+        ProposalsDestroyApiResponse,
+        ProposalsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/proposals/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["proposals"],
+      }),
+      proposalsConvertCreate: build.mutation<
+        ProposalsConvertCreateApiResponse,
+        ProposalsConvertCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/proposals/${queryArg.id}/convert`,
+          method: "POST",
+          body: queryArg.convertProposalRequest,
+        }),
+        invalidatesTags: ["proposals"],
+      }),
+      proposalsPdfRetrieve: build.query<
+        ProposalsPdfRetrieveApiResponse,
+        ProposalsPdfRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/proposals/${queryArg.id}/pdf` }),
+        providesTags: ["proposals"],
+      }),
+      proposalsSendCreate: build.mutation<
+        ProposalsSendCreateApiResponse,
+        ProposalsSendCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/proposals/${queryArg.id}/send`,
+          method: "POST",
+          body: queryArg.sendDocumentRequest,
+        }),
+        invalidatesTags: ["proposals"],
       }),
       publicFormsSubmissionsCreate: build.mutation<
         PublicFormsSubmissionsCreateApiResponse,
@@ -739,6 +1116,32 @@ export type AuthOptionsRetrieveApiResponse = /** status 200  */ SignInOptions;
 export type AuthOptionsRetrieveApiArg = void;
 export type AuthRenewCreateApiResponse = /** status 200  */ SessionToken;
 export type AuthRenewCreateApiArg = void;
+export type CatalogItemsListApiResponse =
+  /** status 200  */ PaginatedCatalogItemList;
+export type CatalogItemsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "desc" | "-desc";
+  search?: string;
+};
+export type CatalogItemsCreateApiResponse = /** status 201  */ CatalogItem;
+export type CatalogItemsCreateApiArg = {
+  catalogItemRequest: CatalogItemRequest;
+};
+export type CatalogItemsRetrieveApiResponse = /** status 200  */ CatalogItem;
+export type CatalogItemsRetrieveApiArg = {
+  id: string;
+};
+export type CatalogItemsPartialUpdateApiResponse =
+  /** status 200  */ CatalogItem;
+export type CatalogItemsPartialUpdateApiArg = {
+  id: string;
+  patchedCatalogItemRequest: PatchedCatalogItemRequest;
+};
+export type CatalogItemsDestroyApiResponse = unknown;
+export type CatalogItemsDestroyApiArg = {
+  id: string;
+};
 export type ContactImportsListApiResponse =
   /** status 200  */ PaginatedContactImportSummaryList;
 export type ContactImportsListApiArg = {
@@ -860,6 +1263,44 @@ export type DealsRestoreCreateApiResponse = /** status 200  */ Deal;
 export type DealsRestoreCreateApiArg = {
   id: string;
 };
+export type ExpensesListApiResponse = /** status 200  */ PaginatedExpenseList;
+export type ExpensesListApiArg = {
+  category?:
+    | "advertising"
+    | "contractors"
+    | "equipment"
+    | "fees"
+    | "meals"
+    | "office"
+    | "other"
+    | "software"
+    | "travel";
+  cursor?: string;
+  limit?: number;
+  ordering?: "date" | "-date";
+  search?: string;
+};
+export type ExpensesCreateApiResponse = /** status 201  */ Expense;
+export type ExpensesCreateApiArg = {
+  expenseRequest: ExpenseRequest;
+};
+export type ExpensesRetrieveApiResponse = /** status 200  */ Expense;
+export type ExpensesRetrieveApiArg = {
+  id: string;
+};
+export type ExpensesPartialUpdateApiResponse = /** status 200  */ Expense;
+export type ExpensesPartialUpdateApiArg = {
+  id: string;
+  patchedExpenseRequest: PatchedExpenseRequest;
+};
+export type ExpensesDestroyApiResponse = unknown;
+export type ExpensesDestroyApiArg = {
+  id: string;
+};
+export type ExpensesRestoreCreateApiResponse = /** status 200  */ Expense;
+export type ExpensesRestoreCreateApiArg = {
+  id: string;
+};
 export type FilesCreateApiResponse = /** status 201  */ File;
 export type FilesCreateApiArg = {
   uploadRequest: UploadRequest;
@@ -867,6 +1308,26 @@ export type FilesCreateApiArg = {
 export type FilesRetrieveApiResponse = /** status 200  */ File;
 export type FilesRetrieveApiArg = {
   id: string;
+};
+export type FinanceCsvRetrieveApiResponse = /** status 200  */ Blob;
+export type FinanceCsvRetrieveApiArg = {
+  from?: string;
+  kind: "invoices" | "payments" | "expenses";
+  to?: string;
+};
+export type FinanceSettingsRetrieveApiResponse =
+  /** status 200  */ FinanceSettings;
+export type FinanceSettingsRetrieveApiArg = void;
+export type FinanceSettingsPartialUpdateApiResponse =
+  /** status 200  */ FinanceSettings;
+export type FinanceSettingsPartialUpdateApiArg = {
+  patchedFinanceSettingsRequest: PatchedFinanceSettingsRequest;
+};
+export type FinanceSummaryRetrieveApiResponse =
+  /** status 200  */ FinanceSummary;
+export type FinanceSummaryRetrieveApiArg = {
+  from?: string;
+  to?: string;
 };
 export type FormsListApiResponse = /** status 200  */ PaginatedFormList;
 export type FormsListApiArg = {
@@ -913,6 +1374,48 @@ export type HealthRetrieveApiResponse = /** status 200  */ Health;
 export type HealthRetrieveApiArg = void;
 export type HomeRetrieveApiResponse = /** status 200  */ Home;
 export type HomeRetrieveApiArg = void;
+export type InvoicesListApiResponse = /** status 200  */ PaginatedInvoiceList;
+export type InvoicesListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  dealId?: string;
+  isUnpaid?: boolean;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt" | "dueDate" | "-dueDate";
+  search?: string;
+  status?: "draft" | "overdue" | "paid" | "sent" | "void";
+};
+export type InvoicesCreateApiResponse = /** status 201  */ Invoice;
+export type InvoicesCreateApiArg = {
+  invoiceRequest: InvoiceRequest;
+};
+export type InvoicesRetrieveApiResponse = /** status 200  */ Invoice;
+export type InvoicesRetrieveApiArg = {
+  id: string;
+};
+export type InvoicesPartialUpdateApiResponse = /** status 200  */ Invoice;
+export type InvoicesPartialUpdateApiArg = {
+  id: string;
+  patchedInvoiceRequest: PatchedInvoiceRequest;
+};
+export type InvoicesDestroyApiResponse = unknown;
+export type InvoicesDestroyApiArg = {
+  id: string;
+};
+export type InvoicesDuplicateCreateApiResponse = /** status 201  */ Invoice;
+export type InvoicesDuplicateCreateApiArg = {
+  id: string;
+  duplicateInvoiceRequest: DuplicateInvoiceRequest;
+};
+export type InvoicesPdfRetrieveApiResponse = /** status 200  */ Blob;
+export type InvoicesPdfRetrieveApiArg = {
+  id: string;
+};
+export type InvoicesSendCreateApiResponse = /** status 200  */ Invoice;
+export type InvoicesSendCreateApiArg = {
+  id: string;
+  sendDocumentRequest: SendDocumentRequest;
+};
 export type MeRetrieveApiResponse = /** status 200  */ User;
 export type MeRetrieveApiArg = void;
 export type MePartialUpdateApiResponse = /** status 200  */ User;
@@ -982,6 +1485,26 @@ export type NotificationsUnreadCountRetrieveApiResponse =
 export type NotificationsUnreadCountRetrieveApiArg = void;
 export type OrganizationRetrieveApiResponse = /** status 200  */ Organization;
 export type OrganizationRetrieveApiArg = void;
+export type PaymentsListApiResponse = /** status 200  */ PaginatedPaymentList;
+export type PaymentsListApiArg = {
+  cursor?: string;
+  invoiceId?: string;
+  limit?: number;
+  ordering?: "date" | "-date";
+  search?: string;
+};
+export type PaymentsCreateApiResponse = /** status 201  */ Payment;
+export type PaymentsCreateApiArg = {
+  paymentRequest: PaymentRequest;
+};
+export type PaymentsRetrieveApiResponse = /** status 200  */ Payment;
+export type PaymentsRetrieveApiArg = {
+  id: string;
+};
+export type PaymentsDestroyApiResponse = unknown;
+export type PaymentsDestroyApiArg = {
+  id: string;
+};
 export type PipelinesListApiResponse = /** status 200  */ PaginatedPipelineList;
 export type PipelinesListApiArg = {
   cursor?: string;
@@ -1010,6 +1533,47 @@ export type PipelinesBoardRetrieveApiResponse = /** status 200  */ Board;
 export type PipelinesBoardRetrieveApiArg = {
   id: string;
   ownerId?: string;
+};
+export type ProposalsListApiResponse = /** status 200  */ PaginatedProposalList;
+export type ProposalsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  dealId?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  status?: "accepted" | "declined" | "draft" | "sent";
+};
+export type ProposalsCreateApiResponse = /** status 201  */ Proposal;
+export type ProposalsCreateApiArg = {
+  proposalRequest: ProposalRequest;
+};
+export type ProposalsRetrieveApiResponse = /** status 200  */ Proposal;
+export type ProposalsRetrieveApiArg = {
+  id: string;
+};
+export type ProposalsPartialUpdateApiResponse = /** status 200  */ Proposal;
+export type ProposalsPartialUpdateApiArg = {
+  id: string;
+  patchedProposalRequest: PatchedProposalRequest;
+};
+export type ProposalsDestroyApiResponse = unknown;
+export type ProposalsDestroyApiArg = {
+  id: string;
+};
+export type ProposalsConvertCreateApiResponse = /** status 200  */ Invoice;
+export type ProposalsConvertCreateApiArg = {
+  id: string;
+  convertProposalRequest: ConvertProposalRequest;
+};
+export type ProposalsPdfRetrieveApiResponse = /** status 200  */ Blob;
+export type ProposalsPdfRetrieveApiArg = {
+  id: string;
+};
+export type ProposalsSendCreateApiResponse = /** status 200  */ Proposal;
+export type ProposalsSendCreateApiArg = {
+  id: string;
+  sendDocumentRequest: SendDocumentRequest;
 };
 export type PublicFormsSubmissionsCreateApiResponse =
   /** status 201  */ SubmissionReceipt;
@@ -1111,6 +1675,35 @@ export type GoogleClientIds = {
 export type SignInOptions = {
   googleClientIds: GoogleClientIds;
   signUpUrl: string | null;
+};
+export type CatalogItem = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  desc: string;
+  unitPrice: string;
+  taxRate: string;
+};
+export type PaginatedCatalogItemList = {
+  results: CatalogItem[];
+  nextCursor: string | null;
+};
+export type CatalogItemRequest = {
+  id?: string;
+  desc: string;
+  unitPrice: string;
+  taxRate?: string;
+};
+export type PatchedCatalogItemRequest = {
+  id?: string;
+  desc?: string;
+  unitPrice?: string;
+  taxRate?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
 };
 export type ContactImportSummary = {
   id: string;
@@ -1432,6 +2025,75 @@ export type PatchedDealRequest = {
     [key: string]: unknown;
   };
 };
+export type Expense = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  description: string;
+  vendor: string;
+  category:
+    | "advertising"
+    | "contractors"
+    | "equipment"
+    | "fees"
+    | "meals"
+    | "office"
+    | "software"
+    | "travel"
+    | "other";
+  amount: string;
+  currency: string;
+  date: string;
+  receiptId: string | null;
+  receiptUrl: string | null;
+};
+export type PaginatedExpenseList = {
+  results: Expense[];
+  nextCursor: string | null;
+};
+export type ExpenseRequest = {
+  id?: string;
+  description?: string;
+  vendor?: string;
+  category?:
+    | "advertising"
+    | "contractors"
+    | "equipment"
+    | "fees"
+    | "meals"
+    | "office"
+    | "software"
+    | "travel"
+    | "other";
+  amount: string;
+  currency?: string;
+  date?: string;
+  receiptId?: string | null;
+};
+export type PatchedExpenseRequest = {
+  id?: string;
+  description?: string;
+  vendor?: string;
+  category?:
+    | "advertising"
+    | "contractors"
+    | "equipment"
+    | "fees"
+    | "meals"
+    | "office"
+    | "software"
+    | "travel"
+    | "other";
+  amount?: string;
+  currency?: string;
+  date?: string;
+  receiptId?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
 export type File = {
   id: string;
   url: string;
@@ -1446,6 +2108,67 @@ export type UploadRequest = {
   file: Blob;
   /** Scale the image down and remove its metadata. */
   isImage?: boolean;
+};
+export type FinanceSettings = {
+  taxId: string;
+  bankInstructions: string;
+  defaultTerms: string;
+  defaultDueDays: number;
+  startingNumber: number;
+  /** Days after the due date. A negative number is a reminder before it. */
+  reminderDays: number[];
+  hasInvoices: boolean;
+};
+export type PatchedFinanceSettingsRequest = {
+  taxId?: string;
+  bankInstructions?: string;
+  defaultTerms?: string;
+  defaultDueDays?: number;
+  startingNumber?: number;
+  /** Days after the due date. A negative number is a reminder before it. */
+  reminderDays?: number[];
+};
+export type OverdueAge = {
+  fromDay: number;
+  toDay: number | null;
+  amount: string;
+  count: number;
+};
+export type FinanceMonth = {
+  /** YYYY-MM */
+  month: string;
+  revenue: string;
+  expenses: string;
+};
+export type ExpenseCategoryTotal = {
+  category:
+    | "advertising"
+    | "contractors"
+    | "equipment"
+    | "fees"
+    | "meals"
+    | "office"
+    | "software"
+    | "travel"
+    | "other";
+  amount: string;
+};
+export type CurrencySummary = {
+  currency: string;
+  revenue: string;
+  taxCollected: string;
+  expenses: string;
+  profit: string;
+  outstanding: string;
+  overdue: string;
+  aging: OverdueAge[];
+  months: FinanceMonth[];
+  expenseCategories: ExpenseCategoryTotal[];
+};
+export type FinanceSummary = {
+  currencies: CurrencySummary[];
+  from: string;
+  to: string;
 };
 export type FormField = {
   key: string;
@@ -1596,6 +2319,52 @@ export type OpenDeals = {
   count: number;
   totals: Money[];
 };
+export type Line = {
+  desc: string;
+  /** Default: 1. */
+  qty: string;
+  /** A negative price is a fixed discount. */
+  unitPrice: string;
+  taxRate: string;
+  discountRate: string;
+};
+export type Invoice = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  contactId: string | null;
+  contactName: string | null;
+  contactCompany: string | null;
+  dealId: string | null;
+  dealTitle: string | null;
+  ownerId: string | null;
+  status: "draft" | "sent" | "paid" | "overdue" | "void";
+  lines: Line[];
+  currency: string;
+  subtotal: string;
+  tax: string;
+  total: string;
+  sentAt: string | null;
+  publicUrl: string;
+  number: string;
+  issueDate: string;
+  dueDate: string;
+  notes: string;
+  terms: string;
+  clientTaxId: string;
+  amountPaid: string;
+  amountRefunded: string;
+  balance: string;
+  paidDate: string | null;
+  paymentLink: string;
+  sentChannel: string;
+  sendsReminders: boolean;
+  repeatInterval: "never" | "weekly" | "monthly" | "quarterly" | "yearly";
+  repeatUntil: string | null;
+  sendsRepeats: boolean;
+  nextRepeatDate: string | null;
+};
 export type Task = {
   id: string;
   orgId: string;
@@ -1615,8 +2384,68 @@ export type Task = {
 export type Home = {
   hotLeads: Contact[] | null;
   openDeals: OpenDeals | null;
+  overdueInvoices: Invoice[] | null;
+  overdueInvoiceCount: number | null;
   todayTasks: Task[] | null;
   dueTaskCount: number | null;
+};
+export type PaginatedInvoiceList = {
+  results: Invoice[];
+  nextCursor: string | null;
+};
+export type LineRequest = {
+  desc: string;
+  /** Default: 1. */
+  qty?: string;
+  /** A negative price is a fixed discount. */
+  unitPrice: string;
+  taxRate?: string;
+  discountRate?: string;
+};
+export type InvoiceRequest = {
+  id?: string;
+  contactId: string | null;
+  dealId?: string | null;
+  status?: "draft" | "sent" | "paid" | "overdue" | "void";
+  lines?: LineRequest[];
+  currency?: string;
+  issueDate?: string;
+  dueDate?: string;
+  notes?: string;
+  terms?: string;
+  clientTaxId?: string;
+  sendsReminders?: boolean;
+  repeatInterval?: "never" | "weekly" | "monthly" | "quarterly" | "yearly";
+  repeatUntil?: string | null;
+  sendsRepeats?: boolean;
+};
+export type PatchedInvoiceRequest = {
+  id?: string;
+  contactId?: string | null;
+  dealId?: string | null;
+  status?: "draft" | "sent" | "paid" | "overdue" | "void";
+  lines?: LineRequest[];
+  currency?: string;
+  issueDate?: string;
+  dueDate?: string;
+  notes?: string;
+  terms?: string;
+  clientTaxId?: string;
+  sendsReminders?: boolean;
+  repeatInterval?: "never" | "weekly" | "monthly" | "quarterly" | "yearly";
+  repeatUntil?: string | null;
+  sendsRepeats?: boolean;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type DuplicateInvoiceRequest = {
+  voidOriginal?: boolean;
+};
+export type SendDocumentRequest = {
+  channel?: "email" | "sms";
+  message?: string;
 };
 export type PatchedUserRequest = {
   displayName?: string;
@@ -1703,6 +2532,39 @@ export type PaginatedNotificationList = {
   results: Notification[];
   nextCursor: string | null;
 };
+export type Payment = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  invoiceId: string;
+  invoiceNumber: string;
+  kind: "payment" | "refund";
+  /** Default: the balance, or all that was paid. */
+  amount: string;
+  currency: string;
+  date: string;
+  method: "bank_transfer" | "card" | "cash" | "check" | "online" | "other";
+  note: string;
+  reopensBalance: boolean;
+  /** Set if paid online. */
+  checkoutId: string | null;
+};
+export type PaginatedPaymentList = {
+  results: Payment[];
+  nextCursor: string | null;
+};
+export type PaymentRequest = {
+  id?: string;
+  invoiceId: string;
+  kind?: "payment" | "refund";
+  /** Default: the balance, or all that was paid. */
+  amount?: string;
+  date?: string;
+  method?: "bank_transfer" | "card" | "cash" | "check" | "online" | "other";
+  note?: string;
+  reopensBalance?: boolean;
+};
 export type Stage = {
   id: string;
   name: string;
@@ -1758,6 +2620,73 @@ export type Board = {
   name: string;
   stages: BoardStage[];
 };
+export type Proposal = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  contactId: string;
+  contactName: string;
+  contactCompany: string;
+  dealId: string | null;
+  dealTitle: string | null;
+  ownerId: string | null;
+  status: "draft" | "sent" | "accepted" | "declined";
+  lines: Line[];
+  currency: string;
+  subtotal: string;
+  tax: string;
+  /** On a create without lines, this adds one line. */
+  total: string;
+  sentAt: string | null;
+  publicUrl: string;
+  title: string;
+  body: string;
+  validUntil: string | null;
+  respondedAt: string | null;
+  signedName: string;
+  declineReason: string;
+  dealStatus: string | null;
+  invoiceId: string | null;
+  invoiceNumber: string | null;
+};
+export type PaginatedProposalList = {
+  results: Proposal[];
+  nextCursor: string | null;
+};
+export type ProposalRequest = {
+  id?: string;
+  contactId: string;
+  dealId?: string | null;
+  status?: "draft" | "sent" | "accepted" | "declined";
+  lines?: LineRequest[];
+  currency?: string;
+  /** On a create without lines, this adds one line. */
+  total?: string;
+  title?: string;
+  body?: string;
+  validUntil?: string | null;
+};
+export type PatchedProposalRequest = {
+  id?: string;
+  contactId?: string;
+  dealId?: string | null;
+  status?: "draft" | "sent" | "accepted" | "declined";
+  lines?: LineRequest[];
+  currency?: string;
+  /** On a create without lines, this adds one line. */
+  total?: string;
+  title?: string;
+  body?: string;
+  validUntil?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type ConvertProposalRequest = {
+  winDeal?: boolean;
+};
 export type SubmissionReceipt = {
   id: string;
   successMessage: string;
@@ -1812,6 +2741,11 @@ export const {
   useAuthMagicVerifyCreateMutation,
   useAuthOptionsRetrieveQuery,
   useAuthRenewCreateMutation,
+  useCatalogItemsListQuery,
+  useCatalogItemsCreateMutation,
+  useCatalogItemsRetrieveQuery,
+  useCatalogItemsPartialUpdateMutation,
+  useCatalogItemsDestroyMutation,
   useContactImportsListQuery,
   useContactImportsCreateMutation,
   useContactImportsRetrieveQuery,
@@ -1832,8 +2766,18 @@ export const {
   useDealsPartialUpdateMutation,
   useDealsDestroyMutation,
   useDealsRestoreCreateMutation,
+  useExpensesListQuery,
+  useExpensesCreateMutation,
+  useExpensesRetrieveQuery,
+  useExpensesPartialUpdateMutation,
+  useExpensesDestroyMutation,
+  useExpensesRestoreCreateMutation,
   useFilesCreateMutation,
   useFilesRetrieveQuery,
+  useFinanceCsvRetrieveQuery,
+  useFinanceSettingsRetrieveQuery,
+  useFinanceSettingsPartialUpdateMutation,
+  useFinanceSummaryRetrieveQuery,
   useFormsListQuery,
   useFormsCreateMutation,
   useFormsSubmissionsListQuery,
@@ -1844,6 +2788,14 @@ export const {
   useFormsRestoreCreateMutation,
   useHealthRetrieveQuery,
   useHomeRetrieveQuery,
+  useInvoicesListQuery,
+  useInvoicesCreateMutation,
+  useInvoicesRetrieveQuery,
+  useInvoicesPartialUpdateMutation,
+  useInvoicesDestroyMutation,
+  useInvoicesDuplicateCreateMutation,
+  useInvoicesPdfRetrieveQuery,
+  useInvoicesSendCreateMutation,
   useMeRetrieveQuery,
   useMePartialUpdateMutation,
   useMeMembershipsRetrieveQuery,
@@ -1860,12 +2812,24 @@ export const {
   useNotificationsReadAllCreateMutation,
   useNotificationsUnreadCountRetrieveQuery,
   useOrganizationRetrieveQuery,
+  usePaymentsListQuery,
+  usePaymentsCreateMutation,
+  usePaymentsRetrieveQuery,
+  usePaymentsDestroyMutation,
   usePipelinesListQuery,
   usePipelinesCreateMutation,
   usePipelinesRetrieveQuery,
   usePipelinesPartialUpdateMutation,
   usePipelinesDestroyMutation,
   usePipelinesBoardRetrieveQuery,
+  useProposalsListQuery,
+  useProposalsCreateMutation,
+  useProposalsRetrieveQuery,
+  useProposalsPartialUpdateMutation,
+  useProposalsDestroyMutation,
+  useProposalsConvertCreateMutation,
+  useProposalsPdfRetrieveQuery,
+  useProposalsSendCreateMutation,
   usePublicFormsSubmissionsCreateMutation,
   useReadyRetrieveQuery,
   useSubmissionsRetrieveQuery,

@@ -1,0 +1,53 @@
+from typing import Any
+
+from django.db.models import Q, QuerySet
+from django_filters import rest_framework as filters
+
+from onefold.finance.models import UNPAID, ExpenseCategory, Invoice, InvoiceStatus, ProposalStatus
+
+
+class SearchFilter(filters.CharFilter):
+    """Matches rows that contain the text in any of `columns`, whatever its case and accents."""
+
+    def __init__(self, *columns: str) -> None:
+        super().__init__(max_length=200)
+        self.columns = columns
+
+    def filter(self, queryset: QuerySet[Any], value: str) -> QuerySet[Any]:
+        matches = [(f"{column}__unaccent__icontains", value) for column in self.columns]
+        return queryset.filter(Q(*matches, _connector=Q.OR)) if value else queryset
+
+
+class DocumentFilters(filters.FilterSet):
+    contactId = filters.UUIDFilter("contact_id")
+    dealId = filters.UUIDFilter("deal_id")
+
+
+class InvoiceFilters(DocumentFilters):
+    search = SearchFilter("number", "contact_name", "contact_company")
+    status = filters.ChoiceFilter(choices=InvoiceStatus.choices)
+    isUnpaid = filters.BooleanFilter(method="filter_unpaid")
+
+    def filter_unpaid(
+        self, queryset: QuerySet[Invoice], name: str, is_unpaid: bool
+    ) -> QuerySet[Invoice]:
+        return queryset.filter(UNPAID if is_unpaid else ~UNPAID)
+
+
+class ProposalFilters(DocumentFilters):
+    search = SearchFilter("title", "contact__display_name", "contact__company")
+    status = filters.ChoiceFilter(choices=ProposalStatus.choices)
+
+
+class PaymentFilters(filters.FilterSet):
+    search = SearchFilter("invoice__number", "invoice__client_name", "note")
+    invoiceId = filters.UUIDFilter("invoice_id")
+
+
+class ExpenseFilters(filters.FilterSet):
+    search = SearchFilter("description", "vendor")
+    category = filters.ChoiceFilter(choices=ExpenseCategory.choices)
+
+
+class CatalogItemFilters(filters.FilterSet):
+    search = SearchFilter("desc")

@@ -1,0 +1,1 @@
+{% load i18n %}{% if proposal.signed_name %}{% blocktranslate with name=proposal.signed_name %}Accepted by {{ name }} on {{ responded_at }}.{% endblocktranslate %}{% else %}{% blocktranslate %}Accepted on {{ responded_at }}.{% endblocktranslate %}{% endif %}
