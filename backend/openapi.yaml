@@ -3,6 +3,192 @@ info:
   title: Onefold API
   version: '1'
 paths:
+  /api-keys:
+    get:
+      operationId: api_keys_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - api-keys
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedApiKeyList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: api_keys_create
+      description: Create a key. Only this response holds the key itself.
+      tags:
+      - api-keys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiKeyRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewApiKey'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /api-keys/{id}:
+    get:
+      operationId: api_keys_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - api-keys
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKey'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: api_keys_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - api-keys
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /audit-log:
+    get:
+      operationId: audit_log_list
+      parameters:
+      - in: query
+        name: actorId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: resource
+        schema:
+          type: array
+          items:
+            type: string
+        description: Multiple values may be separated by commas.
+        explode: false
+        style: form
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - audit-log
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/google:
     post:
       operationId: auth_google_create
@@ -567,6 +753,32 @@ paths:
               schema:
                 $ref: '#/components/schemas/Contact'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contacts/{id}/erase:
+    post:
+      operationId: contacts_erase_create
+      description: Erase a contact with their notes, messages and files. This cannot
+        be undone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1179,6 +1391,103 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Expense'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports:
+    get:
+      operationId: exports_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - exports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedExportJobList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: exports_create
+      description: Start an export of everything. If one is queued or running, that
+        one is returned.
+      tags:
+      - exports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJob'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /exports/{id}:
+    get:
+      operationId: exports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJob'
           description: ''
         4XX:
           description: The request was refused.
@@ -2000,6 +2309,89 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /me/deletion-request:
+    post:
+      operationId: me_deletion_request_create
+      description: Schedule the caller's account for deletion at deletionDueAt.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: me_deletion_request_destroy
+      description: Cancel the deletion.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/devices:
+    get:
+      operationId: me_devices_list
+      description: List the devices on which the user is signed in.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/devices/{id}:
+    delete:
+      operationId: me_devices_destroy
+      description: Sign a device out. Its token and its open socket stop working at
+        once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/memberships:
     get:
       operationId: me_memberships_retrieve
@@ -2045,6 +2437,10 @@ paths:
           - createdAt
           - -createdAt
           default: createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
       tags:
       - members
       security:
@@ -2057,6 +2453,59 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedMemberList'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: members_create
+      description: Invite a person by email. They join when they sign in with that
+        address.
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberInvitationRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /members/{id}/ownership:
+    post:
+      operationId: members_ownership_create
+      description: Make this member an owner, and the caller an admin.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -2085,6 +2534,94 @@ paths:
               schema:
                 $ref: '#/components/schemas/Member'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: members_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberRoleRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: members_destroy
+      description: End a member's access, and reassign their records to the caller
+        or to successorId.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: successorId
+        schema:
+          type: string
+          format: uuid
+        description: The user who takes over the records.
+      tags:
+      - members
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /members/{id}/invitation:
+    post:
+      operationId: members_invitation_create
+      description: Send the invitation again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '202':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -2412,6 +2949,112 @@ paths:
               schema:
                 $ref: '#/components/schemas/Organization'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: organization_partial_update
+      tags:
+      - organization
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganizationUpdateRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organization'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /organization/account-link:
+    get:
+      operationId: organization_account_link_retrieve
+      description: Return a link, valid for an hour, to the page with the plan and
+        subscription status.
+      tags:
+      - organization
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /organization/deletion-request:
+    post:
+      operationId: organization_deletion_request_create
+      description: Schedule the organization, with all its records and files, for
+        deletion.
+      tags:
+      - organization
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organization'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: organization_deletion_request_destroy
+      description: Cancel the deletion.
+      tags:
+      - organization
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /organization/leave:
+    post:
+      operationId: organization_leave_create
+      description: Leave the organization. The caller's records go to its first owner.
+      tags:
+      - organization
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -3386,6 +4029,14 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AccountLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     AnswersRequest:
       type: object
       properties:
@@ -3401,6 +4052,118 @@ components:
             nullable: true
       required:
       - values
+    ApiKey:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        role:
+          enum:
+          - owner
+          - admin
+          - member
+          - educator
+          type: string
+          x-spec-enum-id: 8cbfc0476f02aa52
+          default: member
+        prefix:
+          type: string
+        creatorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - creatorName
+      - id
+      - lastUsedAt
+      - name
+      - prefix
+      - role
+    ApiKeyRequest:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        role:
+          enum:
+          - owner
+          - admin
+          - member
+          - educator
+          type: string
+          x-spec-enum-id: 8cbfc0476f02aa52
+          default: member
+      required:
+      - name
+    AuditEntry:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          type: string
+        resource:
+          type: string
+        recordId:
+          type: string
+          format: uuid
+        recordName:
+          type: string
+        role:
+          type: string
+          nullable: true
+          description: The role that the event granted.
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        actorName:
+          type: string
+          nullable: true
+        source:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actorId
+      - actorName
+      - createdAt
+      - id
+      - recordId
+      - recordName
+      - resource
+      - role
+      - source
+      - type
     Board:
       type: object
       properties:
@@ -4089,6 +4852,44 @@ components:
           nullable: true
       required:
       - title
+    Device:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          maxLength: 120
+        isCurrent:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        renewedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - renewedAt
+    DeviceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     DuplicateInvoiceRequest:
       type: object
       properties:
@@ -4272,6 +5073,73 @@ components:
           nullable: true
       required:
       - amount
+    ExportJob:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 9c335faefb3d3a84
+        progress:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          description: From 0 to 100.
+        requesterName:
+          type: string
+          nullable: true
+        fileUrl:
+          type: string
+          format: uri
+          nullable: true
+        fileName:
+          type: string
+          nullable: true
+        sizeBytes:
+          type: integer
+          nullable: true
+        missingFileCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        error:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - error
+      - expiresAt
+      - fileName
+      - fileUrl
+      - id
+      - missingFileCount
+      - orgId
+      - progress
+      - requesterName
+      - sizeBytes
+      - status
+      - updatedAt
     File:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -5152,6 +6020,25 @@ components:
       - status
       - updatedAt
       - userId
+    MemberInvitationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - admin
+          - member
+          - educator
+          type: string
+          x-spec-enum-id: 8cbfc0476f02aa52
+          default: member
+      required:
+      - email
     Membership:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -5200,6 +6087,51 @@ components:
       required:
       - amount
       - currency
+    NewApiKey:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        role:
+          enum:
+          - owner
+          - admin
+          - member
+          - educator
+          type: string
+          x-spec-enum-id: 8cbfc0476f02aa52
+          default: member
+        prefix:
+          type: string
+        creatorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+        key:
+          type: string
+      required:
+      - createdAt
+      - creatorName
+      - id
+      - key
+      - lastUsedAt
+      - name
+      - prefix
+      - role
     Note:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -5348,10 +6280,19 @@ components:
           type: string
         brandColor:
           type: string
+          pattern: ^#[0-9A-Fa-f]{6}$
           maxLength: 7
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
         address:
           type: string
           maxLength: 500
+        deletionDueAt:
+          type: string
+          format: date-time
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -5361,9 +6302,11 @@ components:
       - country
       - createdAt
       - currency
+      - deletionDueAt
       - hosting
       - id
       - locale
+      - logoUrl
       - name
       - plan
       - subscriptionStatus
@@ -5386,6 +6329,32 @@ components:
       - count
       - fromDay
       - toDay
+    PaginatedApiKeyList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ApiKey'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedAuditEntryList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCatalogItemList:
       type: object
       required:
@@ -5448,6 +6417,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Expense'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedExportJobList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportJob'
         nextCursor:
           type: string
           nullable: true
@@ -5937,6 +6919,22 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedMemberRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - admin
+          - member
+          - educator
+          type: string
+          x-spec-enum-id: 8cbfc0476f02aa52
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedNoteRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -5957,6 +6955,42 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedOrganizationUpdateRequest:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        locale:
+          enum:
+          - en
+          - es
+          type: string
+          x-spec-enum-id: 90b58b0cd02404cf
+        country:
+          type: string
+          minLength: 1
+        currency:
+          type: string
+          minLength: 1
+        timeZone:
+          type: string
+          minLength: 1
+        brandColor:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9A-Fa-f]{6}$
+          maxLength: 7
+        address:
+          type: string
+          maxLength: 500
+        logoId:
+          type: string
+          format: uuid
+          nullable: true
     PatchedPipelineRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -6794,7 +7828,12 @@ components:
           type: string
           format: uuid
           nullable: true
+        deletionDueAt:
+          type: string
+          format: date-time
+          nullable: true
       required:
+      - deletionDueAt
       - displayName
       - email
       - id

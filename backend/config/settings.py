@@ -19,6 +19,8 @@ PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 APP_URL: str = env.str("APP_URL", "onefold://")
 REDIS_URL: str = env.str("REDIS_URL")
 ALLOWED_PRIVATE_HOSTS: list[str] = env.list("ALLOWED_PRIVATE_HOSTS", default=[])
+OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL", "")
+OPERATOR_URL: str = env.str("OPERATOR_URL", "")
 
 PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname or ""
 ALLOWED_HOSTS = [PUBLIC_HOST]
@@ -39,6 +41,7 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
+    "drf_spectacular_sidecar",
     *ONEFOLD_MODULES,
 ]
 MIDDLEWARE = [

@@ -18,6 +18,7 @@ TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, Tenan
 UNSCOPED_FILES = {
     "accounts/authentication.py": "finds the membership that opens the scope",
     "accounts/sessions.py": "lists a user's memberships",
+    "core/relations.py": "lists hidden rows, filtered by the active organization",
     "core/schema.py": "generates the OpenAPI file, and runs no query",
     "core/tenancy.py": "resolves public links and finds due rows",
     "core/viewsets.py": "checks that a client-generated id is unused",

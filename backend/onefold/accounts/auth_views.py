@@ -1,5 +1,4 @@
 from urllib.parse import urlencode
-from uuid import UUID
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
@@ -8,16 +7,16 @@ from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.exceptions import PermissionDenied
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.accounts import magic_links, serializers, sessions
 from onefold.accounts.google import get_google_client_ids, redeem_id_token
 from onefold.accounts.models import User
+from onefold.accounts.views import AccountView
 from onefold.core.pages import render_message, render_page
 from onefold.core.rate_limits import get_client_address
-from onefold.core.views import PublicView, UserView
+from onefold.core.views import PublicView
 
 
 def build_session_response(token: str, user: User) -> Response:
@@ -62,14 +61,7 @@ class GoogleSignInView(PublicView):
         return build_session_response(sessions.start_session(user, proof["device_name"]), user)
 
 
-class SessionView(UserView):
-    def get_session_id(self) -> UUID:
-        if self.credentials.session_id is None:
-            raise PermissionDenied
-        return self.credentials.session_id
-
-
-class RenewView(SessionView):
+class RenewView(AccountView):
     @extend_schema(request=None, responses=serializers.SessionTokenSerializer)
     def post(self, request: Request) -> Response:
         """Return a token for the same session that is valid for another 30 days."""
@@ -77,7 +69,7 @@ class RenewView(SessionView):
         return build_session_response(sessions.renew_session(self.get_session_id()), user)
 
 
-class LogoutView(SessionView):
+class LogoutView(AccountView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         sessions.end_session(self.credentials.user_id, self.get_session_id())

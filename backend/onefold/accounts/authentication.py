@@ -1,5 +1,8 @@
+from datetime import timedelta
 from uuid import UUID
 
+from django.db.models import F
+from django.utils import timezone
 from django.utils.translation import gettext as _
 from django_scopes import scopes_disabled
 from rest_framework.authentication import BaseAuthentication
@@ -8,8 +11,11 @@ from rest_framework.request import Request
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
-from onefold.accounts.models import Member, MemberStatus, Session
-from onefold.core.actors import Actor, Credentials, Role
+from onefold.accounts.api_keys import KEY_PREFIX, get_key_digest
+from onefold.accounts.models import ApiKey, Member, MemberStatus, Session
+from onefold.core.actors import STAFF_ROLES, Actor, Credentials, Role
+
+LAST_USE_PRECISION = timedelta(minutes=5)
 
 
 def parse_uuid(text: object) -> UUID | None:
@@ -26,8 +32,30 @@ def get_session_id(token: str) -> UUID | None:
         return None
 
 
+def load_key_credentials(key: str, organization_id: UUID | None) -> Credentials | None:
+    """Check an API key. Without `organization_id`, the key's own organization applies."""
+    with scopes_disabled():
+        keys = ApiKey.objects.filter(
+            digest=get_key_digest(key),
+            creator__memberships__organization=F("organization"),
+            creator__memberships__role__in=STAFF_ROLES,
+            creator__memberships__status=MemberStatus.ACTIVE,
+        )
+    api_key = keys.select_related("organization", "creator").first()
+    if api_key is None:
+        return None
+    now = timezone.now()
+    if api_key.last_used_at is None or api_key.last_used_at < now - LAST_USE_PRECISION:
+        keys.update(last_used_at=now)
+    actor = Actor(api_key.organization, api_key.creator_id, Role(api_key.role), source="api_key")
+    actors = (actor,) if organization_id in {None, api_key.organization_id} else ()
+    return Credentials(api_key.creator_id, None, api_key.creator.language, actors)
+
+
 def load_credentials(token: str, organization_id: UUID | None) -> Credentials | None:
     """Check the session, membership, roles and subscription: one query for a member."""
+    if token.startswith(KEY_PREFIX):
+        return load_key_credentials(token, organization_id)
     session_id = get_session_id(token)
     if session_id is None:
         return None

@@ -41,15 +41,15 @@ class EventConsumer(AsyncWebsocketConsumer):
         try:
             frame = orjson.loads(text_data or "")
             self.token = str(frame["token"])
-            self.organization_id = parse_uuid(frame["organizationId"])
+            self.organization_id = parse_uuid(frame.get("organizationId"))
         except (ValueError, KeyError, TypeError):
             await self.close(CLOSE_UNAUTHORIZED)
             return
         credentials = await self.authorize_or_close()
-        if credentials and self.organization_id:
+        if credentials:
             # Channels leaves the groups listed in self.groups on disconnect.
             self.groups = [
-                get_organization_group(self.organization_id),
+                get_organization_group(credentials.actors[0].organization.id),
                 get_user_group(credentials.user_id),
             ]
             for group in self.groups:

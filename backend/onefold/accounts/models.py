@@ -22,6 +22,7 @@ class User(AbstractBaseUser):
     )
     google_subject = models.CharField(null=True, unique=True)  # noqa: DJ001
     created_at = models.DateTimeField(default=timezone.now)
+    deletion_due_at = models.DateTimeField(null=True, editable=False)
 
     objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
@@ -55,6 +56,20 @@ class Member(Record):
                 name="member_staff_unique",
             ),
         ]
+
+
+class ApiKey(Record):
+    """A credential that acts as its creator, in one organization, with its own role."""
+
+    resource_name = "api-keys"
+
+    name = models.CharField(_("name"), max_length=80)
+    role = models.CharField(_("role"), choices=Role)
+    creator = models.ForeignKey(User, models.CASCADE, related_name="+")
+    # The first characters of the key, by which a person recognizes it.
+    prefix = models.CharField(editable=False)
+    digest = models.CharField(unique=True, editable=False)
+    last_used_at = models.DateTimeField(null=True, editable=False)
 
 
 class Session(models.Model):

@@ -4,16 +4,10 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from onefold.accounts.models import Member, User
+from onefold.accounts.models import Member, Session, User
 from onefold.accounts.sessions import list_memberships
 from onefold.core.models import Organization
-from onefold.core.serializers import (
-    RECORD_FIELDS,
-    ColumnSerializer,
-    ModelSerializer,
-    RecordSerializer,
-    Serializer,
-)
+from onefold.core.serializers import ModelSerializer, Serializer
 
 
 class UserSerializer(ModelSerializer[User]):
@@ -23,7 +17,7 @@ class UserSerializer(ModelSerializer[User]):
 
     class Meta:
         model = User
-        fields = ("id", "email", "display_name", "language", "last_org_id")
+        fields = ("id", "email", "display_name", "language", "last_org_id", "deletion_due_at")
         read_only_fields = ("id", "email")
 
     def validate_lastOrgId(self, organization_id: UUID | None) -> UUID | None:  # noqa: N802
@@ -34,6 +28,8 @@ class UserSerializer(ModelSerializer[User]):
 
 
 class OrganizationSerializer(ModelSerializer[Organization]):
+    logo_url = serializers.URLField(read_only=True, allow_null=True)
+
     class Meta:
         model = Organization
         fields = (
@@ -47,7 +43,9 @@ class OrganizationSerializer(ModelSerializer[Organization]):
             "currency",
             "time_zone",
             "brand_color",
+            "logo_url",
             "address",
+            "deletion_due_at",
             "created_at",
         )
         read_only_fields = ("id", "plan", "subscription_status", "hosting", "created_at")
@@ -66,14 +64,20 @@ class MembershipListSerializer(Serializer):
     next_cursor = serializers.CharField(allow_null=True)
 
 
-class MemberSerializer(RecordSerializer, ColumnSerializer[Member]):
-    user_id = serializers.UUIDField(read_only=True)
-    email = serializers.EmailField(source="user.email", read_only=True)
-    display_name = serializers.CharField(source="user.display_name", read_only=True)
+class DeviceSerializer(ModelSerializer[Session]):
+    is_current = serializers.SerializerMethodField()
 
     class Meta:
-        model = Member
-        fields = (*RECORD_FIELDS, "user_id", "email", "display_name", "role", "status")
+        model = Session
+        fields = ("id", "device_name", "is_current", "created_at", "renewed_at")
+
+    def get_is_current(self, session: Session) -> bool:
+        return bool(session.id == self.context["session_id"])
+
+
+class DeviceListSerializer(Serializer):
+    results = DeviceSerializer(many=True)
+    next_cursor = serializers.CharField(allow_null=True)
 
 
 class MagicLinkSerializer(Serializer):

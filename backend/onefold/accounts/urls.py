@@ -12,4 +12,6 @@ urlpatterns = [
     path("sign-in", auth_views.render_sign_in_page),
     path("me", views.MeView.as_view()),
     path("me/memberships", views.MembershipsView.as_view()),
+    path("me/devices", views.DevicesView.as_view()),
+    path("me/devices/<uuid:id>", views.DeviceView.as_view()),
 ]

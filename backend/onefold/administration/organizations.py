@@ -7,11 +7,13 @@ from django.utils.translation import gettext as _
 from onefold.accounts.models import Member
 from onefold.accounts.sessions import get_or_create_user
 from onefold.contacts.normalization import normalize_email
-from onefold.core.actors import Actor, Role
-from onefold.core.models import Organization
+from onefold.core.actors import ALL_ROLES, STAFF_ROLES, Actor, Role
+from onefold.core.events import save_events
+from onefold.core.models import Event, Organization
 from onefold.core.realtime import publish_event
 from onefold.core.regions import get_country_currency
 from onefold.core.tenancy import organization_scope
+from onefold.core.text import to_camel_case
 from onefold.deals.pipelines import create_pipeline
 
 
@@ -30,9 +32,37 @@ def create_organization(owner_email: str, owner_name: str = "", **values: Any) -
     return organization
 
 
+def record_organization_event(actor: Actor, verb: str, **data: Any) -> None:
+    organization_id = actor.organization.id
+    event = Event(
+        type=f"organization.{verb}",
+        resource="organization",
+        record_id=organization_id,
+        actor_id=actor.user_id,
+        source=actor.source,
+        data=data,
+    )
+    save_events([event])
+    # Guests also show the organization's name and subscription status.
+    change = {"type": "record.changed", "resource": "organization", "id": organization_id}
+    publish_event(change, ALL_ROLES - STAFF_ROLES)
+
+
+@transaction.atomic
+def update_organization(actor: Actor, values: dict[str, Any]) -> None:
+    organization = actor.organization
+    changed_names = [name for name in values if getattr(organization, name) != values[name]]
+    if changed_names:
+        for name in changed_names:
+            setattr(organization, name, values[name])
+        organization.save(update_fields=changed_names)
+        record_organization_event(actor, "updated", fields=list(map(to_camel_case, changed_names)))
+
+
+@transaction.atomic
 def set_subscription_status(organization: Organization, status: str) -> None:
     organization.subscription_status = status
     organization.save(update_fields=["subscription_status"])
     with organization_scope(organization.id):
-        change = {"type": "record.changed", "resource": "organization", "id": organization.id}
-        publish_event(change, roles=Role)
+        actor = Actor(organization, source="system")
+        record_organization_event(actor, "subscription_changed", status=status)

@@ -38,12 +38,16 @@ def subscribe(*event_types: str) -> Callable[[Subscriber], Subscriber]:
     return register_subscriber
 
 
+def get_event_subject(model: type) -> str:
+    """Return the part of an event type that names `model`, such as `booking_page`."""
+    return camel_case_to_spaces(model.__name__).replace(" ", "_")
+
+
 def build_event(
     actor: Actor, verb: str, record: TenantModel, contact_id: UUID | None = None, **data: Any
 ) -> Event:
     """Build an unsaved `<model>.<verb>` event. With `contact_id` it shows on that timeline."""
-    model_name = camel_case_to_spaces(type(record).__name__).replace(" ", "_")
-    event_type = f"{model_name}.{verb}"
+    event_type = f"{get_event_subject(type(record))}.{verb}"
     return Event(
         organization_id=record.organization_id,
         type=event_type,

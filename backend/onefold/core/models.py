@@ -3,6 +3,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.conf import settings
+from django.core.validators import RegexValidator
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
@@ -41,9 +42,18 @@ class Organization(models.Model):
     country = models.CharField(_("country"), default="US", validators=[validate_country])
     currency = models.CharField(_("currency"), default="USD", validators=[validate_currency])
     time_zone = models.CharField(_("time zone"), default="UTC", validators=[validate_time_zone])
-    brand_color = models.CharField(max_length=7, default="#1565C0")
+    brand_color = models.CharField(
+        _("brand color"),
+        max_length=7,
+        default="#1565C0",
+        validators=[RegexValidator(r"\A#[0-9A-Fa-f]{6}\Z", _("Use a colour such as #1565C0."))],
+    )
+    logo = models.ForeignKey(
+        "files.StoredFile", models.SET_NULL, null=True, blank=True, related_name="+"
+    )
     address = models.TextField(_("address"), max_length=500, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
+    deletion_due_at = models.DateTimeField(null=True, blank=True, editable=False)
 
     @property
     def is_active(self) -> bool:
@@ -52,6 +62,15 @@ class Organization(models.Model):
     @property
     def tzinfo(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
+
+    @property
+    def logo_path(self) -> str | None:
+        # The query makes a new logo a new URL for caches.
+        return f"/logos/{self.id}?version={self.logo_id.hex[:8]}" if self.logo_id else None
+
+    @property
+    def logo_url(self) -> str | None:
+        return f"{settings.PUBLIC_URL}{self.logo_path}" if self.logo_id else None
 
 
 class OrganizationField(models.ForeignKey):
@@ -148,6 +167,7 @@ class Event(TenantModel):
     class Meta:
         indexes = [
             models.Index(fields=["contact", "created_at", "id"], name="event_timeline"),
+            models.Index(fields=["organization", "created_at", "id"], name="event_audit_log"),
             models.Index(
                 fields=["organization", "created_at"],
                 condition=models.Q(is_pending=True),

@@ -13,6 +13,6 @@ EXCLUDED_MODELS = {
     models.BusyTime: "a copy of an outside calendar",
 }
 EXCLUDED_FIELDS = {
-    models.Booking: ["token", "reserved_host_id", "reserved_period"],
+    models.Booking: ["token", "reserved_period"],
     models.LinkedCalendar: ["encrypted_url"],
 }

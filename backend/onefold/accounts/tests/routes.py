@@ -10,4 +10,6 @@ ROUTES = [
     Route("GET", "/me", SIGNED_IN),
     Route("PATCH", "/me", SIGNED_IN),
     Route("GET", "/me/memberships", SIGNED_IN),
+    Route("GET", "/me/devices", SIGNED_IN),
+    Route("DELETE", "/me/devices/{}", SIGNED_IN),
 ]

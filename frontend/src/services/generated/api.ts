@@ -1,11 +1,14 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
+  "api-keys",
+  "audit-log",
   "auth",
   "catalog-items",
   "contact-imports",
   "contacts",
   "deals",
   "expenses",
+  "exports",
   "files",
   "finance",
   "forms",
@@ -32,6 +35,60 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      apiKeysList: build.query<ApiKeysListApiResponse, ApiKeysListApiArg>({
+        query: (queryArg) => ({
+          url: `/api-keys`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["api-keys"],
+      }),
+      apiKeysCreate: build.mutation<
+        ApiKeysCreateApiResponse,
+        ApiKeysCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api-keys`,
+          method: "POST",
+          body: queryArg.apiKeyRequest,
+        }),
+        invalidatesTags: ["api-keys"],
+      }),
+      apiKeysRetrieve: build.query<
+        ApiKeysRetrieveApiResponse,
+        ApiKeysRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/api-keys/${queryArg.id}` }),
+        providesTags: ["api-keys"],
+      }),
+      apiKeysDestroy: build.mutation<
+        ApiKeysDestroyApiResponse,
+        ApiKeysDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/api-keys/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["api-keys"],
+      }),
+      auditLogList: build.query<AuditLogListApiResponse, AuditLogListApiArg>({
+        query: (queryArg) => ({
+          url: `/audit-log`,
+          params: {
+            actorId: queryArg.actorId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            resource: queryArg.resource,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["audit-log"],
+      }),
       authGoogleCreate: build.mutation<
         AuthGoogleCreateApiResponse,
         AuthGoogleCreateApiArg
@@ -231,6 +288,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["contacts"],
       }),
+      contactsEraseCreate: build.mutation<
+        ContactsEraseCreateApiResponse,
+        ContactsEraseCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/erase`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contacts"],
+      }),
       contactsTimelineList: build.query<
         ContactsTimelineListApiResponse,
         ContactsTimelineListApiArg
@@ -420,6 +487,32 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["expenses"],
+      }),
+      exportsList: build.query<ExportsListApiResponse, ExportsListApiArg>({
+        query: (queryArg) => ({
+          url: `/exports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
+      exportsCreate: build.mutation<
+        ExportsCreateApiResponse,
+        ExportsCreateApiArg
+      >({
+        query: () => ({ url: `/exports`, method: "POST" }),
+        invalidatesTags: ["exports"],
+      }),
+      exportsRetrieve: build.query<
+        ExportsRetrieveApiResponse,
+        ExportsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/exports/${queryArg.id}` }),
+        providesTags: ["exports"],
       }),
       filesCreate: build.mutation<FilesCreateApiResponse, FilesCreateApiArg>({
         query: (queryArg) => ({
@@ -668,6 +761,36 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["me"],
       }),
+      meDeletionRequestCreate: build.mutation<
+        MeDeletionRequestCreateApiResponse,
+        MeDeletionRequestCreateApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request`, method: "POST" }),
+        invalidatesTags: ["me"],
+      }),
+      meDeletionRequestDestroy: build.mutation<
+        MeDeletionRequestDestroyApiResponse,
+        MeDeletionRequestDestroyApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      meDevicesList: build.query<MeDevicesListApiResponse, MeDevicesListApiArg>(
+        {
+          query: () => ({ url: `/me/devices` }),
+          providesTags: ["me"],
+        },
+      ),
+      meDevicesDestroy: build.mutation<
+        MeDevicesDestroyApiResponse,
+        MeDevicesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/devices/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["me"],
+      }),
       meMembershipsRetrieve: build.query<
         MeMembershipsRetrieveApiResponse,
         MeMembershipsRetrieveApiArg
@@ -682,9 +805,31 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             ordering: queryArg.ordering,
+            search: queryArg.search,
           },
         }),
         providesTags: ["members"],
+      }),
+      membersCreate: build.mutation<
+        MembersCreateApiResponse,
+        MembersCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members`,
+          method: "POST",
+          body: queryArg.memberInvitationRequest,
+        }),
+        invalidatesTags: ["members"],
+      }),
+      membersOwnershipCreate: build.mutation<
+        MembersOwnershipCreateApiResponse,
+        MembersOwnershipCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}/ownership`,
+          method: "POST",
+        }),
+        invalidatesTags: ["members"],
       }),
       membersRetrieve: build.query<
         MembersRetrieveApiResponse,
@@ -692,6 +837,40 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({ url: `/members/${queryArg.id}` }),
         providesTags: ["members"],
+      }),
+      membersPartialUpdate: build.mutation<
+        MembersPartialUpdateApiResponse,
+        MembersPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedMemberRoleRequest,
+        }),
+        invalidatesTags: ["members"],
+      }),
+      membersDestroy: build.mutation<
+        MembersDestroyApiResponse,
+        MembersDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}`,
+          method: "DELETE",
+          params: {
+            successorId: queryArg.successorId,
+          },
+        }),
+        invalidatesTags: ["members"],
+      }),
+      membersInvitationCreate: build.mutation<
+        MembersInvitationCreateApiResponse,
+        MembersInvitationCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${queryArg.id}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["members"],
       }),
       notesList: build.query<NotesListApiResponse, NotesListApiArg>({
         query: (queryArg) => ({
@@ -793,6 +972,51 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/organization` }),
         providesTags: ["organization"],
+      }),
+      organizationPartialUpdate: build.mutation<
+        OrganizationPartialUpdateApiResponse,
+        OrganizationPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/organization`,
+          method: "PATCH",
+          body: queryArg.patchedOrganizationUpdateRequest,
+        }),
+        invalidatesTags: ["organization"],
+      }),
+      organizationAccountLinkRetrieve: build.query<
+        OrganizationAccountLinkRetrieveApiResponse,
+        OrganizationAccountLinkRetrieveApiArg
+      >({
+        query: () => ({ url: `/organization/account-link` }),
+        providesTags: ["organization"],
+      }),
+      organizationDeletionRequestCreate: build.mutation<
+        OrganizationDeletionRequestCreateApiResponse,
+        OrganizationDeletionRequestCreateApiArg
+      >({
+        query: () => ({
+          url: `/organization/deletion-request`,
+          method: "POST",
+        }),
+        invalidatesTags: ["organization"],
+      }),
+      organizationDeletionRequestDestroy: build.mutation<
+        OrganizationDeletionRequestDestroyApiResponse,
+        OrganizationDeletionRequestDestroyApiArg
+      >({
+        query: () => ({
+          url: `/organization/deletion-request`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["organization"],
+      }),
+      organizationLeaveCreate: build.mutation<
+        OrganizationLeaveCreateApiResponse,
+        OrganizationLeaveCreateApiArg
+      >({
+        query: () => ({ url: `/organization/leave`, method: "POST" }),
+        invalidatesTags: ["organization"],
       }),
       paymentsList: build.query<PaymentsListApiResponse, PaymentsListApiArg>({
         query: (queryArg) => ({
@@ -1098,6 +1322,36 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ApiKeysListApiResponse = /** status 200  */ PaginatedApiKeyList;
+export type ApiKeysListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type ApiKeysCreateApiResponse = /** status 201  */ NewApiKey;
+export type ApiKeysCreateApiArg = {
+  apiKeyRequest: ApiKeyRequest;
+};
+export type ApiKeysRetrieveApiResponse = /** status 200  */ ApiKey;
+export type ApiKeysRetrieveApiArg = {
+  id: string;
+};
+export type ApiKeysDestroyApiResponse = unknown;
+export type ApiKeysDestroyApiArg = {
+  id: string;
+};
+export type AuditLogListApiResponse =
+  /** status 200  */ PaginatedAuditEntryList;
+export type AuditLogListApiArg = {
+  actorId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  /** Multiple values may be separated by commas. */
+  resource?: string[];
+  search?: string;
+};
 export type AuthGoogleCreateApiResponse = /** status 200  */ SessionToken;
 export type AuthGoogleCreateApiArg = {
   googleProofRequest: GoogleProofRequest;
@@ -1197,6 +1451,10 @@ export type ContactsListApiArg = {
 export type ContactsCreateApiResponse = /** status 201  */ Contact;
 export type ContactsCreateApiArg = {
   contactRequest: ContactRequest;
+};
+export type ContactsEraseCreateApiResponse = unknown;
+export type ContactsEraseCreateApiArg = {
+  id: string;
 };
 export type ContactsTimelineListApiResponse =
   /** status 200  */ PaginatedTimelineEntryList;
@@ -1299,6 +1557,19 @@ export type ExpensesDestroyApiArg = {
 };
 export type ExpensesRestoreCreateApiResponse = /** status 200  */ Expense;
 export type ExpensesRestoreCreateApiArg = {
+  id: string;
+};
+export type ExportsListApiResponse = /** status 200  */ PaginatedExportJobList;
+export type ExportsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type ExportsCreateApiResponse = /** status 201  */ ExportJob;
+export type ExportsCreateApiArg = void;
+export type ExportsRetrieveApiResponse = /** status 200  */ ExportJob;
+export type ExportsRetrieveApiArg = {
   id: string;
 };
 export type FilesCreateApiResponse = /** status 201  */ File;
@@ -1422,6 +1693,16 @@ export type MePartialUpdateApiResponse = /** status 200  */ User;
 export type MePartialUpdateApiArg = {
   patchedUserRequest: PatchedUserRequest;
 };
+export type MeDeletionRequestCreateApiResponse = /** status 202  */ User;
+export type MeDeletionRequestCreateApiArg = void;
+export type MeDeletionRequestDestroyApiResponse = unknown;
+export type MeDeletionRequestDestroyApiArg = void;
+export type MeDevicesListApiResponse = /** status 200  */ DeviceList;
+export type MeDevicesListApiArg = void;
+export type MeDevicesDestroyApiResponse = unknown;
+export type MeDevicesDestroyApiArg = {
+  id: string;
+};
 export type MeMembershipsRetrieveApiResponse =
   /** status 200  */ MembershipList;
 export type MeMembershipsRetrieveApiArg = void;
@@ -1430,9 +1711,33 @@ export type MembersListApiArg = {
   cursor?: string;
   limit?: number;
   ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type MembersCreateApiResponse = /** status 201  */ Member;
+export type MembersCreateApiArg = {
+  memberInvitationRequest: MemberInvitationRequest;
+};
+export type MembersOwnershipCreateApiResponse = unknown;
+export type MembersOwnershipCreateApiArg = {
+  id: string;
 };
 export type MembersRetrieveApiResponse = /** status 200  */ Member;
 export type MembersRetrieveApiArg = {
+  id: string;
+};
+export type MembersPartialUpdateApiResponse = /** status 200  */ Member;
+export type MembersPartialUpdateApiArg = {
+  id: string;
+  patchedMemberRoleRequest: PatchedMemberRoleRequest;
+};
+export type MembersDestroyApiResponse = unknown;
+export type MembersDestroyApiArg = {
+  id: string;
+  /** The user who takes over the records. */
+  successorId?: string;
+};
+export type MembersInvitationCreateApiResponse = unknown;
+export type MembersInvitationCreateApiArg = {
   id: string;
 };
 export type NotesListApiResponse = /** status 200  */ PaginatedNoteList;
@@ -1485,6 +1790,21 @@ export type NotificationsUnreadCountRetrieveApiResponse =
 export type NotificationsUnreadCountRetrieveApiArg = void;
 export type OrganizationRetrieveApiResponse = /** status 200  */ Organization;
 export type OrganizationRetrieveApiArg = void;
+export type OrganizationPartialUpdateApiResponse =
+  /** status 200  */ Organization;
+export type OrganizationPartialUpdateApiArg = {
+  patchedOrganizationUpdateRequest: PatchedOrganizationUpdateRequest;
+};
+export type OrganizationAccountLinkRetrieveApiResponse =
+  /** status 200  */ AccountLink;
+export type OrganizationAccountLinkRetrieveApiArg = void;
+export type OrganizationDeletionRequestCreateApiResponse =
+  /** status 202  */ Organization;
+export type OrganizationDeletionRequestCreateApiArg = void;
+export type OrganizationDeletionRequestDestroyApiResponse = unknown;
+export type OrganizationDeletionRequestDestroyApiArg = void;
+export type OrganizationLeaveCreateApiResponse = unknown;
+export type OrganizationLeaveCreateApiArg = void;
 export type PaymentsListApiResponse = /** status 200  */ PaginatedPaymentList;
 export type PaymentsListApiArg = {
   cursor?: string;
@@ -1633,16 +1953,18 @@ export type TasksRestoreCreateApiResponse = /** status 200  */ Task;
 export type TasksRestoreCreateApiArg = {
   id: string;
 };
-export type User = {
+export type ApiKey = {
   id: string;
-  email: string;
-  displayName: string;
-  language: "en" | "es";
-  lastOrgId: string | null;
+  name: string;
+  role: "owner" | "admin" | "member" | "educator";
+  prefix: string;
+  creatorName: string;
+  createdAt: string;
+  lastUsedAt: string | null;
 };
-export type SessionToken = {
-  token: string;
-  user: User;
+export type PaginatedApiKeyList = {
+  results: ApiKey[];
+  nextCursor: string | null;
 };
 export type ErrorBody = {
   code: string;
@@ -1653,6 +1975,49 @@ export type ErrorBody = {
   currentValues?: {
     [key: string]: unknown;
   };
+};
+export type NewApiKey = {
+  id: string;
+  name: string;
+  role: "owner" | "admin" | "member" | "educator";
+  prefix: string;
+  creatorName: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+  key: string;
+};
+export type ApiKeyRequest = {
+  name: string;
+  role?: "owner" | "admin" | "member" | "educator";
+};
+export type AuditEntry = {
+  id: string;
+  type: string;
+  resource: string;
+  recordId: string;
+  recordName: string;
+  /** The role that the event granted. */
+  role: string | null;
+  actorId: string | null;
+  actorName: string | null;
+  source: string;
+  createdAt: string;
+};
+export type PaginatedAuditEntryList = {
+  results: AuditEntry[];
+  nextCursor: string | null;
+};
+export type User = {
+  id: string;
+  email: string;
+  displayName: string;
+  language: "en" | "es";
+  lastOrgId: string | null;
+  deletionDueAt: string | null;
+};
+export type SessionToken = {
+  token: string;
+  user: User;
 };
 export type GoogleProofRequest = {
   deviceName?: string;
@@ -2094,6 +2459,26 @@ export type PatchedExpenseRequest = {
     [key: string]: unknown;
   };
 };
+export type ExportJob = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  status: "queued" | "running" | "ready" | "failed";
+  /** From 0 to 100. */
+  progress: number;
+  requesterName: string | null;
+  fileUrl: string | null;
+  fileName: string | null;
+  sizeBytes: number | null;
+  missingFileCount: number;
+  error: string;
+  expiresAt: string | null;
+};
+export type PaginatedExportJobList = {
+  results: ExportJob[];
+  nextCursor: string | null;
+};
 export type File = {
   id: string;
   url: string;
@@ -2452,6 +2837,17 @@ export type PatchedUserRequest = {
   language?: "en" | "es";
   lastOrgId?: string | null;
 };
+export type Device = {
+  id: string;
+  deviceName: string;
+  isCurrent: boolean;
+  createdAt: string;
+  renewedAt: string;
+};
+export type DeviceList = {
+  results: Device[];
+  nextCursor: string | null;
+};
 export type Organization = {
   id: string;
   name: string;
@@ -2463,7 +2859,9 @@ export type Organization = {
   currency: string;
   timeZone: string;
   brandColor: string;
+  logoUrl: string | null;
   address: string;
+  deletionDueAt: string | null;
   createdAt: string;
 };
 export type Membership = {
@@ -2489,6 +2887,17 @@ export type Member = {
 export type PaginatedMemberList = {
   results: Member[];
   nextCursor: string | null;
+};
+export type MemberInvitationRequest = {
+  email: string;
+  role?: "owner" | "admin" | "member" | "educator";
+};
+export type PatchedMemberRoleRequest = {
+  role?: "owner" | "admin" | "member" | "educator";
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
 };
 export type Note = {
   id: string;
@@ -2531,6 +2940,19 @@ export type Notification = {
 export type PaginatedNotificationList = {
   results: Notification[];
   nextCursor: string | null;
+};
+export type PatchedOrganizationUpdateRequest = {
+  name?: string;
+  locale?: "en" | "es";
+  country?: string;
+  currency?: string;
+  timeZone?: string;
+  brandColor?: string;
+  address?: string;
+  logoId?: string | null;
+};
+export type AccountLink = {
+  url: string;
 };
 export type Payment = {
   id: string;
@@ -2735,6 +3157,11 @@ export type PatchedTaskRequest = {
   };
 };
 export const {
+  useApiKeysListQuery,
+  useApiKeysCreateMutation,
+  useApiKeysRetrieveQuery,
+  useApiKeysDestroyMutation,
+  useAuditLogListQuery,
   useAuthGoogleCreateMutation,
   useAuthLogoutCreateMutation,
   useAuthMagicCreateMutation,
@@ -2754,6 +3181,7 @@ export const {
   useContactImportsStopCreateMutation,
   useContactsListQuery,
   useContactsCreateMutation,
+  useContactsEraseCreateMutation,
   useContactsTimelineListQuery,
   useContactsRetrieveQuery,
   useContactsPartialUpdateMutation,
@@ -2772,6 +3200,9 @@ export const {
   useExpensesPartialUpdateMutation,
   useExpensesDestroyMutation,
   useExpensesRestoreCreateMutation,
+  useExportsListQuery,
+  useExportsCreateMutation,
+  useExportsRetrieveQuery,
   useFilesCreateMutation,
   useFilesRetrieveQuery,
   useFinanceCsvRetrieveQuery,
@@ -2798,9 +3229,18 @@ export const {
   useInvoicesSendCreateMutation,
   useMeRetrieveQuery,
   useMePartialUpdateMutation,
+  useMeDeletionRequestCreateMutation,
+  useMeDeletionRequestDestroyMutation,
+  useMeDevicesListQuery,
+  useMeDevicesDestroyMutation,
   useMeMembershipsRetrieveQuery,
   useMembersListQuery,
+  useMembersCreateMutation,
+  useMembersOwnershipCreateMutation,
   useMembersRetrieveQuery,
+  useMembersPartialUpdateMutation,
+  useMembersDestroyMutation,
+  useMembersInvitationCreateMutation,
   useNotesListQuery,
   useNotesCreateMutation,
   useNotesRetrieveQuery,
@@ -2812,6 +3252,11 @@ export const {
   useNotificationsReadAllCreateMutation,
   useNotificationsUnreadCountRetrieveQuery,
   useOrganizationRetrieveQuery,
+  useOrganizationPartialUpdateMutation,
+  useOrganizationAccountLinkRetrieveQuery,
+  useOrganizationDeletionRequestCreateMutation,
+  useOrganizationDeletionRequestDestroyMutation,
+  useOrganizationLeaveCreateMutation,
   usePaymentsListQuery,
   usePaymentsCreateMutation,
   usePaymentsRetrieveQuery,

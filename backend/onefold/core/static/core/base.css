@@ -59,6 +59,11 @@ a {
   font-weight: 500;
 }
 
+.logo {
+  max-width: 160px;
+  max-height: 48px;
+}
+
 .narrow,
 .wide {
   max-width: 480px;

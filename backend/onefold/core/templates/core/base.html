@@ -14,6 +14,7 @@
   {% block body %}
   <header class="masthead">
     {% if not organization %}<img src="{% static 'core/icon.svg' %}" alt="" width="36" height="36">{% endif %}
+    {% if organization.logo_path %}<img class="logo" src="{{ organization.logo_path }}" alt="">{% endif %}
     <span>{{ organization.name|default:"Onefold" }}</span>
   </header>
   <main class="{% block width %}narrow{% endblock %}">{% block content %}{% endblock %}</main>

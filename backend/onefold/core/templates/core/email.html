@@ -2,6 +2,7 @@
 <html lang="{{ language }}">
 <body dir="auto" style="margin:0;padding:24px 16px;background:#F4F6F9;color:#17202A;font:16px/1.5 Roboto,-apple-system,'Segoe UI',sans-serif">
   <div style="max-width:520px;margin:0 auto">
+    {% if organization.logo_url %}<img src="{{ organization.logo_url }}" alt="" height="48" style="display:block;margin:0 0 8px;max-width:100%;object-fit:contain">{% endif %}
     <p style="margin:0 0 16px;font-size:18px;font-weight:600;color:{{ brand_color }}">{{ organization.name }}</p>
     <div style="padding:24px;border-radius:16px;background:#FFFFFF">
       <h1 style="margin:0 0 16px;font-size:22px;font-weight:600">{{ content.subject }}</h1>

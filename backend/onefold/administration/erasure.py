@@ -1,0 +1,72 @@
+"""Erases one contact for good, in every module.
+
+Rows whose foreign key to the contact cascades are deleted, and those with SET_NULL stay. A
+module's erasure_rules.py may define prepare_contact_erasure(actor, contact), which runs first
+and either adapts the module's rows or raises Conflict to refuse.
+"""
+
+from typing import Any
+from uuid import UUID
+
+from django.db import DEFAULT_DB_ALIAS, transaction
+from django.db.models import F, Func, QuerySet, TextField, Value
+from django.db.models.deletion import Collector
+
+from onefold.accounts.models import Member
+from onefold.administration.account_deletion import delete_unused_accounts
+from onefold.contacts.models import Contact
+from onefold.core.actors import Actor
+from onefold.core.events import record_event
+from onefold.core.models import Event, IdempotencyRecord
+from onefold.core.realtime import publish_change
+from onefold.core.relations import (
+    AnyModel,
+    import_submodules,
+    list_foreign_keys,
+    list_organization_rows,
+)
+from onefold.files.deletion import delete_unreferenced_files
+from onefold.files.models import StoredFile
+
+
+class LoadingCollector(Collector):
+    """Loads every row that a deletion reaches, so that the caller can inspect them."""
+
+    def can_fast_delete(self, objs: object, from_field: object = None) -> bool:
+        return False
+
+
+def list_file_ids(model: AnyModel, rows: QuerySet[Any]) -> set[UUID]:
+    names = [each.attname for each in list_foreign_keys(model) if each.related_model is StoredFile]
+    return {file_id for name in names for file_id in rows.values_list(name, flat=True) if file_id}
+
+
+def clear_stored_responses(contact: Contact) -> None:
+    """Blank the responses that mention `contact`. Their keys stay, so a replay writes nothing."""
+    body = Func(F("response_body"), Value("escape"), function="encode", output_field=TextField())
+    responses = IdempotencyRecord.objects.alias(body=body).filter(body__contains=str(contact.id))
+    responses.update(response_body=b"null")
+
+
+@transaction.atomic
+def erase_contact(actor: Actor, contact: Contact) -> None:
+    """Erase `contact`, which the caller loaded with select_for_update()."""
+    for module in import_submodules("erasure_rules"):
+        module.prepare_contact_erasure(actor, contact)
+    guest_ids = list(Member.objects.filter(contact=contact).values_list("user_id", flat=True))
+    collector = LoadingCollector(DEFAULT_DB_ALIAS)
+    collector.collect([contact])
+    file_ids: set[UUID] = set()
+    record_ids: list[UUID] = []
+    for model, instances in collector.data.items():
+        row_ids = [instance.pk for instance in instances]
+        file_ids |= list_file_ids(model, list_organization_rows(model).filter(pk__in=row_ids))
+        if resource_name := getattr(model, "resource_name", None):
+            record_ids += row_ids
+            publish_change(resource_name)
+    Event.objects.filter(record_id__in=record_ids).delete()
+    clear_stored_responses(contact)
+    record_event(actor, "erased", contact)
+    collector.delete()
+    delete_unreferenced_files(file_ids)
+    delete_unused_accounts(guest_ids)

@@ -1,0 +1,137 @@
+"""Writes the active organization to a ZIP file, holding one batch of rows in memory."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from io import BufferedWriter
+from typing import IO, Any
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
+
+import orjson
+from django.db import connection, transaction
+from django.db.models import QuerySet, Sum
+from django.utils import timezone
+from django.utils.text import slugify
+
+from onefold.accounts.models import User
+from onefold.core.csv_files import write_csv
+from onefold.core.models import Organization
+from onefold.core.relations import AnyModel, list_organization_rows, list_references
+from onefold.core.tenancy import get_active_organization_id
+from onefold.exports import archive_format, rules
+from onefold.exports.models import ExportJob
+from onefold.exports.progress import Progress
+from onefold.files.models import StoredFile
+from onefold.files.services import clean_file_name, iterate_content
+
+BATCH_SIZE = 500
+BUFFER_BYTES = 256 * 1024
+BYTES_PER_PROGRESS_UNIT = 1024
+
+
+@contextmanager
+def open_snapshot() -> Iterator[None]:
+    """Make every query in the block see the database as of the first one."""
+    has_outer_transaction = connection.in_atomic_block
+    with transaction.atomic():
+        if not has_outer_transaction:
+            with connection.cursor() as cursor:
+                cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
+        yield
+
+
+def list_referenced_users() -> QuerySet[User]:
+    exported_models = rules.list_exported_models()
+    user_ids = set()
+    for field in list_references(User):
+        if field.model in exported_models:
+            rows = list_organization_rows(field.model).order_by()
+            user_ids.update(rows.values_list(field.attname, flat=True).distinct())
+    return User.objects.filter(id__in=user_ids - {None})
+
+
+def list_exported_rows(model: AnyModel) -> QuerySet[Any]:
+    if model is Organization:
+        return Organization.objects.filter(id=get_active_organization_id())
+    if model is User:
+        return list_referenced_users()
+    if model is StoredFile:
+        archive_ids = ExportJob.objects.exclude(archive=None).values("archive")
+        return StoredFile.objects.exclude(id__in=archive_ids)
+    return list_organization_rows(model)
+
+
+class ArchiveWriter:
+    def __init__(self, archive: ZipFile, progress: Progress) -> None:
+        self.archive = archive
+        self.progress = progress
+
+    def open_entry(self, path: str, compression: int = ZIP_DEFLATED) -> IO[bytes]:
+        entry = ZipInfo(path, timezone.localtime().timetuple()[:6])
+        entry.compress_type = compression
+        stream = self.archive.open(entry, "w", force_zip64=True)
+        return BufferedWriter(stream, BUFFER_BYTES)  # type: ignore[type-var]
+
+    def iterate_rows(self, rows: QuerySet[Any], lookups: list[str]) -> Iterator[tuple[Any, ...]]:
+        for values in rows.values_list(*lookups).iterator(BATCH_SIZE):
+            self.progress.done_count += 1
+            yield values
+
+    def write_model(self, model: AnyModel, rows: QuerySet[Any]) -> None:
+        names = [field.attname for field in rules.list_exported_columns(model)]
+        with self.open_entry(archive_format.get_data_path(model)) as output:
+            for values in self.iterate_rows(rows.order_by("pk"), names):
+                output.write(archive_format.encode_row(dict(zip(names, values, strict=True))))
+
+    def write_list(self, model: AnyModel, lookups_by_heading: dict[str, str]) -> None:
+        rows = model._default_manager.order_by("pk")
+        with self.open_entry(f"csv/{slugify(model._meta.verbose_name_plural)}.csv") as output:
+            values = self.iterate_rows(rows, list(lookups_by_heading.values()))
+            write_csv(output, list(lookups_by_heading), values)
+
+    def write_files(self, stored_files: QuerySet[StoredFile]) -> list[str]:
+        """Copy each file's content, and return the ids of those that the storage has lost."""
+        missing_ids = []
+        for stored_file in stored_files.select_related("bucket").order_by("pk").iterator():
+            try:
+                chunks = iterate_content(stored_file)
+            except FileNotFoundError:
+                missing_ids.append(str(stored_file.id))
+                continue
+            path = f"files/{stored_file.id}/{clean_file_name(stored_file.name)}"
+            # Photos, audio and PDFs are compressed already.
+            with self.open_entry(path, ZIP_STORED) as output:
+                for chunk in chunks:
+                    output.write(chunk)
+                    self.progress.done_count += len(chunk) // BYTES_PER_PROGRESS_UNIT
+        return missing_ids
+
+    def write_organization(self) -> dict[str, Any]:
+        rows_by_model = {model: list_exported_rows(model) for model in rules.list_exported_models()}
+        row_counts = {model: rows.count() for model, rows in rows_by_model.items()}
+        csv_files = rules.collect_rules("CSV_FILES")
+        file_bytes = rows_by_model[StoredFile].aggregate(total=Sum("size_bytes", default=0))
+        self.progress.total_count = (
+            sum(row_counts.values())
+            + sum(row_counts[model] for model in csv_files)
+            + int(file_bytes["total"]) // BYTES_PER_PROGRESS_UNIT
+        )
+        for model, rows in rows_by_model.items():
+            self.write_model(model, rows)
+        for model, lookups_by_heading in csv_files.items():
+            self.write_list(model, lookups_by_heading)
+        manifest = {
+            "format": archive_format.FORMAT_NAME,
+            "version": archive_format.FORMAT_VERSION,
+            "createdAt": timezone.now(),
+            "rowCounts": {model._meta.label_lower: count for model, count in row_counts.items()},
+            "missingFileIds": self.write_files(rows_by_model[StoredFile]),
+        }
+        with self.open_entry(archive_format.MANIFEST_PATH) as output:
+            output.write(orjson.dumps(manifest, option=orjson.OPT_INDENT_2 | orjson.OPT_UTC_Z))
+        return manifest
+
+
+def write_archive(output: IO[bytes], progress: Progress | None = None) -> dict[str, Any]:
+    """Write the active organization to `output`, and return the manifest."""
+    with open_snapshot(), ZipFile(output, "w") as archive:
+        return ArchiveWriter(archive, progress or Progress()).write_organization()
