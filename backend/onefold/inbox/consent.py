@@ -20,26 +20,37 @@ def choose_address(contact: Contact | None, channel: str, preferred_address: str
     return preferred_address if preferred_address in addresses else next(iter(addresses), "")
 
 
-def get_refusal(message: Message, suppressed: set[str], opted_out: set[str]) -> FailureCode | None:
-    contact, is_sms = message.contact, message.channel == Channel.SMS
-    if contact and contact.deleted_at:
-        return FailureCode.CONTACT_DELETED
-    if is_sms and not E164_NUMBER.fullmatch(message.address):
+def get_address_refusal(
+    channel: str, address: str, purpose: str, suppressed: set[str], opted_out: set[str]
+) -> FailureCode | None:
+    is_sms = channel == Channel.SMS
+    if is_sms and not E164_NUMBER.fullmatch(address):
         return FailureCode.NO_PHONE
-    if not is_sms and "@" not in message.address:
+    if not is_sms and "@" not in address:
         return FailureCode.NO_EMAIL
-    if message.address in suppressed:
+    if address in suppressed:
         return FailureCode.STOPPED if is_sms else FailureCode.SUPPRESSED
-    if message.address in opted_out and (is_sms or message.purpose == Purpose.MARKETING):
+    if address in opted_out and (is_sms or purpose == Purpose.MARKETING):
         return FailureCode.UNSUBSCRIBED
     return None
 
 
-def list_opted_out_addresses(addresses: list[str]) -> set[str]:
-    """List the addresses that any contact, a duplicate or a deleted one too, has opted out."""
-    contacts = Contact.including_deleted.filter(
-        Q(email_subscribed=False) | Q(sms_subscribed=False), match_keys__overlap=addresses
+def get_refusal(message: Message, suppressed: set[str], opted_out: set[str]) -> FailureCode | None:
+    if message.contact and message.contact.deleted_at:
+        return FailureCode.CONTACT_DELETED
+    return get_address_refusal(
+        message.channel, message.address, message.purpose, suppressed, opted_out
     )
+
+
+def list_opted_out_addresses(addresses: list[str] | None = None) -> set[str]:
+    """List the addresses that any contact, a duplicate or a deleted one too, has opted out.
+
+    With `addresses`, only the contacts that have one of them are read.
+    """
+    contacts = Contact.including_deleted.filter(Q(email_subscribed=False) | Q(sms_subscribed=False))
+    if addresses is not None:
+        contacts = contacts.filter(match_keys__overlap=addresses)
     rows = contacts.values_list("match_keys", "email_subscribed", "sms_subscribed")
     return {
         address
