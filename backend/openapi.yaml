@@ -3061,6 +3061,333 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /page-drafts:
+    post:
+      operationId: page_drafts_create
+      description: Build blocks from a template, or from a prompt with the AI provider.
+        Saves nothing.
+      tags:
+      - page-drafts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PageDraftSourceRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PageDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /page-templates:
+    get:
+      operationId: page_templates_retrieve
+      tags:
+      - page-templates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PageTemplateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /pages:
+    get:
+      operationId: pages_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - position
+          - -position
+          - createdAt
+          - -createdAt
+          default: position
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: pages_create
+      tags:
+      - pages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PageRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /pages/{id}:
+    get:
+      operationId: pages_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: pages_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPageRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: pages_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /pages/{id}/duplicate:
+    post:
+      operationId: pages_duplicate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /pages/{id}/preview-link:
+    get:
+      operationId: pages_preview_link_retrieve
+      description: Return a link that shows the draft to anyone for 24 hours.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PreviewLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /pages/{id}/publish:
+    post:
+      operationId: pages_publish_create
+      description: Replace the public page with the draft. An incomplete block answers
+        400.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /pages/{id}/unpublish:
+    post:
+      operationId: pages_unpublish_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /payments:
     get:
       operationId: payments_list
@@ -3705,6 +4032,222 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /sites:
+    get:
+      operationId: sites_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          - name
+          - -name
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - sites
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: sites_create
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sites/{id}:
+    get:
+      operationId: sites_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: sites_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSiteRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: sites_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sites/{id}/duplicate:
+    post:
+      operationId: sites_duplicate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sites/{id}/verify-domain:
+    post:
+      operationId: sites_verify_domain_create
+      description: Look up the TXT record. Answers 409 domain_not_verified until it
+        is there.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sites
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /submissions/{id}:
     get:
       operationId: submissions_retrieve
@@ -4163,6 +4706,262 @@ components:
       - resource
       - role
       - source
+      - type
+    Block:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 40
+          pattern: ^[-a-zA-Z0-9_]+$
+        type:
+          enum:
+          - hero
+          - text
+          - image
+          - form
+          - booking
+          - features
+          - testimonial
+          - pricing
+          - faq
+          - cta
+          type: string
+          x-spec-enum-id: bab1f424d84c303d
+        eyebrow:
+          type: string
+          default: ''
+          maxLength: 60
+        heading:
+          type: string
+          default: ''
+          maxLength: 160
+        text:
+          type: string
+          default: ''
+          maxLength: 5000
+        imageId:
+          type: string
+          format: uuid
+          nullable: true
+        imageUrl:
+          type: string
+          nullable: true
+        imageAlt:
+          type: string
+          default: ''
+          maxLength: 200
+        artwork:
+          enum:
+          - ''
+          - houses
+          - shapes
+          - chart
+          - van
+          - mountains
+          type: string
+          x-spec-enum-id: afdd7909238648d3
+          default: ''
+        buttonLabel:
+          type: string
+          default: ''
+          maxLength: 40
+        buttonLink:
+          type: string
+          default: ''
+          maxLength: 2000
+        formId:
+          type: string
+          format: uuid
+          nullable: true
+        bookingPageId:
+          type: string
+          format: uuid
+          nullable: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockItem'
+        isSample:
+          type: boolean
+          default: false
+          description: Whether the block still holds made-up quotes or prices.
+      required:
+      - artwork
+      - bookingPageId
+      - buttonLabel
+      - buttonLink
+      - eyebrow
+      - formId
+      - heading
+      - id
+      - imageAlt
+      - imageId
+      - imageUrl
+      - isSample
+      - items
+      - text
+      - type
+    BlockItem:
+      type: object
+      properties:
+        title:
+          type: string
+          default: ''
+          description: A feature, a plan, a question or a quoted person.
+          maxLength: 160
+        text:
+          type: string
+          default: ''
+          description: In a pricing block, one benefit per line.
+          maxLength: 1000
+        detail:
+          type: string
+          default: ''
+          description: A plan's price, or a quoted person's role.
+          maxLength: 80
+        icon:
+          enum:
+          - check
+          - star
+          - home
+          - clock
+          - shield
+          - chart
+          - heart
+          - chat
+          - pin
+          - tool
+          - target
+          - people
+          type: string
+          x-spec-enum-id: 08e60eba622f2391
+          default: check
+        highlighted:
+          type: boolean
+          default: false
+      required:
+      - detail
+      - highlighted
+      - icon
+      - text
+      - title
+    BlockItemRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          default: ''
+          description: A feature, a plan, a question or a quoted person.
+          maxLength: 160
+        text:
+          type: string
+          default: ''
+          description: In a pricing block, one benefit per line.
+          maxLength: 1000
+        detail:
+          type: string
+          default: ''
+          description: A plan's price, or a quoted person's role.
+          maxLength: 80
+        icon:
+          enum:
+          - check
+          - star
+          - home
+          - clock
+          - shield
+          - chart
+          - heart
+          - chat
+          - pin
+          - tool
+          - target
+          - people
+          type: string
+          x-spec-enum-id: 08e60eba622f2391
+          default: check
+        highlighted:
+          type: boolean
+          default: false
+    BlockRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 40
+          pattern: ^[-a-zA-Z0-9_]+$
+        type:
+          enum:
+          - hero
+          - text
+          - image
+          - form
+          - booking
+          - features
+          - testimonial
+          - pricing
+          - faq
+          - cta
+          type: string
+          x-spec-enum-id: bab1f424d84c303d
+        eyebrow:
+          type: string
+          default: ''
+          maxLength: 60
+        heading:
+          type: string
+          default: ''
+          maxLength: 160
+        text:
+          type: string
+          default: ''
+          maxLength: 5000
+        imageId:
+          type: string
+          format: uuid
+          nullable: true
+        imageAlt:
+          type: string
+          default: ''
+          maxLength: 200
+        artwork:
+          enum:
+          - ''
+          - houses
+          - shapes
+          - chart
+          - van
+          - mountains
+          type: string
+          x-spec-enum-id: afdd7909238648d3
+          default: ''
+        buttonLabel:
+          type: string
+          default: ''
+          maxLength: 40
+        buttonLink:
+          type: string
+          default: ''
+          maxLength: 2000
+        formId:
+          type: string
+          format: uuid
+          nullable: true
+        bookingPageId:
+          type: string
+          format: uuid
+          nullable: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockItemRequest'
+        isSample:
+          type: boolean
+          default: false
+          description: Whether the block still holds made-up quotes or prices.
+      required:
       - type
     Board:
       type: object
@@ -4890,6 +5689,19 @@ components:
       required:
       - nextCursor
       - results
+    DnsRecord:
+      type: object
+      properties:
+        type:
+          type: string
+        name:
+          type: string
+        value:
+          type: string
+      required:
+      - name
+      - type
+      - value
     DuplicateInvoiceRequest:
       type: object
       properties:
@@ -6329,6 +7141,213 @@ components:
       - count
       - fromDay
       - toDay
+    Page:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        siteId:
+          type: string
+          format: uuid
+        path:
+          type: string
+          maxLength: 100
+        title:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 300
+        navigationLabel:
+          type: string
+          maxLength: 30
+        position:
+          type: integer
+          maximum: 1000000
+          minimum: -1000000
+        socialImageId:
+          type: string
+          format: uuid
+          nullable: true
+        socialImageUrl:
+          type: string
+          format: uri
+          nullable: true
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        published:
+          type: boolean
+        hasUnpublishedChanges:
+          type: boolean
+        publicUrl:
+          type: string
+        viewCount:
+          type: integer
+        submissionCount:
+          type: integer
+      required:
+      - blocks
+      - createdAt
+      - description
+      - hasUnpublishedChanges
+      - id
+      - navigationLabel
+      - orgId
+      - path
+      - position
+      - publicUrl
+      - published
+      - siteId
+      - socialImageId
+      - socialImageUrl
+      - submissionCount
+      - title
+      - updatedAt
+      - viewCount
+    PageDraft:
+      type: object
+      properties:
+        title:
+          type: string
+        description:
+          type: string
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+      required:
+      - blocks
+      - description
+      - title
+    PageDraftSourceRequest:
+      type: object
+      properties:
+        prompt:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        template:
+          enum:
+          - real_estate
+          - agency
+          - consultant
+          - service_business
+          - coach
+          type: string
+          x-spec-enum-id: f285300718fa455a
+    PageRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        path:
+          type: string
+          maxLength: 100
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 300
+        navigationLabel:
+          type: string
+          maxLength: 30
+        position:
+          type: integer
+          maximum: 1000000
+          minimum: -1000000
+        socialImageId:
+          type: string
+          format: uuid
+          nullable: true
+        template:
+          enum:
+          - real_estate
+          - agency
+          - consultant
+          - service_business
+          - coach
+          type: string
+          x-spec-enum-id: f285300718fa455a
+          writeOnly: true
+          description: Applies to a create only.
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockRequest'
+        published:
+          type: boolean
+      required:
+      - siteId
+    PageTemplate:
+      type: object
+      properties:
+        id:
+          enum:
+          - real_estate
+          - agency
+          - consultant
+          - service_business
+          - coach
+          type: string
+          x-spec-enum-id: f285300718fa455a
+        name:
+          type: string
+        summary:
+          type: string
+        headline:
+          type: string
+        theme:
+          enum:
+          - modern
+          - editorial
+          - bold
+          - friendly
+          type: string
+          x-spec-enum-id: a92eb28b71f52417
+        color:
+          type: string
+      required:
+      - color
+      - headline
+      - id
+      - name
+      - summary
+      - theme
+    PageTemplateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PageTemplate'
+        aiAvailable:
+          type: boolean
+          description: Whether an AI provider is configured.
+      required:
+      - aiAvailable
+      - results
     PaginatedApiKeyList:
       type: object
       required:
@@ -6498,6 +7517,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedPageList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Page'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedPaymentList:
       type: object
       required:
@@ -6534,6 +7566,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Proposal'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedSiteList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
         nextCursor:
           type: string
           nullable: true
@@ -6991,6 +8036,60 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedPageRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        path:
+          type: string
+          maxLength: 100
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 300
+        navigationLabel:
+          type: string
+          maxLength: 30
+        position:
+          type: integer
+          maximum: 1000000
+          minimum: -1000000
+        socialImageId:
+          type: string
+          format: uuid
+          nullable: true
+        template:
+          enum:
+          - real_estate
+          - agency
+          - consultant
+          - service_business
+          - coach
+          type: string
+          x-spec-enum-id: f285300718fa455a
+          writeOnly: true
+          description: Applies to a create only.
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockRequest'
+        published:
+          type: boolean
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedPipelineRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -7058,6 +8157,71 @@ components:
           type: string
           format: date
           nullable: true
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedSiteRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        slug:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[a-z0-9]+(-[a-z0-9]+)*$
+        published:
+          type: boolean
+        template:
+          enum:
+          - real_estate
+          - agency
+          - consultant
+          - service_business
+          - coach
+          type: string
+          x-spec-enum-id: f285300718fa455a
+          writeOnly: true
+          description: Applies to a create only.
+        theme:
+          enum:
+          - modern
+          - editorial
+          - bold
+          - friendly
+          type: string
+          x-spec-enum-id: b9fe9b657f72939b
+        font:
+          enum:
+          - theme
+          - sans
+          - serif
+          - rounded
+          type: string
+          x-spec-enum-id: 5a0c899fedb9cc8b
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9A-Fa-f]{6}$
+        logoId:
+          type: string
+          format: uuid
+          nullable: true
+        footerText:
+          type: string
+          maxLength: 500
+        customDomain:
+          type: string
+          maxLength: 300
         baseValues:
           type: object
           additionalProperties: true
@@ -7284,6 +8448,13 @@ components:
             $ref: '#/components/schemas/StageRequest'
       required:
       - name
+    PreviewLink:
+      type: object
+      properties:
+        url:
+          type: string
+      required:
+      - url
     Proposal:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -7493,6 +8664,165 @@ components:
       required:
       - googleClientIds
       - signUpUrl
+    Site:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 120
+        slug:
+          type: string
+          maxLength: 60
+          pattern: ^[a-z0-9]+(-[a-z0-9]+)*$
+        published:
+          type: boolean
+        theme:
+          enum:
+          - modern
+          - editorial
+          - bold
+          - friendly
+          type: string
+          x-spec-enum-id: b9fe9b657f72939b
+        font:
+          enum:
+          - theme
+          - sans
+          - serif
+          - rounded
+          type: string
+          x-spec-enum-id: 5a0c899fedb9cc8b
+        color:
+          type: string
+          pattern: ^#[0-9A-Fa-f]{6}$
+        logoId:
+          type: string
+          format: uuid
+          nullable: true
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+        footerText:
+          type: string
+          maxLength: 500
+        customDomain:
+          type: string
+          maxLength: 300
+        domainVerified:
+          type: boolean
+        dnsRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/DnsRecord'
+        publicUrl:
+          type: string
+        pageCount:
+          type: integer
+        publishedPageCount:
+          type: integer
+        viewCount:
+          type: integer
+        submissionCount:
+          type: integer
+      required:
+      - color
+      - createdAt
+      - customDomain
+      - dnsRecords
+      - domainVerified
+      - font
+      - footerText
+      - id
+      - logoId
+      - logoUrl
+      - name
+      - orgId
+      - pageCount
+      - publicUrl
+      - published
+      - publishedPageCount
+      - slug
+      - submissionCount
+      - theme
+      - updatedAt
+      - viewCount
+    SiteRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        slug:
+          type: string
+          minLength: 1
+          maxLength: 60
+          pattern: ^[a-z0-9]+(-[a-z0-9]+)*$
+        published:
+          type: boolean
+        template:
+          enum:
+          - real_estate
+          - agency
+          - consultant
+          - service_business
+          - coach
+          type: string
+          x-spec-enum-id: f285300718fa455a
+          writeOnly: true
+          description: Applies to a create only.
+        theme:
+          enum:
+          - modern
+          - editorial
+          - bold
+          - friendly
+          type: string
+          x-spec-enum-id: b9fe9b657f72939b
+        font:
+          enum:
+          - theme
+          - sans
+          - serif
+          - rounded
+          type: string
+          x-spec-enum-id: 5a0c899fedb9cc8b
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9A-Fa-f]{6}$
+        logoId:
+          type: string
+          format: uuid
+          nullable: true
+        footerText:
+          type: string
+          maxLength: 500
+        customDomain:
+          type: string
+          maxLength: 300
+      required:
+      - name
     Stage:
       type: object
       description: Serializes model instances. Use it for responses with nested or

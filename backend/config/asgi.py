@@ -6,10 +6,12 @@ http_application = get_asgi_application()
 
 # The consumer imports models, which requires the app registry that the line above loads.
 from onefold.accounts.consumers import EventConsumer  # noqa: E402
+from onefold.sites.middleware import deny_custom_domain_sockets  # noqa: E402
 
+socket_router = URLRouter([path("ws", EventConsumer.as_asgi())])  # type: ignore[arg-type,list-item]
 application = ProtocolTypeRouter(
     {
         "http": http_application,
-        "websocket": URLRouter([path("ws", EventConsumer.as_asgi())]),  # type: ignore[arg-type,list-item]
+        "websocket": deny_custom_domain_sockets(socket_router),
     }
 )

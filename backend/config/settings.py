@@ -21,6 +21,8 @@ REDIS_URL: str = env.str("REDIS_URL")
 ALLOWED_PRIVATE_HOSTS: list[str] = env.list("ALLOWED_PRIVATE_HOSTS", default=[])
 OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL", "")
 OPERATOR_URL: str = env.str("OPERATOR_URL", "")
+# The DNS server that verifies custom domains, as an IP address with an optional port.
+DNS_RESOLVER: str = env.str("DNS_RESOLVER", "")
 
 PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname or ""
 ALLOWED_HOSTS = [PUBLIC_HOST]
@@ -46,6 +48,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "onefold.sites.middleware.route_custom_domains",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.locale.LocaleMiddleware",
     "django.middleware.common.CommonMiddleware",

@@ -2,7 +2,7 @@
 
 import os
 
-from dev.ports import API_PORT, SMTP_PORT
+from dev.ports import API_PORT, DNS_PORT, SMTP_PORT
 
 for name, value in {
     "SECRET_KEY": "development-only-secret-key-0123456789abcdefghijklmnopqrstuvwxyz",
@@ -12,6 +12,7 @@ for name, value in {
     "PUBLIC_URL": f"http://localhost:{API_PORT}",
     "EMAIL_URL": f"smtp://127.0.0.1:{SMTP_PORT}",
     "ALLOWED_PRIVATE_HOSTS": "127.0.0.1,localhost",
+    "DNS_RESOLVER": f"127.0.0.1:{DNS_PORT}",
     "ALLOW_SIGN_UP": "true",
 }.items():
     os.environ.setdefault(name, value)

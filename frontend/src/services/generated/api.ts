@@ -20,11 +20,15 @@ export const addTagTypes = [
   "notes",
   "notifications",
   "organization",
+  "page-drafts",
+  "page-templates",
+  "pages",
   "payments",
   "pipelines",
   "proposals",
   "public",
   "ready",
+  "sites",
   "submissions",
   "tags",
   "tasks",
@@ -1018,6 +1022,108 @@ const injectedRtkApi = api
         query: () => ({ url: `/organization/leave`, method: "POST" }),
         invalidatesTags: ["organization"],
       }),
+      pageDraftsCreate: build.mutation<
+        PageDraftsCreateApiResponse,
+        PageDraftsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/page-drafts`,
+          method: "POST",
+          body: queryArg.pageDraftSourceRequest,
+        }),
+        invalidatesTags: ["page-drafts"],
+      }),
+      pageTemplatesRetrieve: build.query<
+        PageTemplatesRetrieveApiResponse,
+        PageTemplatesRetrieveApiArg
+      >({
+        query: () => ({ url: `/page-templates` }),
+        providesTags: ["page-templates"],
+      }),
+      pagesList: build.query<PagesListApiResponse, PagesListApiArg>({
+        query: (queryArg) => ({
+          url: `/pages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            siteId: queryArg.siteId,
+          },
+        }),
+        providesTags: ["pages"],
+      }),
+      pagesCreate: build.mutation<PagesCreateApiResponse, PagesCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/pages`,
+          method: "POST",
+          body: queryArg.pageRequest,
+        }),
+        invalidatesTags: ["pages"],
+      }),
+      pagesRetrieve: build.query<PagesRetrieveApiResponse, PagesRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/pages/${queryArg.id}` }),
+          providesTags: ["pages"],
+        },
+      ),
+      pagesPartialUpdate: build.mutation<
+        PagesPartialUpdateApiResponse,
+        PagesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pages/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedPageRequest,
+        }),
+        invalidatesTags: ["pages"],
+      }),
+      pagesDestroy: build.mutation<PagesDestroyApiResponse, PagesDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/pages/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["pages"],
+        },
+      ),
+      pagesDuplicateCreate: build.mutation<
+        PagesDuplicateCreateApiResponse,
+        PagesDuplicateCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pages/${queryArg.id}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["pages"],
+      }),
+      pagesPreviewLinkRetrieve: build.query<
+        PagesPreviewLinkRetrieveApiResponse,
+        PagesPreviewLinkRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/pages/${queryArg.id}/preview-link` }),
+        providesTags: ["pages"],
+      }),
+      pagesPublishCreate: build.mutation<
+        PagesPublishCreateApiResponse,
+        PagesPublishCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pages/${queryArg.id}/publish`,
+          method: "POST",
+        }),
+        invalidatesTags: ["pages"],
+      }),
+      pagesUnpublishCreate: build.mutation<
+        PagesUnpublishCreateApiResponse,
+        PagesUnpublishCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pages/${queryArg.id}/unpublish`,
+          method: "POST",
+        }),
+        invalidatesTags: ["pages"],
+      }),
       paymentsList: build.query<PaymentsListApiResponse, PaymentsListApiArg>({
         query: (queryArg) => ({
           url: `/payments`,
@@ -1226,6 +1332,72 @@ const injectedRtkApi = api
           providesTags: ["ready"],
         },
       ),
+      sitesList: build.query<SitesListApiResponse, SitesListApiArg>({
+        query: (queryArg) => ({
+          url: `/sites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["sites"],
+      }),
+      sitesCreate: build.mutation<SitesCreateApiResponse, SitesCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/sites`,
+          method: "POST",
+          body: queryArg.siteRequest,
+        }),
+        invalidatesTags: ["sites"],
+      }),
+      sitesRetrieve: build.query<SitesRetrieveApiResponse, SitesRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/sites/${queryArg.id}` }),
+          providesTags: ["sites"],
+        },
+      ),
+      sitesPartialUpdate: build.mutation<
+        SitesPartialUpdateApiResponse,
+        SitesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedSiteRequest,
+        }),
+        invalidatesTags: ["sites"],
+      }),
+      sitesDestroy: build.mutation<SitesDestroyApiResponse, SitesDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/sites/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["sites"],
+        },
+      ),
+      sitesDuplicateCreate: build.mutation<
+        SitesDuplicateCreateApiResponse,
+        SitesDuplicateCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.id}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["sites"],
+      }),
+      sitesVerifyDomainCreate: build.mutation<
+        SitesVerifyDomainCreateApiResponse,
+        SitesVerifyDomainCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sites/${queryArg.id}/verify-domain`,
+          method: "POST",
+        }),
+        invalidatesTags: ["sites"],
+      }),
       submissionsRetrieve: build.query<
         SubmissionsRetrieveApiResponse,
         SubmissionsRetrieveApiArg
@@ -1805,6 +1977,55 @@ export type OrganizationDeletionRequestDestroyApiResponse = unknown;
 export type OrganizationDeletionRequestDestroyApiArg = void;
 export type OrganizationLeaveCreateApiResponse = unknown;
 export type OrganizationLeaveCreateApiArg = void;
+export type PageDraftsCreateApiResponse = /** status 200  */ PageDraft;
+export type PageDraftsCreateApiArg = {
+  pageDraftSourceRequest: PageDraftSourceRequest;
+};
+export type PageTemplatesRetrieveApiResponse =
+  /** status 200  */ PageTemplateList;
+export type PageTemplatesRetrieveApiArg = void;
+export type PagesListApiResponse = /** status 200  */ PaginatedPageList;
+export type PagesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "position" | "-position" | "createdAt" | "-createdAt";
+  search?: string;
+  siteId?: string;
+};
+export type PagesCreateApiResponse = /** status 201  */ Page;
+export type PagesCreateApiArg = {
+  pageRequest: PageRequestWrite;
+};
+export type PagesRetrieveApiResponse = /** status 200  */ Page;
+export type PagesRetrieveApiArg = {
+  id: string;
+};
+export type PagesPartialUpdateApiResponse = /** status 200  */ Page;
+export type PagesPartialUpdateApiArg = {
+  id: string;
+  patchedPageRequest: PatchedPageRequestWrite;
+};
+export type PagesDestroyApiResponse = unknown;
+export type PagesDestroyApiArg = {
+  id: string;
+};
+export type PagesDuplicateCreateApiResponse = /** status 201  */ Page;
+export type PagesDuplicateCreateApiArg = {
+  id: string;
+};
+export type PagesPreviewLinkRetrieveApiResponse =
+  /** status 200  */ PreviewLink;
+export type PagesPreviewLinkRetrieveApiArg = {
+  id: string;
+};
+export type PagesPublishCreateApiResponse = /** status 200  */ Page;
+export type PagesPublishCreateApiArg = {
+  id: string;
+};
+export type PagesUnpublishCreateApiResponse = /** status 200  */ Page;
+export type PagesUnpublishCreateApiArg = {
+  id: string;
+};
 export type PaymentsListApiResponse = /** status 200  */ PaginatedPaymentList;
 export type PaymentsListApiArg = {
   cursor?: string;
@@ -1903,6 +2124,38 @@ export type PublicFormsSubmissionsCreateApiArg = {
 };
 export type ReadyRetrieveApiResponse = /** status 200  */ Health;
 export type ReadyRetrieveApiArg = void;
+export type SitesListApiResponse = /** status 200  */ PaginatedSiteList;
+export type SitesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt" | "name" | "-name";
+  search?: string;
+};
+export type SitesCreateApiResponse = /** status 201  */ Site;
+export type SitesCreateApiArg = {
+  siteRequest: SiteRequestWrite;
+};
+export type SitesRetrieveApiResponse = /** status 200  */ Site;
+export type SitesRetrieveApiArg = {
+  id: string;
+};
+export type SitesPartialUpdateApiResponse = /** status 200  */ Site;
+export type SitesPartialUpdateApiArg = {
+  id: string;
+  patchedSiteRequest: PatchedSiteRequestWrite;
+};
+export type SitesDestroyApiResponse = unknown;
+export type SitesDestroyApiArg = {
+  id: string;
+};
+export type SitesDuplicateCreateApiResponse = /** status 201  */ Site;
+export type SitesDuplicateCreateApiArg = {
+  id: string;
+};
+export type SitesVerifyDomainCreateApiResponse = /** status 200  */ Site;
+export type SitesVerifyDomainCreateApiArg = {
+  id: string;
+};
 export type SubmissionsRetrieveApiResponse = /** status 200  */ Submission;
 export type SubmissionsRetrieveApiArg = {
   id: string;
@@ -2954,6 +3207,217 @@ export type PatchedOrganizationUpdateRequest = {
 export type AccountLink = {
   url: string;
 };
+export type BlockItem = {
+  /** A feature, a plan, a question or a quoted person. */
+  title: string;
+  /** In a pricing block, one benefit per line. */
+  text: string;
+  /** A plan's price, or a quoted person's role. */
+  detail: string;
+  icon:
+    | "check"
+    | "star"
+    | "home"
+    | "clock"
+    | "shield"
+    | "chart"
+    | "heart"
+    | "chat"
+    | "pin"
+    | "tool"
+    | "target"
+    | "people";
+  highlighted: boolean;
+};
+export type Block = {
+  id: string;
+  type:
+    | "hero"
+    | "text"
+    | "image"
+    | "form"
+    | "booking"
+    | "features"
+    | "testimonial"
+    | "pricing"
+    | "faq"
+    | "cta";
+  eyebrow: string;
+  heading: string;
+  text: string;
+  imageId: string | null;
+  imageUrl: string | null;
+  imageAlt: string;
+  artwork: "" | "houses" | "shapes" | "chart" | "van" | "mountains";
+  buttonLabel: string;
+  buttonLink: string;
+  formId: string | null;
+  bookingPageId: string | null;
+  items: BlockItem[];
+  /** Whether the block still holds made-up quotes or prices. */
+  isSample: boolean;
+};
+export type PageDraft = {
+  title: string;
+  description: string;
+  blocks: Block[];
+};
+export type PageDraftSourceRequest = {
+  prompt?: string;
+  template?:
+    "real_estate" | "agency" | "consultant" | "service_business" | "coach";
+};
+export type PageTemplate = {
+  id: "real_estate" | "agency" | "consultant" | "service_business" | "coach";
+  name: string;
+  summary: string;
+  headline: string;
+  theme: "modern" | "editorial" | "bold" | "friendly";
+  color: string;
+};
+export type PageTemplateList = {
+  results: PageTemplate[];
+  /** Whether an AI provider is configured. */
+  aiAvailable: boolean;
+};
+export type Page = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  siteId: string;
+  path: string;
+  title: string;
+  description: string;
+  navigationLabel: string;
+  position: number;
+  socialImageId: string | null;
+  socialImageUrl: string | null;
+  blocks: Block[];
+  published: boolean;
+  hasUnpublishedChanges: boolean;
+  publicUrl: string;
+  viewCount: number;
+  submissionCount: number;
+};
+export type PaginatedPageList = {
+  results: Page[];
+  nextCursor: string | null;
+};
+export type BlockItemRequest = {
+  /** A feature, a plan, a question or a quoted person. */
+  title?: string;
+  /** In a pricing block, one benefit per line. */
+  text?: string;
+  /** A plan's price, or a quoted person's role. */
+  detail?: string;
+  icon?:
+    | "check"
+    | "star"
+    | "home"
+    | "clock"
+    | "shield"
+    | "chart"
+    | "heart"
+    | "chat"
+    | "pin"
+    | "tool"
+    | "target"
+    | "people";
+  highlighted?: boolean;
+};
+export type BlockRequest = {
+  id?: string;
+  type:
+    | "hero"
+    | "text"
+    | "image"
+    | "form"
+    | "booking"
+    | "features"
+    | "testimonial"
+    | "pricing"
+    | "faq"
+    | "cta";
+  eyebrow?: string;
+  heading?: string;
+  text?: string;
+  imageId?: string | null;
+  imageAlt?: string;
+  artwork?: "" | "houses" | "shapes" | "chart" | "van" | "mountains";
+  buttonLabel?: string;
+  buttonLink?: string;
+  formId?: string | null;
+  bookingPageId?: string | null;
+  items?: BlockItemRequest[];
+  /** Whether the block still holds made-up quotes or prices. */
+  isSample?: boolean;
+};
+export type PageRequest = {
+  id?: string;
+  siteId: string;
+  path?: string;
+  title?: string;
+  description?: string;
+  navigationLabel?: string;
+  position?: number;
+  socialImageId?: string | null;
+  blocks?: BlockRequest[];
+  published?: boolean;
+};
+export type PageRequestWrite = {
+  id?: string;
+  siteId: string;
+  path?: string;
+  title?: string;
+  description?: string;
+  navigationLabel?: string;
+  position?: number;
+  socialImageId?: string | null;
+  /** Applies to a create only. */
+  template?:
+    "real_estate" | "agency" | "consultant" | "service_business" | "coach";
+  blocks?: BlockRequest[];
+  published?: boolean;
+};
+export type PatchedPageRequest = {
+  id?: string;
+  siteId?: string;
+  path?: string;
+  title?: string;
+  description?: string;
+  navigationLabel?: string;
+  position?: number;
+  socialImageId?: string | null;
+  blocks?: BlockRequest[];
+  published?: boolean;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type PatchedPageRequestWrite = {
+  id?: string;
+  siteId?: string;
+  path?: string;
+  title?: string;
+  description?: string;
+  navigationLabel?: string;
+  position?: number;
+  socialImageId?: string | null;
+  /** Applies to a create only. */
+  template?:
+    "real_estate" | "agency" | "consultant" | "service_business" | "coach";
+  blocks?: BlockRequest[];
+  published?: boolean;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type PreviewLink = {
+  url: string;
+};
 export type Payment = {
   id: string;
   orgId: string;
@@ -3120,6 +3584,100 @@ export type AnswersRequest = {
       ((string | null) | (boolean | null) | (string[] | null)) | null;
   };
 };
+export type DnsRecord = {
+  type: string;
+  name: string;
+  value: string;
+};
+export type Site = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  slug: string;
+  published: boolean;
+  theme: "modern" | "editorial" | "bold" | "friendly";
+  font: "theme" | "sans" | "serif" | "rounded";
+  color: string;
+  logoId: string | null;
+  logoUrl: string | null;
+  footerText: string;
+  customDomain: string;
+  domainVerified: boolean;
+  dnsRecords: DnsRecord[];
+  publicUrl: string;
+  pageCount: number;
+  publishedPageCount: number;
+  viewCount: number;
+  submissionCount: number;
+};
+export type PaginatedSiteList = {
+  results: Site[];
+  nextCursor: string | null;
+};
+export type SiteRequest = {
+  id?: string;
+  name: string;
+  slug?: string;
+  published?: boolean;
+  theme?: "modern" | "editorial" | "bold" | "friendly";
+  font?: "theme" | "sans" | "serif" | "rounded";
+  color?: string;
+  logoId?: string | null;
+  footerText?: string;
+  customDomain?: string;
+};
+export type SiteRequestWrite = {
+  id?: string;
+  name: string;
+  slug?: string;
+  published?: boolean;
+  /** Applies to a create only. */
+  template?:
+    "real_estate" | "agency" | "consultant" | "service_business" | "coach";
+  theme?: "modern" | "editorial" | "bold" | "friendly";
+  font?: "theme" | "sans" | "serif" | "rounded";
+  color?: string;
+  logoId?: string | null;
+  footerText?: string;
+  customDomain?: string;
+};
+export type PatchedSiteRequest = {
+  id?: string;
+  name?: string;
+  slug?: string;
+  published?: boolean;
+  theme?: "modern" | "editorial" | "bold" | "friendly";
+  font?: "theme" | "sans" | "serif" | "rounded";
+  color?: string;
+  logoId?: string | null;
+  footerText?: string;
+  customDomain?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type PatchedSiteRequestWrite = {
+  id?: string;
+  name?: string;
+  slug?: string;
+  published?: boolean;
+  /** Applies to a create only. */
+  template?:
+    "real_estate" | "agency" | "consultant" | "service_business" | "coach";
+  theme?: "modern" | "editorial" | "bold" | "friendly";
+  font?: "theme" | "sans" | "serif" | "rounded";
+  color?: string;
+  logoId?: string | null;
+  footerText?: string;
+  customDomain?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
 export type Tag = {
   id: string;
   name: string;
@@ -3257,6 +3815,17 @@ export const {
   useOrganizationDeletionRequestCreateMutation,
   useOrganizationDeletionRequestDestroyMutation,
   useOrganizationLeaveCreateMutation,
+  usePageDraftsCreateMutation,
+  usePageTemplatesRetrieveQuery,
+  usePagesListQuery,
+  usePagesCreateMutation,
+  usePagesRetrieveQuery,
+  usePagesPartialUpdateMutation,
+  usePagesDestroyMutation,
+  usePagesDuplicateCreateMutation,
+  usePagesPreviewLinkRetrieveQuery,
+  usePagesPublishCreateMutation,
+  usePagesUnpublishCreateMutation,
   usePaymentsListQuery,
   usePaymentsCreateMutation,
   usePaymentsRetrieveQuery,
@@ -3277,6 +3846,13 @@ export const {
   useProposalsSendCreateMutation,
   usePublicFormsSubmissionsCreateMutation,
   useReadyRetrieveQuery,
+  useSitesListQuery,
+  useSitesCreateMutation,
+  useSitesRetrieveQuery,
+  useSitesPartialUpdateMutation,
+  useSitesDestroyMutation,
+  useSitesDuplicateCreateMutation,
+  useSitesVerifyDomainCreateMutation,
   useSubmissionsRetrieveQuery,
   useSubmissionsDestroyMutation,
   useTagsListQuery,

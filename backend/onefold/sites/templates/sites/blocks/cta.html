@@ -1,0 +1,1 @@
+<div class="banner">{% include "sites/blocks/_intro.html" %}{% include "sites/blocks/_button.html" %}</div>

@@ -1,0 +1,58 @@
+import pytest
+
+from onefold.forms.tests.factories import FormFactory
+from onefold.scheduling.tests.factories import BookingPageFactory
+from onefold.sites.models import Page
+from onefold.sites.page_templates import PAGE_TEMPLATES
+from onefold.sites.tests.factories import HERO
+
+MAX_PAGE_BYTES = 50_000
+
+
+@pytest.mark.parametrize("language", ["en", "es"])
+@pytest.mark.parametrize("template_id", PAGE_TEMPLATES)
+def test_template_publishes_whole_and_under_50_kb(api, visitor, template_id, language):
+    BookingPageFactory()
+    api.post("/sites", {"name": "A", "template": template_id}, HTTP_ACCEPT_LANGUAGE=language)
+    page = api.post(f"/pages/{Page.objects.get().id}/publish").json()
+    assert len(page["blocks"]) == len(PAGE_TEMPLATES[template_id].blocks)
+    assert len(visitor.get(page["publicUrl"]).content) < MAX_PAGE_BYTES
+
+
+def test_template_without_a_booking_page_leads_to_its_form(api):
+    api.post("/sites", {"name": "A", "template": "coach"})
+    blocks = api.post(f"/pages/{Page.objects.get().id}/publish").json()["blocks"]
+    assert "booking" not in [block["type"] for block in blocks]
+    assert blocks[0]["buttonLink"] == "#form"
+
+
+def test_template_marks_made_up_quotes_and_prices(api):
+    blocks = api.post("/page-drafts", {"template": "coach"}).json()["blocks"]
+    assert [block["type"] for block in blocks if block["isSample"]] == ["testimonial", "pricing"]
+
+
+def test_ai_draft_without_a_provider_names_the_cause(api):
+    assert (
+        api.post("/page-drafts", {"prompt": "A bakery"}).json()["code"] == "provider_not_configured"
+    )
+    assert not api.get("/page-templates").json()["aiAvailable"]
+
+
+def test_ai_draft_links_a_form_and_saves_nothing(api, ai_standin):
+    form = FormFactory()
+    blocks = api.post("/page-drafts", {"prompt": "A bakery"}).json()["blocks"]
+    assert (blocks[0]["heading"], blocks[-1]["formId"]) == ("A bakery", str(form.id))
+    assert not Page.objects.exists()
+
+
+def test_ai_draft_drops_invalid_blocks_and_outside_links(api, ai_standin):
+    hero = {**HERO, "buttonLabel": "Pay", "buttonLink": "https://example.com"}
+    ai_standin.queue_reply({"blocks": [hero, {"type": "html"}, "text", {"type": ["faq"]}]})
+    blocks = api.post("/page-drafts", {"prompt": "A bakery"}).json()["blocks"]
+    assert [(block["type"], block["buttonLink"]) for block in blocks] == [("hero", "")]
+
+
+@pytest.mark.parametrize("reply", [None, "Sure!", {"blocks": 3}])
+def test_unusable_ai_answer_is_an_error(api, ai_standin, reply):
+    ai_standin.queue_reply(reply)
+    assert api.post("/page-drafts", {"prompt": "A"}).json()["code"] == "provider_invalid_response"
