@@ -107,7 +107,7 @@ def load_proposals(demo: Demo) -> None:
 def load_data(demo: Demo) -> None:
     settings = {
         "tax_id": "00-1234567",
-        "bank_instructions": "Harbor Realty LLC\nRouting 000000000 · Account 1234 5678",
+        "bank_instructions": "Harbor Realty LLC\nRouting 000000000\nAccount 1234 5678",
         "default_terms": "Payment is due within 14 days.",
     }
     update_finance_settings(demo.owner, settings)

@@ -66,7 +66,7 @@ def create_invoice(actor: Actor, values: dict[str, Any]) -> Invoice:
     today = get_today(actor.organization)
     invoice = Invoice(**{"currency": actor.organization.currency, **values})
     update_draft_amounts(invoice)
-    if "owner" not in values:
+    if invoice.owner_id is None:
         invoice.owner_id = actor.user_id or values["contact"].owner_id
     if "client_tax_id" not in values:
         invoice.client_tax_id = get_last_client_tax_id(invoice)

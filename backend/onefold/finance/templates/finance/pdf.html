@@ -5,7 +5,7 @@
   .brand { color: var(--brand); font-size: 16pt; font-weight: bold; }
   .brand img { max-width: 50mm; max-height: 18mm; }
   .heading, .number { text-align: end; }
-  h1 { font-size: 16pt; }
+  h1 { margin: 0; font-size: 16pt; }
   .status { padding: 2pt 9pt; border-radius: 9pt; background: var(--background); font-size: 9pt; font-weight: bold; }
   .status.paid { background: #e3f4e4; color: #1b5e20; }
   .status.void { background: #ffe9ea; color: #b71c1c; }
