@@ -312,6 +312,286 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /booking-pages:
+    get:
+      operationId: booking_pages_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: enabled
+        schema:
+          type: boolean
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: createdAt
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - booking-pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBookingPageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: booking_pages_create
+      tags:
+      - booking-pages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingPageRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /booking-pages/{id}:
+    get:
+      operationId: booking_pages_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - booking-pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: booking_pages_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - booking-pages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedBookingPageRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: booking_pages_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - booking-pages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /busy-times:
+    get:
+      operationId: busy_times_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - startAt
+          - -startAt
+          default: startAt
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - busy-times
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBusyTimeList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /calendar-feed:
+    get:
+      operationId: calendar_feed_retrieve
+      tags:
+      - calendar-feed
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: calendar_feed_create
+      description: Create the caller's feed address. An earlier address stops working.
+      tags:
+      - calendar-feed
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: calendar_feed_destroy
+      tags:
+      - calendar-feed
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /catalog-items:
     get:
       operationId: catalog_items_list
@@ -2265,6 +2545,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /linked-calendars:
+    get:
+      operationId: linked_calendars_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - linked-calendars
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLinkedCalendarList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: linked_calendars_create
+      tags:
+      - linked-calendars
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkedCalendarRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedCalendar'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /linked-calendars/{id}:
+    get:
+      operationId: linked_calendars_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - linked-calendars
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedCalendar'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: linked_calendars_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - linked-calendars
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /linked-calendars/{id}/sync:
+    post:
+      operationId: linked_calendars_sync_create
+      description: Fetch the calendar now, instead of at its next interval.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - linked-calendars
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedCalendar'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: me_retrieve
@@ -2406,6 +2839,190 @@ paths:
               schema:
                 $ref: '#/components/schemas/MembershipList'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /meetings:
+    get:
+      operationId: meetings_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: hostId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - startAt
+          - -startAt
+          default: startAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 871ff51252d5040d
+          enum:
+          - cancelled
+          - scheduled
+      tags:
+      - meetings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: meetings_create
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /meetings/{id}:
+    get:
+      operationId: meetings_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: meetings_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeetingRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: meetings_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -3981,6 +4598,75 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /public/booking-pages/{id}/bookings:
+    post:
+      operationId: public_booking_pages_bookings_create
+      description: Book a slot. A time that is not a free slot answers 409 slot_taken.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingInputRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingConfirmation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /public/booking-pages/{id}/slots:
+    get:
+      operationId: public_booking_pages_slots_retrieve
+      description: List the free slots that start from `from` (now) and before `to`
+        (31 days later).
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - public
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /public/forms/{id}/submissions:
     post:
       operationId: public_forms_submissions_create
@@ -4025,6 +4711,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings:
+    get:
+      operationId: recordings_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: meetingId
+        schema:
+          type: string
+          format: uuid
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - recordings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRecordingList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: recordings_create
+      tags:
+      - recordings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordingRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/{id}:
+    get:
+      operationId: recordings_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recordings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: recordings_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recordings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/{id}/retry:
+    post:
+      operationId: recordings_retry_create
+      description: Resume a failed transcription.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recordings
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
           description: ''
         4XX:
           description: The request was refused.
@@ -4570,6 +5414,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /video-server:
+    get:
+      operationId: video_server_retrieve
+      tags:
+      - video-server
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VideoServer'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: video_server_update
+      description: Set the address under which meetings have their rooms. A blank
+        `url` removes it.
+      tags:
+      - video-server
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VideoServerRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VideoServer'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     AccountLink:
@@ -5028,6 +5921,296 @@ components:
       - order
       - probability
       - totals
+    BookingAnswer:
+      type: object
+      properties:
+        question:
+          type: string
+        answer:
+          type: string
+      required:
+      - answer
+      - question
+    BookingAnswerRequest:
+      type: object
+      properties:
+        question:
+          type: string
+          minLength: 1
+        answer:
+          type: string
+          minLength: 1
+      required:
+      - answer
+      - question
+    BookingConfirmation:
+      type: object
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+          description: The meeting's id.
+        manageUrl:
+          type: string
+          format: uri
+      required:
+      - endAt
+      - id
+      - manageUrl
+      - startAt
+    BookingInputRequest:
+      type: object
+      description: The context needs `page` and `actor`. `answers` maps a question's
+        key to its answer.
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+        phone:
+          type: string
+          default: ''
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
+        answers:
+          type: object
+          additionalProperties:
+            type: string
+            maxLength: 2000
+        website:
+          type: string
+          default: ''
+          description: A honeypot. Leave it empty.
+      required:
+      - email
+      - name
+      - startAt
+    BookingPage:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        location:
+          type: string
+          maxLength: 500
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        enabled:
+          type: boolean
+        durationMin:
+          type: integer
+          maximum: 720
+          minimum: 5
+        bufferMin:
+          type: integer
+          maximum: 720
+          minimum: 0
+        minimumNoticeMin:
+          type: integer
+          maximum: 129600
+          minimum: 0
+        horizonDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+        weeklyHours:
+          $ref: '#/components/schemas/WeeklyHours'
+        daysOff:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+        timezone:
+          type: string
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingQuestion'
+        publicUrl:
+          type: string
+          format: uri
+      required:
+      - bufferMin
+      - createdAt
+      - daysOff
+      - description
+      - durationMin
+      - enabled
+      - horizonDays
+      - id
+      - location
+      - minimumNoticeMin
+      - orgId
+      - ownerId
+      - publicUrl
+      - questions
+      - timezone
+      - title
+      - updatedAt
+      - weeklyHours
+    BookingPageRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        location:
+          type: string
+          maxLength: 500
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        enabled:
+          type: boolean
+        durationMin:
+          type: integer
+          maximum: 720
+          minimum: 5
+        bufferMin:
+          type: integer
+          maximum: 720
+          minimum: 0
+        minimumNoticeMin:
+          type: integer
+          maximum: 129600
+          minimum: 0
+        horizonDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+        weeklyHours:
+          $ref: '#/components/schemas/WeeklyHoursRequest'
+        daysOff:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+        timezone:
+          type: string
+          minLength: 1
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingQuestionRequest'
+    BookingQuestion:
+      type: object
+      description: A nested value that a PATCH replaces whole, so its required fields
+        stay required.
+      properties:
+        key:
+          type: string
+          maxLength: 40
+          pattern: ^[-a-zA-Z0-9_]+$
+        label:
+          type: string
+          maxLength: 200
+        required:
+          type: boolean
+          default: false
+      required:
+      - key
+      - label
+      - required
+    BookingQuestionRequest:
+      type: object
+      description: A nested value that a PATCH replaces whole, so its required fields
+        stay required.
+      properties:
+        key:
+          type: string
+          minLength: 1
+          maxLength: 40
+          pattern: ^[-a-zA-Z0-9_]+$
+        label:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required:
+          type: boolean
+          default: false
+      required:
+      - key
+      - label
+    BusyTime:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+      required:
+      - endAt
+      - id
+      - startAt
+      - userId
+    CalendarFeed:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+      required:
+      - url
     CatalogItem:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -6343,6 +7526,11 @@ components:
         overdueInvoiceCount:
           type: integer
           nullable: true
+        upcomingMeetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+          nullable: true
         todayTasks:
           type: array
           items:
@@ -6358,6 +7546,37 @@ components:
       - overdueInvoiceCount
       - overdueInvoices
       - todayTasks
+      - upcomingMeetings
+    HoursRange:
+      type: object
+      description: A nested value that a PATCH replaces whole, so its required fields
+        stay required.
+      properties:
+        start:
+          type: string
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+        end:
+          type: string
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+      required:
+      - end
+      - start
+    HoursRangeRequest:
+      type: object
+      description: A nested value that a PATCH replaces whole, so its required fields
+        stay required.
+      properties:
+        start:
+          type: string
+          minLength: 1
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+        end:
+          type: string
+          minLength: 1
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+      required:
+      - end
+      - start
     ImportColumn:
       type: object
       properties:
@@ -6750,6 +7969,63 @@ components:
       required:
       - desc
       - unitPrice
+    LinkedCalendar:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 120
+        hostName:
+          type: string
+        syncedAt:
+          type: string
+          format: date-time
+          nullable: true
+        error:
+          type: string
+      required:
+      - createdAt
+      - error
+      - hostName
+      - id
+      - name
+      - orgId
+      - syncedAt
+      - updatedAt
+    LinkedCalendarRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        url:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 2000
+      required:
+      - name
+      - url
     MagicLinkProofRequest:
       type: object
       properties:
@@ -6780,6 +8056,268 @@ components:
           maxLength: 254
       required:
       - email
+    Meeting:
+      type: object
+      description: A meeting without its transcript, which can be too long for a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - scheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: 871ff51252d5040d
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+        hostName:
+          type: string
+          nullable: true
+        attendeeContactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+        attendeeNames:
+          type: array
+          items:
+            type: string
+        sendsInvitations:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        videoUrl:
+          type: string
+          maxLength: 2000
+        roomName:
+          type: string
+        joinUrl:
+          type: string
+          nullable: true
+        isBookedOnline:
+          type: boolean
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingAnswer'
+          nullable: true
+        recordingUrl:
+          type: string
+          format: uri
+          nullable: true
+        transcriptStatus:
+          enum:
+          - none
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 3b6dabe3ad214848
+      required:
+      - answers
+      - attendeeContactIds
+      - attendeeNames
+      - createdAt
+      - description
+      - endAt
+      - hostId
+      - hostName
+      - id
+      - isBookedOnline
+      - joinUrl
+      - location
+      - orgId
+      - recordingUrl
+      - roomName
+      - sendsInvitations
+      - startAt
+      - status
+      - title
+      - transcriptStatus
+      - updatedAt
+      - videoUrl
+    MeetingDetail:
+      type: object
+      description: A meeting without its transcript, which can be too long for a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - scheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: 871ff51252d5040d
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+        hostName:
+          type: string
+          nullable: true
+        attendeeContactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+        attendeeNames:
+          type: array
+          items:
+            type: string
+        sendsInvitations:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        videoUrl:
+          type: string
+          maxLength: 2000
+        roomName:
+          type: string
+        joinUrl:
+          type: string
+          nullable: true
+        isBookedOnline:
+          type: boolean
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingAnswer'
+          nullable: true
+        recordingUrl:
+          type: string
+          format: uri
+          nullable: true
+        transcriptStatus:
+          enum:
+          - none
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 3b6dabe3ad214848
+        transcript:
+          type: string
+      required:
+      - answers
+      - attendeeContactIds
+      - attendeeNames
+      - createdAt
+      - description
+      - endAt
+      - hostId
+      - hostName
+      - id
+      - isBookedOnline
+      - joinUrl
+      - location
+      - orgId
+      - recordingUrl
+      - roomName
+      - sendsInvitations
+      - startAt
+      - status
+      - title
+      - transcript
+      - transcriptStatus
+      - updatedAt
+      - videoUrl
+    MeetingRequest:
+      type: object
+      description: A meeting without its transcript, which can be too long for a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - scheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: 871ff51252d5040d
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+        attendeeContactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+        sendsInvitations:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        videoUrl:
+          type: string
+          maxLength: 2000
+      required:
+      - startAt
+      - title
     Member:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -7374,6 +8912,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedBookingPageList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingPage'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedBusyTimeList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BusyTime'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCatalogItemList:
       type: object
       required:
@@ -7478,6 +9042,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedLinkedCalendarList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedCalendar'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedMeetingList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedMemberList:
       type: object
       required:
@@ -7569,6 +9159,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedRecordingList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recording'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedSiteList:
       type: object
       required:
@@ -7634,6 +9237,66 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PatchedBookingPageRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        location:
+          type: string
+          maxLength: 500
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        enabled:
+          type: boolean
+        durationMin:
+          type: integer
+          maximum: 720
+          minimum: 5
+        bufferMin:
+          type: integer
+          maximum: 720
+          minimum: 0
+        minimumNoticeMin:
+          type: integer
+          maximum: 129600
+          minimum: 0
+        horizonDays:
+          type: integer
+          maximum: 365
+          minimum: 1
+        weeklyHours:
+          $ref: '#/components/schemas/WeeklyHoursRequest'
+        daysOff:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+        timezone:
+          type: string
+          minLength: 1
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingQuestionRequest'
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedCatalogItemRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -7959,6 +9622,55 @@ components:
           nullable: true
         sendsRepeats:
           type: boolean
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedMeetingRequest:
+      type: object
+      description: A meeting without its transcript, which can be too long for a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 5000
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - scheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: 871ff51252d5040d
+        hostId:
+          type: string
+          format: uuid
+          nullable: true
+        attendeeContactIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+        sendsInvitations:
+          type: boolean
+        location:
+          type: string
+          maxLength: 500
+        videoUrl:
+          type: string
+          maxLength: 2000
         baseValues:
           type: object
           additionalProperties: true
@@ -8628,6 +10340,80 @@ components:
           nullable: true
       required:
       - contactId
+    Recording:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        meetingId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        durationSeconds:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        transcriptStatus:
+          enum:
+          - none
+          - processing
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 3b6dabe3ad214848
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TranscriptSegment'
+        error:
+          type: string
+      required:
+      - createdAt
+      - durationSeconds
+      - error
+      - id
+      - meetingId
+      - orgId
+      - segments
+      - transcriptStatus
+      - updatedAt
+      - url
+    RecordingRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        meetingId:
+          type: string
+          format: uuid
+        fileId:
+          type: string
+          format: uuid
+          writeOnly: true
+        durationSeconds:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - fileId
+      - meetingId
     SendDocumentRequest:
       type: object
       properties:
@@ -8823,6 +10609,31 @@ components:
           maxLength: 300
       required:
       - name
+    Slot:
+      type: object
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+      required:
+      - endAt
+      - startAt
+    SlotList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Stage:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -9122,6 +10933,27 @@ components:
       - recordId
       - resource
       - type
+    TranscriptSegment:
+      type: object
+      properties:
+        startSeconds:
+          type: integer
+        text:
+          type: string
+      required:
+      - startSeconds
+      - text
+    TranscriptSegmentRequest:
+      type: object
+      properties:
+        startSeconds:
+          type: integer
+        text:
+          type: string
+          minLength: 1
+      required:
+      - startSeconds
+      - text
     UploadRequest:
       type: object
       properties:
@@ -9169,6 +11001,96 @@ components:
       - id
       - language
       - lastOrgId
+    VideoServer:
+      type: object
+      properties:
+        url:
+          type: string
+          maxLength: 2000
+      required:
+      - url
+    VideoServerRequest:
+      type: object
+      properties:
+        url:
+          type: string
+          maxLength: 2000
+      required:
+      - url
+    WeeklyHours:
+      type: object
+      description: A nested value that a PATCH replaces whole, so its required fields
+        stay required.
+      properties:
+        mon:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        tue:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        wed:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        thu:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        fri:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        sat:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+        sun:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRange'
+      required:
+      - fri
+      - mon
+      - sat
+      - sun
+      - thu
+      - tue
+      - wed
+    WeeklyHoursRequest:
+      type: object
+      description: A nested value that a PATCH replaces whole, so its required fields
+        stay required.
+      properties:
+        mon:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+        tue:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+        wed:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+        thu:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+        fri:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+        sat:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
+        sun:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursRangeRequest'
   securitySchemes:
     bearer:
       type: http

@@ -11,6 +11,8 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.models import Contact
 from onefold.core.models import Record, TenantModel
 from onefold.core.regions import validate_time_zone
+from onefold.files.models import StoredFile
+from onefold.providers.encryption import EncryptedField
 
 WEEKDAYS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 MAX_HORIZON_DAYS = 365
@@ -157,6 +159,25 @@ class Booking(TenantModel):
         return f"/bookings/{self.token}"
 
 
+class Recording(Record):
+    resource_name = "recordings"
+
+    meeting = models.ForeignKey(Meeting, models.CASCADE, related_name="recordings")
+    file = models.ForeignKey(StoredFile, models.CASCADE, related_name="+")
+    duration_seconds = models.PositiveIntegerField(default=0)
+    transcript_status = models.CharField(
+        choices=TranscriptStatus, default=TranscriptStatus.PROCESSING, editable=False
+    )
+    # One {"startSeconds", "text"} for each transcribed part. A retry resumes after the last.
+    segments = models.JSONField(default=list, editable=False)
+    error = models.TextField(blank=True, editable=False)
+    # The language of `error`.
+    language = models.CharField(default="en", editable=False)
+    attempt_count = models.PositiveSmallIntegerField(default=0, editable=False)
+    # When a worker may claim the job. A worker that holds it moves this forward as its lease.
+    transcription_due_at = models.DateTimeField(null=True, db_index=True, editable=False)
+
+
 class VideoServer(TenantModel):
     """The address under which the organization's meetings have their rooms."""
 
@@ -190,11 +211,11 @@ class LinkedCalendar(Record):
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
     name = models.CharField(_("name"), max_length=120)
     # The address grants access to the calendar, so it is stored like a provider's key.
-    encrypted_url = models.TextField()
+    url = EncryptedField()
     # Places all-day events and times that name no zone.
     time_zone = models.CharField()
     synced_at = models.DateTimeField(null=True)
-    error_code = models.CharField(blank=True)
+    error = models.TextField(blank=True)
     sync_due_at = models.DateTimeField(default=timezone.now, db_index=True)
 
 

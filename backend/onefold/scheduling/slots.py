@@ -70,7 +70,7 @@ def list_busy_periods(
     meetings = Meeting.objects.filter(host_id=host_id, status=MeetingStatus.SCHEDULED, **overlap)
     if ignored_meeting_id:
         meetings = meetings.exclude(id=ignored_meeting_id)
-    busy_times = BusyTime.objects.filter(calendar__user_id=host_id, **overlap)
+    busy_times = BusyTime.objects.filter(calendar__user=host_id, **overlap)
     rows = meetings.values_list(*Period._fields).union(busy_times.values_list(*Period._fields))
     return [Period(*row) for row in rows]
 

@@ -5,7 +5,8 @@ from django.utils import timezone
 
 from onefold.accounts.models import Member
 from onefold.core.actors import Role
-from onefold.scheduling.models import BookingPage, BusyTime, LinkedCalendar, Meeting
+from onefold.files.tests.factories import StoredFileFactory
+from onefold.scheduling.models import BookingPage, BusyTime, LinkedCalendar, Meeting, Recording
 
 
 def find_owner_id():
@@ -34,6 +35,8 @@ class LinkedCalendarFactory(factory.django.DjangoModelFactory):
     name = "Work"
     user_id = factory.LazyFunction(find_owner_id)
     time_zone = "UTC"
+    # Without a host, a sync fails before it connects.
+    url = "https://"
 
     class Meta:
         model = LinkedCalendar
@@ -46,3 +49,11 @@ class BusyTimeFactory(factory.django.DjangoModelFactory):
 
     class Meta:
         model = BusyTime
+
+
+class RecordingFactory(factory.django.DjangoModelFactory):
+    meeting = factory.SubFactory(MeetingFactory)
+    file = factory.SubFactory(StoredFileFactory)
+
+    class Meta:
+        model = Recording

@@ -3,6 +3,9 @@ export const addTagTypes = [
   "api-keys",
   "audit-log",
   "auth",
+  "booking-pages",
+  "busy-times",
+  "calendar-feed",
   "catalog-items",
   "contact-imports",
   "contacts",
@@ -15,7 +18,9 @@ export const addTagTypes = [
   "health",
   "home",
   "invoices",
+  "linked-calendars",
   "me",
+  "meetings",
   "members",
   "notes",
   "notifications",
@@ -28,10 +33,12 @@ export const addTagTypes = [
   "proposals",
   "public",
   "ready",
+  "recordings",
   "sites",
   "submissions",
   "tags",
   "tasks",
+  "video-server",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -146,6 +153,99 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/renew`, method: "POST" }),
         invalidatesTags: ["auth"],
+      }),
+      bookingPagesList: build.query<
+        BookingPagesListApiResponse,
+        BookingPagesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-pages`,
+          params: {
+            cursor: queryArg.cursor,
+            enabled: queryArg.enabled,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            ownerId: queryArg.ownerId,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["booking-pages"],
+      }),
+      bookingPagesCreate: build.mutation<
+        BookingPagesCreateApiResponse,
+        BookingPagesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-pages`,
+          method: "POST",
+          body: queryArg.bookingPageRequest,
+        }),
+        invalidatesTags: ["booking-pages"],
+      }),
+      bookingPagesRetrieve: build.query<
+        BookingPagesRetrieveApiResponse,
+        BookingPagesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/booking-pages/${queryArg.id}` }),
+        providesTags: ["booking-pages"],
+      }),
+      bookingPagesPartialUpdate: build.mutation<
+        BookingPagesPartialUpdateApiResponse,
+        BookingPagesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-pages/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedBookingPageRequest,
+        }),
+        invalidatesTags: ["booking-pages"],
+      }),
+      bookingPagesDestroy: build.mutation<
+        BookingPagesDestroyApiResponse,
+        BookingPagesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-pages/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["booking-pages"],
+      }),
+      busyTimesList: build.query<BusyTimesListApiResponse, BusyTimesListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/busy-times`,
+            params: {
+              cursor: queryArg.cursor,
+              endsAfter: queryArg.endsAfter,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              startsBefore: queryArg.startsBefore,
+              userId: queryArg.userId,
+            },
+          }),
+          providesTags: ["busy-times"],
+        },
+      ),
+      calendarFeedRetrieve: build.query<
+        CalendarFeedRetrieveApiResponse,
+        CalendarFeedRetrieveApiArg
+      >({
+        query: () => ({ url: `/calendar-feed` }),
+        providesTags: ["calendar-feed"],
+      }),
+      calendarFeedCreate: build.mutation<
+        CalendarFeedCreateApiResponse,
+        CalendarFeedCreateApiArg
+      >({
+        query: () => ({ url: `/calendar-feed`, method: "POST" }),
+        invalidatesTags: ["calendar-feed"],
+      }),
+      calendarFeedDestroy: build.mutation<
+        CalendarFeedDestroyApiResponse,
+        CalendarFeedDestroyApiArg
+      >({
+        query: () => ({ url: `/calendar-feed`, method: "DELETE" }),
+        invalidatesTags: ["calendar-feed"],
       }),
       catalogItemsList: build.query<
         CatalogItemsListApiResponse,
@@ -750,6 +850,59 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["invoices"],
       }),
+      linkedCalendarsList: build.query<
+        LinkedCalendarsListApiResponse,
+        LinkedCalendarsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/linked-calendars`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["linked-calendars"],
+      }),
+      linkedCalendarsCreate: build.mutation<
+        LinkedCalendarsCreateApiResponse,
+        LinkedCalendarsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/linked-calendars`,
+          method: "POST",
+          body: queryArg.linkedCalendarRequest,
+        }),
+        invalidatesTags: ["linked-calendars"],
+      }),
+      linkedCalendarsRetrieve: build.query<
+        LinkedCalendarsRetrieveApiResponse,
+        LinkedCalendarsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/linked-calendars/${queryArg.id}` }),
+        providesTags: ["linked-calendars"],
+      }),
+      linkedCalendarsDestroy: build.mutation<
+        LinkedCalendarsDestroyApiResponse,
+        LinkedCalendarsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/linked-calendars/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["linked-calendars"],
+      }),
+      linkedCalendarsSyncCreate: build.mutation<
+        LinkedCalendarsSyncCreateApiResponse,
+        LinkedCalendarsSyncCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/linked-calendars/${queryArg.id}/sync`,
+          method: "POST",
+        }),
+        invalidatesTags: ["linked-calendars"],
+      }),
       meRetrieve: build.query<MeRetrieveApiResponse, MeRetrieveApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["me"],
@@ -801,6 +954,62 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me/memberships` }),
         providesTags: ["me"],
+      }),
+      meetingsList: build.query<MeetingsListApiResponse, MeetingsListApiArg>({
+        query: (queryArg) => ({
+          url: `/meetings`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            endsAfter: queryArg.endsAfter,
+            hostId: queryArg.hostId,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            startsBefore: queryArg.startsBefore,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["meetings"],
+      }),
+      meetingsCreate: build.mutation<
+        MeetingsCreateApiResponse,
+        MeetingsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/meetings`,
+          method: "POST",
+          body: queryArg.meetingRequest,
+        }),
+        invalidatesTags: ["meetings"],
+      }),
+      meetingsRetrieve: build.query<
+        MeetingsRetrieveApiResponse,
+        MeetingsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/meetings/${queryArg.id}` }),
+        providesTags: ["meetings"],
+      }),
+      meetingsPartialUpdate: build.mutation<
+        MeetingsPartialUpdateApiResponse,
+        MeetingsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/meetings/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedMeetingRequest,
+        }),
+        invalidatesTags: ["meetings"],
+      }),
+      meetingsDestroy: build.mutation<
+        MeetingsDestroyApiResponse,
+        MeetingsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/meetings/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["meetings"],
       }),
       membersList: build.query<MembersListApiResponse, MembersListApiArg>({
         query: (queryArg) => ({
@@ -1315,6 +1524,30 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["proposals"],
       }),
+      publicBookingPagesBookingsCreate: build.mutation<
+        PublicBookingPagesBookingsCreateApiResponse,
+        PublicBookingPagesBookingsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/booking-pages/${queryArg.id}/bookings`,
+          method: "POST",
+          body: queryArg.bookingInputRequest,
+        }),
+        invalidatesTags: ["public"],
+      }),
+      publicBookingPagesSlotsRetrieve: build.query<
+        PublicBookingPagesSlotsRetrieveApiResponse,
+        PublicBookingPagesSlotsRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/booking-pages/${queryArg.id}/slots`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["public"],
+      }),
       publicFormsSubmissionsCreate: build.mutation<
         PublicFormsSubmissionsCreateApiResponse,
         PublicFormsSubmissionsCreateApiArg
@@ -1332,6 +1565,60 @@ const injectedRtkApi = api
           providesTags: ["ready"],
         },
       ),
+      recordingsList: build.query<
+        RecordingsListApiResponse,
+        RecordingsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recordings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            meetingId: queryArg.meetingId,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["recordings"],
+      }),
+      recordingsCreate: build.mutation<
+        RecordingsCreateApiResponse,
+        RecordingsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recordings`,
+          method: "POST",
+          body: queryArg.recordingRequest,
+        }),
+        invalidatesTags: ["recordings"],
+      }),
+      recordingsRetrieve: build.query<
+        RecordingsRetrieveApiResponse,
+        RecordingsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/recordings/${queryArg.id}` }),
+        providesTags: ["recordings"],
+      }),
+      recordingsDestroy: build.mutation<
+        RecordingsDestroyApiResponse,
+        RecordingsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recordings/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["recordings"],
+      }),
+      recordingsRetryCreate: build.mutation<
+        RecordingsRetryCreateApiResponse,
+        RecordingsRetryCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recordings/${queryArg.id}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["recordings"],
+      }),
       sitesList: build.query<SitesListApiResponse, SitesListApiArg>({
         query: (queryArg) => ({
           url: `/sites`,
@@ -1490,6 +1777,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["tasks"],
       }),
+      videoServerRetrieve: build.query<
+        VideoServerRetrieveApiResponse,
+        VideoServerRetrieveApiArg
+      >({
+        query: () => ({ url: `/video-server` }),
+        providesTags: ["video-server"],
+      }),
+      videoServerUpdate: build.mutation<
+        VideoServerUpdateApiResponse,
+        VideoServerUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/video-server`,
+          method: "PUT",
+          body: queryArg.videoServerRequest,
+        }),
+        invalidatesTags: ["video-server"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1542,6 +1847,49 @@ export type AuthOptionsRetrieveApiResponse = /** status 200  */ SignInOptions;
 export type AuthOptionsRetrieveApiArg = void;
 export type AuthRenewCreateApiResponse = /** status 200  */ SessionToken;
 export type AuthRenewCreateApiArg = void;
+export type BookingPagesListApiResponse =
+  /** status 200  */ PaginatedBookingPageList;
+export type BookingPagesListApiArg = {
+  cursor?: string;
+  enabled?: boolean;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  ownerId?: string;
+  search?: string;
+};
+export type BookingPagesCreateApiResponse = /** status 201  */ BookingPage;
+export type BookingPagesCreateApiArg = {
+  bookingPageRequest: BookingPageRequest;
+};
+export type BookingPagesRetrieveApiResponse = /** status 200  */ BookingPage;
+export type BookingPagesRetrieveApiArg = {
+  id: string;
+};
+export type BookingPagesPartialUpdateApiResponse =
+  /** status 200  */ BookingPage;
+export type BookingPagesPartialUpdateApiArg = {
+  id: string;
+  patchedBookingPageRequest: PatchedBookingPageRequest;
+};
+export type BookingPagesDestroyApiResponse = unknown;
+export type BookingPagesDestroyApiArg = {
+  id: string;
+};
+export type BusyTimesListApiResponse = /** status 200  */ PaginatedBusyTimeList;
+export type BusyTimesListApiArg = {
+  cursor?: string;
+  endsAfter?: string;
+  limit?: number;
+  ordering?: "startAt" | "-startAt";
+  startsBefore?: string;
+  userId?: string;
+};
+export type CalendarFeedRetrieveApiResponse = /** status 200  */ CalendarFeed;
+export type CalendarFeedRetrieveApiArg = void;
+export type CalendarFeedCreateApiResponse = /** status 201  */ CalendarFeed;
+export type CalendarFeedCreateApiArg = void;
+export type CalendarFeedDestroyApiResponse = unknown;
+export type CalendarFeedDestroyApiArg = void;
 export type CatalogItemsListApiResponse =
   /** status 200  */ PaginatedCatalogItemList;
 export type CatalogItemsListApiArg = {
@@ -1859,6 +2207,33 @@ export type InvoicesSendCreateApiArg = {
   id: string;
   sendDocumentRequest: SendDocumentRequest;
 };
+export type LinkedCalendarsListApiResponse =
+  /** status 200  */ PaginatedLinkedCalendarList;
+export type LinkedCalendarsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type LinkedCalendarsCreateApiResponse =
+  /** status 201  */ LinkedCalendar;
+export type LinkedCalendarsCreateApiArg = {
+  linkedCalendarRequest: LinkedCalendarRequestWrite;
+};
+export type LinkedCalendarsRetrieveApiResponse =
+  /** status 200  */ LinkedCalendar;
+export type LinkedCalendarsRetrieveApiArg = {
+  id: string;
+};
+export type LinkedCalendarsDestroyApiResponse = unknown;
+export type LinkedCalendarsDestroyApiArg = {
+  id: string;
+};
+export type LinkedCalendarsSyncCreateApiResponse =
+  /** status 200  */ LinkedCalendar;
+export type LinkedCalendarsSyncCreateApiArg = {
+  id: string;
+};
 export type MeRetrieveApiResponse = /** status 200  */ User;
 export type MeRetrieveApiArg = void;
 export type MePartialUpdateApiResponse = /** status 200  */ User;
@@ -1878,6 +2253,35 @@ export type MeDevicesDestroyApiArg = {
 export type MeMembershipsRetrieveApiResponse =
   /** status 200  */ MembershipList;
 export type MeMembershipsRetrieveApiArg = void;
+export type MeetingsListApiResponse = /** status 200  */ PaginatedMeetingList;
+export type MeetingsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  endsAfter?: string;
+  hostId?: string;
+  limit?: number;
+  ordering?: "startAt" | "-startAt";
+  search?: string;
+  startsBefore?: string;
+  status?: "cancelled" | "scheduled";
+};
+export type MeetingsCreateApiResponse = /** status 201  */ Meeting;
+export type MeetingsCreateApiArg = {
+  meetingRequest: MeetingRequest;
+};
+export type MeetingsRetrieveApiResponse = /** status 200  */ MeetingDetail;
+export type MeetingsRetrieveApiArg = {
+  id: string;
+};
+export type MeetingsPartialUpdateApiResponse = /** status 200  */ Meeting;
+export type MeetingsPartialUpdateApiArg = {
+  id: string;
+  patchedMeetingRequest: PatchedMeetingRequest;
+};
+export type MeetingsDestroyApiResponse = unknown;
+export type MeetingsDestroyApiArg = {
+  id: string;
+};
 export type MembersListApiResponse = /** status 200  */ PaginatedMemberList;
 export type MembersListApiArg = {
   cursor?: string;
@@ -2116,6 +2520,19 @@ export type ProposalsSendCreateApiArg = {
   id: string;
   sendDocumentRequest: SendDocumentRequest;
 };
+export type PublicBookingPagesBookingsCreateApiResponse =
+  /** status 201  */ BookingConfirmation;
+export type PublicBookingPagesBookingsCreateApiArg = {
+  id: string;
+  bookingInputRequest: BookingInputRequest;
+};
+export type PublicBookingPagesSlotsRetrieveApiResponse =
+  /** status 200  */ SlotList;
+export type PublicBookingPagesSlotsRetrieveApiArg = {
+  from?: string;
+  id: string;
+  to?: string;
+};
 export type PublicFormsSubmissionsCreateApiResponse =
   /** status 201  */ SubmissionReceipt;
 export type PublicFormsSubmissionsCreateApiArg = {
@@ -2124,6 +2541,31 @@ export type PublicFormsSubmissionsCreateApiArg = {
 };
 export type ReadyRetrieveApiResponse = /** status 200  */ Health;
 export type ReadyRetrieveApiArg = void;
+export type RecordingsListApiResponse =
+  /** status 200  */ PaginatedRecordingList;
+export type RecordingsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  meetingId?: string;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type RecordingsCreateApiResponse = /** status 201  */ Recording;
+export type RecordingsCreateApiArg = {
+  recordingRequest: RecordingRequestWrite;
+};
+export type RecordingsRetrieveApiResponse = /** status 200  */ Recording;
+export type RecordingsRetrieveApiArg = {
+  id: string;
+};
+export type RecordingsDestroyApiResponse = unknown;
+export type RecordingsDestroyApiArg = {
+  id: string;
+};
+export type RecordingsRetryCreateApiResponse = /** status 200  */ Recording;
+export type RecordingsRetryCreateApiArg = {
+  id: string;
+};
 export type SitesListApiResponse = /** status 200  */ PaginatedSiteList;
 export type SitesListApiArg = {
   cursor?: string;
@@ -2205,6 +2647,12 @@ export type TasksDestroyApiArg = {
 export type TasksRestoreCreateApiResponse = /** status 200  */ Task;
 export type TasksRestoreCreateApiArg = {
   id: string;
+};
+export type VideoServerRetrieveApiResponse = /** status 200  */ VideoServer;
+export type VideoServerRetrieveApiArg = void;
+export type VideoServerUpdateApiResponse = /** status 200  */ VideoServer;
+export type VideoServerUpdateApiArg = {
+  videoServerRequest: VideoServerRequest;
 };
 export type ApiKey = {
   id: string;
@@ -2293,6 +2741,115 @@ export type GoogleClientIds = {
 export type SignInOptions = {
   googleClientIds: GoogleClientIds;
   signUpUrl: string | null;
+};
+export type HoursRange = {
+  start: string;
+  end: string;
+};
+export type WeeklyHours = {
+  mon: HoursRange[];
+  tue: HoursRange[];
+  wed: HoursRange[];
+  thu: HoursRange[];
+  fri: HoursRange[];
+  sat: HoursRange[];
+  sun: HoursRange[];
+};
+export type BookingQuestion = {
+  key: string;
+  label: string;
+  required: boolean;
+};
+export type BookingPage = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  description: string;
+  location: string;
+  ownerId: string | null;
+  enabled: boolean;
+  durationMin: number;
+  bufferMin: number;
+  minimumNoticeMin: number;
+  horizonDays: number;
+  weeklyHours: WeeklyHours;
+  daysOff: string[];
+  timezone: string;
+  questions: BookingQuestion[];
+  publicUrl: string;
+};
+export type PaginatedBookingPageList = {
+  results: BookingPage[];
+  nextCursor: string | null;
+};
+export type HoursRangeRequest = {
+  start: string;
+  end: string;
+};
+export type WeeklyHoursRequest = {
+  mon?: HoursRangeRequest[];
+  tue?: HoursRangeRequest[];
+  wed?: HoursRangeRequest[];
+  thu?: HoursRangeRequest[];
+  fri?: HoursRangeRequest[];
+  sat?: HoursRangeRequest[];
+  sun?: HoursRangeRequest[];
+};
+export type BookingQuestionRequest = {
+  key: string;
+  label: string;
+  required?: boolean;
+};
+export type BookingPageRequest = {
+  id?: string;
+  title?: string;
+  description?: string;
+  location?: string;
+  ownerId?: string | null;
+  enabled?: boolean;
+  durationMin?: number;
+  bufferMin?: number;
+  minimumNoticeMin?: number;
+  horizonDays?: number;
+  weeklyHours?: WeeklyHoursRequest;
+  daysOff?: string[];
+  timezone?: string;
+  questions?: BookingQuestionRequest[];
+};
+export type PatchedBookingPageRequest = {
+  id?: string;
+  title?: string;
+  description?: string;
+  location?: string;
+  ownerId?: string | null;
+  enabled?: boolean;
+  durationMin?: number;
+  bufferMin?: number;
+  minimumNoticeMin?: number;
+  horizonDays?: number;
+  weeklyHours?: WeeklyHoursRequest;
+  daysOff?: string[];
+  timezone?: string;
+  questions?: BookingQuestionRequest[];
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type BusyTime = {
+  id: string;
+  userId: string;
+  startAt: string;
+  endAt: string;
+};
+export type PaginatedBusyTimeList = {
+  results: BusyTime[];
+  nextCursor: string | null;
+};
+export type CalendarFeed = {
+  url: string | null;
 };
 export type CatalogItem = {
   id: string;
@@ -3003,6 +3560,34 @@ export type Invoice = {
   sendsRepeats: boolean;
   nextRepeatDate: string | null;
 };
+export type BookingAnswer = {
+  question: string;
+  answer: string;
+};
+export type Meeting = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  description: string;
+  startAt: string;
+  endAt: string;
+  status: "scheduled" | "cancelled";
+  hostId: string | null;
+  hostName: string | null;
+  attendeeContactIds: string[];
+  attendeeNames: string[];
+  sendsInvitations: boolean;
+  location: string;
+  videoUrl: string;
+  roomName: string;
+  joinUrl: string | null;
+  isBookedOnline: boolean;
+  answers: BookingAnswer[] | null;
+  recordingUrl: string | null;
+  transcriptStatus: "none" | "processing" | "ready" | "failed";
+};
 export type Task = {
   id: string;
   orgId: string;
@@ -3024,6 +3609,7 @@ export type Home = {
   openDeals: OpenDeals | null;
   overdueInvoices: Invoice[] | null;
   overdueInvoiceCount: number | null;
+  upcomingMeetings: Meeting[] | null;
   todayTasks: Task[] | null;
   dueTaskCount: number | null;
 };
@@ -3085,6 +3671,29 @@ export type SendDocumentRequest = {
   channel?: "email" | "sms";
   message?: string;
 };
+export type LinkedCalendar = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  hostName: string;
+  syncedAt: string | null;
+  error: string;
+};
+export type PaginatedLinkedCalendarList = {
+  results: LinkedCalendar[];
+  nextCursor: string | null;
+};
+export type LinkedCalendarRequest = {
+  id?: string;
+  name: string;
+};
+export type LinkedCalendarRequestWrite = {
+  id?: string;
+  name: string;
+  url: string;
+};
 export type PatchedUserRequest = {
   displayName?: string;
   language?: "en" | "es";
@@ -3125,6 +3734,65 @@ export type Membership = {
 export type MembershipList = {
   results: Membership[];
   nextCursor: string | null;
+};
+export type PaginatedMeetingList = {
+  results: Meeting[];
+  nextCursor: string | null;
+};
+export type MeetingRequest = {
+  id?: string;
+  title: string;
+  description?: string;
+  startAt: string;
+  endAt?: string;
+  status?: "scheduled" | "cancelled";
+  hostId?: string | null;
+  attendeeContactIds?: string[];
+  sendsInvitations?: boolean;
+  location?: string;
+  videoUrl?: string;
+};
+export type MeetingDetail = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  description: string;
+  startAt: string;
+  endAt: string;
+  status: "scheduled" | "cancelled";
+  hostId: string | null;
+  hostName: string | null;
+  attendeeContactIds: string[];
+  attendeeNames: string[];
+  sendsInvitations: boolean;
+  location: string;
+  videoUrl: string;
+  roomName: string;
+  joinUrl: string | null;
+  isBookedOnline: boolean;
+  answers: BookingAnswer[] | null;
+  recordingUrl: string | null;
+  transcriptStatus: "none" | "processing" | "ready" | "failed";
+  transcript: string;
+};
+export type PatchedMeetingRequest = {
+  id?: string;
+  title?: string;
+  description?: string;
+  startAt?: string;
+  endAt?: string;
+  status?: "scheduled" | "cancelled";
+  hostId?: string | null;
+  attendeeContactIds?: string[];
+  sendsInvitations?: boolean;
+  location?: string;
+  videoUrl?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
 };
 export type Member = {
   id: string;
@@ -3573,6 +4241,33 @@ export type PatchedProposalRequest = {
 export type ConvertProposalRequest = {
   winDeal?: boolean;
 };
+export type BookingConfirmation = {
+  startAt: string;
+  endAt: string;
+  /** The meeting's id. */
+  id: string;
+  manageUrl: string;
+};
+export type BookingInputRequest = {
+  startAt: string;
+  name: string;
+  email: string;
+  phone?: string;
+  timeZone?: string;
+  answers?: {
+    [key: string]: string;
+  };
+  /** A honeypot. Leave it empty. */
+  website?: string;
+};
+export type Slot = {
+  startAt: string;
+  endAt: string;
+};
+export type SlotList = {
+  results: Slot[];
+  nextCursor: string | null;
+};
 export type SubmissionReceipt = {
   id: string;
   successMessage: string;
@@ -3583,6 +4278,37 @@ export type AnswersRequest = {
     [key: string]:
       ((string | null) | (boolean | null) | (string[] | null)) | null;
   };
+};
+export type TranscriptSegment = {
+  startSeconds: number;
+  text: string;
+};
+export type Recording = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  meetingId: string;
+  url: string;
+  durationSeconds: number;
+  transcriptStatus: "none" | "processing" | "ready" | "failed";
+  segments: TranscriptSegment[];
+  error: string;
+};
+export type PaginatedRecordingList = {
+  results: Recording[];
+  nextCursor: string | null;
+};
+export type RecordingRequest = {
+  id?: string;
+  meetingId: string;
+  durationSeconds?: number;
+};
+export type RecordingRequestWrite = {
+  id?: string;
+  meetingId: string;
+  fileId: string;
+  durationSeconds?: number;
 };
 export type DnsRecord = {
   type: string;
@@ -3714,6 +4440,12 @@ export type PatchedTaskRequest = {
     [key: string]: unknown;
   };
 };
+export type VideoServer = {
+  url: string;
+};
+export type VideoServerRequest = {
+  url: string;
+};
 export const {
   useApiKeysListQuery,
   useApiKeysCreateMutation,
@@ -3726,6 +4458,15 @@ export const {
   useAuthMagicVerifyCreateMutation,
   useAuthOptionsRetrieveQuery,
   useAuthRenewCreateMutation,
+  useBookingPagesListQuery,
+  useBookingPagesCreateMutation,
+  useBookingPagesRetrieveQuery,
+  useBookingPagesPartialUpdateMutation,
+  useBookingPagesDestroyMutation,
+  useBusyTimesListQuery,
+  useCalendarFeedRetrieveQuery,
+  useCalendarFeedCreateMutation,
+  useCalendarFeedDestroyMutation,
   useCatalogItemsListQuery,
   useCatalogItemsCreateMutation,
   useCatalogItemsRetrieveQuery,
@@ -3785,6 +4526,11 @@ export const {
   useInvoicesDuplicateCreateMutation,
   useInvoicesPdfRetrieveQuery,
   useInvoicesSendCreateMutation,
+  useLinkedCalendarsListQuery,
+  useLinkedCalendarsCreateMutation,
+  useLinkedCalendarsRetrieveQuery,
+  useLinkedCalendarsDestroyMutation,
+  useLinkedCalendarsSyncCreateMutation,
   useMeRetrieveQuery,
   useMePartialUpdateMutation,
   useMeDeletionRequestCreateMutation,
@@ -3792,6 +4538,11 @@ export const {
   useMeDevicesListQuery,
   useMeDevicesDestroyMutation,
   useMeMembershipsRetrieveQuery,
+  useMeetingsListQuery,
+  useMeetingsCreateMutation,
+  useMeetingsRetrieveQuery,
+  useMeetingsPartialUpdateMutation,
+  useMeetingsDestroyMutation,
   useMembersListQuery,
   useMembersCreateMutation,
   useMembersOwnershipCreateMutation,
@@ -3844,8 +4595,15 @@ export const {
   useProposalsConvertCreateMutation,
   useProposalsPdfRetrieveQuery,
   useProposalsSendCreateMutation,
+  usePublicBookingPagesBookingsCreateMutation,
+  usePublicBookingPagesSlotsRetrieveQuery,
   usePublicFormsSubmissionsCreateMutation,
   useReadyRetrieveQuery,
+  useRecordingsListQuery,
+  useRecordingsCreateMutation,
+  useRecordingsRetrieveQuery,
+  useRecordingsDestroyMutation,
+  useRecordingsRetryCreateMutation,
   useSitesListQuery,
   useSitesCreateMutation,
   useSitesRetrieveQuery,
@@ -3862,4 +4620,6 @@ export const {
   useTasksPartialUpdateMutation,
   useTasksDestroyMutation,
   useTasksRestoreCreateMutation,
+  useVideoServerRetrieveQuery,
+  useVideoServerUpdateMutation,
 } = injectedRtkApi;

@@ -1,0 +1,32 @@
+"""Dates and times as text in the active language."""
+
+from datetime import date, datetime
+from zoneinfo import ZoneInfo
+
+from babel import Locale, dates
+from django.utils import translation
+
+
+def get_locale() -> Locale:
+    return Locale.parse(translation.to_locale(translation.get_language() or "en"))
+
+
+def format_day(day: date) -> str:
+    return dates.format_date(day, "full", get_locale())
+
+
+def format_clock_time(instant: datetime, zone: ZoneInfo) -> str:
+    return dates.format_time(instant, "short", zone, get_locale())
+
+
+def format_zone(zone_name: str) -> str:
+    return zone_name.replace("_", " ")
+
+
+def format_period(start_at: datetime, end_at: datetime, zone: ZoneInfo) -> str:
+    start_day, end_day = start_at.astimezone(zone).date(), end_at.astimezone(zone).date()
+    start = f"{format_day(start_day)}, {format_clock_time(start_at, zone)}"
+    end = format_clock_time(end_at, zone)
+    if end_day != start_day:
+        end = f"{format_day(end_day)}, {end}"
+    return f"{start} – {end} ({format_zone(zone.key)})"

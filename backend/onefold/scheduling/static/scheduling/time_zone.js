@@ -1,0 +1,9 @@
+// Reloads the picker in the browser's time zone, unless the address already names one.
+const select = document.querySelector('#time-zone[data-detect]');
+const browserZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+if (select && browserZone && browserZone !== select.value) {
+  const url = new URL(location.href);
+  url.searchParams.set('timeZone', browserZone);
+  location.replace(url);
+}

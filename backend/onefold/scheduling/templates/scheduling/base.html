@@ -1,0 +1,3 @@
+{% extends "core/base.html" %}
+{% load static %}
+{% block head %}<link rel="stylesheet" href="{% static 'scheduling/booking.css' %}">{% endblock %}

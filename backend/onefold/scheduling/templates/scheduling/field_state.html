@@ -1,0 +1,1 @@
+{% if field.required %} required{% endif %}{% if field.error %} aria-invalid="true" aria-describedby="{{ field.name }}-error"{% endif %}
