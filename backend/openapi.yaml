@@ -128,6 +128,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /attachments:
+    get:
+      operationId: attachments_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dealId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - attachments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAttachmentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: attachments_create
+      tags:
+      - attachments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttachmentRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /attachments/{id}:
+    get:
+      operationId: attachments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: attachments_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAttachmentRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: attachments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /audit-log:
     get:
       operationId: audit_log_list
@@ -4598,6 +4764,203 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /providers:
+    get:
+      operationId: providers_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: 1372ee59134d0e26
+          enum:
+          - ai
+          - email
+          - payments
+          - sms
+          - storage
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - providers
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProviderList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: providers_create
+      tags:
+      - providers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProviderRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /providers/{id}:
+    get:
+      operationId: providers_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - providers
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: providers_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - providers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProviderRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: providers_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - providers
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /providers/{id}/test:
+    post:
+      operationId: providers_test_create
+      description: Call the provider with its stored key. A failure answers with the
+        provider's error.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - providers
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Provider'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /public/booking-pages/{id}/bookings:
     post:
       operationId: public_booking_pages_bookings_create
@@ -5553,6 +5916,85 @@ components:
           default: member
       required:
       - name
+    Attachment:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 200
+        fileId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        contentType:
+          type: string
+        sizeBytes:
+          type: integer
+        uploaderName:
+          type: string
+          nullable: true
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - contactId
+      - contentType
+      - createdAt
+      - dealId
+      - fileId
+      - id
+      - name
+      - orgId
+      - sizeBytes
+      - updatedAt
+      - uploaderName
+      - url
+    AttachmentRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        fileId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - fileId
     AuditEntry:
       type: object
       description: |-
@@ -8899,6 +9341,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedAttachmentList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedAuditEntryList:
       type: object
       required:
@@ -9159,6 +9614,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedProviderList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Provider'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedRecordingList:
       type: object
       required:
@@ -9237,6 +9705,34 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PatchedAttachmentRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        fileId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        dealId:
+          type: string
+          format: uuid
+          nullable: true
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedBookingPageRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -9874,6 +10370,92 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedProviderRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - ai
+          - storage
+          - email
+          - sms
+          - payments
+          type: string
+          x-spec-enum-id: 1372ee59134d0e26
+        baseUrl:
+          type: string
+          maxLength: 500
+        username:
+          type: string
+          maxLength: 320
+        secret:
+          type: string
+          writeOnly: true
+          maxLength: 2000
+        webhookSecret:
+          type: string
+          writeOnly: true
+          maxLength: 2000
+        chatModel:
+          type: string
+          maxLength: 200
+        transcriptionModel:
+          type: string
+          maxLength: 200
+        bucketName:
+          type: string
+          maxLength: 255
+        region:
+          type: string
+          maxLength: 63
+        smtpHost:
+          type: string
+          maxLength: 253
+        smtpPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        smtpSecurity:
+          enum:
+          - tls
+          - starttls
+          - none
+          type: string
+          x-spec-enum-id: c3ce0645e3b14efd
+        imapHost:
+          type: string
+          maxLength: 253
+        imapPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        imapSecurity:
+          enum:
+          - tls
+          - starttls
+          - none
+          type: string
+          x-spec-enum-id: c3ce0645e3b14efd
+        fromAddress:
+          type: string
+          maxLength: 254
+        fromName:
+          type: string
+          maxLength: 120
+        sendsPerMinute:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedSiteRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -10340,6 +10922,219 @@ components:
           nullable: true
       required:
       - contactId
+    Provider:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - ai
+          - storage
+          - email
+          - sms
+          - payments
+          type: string
+          x-spec-enum-id: 1372ee59134d0e26
+        provider:
+          type: string
+          description: The host name of the provider.
+        status:
+          enum:
+          - untested
+          - working
+          - refused
+          type: string
+          x-spec-enum-id: e6dddcb219c24caa
+        checkedAt:
+          type: string
+          format: date-time
+          nullable: true
+        baseUrl:
+          type: string
+          maxLength: 500
+        username:
+          type: string
+          maxLength: 320
+        hasSecret:
+          type: boolean
+        hasWebhookSecret:
+          type: boolean
+        webhookUrl:
+          type: string
+          nullable: true
+        chatModel:
+          type: string
+          maxLength: 200
+        transcriptionModel:
+          type: string
+          maxLength: 200
+        bucketName:
+          type: string
+          maxLength: 255
+        region:
+          type: string
+          maxLength: 63
+        smtpHost:
+          type: string
+          maxLength: 253
+        smtpPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        smtpSecurity:
+          enum:
+          - tls
+          - starttls
+          - none
+          type: string
+          x-spec-enum-id: c3ce0645e3b14efd
+        imapHost:
+          type: string
+          maxLength: 253
+        imapPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        imapSecurity:
+          enum:
+          - tls
+          - starttls
+          - none
+          type: string
+          x-spec-enum-id: c3ce0645e3b14efd
+        fromAddress:
+          type: string
+          maxLength: 254
+        fromName:
+          type: string
+          maxLength: 120
+        sendsPerMinute:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+      required:
+      - baseUrl
+      - bucketName
+      - chatModel
+      - checkedAt
+      - createdAt
+      - fromAddress
+      - fromName
+      - hasSecret
+      - hasWebhookSecret
+      - id
+      - imapHost
+      - imapPort
+      - imapSecurity
+      - kind
+      - orgId
+      - provider
+      - region
+      - sendsPerMinute
+      - smtpHost
+      - smtpPort
+      - smtpSecurity
+      - status
+      - transcriptionModel
+      - updatedAt
+      - username
+      - webhookUrl
+    ProviderRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - ai
+          - storage
+          - email
+          - sms
+          - payments
+          type: string
+          x-spec-enum-id: 1372ee59134d0e26
+        baseUrl:
+          type: string
+          maxLength: 500
+        username:
+          type: string
+          maxLength: 320
+        secret:
+          type: string
+          writeOnly: true
+          maxLength: 2000
+        webhookSecret:
+          type: string
+          writeOnly: true
+          maxLength: 2000
+        chatModel:
+          type: string
+          maxLength: 200
+        transcriptionModel:
+          type: string
+          maxLength: 200
+        bucketName:
+          type: string
+          maxLength: 255
+        region:
+          type: string
+          maxLength: 63
+        smtpHost:
+          type: string
+          maxLength: 253
+        smtpPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        smtpSecurity:
+          enum:
+          - tls
+          - starttls
+          - none
+          type: string
+          x-spec-enum-id: c3ce0645e3b14efd
+        imapHost:
+          type: string
+          maxLength: 253
+        imapPort:
+          type: integer
+          maximum: 65535
+          minimum: 1
+        imapSecurity:
+          enum:
+          - tls
+          - starttls
+          - none
+          type: string
+          x-spec-enum-id: c3ce0645e3b14efd
+        fromAddress:
+          type: string
+          maxLength: 254
+        fromName:
+          type: string
+          maxLength: 120
+        sendsPerMinute:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+      required:
+      - kind
     Recording:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

@@ -4,14 +4,15 @@ from django.urls import path
 
 http_application = get_asgi_application()
 
-# The consumer imports models, which requires the app registry that the line above loads.
+# These modules import models, which requires the app registry that the line above loads.
 from onefold.accounts.consumers import EventConsumer  # noqa: E402
+from onefold.files.request_size import RequestSizeLimit  # noqa: E402
 from onefold.sites.middleware import deny_custom_domain_sockets  # noqa: E402
 
 socket_router = URLRouter([path("ws", EventConsumer.as_asgi())])  # type: ignore[arg-type,list-item]
 application = ProtocolTypeRouter(
     {
-        "http": http_application,
+        "http": RequestSizeLimit(http_application),
         "websocket": deny_custom_domain_sockets(socket_router),
     }
 )

@@ -23,6 +23,7 @@ UNSCOPED_FILES = {
     "core/tenancy.py": "resolves public links and finds due rows",
     "core/viewsets.py": "checks that a client-generated id is unused",
     "deals/pipelines.py": "checks that a client-generated stage id is unused",
+    "files/cleanup.py": "finds every row that refers to given files, deleted records too",
 }
 
 

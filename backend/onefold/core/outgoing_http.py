@@ -162,6 +162,8 @@ def open_stream(
     body: bytes | IO[bytes] | None = None,
 ) -> urllib3.BaseHTTPResponse:
     """Send one request, without retries or redirects, and return the unread response."""
+    if not url.lower().startswith(("http://", "https://")):
+        raise ConnectionFailed("The URL's scheme is neither HTTP nor HTTPS.")
     try:
         return pool_manager.urlopen(
             method,
@@ -174,7 +176,7 @@ def open_stream(
             preload_content=False,
         )
     except LocationValueError as error:
-        raise ConnectionFailed("The URL is not a valid HTTP or HTTPS URL.") from error
+        raise ConnectionFailed("The URL is malformed.") from error
     except HTTPError as error:
         raise OutgoingError(f"The request failed with {type(error).__name__}.") from error
 

@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from pathlib import PurePosixPath
 from tempfile import TemporaryFile
 from typing import IO
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile, File
 from django.db.models import QuerySet
@@ -36,6 +36,10 @@ def choose_content_type(name: str, declared_type: str) -> str:
     return mimetypes.guess_type(name)[0] or UNKNOWN_CONTENT_TYPE
 
 
+def get_current_bucket(organization_id: UUID) -> Bucket | None:
+    return Bucket.objects.filter(organization_id=organization_id, providers__isnull=False).first()
+
+
 def write_content(stored_file: StoredFile, content: bytes | IO[bytes]) -> None:
     """Write `content` to the organization's storage. The caller then saves `stored_file`."""
     if isinstance(content, bytes):
@@ -43,9 +47,7 @@ def write_content(stored_file: StoredFile, content: bytes | IO[bytes]) -> None:
     source = content if isinstance(content, File) else File(content)
     stored_file.size_bytes = source.size
     stored_file.key = f"{stored_file.organization_id}/{uuid4().hex}"
-    stored_file.bucket = Bucket.objects.filter(
-        organization_id=stored_file.organization_id, providers__isnull=False
-    ).first()
+    stored_file.bucket = get_current_bucket(stored_file.organization_id)
     save_object(stored_file.bucket, stored_file.key, source)
 
 

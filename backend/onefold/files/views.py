@@ -15,9 +15,8 @@ from onefold.core.views import TenantView
 from onefold.files import images
 from onefold.files.fields import FileSerializer
 from onefold.files.models import MAX_FILE_BYTES
+from onefold.files.request_size import MULTIPART_OVERHEAD_BYTES
 from onefold.files.services import list_accessible_files, store_file
-
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
 class UploadSerializer(Serializer):

@@ -96,6 +96,22 @@ def delete_object(bucket: Bucket | None, key: str) -> None:
         storage.delete(key)
 
 
+def get_object_size(bucket: Bucket, key: str) -> int | None:
+    """Return None for a missing object."""
+    from botocore.exceptions import ClientError
+
+    with open_bucket(bucket) as storage:
+        try:
+            return int(storage.size(key))
+        except FileNotFoundError:
+            return None
+        except ClientError as error:
+            # S3 answers 403 for a missing object when the key may not list the bucket.
+            if error.response["ResponseMetadata"]["HTTPStatusCode"] == 403:
+                return None
+            raise
+
+
 def iterate_chunks(stream: IO[bytes], length: int) -> Iterator[bytes]:
     with closing(stream):
         while length and (chunk := stream.read(min(CHUNK_SIZE, length))):

@@ -1,11 +1,19 @@
 """Files in an S3-compatible server on loopback."""
 
+from datetime import timedelta
+
 import pytest
+import time_machine
+from django.utils import timezone
 
 from onefold.files.links import get_file_url
+from onefold.files.models import StoredFile
 from onefold.files.services import read_content, store_file
+from onefold.files.tasks import sweep_files, sweep_unused_buckets
 from onefold.files.tests.test_uploads import upload_file
 from onefold.providers.errors import ProviderUnavailable
+from onefold.providers.models import Bucket
+from onefold.providers.services import save_provider
 
 
 def test_upload_goes_to_the_bucket(api, visitor, storage_standin, settings):
@@ -37,3 +45,42 @@ def test_unresponsive_bucket_is_unavailable(actor, storage_standin):
     storage_standin.fail_next("timeout", count=2)
     with pytest.raises(ProviderUnavailable):
         store_file(actor, "notes.txt", b"Hello")
+
+
+def test_local_file_stays_readable_after_a_bucket_is_added(actor, request):
+    store_file(actor, "notes.txt", b"Hello")
+    request.getfixturevalue("storage_standin")
+    assert read_content(StoredFile.objects.get()) == b"Hello"
+
+
+def test_file_stays_readable_after_the_bucket_changes(actor, storage_standin):
+    store_file(actor, "notes.txt", b"Hello")
+    save_provider(actor, storage_standin.provider, {"bucket_name": "onefold-second"})
+    assert read_content(StoredFile.objects.get()) == b"Hello"
+
+
+def test_file_moves_to_the_new_bucket(actor, storage_standin):
+    store_file(actor, "notes.txt", b"Hello")
+    save_provider(actor, storage_standin.provider, {"bucket_name": "onefold-second"})
+    sweep_unused_buckets()
+    stored_file = StoredFile.objects.get()
+    assert (stored_file.bucket.name, read_content(stored_file)) == ("onefold-second", b"Hello")
+
+
+def test_same_bucket_at_a_new_address_needs_no_copy(actor, storage_standin):
+    key = store_file(actor, "notes.txt", b"Hello").key
+    new_url = f"http://localhost:{storage_standin.port}"
+    save_provider(actor, storage_standin.provider, {"base_url": new_url})
+    sweep_unused_buckets()
+    assert StoredFile.objects.values_list("bucket__base_url", "key").get() == (new_url, key)
+
+
+def test_removed_providers_key_is_forgotten_once_its_files_have_moved(actor, storage_standin):
+    store_file(actor, "notes.txt", b"Hello")
+    storage_standin.provider.delete()
+    sweep_unused_buckets()
+    with time_machine.travel(timezone.now() + timedelta(hours=7)):
+        sweep_files()
+    sweep_unused_buckets()
+    assert not Bucket.objects.exists()
+    assert read_content(StoredFile.objects.get()) == b"Hello"

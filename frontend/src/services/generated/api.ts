@@ -1,6 +1,7 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "api-keys",
+  "attachments",
   "audit-log",
   "auth",
   "booking-pages",
@@ -31,6 +32,7 @@ export const addTagTypes = [
   "payments",
   "pipelines",
   "proposals",
+  "providers",
   "public",
   "ready",
   "recordings",
@@ -85,6 +87,62 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["api-keys"],
+      }),
+      attachmentsList: build.query<
+        AttachmentsListApiResponse,
+        AttachmentsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            dealId: queryArg.dealId,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["attachments"],
+      }),
+      attachmentsCreate: build.mutation<
+        AttachmentsCreateApiResponse,
+        AttachmentsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments`,
+          method: "POST",
+          body: queryArg.attachmentRequest,
+        }),
+        invalidatesTags: ["attachments"],
+      }),
+      attachmentsRetrieve: build.query<
+        AttachmentsRetrieveApiResponse,
+        AttachmentsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/attachments/${queryArg.id}` }),
+        providesTags: ["attachments"],
+      }),
+      attachmentsPartialUpdate: build.mutation<
+        AttachmentsPartialUpdateApiResponse,
+        AttachmentsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedAttachmentRequest,
+        }),
+        invalidatesTags: ["attachments"],
+      }),
+      attachmentsDestroy: build.mutation<
+        AttachmentsDestroyApiResponse,
+        AttachmentsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["attachments"],
       }),
       auditLogList: build.query<AuditLogListApiResponse, AuditLogListApiArg>({
         query: (queryArg) => ({
@@ -1524,6 +1582,70 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["proposals"],
       }),
+      providersList: build.query<ProvidersListApiResponse, ProvidersListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/providers`,
+            params: {
+              cursor: queryArg.cursor,
+              kind: queryArg.kind,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              search: queryArg.search,
+            },
+          }),
+          providesTags: ["providers"],
+        },
+      ),
+      providersCreate: build.mutation<
+        ProvidersCreateApiResponse,
+        ProvidersCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/providers`,
+          method: "POST",
+          body: queryArg.providerRequest,
+        }),
+        invalidatesTags: ["providers"],
+      }),
+      providersRetrieve: build.query<
+        ProvidersRetrieveApiResponse,
+        ProvidersRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/providers/${queryArg.id}` }),
+        providesTags: ["providers"],
+      }),
+      providersPartialUpdate: build.mutation<
+        ProvidersPartialUpdateApiResponse,
+        ProvidersPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/providers/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedProviderRequest,
+        }),
+        invalidatesTags: ["providers"],
+      }),
+      providersDestroy: build.mutation<
+        ProvidersDestroyApiResponse,
+        ProvidersDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/providers/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["providers"],
+      }),
+      providersTestCreate: build.mutation<
+        ProvidersTestCreateApiResponse,
+        ProvidersTestCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/providers/${queryArg.id}/test`,
+          method: "POST",
+        }),
+        invalidatesTags: ["providers"],
+      }),
       publicBookingPagesBookingsCreate: build.mutation<
         PublicBookingPagesBookingsCreateApiResponse,
         PublicBookingPagesBookingsCreateApiArg
@@ -1816,6 +1938,33 @@ export type ApiKeysRetrieveApiArg = {
 };
 export type ApiKeysDestroyApiResponse = unknown;
 export type ApiKeysDestroyApiArg = {
+  id: string;
+};
+export type AttachmentsListApiResponse =
+  /** status 200  */ PaginatedAttachmentList;
+export type AttachmentsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  dealId?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type AttachmentsCreateApiResponse = /** status 201  */ Attachment;
+export type AttachmentsCreateApiArg = {
+  attachmentRequest: AttachmentRequest;
+};
+export type AttachmentsRetrieveApiResponse = /** status 200  */ Attachment;
+export type AttachmentsRetrieveApiArg = {
+  id: string;
+};
+export type AttachmentsPartialUpdateApiResponse = /** status 200  */ Attachment;
+export type AttachmentsPartialUpdateApiArg = {
+  id: string;
+  patchedAttachmentRequest: PatchedAttachmentRequest;
+};
+export type AttachmentsDestroyApiResponse = unknown;
+export type AttachmentsDestroyApiArg = {
   id: string;
 };
 export type AuditLogListApiResponse =
@@ -2520,6 +2669,35 @@ export type ProposalsSendCreateApiArg = {
   id: string;
   sendDocumentRequest: SendDocumentRequest;
 };
+export type ProvidersListApiResponse = /** status 200  */ PaginatedProviderList;
+export type ProvidersListApiArg = {
+  cursor?: string;
+  kind?: "ai" | "email" | "payments" | "sms" | "storage";
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type ProvidersCreateApiResponse = /** status 201  */ Provider;
+export type ProvidersCreateApiArg = {
+  providerRequest: ProviderRequestWrite;
+};
+export type ProvidersRetrieveApiResponse = /** status 200  */ Provider;
+export type ProvidersRetrieveApiArg = {
+  id: string;
+};
+export type ProvidersPartialUpdateApiResponse = /** status 200  */ Provider;
+export type ProvidersPartialUpdateApiArg = {
+  id: string;
+  patchedProviderRequest: PatchedProviderRequestWrite;
+};
+export type ProvidersDestroyApiResponse = unknown;
+export type ProvidersDestroyApiArg = {
+  id: string;
+};
+export type ProvidersTestCreateApiResponse = /** status 200  */ Provider;
+export type ProvidersTestCreateApiArg = {
+  id: string;
+};
 export type PublicBookingPagesBookingsCreateApiResponse =
   /** status 201  */ BookingConfirmation;
 export type PublicBookingPagesBookingsCreateApiArg = {
@@ -2690,6 +2868,42 @@ export type NewApiKey = {
 export type ApiKeyRequest = {
   name: string;
   role?: "owner" | "admin" | "member" | "educator";
+};
+export type Attachment = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  fileId: string;
+  url: string;
+  contentType: string;
+  sizeBytes: number;
+  uploaderName: string | null;
+  contactId: string | null;
+  dealId: string | null;
+};
+export type PaginatedAttachmentList = {
+  results: Attachment[];
+  nextCursor: string | null;
+};
+export type AttachmentRequest = {
+  id?: string;
+  name?: string;
+  fileId: string;
+  contactId?: string | null;
+  dealId?: string | null;
+};
+export type PatchedAttachmentRequest = {
+  id?: string;
+  name?: string;
+  fileId?: string;
+  contactId?: string | null;
+  dealId?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
 };
 export type AuditEntry = {
   id: string;
@@ -4241,6 +4455,127 @@ export type PatchedProposalRequest = {
 export type ConvertProposalRequest = {
   winDeal?: boolean;
 };
+export type Provider = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  kind: "ai" | "storage" | "email" | "sms" | "payments";
+  /** The host name of the provider. */
+  provider: string;
+  status: "untested" | "working" | "refused";
+  checkedAt: string | null;
+  baseUrl: string;
+  username: string;
+  hasSecret: boolean;
+  hasWebhookSecret: boolean;
+  webhookUrl: string | null;
+  chatModel: string;
+  transcriptionModel: string;
+  bucketName: string;
+  region: string;
+  smtpHost: string;
+  smtpPort: number;
+  smtpSecurity: "tls" | "starttls" | "none";
+  imapHost: string;
+  imapPort: number;
+  imapSecurity: "tls" | "starttls" | "none";
+  fromAddress: string;
+  fromName: string;
+  sendsPerMinute: number;
+};
+export type PaginatedProviderList = {
+  results: Provider[];
+  nextCursor: string | null;
+};
+export type ProviderRequest = {
+  id?: string;
+  kind: "ai" | "storage" | "email" | "sms" | "payments";
+  baseUrl?: string;
+  username?: string;
+  chatModel?: string;
+  transcriptionModel?: string;
+  bucketName?: string;
+  region?: string;
+  smtpHost?: string;
+  smtpPort?: number;
+  smtpSecurity?: "tls" | "starttls" | "none";
+  imapHost?: string;
+  imapPort?: number;
+  imapSecurity?: "tls" | "starttls" | "none";
+  fromAddress?: string;
+  fromName?: string;
+  sendsPerMinute?: number;
+};
+export type ProviderRequestWrite = {
+  id?: string;
+  kind: "ai" | "storage" | "email" | "sms" | "payments";
+  baseUrl?: string;
+  username?: string;
+  secret?: string;
+  webhookSecret?: string;
+  chatModel?: string;
+  transcriptionModel?: string;
+  bucketName?: string;
+  region?: string;
+  smtpHost?: string;
+  smtpPort?: number;
+  smtpSecurity?: "tls" | "starttls" | "none";
+  imapHost?: string;
+  imapPort?: number;
+  imapSecurity?: "tls" | "starttls" | "none";
+  fromAddress?: string;
+  fromName?: string;
+  sendsPerMinute?: number;
+};
+export type PatchedProviderRequest = {
+  id?: string;
+  kind?: "ai" | "storage" | "email" | "sms" | "payments";
+  baseUrl?: string;
+  username?: string;
+  chatModel?: string;
+  transcriptionModel?: string;
+  bucketName?: string;
+  region?: string;
+  smtpHost?: string;
+  smtpPort?: number;
+  smtpSecurity?: "tls" | "starttls" | "none";
+  imapHost?: string;
+  imapPort?: number;
+  imapSecurity?: "tls" | "starttls" | "none";
+  fromAddress?: string;
+  fromName?: string;
+  sendsPerMinute?: number;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type PatchedProviderRequestWrite = {
+  id?: string;
+  kind?: "ai" | "storage" | "email" | "sms" | "payments";
+  baseUrl?: string;
+  username?: string;
+  secret?: string;
+  webhookSecret?: string;
+  chatModel?: string;
+  transcriptionModel?: string;
+  bucketName?: string;
+  region?: string;
+  smtpHost?: string;
+  smtpPort?: number;
+  smtpSecurity?: "tls" | "starttls" | "none";
+  imapHost?: string;
+  imapPort?: number;
+  imapSecurity?: "tls" | "starttls" | "none";
+  fromAddress?: string;
+  fromName?: string;
+  sendsPerMinute?: number;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
 export type BookingConfirmation = {
   startAt: string;
   endAt: string;
@@ -4451,6 +4786,11 @@ export const {
   useApiKeysCreateMutation,
   useApiKeysRetrieveQuery,
   useApiKeysDestroyMutation,
+  useAttachmentsListQuery,
+  useAttachmentsCreateMutation,
+  useAttachmentsRetrieveQuery,
+  useAttachmentsPartialUpdateMutation,
+  useAttachmentsDestroyMutation,
   useAuditLogListQuery,
   useAuthGoogleCreateMutation,
   useAuthLogoutCreateMutation,
@@ -4595,6 +4935,12 @@ export const {
   useProposalsConvertCreateMutation,
   useProposalsPdfRetrieveQuery,
   useProposalsSendCreateMutation,
+  useProvidersListQuery,
+  useProvidersCreateMutation,
+  useProvidersRetrieveQuery,
+  useProvidersPartialUpdateMutation,
+  useProvidersDestroyMutation,
+  useProvidersTestCreateMutation,
   usePublicBookingPagesBookingsCreateMutation,
   usePublicBookingPagesSlotsRetrieveQuery,
   usePublicFormsSubmissionsCreateMutation,

@@ -1,0 +1,3 @@
+from onefold.attachments.models import Attachment
+
+EXPORTED_MODELS = [Attachment]
