@@ -93,7 +93,7 @@ def build_input(field: Row, country: str) -> forms.Field:
 class AnswerForm(forms.BaseForm):
     """The inputs of `form`. `id_prefix` keeps element ids unique on a page with several forms."""
 
-    base_fields = {}
+    base_fields: dict[str, forms.Field] = {}
 
     def __init__(self, form: Form, country: str, data: Any = None, id_prefix: str = "form") -> None:
         super().__init__(data, auto_id=f"{id_prefix}-%s")

@@ -131,7 +131,7 @@ class PublicSubmissionView(PublicView):
             values: dict[str, Any] = self.validate_body(AnswersSerializer)["values"]
             answers = AnswerForm(form, form.organization.country, values)
             if not answers.is_valid():
-                errors = {key: list(messages) for key, messages in answers.errors.items()}
+                errors: Any = {key: list(messages) for key, messages in answers.errors.items()}
                 raise ValidationError({"values": errors})
             actor = Actor(form.organization, source="form")
             submission, _is_new = submit_form(

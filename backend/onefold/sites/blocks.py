@@ -85,7 +85,7 @@ class BlockSerializer(Serializer):
     button_link = build_text_field(2000, validators=[validate_link])
     form_id = ReferenceField()
     booking_page_id = ReferenceField()
-    items = serializers.ListSerializer(
+    items = serializers.ListSerializer[Row](
         child=BlockItemSerializer(), max_length=MAX_ITEM_COUNT, default=list
     )
     is_sample = serializers.BooleanField(

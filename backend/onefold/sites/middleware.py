@@ -46,7 +46,7 @@ def route_custom_domains(get_response: Handler) -> Handler:
 def deny_custom_domain_sockets(application: Any) -> Any:
     """ASGI middleware for WebSocket connections."""
 
-    async def handle_connection(scope: dict[str, Any], receive: Any, send: Any) -> None:
+    async def handle_connection(scope: Any, receive: Any, send: Any) -> None:
         host_header = dict(scope.get("headers", ())).get(b"host", b"").decode("latin-1")
         is_denied = is_custom_domain(split_domain_port(host_header)[0]) and (
             await database_sync_to_async(find_verified_domain)(host_header)

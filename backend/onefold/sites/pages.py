@@ -77,7 +77,9 @@ def save_content(content: Page | PublishedPage) -> None:
             content.save()
     except IntegrityError as error:
         raise ValidationError({"path": _("Another page of this site has this address.")}) from error
-    content.images.set(list_references(content.blocks, "image_id"))
+    content.images.set(
+        StoredFile.objects.filter(id__in=list_references(content.blocks, "image_id"))
+    )
 
 
 def insert_page(actor: Actor, site: Site, values: Row) -> Page:

@@ -62,7 +62,7 @@ def build_sections(site_request: SiteRequest, blocks: list[Row]) -> list[Row]:
     )
     country = site_request.site.organization.country
     type_counts: Counter[str] = Counter()
-    sections = []
+    sections: list[Row] = []
     for block in blocks:
         block_type = block["type"]
         image = site_request.describe_image(images.get(block["image_id"]))
@@ -74,7 +74,7 @@ def build_sections(site_request: SiteRequest, blocks: list[Row]) -> list[Row]:
             continue
         type_counts[block_type] += 1
         anchor = f"{block_type}-{type_counts[block_type]}".removesuffix("-1")
-        section = block | {
+        section: Row = block | {
             "anchor": anchor,
             "template_name": f"sites/blocks/{block_type}.html",
             "image": image,

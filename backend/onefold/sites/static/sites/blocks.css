@@ -223,22 +223,6 @@ summary::after {
 details p {
   padding-bottom: 22px;
 }
-.weekdays {
-  display: flex;
-  gap: 6px;
-  margin: 20px 0 24px;
-}
-.weekdays li {
-  flex: 1;
-  max-width: 96px;
-  padding: 12px 0;
-  border: 1px solid var(--divider);
-  border-radius: var(--field-radius);
-  color: var(--brand);
-  font-size: 14px;
-  font-weight: 600;
-  text-align: center;
-}
 .panel:only-child {
   grid-column: 1 / -1;
   width: 100%;
@@ -301,16 +285,15 @@ details p {
   stroke: #ffc65c;
 }
 @media (min-width: 800px) {
-  :is(.hero, .text).has-media > .container,
-  .booking > .container {
+  :is(.hero, .text).has-media > .container {
     grid-template-columns: 1.1fr 1fr;
     align-items: center;
   }
-  :is(.form, .faq) > .container:has(> .intro) {
+  :is(.form, .faq, .booking) > .container:has(> .intro) {
     grid-template-columns: 1fr 1.3fr;
     align-items: start;
   }
-  .form .intro {
+  :is(.form, .faq, .booking) .intro {
     position: sticky;
     top: 48px;
   }

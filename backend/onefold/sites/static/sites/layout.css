@@ -29,6 +29,7 @@ body {
   color: var(--text);
   font: 17px/1.6 var(--body-font);
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 main {
   flex: 1;

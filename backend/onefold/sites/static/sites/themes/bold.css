@@ -94,3 +94,6 @@ blockquote::before {
     aspect-ratio: 5 / 2;
   }
 }
+.testimonial .items {
+  gap: 40px;
+}

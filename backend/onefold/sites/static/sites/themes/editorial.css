@@ -13,11 +13,12 @@
   --heading-weight: 400;
   --heading-spacing: -0.02em;
 }
-.hero:first-child {
+.hero:first-child,
+.page-title {
   background: none;
 }
 .hero .media {
-  aspect-ratio: 9 / 10;
+  aspect-ratio: 1;
   border-radius: 300px 300px 0 0;
 }
 .hero .eyebrow::after {
