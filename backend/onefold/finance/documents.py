@@ -5,9 +5,11 @@ from decimal import Decimal
 from django.utils import translation
 from django.utils.translation import gettext as _
 
+from onefold.core.models import Organization
 from onefold.core.money import round_money
-from onefold.core.pdf import render_pdf
+from onefold.core.pdf import encode_data_url, render_pdf
 from onefold.core.serializers import Row
+from onefold.files.services import read_content
 from onefold.finance import formatting
 from onefold.finance.models import (
     UNPAID_STATUSES,
@@ -20,6 +22,7 @@ from onefold.finance.models import (
 from onefold.finance.numbering import get_finance_settings
 from onefold.finance.parties import read_current_parties, read_invoice_parties
 from onefold.finance.totals import Line, compute_line_amount
+from onefold.providers.errors import ProviderError
 
 
 def describe_line(line: Line, currency: str) -> Row:
@@ -92,6 +95,16 @@ def describe_proposal(proposal: Proposal) -> Row:
     }
 
 
+def embed_logo(organization: Organization) -> str:
+    """Return the logo as a data URL, or "" if there is none or its storage is unreachable."""
+    if organization.logo is None:
+        return ""
+    try:
+        return encode_data_url(read_content(organization.logo), organization.logo.content_type)
+    except (FileNotFoundError, ProviderError):
+        return ""
+
+
 def render_document_pdf(document: Invoice | Proposal) -> tuple[bytes, str]:
     """Return the PDF in the organization's language, and its file name."""
     with translation.override(document.organization.locale):
@@ -99,4 +112,5 @@ def render_document_pdf(document: Invoice | Proposal) -> tuple[bytes, str]:
             context, name = describe_invoice(document), document.number
         else:
             context, name = describe_proposal(document), _("Proposal")
+        context["logo_url"] = embed_logo(document.organization)
         return render_pdf("finance/pdf.html", context, document.organization), f"{name}.pdf"

@@ -3,6 +3,7 @@ from typing import Any
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
+from onefold.core.text import fold_text
 from onefold.finance.models import UNPAID, ExpenseCategory, Invoice, InvoiceStatus, ProposalStatus
 
 
@@ -24,9 +25,16 @@ class DocumentFilters(filters.FilterSet):
 
 
 class InvoiceFilters(DocumentFilters):
-    search = SearchFilter("number", "contact_name", "contact_company")
+    search = filters.CharFilter(method="filter_search", max_length=200)
     status = filters.ChoiceFilter(choices=InvoiceStatus.choices)
     isUnpaid = filters.BooleanFilter(method="filter_unpaid")
+
+    def filter_search(self, queryset: QuerySet[Invoice], name: str, text: str) -> QuerySet[Invoice]:
+        term = fold_text(text)
+        drafts = Invoice.objects.filter(
+            status=InvoiceStatus.DRAFT, contact__search_text__contains=term
+        )
+        return queryset.filter(Q(search_text__contains=term) | Q(id__in=drafts.values("id")))
 
     def filter_unpaid(
         self, queryset: QuerySet[Invoice], name: str, is_unpaid: bool

@@ -16,6 +16,7 @@ from onefold.core.actors import Actor
 from onefold.core.errors import Conflict
 from onefold.core.events import record_event
 from onefold.core.money import round_money
+from onefold.core.text import fold_text
 from onefold.finance.checkout_expiry import mark_checkouts_stale
 from onefold.finance.models import UNPAID_STATUSES, Invoice, InvoiceStatus, get_today
 from onefold.finance.numbering import assign_number, lock_finance_settings
@@ -134,6 +135,7 @@ def freeze_draft(actor: Actor, invoice: Invoice) -> None:
     if not invoice.lines:
         raise ValidationError({"lines": _("Add at least one item.")})
     invoice.assign_values(asdict(read_current_parties(actor.organization, invoice.contact)))
+    invoice.search_text += fold_text(f" {invoice.client_name} {invoice.client_company}")
     invoice.status = InvoiceStatus.SENT
     invoice.sent_at = timezone.now()
     invoice.next_repeat_date = get_next_repeat_date(invoice, get_today(actor.organization))

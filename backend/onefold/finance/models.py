@@ -164,6 +164,8 @@ class Invoice(PricedDocument):
     seller_name = models.TextField(editable=False)
     seller_address = models.TextField(editable=False)
     seller_tax_id = models.TextField(editable=False)
+    # The folded number and, once the invoice is issued, the client's name and company.
+    search_text = models.TextField(default="", editable=False)
 
     amount_paid = MoneyField(editable=False)
     amount_refunded = MoneyField(editable=False)

@@ -29,6 +29,7 @@ def assign_number(invoice: Invoice, year: int, locked_settings: FinanceSettings)
         invoice.sequence = 1 if Invoice.objects.exists() else locked_settings.starting_number
     invoice.year = year
     invoice.number = f"INV-{year}-{invoice.sequence:04d}"
+    invoice.search_text = invoice.number.lower()
 
 
 @transaction.atomic

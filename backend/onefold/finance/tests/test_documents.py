@@ -1,7 +1,10 @@
 from decimal import Decimal
+from io import BytesIO
 
 import pytest
+from pypdf import PdfReader
 
+from onefold.files.tests.factories import StoredFileFactory, build_image
 from onefold.finance.tests.factories import InvoiceFactory, PaymentFactory, ProposalFactory
 from onefold.finance.tests.support import get_fields, read_pdf_pages, update_organization
 
@@ -28,6 +31,13 @@ def test_pdf_is_legible_in_other_scripts(api):
 def test_long_pdf_repeats_the_table_header(api):
     invoice = InvoiceFactory(lines=[{"desc": "Item", "unitPrice": "1"}] * 30)
     assert ["Quantity" in page for page in get_pdf_pages(api, invoice)] == [True, True]
+
+
+def test_pdf_has_the_logo(api, organization):
+    logo = StoredFileFactory(content=build_image(), content_type="image/png")
+    update_organization(organization, logo=logo)
+    content = api.get(f"/invoices/{InvoiceFactory().id}/pdf").content
+    assert len(PdfReader(BytesIO(content)).pages[0].images) == 1
 
 
 def test_proposal_pdf_has_its_text(api):
