@@ -88,6 +88,11 @@ vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", f"Onefold <no-reply@{PUBLIC_HOST}>")
 
+# Organizations' mailboxes
+
+MAILBOX_POLL_SECONDS: int = env.int("MAILBOX_POLL_SECONDS", 20)
+MAILBOX_OAUTH_SERVERS: list[dict[str, Any]] = env.json("MAILBOX_OAUTH_SERVERS", [])
+
 # Languages and time
 
 LANGUAGE_CODE = "en"

@@ -11,5 +11,7 @@ AI_PORT = API_PORT + 5
 SMS_PORT = API_PORT + 6
 PAYMENTS_PORT = API_PORT + 7
 STORAGE_PORT = API_PORT + 8
+CUSTOMER_PAGE_PORT = API_PORT + 10
+AUTHORIZATION_PORT = API_PORT + 11
 DNS_PORT = API_PORT + 17
 # Offsets up to 19 are for stand-ins. The root dev/ports.ts gives 20 to Expo.

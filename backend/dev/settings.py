@@ -2,7 +2,7 @@
 
 import os
 
-from dev.ports import API_PORT, DNS_PORT, SMTP_PORT
+from dev.ports import API_PORT, AUTHORIZATION_PORT, DNS_PORT, IMAP_PORT, SMTP_PORT
 
 for name, value in {
     "SECRET_KEY": "development-only-secret-key-0123456789abcdefghijklmnopqrstuvwxyz",
@@ -38,3 +38,20 @@ CORS_ALLOW_HEADERS = [
 # Switching between demo users and running end-to-end tests request many links.
 SIGN_IN_LINKS_PER_EMAIL = 1000
 SIGN_IN_LINKS_PER_CLIENT = 10_000
+
+MAILBOX_POLL_SECONDS = 2
+MAILBOX_OAUTH_SERVERS = [
+    {
+        "name": "Development Mail",
+        "authorization_url": f"http://127.0.0.1:{AUTHORIZATION_PORT}/authorize",
+        "token_url": f"http://127.0.0.1:{AUTHORIZATION_PORT}/token",
+        "client_id": "onefold-development",
+        "scope": "mail offline_access",
+        "smtp_host": "127.0.0.1",
+        "smtp_port": SMTP_PORT,
+        "smtp_security": "none",
+        "imap_host": "127.0.0.1",
+        "imap_port": IMAP_PORT,
+        "imap_security": "none",
+    }
+]

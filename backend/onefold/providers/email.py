@@ -28,6 +28,7 @@ from onefold.providers.errors import (
 )
 from onefold.providers.http_api import clean_reason, describe_connection_error
 from onefold.providers.models import Provider, Security
+from onefold.providers.oauth import get_access_token
 from onefold.providers.status import record_refusal
 
 TIMEOUT_SECONDS = 20
@@ -44,7 +45,7 @@ class MailCredentials:
 
 
 def get_credentials(provider: Provider) -> MailCredentials:
-    return MailCredentials(provider.username, provider.secret)
+    return MailCredentials(provider.username, provider.secret, get_access_token(provider))
 
 
 def get_sender(provider: Provider) -> str:

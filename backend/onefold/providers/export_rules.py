@@ -1,9 +1,10 @@
 from django.db import models
 
-from onefold.providers.models import Bucket, Provider
+from onefold.providers.models import Bucket, MailboxGrant, Provider
 
 EXPORTED_MODELS: list[type[models.Model]] = []
 EXCLUDED_MODELS = {
     Provider: "holds keys, which an admin enters again after a restore",
     Bucket: "holds a key, and the archive has the files themselves",
+    MailboxGrant: "holds tokens, which an admin grants again after a restore",
 }

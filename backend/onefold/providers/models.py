@@ -4,7 +4,7 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.utils.translation import gettext_lazy as _
 
-from onefold.core.models import Record
+from onefold.core.models import Record, TenantModel
 from onefold.providers.encryption import EncryptedField
 
 PORT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(65535)]
@@ -99,3 +99,14 @@ class Provider(Record):
         constraints = [
             models.UniqueConstraint(fields=["organization", "kind"], name="provider_kind_unique")
         ]
+
+
+class MailboxGrant(TenantModel):
+    """The OAuth 2 tokens of an email provider that has no password."""
+
+    provider = models.OneToOneField(Provider, models.CASCADE, related_name="+")
+    # The `name` of an entry of settings.MAILBOX_OAUTH_SERVERS.
+    server_name = models.CharField()
+    access_token = EncryptedField()
+    refresh_token = EncryptedField()
+    expires_at = models.DateTimeField()
