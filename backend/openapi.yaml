@@ -758,6 +758,192 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /calls:
+    get:
+      operationId: calls_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - calls
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCallList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: calls_create
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /calls/{id}:
+    get:
+      operationId: calls_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: calls_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCallRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Call'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: calls_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calls
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /calls/dial:
+    post:
+      operationId: calls_dial_create
+      description: Ring the caller's phone, and connect it to the contact from the
+        business number.
+      tags:
+      - calls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DialRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /catalog-items:
     get:
       operationId: catalog_items_list
@@ -2864,6 +3050,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /mailbox:
+    get:
+      operationId: mailbox_retrieve
+      tags:
+      - mailbox
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mailbox'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /mailbox/authorization:
+    post:
+      operationId: mailbox_authorization_create
+      description: Return the URL at which to sign in to a mailbox by OAuth 2.
+      tags:
+      - mailbox
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailboxAuthorizationRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MailboxAuthorization'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /mailbox/backfill:
+    post:
+      operationId: mailbox_backfill_create
+      description: Also read the mail of the last dayCount days from before the mailbox
+        was connected.
+      tags:
+      - mailbox
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailboxBackfillRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mailbox'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /mailbox/connection:
+    post:
+      operationId: mailbox_connection_create
+      description: Redeem the code that the sign-in returned to the app, and test
+        the mailbox.
+      tags:
+      - mailbox
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailboxConnectionRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Mailbox'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: me_retrieve
@@ -3405,6 +3698,69 @@ paths:
       responses:
         '202':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /messages/{id}/html:
+    get:
+      operationId: messages_html_retrieve
+      description: Return an email's sanitized HTML. Remote images are removed unless
+        showImages is true.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: showImages
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - messages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessageHtml'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /messages/{id}/retry:
+    post:
+      operationId: messages_retry_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -5239,6 +5595,196 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /saved-replies:
+    get:
+      operationId: saved_replies_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - title
+          - -title
+          default: title
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - saved-replies
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedReplyList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: saved_replies_create
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedReplyRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /saved-replies/{id}:
+    get:
+      operationId: saved_replies_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: saved_replies_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedReplyRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: saved_replies_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /saved-replies/{id}/text:
+    get:
+      operationId: saved_replies_text_retrieve
+      description: Return the body with its merge fields filled in for contactId.
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReplyText'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sites:
     get:
       operationId: sites_list
@@ -5494,6 +6040,79 @@ paths:
         required: true
       tags:
       - submissions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /suppressions:
+    get:
+      operationId: suppressions_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - suppressions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSuppressionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /suppressions/{id}:
+    delete:
+      operationId: suppressions_destroy
+      description: Allow email to an address that bounced. Only the number's owner
+        can undo a STOP.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - suppressions
       security:
       - bearer: []
         organization: []
@@ -5770,6 +6389,363 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /threads:
+    get:
+      operationId: threads_list
+      parameters:
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: channel
+        schema:
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+          enum:
+          - chat
+          - email
+          - sms
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: 66d5d97a4907cbfe
+          enum:
+          - direct
+          - external
+          - team
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - lastMessageAt
+          - -lastMessageAt
+          default: -lastMessageAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: da18659620c74b54
+          enum:
+          - closed
+          - open
+      - in: query
+        name: unassigned
+        schema:
+          type: boolean
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThreadList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: threads_create
+      description: Start an email or SMS thread (contactId), a team chat (subject)
+        or a direct message.
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThreadInputRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /threads/{id}/messages:
+    get:
+      operationId: threads_messages_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - sentAt
+          - -sentAt
+          default: -sentAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: threads_messages_create
+      description: Add a chat message or a note, or queue an email or an SMS.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /threads/{id}:
+    get:
+      operationId: threads_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: threads_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedThreadRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: threads_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /threads/{id}/read:
+    post:
+      operationId: threads_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /threads/{id}/unread:
+    post:
+      operationId: threads_unread_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /threads/unread-count:
+    get:
+      operationId: threads_unread_count_retrieve
+      tags:
+      - threads
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Count'
           description: ''
         4XX:
           description: The request was refused.
@@ -6653,6 +7629,85 @@ components:
           nullable: true
       required:
       - url
+    Call:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        outcome:
+          enum:
+          - connected
+          - voicemail
+          - no_answer
+          - wrong_number
+          type: string
+          x-spec-enum-id: 1e3907db8fdf2ac2
+        durationMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+      required:
+      - authorId
+      - contactId
+      - createdAt
+      - durationMinutes
+      - id
+      - notes
+      - orgId
+      - outcome
+      - updatedAt
+    CallRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - connected
+          - voicemail
+          - no_answer
+          - wrong_number
+          type: string
+          x-spec-enum-id: 1e3907db8fdf2ac2
+        durationMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
+      required:
+      - contactId
     CatalogItem:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -7314,6 +8369,20 @@ components:
       required:
       - nextCursor
       - results
+    DialRequest:
+      type: object
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        memberPhone:
+          type: string
+          minLength: 1
+          description: The caller's own phone, which rings first.
+          maxLength: 60
+      required:
+      - contactId
+      - memberPhone
     DnsRecord:
       type: object
       properties:
@@ -7968,6 +9037,9 @@ components:
         overdueInvoiceCount:
           type: integer
           nullable: true
+        unreadThreadCount:
+          type: integer
+          nullable: true
         upcomingMeetings:
           type: array
           items:
@@ -7988,6 +9060,7 @@ components:
       - overdueInvoiceCount
       - overdueInvoices
       - todayTasks
+      - unreadThreadCount
       - upcomingMeetings
     HoursRange:
       type: object
@@ -8498,6 +9571,83 @@ components:
           maxLength: 254
       required:
       - email
+    Mailbox:
+      type: object
+      properties:
+        emailAddress:
+          type: string
+          description: Blank without an email provider.
+        smsNumber:
+          type: string
+          description: Blank without an SMS provider.
+        isPolled:
+          type: boolean
+        isBackfilling:
+          type: boolean
+        syncedAt:
+          type: string
+          format: date-time
+          nullable: true
+        error:
+          type: string
+        oauthServerNames:
+          type: array
+          items:
+            type: string
+      required:
+      - emailAddress
+      - error
+      - isBackfilling
+      - isPolled
+      - oauthServerNames
+      - smsNumber
+      - syncedAt
+    MailboxAuthorization:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    MailboxAuthorizationRequest:
+      type: object
+      properties:
+        serverName:
+          type: string
+          writeOnly: true
+          minLength: 1
+        address:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 254
+      required:
+      - address
+      - serverName
+    MailboxBackfillRequest:
+      type: object
+      properties:
+        dayCount:
+          type: integer
+          maximum: 365
+          minimum: 1
+      required:
+      - dayCount
+    MailboxConnectionRequest:
+      type: object
+      properties:
+        state:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        code:
+          type: string
+          minLength: 1
+          maxLength: 8000
+      required:
+      - code
+      - state
     Meeting:
       type: object
       description: A meeting without its transcript, which can be too long for a list.
@@ -8868,6 +10018,151 @@ components:
       required:
       - nextCursor
       - results
+    Message:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        channel:
+          enum:
+          - email
+          - sms
+          - chat
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        isNote:
+          type: boolean
+        isAutomated:
+          type: boolean
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        senderName:
+          type: string
+        address:
+          type: string
+        subject:
+          type: string
+        body:
+          type: string
+        quotedBody:
+          type: string
+        hasHtml:
+          type: boolean
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/File'
+        status:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - failed
+          type: string
+          x-spec-enum-id: a4b8cb05784316e6
+        failureCode:
+          enum:
+          - no_email
+          - no_phone
+          - unsubscribed
+          - stopped
+          - suppressed
+          - contact_deleted
+          - provider_not_configured
+          - provider_refused
+          - provider_unavailable
+          - rejected
+          - bounced
+          - undelivered
+          - outcome_unknown
+          - ''
+          type: string
+          x-spec-enum-id: b1aa0660f37fc277
+        failureReason:
+          type: string
+        failureDetail:
+          type: string
+        providerId:
+          type: string
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - attachments
+      - authorId
+      - body
+      - channel
+      - direction
+      - failureCode
+      - failureDetail
+      - failureReason
+      - hasHtml
+      - id
+      - isAutomated
+      - isNote
+      - providerId
+      - quotedBody
+      - senderName
+      - sentAt
+      - status
+      - subject
+      - threadId
+    MessageHtml:
+      type: object
+      properties:
+        html:
+          type: string
+        blockedImageCount:
+          type: integer
+      required:
+      - blockedImageCount
+      - html
+    MessageInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          default: ''
+          maxLength: 20000
+        subject:
+          type: string
+          default: ''
+          maxLength: 250
+        channel:
+          enum:
+          - email
+          - sms
+          - chat
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+          description: Defaults to the thread's.
+        isNote:
+          type: boolean
+          default: false
+        fileIds:
+          type: array
+          items:
+            type: string
+            format: uuid
     Money:
       type: object
       properties:
@@ -9393,6 +10688,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedCallList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Call'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCatalogItemList:
       type: object
       required:
@@ -9536,6 +10844,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedNoteList:
       type: object
       required:
@@ -9640,6 +10961,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedSavedReplyList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedReply'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedSiteList:
       type: object
       required:
@@ -9666,6 +11000,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedSuppressionList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suppression'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedTagList:
       type: object
       required:
@@ -9689,6 +11036,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Task'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedThreadList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
         nextCursor:
           type: string
           nullable: true
@@ -9788,6 +11148,38 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BookingQuestionRequest'
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedCallRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        outcome:
+          enum:
+          - connected
+          - voicemail
+          - no_answer
+          - wrong_number
+          type: string
+          x-spec-enum-id: 1e3907db8fdf2ac2
+        durationMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+          nullable: true
+        notes:
+          type: string
+          maxLength: 20000
         baseValues:
           type: object
           additionalProperties: true
@@ -10456,6 +11848,27 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedSavedReplyRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedSiteRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -10550,6 +11963,32 @@ components:
           type: string
           format: uuid
           nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedThreadRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          maxLength: 250
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
         assigneeId:
           type: string
           format: uuid
@@ -11209,6 +12648,62 @@ components:
       required:
       - fileId
       - meetingId
+    SavedReply:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 20000
+      required:
+      - body
+      - createdAt
+      - id
+      - orgId
+      - title
+      - updatedAt
+    SavedReplyRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - body
+      - title
+    SavedReplyText:
+      type: object
+      properties:
+        text:
+          type: string
+      required:
+      - text
     SendDocumentRequest:
       type: object
       properties:
@@ -11576,6 +13071,34 @@ components:
       - key
       - label
       - type
+    Suppression:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        channel:
+          enum:
+          - email
+          - sms
+          - chat
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+        address:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - address
+      - channel
+      - createdAt
+      - id
     Tag:
       type: object
       description: |-
@@ -11693,6 +13216,162 @@ components:
           nullable: true
       required:
       - title
+    Thread:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        kind:
+          enum:
+          - external
+          - team
+          - direct
+          type: string
+          x-spec-enum-id: 66d5d97a4907cbfe
+        channel:
+          enum:
+          - email
+          - sms
+          - chat
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+        address:
+          type: string
+        addressName:
+          type: string
+        lastMessageAt:
+          type: string
+          format: date-time
+        subject:
+          type: string
+          maxLength: 250
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          x-spec-enum-id: da18659620c74b54
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        participantNames:
+          type: array
+          items:
+            type: string
+          description: Everyone except the caller.
+        unreadBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+        preview:
+          type: string
+        lastAuthorId:
+          type: string
+          format: uuid
+          nullable: true
+        lastAuthorName:
+          type: string
+          nullable: true
+        lastMessageStatus:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - failed
+          - null
+          type: string
+          x-spec-enum-id: a4b8cb05784316e6
+          nullable: true
+      required:
+      - address
+      - addressName
+      - assigneeId
+      - channel
+      - contactId
+      - contactName
+      - createdAt
+      - id
+      - kind
+      - lastAuthorId
+      - lastAuthorName
+      - lastMessageAt
+      - lastMessageStatus
+      - orgId
+      - participantIds
+      - participantNames
+      - preview
+      - status
+      - subject
+      - unreadBy
+      - updatedAt
+    ThreadInputRequest:
+      type: object
+      description: With `body` or `fileIds`, the thread starts with that message,
+        and `id` is the message's.
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          default: ''
+          maxLength: 20000
+        subject:
+          type: string
+          default: ''
+          maxLength: 250
+        channel:
+          enum:
+          - email
+          - sms
+          - chat
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+        isNote:
+          type: boolean
+          default: false
+        fileIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - channel
     TimelineEntry:
       type: object
       description: |-

@@ -11,5 +11,6 @@ EXPORTED_MODELS = [
 ]
 EXCLUDED_MODELS = {
     models.UnreadMark: "A member's reading state.",
+    models.MailboxSync: "The polling state of a provider, which is not exported.",
     models.MailboxCursor: "A position in a mailbox, whose provider is not exported.",
 }

@@ -8,6 +8,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.models import Contact
 from onefold.core.models import Record, TenantModel
 from onefold.files.models import StoredFile
+from onefold.providers.models import Provider
 
 MAX_BODY_LENGTH = 20_000
 MAX_SUBJECT_LENGTH = 250
@@ -230,17 +231,34 @@ class Call(Record):
     notes = models.TextField(_("notes"), max_length=MAX_BODY_LENGTH, blank=True)
 
 
-class MailboxCursor(TenantModel):
-    """How far one IMAP mailbox, such as INBOX, has been read."""
+class MailboxSync(TenantModel):
+    """The polling state of an email provider's IMAP account."""
 
-    # The server, the user name and the mailbox's name.
-    key = models.TextField()
-    uid_validity = models.BigIntegerField(default=0)
-    last_uid = models.BigIntegerField(default=0)
-    # Mail received before this instant is not read.
-    start_at = models.DateTimeField()
+    resource_name = "mailbox"
+
+    provider = models.ForeignKey(Provider, models.CASCADE, related_name="+", db_index=False)
+    # The IMAP host and user name, so that another account starts with a state of its own.
+    account = models.TextField()
+    connected_at = models.DateTimeField()
+    # Set while mail from this instant up to `connected_at` is being read.
+    backfill_from = models.DateTimeField(null=True)
+    leased_until = models.DateTimeField(null=True)
+    synced_at = models.DateTimeField(null=True)
+    error = models.TextField(blank=True)
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["organization", "key"], name="mailbox_cursor_unique")
+            models.UniqueConstraint(fields=["provider", "account"], name="mailbox_sync_unique")
         ]
+
+
+class MailboxCursor(TenantModel):
+    """How far one IMAP mailbox, such as INBOX, has been read."""
+
+    sync = models.ForeignKey(MailboxSync, models.CASCADE, related_name="+")
+    mailbox_name = models.TextField()
+    is_backfill = models.BooleanField(default=False)
+    uid_validity = models.BigIntegerField()
+    last_uid = models.BigIntegerField(default=0)
+    # The attempts to read the message after `last_uid`.
+    attempt_count = models.PositiveSmallIntegerField(default=0)

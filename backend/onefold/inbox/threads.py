@@ -160,7 +160,7 @@ def update_thread(actor: Actor, thread: Thread, values: dict[str, Any]) -> None:
     thread.save(update_fields=[*changed_names, "updated_at"])
     if "status" in changed_names and thread.status == ThreadStatus.CLOSED:
         UnreadMark.objects.filter(thread=thread).delete()
-    if "assignee" in changed_names:
+    if {"assignee", "assignee_id"} & set(changed_names):
         name = thread.contact.display_name if thread.contact else thread.address
         body = " · ".join(filter(None, (name, thread.subject)))
         notify_assignee(actor, thread.assignee_id, thread, body, thread.contact_id)

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from email import message_from_bytes
 from email.message import Message
 from email.parser import BytesHeaderParser
@@ -141,8 +141,12 @@ def parse_email(content: bytes) -> ParsedEmail:
     )
 
 
+def parse_headers(content: bytes, notice: str) -> ParsedEmail:
+    """Read only the headers of an email, with `notice` as its body."""
+    return build_parsed_email(BytesHeaderParser().parsebytes(content), content, body=notice)
+
+
 def parse_unreadable_email(content: bytes, notice: str) -> ParsedEmail:
     """Keep the headers of an email that parse_email() failed on, and attach the original."""
-    message = BytesHeaderParser().parsebytes(content)
     attachments = [EmailAttachment("message.eml", content)]
-    return build_parsed_email(message, content, body=notice, attachments=attachments)
+    return replace(parse_headers(content, notice), attachments=attachments)

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "booking-pages",
   "busy-times",
   "calendar-feed",
+  "calls",
   "catalog-items",
   "contact-imports",
   "contacts",
@@ -20,9 +21,11 @@ export const addTagTypes = [
   "home",
   "invoices",
   "linked-calendars",
+  "mailbox",
   "me",
   "meetings",
   "members",
+  "messages",
   "notes",
   "notifications",
   "organization",
@@ -36,10 +39,13 @@ export const addTagTypes = [
   "public",
   "ready",
   "recordings",
+  "saved-replies",
   "sites",
   "submissions",
+  "suppressions",
   "tags",
   "tasks",
+  "threads",
   "video-server",
 ] as const;
 const injectedRtkApi = api
@@ -304,6 +310,64 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/calendar-feed`, method: "DELETE" }),
         invalidatesTags: ["calendar-feed"],
+      }),
+      callsList: build.query<CallsListApiResponse, CallsListApiArg>({
+        query: (queryArg) => ({
+          url: `/calls`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["calls"],
+      }),
+      callsCreate: build.mutation<CallsCreateApiResponse, CallsCreateApiArg>({
+        query: (queryArg) => ({
+          url: `/calls`,
+          method: "POST",
+          body: queryArg.callRequest,
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      callsRetrieve: build.query<CallsRetrieveApiResponse, CallsRetrieveApiArg>(
+        {
+          query: (queryArg) => ({ url: `/calls/${queryArg.id}` }),
+          providesTags: ["calls"],
+        },
+      ),
+      callsPartialUpdate: build.mutation<
+        CallsPartialUpdateApiResponse,
+        CallsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calls/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedCallRequest,
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      callsDestroy: build.mutation<CallsDestroyApiResponse, CallsDestroyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/calls/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["calls"],
+        },
+      ),
+      callsDialCreate: build.mutation<
+        CallsDialCreateApiResponse,
+        CallsDialCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calls/dial`,
+          method: "POST",
+          body: queryArg.dialRequest,
+        }),
+        invalidatesTags: ["calls"],
       }),
       catalogItemsList: build.query<
         CatalogItemsListApiResponse,
@@ -961,6 +1025,46 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["linked-calendars"],
       }),
+      mailboxRetrieve: build.query<
+        MailboxRetrieveApiResponse,
+        MailboxRetrieveApiArg
+      >({
+        query: () => ({ url: `/mailbox` }),
+        providesTags: ["mailbox"],
+      }),
+      mailboxAuthorizationCreate: build.mutation<
+        MailboxAuthorizationCreateApiResponse,
+        MailboxAuthorizationCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mailbox/authorization`,
+          method: "POST",
+          body: queryArg.mailboxAuthorizationRequest,
+        }),
+        invalidatesTags: ["mailbox"],
+      }),
+      mailboxBackfillCreate: build.mutation<
+        MailboxBackfillCreateApiResponse,
+        MailboxBackfillCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mailbox/backfill`,
+          method: "POST",
+          body: queryArg.mailboxBackfillRequest,
+        }),
+        invalidatesTags: ["mailbox"],
+      }),
+      mailboxConnectionCreate: build.mutation<
+        MailboxConnectionCreateApiResponse,
+        MailboxConnectionCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/mailbox/connection`,
+          method: "POST",
+          body: queryArg.mailboxConnectionRequest,
+        }),
+        invalidatesTags: ["mailbox"],
+      }),
       meRetrieve: build.query<MeRetrieveApiResponse, MeRetrieveApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["me"],
@@ -1142,6 +1246,28 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["members"],
+      }),
+      messagesHtmlRetrieve: build.query<
+        MessagesHtmlRetrieveApiResponse,
+        MessagesHtmlRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/messages/${queryArg.id}/html`,
+          params: {
+            showImages: queryArg.showImages,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      messagesRetryCreate: build.mutation<
+        MessagesRetryCreateApiResponse,
+        MessagesRetryCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/messages/${queryArg.id}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["messages"],
       }),
       notesList: build.query<NotesListApiResponse, NotesListApiArg>({
         query: (queryArg) => ({
@@ -1741,6 +1867,72 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["recordings"],
       }),
+      savedRepliesList: build.query<
+        SavedRepliesListApiResponse,
+        SavedRepliesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["saved-replies"],
+      }),
+      savedRepliesCreate: build.mutation<
+        SavedRepliesCreateApiResponse,
+        SavedRepliesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies`,
+          method: "POST",
+          body: queryArg.savedReplyRequest,
+        }),
+        invalidatesTags: ["saved-replies"],
+      }),
+      savedRepliesRetrieve: build.query<
+        SavedRepliesRetrieveApiResponse,
+        SavedRepliesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/saved-replies/${queryArg.id}` }),
+        providesTags: ["saved-replies"],
+      }),
+      savedRepliesPartialUpdate: build.mutation<
+        SavedRepliesPartialUpdateApiResponse,
+        SavedRepliesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedSavedReplyRequest,
+        }),
+        invalidatesTags: ["saved-replies"],
+      }),
+      savedRepliesDestroy: build.mutation<
+        SavedRepliesDestroyApiResponse,
+        SavedRepliesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["saved-replies"],
+      }),
+      savedRepliesTextRetrieve: build.query<
+        SavedRepliesTextRetrieveApiResponse,
+        SavedRepliesTextRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-replies/${queryArg.id}/text`,
+          params: {
+            contactId: queryArg.contactId,
+          },
+        }),
+        providesTags: ["saved-replies"],
+      }),
       sitesList: build.query<SitesListApiResponse, SitesListApiArg>({
         query: (queryArg) => ({
           url: `/sites`,
@@ -1824,6 +2016,31 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["submissions"],
       }),
+      suppressionsList: build.query<
+        SuppressionsListApiResponse,
+        SuppressionsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suppressions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["suppressions"],
+      }),
+      suppressionsDestroy: build.mutation<
+        SuppressionsDestroyApiResponse,
+        SuppressionsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suppressions/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["suppressions"],
+      }),
       tagsList: build.query<TagsListApiResponse, TagsListApiArg>({
         query: (queryArg) => ({
           url: `/tags`,
@@ -1898,6 +2115,117 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["tasks"],
+      }),
+      threadsList: build.query<ThreadsListApiResponse, ThreadsListApiArg>({
+        query: (queryArg) => ({
+          url: `/threads`,
+          params: {
+            assigneeId: queryArg.assigneeId,
+            channel: queryArg.channel,
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            kind: queryArg.kind,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            status: queryArg.status,
+            unassigned: queryArg.unassigned,
+            unread: queryArg.unread,
+          },
+        }),
+        providesTags: ["threads"],
+      }),
+      threadsCreate: build.mutation<
+        ThreadsCreateApiResponse,
+        ThreadsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads`,
+          method: "POST",
+          body: queryArg.threadInputRequest,
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      threadsMessagesList: build.query<
+        ThreadsMessagesListApiResponse,
+        ThreadsMessagesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["threads"],
+      }),
+      threadsMessagesCreate: build.mutation<
+        ThreadsMessagesCreateApiResponse,
+        ThreadsMessagesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}/messages`,
+          method: "POST",
+          body: queryArg.messageInputRequest,
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      threadsRetrieve: build.query<
+        ThreadsRetrieveApiResponse,
+        ThreadsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/threads/${queryArg.id}` }),
+        providesTags: ["threads"],
+      }),
+      threadsPartialUpdate: build.mutation<
+        ThreadsPartialUpdateApiResponse,
+        ThreadsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedThreadRequest,
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      threadsDestroy: build.mutation<
+        ThreadsDestroyApiResponse,
+        ThreadsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      threadsReadCreate: build.mutation<
+        ThreadsReadCreateApiResponse,
+        ThreadsReadCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      threadsUnreadCreate: build.mutation<
+        ThreadsUnreadCreateApiResponse,
+        ThreadsUnreadCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${queryArg.id}/unread`,
+          method: "POST",
+        }),
+        invalidatesTags: ["threads"],
+      }),
+      threadsUnreadCountRetrieve: build.query<
+        ThreadsUnreadCountRetrieveApiResponse,
+        ThreadsUnreadCountRetrieveApiArg
+      >({
+        query: () => ({ url: `/threads/unread-count` }),
+        providesTags: ["threads"],
       }),
       videoServerRetrieve: build.query<
         VideoServerRetrieveApiResponse,
@@ -2039,6 +2367,35 @@ export type CalendarFeedCreateApiResponse = /** status 201  */ CalendarFeed;
 export type CalendarFeedCreateApiArg = void;
 export type CalendarFeedDestroyApiResponse = unknown;
 export type CalendarFeedDestroyApiArg = void;
+export type CallsListApiResponse = /** status 200  */ PaginatedCallList;
+export type CallsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type CallsCreateApiResponse = /** status 201  */ Call;
+export type CallsCreateApiArg = {
+  callRequest: CallRequest;
+};
+export type CallsRetrieveApiResponse = /** status 200  */ Call;
+export type CallsRetrieveApiArg = {
+  id: string;
+};
+export type CallsPartialUpdateApiResponse = /** status 200  */ Call;
+export type CallsPartialUpdateApiArg = {
+  id: string;
+  patchedCallRequest: PatchedCallRequest;
+};
+export type CallsDestroyApiResponse = unknown;
+export type CallsDestroyApiArg = {
+  id: string;
+};
+export type CallsDialCreateApiResponse = unknown;
+export type CallsDialCreateApiArg = {
+  dialRequest: DialRequest;
+};
 export type CatalogItemsListApiResponse =
   /** status 200  */ PaginatedCatalogItemList;
 export type CatalogItemsListApiArg = {
@@ -2383,6 +2740,21 @@ export type LinkedCalendarsSyncCreateApiResponse =
 export type LinkedCalendarsSyncCreateApiArg = {
   id: string;
 };
+export type MailboxRetrieveApiResponse = /** status 200  */ Mailbox;
+export type MailboxRetrieveApiArg = void;
+export type MailboxAuthorizationCreateApiResponse =
+  /** status 200  */ MailboxAuthorization;
+export type MailboxAuthorizationCreateApiArg = {
+  mailboxAuthorizationRequest: MailboxAuthorizationRequestWrite;
+};
+export type MailboxBackfillCreateApiResponse = /** status 200  */ Mailbox;
+export type MailboxBackfillCreateApiArg = {
+  mailboxBackfillRequest: MailboxBackfillRequest;
+};
+export type MailboxConnectionCreateApiResponse = /** status 200  */ Mailbox;
+export type MailboxConnectionCreateApiArg = {
+  mailboxConnectionRequest: MailboxConnectionRequest;
+};
 export type MeRetrieveApiResponse = /** status 200  */ User;
 export type MeRetrieveApiArg = void;
 export type MePartialUpdateApiResponse = /** status 200  */ User;
@@ -2463,6 +2835,15 @@ export type MembersDestroyApiArg = {
 };
 export type MembersInvitationCreateApiResponse = unknown;
 export type MembersInvitationCreateApiArg = {
+  id: string;
+};
+export type MessagesHtmlRetrieveApiResponse = /** status 200  */ MessageHtml;
+export type MessagesHtmlRetrieveApiArg = {
+  id: string;
+  showImages?: boolean;
+};
+export type MessagesRetryCreateApiResponse = /** status 200  */ Message;
+export type MessagesRetryCreateApiArg = {
   id: string;
 };
 export type NotesListApiResponse = /** status 200  */ PaginatedNoteList;
@@ -2744,6 +3125,38 @@ export type RecordingsRetryCreateApiResponse = /** status 200  */ Recording;
 export type RecordingsRetryCreateApiArg = {
   id: string;
 };
+export type SavedRepliesListApiResponse =
+  /** status 200  */ PaginatedSavedReplyList;
+export type SavedRepliesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "title" | "-title";
+  search?: string;
+};
+export type SavedRepliesCreateApiResponse = /** status 201  */ SavedReply;
+export type SavedRepliesCreateApiArg = {
+  savedReplyRequest: SavedReplyRequest;
+};
+export type SavedRepliesRetrieveApiResponse = /** status 200  */ SavedReply;
+export type SavedRepliesRetrieveApiArg = {
+  id: string;
+};
+export type SavedRepliesPartialUpdateApiResponse =
+  /** status 200  */ SavedReply;
+export type SavedRepliesPartialUpdateApiArg = {
+  id: string;
+  patchedSavedReplyRequest: PatchedSavedReplyRequest;
+};
+export type SavedRepliesDestroyApiResponse = unknown;
+export type SavedRepliesDestroyApiArg = {
+  id: string;
+};
+export type SavedRepliesTextRetrieveApiResponse =
+  /** status 200  */ SavedReplyText;
+export type SavedRepliesTextRetrieveApiArg = {
+  contactId?: string;
+  id: string;
+};
 export type SitesListApiResponse = /** status 200  */ PaginatedSiteList;
 export type SitesListApiArg = {
   cursor?: string;
@@ -2782,6 +3195,18 @@ export type SubmissionsRetrieveApiArg = {
 };
 export type SubmissionsDestroyApiResponse = unknown;
 export type SubmissionsDestroyApiArg = {
+  id: string;
+};
+export type SuppressionsListApiResponse =
+  /** status 200  */ PaginatedSuppressionList;
+export type SuppressionsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type SuppressionsDestroyApiResponse = unknown;
+export type SuppressionsDestroyApiArg = {
   id: string;
 };
 export type TagsListApiResponse = /** status 200  */ PaginatedTagList;
@@ -2826,6 +3251,61 @@ export type TasksRestoreCreateApiResponse = /** status 200  */ Task;
 export type TasksRestoreCreateApiArg = {
   id: string;
 };
+export type ThreadsListApiResponse = /** status 200  */ PaginatedThreadList;
+export type ThreadsListApiArg = {
+  assigneeId?: string;
+  channel?: "chat" | "email" | "sms";
+  contactId?: string;
+  cursor?: string;
+  kind?: "direct" | "external" | "team";
+  limit?: number;
+  ordering?: "lastMessageAt" | "-lastMessageAt";
+  search?: string;
+  status?: "closed" | "open";
+  unassigned?: boolean;
+  unread?: boolean;
+};
+export type ThreadsCreateApiResponse = /** status 201  */ Thread;
+export type ThreadsCreateApiArg = {
+  threadInputRequest: ThreadInputRequest;
+};
+export type ThreadsMessagesListApiResponse =
+  /** status 200  */ PaginatedMessageList;
+export type ThreadsMessagesListApiArg = {
+  cursor?: string;
+  id: string;
+  limit?: number;
+  ordering?: "sentAt" | "-sentAt";
+  search?: string;
+};
+export type ThreadsMessagesCreateApiResponse = /** status 201  */ Message;
+export type ThreadsMessagesCreateApiArg = {
+  id: string;
+  messageInputRequest: MessageInputRequest;
+};
+export type ThreadsRetrieveApiResponse = /** status 200  */ Thread;
+export type ThreadsRetrieveApiArg = {
+  id: string;
+};
+export type ThreadsPartialUpdateApiResponse = /** status 200  */ Thread;
+export type ThreadsPartialUpdateApiArg = {
+  id: string;
+  patchedThreadRequest: PatchedThreadRequest;
+};
+export type ThreadsDestroyApiResponse = unknown;
+export type ThreadsDestroyApiArg = {
+  id: string;
+};
+export type ThreadsReadCreateApiResponse = unknown;
+export type ThreadsReadCreateApiArg = {
+  id: string;
+};
+export type ThreadsUnreadCreateApiResponse = unknown;
+export type ThreadsUnreadCreateApiArg = {
+  id: string;
+};
+export type ThreadsUnreadCountRetrieveApiResponse = /** status 200  */ Count;
+export type ThreadsUnreadCountRetrieveApiArg = void;
 export type VideoServerRetrieveApiResponse = /** status 200  */ VideoServer;
 export type VideoServerRetrieveApiArg = void;
 export type VideoServerUpdateApiResponse = /** status 200  */ VideoServer;
@@ -3064,6 +3544,44 @@ export type PaginatedBusyTimeList = {
 };
 export type CalendarFeed = {
   url: string | null;
+};
+export type Call = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  contactId: string;
+  authorId: string | null;
+  outcome: "connected" | "voicemail" | "no_answer" | "wrong_number";
+  durationMinutes: number | null;
+  notes: string;
+};
+export type PaginatedCallList = {
+  results: Call[];
+  nextCursor: string | null;
+};
+export type CallRequest = {
+  id?: string;
+  contactId: string;
+  outcome?: "connected" | "voicemail" | "no_answer" | "wrong_number";
+  durationMinutes?: number | null;
+  notes?: string;
+};
+export type PatchedCallRequest = {
+  id?: string;
+  contactId?: string;
+  outcome?: "connected" | "voicemail" | "no_answer" | "wrong_number";
+  durationMinutes?: number | null;
+  notes?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type DialRequest = {
+  contactId: string;
+  /** The caller's own phone, which rings first. */
+  memberPhone: string;
 };
 export type CatalogItem = {
   id: string;
@@ -3823,6 +4341,7 @@ export type Home = {
   openDeals: OpenDeals | null;
   overdueInvoices: Invoice[] | null;
   overdueInvoiceCount: number | null;
+  unreadThreadCount: number | null;
   upcomingMeetings: Meeting[] | null;
   todayTasks: Task[] | null;
   dueTaskCount: number | null;
@@ -3907,6 +4426,32 @@ export type LinkedCalendarRequestWrite = {
   id?: string;
   name: string;
   url: string;
+};
+export type Mailbox = {
+  /** Blank without an email provider. */
+  emailAddress: string;
+  /** Blank without an SMS provider. */
+  smsNumber: string;
+  isPolled: boolean;
+  isBackfilling: boolean;
+  syncedAt: string | null;
+  error: string;
+  oauthServerNames: string[];
+};
+export type MailboxAuthorization = {
+  url: string;
+};
+export type MailboxAuthorizationRequest = {};
+export type MailboxAuthorizationRequestWrite = {
+  serverName: string;
+  address: string;
+};
+export type MailboxBackfillRequest = {
+  dayCount: number;
+};
+export type MailboxConnectionRequest = {
+  state: string;
+  code: string;
 };
 export type PatchedUserRequest = {
   displayName?: string;
@@ -4033,6 +4578,46 @@ export type PatchedMemberRoleRequest = {
   baseValues?: {
     [key: string]: unknown;
   };
+};
+export type MessageHtml = {
+  html: string;
+  blockedImageCount: number;
+};
+export type Message = {
+  id: string;
+  threadId: string;
+  channel: "email" | "sms" | "chat";
+  direction: "in" | "out";
+  isNote: boolean;
+  isAutomated: boolean;
+  authorId: string | null;
+  senderName: string;
+  address: string;
+  subject: string;
+  body: string;
+  quotedBody: string;
+  hasHtml: boolean;
+  attachments: File[];
+  status: "queued" | "sent" | "delivered" | "failed";
+  failureCode:
+    | "no_email"
+    | "no_phone"
+    | "unsubscribed"
+    | "stopped"
+    | "suppressed"
+    | "contact_deleted"
+    | "provider_not_configured"
+    | "provider_refused"
+    | "provider_unavailable"
+    | "rejected"
+    | "bounced"
+    | "undelivered"
+    | "outcome_unknown"
+    | "";
+  failureReason: string;
+  failureDetail: string;
+  providerId: string | null;
+  sentAt: string;
 };
 export type Note = {
   id: string;
@@ -4645,6 +5230,35 @@ export type RecordingRequestWrite = {
   fileId: string;
   durationSeconds?: number;
 };
+export type SavedReply = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  body: string;
+};
+export type PaginatedSavedReplyList = {
+  results: SavedReply[];
+  nextCursor: string | null;
+};
+export type SavedReplyRequest = {
+  id?: string;
+  title: string;
+  body: string;
+};
+export type PatchedSavedReplyRequest = {
+  id?: string;
+  title?: string;
+  body?: string;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type SavedReplyText = {
+  text: string;
+};
 export type DnsRecord = {
   type: string;
   name: string;
@@ -4739,6 +5353,16 @@ export type PatchedSiteRequestWrite = {
     [key: string]: unknown;
   };
 };
+export type Suppression = {
+  id: string;
+  channel: "email" | "sms" | "chat";
+  address: string;
+  createdAt: string;
+};
+export type PaginatedSuppressionList = {
+  results: Suppression[];
+  nextCursor: string | null;
+};
 export type Tag = {
   id: string;
   name: string;
@@ -4769,6 +5393,67 @@ export type PatchedTaskRequest = {
   done?: boolean;
   contactId?: string | null;
   dealId?: string | null;
+  assigneeId?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type Thread = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  kind: "external" | "team" | "direct";
+  channel: "email" | "sms" | "chat";
+  address: string;
+  addressName: string;
+  lastMessageAt: string;
+  subject: string;
+  status: "open" | "closed";
+  contactId: string | null;
+  contactName: string | null;
+  assigneeId: string | null;
+  participantIds: string[];
+  /** Everyone except the caller. */
+  participantNames: string[];
+  unreadBy: string[];
+  preview: string;
+  lastAuthorId: string | null;
+  lastAuthorName: string | null;
+  lastMessageStatus: ("queued" | "sent" | "delivered" | "failed" | null) | null;
+};
+export type PaginatedThreadList = {
+  results: Thread[];
+  nextCursor: string | null;
+};
+export type ThreadInputRequest = {
+  id?: string;
+  body?: string;
+  subject?: string;
+  channel: "email" | "sms" | "chat";
+  isNote?: boolean;
+  fileIds?: string[];
+  contactId?: string | null;
+  participantIds?: string[];
+};
+export type PaginatedMessageList = {
+  results: Message[];
+  nextCursor: string | null;
+};
+export type MessageInputRequest = {
+  id?: string;
+  body?: string;
+  subject?: string;
+  /** Defaults to the thread's. */
+  channel?: "email" | "sms" | "chat";
+  isNote?: boolean;
+  fileIds?: string[];
+};
+export type PatchedThreadRequest = {
+  id?: string;
+  subject?: string;
+  status?: "open" | "closed";
   assigneeId?: string | null;
   /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
   baseValues?: {
@@ -4807,6 +5492,12 @@ export const {
   useCalendarFeedRetrieveQuery,
   useCalendarFeedCreateMutation,
   useCalendarFeedDestroyMutation,
+  useCallsListQuery,
+  useCallsCreateMutation,
+  useCallsRetrieveQuery,
+  useCallsPartialUpdateMutation,
+  useCallsDestroyMutation,
+  useCallsDialCreateMutation,
   useCatalogItemsListQuery,
   useCatalogItemsCreateMutation,
   useCatalogItemsRetrieveQuery,
@@ -4871,6 +5562,10 @@ export const {
   useLinkedCalendarsRetrieveQuery,
   useLinkedCalendarsDestroyMutation,
   useLinkedCalendarsSyncCreateMutation,
+  useMailboxRetrieveQuery,
+  useMailboxAuthorizationCreateMutation,
+  useMailboxBackfillCreateMutation,
+  useMailboxConnectionCreateMutation,
   useMeRetrieveQuery,
   useMePartialUpdateMutation,
   useMeDeletionRequestCreateMutation,
@@ -4890,6 +5585,8 @@ export const {
   useMembersPartialUpdateMutation,
   useMembersDestroyMutation,
   useMembersInvitationCreateMutation,
+  useMessagesHtmlRetrieveQuery,
+  useMessagesRetryCreateMutation,
   useNotesListQuery,
   useNotesCreateMutation,
   useNotesRetrieveQuery,
@@ -4950,6 +5647,12 @@ export const {
   useRecordingsRetrieveQuery,
   useRecordingsDestroyMutation,
   useRecordingsRetryCreateMutation,
+  useSavedRepliesListQuery,
+  useSavedRepliesCreateMutation,
+  useSavedRepliesRetrieveQuery,
+  useSavedRepliesPartialUpdateMutation,
+  useSavedRepliesDestroyMutation,
+  useSavedRepliesTextRetrieveQuery,
   useSitesListQuery,
   useSitesCreateMutation,
   useSitesRetrieveQuery,
@@ -4959,6 +5662,8 @@ export const {
   useSitesVerifyDomainCreateMutation,
   useSubmissionsRetrieveQuery,
   useSubmissionsDestroyMutation,
+  useSuppressionsListQuery,
+  useSuppressionsDestroyMutation,
   useTagsListQuery,
   useTasksListQuery,
   useTasksCreateMutation,
@@ -4966,6 +5671,16 @@ export const {
   useTasksPartialUpdateMutation,
   useTasksDestroyMutation,
   useTasksRestoreCreateMutation,
+  useThreadsListQuery,
+  useThreadsCreateMutation,
+  useThreadsMessagesListQuery,
+  useThreadsMessagesCreateMutation,
+  useThreadsRetrieveQuery,
+  useThreadsPartialUpdateMutation,
+  useThreadsDestroyMutation,
+  useThreadsReadCreateMutation,
+  useThreadsUnreadCreateMutation,
+  useThreadsUnreadCountRetrieveQuery,
   useVideoServerRetrieveQuery,
   useVideoServerUpdateMutation,
 } = injectedRtkApi;
