@@ -34,9 +34,14 @@ def draw_floor_plan(image_format: str) -> bytes:
 
 def load_data(demo: Demo) -> None:
     deal = Deal.objects.filter(contact__isnull=False).earliest("created_at")
-    for name, content, parent in [
-        ("Viewing notes.txt", VIEWING_NOTES.encode(), {"contact": deal.contact}),
-        ("Floor plan.png", draw_floor_plan("png"), {"contact": deal.contact}),
-        ("Floor plan.pdf", draw_floor_plan("pdf"), {"deal": deal}),
+    for name, content, is_on_deal in [
+        ("Viewing notes.txt", VIEWING_NOTES.encode(), False),
+        ("Floor plan.png", draw_floor_plan("png"), False),
+        ("Floor plan.pdf", draw_floor_plan("pdf"), True),
     ]:
-        Attachment.objects.create(name=name, file=store_file(demo.owner, name, content), **parent)
+        Attachment.objects.create(
+            name=name,
+            file=store_file(demo.owner, name, content),
+            contact=None if is_on_deal else deal.contact,
+            deal=deal if is_on_deal else None,
+        )

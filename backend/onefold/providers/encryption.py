@@ -11,7 +11,7 @@ class EncryptedField(models.TextField):
     A value that the current key cannot decrypt reads as blank, so an admin can enter it again.
     """
 
-    def get_prep_value(self, value: str) -> str:
+    def get_prep_value(self, value: Any) -> Any:
         return value and Fernet(settings.ENCRYPTION_KEY).encrypt(value.encode()).decode()
 
     def from_db_value(self, value: str | None, expression: Any, connection: Any) -> str | None:
