@@ -944,6 +944,579 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /campaigns:
+    get:
+      operationId: campaigns_list
+      parameters:
+      - in: query
+        name: channel
+        schema:
+          type: string
+          x-spec-enum-id: b1eb430b97d75b25
+          enum:
+          - email
+          - sms
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          - updatedAt
+          - -updatedAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: f742df66e4832a55
+          enum:
+          - canceled
+          - draft
+          - failed
+          - paused
+          - scheduled
+          - sending
+          - sent
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCampaignList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: campaigns_create
+      tags:
+      - campaigns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/recipients:
+    get:
+      operationId: campaigns_recipients_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: stat
+        schema:
+          type: string
+          enum:
+          - bounced
+          - clicked
+          - delivered
+          - failed
+          - opened
+          - pending
+          - sent
+          - skipped
+          - unknown
+          - unsubscribed
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCampaignRecipientList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/test:
+    post:
+      operationId: campaigns_test_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignTestRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignTest'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}:
+    get:
+      operationId: campaigns_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: campaigns_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCampaignRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: campaigns_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/cancel:
+    post:
+      operationId: campaigns_cancel_create
+      description: Return a scheduled campaign to draft, or end one that has started.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/duplicate:
+    post:
+      operationId: campaigns_duplicate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/pause:
+    post:
+      operationId: campaigns_pause_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/preview:
+    get:
+      operationId: campaigns_preview_retrieve
+      description: Fill the merge fields with the values of one contact in the audience.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/restore:
+    post:
+      operationId: campaigns_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/resume:
+    post:
+      operationId: campaigns_resume_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/retry:
+    post:
+      operationId: campaigns_retry_create
+      description: Send a finished campaign to its failed recipients.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/{id}/schedule:
+    post:
+      operationId: campaigns_schedule_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - campaigns
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignScheduleRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Campaign'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/audience:
+    get:
+      operationId: campaigns_audience_retrieve
+      description: Count who a campaign would reach now. Each exclusion names its
+        first 50 contacts.
+      parameters:
+      - in: query
+        name: channel
+        schema:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: b1eb430b97d75b25
+          minLength: 1
+        required: true
+      - in: query
+        name: tag
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 60
+        required: true
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignAudience'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /campaigns/templates:
+    get:
+      operationId: campaigns_templates_retrieve
+      tags:
+      - campaigns
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignTemplateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /catalog-items:
     get:
       operationId: catalog_items_list
@@ -6971,6 +7544,24 @@ components:
           nullable: true
       required:
       - fileId
+    AudienceExclusion:
+      type: object
+      properties:
+        reason:
+          type: string
+        message:
+          type: string
+        count:
+          type: integer
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExcludedContact'
+      required:
+      - contacts
+      - count
+      - message
+      - reason
     AuditEntry:
       type: object
       description: |-
@@ -7708,6 +8299,341 @@ components:
           maxLength: 20000
       required:
       - contactId
+    Campaign:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - draft
+          - scheduled
+          - sending
+          - paused
+          - sent
+          - failed
+          - canceled
+          type: string
+          x-spec-enum-id: f742df66e4832a55
+        statusReason:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        name:
+          type: string
+          maxLength: 120
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: b1eb430b97d75b25
+        audienceTag:
+          type: string
+          maxLength: 60
+        subject:
+          type: string
+          maxLength: 250
+        body:
+          type: string
+          maxLength: 100000
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+        statusMessage:
+          type: string
+        stats:
+          allOf:
+          - $ref: '#/components/schemas/CampaignStats'
+      required:
+      - audienceTag
+      - body
+      - channel
+      - createdAt
+      - finishedAt
+      - id
+      - name
+      - orgId
+      - scheduledAt
+      - startedAt
+      - stats
+      - status
+      - statusMessage
+      - statusReason
+      - subject
+      - updatedAt
+    CampaignAudience:
+      type: object
+      properties:
+        recipientCount:
+          type: integer
+        exclusions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AudienceExclusion'
+      required:
+      - exclusions
+      - recipientCount
+    CampaignPreview:
+      type: object
+      properties:
+        contactName:
+          type: string
+          nullable: true
+        subject:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - contactName
+      - subject
+    CampaignRecipient:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        address:
+          type: string
+        status:
+          enum:
+          - pending
+          - claimed
+          - sending
+          - sent
+          - delivered
+          - bounced
+          - failed
+          - unknown
+          - skipped
+          type: string
+          x-spec-enum-id: 41379a658f54d700
+        reason:
+          type: string
+        reasonMessage:
+          type: string
+        providerDetail:
+          type: string
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+          nullable: true
+        openedAt:
+          type: string
+          format: date-time
+          nullable: true
+        clickedAt:
+          type: string
+          format: date-time
+          nullable: true
+        unsubscribedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - address
+      - clickedAt
+      - contactId
+      - contactName
+      - id
+      - openedAt
+      - providerDetail
+      - reason
+      - reasonMessage
+      - sentAt
+      - status
+      - unsubscribedAt
+    CampaignRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: b1eb430b97d75b25
+        audienceTag:
+          type: string
+          maxLength: 60
+        subject:
+          type: string
+          maxLength: 250
+        body:
+          type: string
+          maxLength: 100000
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+    CampaignScheduleRequest:
+      type: object
+      properties:
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null sends now. When omitted, the campaign's own scheduledAt
+            applies.
+    CampaignStats:
+      type: object
+      properties:
+        total:
+          type: integer
+        pending:
+          type: integer
+        sent:
+          type: integer
+        delivered:
+          type: integer
+        opened:
+          type: integer
+        clicked:
+          type: integer
+        bounced:
+          type: integer
+        unsubscribed:
+          type: integer
+        failed:
+          type: integer
+        unknown:
+          type: integer
+        skipped:
+          type: integer
+      required:
+      - bounced
+      - clicked
+      - delivered
+      - failed
+      - opened
+      - pending
+      - sent
+      - skipped
+      - total
+      - unknown
+      - unsubscribed
+    CampaignStatsRequest:
+      type: object
+      properties:
+        total:
+          type: integer
+        pending:
+          type: integer
+        sent:
+          type: integer
+        delivered:
+          type: integer
+        opened:
+          type: integer
+        clicked:
+          type: integer
+        bounced:
+          type: integer
+        unsubscribed:
+          type: integer
+        failed:
+          type: integer
+        unknown:
+          type: integer
+        skipped:
+          type: integer
+      required:
+      - bounced
+      - clicked
+      - delivered
+      - failed
+      - opened
+      - pending
+      - sent
+      - skipped
+      - total
+      - unknown
+      - unsubscribed
+    CampaignTemplate:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: b1eb430b97d75b25
+        subject:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - channel
+      - id
+      - name
+      - subject
+    CampaignTemplateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampaignTemplate'
+      required:
+      - results
+    CampaignTest:
+      type: object
+      properties:
+        to:
+          type: string
+          description: An email address, by default the caller's, or a phone number.
+      required:
+      - to
+    CampaignTestRequest:
+      type: object
+      properties:
+        to:
+          type: string
+          minLength: 1
+          description: An email address, by default the caller's, or a phone number.
     CatalogItem:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -8448,6 +9374,17 @@ components:
         currentValues:
           type: object
           additionalProperties: true
+    ExcludedContact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
     Expense:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -10701,6 +11638,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedCampaignList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Campaign'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedCampaignRecipientList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CampaignRecipient'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCatalogItemList:
       type: object
       required:
@@ -11180,6 +12143,41 @@ components:
         notes:
           type: string
           maxLength: 20000
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedCampaignRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: b1eb430b97d75b25
+        audienceTag:
+          type: string
+          maxLength: 60
+        subject:
+          type: string
+          maxLength: 250
+        body:
+          type: string
+          maxLength: 100000
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
         baseValues:
           type: object
           additionalProperties: true

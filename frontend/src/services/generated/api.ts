@@ -8,6 +8,7 @@ export const addTagTypes = [
   "busy-times",
   "calendar-feed",
   "calls",
+  "campaigns",
   "catalog-items",
   "contact-imports",
   "contacts",
@@ -368,6 +369,186 @@ const injectedRtkApi = api
           body: queryArg.dialRequest,
         }),
         invalidatesTags: ["calls"],
+      }),
+      campaignsList: build.query<CampaignsListApiResponse, CampaignsListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/campaigns`,
+            params: {
+              channel: queryArg.channel,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              search: queryArg.search,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["campaigns"],
+        },
+      ),
+      campaignsCreate: build.mutation<
+        CampaignsCreateApiResponse,
+        CampaignsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns`,
+          method: "POST",
+          body: queryArg.campaignRequest,
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsRecipientsList: build.query<
+        CampaignsRecipientsListApiResponse,
+        CampaignsRecipientsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/recipients`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            stat: queryArg.stat,
+          },
+        }),
+        providesTags: ["campaigns"],
+      }),
+      campaignsTestCreate: build.mutation<
+        CampaignsTestCreateApiResponse,
+        CampaignsTestCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/test`,
+          method: "POST",
+          body: queryArg.campaignTestRequest,
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsRetrieve: build.query<
+        CampaignsRetrieveApiResponse,
+        CampaignsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/campaigns/${queryArg.id}` }),
+        providesTags: ["campaigns"],
+      }),
+      campaignsPartialUpdate: build.mutation<
+        CampaignsPartialUpdateApiResponse,
+        CampaignsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedCampaignRequest,
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsDestroy: build.mutation<
+        CampaignsDestroyApiResponse,
+        CampaignsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsCancelCreate: build.mutation<
+        CampaignsCancelCreateApiResponse,
+        CampaignsCancelCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsDuplicateCreate: build.mutation<
+        CampaignsDuplicateCreateApiResponse,
+        CampaignsDuplicateCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/duplicate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsPauseCreate: build.mutation<
+        CampaignsPauseCreateApiResponse,
+        CampaignsPauseCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/pause`,
+          method: "POST",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsPreviewRetrieve: build.query<
+        CampaignsPreviewRetrieveApiResponse,
+        CampaignsPreviewRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/campaigns/${queryArg.id}/preview` }),
+        providesTags: ["campaigns"],
+      }),
+      campaignsRestoreCreate: build.mutation<
+        CampaignsRestoreCreateApiResponse,
+        CampaignsRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsResumeCreate: build.mutation<
+        CampaignsResumeCreateApiResponse,
+        CampaignsResumeCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/resume`,
+          method: "POST",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsRetryCreate: build.mutation<
+        CampaignsRetryCreateApiResponse,
+        CampaignsRetryCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsScheduleCreate: build.mutation<
+        CampaignsScheduleCreateApiResponse,
+        CampaignsScheduleCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/${queryArg.id}/schedule`,
+          method: "POST",
+          body: queryArg.campaignScheduleRequest,
+        }),
+        invalidatesTags: ["campaigns"],
+      }),
+      campaignsAudienceRetrieve: build.query<
+        CampaignsAudienceRetrieveApiResponse,
+        CampaignsAudienceRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/campaigns/audience`,
+          params: {
+            channel: queryArg.channel,
+            tag: queryArg.tag,
+          },
+        }),
+        providesTags: ["campaigns"],
+      }),
+      campaignsTemplatesRetrieve: build.query<
+        CampaignsTemplatesRetrieveApiResponse,
+        CampaignsTemplatesRetrieveApiArg
+      >({
+        query: () => ({ url: `/campaigns/templates` }),
+        providesTags: ["campaigns"],
       }),
       catalogItemsList: build.query<
         CatalogItemsListApiResponse,
@@ -2396,6 +2577,107 @@ export type CallsDialCreateApiResponse = unknown;
 export type CallsDialCreateApiArg = {
   dialRequest: DialRequest;
 };
+export type CampaignsListApiResponse = /** status 200  */ PaginatedCampaignList;
+export type CampaignsListApiArg = {
+  channel?: "email" | "sms";
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt" | "updatedAt" | "-updatedAt";
+  search?: string;
+  status?:
+    | "canceled"
+    | "draft"
+    | "failed"
+    | "paused"
+    | "scheduled"
+    | "sending"
+    | "sent";
+};
+export type CampaignsCreateApiResponse = /** status 201  */ Campaign;
+export type CampaignsCreateApiArg = {
+  campaignRequest: CampaignRequest;
+};
+export type CampaignsRecipientsListApiResponse =
+  /** status 200  */ PaginatedCampaignRecipientList;
+export type CampaignsRecipientsListApiArg = {
+  cursor?: string;
+  id: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  stat?:
+    | "bounced"
+    | "clicked"
+    | "delivered"
+    | "failed"
+    | "opened"
+    | "pending"
+    | "sent"
+    | "skipped"
+    | "unknown"
+    | "unsubscribed";
+};
+export type CampaignsTestCreateApiResponse = /** status 200  */ CampaignTest;
+export type CampaignsTestCreateApiArg = {
+  id: string;
+  campaignTestRequest: CampaignTestRequest;
+};
+export type CampaignsRetrieveApiResponse = /** status 200  */ Campaign;
+export type CampaignsRetrieveApiArg = {
+  id: string;
+};
+export type CampaignsPartialUpdateApiResponse = /** status 200  */ Campaign;
+export type CampaignsPartialUpdateApiArg = {
+  id: string;
+  patchedCampaignRequest: PatchedCampaignRequest;
+};
+export type CampaignsDestroyApiResponse = unknown;
+export type CampaignsDestroyApiArg = {
+  id: string;
+};
+export type CampaignsCancelCreateApiResponse = /** status 200  */ Campaign;
+export type CampaignsCancelCreateApiArg = {
+  id: string;
+};
+export type CampaignsDuplicateCreateApiResponse = /** status 201  */ Campaign;
+export type CampaignsDuplicateCreateApiArg = {
+  id: string;
+};
+export type CampaignsPauseCreateApiResponse = /** status 200  */ Campaign;
+export type CampaignsPauseCreateApiArg = {
+  id: string;
+};
+export type CampaignsPreviewRetrieveApiResponse =
+  /** status 200  */ CampaignPreview;
+export type CampaignsPreviewRetrieveApiArg = {
+  id: string;
+};
+export type CampaignsRestoreCreateApiResponse = /** status 200  */ Campaign;
+export type CampaignsRestoreCreateApiArg = {
+  id: string;
+};
+export type CampaignsResumeCreateApiResponse = /** status 200  */ Campaign;
+export type CampaignsResumeCreateApiArg = {
+  id: string;
+};
+export type CampaignsRetryCreateApiResponse = /** status 200  */ Campaign;
+export type CampaignsRetryCreateApiArg = {
+  id: string;
+};
+export type CampaignsScheduleCreateApiResponse = /** status 200  */ Campaign;
+export type CampaignsScheduleCreateApiArg = {
+  id: string;
+  campaignScheduleRequest: CampaignScheduleRequest;
+};
+export type CampaignsAudienceRetrieveApiResponse =
+  /** status 200  */ CampaignAudience;
+export type CampaignsAudienceRetrieveApiArg = {
+  channel: "email" | "sms";
+  tag: string;
+};
+export type CampaignsTemplatesRetrieveApiResponse =
+  /** status 200  */ CampaignTemplateList;
+export type CampaignsTemplatesRetrieveApiArg = void;
 export type CatalogItemsListApiResponse =
   /** status 200  */ PaginatedCatalogItemList;
 export type CatalogItemsListApiArg = {
@@ -3582,6 +3864,138 @@ export type DialRequest = {
   contactId: string;
   /** The caller's own phone, which rings first. */
   memberPhone: string;
+};
+export type CampaignStats = {
+  total: number;
+  pending: number;
+  sent: number;
+  delivered: number;
+  opened: number;
+  clicked: number;
+  bounced: number;
+  unsubscribed: number;
+  failed: number;
+  unknown: number;
+  skipped: number;
+};
+export type Campaign = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  status:
+    | "draft"
+    | "scheduled"
+    | "sending"
+    | "paused"
+    | "sent"
+    | "failed"
+    | "canceled";
+  statusReason: string;
+  startedAt: string | null;
+  finishedAt: string | null;
+  name: string;
+  channel: "email" | "sms";
+  audienceTag: string;
+  subject: string;
+  body: string;
+  scheduledAt: string | null;
+  statusMessage: string;
+  stats: CampaignStats;
+};
+export type PaginatedCampaignList = {
+  results: Campaign[];
+  nextCursor: string | null;
+};
+export type CampaignRequest = {
+  id?: string;
+  name?: string;
+  channel?: "email" | "sms";
+  audienceTag?: string;
+  subject?: string;
+  body?: string;
+  scheduledAt?: string | null;
+};
+export type CampaignRecipient = {
+  id: string;
+  contactId: string;
+  contactName: string;
+  address: string;
+  status:
+    | "pending"
+    | "claimed"
+    | "sending"
+    | "sent"
+    | "delivered"
+    | "bounced"
+    | "failed"
+    | "unknown"
+    | "skipped";
+  reason: string;
+  reasonMessage: string;
+  providerDetail: string | null;
+  sentAt: string | null;
+  openedAt: string | null;
+  clickedAt: string | null;
+  unsubscribedAt: string | null;
+};
+export type PaginatedCampaignRecipientList = {
+  results: CampaignRecipient[];
+  nextCursor: string | null;
+};
+export type CampaignTest = {
+  /** An email address, by default the caller's, or a phone number. */
+  to: string;
+};
+export type CampaignTestRequest = {
+  /** An email address, by default the caller's, or a phone number. */
+  to?: string;
+};
+export type PatchedCampaignRequest = {
+  id?: string;
+  name?: string;
+  channel?: "email" | "sms";
+  audienceTag?: string;
+  subject?: string;
+  body?: string;
+  scheduledAt?: string | null;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type CampaignPreview = {
+  contactName: string | null;
+  subject: string;
+  body: string;
+};
+export type CampaignScheduleRequest = {
+  /** Null sends now. When omitted, the campaign's own scheduledAt applies. */
+  scheduledAt?: string | null;
+};
+export type ExcludedContact = {
+  id: string;
+  displayName: string;
+};
+export type AudienceExclusion = {
+  reason: string;
+  message: string;
+  count: number;
+  contacts: ExcludedContact[];
+};
+export type CampaignAudience = {
+  recipientCount: number;
+  exclusions: AudienceExclusion[];
+};
+export type CampaignTemplate = {
+  id: string;
+  name: string;
+  channel: "email" | "sms";
+  subject: string;
+  body: string;
+};
+export type CampaignTemplateList = {
+  results: CampaignTemplate[];
 };
 export type CatalogItem = {
   id: string;
@@ -5498,6 +5912,23 @@ export const {
   useCallsPartialUpdateMutation,
   useCallsDestroyMutation,
   useCallsDialCreateMutation,
+  useCampaignsListQuery,
+  useCampaignsCreateMutation,
+  useCampaignsRecipientsListQuery,
+  useCampaignsTestCreateMutation,
+  useCampaignsRetrieveQuery,
+  useCampaignsPartialUpdateMutation,
+  useCampaignsDestroyMutation,
+  useCampaignsCancelCreateMutation,
+  useCampaignsDuplicateCreateMutation,
+  useCampaignsPauseCreateMutation,
+  useCampaignsPreviewRetrieveQuery,
+  useCampaignsRestoreCreateMutation,
+  useCampaignsResumeCreateMutation,
+  useCampaignsRetryCreateMutation,
+  useCampaignsScheduleCreateMutation,
+  useCampaignsAudienceRetrieveQuery,
+  useCampaignsTemplatesRetrieveQuery,
   useCatalogItemsListQuery,
   useCatalogItemsCreateMutation,
   useCatalogItemsRetrieveQuery,

@@ -1,0 +1,186 @@
+"""Claims recipients in batches, and closes a batch after its worker finishes or crashes."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from django.db import transaction
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from onefold.campaigns import lifecycle, throttling
+from onefold.campaigns.models import (
+    Campaign,
+    CampaignChannel,
+    CampaignReason,
+    CampaignRecipient,
+    CampaignStatus,
+    RecipientStatus,
+)
+from onefold.campaigns.rendering import render_content
+from onefold.campaigns.stats import STAT_CONDITIONS, lock_campaign
+from onefold.core.events import build_event
+from onefold.core.models import Event
+from onefold.inbox.consent import list_refusals
+from onefold.inbox.models import FailureCode, Message, MessageStatus
+from onefold.inbox.sending import build_message, store_batch
+from onefold.inbox.statuses import save_batch_outcomes
+from onefold.inbox.transports import set_failure
+
+MAX_BATCH_SIZE = 50
+# Each open batch holds a worker and a provider connection.
+MAX_OPEN_BATCH_COUNT = 2
+# Longer than any single send, with its connection and reply timeouts.
+CLAIM_TIMEOUT = timedelta(minutes=3)
+NOT_ATTEMPTED = [RecipientStatus.PENDING, RecipientStatus.SKIPPED]
+
+
+@dataclass(frozen=True)
+class Batch:
+    campaign: Campaign
+    claimed_at: datetime
+    deliveries: list[tuple[CampaignRecipient, Message]]
+    # Whether another claim is likely to find both recipients and allowance.
+    is_full: bool = False
+
+    @property
+    def rows(self) -> QuerySet[CampaignRecipient]:
+        """The rows that still belong to this batch. None do after its claim has expired."""
+        return CampaignRecipient.objects.filter(claimed_at=self.claimed_at, campaign=self.campaign)
+
+
+def count_open_batches(channel: str) -> int:
+    claimed = CampaignRecipient.objects.filter(claimed_at__isnull=False, campaign__channel=channel)
+    return claimed.values("claimed_at").distinct().count()
+
+
+def list_skip_reasons(campaign: Campaign, messages: list[Message]) -> list[str | None]:
+    """Check consent, and skip an address or a merged contact that the campaign has reached."""
+    earlier_rows = CampaignRecipient.objects.filter(
+        Q(address__in=[message.address for message in messages if message.address])
+        | Q(contact_id__in=[message.contact_id for message in messages])
+    )
+    # Filtering by campaign in Python keeps PostgreSQL on the two selective indexes.
+    reached = {
+        key
+        for campaign_id, status, *keys in earlier_rows.values_list(
+            "campaign_id", "status", "address", "contact_id"
+        )
+        for key in keys
+        if campaign_id == campaign.id and status not in NOT_ATTEMPTED
+    }
+    reasons: list[str | None] = []
+    for message, refusal in zip(messages, list_refusals(messages), strict=True):
+        keys = [message.address, message.contact_id]
+        reason = refusal or (None if reached.isdisjoint(keys) else CampaignReason.DUPLICATE)
+        reasons.append(reason)
+        if reason is None:
+            reached.update(keys)
+    return reasons
+
+
+def claim_recipients(campaign: Campaign, limit: int) -> Batch:
+    pending = CampaignRecipient.objects.filter(campaign=campaign, status=RecipientStatus.PENDING)
+    recipients = list(pending.order_by("deferral_count", "id")[:limit].prefetch_related("contact"))
+    actor = lifecycle.get_worker_actor(campaign)
+    messages = [
+        build_message(actor, each.contact, render_content(campaign, each.contact, each))
+        for each in recipients
+    ]
+    batch = Batch(campaign, timezone.now(), [], is_full=len(recipients) == MAX_BATCH_SIZE)
+    reasons = list_skip_reasons(campaign, messages)
+    for recipient, message, reason in zip(recipients, messages, reasons, strict=True):
+        if reason:
+            recipient.status, recipient.reason = RecipientStatus.SKIPPED, reason
+        else:
+            recipient.status, recipient.claimed_at = RecipientStatus.CLAIMED, batch.claimed_at
+            recipient.message = message
+            batch.deliveries.append((recipient, message))
+        recipient.address = message.address
+    store_batch([message for _recipient, message in batch.deliveries])
+    # An upsert of existing rows, which costs a fraction of bulk_update()'s CASE expressions.
+    CampaignRecipient.objects.bulk_create(
+        recipients,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["status", "reason", "claimed_at", "message", "address"],
+    )
+    return batch
+
+
+@transaction.atomic
+def claim_batch(channel: str, send_interval: timedelta) -> Batch | None:
+    """Claim the recipients that the provider's rate allows now, from one sending campaign."""
+    throttle = throttling.lock_throttle(channel)
+    limit = min(MAX_BATCH_SIZE, throttling.count_allowed_sends(throttle, send_interval))
+    if limit == 0 or count_open_batches(channel) >= MAX_OPEN_BATCH_COUNT:
+        return None
+    sending = Campaign.objects.filter(lifecycle.IS_SENDING, channel=channel)
+    locked = sending.select_related("organization").select_for_update(of=["self"], no_key=True)
+    # A random choice shares the rate between campaigns that overlap.
+    campaign = locked.order_by("?").first()
+    if campaign is None:
+        return None
+    if channel == CampaignChannel.EMAIL and not campaign.organization.address.strip():
+        lifecycle.stop_with_error(campaign, CampaignStatus.PAUSED, CampaignReason.NO_POSTAL_ADDRESS)
+        return None
+    batch = claim_recipients(campaign, limit)
+    throttling.reserve_sends(throttle, send_interval, len(batch.deliveries))
+    throttle.save()
+    return batch
+
+
+def copy_outcome(message: Message, recipient_status: str, reason: str) -> None:
+    """Give a queued `message` the outcome that its worker saved on the recipient row only."""
+    if recipient_status in (RecipientStatus.SENT, RecipientStatus.DELIVERED):
+        message.status = MessageStatus.SENT
+    elif reason:
+        set_failure(message, FailureCode(reason))
+
+
+def close_batch(campaign: Campaign, batch: Batch) -> None:
+    """Account for every row of `batch`. The caller holds the lock on `campaign`."""
+    batch.rows.filter(status=RecipientStatus.SENDING).update(
+        status=RecipientStatus.UNKNOWN, reason=FailureCode.OUTCOME_UNKNOWN
+    )
+    outcomes = {row[0]: row[1:] for row in batch.rows.values_list("id", "status", "reason")}
+    for recipient, message in batch.deliveries:
+        if message.status == MessageStatus.QUEUED and recipient.id in outcomes:
+            copy_outcome(message, *outcomes[recipient.id])
+    save_batch_outcomes([message for each, message in batch.deliveries if each.id in outcomes])
+    unattempted = batch.rows.filter(status=RecipientStatus.CLAIMED)
+    if campaign.status == CampaignStatus.CANCELED:
+        unattempted.update(status=RecipientStatus.SKIPPED, reason=CampaignReason.CANCELED)
+    else:
+        unattempted.update(status=RecipientStatus.PENDING, message=None)
+    record_timeline_events(batch)
+    batch.rows.update(claimed_at=None)
+    campaign.has_stale_stats = True
+    campaign.save(update_fields=["has_stale_stats"])
+
+
+def record_timeline_events(batch: Batch) -> None:
+    campaign, actor = batch.campaign, lifecycle.get_worker_actor(batch.campaign)
+    contact_ids = batch.rows.filter(STAT_CONDITIONS["sent"]).values_list("contact_id", flat=True)
+    data = {"name": campaign.name, "channel": campaign.channel}
+    # Unlike save_events(), this publishes nothing: the stats announce progress.
+    Event.objects.bulk_create(
+        build_event(actor, "message_sent", campaign, contact_id, **data)
+        for contact_id in contact_ids
+    )
+
+
+def get_expired_condition() -> Q:
+    return Q(claimed_at__lt=timezone.now() - CLAIM_TIMEOUT)
+
+
+def close_expired_batches() -> None:
+    """Close the batches of crashed workers. Only a send in progress has an unknown outcome."""
+    expired = CampaignRecipient.objects.filter(get_expired_condition())
+    for campaign_id, claimed_at in expired.values_list("campaign_id", "claimed_at").distinct():
+        with transaction.atomic():
+            campaign = lock_campaign(campaign_id)
+            batch = Batch(campaign, claimed_at, [])
+            # The row locks stop a worker that is slow, not dead, from starting another send.
+            recipients = batch.rows.select_related("message").select_for_update(of=["self"])
+            batch.deliveries.extend((each, each.message) for each in recipients if each.message)
+            close_batch(campaign, batch)

@@ -1,0 +1,172 @@
+"""Sends campaigns in short time slices, so that sign-in mail and replies never wait for one."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from time import monotonic, time
+
+from celery import shared_task
+from django.db import transaction
+from django.utils import timezone
+
+from onefold.campaigns import lifecycle, throttling
+from onefold.campaigns.batches import MAX_OPEN_BATCH_COUNT, Batch, claim_batch, close_batch
+from onefold.campaigns.models import (
+    Campaign,
+    CampaignChannel,
+    CampaignRecipient,
+    CampaignStatus,
+    RecipientStatus,
+)
+from onefold.campaigns.stats import lock_campaign, refresh_stats
+from onefold.core.jobs import enqueue_on_commit
+from onefold.core.tenancy import organization_scope
+from onefold.inbox.models import FailureCode, Message, MessageStatus
+from onefold.inbox.transports import Transport, open_transport
+from onefold.providers.errors import ProviderError, ProviderRefused, ProviderUnavailable
+from onefold.providers.models import ProviderKind
+from onefold.providers.services import find_provider
+
+SWEEP_INTERVAL = timedelta(seconds=5)
+SLICE_SECONDS = 2
+MAX_DEFERRAL_COUNT = 5
+
+STATUSES_BY_FAILURE_CODE: dict[str, RecipientStatus] = {
+    FailureCode.BOUNCED: RecipientStatus.BOUNCED,
+    FailureCode.UNDELIVERED: RecipientStatus.BOUNCED,
+    FailureCode.OUTCOME_UNKNOWN: RecipientStatus.UNKNOWN,
+    FailureCode.REJECTED: RecipientStatus.FAILED,
+}
+
+
+@dataclass
+class BatchResult:
+    attempt_count: int = 0
+    accepted_count: int = 0
+    rejected_count: int = 0
+    error: ProviderError | None = None
+
+
+def get_recipient_status(message: Message) -> RecipientStatus:
+    if message.status == MessageStatus.FAILED:
+        return STATUSES_BY_FAILURE_CODE.get(message.failure_code, RecipientStatus.SKIPPED)
+    # SMTP has no delivery report, so an accepted email counts as delivered until it bounces.
+    is_email = message.channel == CampaignChannel.EMAIL
+    is_delivered = is_email or message.status == MessageStatus.DELIVERED
+    return RecipientStatus.DELIVERED if is_delivered else RecipientStatus.SENT
+
+
+def defer_recipient(recipient: CampaignRecipient, error: ProviderError) -> None:
+    """Undo an attempt that sent nothing. The recipient moves behind those not yet tried."""
+    deferral_count = recipient.deferral_count + isinstance(error, ProviderUnavailable)
+    is_exhausted = deferral_count >= MAX_DEFERRAL_COUNT
+    CampaignRecipient.objects.filter(id=recipient.id, status=RecipientStatus.SENDING).update(
+        status=RecipientStatus.FAILED if is_exhausted else RecipientStatus.CLAIMED,
+        reason=FailureCode.PROVIDER_UNAVAILABLE if is_exhausted else "",
+        deferral_count=deferral_count,
+        sent_at=None,
+    )
+
+
+def send_to_recipient(transport: Transport, recipient: CampaignRecipient, message: Message) -> None:
+    """Commit the attempt, send, and commit the outcome. Run it outside a transaction."""
+    row = CampaignRecipient.objects.filter(id=recipient.id, claimed_at=recipient.claimed_at)
+    # No row matches once the claim has expired or the contact has been erased.
+    if not row.update(status=RecipientStatus.SENDING, sent_at=timezone.now()):
+        return
+    if message.status == MessageStatus.QUEUED:
+        transport.send(message)
+    # A delivery report may have set the status already.
+    row.filter(status=RecipientStatus.SENDING).update(
+        status=get_recipient_status(message), reason=message.failure_code
+    )
+
+
+def send_batch(transport: Transport, batch: Batch, deadline: float) -> BatchResult:
+    result = BatchResult()
+    for recipient, message in batch.deliveries:
+        try:
+            send_to_recipient(transport, recipient, message)
+        except (ProviderUnavailable, ProviderRefused) as error:
+            defer_recipient(recipient, error)
+            result.error = error
+            break
+        result.attempt_count += 1
+        result.accepted_count += message.status == MessageStatus.SENT
+        result.rejected_count += message.failure_code == FailureCode.REJECTED
+        if monotonic() >= deadline:
+            break
+    return result
+
+
+@transaction.atomic
+def save_batch_result(batch: Batch, result: BatchResult, send_interval: timedelta) -> None:
+    throttle = throttling.lock_throttle(batch.campaign.channel)
+    campaign = lock_campaign(batch.campaign.id)
+    close_batch(campaign, batch)
+    throttle.next_send_at -= (len(batch.deliveries) - result.attempt_count) * send_interval
+    if result.accepted_count:
+        throttle.consecutive_failure_count = 0
+    pause_reason = ""
+    if isinstance(result.error, ProviderRefused):
+        pause_reason = FailureCode.PROVIDER_REFUSED
+    elif result.error or (result.rejected_count and not result.accepted_count):
+        throttling.back_off(throttle, getattr(result.error, "retry_after_seconds", None))
+        if throttle.consecutive_failure_count >= throttling.MAX_CONSECUTIVE_FAILURE_COUNT:
+            pause_reason = (
+                FailureCode.PROVIDER_UNAVAILABLE if result.error else FailureCode.REJECTED
+            )
+            throttle.consecutive_failure_count, throttle.next_send_at = 0, timezone.now()
+    throttle.save()
+    lifecycle.finish_if_complete(campaign)
+    if pause_reason and campaign.status == CampaignStatus.SENDING:
+        lifecycle.stop_with_error(campaign, CampaignStatus.PAUSED, pause_reason)
+
+
+@transaction.atomic
+def pause_for_missing_provider(channel: str) -> None:
+    sending = Campaign.objects.filter(status=CampaignStatus.SENDING, channel=channel)
+    for campaign in sending.select_for_update(no_key=True):
+        lifecycle.stop_with_error(
+            campaign, CampaignStatus.PAUSED, FailureCode.PROVIDER_NOT_CONFIGURED
+        )
+
+
+def send_batches(channel: str) -> bool:
+    """Send over one connection for SLICE_SECONDS. Return whether the time ran out."""
+    provider = find_provider(ProviderKind(channel))
+    if provider is None:
+        pause_for_missing_provider(channel)
+        return False
+    send_interval = throttling.get_send_interval(provider.sends_per_minute)
+    deadline = monotonic() + SLICE_SECONDS
+    with open_transport(channel) as transport:
+        while batch := claim_batch(channel, send_interval):
+            result = send_batch(transport, batch, deadline)
+            save_batch_result(batch, result, send_interval)
+            if monotonic() >= deadline:
+                return result.error is None
+            if result.error or not batch.is_full:
+                break
+    return False
+
+
+@shared_task(expires=60)
+def send_slice(organization_id: str, channel: str, next_sweep_timestamp: float) -> None:
+    """Send one slice, and queue another behind waiting tasks until the next sweep takes over."""
+    with organization_scope(organization_id):
+        has_more_work = send_batches(channel)
+    refresh_stats(organization_id)
+    if has_more_work and time() < next_sweep_timestamp:
+        enqueue_on_commit(send_slice, organization_id, channel, next_sweep_timestamp)
+
+
+@shared_task
+def advance_campaigns(organization_id: str) -> None:
+    with organization_scope(organization_id):
+        while lifecycle.start_due_campaign():
+            pass
+        sending = Campaign.objects.filter(lifecycle.IS_SENDING)
+        channels = set(sending.values_list("channel", flat=True))
+    next_sweep_timestamp = time() + SWEEP_INTERVAL.total_seconds()
+    for channel in [*channels] * MAX_OPEN_BATCH_COUNT:
+        enqueue_on_commit(send_slice, organization_id, channel, next_sweep_timestamp)

@@ -1,0 +1,39 @@
+"""The signed URLs in a campaign email. Each carries what it needs to outlive its campaign."""
+
+from typing import Any
+
+from django.conf import settings
+from django.core.signing import BadSignature, Signer
+from django.http import Http404
+
+from onefold.campaigns.models import CampaignRecipient
+
+
+def get_signer(action: str) -> Signer:
+    return Signer(salt=f"campaigns.{action}", sep=".")
+
+
+def build_signed_url(action: str, *values: str) -> str:
+    token = get_signer(action).sign_object(values)
+    return f"{settings.PUBLIC_URL}/public/campaigns/{action}/{token}"
+
+
+def read_token(action: str, token: str) -> Any:
+    try:
+        return get_signer(action).unsign_object(token)
+    except BadSignature:
+        raise Http404 from None
+
+
+def get_open_url(recipient: CampaignRecipient) -> str:
+    return build_signed_url("open", recipient.id.hex)
+
+
+def get_click_url(recipient: CampaignRecipient, target_url: str) -> str:
+    return build_signed_url("click", recipient.id.hex, target_url)
+
+
+def get_unsubscribe_url(recipient: CampaignRecipient | None) -> str:
+    """Without `recipient`, return the link for a test, which unsubscribes nobody."""
+    ids = (recipient.organization_id, recipient.id, recipient.contact_id) if recipient else ()
+    return build_signed_url("unsubscribe", *(each.hex for each in ids))
