@@ -1,0 +1,17 @@
+from dev.demo._organizations import Demo
+from onefold.accounts.api_keys import create_api_key
+from onefold.accounts.models import Member
+from onefold.accounts.sessions import get_or_create_user
+from onefold.core.actors import Role
+from onefold.core.events import record_event
+from onefold.core.models import Event
+
+LOAD_ORDER = 90
+
+
+def load_data(demo: Demo) -> None:
+    member = Member.objects.create(user=get_or_create_user("noor@harbor.example"), role=Role.MEMBER)
+    record_event(demo.owner, "invited", member, role=member.role)
+    # The invitation is history: no email goes out for it.
+    Event.objects.filter(record_id=member.id).update(is_pending=False)
+    create_api_key(demo.owner, "Listings website", Role.MEMBER)
