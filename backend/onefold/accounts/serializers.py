@@ -32,7 +32,7 @@ class OrganizationSerializer(ModelSerializer[Organization]):
 
     class Meta:
         model = Organization
-        fields = (
+        fields: tuple[str, ...] = (
             "id",
             "name",
             "plan",

@@ -47,9 +47,9 @@ class ChunkedFileResponse(FileResponse):
     block_size = 256 * 1024
 
     async def __aiter__(self) -> AsyncIterator[bytes]:
-        read_block = sync_to_async(next, thread_sensitive=False)
         blocks = iter(self)
-        while block := await read_block(blocks, b""):
+        read_block = sync_to_async(lambda: next(blocks, b""), thread_sensitive=False)
+        while block := await read_block():
             yield block
 
 

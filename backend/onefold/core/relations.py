@@ -13,7 +13,7 @@ from onefold.core.models import TenantModel
 from onefold.core.tenancy import get_active_organization_id
 
 AnyModel = type[models.Model]
-ForeignKey = models.ForeignKey  # type: ignore[type-arg]
+ForeignKey = models.ForeignKey
 
 
 def import_submodules(name: str) -> list[ModuleType]:

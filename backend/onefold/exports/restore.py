@@ -112,7 +112,7 @@ def restore_files(archive: ZipFile, written_keys: list[str]) -> None:
             with File(archive.open(entry)) as content:
                 content.size = entry.file_size
                 try:
-                    write_content(stored_file, content)  # type: ignore[arg-type]
+                    write_content(stored_file, content)
                 finally:
                     written_keys.append(stored_file.key)
         stored_file.save()

@@ -6,7 +6,7 @@ from django.db import models
 
 from onefold.core.relations import AnyModel, import_submodules, list_tenant_models
 
-Column = models.Field  # type: ignore[type-arg]
+Column = models.Field
 
 
 def collect_rules(name: str) -> dict[AnyModel, Any]:

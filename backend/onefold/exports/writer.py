@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BufferedWriter
 from typing import IO, Any
+from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 import orjson
@@ -41,7 +42,7 @@ def open_snapshot() -> Iterator[None]:
 
 def list_referenced_users() -> QuerySet[User]:
     exported_models = rules.list_exported_models()
-    user_ids = set()
+    user_ids: set[UUID | None] = set()
     for field in list_references(User):
         if field.model in exported_models:
             rows = list_organization_rows(field.model).order_by()
@@ -69,7 +70,7 @@ class ArchiveWriter:
         entry = ZipInfo(path, timezone.localtime().timetuple()[:6])
         entry.compress_type = compression
         stream = self.archive.open(entry, "w", force_zip64=True)
-        return BufferedWriter(stream, BUFFER_BYTES)  # type: ignore[type-var]
+        return BufferedWriter(stream, BUFFER_BYTES)
 
     def iterate_rows(self, rows: QuerySet[Any], lookups: list[str]) -> Iterator[tuple[Any, ...]]:
         for values in rows.values_list(*lookups).iterator(BATCH_SIZE):
@@ -84,7 +85,7 @@ class ArchiveWriter:
 
     def write_list(self, model: AnyModel, lookups_by_heading: dict[str, str]) -> None:
         rows = model._default_manager.order_by("pk")
-        with self.open_entry(f"csv/{slugify(model._meta.verbose_name_plural)}.csv") as output:
+        with self.open_entry(f"csv/{slugify(str(model._meta.verbose_name_plural))}.csv") as output:
             values = self.iterate_rows(rows, list(lookups_by_heading.values()))
             write_csv(output, list(lookups_by_heading), values)
 

@@ -129,3 +129,8 @@ def test_api_docs_load_only_this_servers_files(visitor):
 
 def test_openapi_file_is_served(visitor):
     assert visitor.get("/openapi.yaml").text.startswith("openapi:")
+
+
+def test_countries_are_named_in_the_users_language(api):
+    countries = api.get("/regions", headers={"Accept-Language": "es"}).json()["countries"]
+    assert {"code": "ES", "name": "España"} in countries
