@@ -6168,6 +6168,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /regions:
+    get:
+      operationId: regions_retrieve
+      description: List the countries and time zones that an organization can choose.
+      tags:
+      - regions
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Regions'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /saved-replies:
     get:
       operationId: saved_replies_list
@@ -9092,6 +9113,16 @@ components:
           type: integer
       required:
       - count
+    Country:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
     CurrencySummary:
       type: object
       properties:
@@ -13646,6 +13677,20 @@ components:
       required:
       - fileId
       - meetingId
+    Regions:
+      type: object
+      properties:
+        countries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Country'
+        timeZones:
+          type: array
+          items:
+            type: string
+      required:
+      - countries
+      - timeZones
     SavedReply:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

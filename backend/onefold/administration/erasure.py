@@ -5,11 +5,10 @@ module's erasure_rules.py may define prepare_contact_erasure(actor, contact), wh
 and either adapts the module's rows or raises Conflict to refuse.
 """
 
-from typing import Any
 from uuid import UUID
 
 from django.db import DEFAULT_DB_ALIAS, transaction
-from django.db.models import F, Func, QuerySet, TextField, Value
+from django.db.models import F, Func, TextField, Value
 from django.db.models.deletion import Collector
 
 from onefold.accounts.models import Member
@@ -20,13 +19,8 @@ from onefold.core.events import record_event
 from onefold.core.models import Event, IdempotencyRecord
 from onefold.core.realtime import publish_change
 from onefold.core.relations import (
-    AnyModel,
     import_submodules,
-    list_foreign_keys,
-    list_organization_rows,
 )
-from onefold.files.deletion import delete_unreferenced_files
-from onefold.files.models import StoredFile
 
 
 class LoadingCollector(Collector):
@@ -34,11 +28,6 @@ class LoadingCollector(Collector):
 
     def can_fast_delete(self, objs: object, from_field: object = None) -> bool:
         return False
-
-
-def list_file_ids(model: AnyModel, rows: QuerySet[Any]) -> set[UUID]:
-    names = [each.attname for each in list_foreign_keys(model) if each.related_model is StoredFile]
-    return {file_id for name in names for file_id in rows.values_list(name, flat=True) if file_id}
 
 
 def clear_stored_responses(contact: Contact) -> None:
@@ -56,17 +45,13 @@ def erase_contact(actor: Actor, contact: Contact) -> None:
     guest_ids = list(Member.objects.filter(contact=contact).values_list("user_id", flat=True))
     collector = LoadingCollector(DEFAULT_DB_ALIAS)
     collector.collect([contact])
-    file_ids: set[UUID] = set()
     record_ids: list[UUID] = []
     for model, instances in collector.data.items():
-        row_ids = [instance.pk for instance in instances]
-        file_ids |= list_file_ids(model, list_organization_rows(model).filter(pk__in=row_ids))
         if resource_name := getattr(model, "resource_name", None):
-            record_ids += row_ids
+            record_ids += [instance.pk for instance in instances]
             publish_change(resource_name)
     Event.objects.filter(record_id__in=record_ids).delete()
     clear_stored_responses(contact)
     record_event(actor, "erased", contact)
     collector.delete()
-    delete_unreferenced_files(file_ids)
     delete_unused_accounts(guest_ids)

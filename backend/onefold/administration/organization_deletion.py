@@ -15,7 +15,6 @@ from onefold.core.errors import Conflict
 from onefold.core.models import Organization
 from onefold.core.relations import AnyModel, list_organization_rows, list_tenant_models
 from onefold.core.tenancy import organization_scope
-from onefold.files.deletion import delete_files
 from onefold.files.models import StoredFile
 
 
@@ -59,7 +58,8 @@ def delete_organization(organization: Organization) -> None:
         for model in sorted(list_tenant_models(), key=lambda model: not model._meta.auto_created):
             if model is not StoredFile:
                 delete_rows(model)
-        delete_files(StoredFile.objects.all())
+        # Files go through the ORM, whose signals queue the removal of their bytes.
+        StoredFile.objects.all().delete()
         organization.delete()
     delete_unused_accounts(user_ids)
 

@@ -1,3 +1,5 @@
+from django.utils import timezone
+
 from onefold.campaigns.models import (
     Campaign,
     CampaignChannel,
@@ -13,9 +15,10 @@ EXCLUDED_MODELS = {SendingThrottle: "The pacing state of a provider, which is no
 
 
 def finish_restore() -> None:
-    """Stop the restored campaigns, which the original organization may have sent since."""
+    """Stop the restored campaigns that the original organization may have sent since."""
     campaigns = Campaign.including_deleted
-    campaigns.filter(status=CampaignStatus.SCHEDULED).update(status=CampaignStatus.DRAFT)
+    due_campaigns = campaigns.exclude(scheduled_at__gt=timezone.now())
+    due_campaigns.filter(status=CampaignStatus.SCHEDULED).update(status=CampaignStatus.DRAFT)
     campaigns.filter(status=CampaignStatus.SENDING).update(
         status=CampaignStatus.PAUSED, status_reason=CampaignReason.RESTORED
     )

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from celery import shared_task
-from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
@@ -9,8 +8,6 @@ from onefold.core.jobs import periodic_task
 from onefold.core.tenancy import list_organization_ids, organization_scope
 from onefold.exports import jobs
 from onefold.exports.models import ExportJob
-from onefold.files.deletion import delete_files
-from onefold.files.models import StoredFile
 
 
 @shared_task
@@ -30,7 +27,6 @@ def sweep_exports() -> None:
 def purge_expired_exports() -> None:
     is_expired = Q(expires_at__lt=timezone.now())
     for organization_id in list_organization_ids(ExportJob, is_expired):
-        with organization_scope(organization_id), transaction.atomic():
-            expired_jobs = ExportJob.objects.filter(is_expired)
-            delete_files(StoredFile.objects.filter(id__in=expired_jobs.values("archive")))
-            expired_jobs.delete()
+        with organization_scope(organization_id):
+            # files.cleanup deletes each archive, which no row then refers to.
+            ExportJob.objects.filter(is_expired).delete()

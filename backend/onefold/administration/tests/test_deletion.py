@@ -12,6 +12,7 @@ from onefold.contacts.tests.factories import ContactFactory, NoteFactory
 from onefold.core.actors import Role
 from onefold.core.models import Organization
 from onefold.core.tenancy import organization_scope
+from onefold.files.tests.factories import StoredFileFactory
 from tests.support import create_member, run_as_new_process, sign_in
 
 
@@ -94,3 +95,10 @@ def test_deleting_an_organization_keeps_the_others(api, other_organization):
         api.post("/organization/deletion-request")
         run_deletions_after(29)
         assert (Organization.objects.get(), Contact.objects.count()) == (other_organization, 1)
+
+
+def test_deleting_an_organization_removes_its_files_from_storage(api, settings):
+    stored_file = StoredFileFactory()
+    api.post("/organization/deletion-request")
+    run_deletions_after(29)
+    assert not (settings.MEDIA_ROOT / stored_file.key).exists()

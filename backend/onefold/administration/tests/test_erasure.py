@@ -1,16 +1,22 @@
 from types import SimpleNamespace
 
 import pytest
+from django.db import connection
 
-from onefold.accounts.models import User
+from dev.demo import load_demo_data
+from onefold.accounts.models import Member, User
 from onefold.administration import erasure
+from onefold.attachments.models import Attachment
 from onefold.contacts.models import Contact, Note
 from onefold.contacts.tests.factories import ContactFactory, NoteFactory
 from onefold.core.actors import Role
 from onefold.core.errors import Conflict
-from onefold.core.models import Event, IdempotencyRecord
+from onefold.core.models import Event, IdempotencyRecord, Organization
+from onefold.core.tenancy import organization_scope
 from onefold.deals.tests.factories import DealFactory
-from tests.support import create_member, get_results
+from onefold.exports.tests.archives import export_entries
+from onefold.files.tests.factories import StoredFileFactory
+from tests.support import create_member, get_results, sign_in
 
 
 @pytest.fixture
@@ -74,3 +80,24 @@ def test_module_can_refuse_an_erasure(api, contact, monkeypatch):
     module = SimpleNamespace(prepare_contact_erasure=refuse_erasure)
     monkeypatch.setattr(erasure, "import_submodules", lambda name: [module])
     assert erase(api, contact).json()["code"] == "open_invoice"
+
+
+def test_contacts_file_is_removed_from_storage(api, contact, settings):
+    stored_file = StoredFileFactory()
+    Attachment.objects.create(contact=contact, file=stored_file)
+    erase(api, contact)
+    assert not (settings.MEDIA_ROOT / stored_file.key).exists()
+
+
+def test_no_module_keeps_an_erased_demo_contacts_address(db):
+    load_demo_data()
+    with organization_scope(Organization.objects.get(name="Harbor Realty").id):
+        client = sign_in(Member.objects.get(role=Role.OWNER))
+        contacts = list(Contact.including_deleted.all())
+        assert {erase(client, contact).status_code for contact in contacts} == {204}
+        connection.check_constraints()
+        entries = export_entries()
+    # A blocked address has to stay blocked.
+    del entries["data/inbox.suppression.jsonl"]
+    addresses = [each.encode() for contact in contacts for each in contact.emails + contact.phones]
+    assert [path for path in entries if any(each in entries[path] for each in addresses)] == []

@@ -114,3 +114,8 @@ def test_write_during_the_export_is_not_in_it(organization, monkeypatch):
 
     monkeypatch.setattr(ArchiveWriter, "write_model", write_model_after_a_write)
     assert export_entries()["data/contacts.contact.jsonl"] == b""
+
+
+def test_archive_is_stored_in_the_organizations_bucket(api, visitor, storage_standin):
+    entries = read_entries(visitor.get(run_export(api)["fileUrl"]).getvalue())
+    assert ("manifest.json" in entries, StoredFile.objects.get().bucket is None) == (True, False)

@@ -24,6 +24,8 @@ from onefold.exports.tests.archives import (
 )
 from onefold.files.models import StoredFile
 from onefold.files.services import read_content, store_file
+from onefold.finance.models import Proposal
+from onefold.finance.tests.factories import ProposalFactory
 
 VERSION_1_DIRECTORY = Path(__file__).parent / "version_1"
 
@@ -165,3 +167,11 @@ def test_archive_of_a_newer_release_asks_for_an_upgrade(values, entries):
 def test_other_file_is_refused(db):
     with pytest.raises(InvalidArchive, match="not a zip file"):
         restore_archive(BytesIO(b"name,email"))
+
+
+def test_rich_text_is_sanitized(owner, organization):
+    ProposalFactory(body="<p>Hello</p><script>alert(1)</script>")
+    entries = export_entries()
+    delete_organization(Organization.objects.get(id=organization.id))
+    restore_archive(pack_entries(entries))
+    assert Proposal.objects.get().body == "<p>Hello</p>"

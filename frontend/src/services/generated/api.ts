@@ -40,6 +40,7 @@ export const addTagTypes = [
   "public",
   "ready",
   "recordings",
+  "regions",
   "saved-replies",
   "sites",
   "submissions",
@@ -2048,6 +2049,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["recordings"],
       }),
+      regionsRetrieve: build.query<
+        RegionsRetrieveApiResponse,
+        RegionsRetrieveApiArg
+      >({
+        query: () => ({ url: `/regions` }),
+        providesTags: ["regions"],
+      }),
       savedRepliesList: build.query<
         SavedRepliesListApiResponse,
         SavedRepliesListApiArg
@@ -3407,6 +3415,8 @@ export type RecordingsRetryCreateApiResponse = /** status 200  */ Recording;
 export type RecordingsRetryCreateApiArg = {
   id: string;
 };
+export type RegionsRetrieveApiResponse = /** status 200  */ Regions;
+export type RegionsRetrieveApiArg = void;
 export type SavedRepliesListApiResponse =
   /** status 200  */ PaginatedSavedReplyList;
 export type SavedRepliesListApiArg = {
@@ -5644,6 +5654,14 @@ export type RecordingRequestWrite = {
   fileId: string;
   durationSeconds?: number;
 };
+export type Country = {
+  code: string;
+  name: string;
+};
+export type Regions = {
+  countries: Country[];
+  timeZones: string[];
+};
 export type SavedReply = {
   id: string;
   orgId: string;
@@ -6078,6 +6096,7 @@ export const {
   useRecordingsRetrieveQuery,
   useRecordingsDestroyMutation,
   useRecordingsRetryCreateMutation,
+  useRegionsRetrieveQuery,
   useSavedRepliesListQuery,
   useSavedRepliesCreateMutation,
   useSavedRepliesRetrieveQuery,
