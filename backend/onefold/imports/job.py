@@ -9,6 +9,7 @@ from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from onefold.core.realtime import publish_change
+from onefold.files.cleanup import release_files
 from onefold.files.services import open_file
 from onefold.imports.contacts.batches import ContactImporter, ParsedRow
 from onefold.imports.contacts.columns import is_known_column
@@ -21,9 +22,9 @@ MAX_ATTEMPT_COUNT = 5
 
 
 def end_import(contact_import: ContactImport, failure_message: str = "") -> None:
-    """End an import that the caller loaded with select_for_update(), and delete its upload."""
-    if contact_import.file:
-        contact_import.file.delete()
+    """End an import that the caller loaded with select_for_update(), and release its upload."""
+    if contact_import.file_id:
+        release_files([contact_import.file_id])
     contact_import.status = ImportStatus.FAILED if failure_message else ImportStatus.READY
     contact_import.failure_message = failure_message
     contact_import.file = contact_import.due_at = None

@@ -1,13 +1,11 @@
 from datetime import timedelta
 
 from celery import shared_task
-from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
 from onefold.core.tenancy import list_organization_ids, organization_scope
-from onefold.files.models import StoredFile
 from onefold.imports.job import run_import
 from onefold.imports.models import UNSTARTED_STATUSES, ContactImport
 
@@ -38,7 +36,5 @@ def purge_old_imports() -> None:
         created_at__lt=now - DRAFT_LIFETIME, status__in=UNSTARTED_STATUSES
     )
     for organization_id in list_organization_ids(ContactImport, is_expired):
-        with organization_scope(organization_id), transaction.atomic():
-            expired = ContactImport.objects.filter(is_expired)
-            StoredFile.objects.filter(id__in=expired.values("file_id")).delete()
-            expired.delete()
+        with organization_scope(organization_id):
+            ContactImport.objects.filter(is_expired).delete()

@@ -34,9 +34,7 @@ SNIFFED_BYTE_COUNT = 4096
 
 def iterate_text_lines(text: IO[str]) -> Iterator[str]:
     for line in text:
-        if "\0" in line:
-            raise UnicodeError("Text with a NUL character was decoded with the wrong encoding.")
-        yield line.lstrip("\ufeff")
+        yield line.lstrip("\ufeff").replace("\0", "")
 
 
 @contextmanager
@@ -51,6 +49,10 @@ def open_table(file: IO[bytes], encoding: str, is_known_column: IsKnownColumn) -
         yield read_spreadsheet_table(file, is_known_column)
         return
     first_text = first_bytes.decode(encoding, "ignore").lstrip("\ufeff").lstrip()
+    if first_text.count("\0") > len(first_text) // 4:
+        raise UnicodeError(
+            "Text that is mostly NUL characters was decoded with the wrong encoding."
+        )
     is_vcard = first_text.upper().startswith("BEGIN:VCARD")
     text = TextIOWrapper(file, encoding, "surrogateescape" if is_vcard else "strict")
     try:

@@ -1,3 +1,4 @@
+import re
 from collections import Counter
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
@@ -10,6 +11,7 @@ from django.utils.translation import gettext as _
 SourceRow = tuple[int, list[str]]
 IsKnownColumn = Callable[[str], bool]
 
+WORD_CHARACTER = re.compile(r"\w")
 HEADER_SEARCH_ROW_COUNT = 30
 MAX_COLUMN_COUNT = 1000
 MAX_COLUMN_NAME_LENGTH = 200
@@ -63,8 +65,8 @@ def is_data_row(cells: Sequence[str]) -> bool:
 
 
 def build_table(source_rows: Iterator[SourceRow], is_known_column: IsKnownColumn) -> Table:
-    """Find the header among the first rows. Blank rows and rows above the header are dropped."""
-    rows = (row for row in source_rows if "".join(row[1]).strip())
+    """Find the header among the first rows. Rows above it, and rows without text, are dropped."""
+    rows = (row for row in source_rows if WORD_CHARACTER.search("".join(row[1])))
     first_rows = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
     if not first_rows:
         raise UnreadableFile(_("The file is empty."))

@@ -3,6 +3,8 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from functools import partial
+from types import SimpleNamespace
 from typing import IO
 
 from django.core.exceptions import ValidationError
@@ -29,6 +31,7 @@ USED_PROPERTY = re.compile(
 )
 CHARSET_PARAMETER = re.compile(r"[^:]*;CHARSET=([\w-]+)", re.IGNORECASE)
 UNDECODED_BYTE = re.compile("[\udc80-\udcff]")
+SOFT_LINE_BREAK = re.compile(r"=[ \t]+$")
 ESCAPE_SEQUENCE = re.compile(r"\\(.)")
 LOWEST_PREFERENCE = 100
 
@@ -47,7 +50,10 @@ def decode_line(line: str) -> str:
 def iterate_cards(text: IO[str]) -> Iterator[SourceRow]:
     """Yield each card's first line number with the unfolded lines of the properties in use."""
     card: SourceRow | None = None
-    for line, line_number in getLogicalLines(text, allowQP=True):
+    # Spaces after a quoted-printable line's final = are padding, and the line still continues.
+    lines = (SOFT_LINE_BREAK.sub("=", line) for line in text)
+    source = SimpleNamespace(readline=partial(next, lines, ""))
+    for line, line_number in getLogicalLines(source, allowQP=True):
         if line.strip().lstrip("\ufeff").upper() == "BEGIN:VCARD":
             if card:
                 yield card

@@ -31,6 +31,7 @@ def build_card(*lines):
         "Person - Name,Person - Email - Work\nAna Ruiz,ana@example.com",
         "firstName,lastName,Who to write to\nAna,Ruiz,ana@example.com",
         "Name,Email,Phone\nAna Ruiz,ana@example.com,N/A",
+        "```csv\nName,Email\n----,-----\nAna\0 Ruiz,ana@example.com\n```",
     ],
 )
 def test_csv_dialect_gives_the_same_contact(api, content):
@@ -139,3 +140,8 @@ def test_vcard_lowest_preference_is_the_primary_phone(api):
 def test_damaged_vcard_fails_alone(api):
     result = import_file(api, build_card(b"FN;no value") + build_card(b"FN:Ana"))
     assert (result["createdCount"], result["errors"][0]["line"]) == (1, 1)
+
+
+def test_vcard_soft_line_break_may_have_trailing_spaces(api):
+    import_file(api, build_card(b"FN;ENCODING=QUOTED-PRINTABLE:Jos=  ", b"=C3=A9"))
+    assert list_contacts(api, "firstName") == [("José",)]
