@@ -1,4 +1,6 @@
 from datetime import timedelta
+from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 from django.db.models import F
@@ -12,10 +14,20 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from onefold.accounts.api_keys import KEY_PREFIX, get_key_digest
-from onefold.accounts.models import ApiKey, Member, MemberStatus, Session
+from onefold.accounts.models import ApiKey, MemberStatus, Session
 from onefold.core.actors import STAFF_ROLES, Actor, Credentials, Role
+from onefold.core.models import Organization
 
 LAST_USE_PRECISION = timedelta(minutes=5)
+# Every request runs this query, and the ORM takes longer to build it than PostgreSQL to answer.
+MEMBERSHIP_QUERY = """
+    SELECT organization.*, member.user_id, member.role, member.contact_id, account.language
+    FROM accounts_session AS session
+    JOIN accounts_user AS account ON account.id = session.user_id
+    JOIN accounts_member AS member ON member.user_id = session.user_id
+    JOIN core_organization AS organization ON organization.id = member.organization_id
+    WHERE session.id = %s AND organization.id = %s AND member.status = %s
+"""
 
 
 def parse_uuid(text: object) -> UUID | None:
@@ -25,11 +37,19 @@ def parse_uuid(text: object) -> UUID | None:
         return None
 
 
+@lru_cache(maxsize=1024)
+def verify_token(token: str) -> AccessToken:
+    """Check the signature, which cannot change, once for each token and process."""
+    return AccessToken(token)  # type: ignore[arg-type]
+
+
 def get_session_id(token: str) -> UUID | None:
     try:
-        return parse_uuid(AccessToken(token).get("sid"))  # type: ignore[arg-type]
+        access_token = verify_token(token)
+        access_token.check_exp(current_time=timezone.now())
     except TokenError:
         return None
+    return parse_uuid(access_token.get("sid"))
 
 
 def load_key_credentials(key: str, organization_id: UUID | None) -> Credentials | None:
@@ -60,20 +80,11 @@ def load_credentials(token: str, organization_id: UUID | None) -> Credentials | 
     if session_id is None:
         return None
     if organization_id:
-        with scopes_disabled():
-            members = list(
-                Member.objects.filter(
-                    organization_id=organization_id,
-                    user__sessions=session_id,
-                    status=MemberStatus.ACTIVE,
-                ).select_related("organization", "user")
-            )
-        if members:
-            actors = tuple(
-                Actor(member.organization, member.user_id, Role(member.role), member.contact_id)
-                for member in members
-            )
-            return Credentials(members[0].user_id, session_id, members[0].user.language, actors)
+        parameters = [session_id, organization_id, MemberStatus.ACTIVE.value]
+        rows: list[Any] = list(Organization.objects.raw(MEMBERSHIP_QUERY, parameters))
+        if rows:
+            actors = tuple(Actor(row, row.user_id, Role(row.role), row.contact_id) for row in rows)
+            return Credentials(rows[0].user_id, session_id, rows[0].language, actors)
     user = Session.objects.filter(id=session_id).values_list("user_id", "user__language").first()
     return Credentials(user[0], session_id, user[1]) if user else None
 

@@ -8,11 +8,14 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.normalization import get_digits, get_phone_key
 from onefold.contacts.scoring import compute_score
 from onefold.core.models import Record, RestorableRecord, TenantModel
+from onefold.core.search import PENDING_LIST_KILOBYTES
 from onefold.core.text import fold_text
 
 MAX_TAG_LENGTH = 60
 MAX_TAG_COUNT = 50
 MAX_ADDITIONAL_VALUE_COUNT = 20
+# With sort_name, search_text must fit a B-tree entry of 2,704 bytes.
+MAX_SEARCH_TEXT_BYTES = 1800
 SCORE_COLUMNS = ["score", "score_reasons", "score_expires_at"]
 
 UNDELETED = models.Q(deleted_at=None)
@@ -62,13 +65,26 @@ class Contact(RestorableRecord):
                     condition=UNDELETED,
                     name=f"contact_{column}",
                 )
-                for column in ("sort_name", "score", "updated_at", "created_at")
+                for column in ("score", "updated_at", "created_at")
+            ),
+            # A search for a common term scans this index in order, without reading the table.
+            models.Index(
+                fields=["organization", "sort_name", "id"],
+                include=["search_text"],
+                condition=UNDELETED,
+                name="contact_sort_name",
             ),
             models.Index(fields=["score_expires_at"], name="contact_score_expiry"),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="contact_deleted"),
-            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="contact_search"),
-            GinIndex(fields=["match_keys"], name="contact_match_keys"),
-            GinIndex(fields=["tags"], name="contact_tags"),
+            GinIndex(
+                fields=["search_text"],
+                opclasses=["gin_trgm_ops"],
+                name="contact_search",
+                gin_pending_list_limit=PENDING_LIST_KILOBYTES,
+            ),
+            # An import looks up thousands of keys, and each lookup would read the pending list.
+            GinIndex(fields=["match_keys"], name="contact_match_keys", fastupdate=False),
+            GinIndex(fields=["tags"], name="contact_tags", gin_pending_list_limit=64),
         ]
 
     @property
@@ -85,7 +101,8 @@ class Contact(RestorableRecord):
         self.sort_name = fold_text(self.display_name)[:200]
         words = [full_name, self.company, *self.emails, *map(get_digits, self.phones)]
         # The leading space lets a short search term match the start of the first word.
-        self.search_text = " " + fold_text(" ".join(filter(None, words)))
+        search_text = " " + fold_text(" ".join(filter(None, words)))
+        self.search_text = search_text.encode()[:MAX_SEARCH_TEXT_BYTES].decode(errors="ignore")
         self.match_keys = [*self.emails, *map(get_phone_key, self.phones)]
         self.update_score()
 

@@ -1,7 +1,7 @@
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import Exists, Func, OuterRef, QuerySet, TextField
+from django.db.models import Exists, Func, OuterRef, Q, QuerySet, TextField
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.exceptions import NotFound
@@ -14,6 +14,8 @@ from onefold.core.actors import STAFF_ROLES, TEAM_ROLES
 from onefold.core.models import Event
 from onefold.core.serializers import CountSerializer, Row
 from onefold.core.viewsets import ListViewSet, RecordViewSet, RestorableViewSet
+
+TAG_SAMPLE_SIZE = 100
 
 
 class ContactViewSet(RestorableViewSet[Contact]):
@@ -30,6 +32,9 @@ class ContactViewSet(RestorableViewSet[Contact]):
         "createdAt": "created_at",
     }
     default_ordering = "name"
+
+    def should_select_ids_first(self) -> bool:
+        return bool(self.request.query_params.get("search"))
 
     def create_record(self, values: Row) -> Contact:
         return services.create_contact(self.actor, values)
@@ -71,7 +76,13 @@ class TagViewSet(ListViewSet[Tag]):
             template="ARRAY[%(expressions)s]",
             output_field=ArrayField(TextField()),
         )
-        return Tag.objects.filter(Exists(Contact.objects.filter(tags__contains=names)))
+        # The index returns every contact with a tag, so common tags are looked for in a sample.
+        sample = Contact.objects.order_by("-updated_at").values("id")[:TAG_SAMPLE_SIZE]
+        common_names = Contact.objects.filter(id__in=sample).values(
+            name=Func("tags", function="unnest", output_field=TextField())
+        )
+        is_in_use = Exists(Contact.objects.filter(tags__contains=names))
+        return Tag.objects.filter(Q(name__in=common_names) | is_in_use)
 
 
 class NoteViewSet(RecordViewSet[Note]):

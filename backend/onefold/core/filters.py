@@ -1,19 +1,36 @@
+from functools import lru_cache
 from typing import Any
 
 from django.db import models
 from django_filters import rest_framework as filters
+from django_filters.utils import translate_validation
 from rest_framework.request import Request
 
 
+@lru_cache(maxsize=256)
+def narrow_filterset(filterset_class: Any, names: frozenset[str]) -> Any:
+    """Return a subclass with only the filters in `names`, and the required ones."""
+    subclass: Any = type(filterset_class.__name__, (filterset_class,), {})
+    subclass.base_filters = {
+        name: declared_filter
+        for name, declared_filter in filterset_class.base_filters.items()
+        if name in names or declared_filter.extra["required"]
+    }
+    return subclass
+
+
 class FilterBackend(filters.DjangoFilterBackend):
-    """Builds the view's FilterSet only for a request that names one of its filters."""
+    """Builds only the filters that the request names, since each is copied twice a request."""
 
     def filter_queryset(
         self, request: Request, queryset: models.QuerySet[Any], view: Any
     ) -> models.QuerySet[Any]:
         filterset_class = getattr(view, "filterset_class", None)
-        if filterset_class and not filterset_class.base_filters.keys().isdisjoint(
-            request.query_params
-        ):
-            queryset = super().filter_queryset(request, queryset, view)
-        return queryset
+        names = filterset_class and filterset_class.base_filters.keys() & request.query_params
+        if not names:
+            return queryset
+        filterset_class = narrow_filterset(filterset_class, frozenset(names))
+        filterset = filterset_class(request.query_params, queryset, request=request)
+        if not filterset.is_valid():
+            raise translate_validation(filterset.errors)
+        return filterset.filter_queryset(queryset)  # type: ignore[no-any-return]

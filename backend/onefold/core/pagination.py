@@ -51,14 +51,24 @@ def read_page(
     limit: int = DEFAULT_LIMIT,
     cursor: str = "",
     context: Row | None = None,
+    selects_ids_first: bool = False,
 ) -> Row:
-    """Return {"results", "nextCursor"}. `order_by` names one non-null column, such as -score."""
+    """Return {"results", "nextCursor"}. `order_by` names one non-null column, such as -score.
+
+    With `selects_ids_first`, an index that covers the filter skips rows without reading the table.
+    """
     if cursor:
         queryset = filter_after_cursor(queryset, order_by, cursor)
-    queryset = queryset.order_by(order_by, "-id" if order_by.startswith("-") else "id")
-    keyed_rows = serializer_class.read_keyed_rows(
-        queryset[: limit + 1], order_by.removeprefix("-"), context
-    )
+    ordering = (order_by, "-id" if order_by.startswith("-") else "id")
+    rows = queryset.order_by(*ordering)[: limit + 1]
+    if selects_ids_first:
+        rows = queryset.model.objects.filter(id__in=rows.values("id")).order_by(*ordering)
+    keyed_rows = serializer_class.read_keyed_rows(rows, order_by.removeprefix("-"), context)
+    return build_page(keyed_rows, order_by, limit)
+
+
+def build_page(keyed_rows: list[tuple[Any, Row]], order_by: str, limit: int) -> Row:
+    """Build a page from up to `limit` + 1 rows. The extra row shows that a next page exists."""
     next_cursor = None
     if len(keyed_rows) > limit:
         sort_value, row = keyed_rows[limit - 1]

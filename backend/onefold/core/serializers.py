@@ -1,6 +1,7 @@
 """Base serializers. Declare fields in snake_case: the API shows them in camelCase."""
 
 from collections.abc import Callable
+from copy import deepcopy
 from functools import cache
 from typing import Any, TypeVar
 
@@ -77,6 +78,25 @@ class ColumnSerializer(ModelSerializer[ModelT]):
     Every readable field's source must be a column, a path through foreign keys or an
     annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
     """
+
+    @classmethod
+    @cache
+    def get_field_templates(cls) -> dict[str, AnyField]:
+        return super().get_fields(cls())
+
+    def get_fields(self) -> dict[str, AnyField]:
+        """To validate a body, build only the fields that it sends, requires or defaults."""
+        body = getattr(self, "initial_data", None)
+        if type(body) is not dict:
+            return super().get_fields()
+        fields = {}
+        for name, template in self.get_field_templates().items():
+            is_implied = template.required or template.default is not empty
+            if name in body or (is_implied and not self.partial):
+                # A copy has only the constructor's arguments, and not the camelCase name's source.
+                fields[name] = deepcopy(template)
+                fields[name].source = template.source
+        return fields
 
     @classmethod
     @cache

@@ -50,6 +50,10 @@ class ListViewSet(TenantView, GenericViewSet[TenantModelT]):
     def get_queryset(self) -> models.QuerySet[TenantModelT]:
         return self.model.objects.all()
 
+    def should_select_ids_first(self) -> bool:
+        """See read_page(). Only a view whose rows need no annotation may return True."""
+        return False
+
     def list(self, request: Request, **kwargs: Any) -> Response:
         paginator = KeysetPagination()
         page = read_page(
@@ -59,6 +63,7 @@ class ListViewSet(TenantView, GenericViewSet[TenantModelT]):
             paginator.get_limit(request),
             request.query_params.get("cursor", ""),
             self.get_serializer_context(),
+            self.should_select_ids_first(),
         )
         return Response(page)
 

@@ -1,15 +1,29 @@
 from collections import defaultdict
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Sum
+from django.db.models import Count, QuerySet, Sum
 
-from onefold.core.pagination import read_page
+from onefold.core.pagination import build_page
 from onefold.core.serializers import Row
 from onefold.deals.models import Deal, Pipeline
 from onefold.deals.serializers import DealSerializer
 
 CARDS_PER_STAGE = 20
 COLUMN_ORDER = "-stage_entered_at"
+
+
+def read_first_cards(
+    deals: QuerySet[Deal], stage_ids: list[UUID]
+) -> defaultdict[UUID, list[tuple[Any, Row]]]:
+    """Read each stage's first page, and the row after it, in one query."""
+    ids = deals.order_by(COLUMN_ORDER, "-id").values("id")
+    first, *others = (ids.filter(stage_id=each)[: CARDS_PER_STAGE + 1] for each in stage_ids)
+    cards = Deal.objects.filter(id__in=first.union(*others, all=True)).order_by(COLUMN_ORDER, "-id")
+    cards_by_stage = defaultdict(list)
+    for key, row in DealSerializer.read_keyed_rows(cards, COLUMN_ORDER.removeprefix("-")):
+        cards_by_stage[row["stageId"]].append((key, row))
+    return cards_by_stage
 
 
 def read_board(pipeline: Pipeline, owner_id: UUID | None = None) -> Row:
@@ -23,11 +37,12 @@ def read_board(pipeline: Pipeline, owner_id: UUID | None = None) -> Row:
     ).order_by("stage_id", "currency"):
         counts[stage_id] += count
         totals[stage_id].append({"amount": amount, "currency": currency})
+    stage_rows = list(pipeline.stages.values("id", "name", "order", "probability", "kind"))
+    cards = read_first_cards(deals, [stage["id"] for stage in stage_rows])
     stages = []
-    for stage in pipeline.stages.values("id", "name", "order", "probability", "kind"):
+    for stage in stage_rows:
         stage_id = stage["id"]
-        column = deals.filter(stage_id=stage_id)
-        page = read_page(column, DealSerializer, COLUMN_ORDER, CARDS_PER_STAGE)
+        page = build_page(cards[stage_id], COLUMN_ORDER, CARDS_PER_STAGE)
         stages.append(
             {
                 **stage,

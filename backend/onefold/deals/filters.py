@@ -1,5 +1,6 @@
 from django_filters import rest_framework as filters
 
+from onefold.core.search import SearchFilter
 from onefold.deals.models import DealStatus
 
 
@@ -8,7 +9,7 @@ class PipelineFilters(filters.FilterSet):
 
 
 class DealFilters(filters.FilterSet):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
     pipelineId = filters.UUIDFilter("pipeline_id")
     stageId = filters.UUIDFilter("stage_id")
     contactId = filters.UUIDFilter("contact_id")

@@ -7,6 +7,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.models import UNDELETED, Contact
 from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.money import MoneyField, validate_currency
+from onefold.core.search import create_search_index
 
 
 class DealStatus(models.TextChoices):
@@ -68,4 +69,5 @@ class Deal(RestorableRecord):
                 name="deal_totals",
             ),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="deal_deleted"),
+            create_search_index("title", "deal_search"),
         ]

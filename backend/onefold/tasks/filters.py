@@ -4,6 +4,7 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django_filters import rest_framework as filters
 
+from onefold.core.search import SearchFilter
 from onefold.tasks.models import Task
 
 DUE_GROUPS = ("overdue", "today", "upcoming", "done")
@@ -26,7 +27,7 @@ def get_due_condition(group: str) -> Q:
 
 
 class TaskFilters(filters.FilterSet):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
     due = filters.ChoiceFilter(method="filter_due", choices=[(name, name) for name in DUE_GROUPS])
     dueFrom = filters.IsoDateTimeFilter("due_sort_key", "gte")
     dueBefore = filters.IsoDateTimeFilter("due_sort_key", "lt")

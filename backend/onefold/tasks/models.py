@@ -7,6 +7,7 @@ from django.utils.translation import gettext_lazy as _
 
 from onefold.contacts.models import UNDELETED, Contact
 from onefold.core.models import RestorableRecord
+from onefold.core.search import create_search_index
 from onefold.deals.models import Deal
 
 NO_DUE_DATE = datetime(9000, 1, 1, tzinfo=UTC)
@@ -49,4 +50,5 @@ class Task(RestorableRecord):
                 name="task_updated",
             ),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="task_deleted"),
+            create_search_index("title", "task_search"),
         ]
