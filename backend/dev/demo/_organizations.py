@@ -1,4 +1,4 @@
-"""The demo organizations and users. dev/demoUsers.ts lists the same addresses for the app."""
+"""The demo organizations and users. dev/demoAccounts.json lists the same addresses for the app."""
 
 import os
 from dataclasses import dataclass

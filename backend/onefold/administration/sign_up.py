@@ -1,6 +1,5 @@
 from typing import Any
 
-from babel import Locale
 from django import forms
 from django.conf import settings
 from django.db import transaction
@@ -9,35 +8,21 @@ from django.utils import translation
 from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 from django.views.decorators.http import require_http_methods
-from phonenumbers import SUPPORTED_REGIONS
 from rest_framework.exceptions import APIException
 
 from onefold.accounts.magic_links import send_magic_link
 from onefold.administration.organizations import create_organization
 from onefold.core.pages import render_message, render_page
 from onefold.core.rate_limits import get_client_address
-from onefold.core.regions import get_time_zone_names
-from onefold.core.text import fold_text
-
-
-def list_country_choices() -> list[tuple[str, str]]:
-    names = Locale.parse(translation.to_locale(translation.get_language() or "en")).territories
-    choices = [(code, names.get(code, code)) for code in SUPPORTED_REGIONS]
-    return sorted(choices, key=lambda choice: fold_text(choice[1]))
-
-
-def list_time_zone_choices() -> list[tuple[str, str]]:
-    return [(name, name.replace("_", " ")) for name in sorted(get_time_zone_names())]
+from onefold.core.regions import list_countries, list_time_zones
 
 
 class SignUpForm(forms.Form):
     name = forms.CharField(label=_("Business name"), max_length=120)
     owner_name = forms.CharField(label=_("Your name"), max_length=120)
     owner_email = forms.EmailField(label=_("Your email"), max_length=254)
-    country = forms.ChoiceField(label=_("Country"), choices=list_country_choices, initial="US")
-    time_zone = forms.ChoiceField(
-        label=_("Time zone"), choices=list_time_zone_choices, initial="UTC"
-    )
+    country = forms.ChoiceField(label=_("Country"), choices=list_countries, initial="US")
+    time_zone = forms.ChoiceField(label=_("Time zone"), choices=list_time_zones, initial="UTC")
 
 
 @transaction.atomic

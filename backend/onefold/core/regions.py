@@ -1,10 +1,14 @@
 from functools import cache
 from zoneinfo import available_timezones
 
+from babel import Locale
 from babel.numbers import get_territory_currencies
 from django.core.exceptions import ValidationError
+from django.utils import translation
 from django.utils.translation import gettext as _
 from phonenumbers import SUPPORTED_REGIONS
+
+from onefold.core.text import fold_text
 
 get_time_zone_names = cache(available_timezones)
 
@@ -21,3 +25,24 @@ def validate_time_zone(name: str) -> None:
 
 def get_country_currency(country: str) -> str:
     return next(iter(get_territory_currencies(country)), "USD")
+
+
+def get_active_locale() -> Locale:
+    return Locale.parse(translation.to_locale(translation.get_language() or "en"))
+
+
+def list_countries() -> list[tuple[str, str]]:
+    names = get_active_locale().territories
+    choices = [(code, names.get(code, code)) for code in SUPPORTED_REGIONS]
+    return sorted(choices, key=lambda choice: fold_text(choice[1]))
+
+
+def list_currencies() -> list[tuple[str, str]]:
+    names = get_active_locale().currencies
+    codes = {code for country in SUPPORTED_REGIONS for code in get_territory_currencies(country)}
+    return [(code, names.get(code, code)) for code in sorted(codes)]
+
+
+def list_time_zones() -> list[tuple[str, str]]:
+    names = [name for name in get_time_zone_names() if "/" in name and not name.startswith("Etc/")]
+    return [(name, name.replace("_", " ")) for name in ["UTC", *sorted(names)]]

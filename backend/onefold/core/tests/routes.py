@@ -1,3 +1,7 @@
-from tests.route_table import PUBLIC, Route
+from tests.route_table import PUBLIC, SIGNED_IN, Route
 
-ROUTES = [Route("GET", "/health", PUBLIC), Route("GET", "/ready", PUBLIC)]
+ROUTES = [
+    Route("GET", "/health", PUBLIC),
+    Route("GET", "/ready", PUBLIC),
+    Route("GET", "/regions", SIGNED_IN),
+]
