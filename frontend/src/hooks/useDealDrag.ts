@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../contexts/ServicesContext';
+import type { Deal, Stage } from '../services/generated/api';
+import { useMoveDeal } from './useMoveDeal';
+
+export const DROP_BAR_HEIGHT = 84;
+const EDGE_WIDTH = 44;
+const EDGE_SCROLL_INTERVAL_MS = 650;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface DragHandlers {
+  /** `grip` is the finger's offset within the card, and `point` its position in the window. */
+  onLift(deal: Deal, point: Point, grip: Point): void;
+  onMove(point: Point): void;
+  /** Without `point`, the gesture was cancelled. */
+  onDrop(deal: Deal, point?: Point): void;
+}
+
+interface BoardGeometry {
+  stages: Stage[];
+  getStageAt(x: number): Stage | undefined;
+  scrollByColumns(columnCount: number): void;
+}
+
+/** Tracks a lifted card: its position, the stage under the finger, and scrolling at the edges. */
+export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeometry) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { haptics } = useServices();
+  const moveDeal = useMoveDeal();
+  const [lifted, setLifted] = useState<{ deal: Deal; grip: Point }>();
+  const [targetId, setTargetId] = useState<string>();
+  const [edgeDirection, setEdgeDirection] = useState(0);
+  const position = useSharedValue<Point>({ x: 0, y: 0 });
+  const scrollColumns = useRef(scrollByColumns);
+
+  useEffect(() => {
+    scrollColumns.current = scrollByColumns;
+  });
+  useEffect(() => {
+    if (edgeDirection === 0) return undefined;
+    const timer = setInterval(() => scrollColumns.current(edgeDirection), EDGE_SCROLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [edgeDirection]);
+
+  const isOverDropBar = ({ y }: Point) => y > height - insets.bottom - DROP_BAR_HEIGHT;
+
+  function findTarget(point: Point): Stage | undefined {
+    if (!isOverDropBar(point)) return getStageAt(point.x);
+    return stages.find(({ kind }) => kind === (point.x < width / 2 ? 'lost' : 'won'));
+  }
+
+  const handlers: DragHandlers = {
+    onLift(deal, point, grip) {
+      position.set(point);
+      setLifted({ deal, grip });
+      haptics.playImpact();
+    },
+    onMove(point) {
+      position.set(point);
+      setTargetId(findTarget(point)?.id);
+      const direction = Number(point.x > width - EDGE_WIDTH) - Number(point.x < EDGE_WIDTH);
+      setEdgeDirection(isOverDropBar(point) ? 0 : direction);
+    },
+    onDrop(deal, point) {
+      const stage = point && findTarget(point);
+      setLifted(undefined);
+      setTargetId(undefined);
+      setEdgeDirection(0);
+      if (stage) void moveDeal(deal, stage);
+    },
+  };
+
+  return {
+    lifted,
+    position,
+    handlers,
+    target: stages.find(({ id }) => id === targetId),
+    /** Finds the target again after the board has scrolled under a resting finger. */
+    updateTarget: () => lifted && setTargetId(findTarget(position.get())?.id),
+  };
+}

@@ -1,0 +1,42 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import type { AxiosInstance } from 'axios';
+
+import { type ApiError, toApiError } from './apiError';
+
+interface ApiRequest {
+  url: string;
+  method?: string;
+  body?: unknown;
+  params?: object;
+}
+
+export interface ResponseMeta {
+  /** When the request started. A write confirmed after this may be missing from the response. */
+  requestedAt: number;
+}
+
+export interface ThunkExtra {
+  client: AxiosInstance;
+}
+
+const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError, object, ResponseMeta> = async (
+  { url, method, body, params },
+  { extra, signal },
+) => {
+  const meta = { requestedAt: Date.now() };
+  try {
+    const { client } = extra as ThunkExtra;
+    const response = await client.request({ url, method, params, signal, data: body });
+    return { data: response.data, meta };
+  } catch (error) {
+    return { error: toApiError(error), meta };
+  }
+};
+
+/** generated/api.ts adds the endpoints. Each one's tag is the first segment of its path. */
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  tagTypes: ['timeline'] as string[],
+  refetchOnMountOrArgChange: 30,
+  endpoints: () => ({}),
+});

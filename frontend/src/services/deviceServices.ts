@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as Device from 'expo-device';
+import * as Haptics from 'expo-haptics';
+import * as Linking from 'expo-linking';
+import * as SecureStore from 'expo-secure-store';
+
+import { createSubscriptionService } from './subscription';
+import type { Services } from './types';
+
+const TOKEN_KEY = 'session-token';
+
+export const deviceServices: Services = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+  deviceName: Device.modelName ?? '',
+  tokenStorage: {
+    getToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+    setToken: (token) =>
+      token ? SecureStore.setItemAsync(TOKEN_KEY, token) : SecureStore.deleteItemAsync(TOKEN_KEY),
+  },
+  network: {
+    subscribe(listener) {
+      // The reachability probe would call a third party, and a server on a LAN needs no internet.
+      NetInfo.configure({ reachabilityShouldRun: () => false });
+      return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+    },
+  },
+  haptics: {
+    playImpact: () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+    playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  },
+  createSocket: (url) => new WebSocket(url),
+  createSubscriptionService,
+  openUrl: Linking.openURL,
+  openSystemSettings: Linking.openSettings,
+};

@@ -1,0 +1,45 @@
+import { type AxiosAdapter, type AxiosInstance, create, isCancel } from 'axios';
+
+import { i18n } from '../i18n';
+import { getDeviceTimeZone } from '../utils/dates';
+import { type ApiError, createApiError, toApiError } from './apiError';
+
+const TIMEOUT_MS = 15_000;
+
+interface HttpClientOptions {
+  serverUrl: string;
+  adapter?: AxiosAdapter;
+  organizationId?: string;
+  getToken?(): string | null;
+  /** Called after every request, with its error if it failed. */
+  onSettled?(error?: ApiError): void;
+}
+
+/** Creates an axios client whose requests reject with an ApiError. */
+export function createHttpClient(options: HttpClientOptions): AxiosInstance {
+  const { serverUrl, adapter, organizationId, getToken, onSettled } = options;
+  const client = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, adapter });
+  client.interceptors.request.use((config) => {
+    const token = getToken?.();
+    config.headers.set({
+      'Accept-Language': i18n.language,
+      'X-Time-Zone': getDeviceTimeZone() ?? null,
+      'X-Organization-Id': organizationId ?? null,
+      Authorization: token ? `Bearer ${token}` : null,
+    });
+    return config;
+  });
+  client.interceptors.response.use(
+    (response) => {
+      onSettled?.();
+      return response;
+    },
+    (cause: unknown) => {
+      if (isCancel(cause)) return Promise.reject(createApiError('canceled', ''));
+      const error = toApiError(cause);
+      onSettled?.(error);
+      return Promise.reject(error);
+    },
+  );
+  return client;
+}

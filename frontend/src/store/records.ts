@@ -1,0 +1,61 @@
+/** The newest server copy of every record that the app has seen, by resource and id. */
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+
+import { editConfirmed } from './queue';
+import type { BaseRecord } from './resource';
+
+const MAX_WRITE_COUNT = 500;
+
+export interface RecordTable<Item = BaseRecord> {
+  byId: Record<string, Item>;
+  /** When the server confirmed this phone's last write to each recently written record. */
+  writtenAt: Record<string, number>;
+}
+
+export type RecordsState = Record<string, RecordTable>;
+
+export const EMPTY_TABLE: RecordTable<never> = { byId: {}, writtenAt: {} };
+
+interface ReceivedRecords {
+  name: string;
+  records: BaseRecord[];
+  /** Cached records that the response shows to be gone. */
+  removedIds?: string[];
+  requestedAt: number;
+}
+
+export const recordsSlice = createSlice({
+  name: 'records',
+  initialState: {} as RecordsState,
+  reducers: {
+    recordsReceived(state, { payload }: PayloadAction<ReceivedRecords>) {
+      const stored: RecordTable = original(state)?.[payload.name] ?? EMPTY_TABLE;
+      const table = (state[payload.name] ??= { byId: {}, writtenAt: {} });
+      const isCurrent = (id: string) => (stored.writtenAt[id] ?? 0) <= payload.requestedAt;
+      for (const record of payload.records) {
+        const known = stored.byId[record.id];
+        const isOlder = known && Date.parse(record.updatedAt) < Date.parse(known.updatedAt);
+        if (isCurrent(record.id) && !isOlder && !isEqual(known, record)) {
+          table.byId[record.id] = record;
+        }
+      }
+      payload.removedIds?.filter(isCurrent).forEach((id) => delete table.byId[id]);
+    },
+  },
+  extraReducers(builder) {
+    builder.addCase(editConfirmed, (state, { payload: { edit, record, confirmedAt } }) => {
+      const table = (state[edit.resourceName] ??= { byId: {}, writtenAt: {} });
+      const { id } = edit.record;
+      if (record) table.byId[id] = record;
+      else delete table.byId[id];
+      // Deleting first moves the id to the end, so the first key is always the oldest write.
+      delete table.writtenAt[id];
+      table.writtenAt[id] = confirmedAt;
+      const writtenIds = Object.keys(table.writtenAt);
+      writtenIds.slice(0, -MAX_WRITE_COUNT).forEach((oldId) => delete table.writtenAt[oldId]);
+    });
+  },
+});
+
+export const { recordsReceived } = recordsSlice.actions;

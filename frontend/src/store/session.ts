@@ -1,0 +1,177 @@
+/** Who is signed in, on which server, in which organization, with which preferences. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { applyLanguage, getDeviceLanguage, type Language } from '../i18n';
+import { toApiError } from '../services/apiError';
+import type {
+  GoogleProofRequest,
+  MagicLinkProofRequest,
+  Membership,
+  MembershipList,
+  PatchedUserRequest,
+  SessionToken,
+  User,
+} from '../services/generated/api';
+import { createHttpClient } from '../services/httpClient';
+import type { Services } from '../services/types';
+import { listQueueKeys } from './queueStorage';
+import { getUserPrefix, SESSION_KEY } from './storageKeys';
+
+const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+/** A stored format, except `token`, which only the secure token storage holds. */
+export interface SessionState {
+  serverUrl: string;
+  token: string | null;
+  tokenIssuedAt: number;
+  user: User | null;
+  /** Null until the first response after sign-in. */
+  memberships: Membership[] | null;
+  activeMembershipId: string | null;
+  language: Language;
+  /** Whether the server has yet to hear of a language chosen on this phone. */
+  hasUnsavedLanguage: boolean;
+  theme: ThemePreference;
+}
+
+const SIGNED_OUT = { token: null, user: null, memberships: null, activeMembershipId: null };
+
+export type Session = Awaited<ReturnType<typeof loadSession>>;
+
+async function loadState(services: Services): Promise<SessionState> {
+  const [text, token] = await Promise.all([
+    AsyncStorage.getItem(SESSION_KEY),
+    services.tokenStorage.getToken(),
+  ]);
+  const stored = JSON.parse(text ?? '{}') as Partial<SessionState>;
+  return {
+    ...SIGNED_OUT,
+    serverUrl: services.defaultServerUrl,
+    tokenIssuedAt: 0,
+    language: getDeviceLanguage(),
+    hasUnsavedLanguage: false,
+    theme: 'system',
+    ...stored,
+    // The iOS keychain outlives an uninstall, so a token can be left without its user.
+    token: stored.user ? token : null,
+  };
+}
+
+function chooseMembership(memberships: Membership[], state: SessionState): Membership | undefined {
+  return (
+    memberships.find(({ id }) => id === state.activeMembershipId) ??
+    memberships.find(({ organization }) => organization.id === state.user?.lastOrgId) ??
+    (memberships.length === 1 ? memberships[0] : undefined)
+  );
+}
+
+export async function loadSession(services: Services) {
+  const slice = createSlice({
+    name: 'session',
+    initialState: await loadState(services),
+    reducers: {
+      changed: (state, action: PayloadAction<Partial<SessionState>>) => ({
+        ...state,
+        ...action.payload,
+      }),
+    },
+  });
+  const { dispatch, getState, subscribe } = configureStore({ reducer: slice.reducer });
+  applyLanguage(getState().language);
+
+  async function saveChanges(changes: Partial<SessionState>): Promise<void> {
+    if (changes.language && changes.language !== getState().language) {
+      applyLanguage(changes.language);
+    }
+    dispatch(slice.actions.changed(changes));
+    if (changes.token !== undefined) await services.tokenStorage.setToken(changes.token);
+    await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ ...getState(), token: undefined }));
+  }
+
+  function createClient(serverUrl = getState().serverUrl, token = getState().token) {
+    return createHttpClient({ serverUrl, adapter: services.httpAdapter, getToken: () => token });
+  }
+
+  /** Returns to Sign-in and keeps the queue, which resumes when the same user is back. */
+  const expire = () => saveChanges({ token: null });
+
+  /** Reloads the user and their memberships, and renews a token that is over a day old. */
+  async function refreshAccount(): Promise<void> {
+    const { token, tokenIssuedAt, language, hasUnsavedLanguage } = getState();
+    const client = createClient();
+    const isCurrent = () => getState().token === token;
+    try {
+      const isRenewalDue = Date.now() - tokenIssuedAt > RENEWAL_INTERVAL_MS;
+      const [{ data: user }, { data: list }, renewal] = await Promise.all([
+        hasUnsavedLanguage ? client.patch<User>('/me', { language }) : client.get<User>('/me'),
+        client.get<MembershipList>('/me/memberships'),
+        isRenewalDue ? client.post<SessionToken>('/auth/renew') : undefined,
+      ]);
+      if (!isCurrent()) return;
+      await saveChanges({
+        user,
+        memberships: list.results,
+        activeMembershipId: chooseMembership(list.results, { ...getState(), user })?.id ?? null,
+        ...(getState().language === language && { language: user.language }),
+        hasUnsavedLanguage: getState().language !== language,
+        ...(renewal && { token: renewal.data.token, tokenIssuedAt: Date.now() }),
+      });
+    } catch (error) {
+      if (toApiError(error).status !== 401) throw error;
+      if (isCurrent()) await expire();
+    }
+  }
+
+  async function signIn(serverUrl: string, proof: MagicLinkProofRequest | GoogleProofRequest) {
+    const path = 'idToken' in proof ? '/auth/google' : '/auth/magic/verify';
+    const body = { ...proof, deviceName: services.deviceName };
+    const { data } = await createClient(serverUrl, null).post<SessionToken>(path, body);
+    // A user who has never opened an organization takes this phone's language.
+    const hasUnsavedLanguage = getState().hasUnsavedLanguage || !data.user.lastOrgId;
+    const tokenIssuedAt = Date.now();
+    await saveChanges({ ...SIGNED_OUT, ...data, serverUrl, tokenIssuedAt, hasUnsavedLanguage });
+  }
+
+  async function updateUser(values: PatchedUserRequest): Promise<void> {
+    const { token } = getState();
+    const { data: user } = await createClient().patch<User>('/me', values);
+    if (getState().token === token) await saveChanges({ user });
+  }
+
+  function getStoragePrefix(): string {
+    return getUserPrefix(getState().serverUrl, getState().user?.id ?? '');
+  }
+
+  /** Ends the session and removes the user's data from the phone, even without a connection. */
+  async function signOut(): Promise<void> {
+    const prefix = getStoragePrefix();
+    createClient()
+      .post('/auth/logout')
+      .catch(() => undefined);
+    await saveChanges(SIGNED_OUT);
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+  }
+
+  return {
+    getState,
+    subscribe,
+    createClient,
+    signIn,
+    signOut,
+    expire,
+    refreshAccount,
+    updateUser,
+    countUnsentEdits: async () => (await listQueueKeys(getStoragePrefix())).length,
+    selectMembership: (id: string) => saveChanges({ activeMembershipId: id }),
+    setTheme: (theme: ThemePreference) => saveChanges({ theme }),
+    async setLanguage(language: Language): Promise<void> {
+      await saveChanges({ language, hasUnsavedLanguage: true });
+      // Offline, the next refresh sends it.
+      if (getState().token) await refreshAccount().catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { getCalendars } from 'expo-localization';
+import moment, { type MomentInput } from 'moment';
+
+import { i18n } from '../i18n';
+
+/** The format of a date without a time. It is parsed as local, so it never shifts by a day. */
+export const DATE_FORMAT = 'YYYY-MM-DD';
+export const TIME_FORMAT = 'HH:mm';
+
+export function getDeviceTimeZone(): string | undefined {
+  return getCalendars()[0].timeZone ?? undefined;
+}
+
+/** Counts calendar days from today: -1 is yesterday. */
+export function getDayOffset(value: MomentInput): number {
+  return moment(value).startOf('day').diff(moment().startOf('day'), 'days');
+}
+
+/** Jan 14, with the year unless it is this one. */
+export function formatDate(value: MomentInput): string {
+  const date = moment(value);
+  return date.format(date.isSame(moment(), 'year') ? i18n.t('common.monthDayFormat') : 'll');
+}
+
+export function formatTime(value: MomentInput): string {
+  return moment(value).format('LT');
+}
+
+/** Yesterday, Today, Tomorrow or the date. */
+export function formatDay(value: MomentInput): string {
+  const key = (['yesterday', 'today', 'tomorrow'] as const)[getDayOffset(value) + 1];
+  return key ? i18n.t(`common.${key}`) : formatDate(value);
+}
+
+export function formatDateTime(value: MomentInput): string {
+  return `${formatDay(value)}, ${formatTime(value)}`;
+}
+
+/** A short stamp for a past instant: the time today, the weekday this week, else the date. */
+export function formatTimestamp(value: MomentInput): string {
+  const dayOffset = getDayOffset(value);
+  if (dayOffset === 0) return formatTime(value);
+  return dayOffset < 0 && dayOffset > -7 ? moment(value).format('ddd') : formatDate(value);
+}
