@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+
+import { usePalette } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected?: boolean;
+  /** Replaces the check mark of a selected chip. */
+  icon?: IconName;
+  trailingIcon?: IconName;
+  accessibilityLabel?: string;
+  onPress(): void;
+}
+
+export function Chip(props: ChipProps) {
+  const { label, isSelected, icon = isSelected ? 'check' : undefined, trailingIcon } = props;
+  const palette = usePalette();
+  const color = isSelected ? 'info' : 'secondary';
+  const colors = isSelected
+    ? { backgroundColor: palette.selected, borderColor: palette.selected }
+    : { backgroundColor: palette.surface, borderColor: palette.chipOutline };
+  return (
+    <Touchable
+      aria-label={props.accessibilityLabel ?? label}
+      aria-selected={isSelected}
+      hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
+      style={[styles.chip, colors]}
+      onPress={() => props.onPress()}
+    >
+      {icon && <Icon name={icon} color={color} size={16} />}
+      <Text variant="action" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={color} size={16} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 32,
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.chip,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../../styles/tokens';
+import { Chip } from './Chip';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipRowProps<Value> {
+  options: Choice<Value>[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+  /** Further chips, after the options. */
+  children?: ReactNode;
+}
+
+/** A scrolling row of filter chips. It goes above a list, from edge to edge. */
+export function ChipRow<Value extends string>(props: ChipRowProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {props.options.map(({ value, label }) => (
+        <Chip
+          key={value}
+          label={label}
+          isSelected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+      {props.children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin lets the chips' touch area overlap the list's top padding.
+  row: { flexGrow: 0, flexShrink: 0, marginBottom: -spacing.sm, zIndex: 1 },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});

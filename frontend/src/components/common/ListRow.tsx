@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ContentColor } from '../../styles/colors';
+import { spacing } from '../../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ContentColor;
+  /** The most lines of the title. 0 shows them all. */
+  titleLines?: number;
+  /** A string, or an element such as a SyncStatus. */
+  subtitle?: ReactNode;
+  subtitleLines?: number;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls beside the row's own press area, such as a checkbox or a menu button. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, titleColor, titleLines = 1, subtitle, subtitleLines = 1, icon, onPress } = props;
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={titleColor} /> : props.leading}
+      <View style={styles.text}>
+        <Text color={titleColor} numberOfLines={titleLines || undefined}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && (
+              <Text variant="secondary" numberOfLines={subtitleLines || undefined}>
+                {subtitle}
+              </Text>
+            )
+          : subtitle}
+      </View>
+      {props.trailing}
+      {props.isSelected && <Icon name="check" color="primary" />}
+      {props.hasChevron && <Icon name="chevron-right" />}
+    </>
+  );
+  const style = [
+    styles.content,
+    Boolean(props.leadingControl) && styles.afterControl,
+    Boolean(props.trailingControl) && styles.beforeControl,
+  ];
+  return (
+    <View style={styles.row}>
+      {props.leadingControl && <View style={styles.control}>{props.leadingControl}</View>}
+      {onPress ? (
+        <Touchable
+          aria-selected={props.isSelected}
+          style={style}
+          onPress={() => onPress()}
+          onLongPress={props.onLongPress}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {props.trailingControl && <View style={styles.control}>{props.trailingControl}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  afterControl: { paddingStart: 0 },
+  beforeControl: { paddingEnd: 0 },
+  control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  text: { flex: 1, gap: 1 },
+});

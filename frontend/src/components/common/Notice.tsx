@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { radius, spacing, type Tone } from '../../styles/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+  /** Spans the screen with square corners. */
+  isBanner?: boolean;
+}
+
+export function Notice({ message, tone = 'info', icon, action, isBanner }: NoticeProps) {
+  const backgroundColor = usePalette().tones[tone].fill;
+  const defaultIcon = tone === 'error' ? 'alert-circle-outline' : 'information-outline';
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }, !isBanner && styles.rounded]}
+    >
+      <Icon name={icon ?? defaultIcon} color={tone} size={20} />
+      <Text variant="action" color={tone} style={[layout.fill, styles.message]}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable hitSlop={14} onPress={() => action.onPress()}>
+          <Text variant="action" color={tone}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  rounded: { borderRadius: radius.field },
+  message: { fontWeight: '400' },
+});

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Modal from 'react-native-modal';
+import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { MOTION_DURATION_MS } from '../../styles/tokens';
+
+interface OverlayProps {
+  isVisible: boolean;
+  motion: 'slide' | 'fade';
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+  onClose(): void;
+}
+
+/** A modal in a portal. It opens no native window, since iOS cannot open one as another closes. */
+export function Overlay({ isVisible, motion, style, children, onClose }: OverlayProps) {
+  const palette = usePalette();
+  const duration = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <View aria-modal={isVisible} pointerEvents={isVisible ? 'auto' : 'none'} style={layout.fill}>
+        <Modal
+          isVisible={isVisible}
+          coverScreen={false}
+          backdropColor={palette.scrim}
+          backdropOpacity={0.5}
+          animationIn={motion === 'slide' ? 'slideInUp' : 'fadeIn'}
+          animationOut={motion === 'slide' ? 'slideOutDown' : 'fadeOut'}
+          animationInTiming={duration}
+          animationOutTiming={duration}
+          backdropTransitionInTiming={duration}
+          backdropTransitionOutTiming={duration}
+          style={style}
+          onBackdropPress={onClose}
+          onBackButtonPress={onClose}
+          onModalHide={() => setIsMounted(false)}
+        >
+          {children}
+        </Modal>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { usePalette } from '../../styles/theme';
+import { radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  value: string;
+  placeholder: string;
+  /** For a surface such as a sheet, where the field needs a darker fill. */
+  isOnSurface?: boolean;
+  autoFocus?: boolean;
+  onChange(value: string): void;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { value, placeholder, isOnSurface, autoFocus, onChange } = props;
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const backgroundColor = isOnSurface ? palette.tones.neutral.fill : palette.surface;
+  return (
+    <View style={[styles.field, { backgroundColor }]}>
+      <Icon name="magnify" color="primary" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        value={value}
+        placeholder={placeholder}
+        placeholderTextColor={palette.secondaryText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        maxLength={200}
+        returnKeyType="search"
+        style={[styles.input, { color: palette.text }]}
+        onChangeText={onChange}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+    borderRadius: radius.full,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    fontSize: typography.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SectionProps {
+  title: string;
+  action?: { label: string; onPress(): void };
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {action && (
+          <Touchable hitSlop={14} onPress={() => action.onPress()}>
+            <Text variant="action" color="primary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, marginTop: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch as PaperSwitch } from 'react-native-paper';
+
+import { spacing, TOUCH_TARGET } from '../../styles/tokens';
+
+interface SwitchProps {
+  label: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+export function Switch({ label, value, disabled, onChange }: SwitchProps) {
+  return (
+    <View style={styles.frame}>
+      <PaperSwitch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,58 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { usePalette } from '../../styles/theme';
+import { spacing, TOUCH_TARGET } from '../../styles/tokens';
+import type { Choice } from './ChipRow';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TabStripProps<Value> {
+  options: Choice<Value>[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+/** Underlined tabs within a screen. They share the width, and scroll when they do not fit. */
+export function TabStrip<Value extends string>({ options, value, onChange }: TabStripProps<Value>) {
+  const palette = usePalette();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.strip, { borderBottomColor: palette.divider }]}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isActive = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isActive}
+            style={[styles.tab, isActive && { borderBottomColor: palette.primary }]}
+            onPress={() => onChange(option.value)}
+          >
+            <Text variant="action" color={isActive ? 'primary' : 'secondary'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1 },
+  content: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+});

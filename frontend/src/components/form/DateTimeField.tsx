@@ -1,0 +1,55 @@
+import moment from 'moment';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../styles/layout';
+import { DATE_FORMAT, TIME_FORMAT } from '../../utils/dates';
+import { DateInput } from './DateInput';
+import { FieldMessage } from './FieldMessage';
+import { TimeInput } from './TimeInput';
+import type { FieldProps } from './types';
+
+const DEFAULT_TIME = '09:00';
+
+interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  isClearable?: boolean;
+}
+
+/** The value is an ISO instant, or null. It is shown and picked in the phone's time zone. */
+export function DateTimeField<Values extends FieldValues>(props: DateTimeFieldProps<Values>) {
+  const { control, name, label, help, isClearable } = props;
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const date = field.value ? moment(field.value).format(DATE_FORMAT) : null;
+  const time = field.value ? moment(field.value).format(TIME_FORMAT) : null;
+  const setInstant = (newDate: string | null, newTime: string | null) => {
+    const text = `${newDate ?? moment().format(DATE_FORMAT)}T${newTime ?? DEFAULT_TIME}`;
+    field.onChange(moment(text).toISOString());
+  };
+  return (
+    <View>
+      <View style={layout.columns}>
+        <DateInput
+          label={label}
+          value={date}
+          style={styles.date}
+          onChange={(value) => setInstant(value, time)}
+          onClear={isClearable && (() => field.onChange(null))}
+        />
+        <TimeInput
+          label={t('common.time')}
+          value={time}
+          style={styles.time}
+          onChange={(value) => setInstant(date, value)}
+        />
+      </View>
+      <FieldMessage error={fieldState.error?.message} help={help} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flex: 4 },
+  time: { flex: 3 },
+});

@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+
+import { useRecord } from '../../hooks/useRecord';
+import type { BaseRecord, Resource } from '../../store/resource';
+import { QueryScreen } from '../common/QueryScreen';
+
+interface RecordFormLoaderProps<Item extends BaseRecord, Params, Body> {
+  resource: Resource<Item, Params, Body>;
+  /** The record to edit. Without it, the form creates one. */
+  id: string | undefined;
+  title: string;
+  children(record: Item | undefined): ReactNode;
+}
+
+/** Loads the record for a form, and keeps the form open if the record is deleted meanwhile. */
+export function RecordFormLoader<Item extends BaseRecord, Params, Body>(
+  props: RecordFormLoaderProps<Item, Params, Body>,
+) {
+  const query = useRecord(props.resource, props.id);
+  const [record, setRecord] = useState(query.data);
+  if (!record && query.data) setRecord(query.data);
+  if (!props.id) return props.children(undefined);
+  return (
+    <QueryScreen query={{ ...query, data: record }} title={props.title}>
+      {props.children}
+    </QueryScreen>
+  );
+}
