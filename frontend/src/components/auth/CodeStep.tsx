@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useSession } from '../../contexts/SessionContext';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { i18n } from '../../i18n';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { TextField } from '../form/TextField';
+import { AuthLayout } from './AuthLayout';
+import type { LinkRequest } from './EmailStep';
+
+const schema = z.object({
+  code: z.string().regex(/^\s*(\d\s*){6}$/, { error: () => i18n.t('auth.invalidCode') }),
+});
+
+interface CodeStepProps {
+  request: LinkRequest;
+  onBack(): void;
+}
+
+export function CodeStep({ request: { email, serverUrl }, onBack }: CodeStepProps) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { code: '' } });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
+  const { runAction, isRunning } = useOnlineAction();
+  const signIn = () => submitForm(({ code }) => session.signIn(serverUrl, { email, code }));
+  const sendLink = () => session.createClient(serverUrl, null).post('/auth/magic', { email });
+  return (
+    <AuthLayout title={t('auth.checkEmail')} message={t('auth.linkSent', { email })}>
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <TextField
+        control={form.control}
+        name="code"
+        kind="integer"
+        autoComplete="one-time-code"
+        label={t('auth.code')}
+        onSubmitEditing={signIn}
+      />
+      <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={signIn} />
+      <Button
+        variant="outlined"
+        label={t('auth.resend')}
+        isLoading={isRunning}
+        onPress={() => void runAction(sendLink, t('auth.resent'))}
+      />
+      <Button variant="text" label={t('auth.otherEmail')} onPress={onBack} />
+    </AuthLayout>
+  );
+}

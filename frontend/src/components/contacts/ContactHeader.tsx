@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useMembers } from '../../hooks/useMembers';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useAppNavigation } from '../../navigation/routes';
+import type { Contact } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { getCallUrl, getEmailUrl, getTextUrl } from '../../utils/links';
+import { joinDetails } from '../../utils/text';
+import { Avatar } from '../common/Avatar';
+import { HeaderAction } from '../common/HeaderAction';
+import { Text } from '../common/Text';
+
+export function ContactHeader({ contact }: { contact: Contact }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openUrl = useOpenUrl();
+  const { id: contactId, displayName, company, phone, email } = contact;
+  const ownerName = useMembers().getName(contact.ownerId).split(' ')[0];
+  const subtitle = joinDetails(
+    company !== displayName && company,
+    ownerName && t('contacts.ownedBy', { name: ownerName }),
+  );
+  return (
+    <View style={styles.header}>
+      <View style={styles.identity}>
+        <Avatar name={displayName} size={60} />
+        <View style={layout.fill}>
+          <Text variant="title" color="onAppBar" role="heading" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text variant="secondary" color="onAppBarSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+      </View>
+      <View style={layout.row}>
+        <HeaderAction
+          icon="phone"
+          label={t('contacts.call')}
+          disabled={!phone}
+          onPress={() => openUrl(getCallUrl(phone))}
+        />
+        <HeaderAction
+          icon="message-text"
+          label={t('contacts.text')}
+          disabled={!phone}
+          onPress={() => openUrl(getTextUrl(phone))}
+        />
+        <HeaderAction
+          icon="email"
+          label={t('contacts.email')}
+          disabled={!email}
+          onPress={() => openUrl(getEmailUrl(email))}
+        />
+        <HeaderAction
+          icon="note-edit"
+          label={t('contacts.note')}
+          onPress={() => navigation.navigate('NoteForm', { contactId })}
+        />
+        <HeaderAction
+          icon="checkbox-marked-circle-plus-outline"
+          label={t('tasks.task')}
+          onPress={() => navigation.navigate('TaskForm', { contactId })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, marginTop: -spacing.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+});

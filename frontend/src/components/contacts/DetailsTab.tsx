@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ContactTabProps } from '../../features/types';
+import { useMembers } from '../../hooks/useMembers';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { formatDate } from '../../utils/dates';
+import { getCallUrl, getDirectionsUrl, getEmailUrl, getWebUrl } from '../../utils/links';
+import { formatPhone } from '../../utils/text';
+import { Card } from '../common/Card';
+import { DetailRow } from '../common/DetailRow';
+import { Icon, type IconName } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
+import { ScrollContent } from '../common/ScrollContent';
+
+export default function DetailsTab({ contact, header }: ContactTabProps) {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const { getName } = useMembers();
+  const { address, website, source } = contact;
+
+  const renderDetail = (icon: IconName, label: string, value: string, url?: string) =>
+    value !== '' && (
+      <DetailRow
+        key={label + value}
+        {...{ icon, label, value }}
+        trailing={url && <Icon name="arrow-top-right" color="primary" size={20} />}
+        onPress={url ? () => openUrl(url) : undefined}
+      />
+    );
+  const renderConsent = (title: string, isSubscribed: boolean) => (
+    <ListRow
+      title={title}
+      trailing={
+        <Pill
+          tone={isSubscribed ? 'success' : 'neutral'}
+          label={t(isSubscribed ? 'contacts.subscribed' : 'contacts.unsubscribed')}
+        />
+      }
+    />
+  );
+  const sources: Record<string, string> = t('contacts.sources', { returnObjects: true });
+
+  return (
+    <ScrollContent>
+      {header}
+      <Card>
+        {[contact.phone, ...contact.additionalPhones].map((phone) =>
+          renderDetail(
+            'phone-outline',
+            t('contacts.fields.phone'),
+            formatPhone(phone),
+            getCallUrl(phone),
+          ),
+        )}
+        {[contact.email, ...contact.additionalEmails].map((email) =>
+          renderDetail('email-outline', t('contacts.fields.email'), email, getEmailUrl(email)),
+        )}
+        {renderDetail('directions', t('contacts.directions'), address, getDirectionsUrl(address))}
+        {renderDetail('web', t('contacts.fields.website'), website, getWebUrl(website))}
+        {renderDetail('domain', t('contacts.fields.company'), contact.company)}
+        {renderDetail('briefcase-outline', t('contacts.fields.jobTitle'), contact.jobTitle)}
+        {renderDetail('tag-outline', t('contacts.fields.tags'), contact.tags.join(', '))}
+        {renderDetail('account-outline', t('contacts.fields.ownerId'), getName(contact.ownerId))}
+        {renderDetail('source-branch', t('contacts.fields.source'), sources[source] ?? source)}
+        {renderDetail('calendar-outline', t('contacts.added'), formatDate(contact.createdAt))}
+      </Card>
+      <Card>
+        {renderConsent(t('contacts.fields.emailSubscribed'), contact.emailSubscribed)}
+        {renderConsent(t('contacts.fields.smsSubscribed'), contact.smsSubscribed)}
+      </Card>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { Contact } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { getScoreTone } from './ScorePill';
+
+const RING_SIZE = 80;
+const RING_WIDTH = 7;
+const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const CIRCLE = {
+  cx: RING_SIZE / 2,
+  cy: RING_SIZE / 2,
+  r: RING_RADIUS,
+  strokeWidth: RING_WIDTH,
+  fill: 'none',
+};
+const LEVELS = { success: 'hot', warning: 'warm', neutral: 'cold' } as const;
+
+export function ScoreCard({ contact }: { contact: Contact }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { score, scoreReasons, scorePoints } = contact;
+  const tone = getScoreTone(score);
+  return (
+    <Card variant="padded" style={styles.card}>
+      <View accessible aria-label={t('contacts.scoreLabel', { score })} style={styles.ring}>
+        <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
+          <Circle {...CIRCLE} stroke={palette.divider} />
+          <Circle
+            {...CIRCLE}
+            stroke={palette.tones[tone].text}
+            strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
+          />
+        </Svg>
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
+          {score}
+        </Text>
+      </View>
+      <View style={styles.reasons}>
+        <Text>{t(`contacts.levels.${LEVELS[tone]}`)}</Text>
+        {scoreReasons.length === 0 && <Text variant="secondary">{t('contacts.noReasons')}</Text>}
+        {scoreReasons.map((reason, index) => {
+          const points = scorePoints[index];
+          return (
+            <View key={reason} style={layout.row}>
+              <Text variant="secondary" style={layout.fill}>
+                {reason}
+              </Text>
+              {typeof points === 'number' && (
+                <Text
+                  variant="action"
+                  color={points > 0 ? 'success' : 'error'}
+                  style={styles.points}
+                >
+                  {points > 0 ? `+${points}` : `−${-points}`}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  reasons: { flex: 1, gap: 1 },
+  points: { fontSize: 13, lineHeight: 18 },
+});

@@ -1,0 +1,102 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useDealDrag } from '../../hooks/useDealDrag';
+import { useAppNavigation } from '../../navigation/routes';
+import type { BoardStage, Stage } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { Fab } from '../common/Fab';
+import { DragLayer } from './DragLayer';
+import { COLUMN_PADDING, StageColumn } from './StageColumn';
+import { StageProgress } from './StageProgress';
+
+/** The room beside a column, in which the next one shows. */
+const PEEK_WIDTH = 92;
+const MAX_COLUMN_WIDTH = 340;
+
+interface BoardProps {
+  stages: Stage[];
+  boardStages: BoardStage[] | undefined;
+  requestedAt: number;
+  ownerId: string | undefined;
+  onRefresh(): Promise<unknown>;
+}
+
+export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const windowWidth = useWindowDimensions().width;
+  const columnWidth = Math.min(MAX_COLUMN_WIDTH, windowWidth - PEEK_WIDTH);
+  const columnStride = columnWidth + spacing.md;
+  const scrollView = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+  const [activeIndex, setActiveIndex] = useState(0);
+
+  const scrollToColumn = (index: number) =>
+    scrollView.current?.scrollTo({ x: Math.max(0, index) * columnStride });
+  const drag = useDealDrag({
+    stages,
+    getStageAt: (x) => stages[Math.floor((scrollOffset.current + x - spacing.lg) / columnStride)],
+    scrollByColumns: (columnCount) => scrollToColumn(activeIndex + columnCount),
+  });
+  const activeStage = stages[activeIndex];
+  const stageId = (activeStage?.kind === 'open' ? activeStage : stages[0])?.id;
+
+  return (
+    <View style={layout.fill}>
+      <View style={styles.progress}>
+        <StageProgress stages={stages} activeIndex={activeIndex} onSelect={scrollToColumn} />
+      </View>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        snapToInterval={columnStride}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        contentContainerStyle={[
+          styles.columns,
+          { paddingEnd: windowWidth - columnWidth - spacing.lg },
+        ]}
+        onScroll={({ nativeEvent }) => {
+          scrollOffset.current = nativeEvent.contentOffset.x;
+          setActiveIndex(Math.round(scrollOffset.current / columnStride));
+          drag.updateTarget();
+        }}
+      >
+        {stages.map((stage) => (
+          <StageColumn
+            key={stage.id}
+            {...columnProps}
+            stage={stage}
+            boardStage={boardStages?.find(({ id }) => id === stage.id)}
+            width={columnWidth}
+            isTarget={stage === drag.target && stage.id !== drag.lifted?.deal.stageId}
+            dragHandlers={drag.handlers}
+          />
+        ))}
+      </ScrollView>
+      {drag.lifted ? (
+        <DragLayer
+          {...drag.lifted}
+          position={drag.position}
+          target={drag.target}
+          cardWidth={columnWidth - 2 * COLUMN_PADDING}
+        />
+      ) : (
+        <Fab
+          label={t('deals.deal')}
+          accessibilityLabel={t('deals.add')}
+          onPress={() => navigation.navigate('DealForm', { stageId })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.lg },
+  columns: { gap: spacing.md, paddingStart: spacing.lg },
+});

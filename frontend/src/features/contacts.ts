@@ -1,0 +1,99 @@
+import { contactsResource } from '../resources/contacts';
+import { notesResource } from '../resources/notes';
+import { TEAM_ROLES } from '../utils/roles';
+import type { Feature } from './types';
+
+declare module '../navigation/routes' {
+  interface RouteParams {
+    Contact: { id: string };
+    ContactForm: { id?: string } | undefined;
+    NoteForm: { id?: string; contactId?: string };
+  }
+}
+
+export const contactsFeature: Feature = {
+  resources: [contactsResource, notesResource],
+  dependentTags: { contacts: ['tags'] },
+  tabs: [
+    {
+      name: 'Contacts',
+      path: 'contacts',
+      labelKey: 'contacts.title',
+      icon: 'account-multiple-outline',
+      activeIcon: 'account-multiple',
+      roles: TEAM_ROLES,
+      order: 20,
+      getComponent: () => require('../screens/contacts/ContactsScreen').default,
+    },
+  ],
+  screens: [
+    {
+      name: 'Contact',
+      path: 'contacts/:id',
+      resourceName: 'contacts',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/contacts/ContactScreen').default,
+    },
+    {
+      name: 'ContactForm',
+      path: 'contact-form/:id?',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/contacts/ContactFormScreen').default,
+    },
+    {
+      name: 'NoteForm',
+      path: 'notes/:id?',
+      resourceName: 'notes',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/contacts/NoteFormScreen').default,
+    },
+  ],
+  slots: [
+    {
+      slot: 'homeSection',
+      roles: TEAM_ROLES,
+      order: 50,
+      getComponent: () => require('../components/contacts/HotLeadsSection').default,
+    },
+  ],
+  contactTabs: [
+    {
+      labelKey: 'contacts.timeline',
+      roles: TEAM_ROLES,
+      order: 10,
+      getComponent: () => require('../components/contacts/TimelineTab').default,
+    },
+    {
+      labelKey: 'contacts.details',
+      roles: TEAM_ROLES,
+      order: 20,
+      getComponent: () => require('../components/contacts/DetailsTab').default,
+    },
+    {
+      labelKey: 'contacts.notes',
+      roles: TEAM_ROLES,
+      order: 55,
+      getComponent: () => require('../components/contacts/NotesTab').default,
+    },
+  ],
+  timelineRows: {
+    'contact.created': ({ actorName }, t) => ({
+      icon: 'account-plus',
+      tone: 'success',
+      title: t('contacts.events.created'),
+      subtitle: actorName ? t('common.byName', { name: actorName }) : undefined,
+    }),
+    'contact.updated': ({ actorName }, t) => ({
+      icon: 'account-edit',
+      tone: 'neutral',
+      title: t('contacts.events.updated'),
+      subtitle: actorName ? t('common.byName', { name: actorName }) : undefined,
+    }),
+    'note.created': ({ actorName, data }, t) => ({
+      icon: 'note-text',
+      tone: 'warning',
+      title: actorName ? t('contacts.events.note', { name: actorName }) : t('contacts.note'),
+      subtitle: String(data.excerpt ?? ''),
+    }),
+  },
+};

@@ -1,0 +1,52 @@
+import { ALL_ROLES, STAFF_ROLES } from '../utils/roles';
+import type { Feature } from './types';
+
+declare module '../navigation/routes' {
+  interface RouteParams {
+    SyncIssues: undefined;
+  }
+}
+
+export const shellFeature: Feature = {
+  tabs: [
+    {
+      name: 'Home',
+      path: '',
+      labelKey: 'home.tab',
+      icon: 'home-outline',
+      activeIcon: 'home',
+      roles: STAFF_ROLES,
+      order: 10,
+      getComponent: () => require('../screens/home/HomeScreen').default,
+    },
+    {
+      name: 'More',
+      path: 'more',
+      labelKey: 'home.more',
+      icon: 'view-grid-outline',
+      activeIcon: 'view-grid',
+      roles: ALL_ROLES,
+      order: 90,
+      getComponent: () => require('../screens/home/MoreScreen').default,
+    },
+  ],
+  screens: [
+    {
+      name: 'SyncIssues',
+      path: 'sync-issues',
+      roles: ALL_ROLES,
+      getComponent: () => require('../screens/sync/SyncIssuesScreen').default,
+    },
+  ],
+  menuItems: [
+    {
+      section: 'settings',
+      route: 'SyncIssues',
+      labelKey: 'sync.title',
+      icon: 'cloud-sync-outline',
+      tone: 'neutral',
+      roles: ALL_ROLES,
+      order: 90,
+    },
+  ],
+};

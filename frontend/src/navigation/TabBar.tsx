@@ -1,0 +1,59 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../components/common/Icon';
+import { Text } from '../components/common/Text';
+import { Touchable } from '../components/common/Touchable';
+import type { TabDefinition } from '../features/types';
+import { usePalette } from '../styles/theme';
+import { radius, spacing } from '../styles/tokens';
+
+interface TabBarProps extends BottomTabBarProps {
+  tabs: TabDefinition[];
+}
+
+export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const colors = { backgroundColor: palette.surface, borderTopColor: palette.divider };
+  return (
+    <View role="tablist" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
+      {tabs.map((tab, index) => {
+        const isActive = state.index === index;
+        const color = isActive ? 'info' : 'secondary';
+        return (
+          <Touchable
+            key={tab.name}
+            role="tab"
+            aria-selected={isActive}
+            aria-label={t(tab.labelKey)}
+            style={styles.tab}
+            onPress={() => navigation.navigate(tab.name)}
+          >
+            <View style={[styles.pill, isActive && { backgroundColor: palette.tones.info.fill }]}>
+              <Icon name={isActive ? tab.activeIcon : tab.icon} color={color} />
+              {tab.getBadge && createElement(tab.getBadge())}
+            </View>
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {t(tab.labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  pill: {
+    width: 60,
+    height: 32,
+    borderRadius: radius.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { useSession, useSessionState } from '../../contexts/SessionContext';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useSignInOptions } from '../../hooks/useSignInOptions';
+import { useSignOut } from '../../hooks/useSignOut';
+
+export function NoOrganizationScreen() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { serverUrl, user } = useSessionState();
+  const signUpUrl = useSignInOptions(serverUrl)?.signUpUrl;
+  const { runAction, isRunning } = useOnlineAction();
+  const openUrl = useOpenUrl();
+  const signOut = useSignOut();
+  return (
+    <AuthLayout>
+      <EmptyState
+        isCompact
+        icon="office-building-outline"
+        title={t('auth.noOrganization')}
+        message={t('auth.signedInAs', { email: user?.email })}
+      />
+      {signUpUrl && <Button label={t('auth.signUp')} onPress={() => openUrl(signUpUrl)} />}
+      <Button
+        variant="outlined"
+        icon="refresh"
+        label={t('auth.checkAgain')}
+        isLoading={isRunning}
+        onPress={() => void runAction(session.refreshAccount)}
+      />
+      <Button variant="text" label={t('auth.signOut')} onPress={signOut} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,128 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { Section } from '../../components/common/Section';
+import { TagsField } from '../../components/contacts/TagsField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { MemberField } from '../../components/form/MemberField';
+import { RecordFormLoader } from '../../components/form/RecordFormLoader';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { TextListField } from '../../components/form/TextListField';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useSaveRecord } from '../../hooks/useRecordActions';
+import { i18n } from '../../i18n';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { contactsResource } from '../../resources/contacts';
+import type { Contact } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { optionalEmail, optionalId, optionalPhone, optionalText } from '../../utils/validation';
+
+// Parsing drops the record's other fields, so the whole record can be the default values.
+const schema = z
+  .object({
+    firstName: optionalText(100),
+    lastName: optionalText(100),
+    company: optionalText(200),
+    jobTitle: optionalText(200),
+    email: optionalEmail,
+    phone: optionalPhone,
+    additionalEmails: z.array(optionalEmail),
+    additionalPhones: z.array(optionalPhone),
+    address: optionalText(500),
+    website: optionalText(500),
+    tags: z.array(z.string()),
+    ownerId: optionalId,
+    emailSubscribed: z.boolean(),
+    smsSubscribed: z.boolean(),
+  })
+  .refine((form) => form.firstName || form.lastName || form.company || form.email || form.phone, {
+    path: ['firstName'],
+    error: () => i18n.t('contacts.identityRequired'),
+  });
+
+type ContactValues = z.infer<typeof schema>;
+
+function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { user } = useWorkspace();
+  const saveContact = useSaveRecord(contactsResource, contact);
+  const form = useForm<ContactValues>({
+    resolver: zodResolver(schema),
+    defaultValues: contact ?? { ...contactsResource.defaults, ownerId: user.id },
+  });
+  const bindField = (name: keyof ContactValues) => ({
+    control: form.control,
+    name,
+    label: t(`contacts.fields.${name}`),
+  });
+
+  async function submitContact(values: ContactValues) {
+    const id = await saveContact({
+      ...values,
+      additionalEmails: values.additionalEmails.filter(Boolean),
+      additionalPhones: values.additionalPhones.filter(Boolean),
+    });
+    return contact ? undefined : () => navigation.replace('Contact', { id });
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={submitContact}>
+      <Card variant="padded">
+        <View style={layout.columns}>
+          <TextField
+            {...bindField('firstName')}
+            kind="name"
+            autoFocus={!contact}
+            style={layout.fill}
+          />
+          <TextField {...bindField('lastName')} kind="name" style={layout.fill} />
+        </View>
+        <TextField {...bindField('company')} kind="name" />
+        <TextField {...bindField('jobTitle')} kind="name" />
+      </Card>
+      <Section title={t('contacts.reachSection')}>
+        <Card variant="padded">
+          <TextField {...bindField('phone')} kind="phone" />
+          <TextListField
+            {...bindField('additionalPhones')}
+            kind="phone"
+            addLabel={t('contacts.addPhone')}
+          />
+          <TextField {...bindField('email')} kind="email" />
+          <TextListField
+            {...bindField('additionalEmails')}
+            kind="email"
+            addLabel={t('contacts.addEmail')}
+          />
+          <TextField {...bindField('website')} kind="url" />
+          <TextField {...bindField('address')} multiline />
+        </Card>
+      </Section>
+      <Section title={t('contacts.organizeSection')}>
+        <Card variant="padded">
+          <TagsField {...bindField('tags')} />
+          <MemberField {...bindField('ownerId')} isClearable />
+          <SwitchField {...bindField('emailSubscribed')} />
+          <SwitchField {...bindField('smsSubscribed')} />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+}
+
+export default function ContactFormScreen() {
+  const { t } = useTranslation();
+  const id = useRouteParams<'ContactForm'>()?.id;
+  const title = t(id ? 'contacts.edit' : 'contacts.new');
+  return (
+    <RecordFormLoader resource={contactsResource} id={id} title={title}>
+      {(contact) => <ContactForm contact={contact} title={title} />}
+    </RecordFormLoader>
+  );
+}

@@ -1,0 +1,115 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
+import { OptionSheet } from '../../components/common/OptionSheet';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { Board } from '../../components/deals/Board';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { usePipelines } from '../../hooks/usePipelines';
+import { useAppNavigation } from '../../navigation/routes';
+import { api, type BoardStage } from '../../services/generated/api';
+import { scaleAmounts, sumByCurrency } from '../../utils/dealTotals';
+import { formatCompactMoney, formatNumber, formatTotals } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+
+function summarizeStages(stages: BoardStage[], t: TFunction): string {
+  const openStages = stages.filter(({ kind }) => kind === 'open');
+  const count = openStages.reduce((sum, stage) => sum + stage.count, 0);
+  const weighted = openStages.flatMap((stage) =>
+    scaleAmounts(stage.totals, stage.probability / 100),
+  );
+  const amount = formatTotals(sumByCurrency(weighted), formatCompactMoney);
+  return joinDetails(
+    t('deals.openCount', { count, number: formatNumber(count) }),
+    amount && t('deals.weighted', { amount }),
+  );
+}
+
+export default function BoardScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { user } = useWorkspace();
+  const pipelines = usePipelines();
+  const [pipelineId, setPipelineId] = useState<string>();
+  const [ownerId, setOwnerId] = useState<string>();
+  const pipelineSheet = useDisclosure();
+  const ownerSheet = useDisclosure();
+  const pipeline = pipelines.items.find(({ id }) => id === pipelineId) ?? pipelines.items[0];
+  const argument = pipeline ? { id: pipeline.id, ownerId } : skipToken;
+  const board = useCachedQuery(api.endpoints.pipelinesBoardRetrieve, argument);
+  const summary = board.data && summarizeStages(board.data.stages, t);
+
+  return (
+    <QueryScreen query={{ ...pipelines, data: pipeline }} title={t('deals.title')}>
+      {({ id, name, stages }) => (
+        <Screen
+          title={name}
+          subtitle={joinDetails(ownerId && t('deals.mine'), summary)}
+          titleMenu={{
+            label: t('deals.pipelines'),
+            arrowPosition: 'title',
+            onPress: pipelineSheet.open,
+          }}
+          actions={[
+            { icon: 'filter-variant', label: t('common.filter'), onPress: ownerSheet.open },
+            {
+              icon: 'tune-vertical-variant',
+              label: t('deals.editPipeline'),
+              onPress: () => navigation.navigate('PipelineForm', { id }),
+            },
+          ]}
+        >
+          {board.data || board.error ? (
+            <Board
+              key={id}
+              stages={stages}
+              boardStages={board.data?.stages}
+              requestedAt={board.requestedAt}
+              ownerId={ownerId}
+              onRefresh={board.refresh}
+            />
+          ) : (
+            <ScrollContent>
+              <SkeletonList rowCount={5} />
+            </ScrollContent>
+          )}
+          <MenuSheet {...pipelineSheet.props} title={t('deals.pipelines')}>
+            {pipelines.items.map((each) => (
+              <MenuRow
+                key={each.id}
+                icon="view-column-outline"
+                title={each.name}
+                isSelected={each.id === id}
+                onPress={() => setPipelineId(each.id)}
+              />
+            ))}
+            <MenuRow
+              icon="plus"
+              title={t('deals.newPipeline')}
+              titleColor="primary"
+              onPress={() => navigation.navigate('PipelineForm')}
+            />
+          </MenuSheet>
+          <OptionSheet
+            {...ownerSheet.props}
+            title={t('common.filter')}
+            options={[
+              { value: undefined, label: t('deals.all'), icon: 'account-multiple-outline' },
+              { value: user.id, label: t('deals.mine'), icon: 'account-outline' },
+            ]}
+            value={ownerId}
+            onSelect={setOwnerId}
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Big from 'big.js';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { ContactField } from '../../components/contacts/ContactField';
+import { CurrencyField } from '../../components/form/CurrencyField';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { MemberField } from '../../components/form/MemberField';
+import { RecordFormLoader } from '../../components/form/RecordFormLoader';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { previewStage } from '../../hooks/useMoveDeal';
+import { usePipelines } from '../../hooks/usePipelines';
+import { useRecord } from '../../hooks/useRecord';
+import { useSaveRecord } from '../../hooks/useRecordActions';
+import { useRouteParams } from '../../navigation/routes';
+import { contactsResource } from '../../resources/contacts';
+import { dealsResource } from '../../resources/deals';
+import type { Deal, Pipeline } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
+import { optionalAmount, optionalId, requiredText } from '../../utils/validation';
+
+const schema = z.object({
+  title: requiredText(200),
+  contactId: optionalId,
+  value: optionalAmount,
+  currency: z.string(),
+  pipelineId: z.string(),
+  stageId: z.string(),
+  closeDate: z.string().nullable(),
+  ownerId: optionalId,
+});
+
+type DealValues = z.infer<typeof schema>;
+
+interface DealFormProps {
+  deal?: Deal;
+  pipelines: Pipeline[];
+  title: string;
+}
+
+function useDefaultValues({ deal, pipelines }: DealFormProps): DealValues {
+  const { user, organization } = useWorkspace();
+  const params = useRouteParams<'DealForm'>();
+  if (deal) return { ...deal, value: formatDecimalInput(deal.value) };
+  const hasStage = ({ stages }: Pipeline) => stages.some(({ id }) => id === params?.stageId);
+  const pipeline = pipelines.find(hasStage) ?? pipelines[0];
+  return {
+    title: '',
+    contactId: params?.contactId ?? null,
+    value: '',
+    currency: organization.currency,
+    pipelineId: pipeline?.id ?? '',
+    stageId: params?.stageId ?? pipeline?.stages[0]?.id ?? '',
+    closeDate: null,
+    ownerId: user.id,
+  };
+}
+
+function DealForm(props: DealFormProps) {
+  const { deal, pipelines, title } = props;
+  const { t } = useTranslation();
+  const saveDeal = useSaveRecord(dealsResource, deal);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: useDefaultValues(props) });
+  const { control } = form;
+  const [pipelineId, contactId] = useWatch({ control, name: ['pipelineId', 'contactId'] });
+  const contact = useRecord(contactsResource, contactId).data;
+  const listStages = (id: string) => pipelines.find((pipeline) => pipeline.id === id)?.stages ?? [];
+  const bindField = (name: keyof DealValues) => ({
+    control,
+    name,
+    label: t(`deals.fields.${name}`),
+  });
+
+  async function submitDeal(values: DealValues): Promise<void> {
+    const amount = parseDecimalInput(values.value) ?? '0';
+    const stage = listStages(pipelineId).find(({ id }) => id === values.stageId);
+    await saveDeal(
+      { ...values, value: deal && Big(deal.value).eq(amount) ? deal.value : amount },
+      {
+        contactName: contactId && (contact?.displayName ?? deal?.contactName),
+        ...(stage && stage.id !== deal?.stageId && previewStage(stage)),
+      },
+    );
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={submitDeal}>
+      <Card variant="padded">
+        <TextField {...bindField('title')} autoFocus={!deal} />
+        <ContactField {...bindField('contactId')} fallbackText={deal?.contactName} isClearable />
+        <View style={layout.columns}>
+          <TextField {...bindField('value')} kind="decimal" style={layout.fill} />
+          <CurrencyField {...bindField('currency')} style={styles.currency} />
+        </View>
+      </Card>
+      <Card variant="padded">
+        {pipelines.length > 1 && (
+          <SelectField
+            {...bindField('pipelineId')}
+            options={pipelines.map(({ id, name }) => ({ value: id, label: name }))}
+            onSelect={(id) =>
+              id !== pipelineId && form.setValue('stageId', listStages(id)[0]?.id ?? '')
+            }
+          />
+        )}
+        <SelectField
+          {...bindField('stageId')}
+          options={listStages(pipelineId).map(({ id, name }) => ({ value: id, label: name }))}
+        />
+        <DateField {...bindField('closeDate')} isClearable />
+        <MemberField {...bindField('ownerId')} isClearable />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export default function DealFormScreen() {
+  const { t } = useTranslation();
+  const id = useRouteParams<'DealForm'>()?.id;
+  const title = t(id ? 'deals.edit' : 'deals.new');
+  const list = usePipelines();
+  return (
+    <QueryScreen
+      query={{ ...list, data: list.items.length > 0 ? list.items : undefined }}
+      title={title}
+    >
+      {(pipelines) => (
+        <RecordFormLoader resource={dealsResource} id={id} title={title}>
+          {(deal) => <DealForm {...{ deal, pipelines, title }} />}
+        </RecordFormLoader>
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  currency: { width: 112 },
+});

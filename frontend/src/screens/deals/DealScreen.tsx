@@ -1,0 +1,151 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../components/common/Avatar';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { DetailRow } from '../../components/common/DetailRow';
+import { ListRow } from '../../components/common/ListRow';
+import { OptionSheet } from '../../components/common/OptionSheet';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { SyncStatus } from '../../components/common/SyncStatus';
+import { Text } from '../../components/common/Text';
+import { DealStatusPill } from '../../components/deals/DealStatusPill';
+import { Slot } from '../../features/Slot';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useMembers } from '../../hooks/useMembers';
+import { useMoveDeal } from '../../hooks/useMoveDeal';
+import { usePipelines } from '../../hooks/usePipelines';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { dealsResource } from '../../resources/deals';
+import type { Deal } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { formatDate } from '../../utils/dates';
+import { formatShortMoney } from '../../utils/money';
+
+function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unknown> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { deleteRecord } = useRecordActions(dealsResource);
+  const moveDeal = useMoveDeal();
+  const stageSheet = useDisclosure();
+  const ownerName = useMembers().getName(deal.ownerId);
+  const pipeline = usePipelines().items.find(({ id }) => id === deal.pipelineId);
+  const stages = pipeline?.stages ?? [];
+  const { contactId, contactName } = deal;
+
+  function moveTo(isMatch: (stage: (typeof stages)[number]) => boolean): void {
+    const stage = stages.find(isMatch);
+    if (stage) void moveDeal(deal, stage);
+  }
+
+  async function deleteDeal(): Promise<void> {
+    if (await deleteRecord(deal, t('deals.deleted'))) navigation.goBack();
+  }
+
+  const outcomeButtons = (
+    <>
+      <Button
+        variant="tonal"
+        tone="error"
+        icon="close"
+        label={t('deals.statuses.lost')}
+        style={layout.fill}
+        onPress={() => moveTo(({ kind }) => kind === 'lost')}
+      />
+      <Button
+        variant="tonal"
+        tone="success"
+        icon="trophy-outline"
+        label={t('deals.statuses.won')}
+        style={layout.fill}
+        onPress={() => moveTo(({ kind }) => kind === 'won')}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t('deals.deal')}
+      subtitle={pipeline?.name}
+      actions={[
+        {
+          icon: 'pencil-outline',
+          label: t('deals.edit'),
+          onPress: () => navigation.navigate('DealForm', { id: deal.id }),
+        },
+        { icon: 'delete-outline', label: t('deals.delete'), onPress: deleteDeal },
+      ]}
+      footer={deal.status === 'open' && outcomeButtons}
+    >
+      <ScrollContent onRefresh={onRefresh}>
+        <Card variant="padded">
+          <View>
+            <Text variant="title" role="heading">
+              {deal.title}
+            </Text>
+            <SyncStatus recordId={deal.id}>
+              {t('deals.inStageSince', { date: formatDate(deal.stageEnteredAt) })}
+            </SyncStatus>
+          </View>
+          <View style={[layout.wrap, styles.figures]}>
+            <Text variant="display">{formatShortMoney(deal.value, deal.currency)}</Text>
+            <DealStatusPill deal={deal} />
+          </View>
+          <Button
+            variant="outlined"
+            icon="swap-horizontal"
+            label={t(deal.status === 'open' ? 'deals.move' : 'deals.reopen')}
+            onPress={stageSheet.open}
+          />
+        </Card>
+        <Card>
+          {contactId && contactName && (
+            <ListRow
+              title={contactName}
+              subtitle={t('deals.fields.contactId')}
+              leading={<Avatar name={contactName} size={28} />}
+              hasChevron
+              onPress={() => navigation.navigate('Contact', { id: contactId })}
+            />
+          )}
+          <DetailRow
+            icon="calendar-outline"
+            label={t('deals.fields.closeDate')}
+            value={deal.closeDate ? formatDate(deal.closeDate) : t('common.notSet')}
+          />
+          <DetailRow
+            icon="account-outline"
+            label={t('deals.fields.ownerId')}
+            value={ownerName || t('common.notSet')}
+          />
+        </Card>
+        <Slot name="dealSection" props={{ deal }} />
+      </ScrollContent>
+      <OptionSheet
+        {...stageSheet.props}
+        title={t('deals.move')}
+        options={stages.map(({ id, name }) => ({ value: id, label: name }))}
+        value={deal.stageId}
+        onSelect={(stageId) => moveTo(({ id }) => id === stageId)}
+      />
+    </Screen>
+  );
+}
+
+export default function DealScreen() {
+  const { t } = useTranslation();
+  const query = useRecord(dealsResource, useRouteParams<'Deal'>().id);
+  return (
+    <QueryScreen query={query} title={t('deals.deal')}>
+      {(deal) => <DealDetail deal={deal} onRefresh={query.refresh} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'center', justifyContent: 'space-between' },
+});
