@@ -34,8 +34,8 @@ runTogether([
   ...listServerCommands(env, '--host 0.0.0.0 --reload'),
   {
     name: 'expo',
-    command: `expo start dev --go --port ${appPort}`,
-    cwd: rootDirectory,
+    command: `expo start --go --port ${appPort}`,
+    cwd: `${rootDirectory}/dev`,
     env: { ...expoEnvironment, REACT_NATIVE_PACKAGER_HOSTNAME: host },
   },
 ]);

@@ -1,0 +1,24 @@
+import type { Services } from '../frontend/src/services/types';
+
+const TOKEN_KEY = 'session-token';
+
+/** Stand-ins for the device services that a browser lacks. */
+export const browserServices: Partial<Services> = {
+  deviceName: 'Browser preview',
+  tokenStorage: {
+    getToken: async () => localStorage.getItem(TOKEN_KEY),
+    setToken: async (token) =>
+      token ? localStorage.setItem(TOKEN_KEY, token) : localStorage.removeItem(TOKEN_KEY),
+  },
+  network: {
+    subscribe(listener) {
+      const reportState = () => listener(navigator.onLine);
+      const controller = new AbortController();
+      window.addEventListener('online', reportState, controller);
+      window.addEventListener('offline', reportState, controller);
+      return () => controller.abort();
+    },
+  },
+  haptics: { playImpact: () => undefined, playSuccess: () => undefined },
+  openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+};

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from '../frontend/src/createApp';
+import { deviceServices } from '../frontend/src/services/deviceServices';
+import { serverUrl } from './addresses';
+import { browserServices } from './browserServices';
+import { DemoUsers } from './DemoUsers';
+
+registerRootComponent(
+  createApp({
+    ...deviceServices,
+    ...(Platform.OS === 'web' && browserServices),
+    defaultServerUrl: serverUrl,
+    SignInFooter: DemoUsers,
+  }),
+);

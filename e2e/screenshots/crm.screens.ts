@@ -1,0 +1,95 @@
+import { createEmail, createOrganization, openApp } from '../support/accounts';
+import { serverUrl } from '../support/addresses';
+import { liftDeal } from '../support/board';
+import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { captureScreen, openDemo } from './capture';
+
+test('sign-in', async ({ page }) => {
+  await page.goto('/');
+  await getField(page, 'Email').fill(createEmail());
+  await captureScreen(page, 'sign-in');
+  await getButton(page, 'Email me a link').click();
+  await captureScreen(page, 'sign-in-code');
+  await getButton(page, 'Use another email').click();
+  await getText(page, 'Zoe Quinn').click();
+  await captureScreen(page, 'no-organization');
+  await page.goto(`${serverUrl}/sign-up`);
+  await captureScreen(page, 'web-sign-up');
+});
+
+test('home, contacts and tasks', async ({ page }) => {
+  await openDemo(page);
+  await captureScreen(page, 'home');
+  await openTab(page, 'More');
+  await captureScreen(page, 'more');
+  await getButton(page, 'Tasks').click();
+  await getButton(page, 'Upcoming').click();
+  await captureScreen(page, 'tasks');
+  await getText(page, 'Draft the listing text').click();
+  await captureScreen(page, 'task-form');
+  await getButton(page, /^Contact:/).click();
+  await captureScreen(page, 'contact-picker');
+  await page.goto('/contacts');
+  await captureScreen(page, 'contacts');
+  await getText(page, 'Ana Álvarez').click();
+  await captureScreen(page, 'contact');
+  await openTab(page, 'Details');
+  await captureScreen(page, 'contact-details');
+  await getButton(page, 'Edit contact').click();
+  await captureScreen(page, 'contact-form');
+  await getField(page, 'Email').fill('ana@');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'discard-dialog');
+});
+
+test('deals', async ({ page }) => {
+  await openDemo(page, '/deals');
+  await openTab(page, 'Viewing');
+  await captureScreen(page, 'board');
+  await liftDeal(page, 'Duplex, Pine Street');
+  await page.mouse.move(200, 390, { steps: 4 });
+  await captureScreen(page, 'board-drag');
+  await page.mouse.up();
+  await getText(page, '88 Cedar Court').click();
+  await captureScreen(page, 'deal');
+  await getButton(page, 'Edit deal').click();
+  await captureScreen(page, 'deal-form');
+  await getButton(page, /^Close date/).click();
+  await captureScreen(page, 'date-picker');
+  await page.goto('/deals');
+  await getButton(page, 'Edit pipeline').click();
+  await captureScreen(page, 'pipeline-form');
+});
+
+test('empty, loading and read-only', async ({ page, browser }) => {
+  await openDemo(page, '/', 'nia@blankslate.example');
+  await captureScreen(page, 'home-empty');
+  await openTab(page, 'Contacts');
+  await captureScreen(page, 'contacts-empty');
+  await page.route(`${serverUrl}/tasks?*`, () => undefined);
+  await page.goto('/tasks');
+  await captureScreen(page, 'tasks-loading', { isLoading: true });
+  const readOnlyPage = await browser.newPage();
+  await openDemo(readOnlyPage, '/contacts', 'rita@oakline.example');
+  await captureScreen(readOnlyPage, 'read-only');
+});
+
+test('offline and sync issues', async ({ page, context }) => {
+  const owner = await createOrganization();
+  const { id } = await owner.post('/contacts', { firstName: 'Kenji', company: 'Mori' });
+  await openApp(page, owner, '/contacts');
+  await getText(page, 'Kenji').click();
+  await getButton(page, 'Edit contact').click();
+  await context.setOffline(true);
+  await getField(page, 'Company').fill('Mori & Sons');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Edit contact')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'offline');
+  await owner.patch(`/contacts/${id}`, { company: 'Mori Holdings' });
+  await context.setOffline(false);
+  await expect(getText(page, '1 change needs your attention')).toBeVisible();
+  await getButton(page, 'View').click();
+  await captureScreen(page, 'sync-issues');
+});

@@ -1,0 +1,41 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+import { type Account, createOrganization } from './accounts';
+
+export { expect };
+
+export const test = base.extend<{ owner: Account }>({
+  /** The owner of a new, empty organization. */
+  // eslint-disable-next-line no-empty-pattern
+  owner: async ({}, use) => use(await createOrganization()),
+  /** Fails the test on an uncaught error in the app. */
+  page: async ({ page }, use) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Screens lower in the stack stay in the page, so these locators skip what is hidden. */
+export function getText(scope: Page | Locator, text: string | RegExp): Locator {
+  return scope.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true }).last();
+}
+
+export function getField(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('textbox', { name, exact: true }).last();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).last().click();
+}
+
+/** Opens the picker labelled `label`, and chooses `option` in its sheet. */
+export async function chooseOption(page: Page, label: string, option: string): Promise<void> {
+  await getButton(page, new RegExp(`^${label}(:|$)`)).click();
+  await getText(page.getByRole('dialog', { name: label }), option).click();
+}

@@ -1,0 +1,42 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { exitWithMessage, rootDirectory } from './dev/scripts/environment';
+import { appUrl, serverUrl } from './e2e/support/addresses';
+
+function findChromium(): string {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  const path =
+    process.env.CHROMIUM_PATH ??
+    names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  return path ?? exitWithMessage('Install Chromium, or set CHROMIUM_PATH to a Chrome executable.');
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '50%',
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: appUrl,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: 'tsx dev/scripts/serveEndToEnd.ts',
+    cwd: rootDirectory,
+    url: `${serverUrl}/ready`,
+    timeout: 240_000,
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+  },
+});
