@@ -6171,7 +6171,8 @@ paths:
   /regions:
     get:
       operationId: regions_retrieve
-      description: List the countries and time zones that an organization can choose.
+      description: Return the choices of the country, currency and time zone pickers,
+        named for the user.
       tags:
       - regions
       security:
@@ -9113,16 +9114,6 @@ components:
           type: integer
       required:
       - count
-    Country:
-      type: object
-      properties:
-        code:
-          type: string
-        name:
-          type: string
-      required:
-      - code
-      - name
     CurrencySummary:
       type: object
       properties:
@@ -11142,6 +11133,16 @@ components:
       required:
       - amount
       - currency
+    NamedCode:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
     NewApiKey:
       type: object
       description: |-
@@ -13683,13 +13684,18 @@ components:
         countries:
           type: array
           items:
-            $ref: '#/components/schemas/Country'
+            $ref: '#/components/schemas/NamedCode'
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedCode'
         timeZones:
           type: array
           items:
-            type: string
+            $ref: '#/components/schemas/NamedCode'
       required:
       - countries
+      - currencies
       - timeZones
     SavedReply:
       type: object

@@ -23,7 +23,6 @@ urlpatterns = [
     path("organization/deletion-request", deletion_views.OrganizationDeletionView.as_view()),
     path("me/deletion-request", deletion_views.AccountDeletionView.as_view()),
     path("contacts/<uuid:id>/erase", deletion_views.ContactErasureView.as_view()),
-    path("regions", views.RegionsView.as_view()),
     path("account", render_account_page),
     path("docs", api_docs.render_api_docs),
     path("join", render_invitation_page),

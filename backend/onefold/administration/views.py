@@ -8,11 +8,9 @@ from rest_framework.response import Response
 from onefold.accounts.serializers import OrganizationSerializer
 from onefold.administration.account_page import build_account_url
 from onefold.administration.organizations import update_organization
-from onefold.administration.sign_up import list_country_choices
 from onefold.core.actors import ADMIN_ROLES, ALL_ROLES, STAFF_ROLES
-from onefold.core.regions import get_time_zone_names
 from onefold.core.serializers import Serializer
-from onefold.core.views import TenantView, UserView
+from onefold.core.views import TenantView
 from onefold.files.fields import FileIdField
 from onefold.files.images import prepare_image
 
@@ -60,21 +58,3 @@ class AccountLinkView(TenantView):
     def get(self, request: Request) -> Response:
         """Return a link, valid for an hour, to the page with the plan and subscription status."""
         return Response({"url": build_account_url(self.actor.organization)})
-
-
-class CountrySerializer(Serializer):
-    code = serializers.CharField()
-    name = serializers.CharField()
-
-
-class RegionsSerializer(Serializer):
-    countries = CountrySerializer(many=True)
-    time_zones = serializers.ListField(child=serializers.CharField())
-
-
-class RegionsView(UserView):
-    @extend_schema(responses=RegionsSerializer)
-    def get(self, request: Request) -> Response:
-        """List the countries and time zones that an organization can choose."""
-        countries = [{"code": code, "name": name} for code, name in list_country_choices()]
-        return Response({"countries": countries, "timeZones": sorted(get_time_zone_names())})

@@ -30,7 +30,6 @@ ROUTES = [
     Route("POST", "/organization/leave", STAFF_ROLES),
     Route("POST", "/organization/deletion-request", OWNER_ROLES),
     Route("DELETE", "/organization/deletion-request", OWNER_ROLES),
-    Route("GET", "/regions", SIGNED_IN),
     Route("POST", "/me/deletion-request", SIGNED_IN),
     Route("DELETE", "/me/deletion-request", SIGNED_IN),
     *list_resource_routes("/members", create_colleague, STAFF_ROLES, ADMIN_ROLES),

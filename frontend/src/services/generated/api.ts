@@ -5654,13 +5654,14 @@ export type RecordingRequestWrite = {
   fileId: string;
   durationSeconds?: number;
 };
-export type Country = {
+export type NamedCode = {
   code: string;
   name: string;
 };
 export type Regions = {
-  countries: Country[];
-  timeZones: string[];
+  countries: NamedCode[];
+  currencies: NamedCode[];
+  timeZones: NamedCode[];
 };
 export type SavedReply = {
   id: string;
