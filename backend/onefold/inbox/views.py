@@ -23,7 +23,6 @@ from onefold.inbox import conversations, filters, serializers, threads
 from onefold.inbox.consent import unsuppress_address
 from onefold.inbox.models import (
     Channel,
-    Direction,
     FailureCode,
     Message,
     MessageAttachment,
@@ -163,8 +162,7 @@ class MessageViewSet(ReadOnlyViewSet[Message]):
     def read_html(self, request: Request, pk: Any) -> Response:
         """Return an email's sanitized HTML. Remote images are removed unless showImages is true."""
         message = get_object_or_404(self.list_messages(), pk=pk)
-        html = message.html if message.direction == Direction.IN else sanitize_html(message.html)
-        blocked_count = 0
+        html, blocked_count = sanitize_html(message.html), 0
         if not self.validate_query(serializers.MessageHtmlQuerySerializer)["show_images"]:
             html, blocked_count = IMAGE_TAG.subn("", html)
         return Response({"html": html, "blockedImageCount": blocked_count})
