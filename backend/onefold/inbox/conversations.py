@@ -39,8 +39,8 @@ def get_or_create_thread(actor: Actor, values: dict[str, Any]) -> Thread:
 
 
 def start_thread(actor: Actor, values: dict[str, Any]) -> Thread:
-    if stored := find_stored_message(actor, values):
-        return Thread.objects.get(id=stored.thread_id)
+    if (stored := find_stored_message(actor, values)) and stored.thread:
+        return stored.thread
     thread = get_or_create_thread(actor, values)
     if values["body"] or values["files"]:
         post_message(actor, thread, values)
