@@ -3664,7 +3664,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/MailboxAuthorization'
+                $ref: '#/components/schemas/MailboxAuthorizationUrl'
           description: ''
         4XX:
           description: The request was refused.
@@ -10561,7 +10561,20 @@ components:
       - oauthServerNames
       - smsNumber
       - syncedAt
-    MailboxAuthorization:
+    MailboxAuthorizationRequest:
+      type: object
+      properties:
+        serverName:
+          type: string
+          minLength: 1
+        address:
+          type: string
+          minLength: 1
+          maxLength: 254
+      required:
+      - address
+      - serverName
+    MailboxAuthorizationUrl:
       type: object
       properties:
         url:
@@ -10569,21 +10582,6 @@ components:
           format: uri
       required:
       - url
-    MailboxAuthorizationRequest:
-      type: object
-      properties:
-        serverName:
-          type: string
-          writeOnly: true
-          minLength: 1
-        address:
-          type: string
-          writeOnly: true
-          minLength: 1
-          maxLength: 254
-      required:
-      - address
-      - serverName
     MailboxBackfillRequest:
       type: object
       properties:
@@ -14338,6 +14336,9 @@ components:
           items:
             type: string
             format: uuid
+        isUnread:
+          type: boolean
+          description: For the caller.
         preview:
           type: string
         lastAuthorId:
@@ -14366,6 +14367,7 @@ components:
       - contactName
       - createdAt
       - id
+      - isUnread
       - kind
       - lastAuthorId
       - lastAuthorName

@@ -1,4 +1,4 @@
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django_filters import rest_framework as filters
 
 from onefold.contacts.models import Contact
@@ -13,6 +13,8 @@ from onefold.inbox.models import (
     UnreadMark,
 )
 
+COMMON_MATCH_COUNT = 500
+
 
 def search_messages(messages: QuerySet[Message], query: str) -> QuerySet[Message]:
     terms = [Q(search_text__contains=term) for term in get_search_terms(query)]
@@ -22,22 +24,23 @@ def search_messages(messages: QuerySet[Message], query: str) -> QuerySet[Message
 def search_threads(threads: QuerySet[Thread], query: str) -> QuerySet[Thread]:
     """Match the contact, the text of a message, or the name of a chat or of a participant."""
     contacts = search_contacts(Contact.objects.all(), query)
-    is_named = Q(subject__unaccent__icontains=query) | Q(address__icontains=query)
-    named = Thread.objects.filter(
-        is_named | Q(address_name__unaccent__icontains=query), contact=None
-    )
+    messages = search_messages(Message.objects.all(), query)
+    has_name = Q(subject__unaccent__icontains=query) | Q(address_name__unaccent__icontains=query)
+    named = Thread.objects.filter(has_name | Q(address__icontains=query), contact=None)
     participants = ThreadParticipant.objects.filter(user__display_name__unaccent__icontains=query)
-    matching_ids = (
-        search_messages(Message.objects.all(), query)
-        .values("thread_id")
-        .union(
-            Thread.objects.filter(contact__in=contacts).values("id"),
-            named.values("id"),
-            participants.values("thread_id"),
-            all=True,
-        )
+    named_ids = named.values_list("id").union(participants.values_list("thread_id"), all=True)
+    matches = messages.values_list("thread_id").union(
+        Thread.objects.filter(contact__in=contacts).values_list("id"), named_ids, all=True
     )
-    return threads.filter(id__in=matching_ids)
+    matching_ids = [thread_id for (thread_id,) in matches[:COMMON_MATCH_COUNT]]
+    if len(matching_ids) < COMMON_MATCH_COUNT:
+        return threads.filter(id__in=matching_ids)
+    # A common term fills a page after a few threads, so each thread is tested in list order.
+    first_match = messages.filter(thread=OuterRef("id")).values("id")[:1]
+    has_contact = Q(*(Q(contact__search_text__contains=term) for term in get_search_terms(query)))
+    return threads.alias(first_match=Subquery(first_match)).filter(
+        Q(first_match__isnull=False) | has_contact | Q(id__in=named_ids)
+    )
 
 
 class ThreadFilters(filters.FilterSet):

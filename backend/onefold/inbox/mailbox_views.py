@@ -42,9 +42,12 @@ class MailboxBackfillSerializer(Serializer):
 
 
 class MailboxAuthorizationSerializer(Serializer):
-    server_name = serializers.CharField(write_only=True)
-    address = EmailField(write_only=True, max_length=254)
-    url = serializers.URLField(read_only=True)
+    server_name = serializers.CharField()
+    address = EmailField(max_length=254)
+
+
+class MailboxAuthorizationUrlSerializer(Serializer):
+    url = serializers.URLField()
 
 
 class MailboxConnectionSerializer(Serializer):
@@ -92,7 +95,9 @@ class MailboxAuthorizationView(TenantView):
     roles = ADMIN_ROLES
     has_atomic_writes = False
 
-    @extend_schema(request=MailboxAuthorizationSerializer, responses=MailboxAuthorizationSerializer)
+    @extend_schema(
+        request=MailboxAuthorizationSerializer, responses=MailboxAuthorizationUrlSerializer
+    )
     def post(self, request: Request) -> Response:
         """Return the URL at which to sign in to a mailbox by OAuth 2."""
         values = self.validate_body(MailboxAuthorizationSerializer)

@@ -58,6 +58,7 @@ class ThreadSerializer(RecordSerializer, ColumnSerializer[Thread]):
         child=serializers.CharField(), read_only=True, help_text="Everyone except the caller."
     )
     unread_by = serializers.ListField(child=serializers.UUIDField(), read_only=True)
+    is_unread = serializers.BooleanField(read_only=True, help_text="For the caller.")
     preview = PreviewField()
     last_author_id = serializers.UUIDField(
         source="last_message.author_id", read_only=True, allow_null=True
@@ -83,6 +84,7 @@ class ThreadSerializer(RecordSerializer, ColumnSerializer[Thread]):
             "participant_ids",
             "participant_names",
             "unread_by",
+            "is_unread",
             "preview",
             "last_author_id",
             "last_author_name",

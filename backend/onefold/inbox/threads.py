@@ -144,8 +144,12 @@ def request_attention(thread: Thread, author_id: UUID | None = None) -> None:
 def set_read_state(actor: Actor, thread: Thread, is_read: bool) -> None:
     user_ids = [actor.user_id] if actor.user_id else []
     if is_read:
-        UnreadMark.objects.filter(thread=thread, user__in=user_ids).delete()
         mark_notifications_read(actor, record_id=thread.id)
+        deleted_count, _counts = UnreadMark.objects.filter(
+            thread=thread, user__in=user_ids
+        ).delete()
+        if not deleted_count:
+            return
     else:
         mark_unread(thread, user_ids)
     publish_event(build_update_payload(thread), roles=(), user_ids=user_ids)

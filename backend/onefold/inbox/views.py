@@ -1,8 +1,8 @@
 import re
 from typing import Any
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import BooleanField, ExpressionWrapper, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, Prefetch, Q, QuerySet
+from django.db.models.expressions import RawSQL
 from django.db.models.functions import Left
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
@@ -29,8 +29,6 @@ from onefold.inbox.models import (
     SavedReply,
     Suppression,
     Thread,
-    ThreadParticipant,
-    UnreadMark,
 )
 from onefold.inbox.sending import retry_message
 
@@ -40,13 +38,18 @@ IMAGE_TAG = re.compile(r'<img(?: [a-z]+="[^"]*")*>')
 
 def list_thread_rows(actor: Actor) -> QuerySet[Thread]:
     """List the actor's threads with the annotations that ThreadSerializer reads."""
-    participants = ThreadParticipant.objects.filter(thread=OuterRef("id")).order_by("id")
-    others = participants.exclude(user=actor.user_id)
-    marks = UnreadMark.objects.filter(thread=OuterRef("id"))
+    participants = "FROM inbox_threadparticipant p WHERE p.thread_id = inbox_thread.id"
+    marks = "FROM inbox_unreadmark m WHERE m.thread_id = inbox_thread.id"
+    name = "SELECT display_name FROM accounts_user u WHERE u.id = p.user_id"
+    user_ids = [actor.user_id]
+    # Building these subqueries with the ORM takes longer than running the whole query.
     return threads.list_visible_threads(actor).annotate(
-        participant_ids=ArraySubquery(participants.values("user_id")),
-        participant_names=ArraySubquery(others.values("user__display_name")),
-        unread_by=ArraySubquery(marks.values("user_id")),
+        participant_ids=RawSQL(f"ARRAY(SELECT p.user_id {participants} ORDER BY p.id)", []),
+        participant_names=RawSQL(
+            f"ARRAY(SELECT ({name}) {participants} AND p.user_id <> %s ORDER BY p.id)", user_ids
+        ),
+        unread_by=RawSQL(f"ARRAY(SELECT m.user_id {marks})", []),
+        is_unread=RawSQL(f"EXISTS(SELECT {marks} AND m.user_id = %s)", user_ids),
         preview=Left("last_message__body", threads.EXCERPT_LENGTH),
     )
 

@@ -1,6 +1,7 @@
 import pytest
 
 from onefold.core.actors import Role
+from onefold.inbox import filters
 from onefold.inbox.tests.factories import ThreadFactory
 from onefold.inbox.tests.support import count_unread, post_message
 from tests.support import create_member, get_results, sign_in
@@ -35,7 +36,12 @@ def test_home_has_the_unread_count(api, thread_id):
 
 
 @pytest.mark.parametrize(("query", "match_count"), [("alvarez", 1), ("JARDIN ver", 1), ("roof", 0)])
-def test_search_matches_the_contact_and_the_text(api, thread_id, query, match_count):
+@pytest.mark.parametrize("common_match_count", [1, filters.COMMON_MATCH_COUNT])
+def test_search_matches_the_contact_and_the_text(
+    api, thread_id, monkeypatch, query, match_count, common_match_count
+):
+    monkeypatch.setattr(filters, "COMMON_MATCH_COUNT", common_match_count)
+    ThreadFactory()
     assert len(get_results(api, "/threads", {"search": query})) == match_count
 
 

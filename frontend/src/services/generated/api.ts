@@ -3033,9 +3033,9 @@ export type LinkedCalendarsSyncCreateApiArg = {
 export type MailboxRetrieveApiResponse = /** status 200  */ Mailbox;
 export type MailboxRetrieveApiArg = void;
 export type MailboxAuthorizationCreateApiResponse =
-  /** status 200  */ MailboxAuthorization;
+  /** status 200  */ MailboxAuthorizationUrl;
 export type MailboxAuthorizationCreateApiArg = {
-  mailboxAuthorizationRequest: MailboxAuthorizationRequestWrite;
+  mailboxAuthorizationRequest: MailboxAuthorizationRequest;
 };
 export type MailboxBackfillCreateApiResponse = /** status 200  */ Mailbox;
 export type MailboxBackfillCreateApiArg = {
@@ -4862,11 +4862,10 @@ export type Mailbox = {
   error: string;
   oauthServerNames: string[];
 };
-export type MailboxAuthorization = {
+export type MailboxAuthorizationUrl = {
   url: string;
 };
-export type MailboxAuthorizationRequest = {};
-export type MailboxAuthorizationRequestWrite = {
+export type MailboxAuthorizationRequest = {
   serverName: string;
   address: string;
 };
@@ -5851,6 +5850,8 @@ export type Thread = {
   /** Everyone except the caller. */
   participantNames: string[];
   unreadBy: string[];
+  /** For the caller. */
+  isUnread: boolean;
   preview: string;
   lastAuthorId: string | null;
   lastAuthorName: string | null;
