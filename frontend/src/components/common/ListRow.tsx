@@ -23,6 +23,8 @@ export interface ListRowProps {
   trailingControl?: ReactNode;
   hasChevron?: boolean;
   isSelected?: boolean;
+  /** A bold title, as for something unread. */
+  isEmphasized?: boolean;
   onPress?(): void;
   onLongPress?(): void;
 }
@@ -33,7 +35,11 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : props.leading}
       <View style={styles.text}>
-        <Text color={titleColor} numberOfLines={titleLines || undefined}>
+        <Text
+          color={titleColor}
+          numberOfLines={titleLines || undefined}
+          style={props.isEmphasized && styles.emphasized}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string'
@@ -89,4 +95,5 @@ const styles = StyleSheet.create({
   beforeControl: { paddingEnd: 0 },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   text: { flex: 1, gap: 1 },
+  emphasized: { fontWeight: '700' },
 });

@@ -17,6 +17,7 @@ function TimelineEntryRow({ entry }: { entry: TimelineEntry }) {
   const getOpenHandler = useOpenRecord();
   const row = timelineRows[entry.type]?.(entry, t);
   if (!row) return null;
+  const { resourceName, id } = row.target ?? { resourceName: entry.resource, id: entry.recordId };
   return (
     <ListRow
       title={row.title}
@@ -24,9 +25,7 @@ function TimelineEntryRow({ entry }: { entry: TimelineEntry }) {
       subtitleLines={2}
       leading={<IconTile icon={row.icon} tone={row.tone} />}
       trailing={<Text variant="secondary">{formatTimestamp(entry.createdAt)}</Text>}
-      onPress={
-        entry.resource === 'contacts' ? undefined : getOpenHandler(entry.resource, entry.recordId)
-      }
+      onPress={resourceName === 'contacts' ? undefined : getOpenHandler(resourceName, id)}
     />
   );
 }
