@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import cast
 
 from django.db import transaction
 from django.db.models import Q, QuerySet
@@ -179,7 +180,7 @@ def close_expired_batches() -> None:
     for campaign_id, claimed_at in expired.values_list("campaign_id", "claimed_at").distinct():
         with transaction.atomic():
             campaign = lock_campaign(campaign_id)
-            batch = Batch(campaign, claimed_at, [])
+            batch = Batch(campaign, cast(datetime, claimed_at), [])
             # The row locks stop a worker that is slow, not dead, from starting another send.
             recipients = batch.rows.select_related("message").select_for_update(of=["self"])
             batch.deliveries.extend((each, each.message) for each in recipients if each.message)

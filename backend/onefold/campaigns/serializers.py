@@ -39,7 +39,7 @@ class ReasonMessageField(ConvertedField):
 class OrganizationTimeField(serializers.DateTimeField):
     """Reads a time without an offset in the organization's time zone, not the caller's."""
 
-    def default_timezone(self) -> tzinfo:  # type: ignore[override]
+    def default_timezone(self) -> tzinfo:
         zone: tzinfo = self.context["actor"].organization.tzinfo
         return zone
 
