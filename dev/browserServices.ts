@@ -1,4 +1,5 @@
 import type { Services } from '../frontend/src/services/types';
+import { BrowserRichTextEditor } from './BrowserRichTextEditor';
 
 const TOKEN_KEY = 'session-token';
 
@@ -19,6 +20,7 @@ export const browserServices: Partial<Services> = {
       return () => controller.abort();
     },
   },
+  getRichTextEditor: () => BrowserRichTextEditor,
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

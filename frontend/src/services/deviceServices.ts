@@ -30,6 +30,7 @@ export const deviceServices: Services = {
   },
   createSocket: (url) => new WebSocket(url),
   createSubscriptionService,
+  getRichTextEditor: () => require('../components/richText/WebViewEditor').default,
   openUrl: Linking.openURL,
   openSystemSettings: Linking.openSettings,
 };

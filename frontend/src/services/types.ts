@@ -1,6 +1,7 @@
 import type { AxiosAdapter, AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { RichTextEditorProps } from '../components/richText/types';
 import type { SubscriptionService } from './subscription';
 
 export interface TokenStorage {
@@ -35,6 +36,7 @@ export interface Services {
   /** Opens an address in the app that handles it, and rejects when there is none. */
   openUrl(url: string): Promise<unknown>;
   openSystemSettings(): Promise<void>;
+  getRichTextEditor(): ComponentType<RichTextEditorProps>;
   /** Further content for the Sign-in screen. */
   SignInFooter?: ComponentType;
 }
