@@ -1,6 +1,8 @@
 """Reads the busy times of an iCalendar file."""
 
-from datetime import UTC, date, datetime, time
+from collections.abc import Iterator
+from datetime import UTC, date, datetime, time, timedelta
+from itertools import islice
 from math import prod
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -9,7 +11,9 @@ from onefold.scheduling.slots import Period
 
 MAX_BUSY_TIME_COUNT = 20_000
 SUB_DAILY_FREQUENCIES = {"SECONDLY", "MINUTELY", "HOURLY"}
-MAX_DAILY_REPETITION_COUNT = 24
+MAX_DAILY_REPETITION_COUNT = 4
+MAX_RULE_COUNT = 2000
+EXPANSION_STEP = timedelta(days=100)
 
 
 class UnreadableCalendar(Exception):
@@ -37,35 +41,43 @@ def is_busy(event: Any) -> bool:
     )
 
 
-def check_repetition(event: Any) -> None:
-    """Refuse a rule whose expansion would occupy the worker for minutes."""
-    for rule in event.rrules:
+def check_recurrence_rules(rules: list[Any]) -> None:
+    """Refuse rules whose expansion would occupy the worker for minutes, or never end."""
+    if len(rules) > MAX_RULE_COUNT:
+        raise CalendarTooLarge
+    for rule in rules:
         daily_count = prod(len(rule.get(part, [0])) for part in ("BYHOUR", "BYMINUTE", "BYSECOND"))
         is_sub_daily = not SUB_DAILY_FREQUENCIES.isdisjoint(rule.get("FREQ", []))
         if is_sub_daily or daily_count > MAX_DAILY_REPETITION_COUNT:
             raise CalendarTooLarge
+        if min(rule.get("INTERVAL", [1])) < 1:
+            raise UnreadableCalendar
+
+
+def iterate_occurrences(calendar: Any, window: Period) -> Iterator[Any]:
+    """Expand `window` in steps, so that the caller can stop at its limit."""
+    import recurring_ical_events
+
+    query = recurring_ical_events.of(calendar)
+    start_at, end_at = window
+    while start_at < end_at:
+        yield from query.between(start_at, min(start_at + EXPANSION_STEP, end_at))
+        start_at += EXPANSION_STEP
 
 
 def read_busy_periods(content: bytes, window: Period, zone: ZoneInfo) -> list[Period]:
     """Expand the recurrences and exceptions of `content` within `window`."""
-    import icalendar
-    import recurring_ical_events
+    from icalendar import Calendar
 
-    periods = set()
     try:
-        calendar = icalendar.Calendar.from_ical(content)
+        calendar = Calendar.from_ical(content)
         if calendar.name != "VCALENDAR":
             raise UnreadableCalendar
-        for event in calendar.walk("VEVENT"):
-            check_repetition(event)
-        for index, event in enumerate(recurring_ical_events.of(calendar).after(window.start_at)):
-            period = read_period(event, zone)
-            if period.start_at >= window.end_at:
-                break
-            if index == MAX_BUSY_TIME_COUNT:
-                raise CalendarTooLarge
-            if is_busy(event) and period.start_at < period.end_at:
-                periods.add(period)
+        check_recurrence_rules([rule for event in calendar.events for rule in event.rrules])
+        events = list(islice(iterate_occurrences(calendar, window), MAX_BUSY_TIME_COUNT + 1))
+        periods = {read_period(event, zone) for event in events if is_busy(event)}
     except (ValueError, KeyError, TypeError, AttributeError, OverflowError) as error:
         raise UnreadableCalendar from error
-    return sorted(periods)
+    if len(events) > MAX_BUSY_TIME_COUNT:
+        raise CalendarTooLarge
+    return sorted(period for period in periods if period.start_at < period.end_at)
