@@ -8080,7 +8080,12 @@ components:
           maximum: 365
           minimum: 1
         weeklyHours:
-          $ref: '#/components/schemas/WeeklyHours'
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/HoursRange'
+            maxItems: 12
         daysOff:
           type: array
           items:
@@ -8156,7 +8161,12 @@ components:
           maximum: 365
           minimum: 1
         weeklyHours:
-          $ref: '#/components/schemas/WeeklyHoursRequest'
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/HoursRangeRequest'
+            maxItems: 12
         daysOff:
           type: array
           items:
@@ -12127,7 +12137,12 @@ components:
           maximum: 365
           minimum: 1
         weeklyHours:
-          $ref: '#/components/schemas/WeeklyHoursRequest'
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/HoursRangeRequest'
+            maxItems: 12
         daysOff:
           type: array
           items:
@@ -14542,80 +14557,6 @@ components:
           maxLength: 2000
       required:
       - url
-    WeeklyHours:
-      type: object
-      description: A nested value that a PATCH replaces whole, so its required fields
-        stay required.
-      properties:
-        mon:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-        tue:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-        wed:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-        thu:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-        fri:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-        sat:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-        sun:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRange'
-      required:
-      - fri
-      - mon
-      - sat
-      - sun
-      - thu
-      - tue
-      - wed
-    WeeklyHoursRequest:
-      type: object
-      description: A nested value that a PATCH replaces whole, so its required fields
-        stay required.
-      properties:
-        mon:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
-        tue:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
-        wed:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
-        thu:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
-        fri:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
-        sat:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
-        sun:
-          type: array
-          items:
-            $ref: '#/components/schemas/HoursRangeRequest'
   securitySchemes:
     bearer:
       type: http

@@ -3,10 +3,15 @@
 import wave
 from array import array
 from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from itertools import chain
-from typing import IO
+from typing import IO, TYPE_CHECKING
+
+if TYPE_CHECKING:
+    from av import AudioFrame
+    from av.container import InputContainer
 
 SAMPLE_RATE = 16_000
 BYTES_PER_SECOND = SAMPLE_RATE * 2
@@ -36,6 +41,15 @@ class AudioPart:
     wav_content: bytes
 
 
+def decode_frames(container: "InputContainer") -> Iterator["AudioFrame"]:
+    """Skip damaged packets, such as the last one of a recording that a crash ended."""
+    from av import InvalidDataError
+
+    for packet in container.demux(container.streams.audio[0]):
+        with suppress(InvalidDataError):
+            yield from packet.decode()
+
+
 def decode_samples(file: IO[bytes]) -> Iterator[bytes]:
     """Yield the audio as 16-bit mono samples at SAMPLE_RATE."""
     import av
@@ -49,7 +63,7 @@ def decode_samples(file: IO[bytes]) -> Iterator[bytes]:
             if (container.duration or 0) > limit * av.time_base:
                 raise AudioTooLong
             sample_count = 0
-            for frame in chain(container.decode(audio=0), [None]):
+            for frame in chain(decode_frames(container), [None]):
                 for output in resampler.resample(frame):
                     sample_count += output.samples
                     if sample_count > limit * SAMPLE_RATE:
@@ -57,6 +71,23 @@ def decode_samples(file: IO[bytes]) -> Iterator[bytes]:
                     yield bytes(output.planes[0])[: output.samples * 2]
     except (av.FFmpegError, ValueError) as error:
         raise UnreadableAudio from error
+
+
+def convert_adts_to_mp4(file: IO[bytes]) -> bytes:
+    """Copy an AAC stream into a container that has an index, without encoding it again."""
+    import av
+
+    output = BytesIO()
+    try:
+        with av.open(file, "r", "aac") as source, av.open(output, "w", "mp4") as target:
+            stream = target.add_stream_from_template(source.streams.audio[0])
+            for packet in source.demux(audio=0):
+                if packet.dts is not None:
+                    packet.stream = stream
+                    target.mux(packet)
+    except (av.FFmpegError, ValueError) as error:
+        raise UnreadableAudio from error
+    return output.getvalue()
 
 
 def find_pause(samples: bytearray, end_index: int) -> int:

@@ -56,20 +56,15 @@ class HoursRangeSerializer(CompleteSerializer):
         return values
 
 
-class WeeklyHoursSerializer(CompleteSerializer):
-    def get_fields(self) -> Row:
-        return {
-            weekday: HoursRangeSerializer(many=True, required=False, max_length=MAX_RANGE_COUNT)  # type: ignore[call-arg]
-            for weekday in WEEKDAYS
-        }
+class WeeklyHoursField(serializers.DictField):
+    """Maps `mon` to `sun` to their ranges. A day that is left out has no hours."""
 
-    def to_internal_value(self, data: Any) -> Any:
-        if isinstance(data, dict) and not data.keys() <= set(WEEKDAYS):
-            message = _("Name the days as: %s.") % ", ".join(WEEKDAYS)
-            raise serializers.ValidationError({"non_field_errors": [message]})
-        return super().to_internal_value(data)
+    child = serializers.ListField(child=HoursRangeSerializer(), max_length=MAX_RANGE_COUNT)
 
-    def validate(self, weekly_hours: Row) -> Row:
+    def to_internal_value(self, data: Any) -> Row:
+        weekly_hours = super().to_internal_value(data)
+        if not weekly_hours.keys() <= set(WEEKDAYS):
+            raise serializers.ValidationError(_("Name the days as: %s.") % ", ".join(WEEKDAYS))
         for weekday, ranges in weekly_hours.items():
             ranges.sort(key=lambda hours: hours["start"])
             if any(later["start"] < earlier["end"] for earlier, later in pairwise(ranges)):
@@ -98,7 +93,7 @@ class BookingPageSerializer(RecordSerializer, ColumnSerializer[BookingPage]):
         min_value=0, max_value=90 * MINUTES_PER_DAY, required=False
     )
     horizon_days = serializers.IntegerField(min_value=1, max_value=MAX_HORIZON_DAYS, required=False)
-    weekly_hours = WeeklyHoursSerializer(required=False)
+    weekly_hours = WeeklyHoursField(required=False)
     days_off = serializers.ListField(child=serializers.DateField(), max_length=1000, required=False)
     questions = BookingQuestionSerializer(many=True, max_length=MAX_QUESTION_COUNT, required=False)  # type: ignore[call-arg]
     public_url = BookingPageUrlField(source="id")

@@ -1,5 +1,7 @@
+from datetime import timedelta
 from typing import Any
 from urllib.parse import urlsplit
+from uuid import UUID
 
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
@@ -17,10 +19,18 @@ from onefold.core.serializers import (
     Serializer,
 )
 from onefold.files.fields import FileIdField, FileUrlField
+from onefold.files.links import get_file_url
 from onefold.scheduling.fields import InstantField, WebAddressField
 from onefold.scheduling.models import BusyTime, LinkedCalendar, Meeting, Recording
 
 MAX_ATTENDEE_COUNT = 50
+# A player requests byte ranges for as long as the recording plays.
+PLAYBACK_URL_LIFETIME = timedelta(hours=6)
+
+
+class PlaybackUrlField(FileUrlField):
+    def to_representation(self, value: UUID | None) -> str | None:
+        return get_file_url(value, PLAYBACK_URL_LIFETIME) if value else None
 
 
 class BookingAnswerSerializer(Serializer):
@@ -48,7 +58,7 @@ class MeetingSerializer(RecordSerializer, ColumnSerializer[Meeting]):
     answers = BookingAnswerSerializer(
         source="booking.answers", many=True, read_only=True, allow_null=True
     )
-    recording_url = FileUrlField(source="recording_file_id", allow_null=True)
+    recording_url = PlaybackUrlField(source="recording_file_id", allow_null=True)
 
     class Meta:
         model = Meeting
@@ -88,7 +98,7 @@ class TranscriptSegmentSerializer(Serializer):
 class RecordingSerializer(RecordSerializer, ColumnSerializer[Recording]):
     meeting_id = RelatedIdField(source="meeting", queryset=Meeting.objects)
     file_id = FileIdField(source="file", write_only=True)
-    url = FileUrlField(source="file_id")
+    url = PlaybackUrlField(source="file_id")
     segments = TranscriptSegmentSerializer(many=True, read_only=True)
 
     class Meta:

@@ -10,12 +10,18 @@ from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from onefold.core.actors import Actor
-from onefold.files.services import open_file
+from onefold.files.cleanup import release_files
+from onefold.files.services import open_file, store_file
 from onefold.providers.ai import TRANSCRIPTION_TIMEOUT_SECONDS, transcribe_audio
 from onefold.providers.errors import ProviderError, ProviderOutcomeUnknown, ProviderUnavailable
 from onefold.providers.models import ProviderKind
 from onefold.providers.services import get_provider
-from onefold.scheduling.audio_parts import AudioTooLong, UnreadableAudio, split_audio
+from onefold.scheduling.audio_parts import (
+    AudioTooLong,
+    UnreadableAudio,
+    convert_adts_to_mp4,
+    split_audio,
+)
 from onefold.scheduling.models import Recording, TranscriptStatus
 from onefold.scheduling.recordings import update_meeting_transcript
 
@@ -49,6 +55,18 @@ def claim_recording() -> Recording | None:
     return recording
 
 
+def make_seekable(recording: Recording) -> None:
+    """Replace the phone's ADTS stream, which survives a crash but cannot be seeked, with MP4."""
+    stream_file = recording.file
+    if stream_file.content_type != "audio/aac":
+        return
+    with open_file(stream_file) as file:
+        content = convert_adts_to_mp4(file)
+    actor = Actor(recording.organization, stream_file.uploader_id)
+    save_progress(recording, file=store_file(actor, "recording.m4a", content, "audio/mp4"))
+    release_files([stream_file.id])
+
+
 def transcribe_parts(recording: Recording) -> None:
     provider = get_provider(ProviderKind.AI)
     with open_file(recording.file) as file:
@@ -77,6 +95,7 @@ def run_attempt(recording: Recording) -> None:
         finish_transcription(recording, _("The transcription was interrupted."))
         return
     try:
+        make_seekable(recording)
         transcribe_parts(recording)
     except (ProviderUnavailable, ProviderOutcomeUnknown) as error:
         if recording.attempt_count == MAX_ATTEMPT_COUNT:

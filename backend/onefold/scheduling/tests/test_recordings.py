@@ -11,6 +11,7 @@ from onefold.contacts.tests.factories import ContactFactory
 from onefold.files.tests.factories import StoredFileFactory
 from onefold.scheduling import audio_parts, transcription
 from onefold.scheduling.meetings import add_attendees
+from onefold.scheduling.models import Recording
 from onefold.scheduling.tasks import enqueue_due_calendar_work
 from onefold.scheduling.tests.factories import MeetingFactory
 from tests.support import get_results, run_as_new_process
@@ -19,7 +20,7 @@ SAMPLE_RATE = 16_000
 
 
 def build_audio(seconds, silent_second=None, container_format="mp4", codec="aac"):
-    """Encode a square wave, by default as a phone does."""
+    """Encode a square wave, by default as AAC in MP4."""
     tone = array("h", [8000] * 20 + [-8000] * 20).tobytes() * (SAMPLE_RATE // 40)
     chunks = [bytes(len(tone)) if second == silent_second else tone for second in range(seconds)]
     frame = av.AudioFrame("s16", "mono", seconds * SAMPLE_RATE)
@@ -98,6 +99,15 @@ def test_repeated_upload_adds_one_recording(api, meeting):
     for _attempt in range(2):
         post_recording(api, meeting, id=recording_id)
     assert len(get_results(api, "/recordings")) == 1
+
+
+def test_phone_stream_that_a_crash_cut_short_is_stored_as_mp4(api, meeting, ai_standin):
+    stream = build_audio(3, container_format="adts")[:-100]
+    file = StoredFileFactory(content=stream, name="recording.aac", content_type="audio/aac")
+    ai_standin.queue_reply("Hello")
+    api.post("/recordings", {"meetingId": meeting.id, "fileId": file.id})
+    recording = Recording.objects.get()
+    assert (recording.file.content_type, recording.duration_seconds) == ("audio/mp4", 3)
 
 
 def test_long_audio_is_cut_at_a_pause(short_parts):

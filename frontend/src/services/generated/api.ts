@@ -3732,15 +3732,6 @@ export type HoursRange = {
   start: string;
   end: string;
 };
-export type WeeklyHours = {
-  mon: HoursRange[];
-  tue: HoursRange[];
-  wed: HoursRange[];
-  thu: HoursRange[];
-  fri: HoursRange[];
-  sat: HoursRange[];
-  sun: HoursRange[];
-};
 export type BookingQuestion = {
   key: string;
   label: string;
@@ -3760,7 +3751,9 @@ export type BookingPage = {
   bufferMin: number;
   minimumNoticeMin: number;
   horizonDays: number;
-  weeklyHours: WeeklyHours;
+  weeklyHours: {
+    [key: string]: HoursRange[];
+  };
   daysOff: string[];
   timezone: string;
   questions: BookingQuestion[];
@@ -3773,15 +3766,6 @@ export type PaginatedBookingPageList = {
 export type HoursRangeRequest = {
   start: string;
   end: string;
-};
-export type WeeklyHoursRequest = {
-  mon?: HoursRangeRequest[];
-  tue?: HoursRangeRequest[];
-  wed?: HoursRangeRequest[];
-  thu?: HoursRangeRequest[];
-  fri?: HoursRangeRequest[];
-  sat?: HoursRangeRequest[];
-  sun?: HoursRangeRequest[];
 };
 export type BookingQuestionRequest = {
   key: string;
@@ -3799,7 +3783,9 @@ export type BookingPageRequest = {
   bufferMin?: number;
   minimumNoticeMin?: number;
   horizonDays?: number;
-  weeklyHours?: WeeklyHoursRequest;
+  weeklyHours?: {
+    [key: string]: HoursRangeRequest[];
+  };
   daysOff?: string[];
   timezone?: string;
   questions?: BookingQuestionRequest[];
@@ -3815,7 +3801,9 @@ export type PatchedBookingPageRequest = {
   bufferMin?: number;
   minimumNoticeMin?: number;
   horizonDays?: number;
-  weeklyHours?: WeeklyHoursRequest;
+  weeklyHours?: {
+    [key: string]: HoursRangeRequest[];
+  };
   daysOff?: string[];
   timezone?: string;
   questions?: BookingQuestionRequest[];
