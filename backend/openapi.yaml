@@ -14500,6 +14500,10 @@ components:
         file:
           type: string
           format: binary
+        name:
+          type: string
+          minLength: 1
+          description: Replaces the file part's own name.
         isImage:
           type: boolean
           default: false

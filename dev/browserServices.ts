@@ -1,4 +1,5 @@
 import type { Services } from '../frontend/src/services/types';
+import { browserFiles } from './browserFiles';
 import { BrowserRichTextEditor } from './BrowserRichTextEditor';
 
 const TOKEN_KEY = 'session-token';
@@ -21,6 +22,7 @@ export const browserServices: Partial<Services> = {
     },
   },
   getRichTextEditor: () => BrowserRichTextEditor,
+  files: browserFiles,
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

@@ -21,6 +21,7 @@ from onefold.files.services import list_accessible_files, store_file
 
 class UploadSerializer(Serializer):
     file = serializers.FileField()
+    name = serializers.CharField(required=False, help_text="Replaces the file part's own name.")
     is_image = serializers.BooleanField(
         default=False, help_text="Scale the image down and remove its metadata."
     )
@@ -44,13 +45,14 @@ class UploadView(TenantView):
             check_upload_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)
         values = self.validate_body(UploadSerializer)
         upload = values["file"]
+        name = values.get("name", upload.name)
         check_upload_size(upload.size)
         if values["is_image"]:
             images.check_image_size(upload.size, "file")
             image = images.encode_image(upload, images.DEFAULT_MAX_SIDE)
-            stored_file = images.store_image(self.actor, upload.name, image)
+            stored_file = images.store_image(self.actor, name, image)
         else:
-            stored_file = store_file(self.actor, upload.name, upload, upload.content_type)
+            stored_file = store_file(self.actor, name, upload, upload.content_type)
         return Response(FileSerializer(stored_file).data, status.HTTP_201_CREATED)
 
 

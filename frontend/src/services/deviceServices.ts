@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 
+import { deviceFiles } from './deviceFiles';
 import { createSubscriptionService } from './subscription';
 import type { Services } from './types';
 
@@ -28,6 +29,7 @@ export const deviceServices: Services = {
     playImpact: () => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
     playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   },
+  files: deviceFiles,
   createSocket: (url) => new WebSocket(url),
   createSubscriptionService,
   getRichTextEditor: () => require('../components/richText/WebViewEditor').default,

@@ -1,6 +1,7 @@
 import type { AxiosAdapter, AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { FileService } from './deviceFiles';
 import type { RichTextEditorProps } from '../components/richText/types';
 import type { SubscriptionService } from './subscription';
 
@@ -29,6 +30,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
   haptics: Haptics;
+  files: FileService;
   /** Replaces axios's transport. */
   httpAdapter?: AxiosAdapter;
   createSocket(url: string): Socket;

@@ -20,6 +20,11 @@ def test_uploaded_file_downloads_from_its_url(api, visitor):
     assert visitor.get(uploaded["url"]).getvalue() == b"Hello"
 
 
+def test_name_field_replaces_the_parts_name(api):
+    body = {"file": SimpleUploadedFile("a%C3%B1o%201.txt", b"Hello"), "name": "año 1.txt"}
+    assert api.post("/files", body, format="multipart").json()["name"] == "año 1.txt"
+
+
 def test_upload_past_the_limit_is_refused(api, monkeypatch):
     monkeypatch.setattr("onefold.files.views.MAX_FILE_BYTES", 4)
     response = upload_file(api)

@@ -4445,6 +4445,8 @@ export type File = {
 };
 export type UploadRequest = {
   file: Blob;
+  /** Replaces the file part's own name. */
+  name?: string;
   /** Scale the image down and remove its metadata. */
   isImage?: boolean;
 };
