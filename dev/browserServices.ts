@@ -24,5 +24,6 @@ export const browserServices: Partial<Services> = {
   getRichTextEditor: () => BrowserRichTextEditor,
   files: browserFiles,
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },
+  shareText: async (text) => window.alert(`On a phone, this opens the share sheet with ${text}`),
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

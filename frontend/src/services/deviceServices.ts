@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import * as Clipboard from 'expo-clipboard';
 import * as Device from 'expo-device';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
+import { Share } from 'react-native';
 
 import { deviceFiles } from './deviceFiles';
 import { createSubscriptionService } from './subscription';
@@ -35,4 +37,6 @@ export const deviceServices: Services = {
   getRichTextEditor: () => require('../components/richText/WebViewEditor').default,
   openUrl: Linking.openURL,
   openSystemSettings: Linking.openSettings,
+  copyText: Clipboard.setStringAsync,
+  shareText: (message) => Share.share({ message }),
 };

@@ -38,6 +38,9 @@ export interface Services {
   /** Opens an address in the app that handles it, and rejects when there is none. */
   openUrl(url: string): Promise<unknown>;
   openSystemSettings(): Promise<void>;
+  copyText(text: string): Promise<unknown>;
+  /** Opens the share sheet with a link or other text. */
+  shareText(text: string): Promise<unknown>;
   getRichTextEditor(): ComponentType<RichTextEditorProps>;
   /** Further content for the Sign-in screen. */
   SignInFooter?: ComponentType;
