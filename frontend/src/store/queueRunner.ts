@@ -36,6 +36,8 @@ export function createQueueRunner(
 ): QueueRunner {
   let isRunning = false;
   let isStopped = false;
+  /** Set when run() is called during a request, since the connection may just have returned. */
+  let isRerunDue = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
   let serverErrorCount = 0;
@@ -79,7 +81,8 @@ export function createQueueRunner(
     clearTimeout(retryTimer);
     let edit: QueuedEdit | undefined;
     while (!isStopped && (edit = findSendableEdit(store.getState().queue))) {
-      if (await sendEdit(edit)) continue;
+      isRerunDue = false;
+      if ((await sendEdit(edit)) || isRerunDue) continue;
       if (!isStopped) retryTimer = setTimeout(run, getBackoffDelay(retryCount++));
       break;
     }
@@ -87,7 +90,8 @@ export function createQueueRunner(
   }
 
   function run(): void {
-    if (!isRunning) void drainQueue();
+    if (isRunning) isRerunDue = true;
+    else void drainQueue();
   }
 
   function stop(): void {

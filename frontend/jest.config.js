@@ -1,0 +1,25 @@
+const PACKAGES_TO_TRANSFORM = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@10play',
+  '@native-html',
+  '@reduxjs',
+  '@shopify',
+  'color',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
+  testMatch: ['**/__tests__/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,154 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeSubscription } from '../../../dev/testing/fakeSubscription';
+import { createErrorReply } from '../../../dev/testing/memoryServer';
+import { createEnvironment, createMembership } from '../../testing/environment';
+import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
+import * as contactRowModule from '../components/contacts/ContactRow';
+import { listContributions, screens } from '../features/registry';
+import { ALL_ROLES } from '../utils/roles';
+
+async function pressButton(name) {
+  fireEvent.press(screen.getAllByLabelText(name).at(-1));
+  await advanceTime();
+}
+
+async function typeText(label, text) {
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+  await advanceTime();
+}
+
+async function signIn() {
+  await typeText('Email', 'maya@example.com');
+  await pressButton('Email me a link');
+  await typeText('6-digit code', '123456');
+  await pressButton('Sign in');
+  for (let step = 0; step < 3; step += 1) await advanceTime();
+}
+
+async function renderContacts(...names) {
+  const environment = await createEnvironment();
+  names.forEach((name) => environment.server.saveRecord('contacts', { id: name, firstName: name }));
+  await renderApp(environment);
+  await openLink('contacts');
+  return environment;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+describe('sign-in', () => {
+  const memberships = [createMembership(), createMembership('admin', 'org-2', 'Fern Coaching')];
+
+  it('says so when the user has no organization', async () => {
+    await renderApp(await createEnvironment({ memberships: [], isSignedIn: false }));
+    await signIn();
+    expect(screen.getByText('No organisation; ask your admin or sign up on the web.')).toBeTruthy();
+  });
+
+  it('asks which of several organizations to open', async () => {
+    await renderApp(await createEnvironment({ memberships, isSignedIn: false }));
+    await signIn();
+    expect(screen.getByText('Choose an organisation')).toBeTruthy();
+  });
+
+  it('reopens the last organization', async () => {
+    const environment = await createEnvironment({ memberships, isSignedIn: false });
+    environment.server.user.lastOrgId = 'org-2';
+    await renderApp(environment);
+    await signIn();
+    expect(screen.getByText('Fern Coaching')).toBeTruthy();
+  });
+
+  it('offers Google only where the server has a client id', async () => {
+    const environment = await createEnvironment({ isSignedIn: false });
+    environment.server.documents.set('/auth/options', {
+      googleClientIds: { ios: '', android: 'id' },
+    });
+    await renderApp(environment);
+    expect(screen.queryByText('Continue with Google')).toBeNull();
+  });
+});
+
+it.each([
+  ['past_due', 'Read-only: a payment is past due'],
+  ['inactive', 'Read-only: the subscription is inactive'],
+])('shows the banner of a subscription that is %s', async (status, message) => {
+  const environment = await createEnvironment();
+  const openManage = jest.fn(async () => undefined);
+  environment.services.createSubscriptionService = () => createFakeSubscription(status, openManage);
+  await renderApp(environment);
+  expect(screen.getByText(message)).toBeTruthy();
+  fireEvent.press(screen.getByText('Manage'));
+  expect(openManage).toHaveBeenCalled();
+});
+
+describe('contacts', () => {
+  it('searches the stored working set after an offline restart', async () => {
+    const environment = await renderContacts('Álvaro', 'Dana');
+    screen.unmount();
+    environment.setConnected(false);
+    await renderApp(environment);
+    await openLink('contacts');
+    await typeText('Name, email, phone or company', 'alvaro');
+    expect([screen.queryAllByText('Álvaro').length, screen.queryAllByText('Dana').length]).toEqual([
+      1, 0,
+    ]);
+  });
+
+  it('renders only the row that a socket event changed', async () => {
+    const rowSpy = jest.spyOn(contactRowModule, 'ContactRow');
+    const { server, sockets } = await renderContacts('Ana', 'Dana', 'Omar');
+    rowSpy.mockClear();
+    server.saveRecord('contacts', { id: 'Dana', company: 'Whitfield' });
+    act(() => sockets.at(-1).emitEvent({ type: 'record.changed', resource: 'contacts' }));
+    await advanceTime();
+    expect(rowSpy.mock.calls.map(([{ contact }]) => contact.id)).toEqual(['Dana']);
+    rowSpy.mockRestore();
+  });
+
+  it("shows the server's error at its field and keeps the input", async () => {
+    const { server } = await renderContacts('Ana');
+    await openLink('contact-form/Ana');
+    await typeText('Phone', '12 x 3');
+    server.writeFaults.push(
+      createErrorReply(400, 'validation_error', { fields: { phone: ['Not dialable'] } }),
+    );
+    await pressButton('Save');
+    expect([
+      screen.queryByText('Not dialable'),
+      screen.queryByDisplayValue('12 x 3'),
+    ]).not.toContain(null);
+  });
+
+  it('sends only the changed field, with the value that it started from', async () => {
+    const { server } = await renderContacts('Ana');
+    await openLink('contact-form/Ana');
+    await typeText('Company', 'Acme');
+    await pressButton('Save');
+    const request = server.requests.find(({ url, method }) => method === 'PATCH' && url !== '/me');
+    expect(request.body).toEqual({ company: 'Acme', baseValues: { company: '' } });
+  });
+});
+
+describe('routes', () => {
+  const routes = [
+    ...screens,
+    ...new Set(ALL_ROLES.flatMap((role) => listContributions('tabs', role))),
+  ];
+
+  it('gives each route its own name and deep link', () => {
+    expect(new Set(routes.map(({ name }) => name)).size).toBe(routes.length);
+    expect(new Set(routes.map(({ path, roles }) => path + roles)).size).toBe(routes.length);
+  });
+
+  it.each(routes.map((route) => [route.name, route]))(
+    'renders %s',
+    async (_name, { path, roles }) => {
+      await renderApp(await createEnvironment({ memberships: [createMembership(roles[0])] }));
+      await openLink(path.replace(/\/:\w+\?/g, '').replace(/:\w+/g, 'missing'));
+      // The error boundary's screen is the only one with the tagline.
+      expect(screen.queryByText('Your whole business, in one app')).toBeNull();
+    },
+  );
+});
