@@ -1,4 +1,5 @@
 import type { Services } from '../frontend/src/services/types';
+import { browserAddressBook } from './browserAddressBook';
 import { browserFiles } from './browserFiles';
 import { BrowserRichTextEditor } from './BrowserRichTextEditor';
 
@@ -23,6 +24,7 @@ export const browserServices: Partial<Services> = {
   },
   getRichTextEditor: () => BrowserRichTextEditor,
   files: browserFiles,
+  addressBook: browserAddressBook,
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },
   shareText: async (text) => window.alert(`On a phone, this opens the share sheet with ${text}`),
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),

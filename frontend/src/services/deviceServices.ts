@@ -6,6 +6,7 @@ import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
 
+import { deviceAddressBook } from './addressBook';
 import { deviceFiles } from './deviceFiles';
 import { createSubscriptionService } from './subscription';
 import type { Services } from './types';
@@ -32,6 +33,7 @@ export const deviceServices: Services = {
     playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   },
   files: deviceFiles,
+  addressBook: deviceAddressBook,
   createSocket: (url) => new WebSocket(url),
   createSubscriptionService,
   getRichTextEditor: () => require('../components/richText/WebViewEditor').default,

@@ -1,6 +1,7 @@
 import type { AxiosAdapter, AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { AddressBook } from './addressBook';
 import type { FileService } from './deviceFiles';
 import type { RichTextEditorProps } from '../components/richText/types';
 import type { SubscriptionService } from './subscription';
@@ -31,6 +32,7 @@ export interface Services {
   network: NetworkMonitor;
   haptics: Haptics;
   files: FileService;
+  addressBook: AddressBook;
   /** Replaces axios's transport. */
   httpAdapter?: AxiosAdapter;
   createSocket(url: string): Socket;
