@@ -45,6 +45,8 @@ class ContactIndex:
         self.contacts_by_name: defaultdict[str, list[Contact]] = defaultdict(list)
         keys = [key for row in rows for key in row.match_keys]
         with connection.cursor() as cursor:
+            # The planner expects hundreds of rows for each key, and would compile the query.
+            cursor.execute("SET LOCAL jit = off")
             cursor.execute(MATCH_QUERY, [keys, get_active_organization_id()])
             ids = [contact_id for (contact_id,) in cursor.fetchall()]
         names = [row.sort_name for row in rows if not row.match_keys]
