@@ -8,6 +8,8 @@ interface ApiRequest {
   method?: string;
   body?: unknown;
   params?: object;
+  /** In milliseconds, for a request that takes longer than most. */
+  timeout?: number;
 }
 
 export interface ResponseMeta {
@@ -20,13 +22,13 @@ export interface ThunkExtra {
 }
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError, object, ResponseMeta> = async (
-  { url, method, body, params },
+  { url, method, body, params, timeout },
   { extra, signal },
 ) => {
   const meta = { requestedAt: Date.now() };
   try {
     const { client } = extra as ThunkExtra;
-    const response = await client.request({ url, method, params, signal, data: body });
+    const response = await client.request({ url, method, params, timeout, signal, data: body });
     return { data: response.data, meta };
   } catch (error) {
     return { error: toApiError(error), meta };

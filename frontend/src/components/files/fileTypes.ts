@@ -35,3 +35,9 @@ export function formatFileSize(sizeBytes: number): string {
   const size = sizeBytes / 1024 ** unitIndex;
   return `${formatNumber(size, size < 10 ? 1 : 0)} ${SIZE_UNITS[unitIndex]}`;
 }
+
+/** Splits "offer.pdf" into "offer" and ".pdf". The extension may be empty. */
+export function splitExtension(name: string): [stem: string, extension: string] {
+  const extension = /.(\.[a-z][a-z0-9]{0,7})$/i.exec(name)?.[1] ?? '';
+  return [name.slice(0, name.length - extension.length), extension];
+}
