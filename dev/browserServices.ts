@@ -1,5 +1,6 @@
 import type { Services } from '../frontend/src/services/types';
 import { browserAddressBook } from './browserAddressBook';
+import { browserAudio } from './browserAudio';
 import { browserFiles } from './browserFiles';
 import { BrowserRichTextEditor } from './BrowserRichTextEditor';
 
@@ -24,6 +25,7 @@ export const browserServices: Partial<Services> = {
   },
   getRichTextEditor: () => BrowserRichTextEditor,
   files: browserFiles,
+  audio: browserAudio,
   addressBook: browserAddressBook,
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },
   shareText: async (text) => window.alert(`On a phone, this opens the share sheet with ${text}`),

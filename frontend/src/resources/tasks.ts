@@ -30,6 +30,8 @@ export const tasksResource: Resource<Task, TasksListApiArg, TaskRequest> = {
   filters: {
     search: (task, search) => includesText(task.title, search),
     due: (task, group) => getDueGroup(task) === group,
+    dueFrom: ({ dueAt }, time) => dueAt === null || Date.parse(dueAt) >= Date.parse(time),
+    dueBefore: ({ dueAt }, time) => dueAt !== null && Date.parse(dueAt) < Date.parse(time),
   },
   orderings: {
     ...TIMESTAMP_ORDERINGS,

@@ -7,6 +7,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
 
 import { deviceAddressBook } from './addressBook';
+import { audioService } from './audio';
 import { deviceFiles } from './deviceFiles';
 import { createSubscriptionService } from './subscription';
 import type { Services } from './types';
@@ -33,6 +34,7 @@ export const deviceServices: Services = {
     playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   },
   files: deviceFiles,
+  audio: audioService,
   addressBook: deviceAddressBook,
   createSocket: (url) => new WebSocket(url),
   createSubscriptionService,

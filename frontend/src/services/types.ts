@@ -2,6 +2,7 @@ import type { AxiosAdapter, AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { AddressBook } from './addressBook';
+import type { AudioService } from './audio';
 import type { FileService } from './deviceFiles';
 import type { RichTextEditorProps } from '../components/richText/types';
 import type { SubscriptionService } from './subscription';
@@ -32,6 +33,7 @@ export interface Services {
   network: NetworkMonitor;
   haptics: Haptics;
   files: FileService;
+  audio: AudioService;
   addressBook: AddressBook;
   /** Replaces axios's transport. */
   httpAdapter?: AxiosAdapter;

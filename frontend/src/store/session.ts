@@ -15,6 +15,7 @@ import type {
 } from '../services/generated/api';
 import { createHttpClient } from '../services/httpClient';
 import type { Services } from '../services/types';
+import { loadRecordings } from './pendingRecordings';
 import { listQueueKeys } from './queueStorage';
 import { getUserPrefix, SESSION_KEY } from './storageKeys';
 
@@ -152,6 +153,8 @@ export async function loadSession(services: Services) {
       .post('/auth/logout')
       .catch(() => undefined);
     await saveChanges(SIGNED_OUT);
+    const recordings = await loadRecordings(prefix);
+    await Promise.allSettled(recordings.map(({ fileKey }) => services.audio.deleteFile(fileKey)));
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
   }
@@ -165,7 +168,10 @@ export async function loadSession(services: Services) {
     expire,
     refreshAccount,
     updateUser,
-    countUnsentEdits: async () => (await listQueueKeys(getStoragePrefix())).length,
+    async countUnsentEdits(): Promise<number> {
+      const prefix = getStoragePrefix();
+      return (await listQueueKeys(prefix)).length + (await loadRecordings(prefix)).length;
+    },
     selectMembership: (id: string) => saveChanges({ activeMembershipId: id }),
     setTheme: (theme: ThemePreference) => saveChanges({ theme }),
     async setLanguage(language: Language): Promise<void> {

@@ -13,5 +13,7 @@ export function getWorkspacePrefix(serverUrl: string, userId: string, orgId: str
 
 export const getQueueKey = (prefix: string, sequence: number) => `${prefix}queue:${sequence}`;
 export const getCacheKey = (prefix: string, index: number) => `${prefix}cache:${index}`;
+export const getRecordingKey = (prefix: string, id: string) => `${prefix}recording:${id}`;
+export const isRecordingKey = (key: string) => /:recording:[\w-]+$/.test(key);
 export const isQueueKey = (key: string) => /:queue:\d+$/.test(key);
 export const isCacheKey = (key: string) => /:cache:\d+$/.test(key);
