@@ -1,6 +1,7 @@
 import type { Services } from '../frontend/src/services/types';
 import { browserAddressBook } from './browserAddressBook';
 import { browserAudio } from './browserAudio';
+import { browserDocuments } from './browserDocuments';
 import { browserFiles } from './browserFiles';
 import { BrowserRichTextEditor } from './BrowserRichTextEditor';
 
@@ -25,6 +26,7 @@ export const browserServices: Partial<Services> = {
   },
   getRichTextEditor: () => BrowserRichTextEditor,
   files: browserFiles,
+  documents: browserDocuments,
   audio: browserAudio,
   addressBook: browserAddressBook,
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },

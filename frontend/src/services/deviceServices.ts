@@ -8,6 +8,7 @@ import { Share } from 'react-native';
 
 import { deviceAddressBook } from './addressBook';
 import { audioService } from './audio';
+import { deviceDocuments } from './deviceDocuments';
 import { deviceFiles } from './deviceFiles';
 import { createSubscriptionService } from './subscription';
 import type { Services } from './types';
@@ -34,6 +35,7 @@ export const deviceServices: Services = {
     playSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   },
   files: deviceFiles,
+  documents: deviceDocuments,
   audio: audioService,
   addressBook: deviceAddressBook,
   createSocket: (url) => new WebSocket(url),

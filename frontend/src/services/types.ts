@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { AddressBook } from './addressBook';
 import type { AudioService } from './audio';
+import type { DocumentService } from './deviceDocuments';
 import type { FileService } from './deviceFiles';
 import type { RichTextEditorProps } from '../components/richText/types';
 import type { SubscriptionService } from './subscription';
@@ -33,6 +34,7 @@ export interface Services {
   network: NetworkMonitor;
   haptics: Haptics;
   files: FileService;
+  documents: DocumentService;
   audio: AudioService;
   addressBook: AddressBook;
   /** Replaces axios's transport. */
