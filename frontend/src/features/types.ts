@@ -92,6 +92,8 @@ export interface TimelineRow {
   tone: Tone;
   title: string;
   subtitle?: string;
+  /** The record that the row opens, where that is not the event's own. */
+  target?: Pick<TimelineEntry, 'resource' | 'recordId'>;
   /** The record that the row opens, where it is not the event's own. */
   target?: { resourceName: string; id: string };
 }

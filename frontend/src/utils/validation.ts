@@ -5,6 +5,7 @@ import { i18n } from '../i18n';
 import { parseDecimalInput } from './money';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
+const WEB_ADDRESS_PATTERN = /^(https?:\/\/)?[^\s/:@]+\.[^\s/:@.]+(:\d+)?([/?#]\S*)?$/i;
 
 export function optionalText(maxLength: number) {
   return z
@@ -26,6 +27,12 @@ export const requiredEmail = optionalEmail.min(1, { error: () => i18n.t('common.
 export const optionalPhone = optionalText(60).refine((text) => !text || /(\d.*){3}/.test(text), {
   error: () => i18n.t('common.invalidPhone'),
 });
+
+/** An address with or without its scheme. getWebUrl() completes it. */
+export const optionalWebAddress = optionalText(2000).refine(
+  (text) => !text || WEB_ADDRESS_PATTERN.test(text),
+  { error: () => i18n.t('common.invalidWebAddress') },
+);
 
 /** A typed amount that is not negative. parseDecimalInput() converts it for the API. */
 export const optionalAmount = z

@@ -17,6 +17,7 @@ function TimelineEntryRow({ entry }: { entry: TimelineEntry }) {
   const getOpenHandler = useOpenRecord();
   const row = timelineRows[entry.type]?.(entry, t);
   if (!row) return null;
+  const { resource, recordId } = row.target ?? entry;
   const { resourceName, id } = row.target ?? { resourceName: entry.resource, id: entry.recordId };
   return (
     <ListRow
