@@ -8461,7 +8461,6 @@ components:
           enum:
           - pending
           - claimed
-          - sending
           - sent
           - delivered
           - bounced
@@ -8469,7 +8468,7 @@ components:
           - unknown
           - skipped
           type: string
-          x-spec-enum-id: 41379a658f54d700
+          x-spec-enum-id: 0f98d26cfb5b82fb
         reason:
           type: string
         reasonMessage:

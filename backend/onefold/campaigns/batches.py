@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from onefold.campaigns import lifecycle, throttling
 from onefold.campaigns.models import (
+    SENDING_ORDER,
     Campaign,
     CampaignChannel,
     CampaignReason,
@@ -17,10 +18,10 @@ from onefold.campaigns.models import (
     CampaignStatus,
     RecipientStatus,
 )
-from onefold.campaigns.rendering import render_content
+from onefold.campaigns.rendering import CampaignRenderer
 from onefold.campaigns.stats import STAT_CONDITIONS, lock_campaign
+from onefold.core.bulk import copy_rows, update_rows
 from onefold.core.events import build_event
-from onefold.core.models import Event
 from onefold.inbox.consent import list_refusals
 from onefold.inbox.models import FailureCode, Message, MessageStatus
 from onefold.inbox.sending import build_message, store_batch
@@ -81,10 +82,11 @@ def list_skip_reasons(campaign: Campaign, messages: list[Message]) -> list[str |
 
 def claim_recipients(campaign: Campaign, limit: int) -> Batch:
     pending = CampaignRecipient.objects.filter(campaign=campaign, status=RecipientStatus.PENDING)
-    recipients = list(pending.order_by("deferral_count", "id")[:limit].prefetch_related("contact"))
-    actor = lifecycle.get_worker_actor(campaign)
+    locked = pending.select_for_update(no_key=True).prefetch_related("contact")
+    recipients = list(locked.order_by(*SENDING_ORDER)[:limit])
+    actor, renderer = lifecycle.get_worker_actor(campaign), CampaignRenderer(campaign)
     messages = [
-        build_message(actor, each.contact, render_content(campaign, each.contact, each))
+        build_message(actor, each.contact, renderer.render_content(each.contact, each))
         for each in recipients
     ]
     batch = Batch(campaign, timezone.now(), [], is_full=len(recipients) == MAX_BATCH_SIZE)
@@ -98,13 +100,7 @@ def claim_recipients(campaign: Campaign, limit: int) -> Batch:
             batch.deliveries.append((recipient, message))
         recipient.address = message.address
     store_batch([message for _recipient, message in batch.deliveries])
-    # An upsert of existing rows, which costs a fraction of bulk_update()'s CASE expressions.
-    CampaignRecipient.objects.bulk_create(
-        recipients,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["status", "reason", "claimed_at", "message", "address"],
-    )
+    update_rows(recipients)
     return batch
 
 
@@ -130,6 +126,11 @@ def claim_batch(channel: str, send_interval: timedelta) -> Batch | None:
     return batch
 
 
+def get_accepted_status(channel: str) -> RecipientStatus:
+    # SMTP has no delivery report, so an accepted email counts as delivered until it bounces.
+    return RecipientStatus.DELIVERED if channel == CampaignChannel.EMAIL else RecipientStatus.SENT
+
+
 def copy_outcome(message: Message, recipient_status: str, reason: str) -> None:
     """Give a queued `message` the outcome that its worker saved on the recipient row only."""
     if recipient_status in (RecipientStatus.SENT, RecipientStatus.DELIVERED):
@@ -140,9 +141,8 @@ def copy_outcome(message: Message, recipient_status: str, reason: str) -> None:
 
 def close_batch(campaign: Campaign, batch: Batch) -> None:
     """Account for every row of `batch`. The caller holds the lock on `campaign`."""
-    batch.rows.filter(status=RecipientStatus.SENDING).update(
-        status=RecipientStatus.UNKNOWN, reason=FailureCode.OUTCOME_UNKNOWN
-    )
+    attempted = batch.rows.filter(status=RecipientStatus.CLAIMED, sent_at__isnull=False)
+    attempted.update(status=get_accepted_status(campaign.channel))
     outcomes = {row[0]: row[1:] for row in batch.rows.values_list("id", "status", "reason")}
     for recipient, message in batch.deliveries:
         if message.status == MessageStatus.QUEUED and recipient.id in outcomes:
@@ -164,14 +164,19 @@ def record_timeline_events(batch: Batch) -> None:
     contact_ids = batch.rows.filter(STAT_CONDITIONS["sent"]).values_list("contact_id", flat=True)
     data = {"name": campaign.name, "channel": campaign.channel}
     # Unlike save_events(), this publishes nothing: the stats announce progress.
-    Event.objects.bulk_create(
-        build_event(actor, "message_sent", campaign, contact_id, **data)
-        for contact_id in contact_ids
-    )
+    copy_rows([build_event(actor, "message_sent", campaign, each, **data) for each in contact_ids])
 
 
 def get_expired_condition() -> Q:
     return Q(claimed_at__lt=timezone.now() - CLAIM_TIMEOUT)
+
+
+def mark_last_attempt_unknown(batch: Batch) -> None:
+    last_attempt = batch.rows.filter(sent_at__isnull=False).order_by(*SENDING_ORDER).last()
+    if last_attempt and last_attempt.status == RecipientStatus.CLAIMED:
+        last_attempt.status = RecipientStatus.UNKNOWN
+        last_attempt.reason = FailureCode.OUTCOME_UNKNOWN
+        last_attempt.save(update_fields=["status", "reason"])
 
 
 def close_expired_batches() -> None:
@@ -184,4 +189,5 @@ def close_expired_batches() -> None:
             # The row locks stop a worker that is slow, not dead, from starting another send.
             recipients = batch.rows.select_related("message").select_for_update(of=["self"])
             batch.deliveries.extend((each, each.message) for each in recipients if each.message)
+            mark_last_attempt_unknown(batch)
             close_batch(campaign, batch)

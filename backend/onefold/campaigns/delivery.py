@@ -9,10 +9,15 @@ from django.db import transaction
 from django.utils import timezone
 
 from onefold.campaigns import lifecycle, throttling
-from onefold.campaigns.batches import MAX_OPEN_BATCH_COUNT, Batch, claim_batch, close_batch
+from onefold.campaigns.batches import (
+    MAX_OPEN_BATCH_COUNT,
+    Batch,
+    claim_batch,
+    close_batch,
+    get_accepted_status,
+)
 from onefold.campaigns.models import (
     Campaign,
-    CampaignChannel,
     CampaignRecipient,
     CampaignStatus,
     RecipientStatus,
@@ -49,17 +54,15 @@ class BatchResult:
 def get_recipient_status(message: Message) -> RecipientStatus:
     if message.status == MessageStatus.FAILED:
         return STATUSES_BY_FAILURE_CODE.get(message.failure_code, RecipientStatus.SKIPPED)
-    # SMTP has no delivery report, so an accepted email counts as delivered until it bounces.
-    is_email = message.channel == CampaignChannel.EMAIL
-    is_delivered = is_email or message.status == MessageStatus.DELIVERED
-    return RecipientStatus.DELIVERED if is_delivered else RecipientStatus.SENT
+    is_delivered = message.status == MessageStatus.DELIVERED
+    return RecipientStatus.DELIVERED if is_delivered else get_accepted_status(message.channel)
 
 
 def defer_recipient(recipient: CampaignRecipient, error: ProviderError) -> None:
     """Undo an attempt that sent nothing. The recipient moves behind those not yet tried."""
     deferral_count = recipient.deferral_count + isinstance(error, ProviderUnavailable)
     is_exhausted = deferral_count >= MAX_DEFERRAL_COUNT
-    CampaignRecipient.objects.filter(id=recipient.id, status=RecipientStatus.SENDING).update(
+    CampaignRecipient.objects.filter(id=recipient.id, claimed_at=recipient.claimed_at).update(
         status=RecipientStatus.FAILED if is_exhausted else RecipientStatus.CLAIMED,
         reason=FailureCode.PROVIDER_UNAVAILABLE if is_exhausted else "",
         deferral_count=deferral_count,
@@ -68,17 +71,18 @@ def defer_recipient(recipient: CampaignRecipient, error: ProviderError) -> None:
 
 
 def send_to_recipient(transport: Transport, recipient: CampaignRecipient, message: Message) -> None:
-    """Commit the attempt, send, and commit the outcome. Run it outside a transaction."""
+    """Commit the attempt, send, and commit a failure. Run it outside a transaction.
+
+    A success needs no write: the next recipient's attempt, or closing the batch, implies it.
+    """
     row = CampaignRecipient.objects.filter(id=recipient.id, claimed_at=recipient.claimed_at)
     # No row matches once the claim has expired or the contact has been erased.
-    if not row.update(status=RecipientStatus.SENDING, sent_at=timezone.now()):
+    if not row.update(sent_at=timezone.now()):
         return
     if message.status == MessageStatus.QUEUED:
         transport.send(message)
-    # A delivery report may have set the status already.
-    row.filter(status=RecipientStatus.SENDING).update(
-        status=get_recipient_status(message), reason=message.failure_code
-    )
+    if message.status == MessageStatus.FAILED:
+        row.update(status=get_recipient_status(message), reason=message.failure_code)
 
 
 def send_batch(transport: Transport, batch: Batch, deadline: float) -> BatchResult:

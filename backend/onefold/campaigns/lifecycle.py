@@ -11,6 +11,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.campaigns.audience import list_tagged_contacts
 from onefold.campaigns.models import (
     REASON_LABELS,
+    SENDING_ORDER,
     Campaign,
     CampaignReason,
     CampaignRecipient,
@@ -19,6 +20,7 @@ from onefold.campaigns.models import (
 )
 from onefold.campaigns.stats import update_stats
 from onefold.core.actors import Actor
+from onefold.core.bulk import copy_rows
 from onefold.core.events import record_event
 from onefold.core.models import SubscriptionStatus
 from onefold.inbox.models import FailureCode
@@ -59,9 +61,7 @@ def start_due_campaign() -> bool:
     contacts = list_tagged_contacts(campaign.audience_tag)
     contact_ids = contacts.values_list("id", flat=True).iterator(INSERT_BATCH_SIZE)
     while batch := list(islice(contact_ids, INSERT_BATCH_SIZE)):
-        CampaignRecipient.objects.bulk_create(
-            CampaignRecipient(campaign=campaign, contact_id=contact_id) for contact_id in batch
-        )
+        copy_rows([CampaignRecipient(campaign=campaign, contact_id=each) for each in batch])
     set_status(get_worker_actor(campaign), campaign, CampaignStatus.SENDING, "started")
     update_stats(campaign)
     return True
@@ -82,9 +82,7 @@ def finish_if_complete(campaign: Campaign) -> None:
     recipients = CampaignRecipient.objects.filter(campaign=campaign)
     if (
         campaign.status != CampaignStatus.SENDING
-        or recipients.filter(status=RecipientStatus.PENDING)
-        .order_by("deferral_count", "id")
-        .first()
+        or recipients.filter(status=RecipientStatus.PENDING).order_by(*SENDING_ORDER).first()
         or recipients.filter(claimed_at__isnull=False).exists()
     ):
         return

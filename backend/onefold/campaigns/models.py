@@ -8,6 +8,8 @@ from onefold.core.models import RestorableRecord, TenantModel
 from onefold.inbox.models import MAX_SUBJECT_LENGTH, FailureCode, Message
 
 MAX_NAME_LENGTH = 120
+# A recipient whose send was deferred comes after those not yet tried.
+SENDING_ORDER = ("deferral_count", "id")
 
 
 class CampaignChannel(models.TextChoices):
@@ -27,10 +29,8 @@ class CampaignStatus(models.TextChoices):
 
 class RecipientStatus(models.TextChoices):
     PENDING = "pending"
-    # In a worker's batch, and not yet attempted.
+    # In a worker's open batch.
     CLAIMED = "claimed"
-    # Committed before the provider is called, so a crash leaves it as evidence of an attempt.
-    SENDING = "sending"
     SENT = "sent"
     DELIVERED = "delivered"
     BOUNCED = "bounced"
@@ -107,6 +107,7 @@ class CampaignRecipient(TenantModel):
     # Set while the row is in an open batch, which this instant identifies.
     claimed_at = models.DateTimeField(null=True)
 
+    # Committed before the provider is called, so a crash leaves it as evidence of an attempt.
     sent_at = models.DateTimeField(null=True)
     opened_at = models.DateTimeField(null=True)
     clicked_at = models.DateTimeField(null=True)
@@ -119,7 +120,7 @@ class CampaignRecipient(TenantModel):
             models.Index(fields=["campaign", "created_at", "id"], name="recipient_campaign"),
             models.Index(fields=["address", "campaign"], name="recipient_address"),
             models.Index(
-                fields=["campaign", "deferral_count", "id"],
+                fields=["campaign", *SENDING_ORDER],
                 condition=models.Q(status=RecipientStatus.PENDING),
                 name="recipient_pending",
             ),

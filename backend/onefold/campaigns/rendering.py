@@ -20,6 +20,9 @@ from onefold.inbox.sending import MessageContent
 
 # The sanitizer writes every link in this form, and escapes "<" everywhere else.
 WEB_LINK = re.compile(r'<a href="(https?:[^"]*)"', re.IGNORECASE)
+# PostgreSQL text cannot hold NUL, so no stored value can imitate a slot.
+SLOT = re.compile(r"\0(\w+)\0")
+SLOT_NAMES = ("title", "body", "text", "unsubscribe_url")
 
 
 @dataclass(frozen=True)
@@ -48,32 +51,48 @@ def personalize_campaign(campaign: Campaign, contact: Contact | None) -> Persona
     )
 
 
-def render_content(
-    campaign: Campaign, contact: Contact | None, recipient: CampaignRecipient | None = None
-) -> MessageContent:
-    """Render the message for `contact`. Without `recipient`, nothing in it is tracked."""
-    personalized = personalize_campaign(campaign, contact)
-    if campaign.channel == CampaignChannel.SMS:
-        return MessageContent(campaign.channel, personalized.body, purpose=Purpose.MARKETING)
-    organization, body = campaign.organization, personalized.body
-    if recipient:
-        body = replace_link_urls(body, lambda url: links.get_click_url(recipient, url))
-    unsubscribe_url = links.get_unsubscribe_url(recipient)
-    context = {
-        "organization": organization,
-        "brand_color": darken_for_contrast(organization.brand_color),
-        "subject": personalized.subject,
-        "body": body,
-        "text": convert_html_to_text(personalized.body),
-        "unsubscribe_url": unsubscribe_url,
-        "open_url": links.get_open_url(recipient) if recipient else "",
-    }
-    with translation.override(organization.locale):
+def fill_layout(layout: str, values: dict[str, str]) -> str:
+    return SLOT.sub(lambda slot: values[slot[1]], layout)
+
+
+class CampaignRenderer:
+    """Renders the email layout once, with slots that each recipient's values then fill."""
+
+    def __init__(self, campaign: Campaign) -> None:
+        self.campaign = campaign
+        organization = campaign.organization
+        context = {
+            "organization": organization,
+            "brand_color": darken_for_contrast(organization.brand_color),
+            **{name: f"\0{name}\0" for name in SLOT_NAMES},
+        }
+        with translation.override(organization.locale):
+            self.text_layout = render_to_string("campaigns/email.txt", context)
+            self.html_layout = render_to_string("campaigns/email.html", context)
+
+    def render_content(
+        self, contact: Contact | None, recipient: CampaignRecipient | None = None
+    ) -> MessageContent:
+        """Render the message for `contact`. Without `recipient`, nothing in it is tracked."""
+        channel, personalized = self.campaign.channel, personalize_campaign(self.campaign, contact)
+        if channel == CampaignChannel.SMS:
+            return MessageContent(channel, personalized.body, purpose=Purpose.MARKETING)
+        body = personalized.body
+        if recipient:
+            body = replace_link_urls(body, lambda url: links.get_click_url(recipient, url))
+            body += f'\n<img src="{links.get_open_url(recipient)}" alt="" width="1" height="1">'
+        unsubscribe_url = links.get_unsubscribe_url(recipient)
+        values = {
+            "title": html.escape(personalized.subject),
+            "body": body,
+            "text": convert_html_to_text(personalized.body),
+            "unsubscribe_url": unsubscribe_url,
+        }
         return MessageContent(
-            campaign.channel,
-            body=render_to_string("campaigns/email.txt", context),
+            channel,
+            body=fill_layout(self.text_layout, values),
             subject=personalized.subject,
-            html=render_to_string("campaigns/email.html", context),
+            html=fill_layout(self.html_layout, values),
             purpose=Purpose.MARKETING,
             headers={
                 "List-Unsubscribe": f"<{unsubscribe_url}>",

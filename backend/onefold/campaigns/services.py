@@ -21,7 +21,7 @@ from onefold.campaigns.models import (
     CampaignStatus,
     RecipientStatus,
 )
-from onefold.campaigns.rendering import render_content
+from onefold.campaigns.rendering import CampaignRenderer
 from onefold.campaigns.stats import update_stats
 from onefold.contacts.merge_fields import validate_merge_fields
 from onefold.core.actors import Actor
@@ -196,7 +196,8 @@ def send_test(actor: Actor, campaign: Campaign, address: str) -> None:
     check_sender(actor, campaign)
     enforce_rate_limit(f"campaign-test:{actor.user_id}", TESTS_PER_HOUR, timedelta(hours=1))
     contact = find_sample_contact(campaign.channel, campaign.audience_tag)
-    message = build_message(actor, None, render_content(campaign, contact), address)
+    content = CampaignRenderer(campaign).render_content(contact)
+    message = build_message(actor, None, content, address)
     message.purpose = Purpose.TRANSACTIONAL
     message.subject = message.subject and _("[Test] %s") % message.subject
     check_consent(message)

@@ -14,9 +14,7 @@ from onefold.core.realtime import publish_change
 from onefold.core.tenancy import organization_scope
 
 STAT_CONDITIONS = {
-    "pending": Q(
-        status__in=[RecipientStatus.PENDING, RecipientStatus.CLAIMED, RecipientStatus.SENDING]
-    ),
+    "pending": Q(status__in=[RecipientStatus.PENDING, RecipientStatus.CLAIMED]),
     "sent": Q(
         status__in=[RecipientStatus.SENT, RecipientStatus.DELIVERED, RecipientStatus.BOUNCED]
     ),

@@ -74,6 +74,11 @@ class Contact(RestorableRecord):
                 condition=UNDELETED,
                 name="contact_sort_name",
             ),
+            models.Index(
+                fields=["organization"],
+                condition=models.Q(email_subscribed=False) | models.Q(sms_subscribed=False),
+                name="contact_opted_out",
+            ),
             models.Index(fields=["score_expires_at"], name="contact_score_expiry"),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="contact_deleted"),
             GinIndex(

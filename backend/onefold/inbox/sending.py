@@ -12,6 +12,7 @@ from django.utils.translation import gettext as _
 from onefold.contacts.models import Contact
 from onefold.contacts.services import record_activity
 from onefold.core.actors import Actor
+from onefold.core.bulk import copy_rows
 from onefold.core.errors import Conflict
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.mail import EmailContent, build_email
@@ -214,6 +215,6 @@ def store_batch(messages: Sequence[Message]) -> None:
             message.is_sending, message.due_at = True, due_at
         # The campaign keeps the HTML once, so the rows keep only the text.
         message.html, message.is_automated = "", True
-    Message.objects.bulk_create(messages)
+    copy_rows(messages)
     for message, html in zip(messages, htmls, strict=True):
         message.html = html

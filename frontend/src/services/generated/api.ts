@@ -3922,7 +3922,6 @@ export type CampaignRecipient = {
   status:
     | "pending"
     | "claimed"
-    | "sending"
     | "sent"
     | "delivered"
     | "bounced"

@@ -3,7 +3,7 @@
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>{{ subject }}</title>
+  <title>{{ title }}</title>
   <style>a{color:{{ brand_color }}} img{max-width:100%} h1,h2,h3{line-height:1.25}</style>
 </head>
 <body dir="auto" style="margin:0;padding:24px 16px;background:#F4F6F9;color:#17202A;font:16px/1.5 Roboto,-apple-system,'Segoe UI',sans-serif">
@@ -11,13 +11,12 @@
     {% if organization.logo_url %}<img src="{{ organization.logo_url }}" alt="" height="48" style="display:block;margin:0 0 8px">{% endif %}
     <p style="margin:0 0 16px;font-size:18px;font-weight:600;color:{{ brand_color }}">{{ organization.name }}</p>
     <div style="padding:8px 24px;border-radius:16px;background:#FFFFFF;overflow-wrap:break-word">
-{{ body|safe }}
+{{ body }}
     </div>
     <p style="margin:16px 0 0;font-size:13px;color:#5A6572">
       {{ organization.name }}<br>{{ organization.address|linebreaksbr }}<br>
       <a href="{{ unsubscribe_url }}" style="color:#5A6572">{% translate "Unsubscribe" %}</a>
     </p>
-    {% if open_url %}<img src="{{ open_url }}" alt="" width="1" height="1">{% endif %}
   </div>
 </body>
 </html>
