@@ -5,7 +5,8 @@ import { exitWithMessage, rootDirectory } from './dev/scripts/environment';
 import { appUrl, serverUrl } from './e2e/support/addresses';
 
 function findChromium(): string {
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  // The headless shell opens a page several times faster than the whole browser.
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
   const path =
     process.env.CHROMIUM_PATH ??
     names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
