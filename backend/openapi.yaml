@@ -13437,8 +13437,9 @@ components:
           - untested
           - working
           - refused
+          - failed
           type: string
-          x-spec-enum-id: e6dddcb219c24caa
+          x-spec-enum-id: 9c3e68c7d8ff21d4
         checkedAt:
           type: string
           format: date-time

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from django.utils.translation import gettext as _
@@ -8,8 +9,9 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from onefold.core.actors import ALL_ROLES
+from onefold.core.actors import ALL_ROLES, STAFF_ROLES
 from onefold.core.errors import RequestTooLarge
+from onefold.core.rate_limits import enforce_rate_limit
 from onefold.core.serializers import Serializer
 from onefold.core.views import TenantView
 from onefold.files import images
@@ -17,6 +19,8 @@ from onefold.files.fields import FileSerializer
 from onefold.files.models import MAX_FILE_BYTES
 from onefold.files.request_size import MULTIPART_OVERHEAD_BYTES
 from onefold.files.services import list_accessible_files, store_file
+
+GUEST_UPLOADS_PER_HOUR = 30
 
 
 class UploadSerializer(Serializer):
@@ -40,6 +44,9 @@ class UploadView(TenantView):
     @extend_schema(request=UploadSerializer, responses={201: FileSerializer})
     def post(self, request: Request) -> Response:
         """Store a file of up to 200 MB. A file that no record links is deleted after 30 days."""
+        if self.actor.role not in STAFF_ROLES:
+            key = f"guest-upload:{self.actor.user_id}"
+            enforce_rate_limit(key, GUEST_UPLOADS_PER_HOUR, timedelta(hours=1))
         content_length = request.headers.get("Content-Length", "")
         if content_length.isdecimal():
             check_upload_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)

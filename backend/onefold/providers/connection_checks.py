@@ -1,4 +1,5 @@
 from onefold.providers import ai, email, payments, sms, storage
+from onefold.providers.errors import ProviderError, ProviderRefused
 from onefold.providers.models import Provider, ProviderKind, ProviderStatus
 from onefold.providers.status import get_version, store_status
 
@@ -13,5 +14,10 @@ CHECKS_BY_KIND = {
 
 def check_provider(provider: Provider) -> None:
     """Make a real call that sends nothing to a contact. Raises ProviderError."""
-    CHECKS_BY_KIND[ProviderKind(provider.kind)](provider)
+    try:
+        CHECKS_BY_KIND[ProviderKind(provider.kind)](provider)
+    except ProviderError as error:
+        if not isinstance(error, ProviderRefused):
+            store_status(*get_version(provider), ProviderStatus.FAILED)
+        raise
     store_status(*get_version(provider), ProviderStatus.WORKING)

@@ -90,7 +90,7 @@ class SmtpConnection(smtplib.SMTP):
         if credentials.access_token:
             text = f"user={credentials.username}\1auth=Bearer {credentials.access_token}\1\1"
             # A challenge after the initial response describes an error, and takes an empty line.
-            self.auth("XOAUTH2", lambda challenge=None: text if challenge is None else "")  # type: ignore[misc]
+            self.auth("XOAUTH2", lambda challenge=None: text if challenge is None else "")
         elif credentials.username and (credentials.username + credentials.password).isascii():
             self.login(credentials.username, credentials.password)
         elif credentials.username:
@@ -111,7 +111,8 @@ class SmtpConnection(smtplib.SMTP):
             ]
         except ValueError as error:
             raise RecipientRejected(_("the email address is not valid.")) from error
-        self.send_content(recipients, message.message().as_bytes(linesep="\r\n"))
+        content = message.message().as_bytes(linesep="\r\n")  # type: ignore[call-arg]
+        self.send_content(recipients, content)
 
     def send_content(self, recipients: Sequence[str], content: bytes) -> None:
         """Send a serialized message with CRLF line ends to the `recipients` that are accepted."""

@@ -22,6 +22,8 @@ class ProviderStatus(models.TextChoices):
     UNTESTED = "untested"
     WORKING = "working"
     REFUSED = "refused"
+    # The last test failed for a reason other than the key.
+    FAILED = "failed"
 
 
 class Security(models.TextChoices):

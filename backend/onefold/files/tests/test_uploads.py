@@ -31,6 +31,12 @@ def test_upload_past_the_limit_is_refused(api, monkeypatch):
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
+def test_guest_uploads_are_rate_limited(organization, monkeypatch):
+    monkeypatch.setattr("onefold.files.views.GUEST_UPLOADS_PER_HOUR", 1)
+    client = sign_in(create_member(Role.CLIENT))
+    assert [upload_file(client).status_code for _ in range(2)] == [201, 429]
+
+
 def test_empty_upload_is_refused(api):
     assert list(upload_file(api, content=b"").json()["fields"]) == ["file"]
 

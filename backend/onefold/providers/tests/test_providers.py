@@ -116,6 +116,12 @@ def test_refused_test_answers_502_and_marks_the_provider(api, standin):
     assert Provider.objects.get().status == "refused"
 
 
+def test_rate_limited_test_marks_the_provider_failed(api, ai_standin):
+    ai_standin.fail_next("rate-limited")
+    assert post_test(api, ai_standin.provider).status_code == 503
+    assert Provider.objects.get().status == "failed"
+
+
 def test_guard_applies_at_each_call(api, standin, settings):
     settings.ALLOWED_PRIVATE_HOSTS = []
     assert "private network" in post_test(api, standin.provider).json()["message"]

@@ -7,6 +7,7 @@ const STYLES = {
   untested: { tone: 'neutral' },
   working: { tone: 'success', icon: 'check' },
   refused: { tone: 'error', icon: 'alert-circle-outline' },
+  failed: { tone: 'warning', icon: 'alert-outline' },
 } as const;
 
 export function ProviderStatusPill({ status }: Pick<Provider, 'status'>) {

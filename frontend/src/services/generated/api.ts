@@ -5460,7 +5460,7 @@ export type Provider = {
   kind: "ai" | "storage" | "email" | "sms" | "payments";
   /** The host name of the provider. */
   provider: string;
-  status: "untested" | "working" | "refused";
+  status: "untested" | "working" | "refused" | "failed";
   checkedAt: string | null;
   baseUrl: string;
   username: string;
