@@ -12,6 +12,7 @@ router.register("calls", calls.CallViewSet)
 
 urlpatterns = [
     *router.urls,
+    path("messages/<uuid:pk>", views.MessageViewSet.as_view({"get": "retrieve"})),
     path("messages/<uuid:pk>/retry", views.MessageViewSet.as_view({"post": "retry"})),
     path("messages/<uuid:pk>/html", views.MessageViewSet.as_view({"get": "read_html"})),
     path("calls/dial", calls.DialView.as_view()),

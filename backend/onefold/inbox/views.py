@@ -142,7 +142,8 @@ class ThreadMessageViewSet(ListViewSet[Message]):
 
 
 class MessageViewSet(ReadOnlyViewSet[Message]):
-    roles = TEAM_ROLES
+    roles = STAFF_ROLES
+    write_roles = TEAM_ROLES
     queryset = Message.objects.none()
     serializer_class = serializers.MessageSerializer
 

@@ -1,3 +1,27 @@
+import { STAFF_ROLES } from '../utils/roles';
 import type { Feature } from './types';
 
-export const notificationsFeature: Feature = {};
+declare module '../navigation/routes' {
+  interface RouteParams {
+    Notifications: undefined;
+  }
+}
+
+export const notificationsFeature: Feature = {
+  screens: [
+    {
+      name: 'Notifications',
+      path: 'notifications',
+      roles: STAFF_ROLES,
+      getComponent: () => require('../screens/notifications/NotificationsScreen').default,
+    },
+  ],
+  slots: [
+    {
+      slot: 'homeAction',
+      roles: STAFF_ROLES,
+      order: 90,
+      getComponent: () => require('../components/notifications/NotificationBell').default,
+    },
+  ],
+};

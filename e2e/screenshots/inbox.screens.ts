@@ -1,0 +1,56 @@
+import { chooseOption, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { captureScreen, openDemo } from './capture';
+
+test('inbox and threads', async ({ page }) => {
+  await openDemo(page);
+  await getButton(page, 'Notifications').click();
+  await captureScreen(page, 'notifications');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'inbox-home');
+  await openTab(page, 'Inbox');
+  await captureScreen(page, 'inbox');
+  await getText(page, 'Ana Álvarez').click();
+  await getField(page, 'Message').fill('Great news! Is 10:30 good?');
+  await captureScreen(page, 'thread-sms');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'thread-menu');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Call').click();
+  await captureScreen(page, 'thread-call');
+  await getButton(page, 'Close').click();
+  await chooseOption(page, 'Send as', 'Team note');
+  await getField(page, 'Message').fill('Can you join, @');
+  await captureScreen(page, 'thread-note');
+  for (const [title, name] of [
+    ['Kenji Mori', 'thread-email'],
+    ['Lucas Meyer', 'thread-failed'],
+    ['sales', 'thread-chat'],
+    ['Market Watch', 'thread-newsletter'],
+  ] as const) {
+    await getButton(page, 'Back').click();
+    await getText(page, title).click();
+    await captureScreen(page, name);
+  }
+  await getButton(page, 'Show original').click();
+  await captureScreen(page, 'original-email');
+});
+
+test('inbox forms', async ({ page }) => {
+  const account = await openDemo(page, '/inbox');
+  await getButton(page, 'New message').click();
+  await captureScreen(page, 'inbox-new');
+  const [dana] = (await account.get('/contacts?search=Dana')).results;
+  for (const [path, name] of [
+    [`/new-message/${dana.id}`, 'new-message'],
+    [`/calls?contactId=${dana.id}`, 'call-form'],
+    ['/mailbox', 'mailbox'],
+    ['/saved-replies', 'saved-replies'],
+    ['/saved-reply-form', 'saved-reply-form'],
+    [`/contacts/${dana.id}`, 'contact-timeline-messages'],
+  ] as const) {
+    await page.goto(path);
+    await captureScreen(page, name);
+  }
+  await openTab(page, 'Messages');
+  await captureScreen(page, 'contact-messages');
+});

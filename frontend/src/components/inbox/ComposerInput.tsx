@@ -1,0 +1,32 @@
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { usePalette } from '../../styles/theme';
+import { spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+
+interface ComposerInputProps extends TextInputProps {
+  isNote?: boolean;
+}
+
+export function ComposerInput({ isNote, style, ...props }: ComposerInputProps) {
+  const palette = usePalette();
+  const backgroundColor = isNote ? palette.tones.warning.fill : palette.background;
+  return (
+    <TextInput
+      placeholderTextColor={palette.secondaryText}
+      {...props}
+      style={[styles.input, { backgroundColor, color: palette.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 136,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 13,
+    paddingBottom: 13,
+    borderRadius: TOUCH_TARGET / 2,
+  },
+});

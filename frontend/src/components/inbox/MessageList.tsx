@@ -1,0 +1,69 @@
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ListState } from '../../hooks/usePagedList';
+import type { Message } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { formatDay } from '../../utils/dates';
+import { ErrorState } from '../common/ErrorState';
+import { ScrollContent } from '../common/ScrollContent';
+import { SkeletonList } from '../common/SkeletonList';
+import { Text } from '../common/Text';
+
+interface MessageListProps {
+  /** The newest message is first. */
+  list: ListState<Message>;
+  renderMessage(message: Message): ReactElement;
+  empty: ReactElement;
+}
+
+/** An inverted list opens at the newest message, and stays there as messages arrive. */
+export function MessageList({ list, renderMessage, empty }: MessageListProps) {
+  const bottomInset = useSafeAreaInsets().bottom;
+  // The composer rides on the keyboard, over the end of this list.
+  const marginBottom = useKeyboardState(({ height }) => Math.max(0, height - bottomInset));
+  if (list.items.length === 0) {
+    const error = list.error && <ErrorState error={list.error} onRetry={list.refresh} />;
+    return (
+      <ScrollContent>
+        {list.isLoading ? <SkeletonList rowCount={3} /> : (error ?? empty)}
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlatList
+      inverted
+      data={list.items}
+      keyExtractor={(message) => message.id}
+      renderItem={({ item, index }) => {
+        const previous = list.items[index + 1];
+        return (
+          <View style={styles.row}>
+            {!(previous && moment(item.sentAt).isSame(previous.sentAt, 'day')) && (
+              <Text variant="secondary" isCentered style={styles.day}>
+                {formatDay(item.sentAt)}
+              </Text>
+            )}
+            {renderMessage(item)}
+          </View>
+        );
+      }}
+      ListFooterComponent={list.isLoadingMore ? <ActivityIndicator style={layout.padded} /> : null}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={{ marginBottom }}
+      contentContainerStyle={styles.content}
+      onEndReached={list.loadMore}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  day: { paddingBottom: spacing.md, paddingTop: spacing.xs },
+});

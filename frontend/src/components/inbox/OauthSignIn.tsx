@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { api, type Mailbox } from '../../services/generated/api';
+import { requiredEmail } from '../../utils/validation';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
+import { Section } from '../common/Section';
+import { TextField } from '../form/TextField';
+
+const schema = z.object({ address: requiredEmail });
+
+/** Opens the mail service's sign-in in the browser, which returns to the Mailbox screen. */
+export function OauthSignIn({ mailbox }: { mailbox: Mailbox }) {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const [createAuthorization] = api.useMailboxAuthorizationCreateMutation();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { address: mailbox.emailAddress },
+  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
+
+  function signIn(serverName: string): void {
+    submitForm(async ({ address }) => {
+      const mailboxAuthorizationRequest = { serverName, address };
+      openUrl((await createAuthorization({ mailboxAuthorizationRequest }).unwrap()).url);
+    });
+  }
+
+  return (
+    <Section title={t('inbox.mailbox.oauthTitle')}>
+      <Card variant="padded">
+        {errorMessage && <Notice tone="error" message={errorMessage} />}
+        <TextField
+          control={form.control}
+          name="address"
+          kind="email"
+          label={t('inbox.mailbox.address')}
+          help={mailbox.emailAddress ? t('inbox.mailbox.replaces') : undefined}
+        />
+        {mailbox.oauthServerNames.map((name) => (
+          <Button
+            key={name}
+            variant="tonal"
+            icon="open-in-new"
+            label={t('inbox.mailbox.signIn', { name })}
+            disabled={isSubmitting}
+            onPress={() => signIn(name)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import type { PatchedThreadRequest, Thread, ThreadsListApiArg } from '../services/generated/api';
+import type { Resource } from '../store/resource';
+import { formatPhone, includesText } from '../utils/text';
+
+export function getThreadTitle(thread: Thread): string {
+  if (thread.kind === 'team') return thread.subject;
+  if (thread.kind === 'direct') return thread.participantNames.join(', ') || '—';
+  return thread.contactName || thread.addressName || formatPhone(thread.address) || '—';
+}
+
+/** Assigning, closing and renaming work offline. Creating a thread is a send, which never queues. */
+export const threadsResource: Resource<Thread, ThreadsListApiArg, PatchedThreadRequest> = {
+  name: 'threads',
+  defaults: {
+    kind: 'external',
+    channel: 'email',
+    address: '',
+    addressName: '',
+    subject: '',
+    status: 'open',
+    contactId: null,
+    contactName: null,
+    assigneeId: null,
+    participantIds: [],
+    participantNames: [],
+    unreadBy: [],
+    preview: '',
+    lastMessageAt: '',
+    lastAuthorId: null,
+    lastAuthorName: null,
+    lastMessageStatus: null,
+    isUnread: false,
+  },
+  getLabel: getThreadTitle,
+  filters: {
+    search: (thread, search) =>
+      includesText(`${getThreadTitle(thread)} ${thread.subject} ${thread.preview}`, search),
+    unassigned: (thread) => thread.kind === 'external' && thread.assigneeId === null,
+    unread: (thread) => thread.isUnread,
+  },
+  orderings: { lastMessageAt: (thread) => thread.lastMessageAt },
+  defaultOrdering: '-lastMessageAt',
+  fieldLabelsKey: 'inbox.fields',
+};

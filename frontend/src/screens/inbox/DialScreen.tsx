@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useRecord } from '../../hooks/useRecord';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { contactsResource } from '../../resources/contacts';
+import { api } from '../../services/generated/api';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({ memberPhone: requiredText(60) });
+
+export default function DialScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
+  const { contactId } = useRouteParams<'Dial'>();
+  const name = useRecord(contactsResource, contactId).data?.displayName ?? '';
+  const [dial] = api.useCallsDialCreateMutation();
+  const storageKey = `${useWorkspace().storagePrefix}member-phone`;
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { memberPhone: '' } });
+
+  useEffect(() => {
+    void AsyncStorage.getItem(storageKey).then(
+      (memberPhone) => memberPhone && form.reset({ memberPhone }),
+    );
+  }, [form, storageKey]);
+
+  return (
+    <FormScreen
+      title={t('inbox.calls.callName', { name })}
+      form={form}
+      submitLabel={t('inbox.calls.ringMe')}
+      onSubmit={async ({ memberPhone }) => {
+        await dial({ dialRequest: { contactId, memberPhone } }).unwrap();
+        await AsyncStorage.setItem(storageKey, memberPhone);
+        showMessage(t('inbox.calls.ringing'));
+        return () => navigation.replace('CallForm', { contactId });
+      }}
+    >
+      <Card variant="padded">
+        <TextField
+          control={form.control}
+          name="memberPhone"
+          kind="phone"
+          autoComplete="tel"
+          label={t('inbox.calls.yourNumber')}
+          help={t('inbox.calls.yourNumberHelp', { name })}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

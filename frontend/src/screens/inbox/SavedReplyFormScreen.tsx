@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { Chip } from '../../components/common/Chip';
+import { FormScreen } from '../../components/form/FormScreen';
+import { RecordFormLoader } from '../../components/form/RecordFormLoader';
+import { TextField } from '../../components/form/TextField';
+import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
+import { useRouteParams } from '../../navigation/routes';
+import { savedRepliesResource } from '../../resources/savedReplies';
+import type { SavedReply } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { appendText } from '../../utils/messages';
+import { requiredText } from '../../utils/validation';
+
+const MERGE_FIELD_NAMES = ['firstName', 'company'] as const;
+const schema = z.object({ title: requiredText(100), body: requiredText(20_000) });
+
+function SavedReplyForm({ reply }: { reply?: SavedReply }) {
+  const { t } = useTranslation();
+  const saveReply = useSaveRecord(savedRepliesResource, reply);
+  const { deleteRecord } = useRecordActions(savedRepliesResource);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { title: reply?.title ?? '', body: reply?.body ?? '' },
+  });
+  const appendField = (name: string) =>
+    form.setValue('body', appendText(form.getValues('body'), `{{${name}}}`), { shouldDirty: true });
+  return (
+    <FormScreen
+      title={t(reply ? 'inbox.savedReplies.edit' : 'inbox.savedReplies.add')}
+      form={form}
+      onSubmit={async (values) => void (await saveReply(values))}
+      onDelete={reply && (() => deleteRecord(reply, t('inbox.savedReplies.deleted')))}
+    >
+      <Card variant="padded">
+        <TextField
+          control={form.control}
+          name="title"
+          label={t('inbox.fields.title')}
+          autoFocus={!reply}
+        />
+        <TextField
+          control={form.control}
+          name="body"
+          label={t('inbox.fields.body')}
+          multiline
+          contentStyle={styles.body}
+        />
+        <View style={layout.wrap}>
+          {MERGE_FIELD_NAMES.map((name) => (
+            <Chip
+              key={name}
+              icon="plus"
+              label={t(`contacts.fields.${name}`)}
+              onPress={() => appendField(name)}
+            />
+          ))}
+        </View>
+      </Card>
+    </FormScreen>
+  );
+}
+
+export default function SavedReplyFormScreen() {
+  const { t } = useTranslation();
+  const id = useRouteParams<'SavedReplyForm'>()?.id;
+  return (
+    <RecordFormLoader resource={savedRepliesResource} id={id} title={t('inbox.savedReplies.edit')}>
+      {(reply) => <SavedReplyForm reply={reply} />}
+    </RecordFormLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { minHeight: 160 },
+});
