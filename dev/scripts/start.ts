@@ -1,7 +1,7 @@
 /** `npm run dev`: the API, the worker, the scheduler, the stand-ins and Expo. */
 import { networkInterfaces } from 'node:os';
 
-import { APP_PORT_OFFSET, MAILBOX_PORT_OFFSET } from '../ports';
+import { APP_PORT_OFFSET, CUSTOMER_PAGE_PORT_OFFSET, MAILBOX_PORT_OFFSET } from '../ports';
 import { databaseUrl, devPort, expoEnvironment, rootDirectory } from './environment';
 import { getServerEnvironment, listServerCommands, prepareDatabase, runTogether } from './stack';
 
@@ -29,6 +29,7 @@ Onefold is starting. Press Ctrl-C to stop it.
   Browser preview   http://localhost:${appPort}
   API               http://${host}:${devPort}
   Mailbox           http://localhost:${devPort + MAILBOX_PORT_OFFSET}
+  Write as customer http://localhost:${devPort + CUSTOMER_PAGE_PORT_OFFSET}
 `);
 runTogether([
   ...listServerCommands(env, '--host 0.0.0.0 --reload'),

@@ -2,21 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMembers } from '../../hooks/useMembers';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Contact } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { getCallUrl, getEmailUrl, getTextUrl } from '../../utils/links';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { HeaderAction } from '../common/HeaderAction';
 import { Text } from '../common/Text';
+import { useCallContact } from '../inbox/useCallContact';
+import { useMessageContact } from '../inbox/useMessageContact';
 
 export function ContactHeader({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openUrl = useOpenUrl();
+  const { startCall, callSheet } = useCallContact(contact);
+  const startMessage = useMessageContact(contact);
   const { id: contactId, displayName, company, phone, email } = contact;
   const ownerName = useMembers().getName(contact.ownerId).split(' ')[0];
   const subtitle = joinDetails(
@@ -41,19 +42,19 @@ export function ContactHeader({ contact }: { contact: Contact }) {
           icon="phone"
           label={t('contacts.call')}
           disabled={!phone}
-          onPress={() => openUrl(getCallUrl(phone))}
+          onPress={startCall}
         />
         <HeaderAction
           icon="message-text"
           label={t('contacts.text')}
           disabled={!phone}
-          onPress={() => openUrl(getTextUrl(phone))}
+          onPress={() => startMessage('sms')}
         />
         <HeaderAction
           icon="email"
           label={t('contacts.email')}
           disabled={!email}
-          onPress={() => openUrl(getEmailUrl(email))}
+          onPress={() => startMessage('email')}
         />
         <HeaderAction
           icon="note-edit"
@@ -66,6 +67,7 @@ export function ContactHeader({ contact }: { contact: Contact }) {
           onPress={() => navigation.navigate('TaskForm', { contactId })}
         />
       </View>
+      {callSheet}
     </View>
   );
 }
