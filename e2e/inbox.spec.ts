@@ -152,8 +152,7 @@ test('a call through the provider ends on the timeline', async ({ page, owner })
 test('a mailbox connects by OAuth 2', async ({ page, owner }) => {
   await openApp(page, owner, '/mailbox');
   await getField(page, 'Mailbox address').fill(createEmail());
-  const browserTab = page.context().waitForEvent('page');
   await getButton(page, 'Sign in with Development Mail').click();
-  await getButton(await browserTab, 'Allow').click();
-  await expect(getText(await browserTab, 'Mailbox connected')).toBeVisible();
+  await getButton(page, 'Allow').click();
+  await expect(getText(page, 'Mailbox connected')).toBeVisible();
 });
