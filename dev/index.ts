@@ -5,7 +5,10 @@ import { createApp } from '../frontend/src/createApp';
 import { deviceServices } from '../frontend/src/services/deviceServices';
 import { serverUrl } from './addresses';
 import { browserServices } from './browserServices';
+import { applyBrowserStyles } from './browserStyles';
 import { DemoUsers } from './DemoUsers';
+
+if (Platform.OS === 'web') applyBrowserStyles();
 
 registerRootComponent(
   createApp({

@@ -32,7 +32,7 @@ function describeMessage(verb: 'received' | 'sent') {
       tone: verb === 'received' ? 'teal' : 'info',
       title: t(`inbox.events.${verb}.${channel}`),
       subtitle: joinDetails(String(data.subject), String(data.excerpt)),
-      target: { resourceName: 'threads', id: String(data.threadId) },
+      target: { resource: 'threads', recordId: String(data.threadId) },
     };
   };
 }

@@ -94,8 +94,6 @@ export interface TimelineRow {
   subtitle?: string;
   /** The record that the row opens, where that is not the event's own. */
   target?: Pick<TimelineEntry, 'resource' | 'recordId'>;
-  /** The record that the row opens, where it is not the event's own. */
-  target?: { resourceName: string; id: string };
 }
 
 /** What one module adds to the app. */

@@ -1,11 +1,18 @@
+import { i18n } from '../i18n';
 import type { PatchedThreadRequest, Thread, ThreadsListApiArg } from '../services/generated/api';
 import type { Resource } from '../store/resource';
 import { formatPhone, includesText } from '../utils/text';
 
 export function getThreadTitle(thread: Thread): string {
   if (thread.kind === 'team') return thread.subject;
-  if (thread.kind === 'direct') return thread.participantNames.join(', ') || '—';
-  return thread.contactName || thread.addressName || formatPhone(thread.address) || '—';
+  if (thread.kind === 'direct')
+    return thread.participantNames.join(', ') || i18n.t('inbox.formerMember');
+  return (
+    thread.contactName ||
+    thread.addressName ||
+    formatPhone(thread.address) ||
+    i18n.t('inbox.unknownSender')
+  );
 }
 
 /** Assigning, closing and renaming work offline. Creating a thread is a send, which never queues. */

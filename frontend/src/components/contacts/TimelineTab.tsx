@@ -18,7 +18,6 @@ function TimelineEntryRow({ entry }: { entry: TimelineEntry }) {
   const row = timelineRows[entry.type]?.(entry, t);
   if (!row) return null;
   const { resource, recordId } = row.target ?? entry;
-  const { resourceName, id } = row.target ?? { resourceName: entry.resource, id: entry.recordId };
   return (
     <ListRow
       title={row.title}
@@ -26,7 +25,7 @@ function TimelineEntryRow({ entry }: { entry: TimelineEntry }) {
       subtitleLines={2}
       leading={<IconTile icon={row.icon} tone={row.tone} />}
       trailing={<Text variant="secondary">{formatTimestamp(entry.createdAt)}</Text>}
-      onPress={resourceName === 'contacts' ? undefined : getOpenHandler(resourceName, id)}
+      onPress={resource === 'contacts' ? undefined : getOpenHandler(resource, recordId)}
     />
   );
 }

@@ -23,7 +23,8 @@ export function ThreadRow({ thread, isOnContact }: ThreadRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwn = thread.lastAuthorId === useWorkspace().user.id;
-  const author = isOwn ? t('inbox.you') : thread.lastAuthorName?.split(' ')[0];
+  const isNamedInTitle = thread.participantNames.length === 1;
+  const author = isOwn ? t('inbox.you') : !isNamedInTitle && thread.lastAuthorName?.split(' ')[0];
   const text =
     thread.preview || t(thread.lastMessageStatus ? 'inbox.attachment' : 'inbox.noMessages');
   const subject = thread.channel === 'email' ? thread.subject : '';

@@ -9,8 +9,13 @@ import { UnreadStamp } from '../inbox/UnreadStamp';
 
 const TILES_BY_KIND: Record<string, { icon: IconName; tone: Tone }> = {
   assignment: { icon: 'account-arrow-left', tone: 'info' },
+  booking: { icon: 'calendar-check', tone: 'info' },
+  campaign_stopped: { icon: 'bullhorn', tone: 'error' },
+  form_submitted: { icon: 'form-select', tone: 'warning' },
   mention: { icon: 'at', tone: 'violet' },
   message_failed: { icon: 'message-alert', tone: 'error' },
+  payment: { icon: 'cash-check', tone: 'success' },
+  signature: { icon: 'draw-pen', tone: 'success' },
 };
 const DEFAULT_TILE = { icon: 'bell', tone: 'teal' } as const;
 

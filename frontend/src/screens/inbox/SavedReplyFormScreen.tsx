@@ -1,23 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { useMergeFields } from '../../components/campaigns/useMergeFields';
 import { Card } from '../../components/common/Card';
-import { Chip } from '../../components/common/Chip';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { TextField } from '../../components/form/TextField';
+import { InsertionChips } from '../../components/richText/InsertionChips';
 import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
 import { useRouteParams } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';
 import type { SavedReply } from '../../services/generated/api';
-import { layout } from '../../styles/layout';
 import { appendText } from '../../utils/messages';
 import { requiredText } from '../../utils/validation';
 
-const MERGE_FIELD_NAMES = ['firstName', 'company'] as const;
 const schema = z.object({ title: requiredText(100), body: requiredText(20_000) });
 
 function SavedReplyForm({ reply }: { reply?: SavedReply }) {
@@ -28,8 +27,9 @@ function SavedReplyForm({ reply }: { reply?: SavedReply }) {
     resolver: zodResolver(schema),
     defaultValues: { title: reply?.title ?? '', body: reply?.body ?? '' },
   });
-  const appendField = (name: string) =>
-    form.setValue('body', appendText(form.getValues('body'), `{{${name}}}`), { shouldDirty: true });
+  const mergeFields = useMergeFields();
+  const appendField = (text: string) =>
+    form.setValue('body', appendText(form.getValues('body'), text), { shouldDirty: true });
   return (
     <FormScreen
       title={t(reply ? 'inbox.savedReplies.edit' : 'inbox.savedReplies.add')}
@@ -51,16 +51,7 @@ function SavedReplyForm({ reply }: { reply?: SavedReply }) {
           multiline
           contentStyle={styles.body}
         />
-        <View style={layout.wrap}>
-          {MERGE_FIELD_NAMES.map((name) => (
-            <Chip
-              key={name}
-              icon="plus"
-              label={t(`contacts.fields.${name}`)}
-              onPress={() => appendField(name)}
-            />
-          ))}
-        </View>
+        <InsertionChips insertions={mergeFields} onInsert={appendField} />
       </Card>
     </FormScreen>
   );

@@ -1429,6 +1429,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["members"],
       }),
+      messagesRetrieve: build.query<
+        MessagesRetrieveApiResponse,
+        MessagesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/messages/${queryArg.id}` }),
+        providesTags: ["messages"],
+      }),
       messagesHtmlRetrieve: build.query<
         MessagesHtmlRetrieveApiResponse,
         MessagesHtmlRetrieveApiArg
@@ -3125,6 +3132,10 @@ export type MembersDestroyApiArg = {
 };
 export type MembersInvitationCreateApiResponse = unknown;
 export type MembersInvitationCreateApiArg = {
+  id: string;
+};
+export type MessagesRetrieveApiResponse = /** status 200  */ Message;
+export type MessagesRetrieveApiArg = {
   id: string;
 };
 export type MessagesHtmlRetrieveApiResponse = /** status 200  */ MessageHtml;
@@ -4991,10 +5002,6 @@ export type PatchedMemberRoleRequest = {
     [key: string]: unknown;
   };
 };
-export type MessageHtml = {
-  html: string;
-  blockedImageCount: number;
-};
 export type Message = {
   id: string;
   threadId: string;
@@ -5030,6 +5037,10 @@ export type Message = {
   failureDetail: string;
   providerId: string | null;
   sentAt: string;
+};
+export type MessageHtml = {
+  html: string;
+  blockedImageCount: number;
 };
 export type Note = {
   id: string;
@@ -6025,6 +6036,7 @@ export const {
   useMembersPartialUpdateMutation,
   useMembersDestroyMutation,
   useMembersInvitationCreateMutation,
+  useMessagesRetrieveQuery,
   useMessagesHtmlRetrieveQuery,
   useMessagesRetryCreateMutation,
   useNotesListQuery,
