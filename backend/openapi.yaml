@@ -10171,6 +10171,10 @@ components:
         file:
           type: string
           format: binary
+        name:
+          type: string
+          minLength: 1
+          description: Replaces the file part's own name.
         encoding:
           enum:
           - utf-8

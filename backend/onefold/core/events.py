@@ -3,6 +3,7 @@
 import logging
 from collections import defaultdict
 from collections.abc import Callable, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -38,6 +39,7 @@ def subscribe(*event_types: str) -> Callable[[Subscriber], Subscriber]:
     return register_subscriber
 
 
+@cache
 def get_event_subject(model: type) -> str:
     """Return the part of an event type that names `model`, such as `booking_page`."""
     return camel_case_to_spaces(model.__name__).replace(" ", "_")

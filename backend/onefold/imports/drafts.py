@@ -93,7 +93,7 @@ def create_import(actor: Actor, upload: UploadedFile, values: dict[str, Any]) ->
         organization=actor.organization,
         user_id=actor.user_id,
         language=translation.get_language(),
-        file_name=clean_file_name(upload.name or ""),
+        file_name=clean_file_name(values.get("name") or upload.name or ""),
     )
     analyze_file(contact_import, upload, values)
     upload.seek(0)

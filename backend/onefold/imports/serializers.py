@@ -19,6 +19,7 @@ class EncodingField(serializers.ChoiceField):
 
 class ImportUploadSerializer(Serializer):
     file = serializers.FileField()
+    name = serializers.CharField(required=False, help_text="Replaces the file part's own name.")
     encoding = EncodingField(required=False)
 
 

@@ -1,3 +1,48 @@
+import { TEAM_ROLES } from '../utils/roles';
 import type { Feature } from './types';
 
-export const importsFeature: Feature = {};
+declare module '../navigation/routes' {
+  interface RouteParams {
+    ImportSource: undefined;
+    AddressBook: undefined;
+    ContactImport: { id: string };
+  }
+}
+
+export const importsFeature: Feature = {
+  screens: [
+    {
+      name: 'ImportSource',
+      path: 'contact-imports',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/imports/ImportSourceScreen').default,
+    },
+    {
+      name: 'AddressBook',
+      path: 'address-book',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/imports/AddressBookScreen').default,
+    },
+    {
+      name: 'ContactImport',
+      path: 'contact-imports/:id',
+      resourceName: 'contact-imports',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/imports/ContactImportScreen').default,
+    },
+  ],
+  slots: [
+    {
+      slot: 'contactsEmptyAction',
+      roles: TEAM_ROLES,
+      order: 10,
+      getComponent: () => require('../components/imports/ImportButton').default,
+    },
+    {
+      slot: 'contactsMenu',
+      roles: TEAM_ROLES,
+      order: 10,
+      getComponent: () => require('../components/imports/ImportMenuRow').default,
+    },
+  ],
+};

@@ -4154,6 +4154,8 @@ export type ContactImport = {
 };
 export type ImportUploadRequest = {
   file: Blob;
+  /** Replaces the file part's own name. */
+  name?: string;
   encoding?:
     | "utf-8"
     | "windows-1252"

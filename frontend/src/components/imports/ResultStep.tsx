@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../navigation/routes';
+import type { ImportRowError } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { Button } from '../common/Button';
+import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
+import { PagedList } from '../common/PagedList';
+import { Screen } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
+import { Section } from '../common/Section';
+import { Text } from '../common/Text';
+import { ImportCounts } from './ImportCounts';
+import { createCompleteList, describeCount, type ImportStepProps } from './importData';
+import { RowError } from './RowError';
+
+const renderError = (error: ImportRowError & { id: string }) => <RowError {...error} />;
+
+interface ResultStepProps extends ImportStepProps {
+  onRefresh(): Promise<unknown>;
+}
+
+export function ResultStep({ contactImport, onRefresh }: ResultStepProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { fileName, status, failureMessage, errors, skippedCount, rowCount } = contactImport;
+  const isIncomplete = status === 'failed' || skippedCount === rowCount;
+  const outcome: EmptyStateProps = {
+    icon: isIncomplete ? 'alert-outline' : 'check',
+    tone: isIncomplete ? 'warning' : 'success',
+    title: t(isIncomplete ? 'imports.incomplete' : 'imports.finished'),
+    message: failureMessage || undefined,
+  };
+  const summary = (
+    <>
+      <EmptyState isCompact {...outcome} />
+      <ImportCounts contactImport={contactImport} />
+    </>
+  );
+  const rows = errors.map((error) => ({ ...error, id: String(error.line) }));
+  return (
+    <Screen
+      title={t('imports.title')}
+      subtitle={fileName}
+      footer={
+        <Button
+          label={t('imports.viewContacts')}
+          style={layout.fill}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Contacts' })}
+        />
+      }
+    >
+      {rows.length === 0 ? (
+        <ScrollContent>{summary}</ScrollContent>
+      ) : (
+        <PagedList
+          list={createCompleteList(rows, onRefresh)}
+          renderRow={renderError}
+          empty={outcome}
+          header={
+            <>
+              {summary}
+              <Section title={t('imports.errorsTitle')}>
+                <Text variant="secondary">
+                  {rows.length < skippedCount &&
+                    `${t('imports.errorsTruncated', describeCount(rows.length))} `}
+                  {t('imports.errorsHelp')}
+                </Text>
+              </Section>
+            </>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
