@@ -22,7 +22,7 @@ def get_key_digest(key: str) -> str:
 def create_api_key(actor: Actor, name: str, role: str) -> tuple[ApiKey, str]:
     """Return the new row and its key, which is stored only as a digest."""
     check_grantable(actor, role)
-    key = KEY_PREFIX + secrets.token_urlsafe(32)
+    key = KEY_PREFIX + secrets.token_hex(32)
     api_key = ApiKey.objects.create(
         name=name,
         role=role,

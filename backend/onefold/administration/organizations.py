@@ -15,6 +15,7 @@ from onefold.core.regions import get_country_currency
 from onefold.core.tenancy import organization_scope
 from onefold.core.text import to_camel_case
 from onefold.deals.pipelines import create_pipeline
+from onefold.files.cleanup import release_files
 
 
 @transaction.atomic
@@ -53,9 +54,12 @@ def update_organization(actor: Actor, values: dict[str, Any]) -> None:
     organization = actor.organization
     changed_names = [name for name in values if getattr(organization, name) != values[name]]
     if changed_names:
+        previous_logo_id = organization.logo_id
         for name in changed_names:
             setattr(organization, name, values[name])
         organization.save(update_fields=changed_names)
+        if previous_logo_id and "logo" in changed_names:
+            release_files([previous_logo_id])
         record_organization_event(actor, "updated", fields=list(map(to_camel_case, changed_names)))
 
 

@@ -2,15 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession, useSessionState } from '../../contexts/SessionContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { type Language, LANGUAGE_NAMES } from '../../i18n';
+import { LANGUAGE_NAMES } from '../../i18n';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
 import { Text } from '../common/Text';
-
-const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
-  value: value as Language,
-  label,
-}));
+import { LANGUAGE_OPTIONS } from '../settings/options';
 
 export function LanguageRow() {
   const { t } = useTranslation();
@@ -29,7 +25,7 @@ export function LanguageRow() {
       <OptionSheet
         {...sheet.props}
         title={t('home.language')}
-        options={OPTIONS}
+        options={LANGUAGE_OPTIONS}
         value={language}
         onSelect={(value) => void session.setLanguage(value)}
       />

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { DeletionCard } from '../../components/settings/DeletionCard';
 import { useSession, useSessionState } from '../../contexts/SessionContext';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -17,6 +19,7 @@ export function NoOrganizationScreen() {
   const { runAction, isRunning } = useOnlineAction();
   const openUrl = useOpenUrl();
   const signOut = useSignOut();
+  const [isDeletionShown, setIsDeletionShown] = useState(Boolean(user?.deletionDueAt));
   return (
     <AuthLayout>
       <EmptyState
@@ -34,6 +37,20 @@ export function NoOrganizationScreen() {
         onPress={() => void runAction(session.refreshAccount)}
       />
       <Button variant="text" label={t('auth.signOut')} onPress={signOut} />
+      {isDeletionShown ? (
+        <DeletionCard
+          subject="account"
+          dueAt={user?.deletionDueAt ?? null}
+          client={session.createClient()}
+        />
+      ) : (
+        <Button
+          variant="text"
+          tone="neutral"
+          label={t('settings.deletion.title')}
+          onPress={() => setIsDeletionShown(true)}
+        />
+      )}
     </AuthLayout>
   );
 }

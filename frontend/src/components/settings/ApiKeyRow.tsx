@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { type ApiKey, useApiKeysDestroyMutation } from '../../services/generated/api';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { useConfirmedAction } from './useConfirmedAction';
+
+interface ApiKeyRowProps {
+  apiKey: ApiKey;
+}
+
+export function ApiKeyRow({ apiKey }: ApiKeyRowProps) {
+  const { t } = useTranslation();
+  const [destroyKey] = useApiKeysDestroyMutation();
+  const { runConfirmed, isRunning } = useConfirmedAction();
+  const { id, name, prefix, role, creatorName, lastUsedAt } = apiKey;
+
+  const revokeKey = () =>
+    runConfirmed(
+      {
+        title: t('settings.apiKeys.revokeTitle', { name }),
+        message: t('settings.apiKeys.revokeMessage'),
+        confirmLabel: t('settings.apiKeys.revoke'),
+      },
+      () => destroyKey({ id }).unwrap(),
+      t('settings.apiKeys.revoked'),
+    );
+
+  const usage = lastUsedAt
+    ? t('settings.apiKeys.lastUsed', { time: formatDateTime(lastUsedAt) })
+    : t('settings.apiKeys.neverUsed');
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${joinDetails(`${prefix}…`, t(`common.roles.${role}`))}\n${joinDetails(creatorName, usage)}`}
+      subtitleLines={0}
+      leading={<IconTile icon="key" tone="teal" />}
+      trailingControl={
+        <IconButton
+          icon="delete-outline"
+          label={t('settings.apiKeys.revokeNamed', { name })}
+          disabled={isRunning}
+          onPress={() => void revokeKey()}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { AxiosInstance } from 'axios';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../contexts/SessionContext';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
+import { Text } from '../common/Text';
+import { useConfirmedAction } from './useConfirmedAction';
+
+const PATHS = { account: '/me/deletion-request', organization: '/organization/deletion-request' };
+
+interface DeletionCardProps {
+  subject: keyof typeof PATHS;
+  /** The organization's name, where it is the subject. */
+  name?: string;
+  dueAt: string | null;
+  /** Passed in, since a user without an organization has no workspace. */
+  client: AxiosInstance;
+}
+
+export function DeletionCard({ subject, name = '', dueAt, client }: DeletionCardProps) {
+  const { t } = useTranslation();
+  const { refreshAccount } = useSession();
+  const { runAction, runConfirmed, isRunning } = useConfirmedAction();
+  const prefix = `settings.deletion.${subject}` as const;
+
+  const requestDeletion = () =>
+    runConfirmed(
+      {
+        title: t(`${prefix}.question`, { name }),
+        message: t('settings.deletion.delay'),
+        confirmLabel: t('settings.deletion.confirm'),
+      },
+      () => client.post(PATHS[subject]).then(refreshAccount),
+    );
+  const cancelDeletion = () =>
+    runAction(
+      () => client.delete(PATHS[subject]).then(refreshAccount),
+      t('settings.deletion.cancelled'),
+    );
+
+  return (
+    <Card variant="padded">
+      <Text variant="heading" role="heading">
+        {t(`${prefix}.heading`)}
+      </Text>
+      <Text color="secondary">{t(`${prefix}.description`)}</Text>
+      {dueAt && (
+        <Notice
+          tone="warning"
+          icon="calendar-clock"
+          message={t(`${prefix}.scheduled`, { name, date: moment(dueAt).format('LL') })}
+        />
+      )}
+      <Button
+        variant={dueAt ? 'filled' : 'outlined'}
+        tone="error"
+        label={t(dueAt ? `${prefix}.cancel` : `${prefix}.request`)}
+        isLoading={isRunning}
+        onPress={() => void (dueAt ? cancelDeletion() : requestDeletion())}
+      />
+    </Card>
+  );
+}

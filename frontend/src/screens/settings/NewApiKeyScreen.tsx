@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { CreatedApiKey } from '../../components/settings/CreatedApiKey';
+import { STAFF_ROLE_NAMES } from '../../components/settings/options';
+import { RoleField } from '../../components/settings/RoleField';
+import { type NewApiKey, useApiKeysCreateMutation } from '../../services/generated/api';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({ name: requiredText(80), role: z.enum(STAFF_ROLE_NAMES) });
+
+type Values = z.infer<typeof schema>;
+
+export default function NewApiKeyScreen() {
+  const { t } = useTranslation();
+  const [createKey] = useApiKeysCreateMutation();
+  const [createdKey, setCreatedKey] = useState<NewApiKey>();
+  const form = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues: { name: '', role: 'member' },
+  });
+
+  async function saveKey(values: Values) {
+    const apiKey = await createKey({ apiKeyRequest: values }).unwrap();
+    return () => setCreatedKey(apiKey);
+  }
+
+  if (createdKey) return <CreatedApiKey apiKey={createdKey} />;
+  return (
+    <FormScreen
+      title={t('settings.apiKeys.newTitle')}
+      submitLabel={t('settings.apiKeys.create')}
+      form={form}
+      onSubmit={saveKey}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        autoFocus
+        label={t('settings.apiKeys.name')}
+        help={t('settings.apiKeys.nameHelp')}
+      />
+      <RoleField control={form.control} name="role" label={t('settings.members.role')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,133 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Section } from '../../components/common/Section';
+import { ImageField } from '../../components/files/ImageField';
+import { CurrencyField } from '../../components/form/CurrencyField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { TimeZoneField } from '../../components/form/TimeZoneField';
+import { BrandColorField, COLOR_PATTERN } from '../../components/settings/BrandColorField';
+import { LANGUAGE_OPTIONS } from '../../components/settings/options';
+import { useSession } from '../../contexts/SessionContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { i18n, type Language } from '../../i18n';
+import { api, useOrganizationPartialUpdateMutation } from '../../services/generated/api';
+import { optionalText, requiredText } from '../../utils/validation';
+
+/** Stands for the current logo, whose file id only its uploader may use. */
+const CURRENT_LOGO = 'current';
+
+const schema = z.object({
+  name: requiredText(120),
+  address: optionalText(500),
+  brandColor: z
+    .string()
+    .trim()
+    .regex(COLOR_PATTERN, { error: () => i18n.t('settings.organization.invalidColor') }),
+  logoId: z.string().nullable(),
+  country: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  locale: z.custom<Language>(),
+});
+
+type Values = z.infer<typeof schema>;
+
+export default function OrganizationScreen() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { organization } = useWorkspace();
+  const [updateOrganization] = useOrganizationPartialUpdateMutation();
+  const { data: regions } = useCachedQuery(api.endpoints.regionsRetrieve, undefined);
+  const { name, address, brandColor, country, currency, timeZone, locale } = organization;
+  const form = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      name,
+      address,
+      brandColor,
+      country,
+      currency,
+      timeZone,
+      locale,
+      logoId: organization.logoUrl && CURRENT_LOGO,
+    },
+  });
+  const { control } = form;
+
+  async function saveOrganization(values: Values): Promise<void> {
+    const initialValues = form.formState.defaultValues;
+    const changes = Object.entries(values).filter(
+      ([key, value]) => value !== initialValues?.[key as keyof Values],
+    );
+    await updateOrganization({
+      patchedOrganizationUpdateRequest: Object.fromEntries(changes),
+    }).unwrap();
+    await session.refreshAccount();
+  }
+
+  const countries = regions?.countries ?? [{ code: country, name: country }];
+  return (
+    <FormScreen title={t('settings.organization.title')} form={form} onSubmit={saveOrganization}>
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('settings.organization.name')}
+      />
+      <TextField
+        control={control}
+        name="address"
+        multiline
+        label={t('settings.organization.address')}
+        help={t('settings.organization.addressHelp')}
+      />
+      <Section title={t('settings.organization.brand')}>
+        <ImageField
+          control={control}
+          name="logoId"
+          imageUrl={organization.logoUrl}
+          label={t('settings.organization.logo')}
+          help={t('settings.organization.logoHelp')}
+        />
+        <BrandColorField
+          control={control}
+          name="brandColor"
+          label={t('settings.organization.color')}
+          help={t('settings.organization.colorHelp')}
+        />
+      </Section>
+      <Section title={t('settings.organization.region')}>
+        <SelectField
+          control={control}
+          name="country"
+          label={t('settings.organization.country')}
+          options={countries.map((each) => ({ value: each.code, label: each.name }))}
+        />
+        <CurrencyField
+          control={control}
+          name="currency"
+          label={t('settings.organization.currency')}
+          help={t('settings.organization.currencyHelp')}
+        />
+        <TimeZoneField
+          control={control}
+          name="timeZone"
+          label={t('settings.organization.timeZone')}
+        />
+        <SelectField
+          control={control}
+          name="locale"
+          label={t('settings.language')}
+          help={t('settings.organization.languageHelp')}
+          options={LANGUAGE_OPTIONS}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
