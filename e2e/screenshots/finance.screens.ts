@@ -1,0 +1,60 @@
+import { addLine } from '../support/finance';
+import { getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { captureScreen, openDemo } from './capture';
+
+test('finance lists and report', async ({ page }) => {
+  await openDemo(page, '/finance');
+  await captureScreen(page, 'finance');
+  await openTab(page, 'Expenses');
+  await captureScreen(page, 'finance-expenses');
+  await getText(page, 'Open house pastries').click();
+  await captureScreen(page, 'finance-expense-form');
+  await page.goto('/finance/report');
+  await captureScreen(page, 'finance-report');
+  await page.goto('/finance/settings');
+  await captureScreen(page, 'finance-settings');
+  await page.goto('/catalog-items');
+  await captureScreen(page, 'finance-catalog');
+  await page.goto('/');
+  await getText(page, 'Atelier Martin').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'finance-home');
+});
+
+test('invoices', async ({ page }) => {
+  await openDemo(page, '/finance');
+  await getText(page, 'Mori & Sons').click();
+  await captureScreen(page, 'finance-invoice');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'finance-invoice-menu');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Send again').click();
+  await captureScreen(page, 'finance-send');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Mark paid').click();
+  await captureScreen(page, 'finance-payment-form');
+  await page.goto('/invoice-form');
+  await getText(page, 'Priya Raman').click();
+  await captureScreen(page, 'finance-invoice-new');
+  await addLine(page, { Description: 'Staging', Quantity: '2', Price: '50', 'Tax %': '10' });
+  await captureScreen(page, 'finance-invoice-form');
+  await getButton(page, 'Add item').click();
+  await getField(page, 'Description').fill('m');
+  await captureScreen(page, 'finance-line');
+});
+
+test('proposals', async ({ page }) => {
+  await openDemo(page, '/finance');
+  await openTab(page, 'Proposals');
+  await captureScreen(page, 'finance-proposals');
+  await getText(page, 'Marketing plan for the warehouse').click();
+  await captureScreen(page, 'finance-proposal');
+  await getButton(page, 'Back').click();
+  await getText(page, 'Letting the Pine Street duplex').click();
+  await getButton(page, 'Edit proposal').click();
+  await captureScreen(page, 'finance-proposal-form');
+});
+
+test('empty finance', async ({ page }) => {
+  await openDemo(page, '/finance', 'nia@blankslate.example');
+  await captureScreen(page, 'finance-empty');
+});

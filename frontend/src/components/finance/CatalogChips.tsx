@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRecordList } from '../../hooks/useRecordList';
+import { catalogItemsResource } from '../../resources/catalogItems';
+import type { Line } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { Chip } from '../common/Chip';
+import { createCatalogLine } from './lines';
+
+const MAX_CHIP_COUNT = 4;
+
+interface CatalogChipsProps {
+  search?: string;
+  onSelect(line: Line): void;
+}
+
+/** Suggests the saved items that match `search`. */
+export function CatalogChips({ search = '', onSelect }: CatalogChipsProps) {
+  const { t } = useTranslation();
+  const { items } = useRecordList(catalogItemsResource, { search: search.trim().slice(0, 200) });
+  const suggestions = items.filter(({ desc }) => desc !== search).slice(0, MAX_CHIP_COUNT);
+  if (suggestions.length === 0) return null;
+  return (
+    <View style={layout.wrap}>
+      {suggestions.map((item) => (
+        <Chip
+          key={item.id}
+          icon="bookmark-outline"
+          label={item.desc}
+          accessibilityLabel={t('finance.lines.useSaved', { name: item.desc })}
+          onPress={() => onSelect(createCatalogLine(item))}
+        />
+      ))}
+    </View>
+  );
+}

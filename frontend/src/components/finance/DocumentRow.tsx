@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { isUnpaid } from '../../resources/invoices';
+import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { ListRow } from '../common/ListRow';
+import { SyncStatus } from '../common/SyncStatus';
+import { Text } from '../common/Text';
+import { describeTiming, type FinanceDocument, getClientName, isInvoice } from './documents';
+import { DocumentStatusPill } from './DocumentStatusPill';
+
+/** An invoice or a proposal. An unpaid invoice shows its balance. */
+export function DocumentRow({ document }: { document: FinanceDocument }) {
+  const navigation = useAppNavigation();
+  const clientName = getClientName(document);
+  const [route, title, details] = isInvoice(document)
+    ? (['Invoice', clientName, joinDetails(document.number, describeTiming(document))] as const)
+    : (['Proposal', document.title, clientName] as const);
+  const amount = isInvoice(document) && isUnpaid(document) ? document.balance : document.total;
+  return (
+    <ListRow
+      title={title}
+      subtitle={<SyncStatus recordId={document.id}>{details}</SyncStatus>}
+      trailing={
+        <View style={styles.figures}>
+          <Text variant="action">{formatMoney(amount, document.currency)}</Text>
+          <DocumentStatusPill document={document} />
+        </View>
+      }
+      onPress={() => navigation.navigate(route, { id: document.id })}
+    />
+  );
+}
+
+export const renderDocumentRow = (document: FinanceDocument) => <DocumentRow document={document} />;
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { QueryState } from '../../hooks/useCachedQuery';
+import type { FinanceSummary } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { formatShortMoney } from '../../utils/money';
+import { KpiCard } from '../common/KpiCard';
+import { Notice } from '../common/Notice';
+import { SkeletonList } from '../common/SkeletonList';
+import { findSummary } from './documents';
+import { RevenueCard } from './RevenueCard';
+
+interface FinanceOverviewProps {
+  query: QueryState<FinanceSummary>;
+  currency: string | undefined;
+  onSelectCurrency(currency: string): void;
+  onFilter(filter: 'unpaid' | 'overdue'): void;
+}
+
+export function FinanceOverview({
+  query,
+  currency,
+  onSelectCurrency,
+  onFilter,
+}: FinanceOverviewProps) {
+  const { t } = useTranslation();
+  const summaries = query.data?.currencies ?? [];
+  const summary = findSummary(summaries, currency);
+  if (!summary) {
+    const action = { label: t('common.retry'), onPress: query.refresh };
+    return query.error ? (
+      <Notice tone="warning" message={query.error.message} action={action} />
+    ) : (
+      <SkeletonList rowCount={4} />
+    );
+  }
+  return (
+    <>
+      <RevenueCard
+        label={t('finance.report.recentRevenue')}
+        {...{ summary, summaries, onSelectCurrency }}
+      />
+      <View style={layout.wrap}>
+        <KpiCard
+          icon="clock-outline"
+          tone="info"
+          label={t('finance.report.outstanding')}
+          value={formatShortMoney(summary.outstanding, summary.currency)}
+          onPress={() => onFilter('unpaid')}
+        />
+        <KpiCard
+          icon="alert-circle"
+          tone={Number(summary.overdue) > 0 ? 'error' : 'neutral'}
+          label={t('finance.report.overdue')}
+          value={formatShortMoney(summary.overdue, summary.currency)}
+          onPress={() => onFilter('overdue')}
+        />
+      </View>
+    </>
+  );
+}

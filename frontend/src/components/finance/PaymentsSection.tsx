@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { usePagedList } from '../../hooks/usePagedList';
+import { type Payment, usePaymentsDestroyMutation } from '../../services/generated/api';
+import { formatDate } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
+
+export function PaymentsSection({ invoiceId }: { invoiceId: string }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const { runAction } = useOnlineAction();
+  const [destroyPayment] = usePaymentsDestroyMutation();
+  const { items } = usePagedList<Payment>('/payments', { invoiceId, limit: 200 });
+
+  async function removePayment({ id }: Payment, label: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('finance.payment.removeTitle', { label }),
+      message: t('finance.payment.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await runAction(() => destroyPayment({ id }).unwrap(), t('finance.payment.removed'));
+  }
+
+  function renderPayment(payment: Payment) {
+    const isRefund = payment.kind === 'refund';
+    const amount = formatMoney(payment.amount, payment.currency);
+    const label = isRefund ? t('finance.payment.refundOf', { amount }) : amount;
+    return (
+      <ListRow
+        key={payment.id}
+        title={label}
+        subtitle={joinDetails(
+          formatDate(payment.date),
+          t(`finance.methods.${payment.method}`),
+          payment.note,
+        )}
+        subtitleLines={3}
+        leading={
+          <IconTile
+            icon={isRefund ? 'cash-refund' : 'cash'}
+            tone={isRefund ? 'warning' : 'success'}
+          />
+        }
+        trailingControl={
+          !payment.checkoutId && (
+            <IconButton
+              icon="delete-outline"
+              label={t('common.removeItem', { label })}
+              onPress={() => void removePayment(payment, label)}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  if (items.length === 0) return null;
+  return (
+    <Section title={t('finance.payment.list')}>
+      <Card>{items.map(renderPayment)}</Card>
+    </Section>
+  );
+}
