@@ -3122,6 +3122,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /forms/{id}/csv-link:
+    get:
+      operationId: forms_csv_link_retrieve
+      description: Return a link that downloads the CSV without a session, for 5 minutes.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - forms
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvLink'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /forms/{id}/restore:
     post:
       operationId: forms_restore_create
@@ -9151,6 +9180,13 @@ components:
           type: integer
       required:
       - count
+    CsvLink:
+      type: object
+      properties:
+        url:
+          type: string
+      required:
+      - url
     CurrencySummary:
       type: object
       properties:

@@ -1,9 +1,20 @@
-from django.http import FileResponse
+from datetime import timedelta
+
+from django.conf import settings
+from django.core import signing
+from django.http import FileResponse, Http404, HttpRequest
+from django.utils import timezone, translation
 from django.utils.text import slugify
 from django.utils.translation import gettext as _
+from django.views.decorators.cache import never_cache
+from django.views.decorators.http import require_safe
 
 from onefold.core.csv_files import build_csv_response
 from onefold.forms.models import Form, Submission
+from onefold.forms.public import open_public_form
+
+LINK_LIFETIME = timedelta(minutes=5)
+LINK_SALT = "onefold.forms.csv"
 
 
 def build_submissions_csv(form: Form) -> FileResponse:
@@ -20,3 +31,24 @@ def build_submissions_csv(form: Form) -> FileResponse:
     )
     filename = f"{slugify(form.name, allow_unicode=True) or 'submissions'}.csv"
     return build_csv_response(filename, [_("Submitted"), _("Page"), *labels.values()], rows)
+
+
+def build_csv_url(form: Form) -> str:
+    """Return a link that needs no session, and keeps the caller's time zone and language."""
+    grant = [str(form.id), timezone.get_current_timezone_name(), translation.get_language()]
+    return f"{settings.PUBLIC_URL}/form-exports/{signing.dumps(grant, salt=LINK_SALT)}"
+
+
+@require_safe
+@never_cache
+def download_csv(request: HttpRequest, token: str) -> FileResponse:
+    try:
+        form_id, time_zone, language = signing.loads(token, salt=LINK_SALT, max_age=LINK_LIFETIME)
+    except signing.BadSignature as error:
+        raise Http404 from error
+    with (
+        open_public_form(form_id) as form,
+        timezone.override(time_zone),
+        translation.override(language),
+    ):
+        return build_submissions_csv(form)

@@ -167,3 +167,7 @@ class SubmissionReceiptSerializer(Serializer):
     id = serializers.UUIDField()
     success_message = serializers.CharField()
     redirect_url = serializers.CharField()
+
+
+class CsvLinkSerializer(Serializer):
+    url = serializers.CharField()

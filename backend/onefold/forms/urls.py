@@ -1,7 +1,7 @@
 from django.urls import path
 
 from onefold.core.viewsets import create_router
-from onefold.forms import public, views
+from onefold.forms import csv_export, public, views
 
 router = create_router()
 router.register("forms", views.FormViewSet)
@@ -14,6 +14,7 @@ urlpatterns = [
         views.SubmissionViewSet.as_view({"get": "retrieve", "delete": "destroy"}),
     ),
     path("public/forms/<uuid:id>/submissions", public.PublicSubmissionView.as_view()),
+    path("form-exports/<str:token>", csv_export.download_csv),
     path("f/<uuid:id>", public.render_form_page),
     path("f/<uuid:id>/embed", public.render_form_page, {"is_embedded": True}),
 ]

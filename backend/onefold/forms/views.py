@@ -14,7 +14,7 @@ from onefold.core.events import record_event
 from onefold.core.serializers import Row
 from onefold.core.viewsets import ReadOnlyViewSet, RestorableViewSet
 from onefold.forms import filters, serializers, services
-from onefold.forms.csv_export import build_submissions_csv
+from onefold.forms.csv_export import build_csv_url, build_submissions_csv
 from onefold.forms.models import Form, Submission
 
 
@@ -40,6 +40,12 @@ class FormViewSet(RestorableViewSet[Form]):
     def csv(self, request: Request, pk: Any) -> FileResponse:
         """Download every submission of the form."""
         return build_submissions_csv(get_object_or_404(Form.objects.all(), pk=pk))
+
+    @extend_schema(responses=serializers.CsvLinkSerializer)
+    @action(detail=True, url_path="csv-link")
+    def csv_link(self, request: Request, pk: Any) -> Response:
+        """Return a link that downloads the CSV without a session, for 5 minutes."""
+        return Response({"url": build_csv_url(get_object_or_404(Form.objects.all(), pk=pk))})
 
 
 class SubmissionViewSet(ReadOnlyViewSet[Submission]):

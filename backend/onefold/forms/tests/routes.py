@@ -10,6 +10,7 @@ def create_submission(form):
 ROUTES = [
     *list_resource_routes("/forms", FormFactory, TEAM_ROLES),
     Route("POST", "/forms/{}/restore", TEAM_ROLES, FormFactory),
+    Route("GET", "/forms/{}/csv-link", TEAM_ROLES, FormFactory),
     Route("GET", "/forms/{}/csv", TEAM_ROLES, FormFactory),
     Route("GET", "/forms/{}/submissions", TEAM_ROLES, FormFactory, create_submission),
     Route("GET", "/submissions/{}", TEAM_ROLES, SubmissionFactory),

@@ -1,5 +1,8 @@
 import pytest
+import time_machine
+from django.utils import timezone
 
+from onefold.forms.csv_export import LINK_LIFETIME
 from onefold.forms.tests.factories import FormFactory, SubmissionFactory
 from tests.support import get_results
 
@@ -61,3 +64,10 @@ def test_csv_keeps_removed_fields_and_escapes_formulas(api):
     header, row = api.get(f"/forms/{submission.form_id}/csv").getvalue().decode().splitlines()
     assert header == "\ufeffSubmitted,Page,Name,Email,Phone,Note"
     assert row.endswith(",,,,'=1+1")
+
+
+def test_csv_link_works_without_a_session_until_it_expires(api, visitor):
+    url = api.get(f"/forms/{SubmissionFactory().form_id}/csv-link").json()["url"]
+    assert "Ana" in visitor.get(url).getvalue().decode()
+    with time_machine.travel(timezone.now() + 2 * LINK_LIFETIME):
+        assert visitor.get(url).status_code == 404

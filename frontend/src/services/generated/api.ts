@@ -1049,6 +1049,13 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/forms/${queryArg.id}/csv` }),
         providesTags: ["forms"],
       }),
+      formsCsvLinkRetrieve: build.query<
+        FormsCsvLinkRetrieveApiResponse,
+        FormsCsvLinkRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/forms/${queryArg.id}/csv-link` }),
+        providesTags: ["forms"],
+      }),
       formsRestoreCreate: build.mutation<
         FormsRestoreCreateApiResponse,
         FormsRestoreCreateApiArg
@@ -2960,6 +2967,10 @@ export type FormsCsvRetrieveApiResponse = /** status 200  */ string;
 export type FormsCsvRetrieveApiArg = {
   id: string;
 };
+export type FormsCsvLinkRetrieveApiResponse = /** status 200  */ CsvLink;
+export type FormsCsvLinkRetrieveApiArg = {
+  id: string;
+};
 export type FormsRestoreCreateApiResponse = /** status 200  */ Form;
 export type FormsRestoreCreateApiArg = {
   id: string;
@@ -4661,6 +4672,9 @@ export type PatchedFormRequest = {
     [key: string]: unknown;
   };
 };
+export type CsvLink = {
+  url: string;
+};
 export type Health = {
   status: string;
 };
@@ -5999,6 +6013,7 @@ export const {
   useFormsPartialUpdateMutation,
   useFormsDestroyMutation,
   useFormsCsvRetrieveQuery,
+  useFormsCsvLinkRetrieveQuery,
   useFormsRestoreCreateMutation,
   useHealthRetrieveQuery,
   useHomeRetrieveQuery,

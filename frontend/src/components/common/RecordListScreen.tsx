@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecordList } from '../../hooks/useRecordList';
+import type { BaseRecord, Resource } from '../../store/resource';
+import type { EmptyStateProps } from './EmptyState';
+import type { FabProps } from './Fab';
+import { PagedList } from './PagedList';
+import { Screen } from './Screen';
+import { SearchField } from './SearchField';
+
+interface RecordListScreenProps<Item extends BaseRecord, Params, Body> {
+  resource: Resource<Item, Params, Body>;
+  title: string;
+  /** The create button, which floats over the rows or sits in the empty state. */
+  fab: FabProps;
+  empty: Omit<EmptyStateProps, 'action'>;
+  renderRow(record: Item): ReactNode;
+}
+
+/** A screen that lists a whole resource, with a search field and no other filter. */
+export function RecordListScreen<Item extends BaseRecord, Params extends { search?: string }, Body>(
+  props: RecordListScreenProps<Item, Params, Body>,
+) {
+  const { resource, title, fab, empty, renderRow } = props;
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const list = useRecordList(resource, { search: search.trim() } as Params);
+  const hasControls = search !== '' || list.isLoading || list.items.length > 0;
+  return (
+    <Screen
+      title={title}
+      headerContent={
+        hasControls && (
+          <SearchField value={search} placeholder={t('common.search')} onChange={setSearch} />
+        )
+      }
+      fab={hasControls && fab}
+    >
+      <PagedList
+        list={list}
+        renderRow={renderRow}
+        empty={{
+          ...empty,
+          action: { label: fab.accessibilityLabel, icon: 'plus', onPress: fab.onPress },
+        }}
+        onClearFilters={search !== '' && (() => setSearch(''))}
+      />
+    </Screen>
+  );
+}

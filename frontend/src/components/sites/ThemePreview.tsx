@@ -1,0 +1,82 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { Site } from '../../services/generated/api';
+import { SERIF_FONT, SITE_ACCENT, SITE_LOOKS } from '../../styles/siteThemes';
+import { radius } from '../../styles/tokens';
+
+const TINT_ALPHA = '14';
+const SOFT_ALPHA = '38';
+
+export interface ThemePreviewProps extends Pick<Site, 'theme' | 'color'> {
+  font?: Site['font'];
+  headline: string;
+}
+
+/** A thumbnail of a page's top in a theme. It is decorative, and hidden from screen readers. */
+export function ThemePreview({ theme, color, font = 'theme', headline }: ThemePreviewProps) {
+  const look = SITE_LOOKS[theme];
+  const isStacked = look.isCentered || theme === 'bold';
+  const fill = { backgroundColor: color, borderRadius: look.radius };
+  const line = [styles.line, { backgroundColor: look.text }];
+  const fontStyle = font !== 'theme' && { fontFamily: font === 'serif' ? SERIF_FONT : undefined };
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: look.background }]}>
+      <View style={[styles.page, look.isTinted && { backgroundColor: color + TINT_ALPHA }]}>
+        <View style={styles.header}>
+          <View style={[styles.logo, fill]} />
+          <View style={line} />
+        </View>
+        <View style={[styles.hero, isStacked && styles.stackedHero]}>
+          <View
+            style={[styles.intro, !isStacked && styles.column, look.isCentered && styles.centered]}
+          >
+            <Text
+              allowFontScaling={false}
+              numberOfLines={isStacked ? 2 : 4}
+              style={[
+                styles.headline,
+                look.heading,
+                fontStyle,
+                { color: look.text },
+                look.isCentered && styles.centeredText,
+              ]}
+            >
+              {headline}
+            </Text>
+            <View style={[styles.button, fill]} />
+          </View>
+          <View
+            style={[
+              styles.picture,
+              { backgroundColor: color + SOFT_ALPHA, borderRadius: look.radius },
+              theme === 'editorial' && styles.arch,
+            ]}
+          >
+            <View style={[styles.sun, { backgroundColor: SITE_ACCENT }]} />
+            <View style={[styles.hill, { backgroundColor: color }]} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 124, borderRadius: radius.chip, overflow: 'hidden' },
+  page: { flex: 1, gap: 8, padding: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  logo: { width: 8, height: 8 },
+  line: { width: 28, height: 3, opacity: 0.5 },
+  hero: { flex: 1, flexDirection: 'row', gap: 6 },
+  stackedHero: { flexDirection: 'column' },
+  intro: { gap: 5, justifyContent: 'center' },
+  column: { flex: 1.5 },
+  centered: { alignItems: 'center' },
+  headline: { fontSize: 12, lineHeight: 14 },
+  centeredText: { textAlign: 'center' },
+  button: { width: 34, height: 9 },
+  picture: { flex: 1, overflow: 'hidden' },
+  arch: { borderTopLeftRadius: 40, borderTopRightRadius: 40 },
+  sun: { position: 'absolute', top: '18%', end: '22%', width: 14, height: 14, borderRadius: 7 },
+  hill: { position: 'absolute', top: '55%', start: -16, width: 84, height: 84, borderRadius: 42 },
+});

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { Notice } from '../../components/common/Notice';
+import { Section } from '../../components/common/Section';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { type Look, LookGrid } from '../../components/sites/LookGrid';
+import { listTemplateLooks } from '../../components/sites/templateLooks';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useSaveRecord } from '../../hooks/useRecordActions';
+import { useAppNavigation } from '../../navigation/routes';
+import { sitesResource } from '../../resources/sites';
+import { api, type PageTemplate } from '../../services/generated/api';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({ name: requiredText(120), template: z.custom<PageTemplate['id'] | ''>() });
+
+type Values = z.infer<typeof schema>;
+
+export default function NewSiteScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { organization } = useWorkspace();
+  const saveSite = useSaveRecord(sitesResource);
+  const { data, error, refresh } = useCachedQuery(api.endpoints.pageTemplatesRetrieve, undefined);
+  const form = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues: { name: organization.name, template: '' },
+  });
+  const { field } = useController({ control: form.control, name: 'template' });
+  const looks: Look<Values['template']>[] = [
+    ...listTemplateLooks(data?.results ?? []),
+    {
+      value: '',
+      label: t('sites.blank'),
+      description: t('sites.blankSummary'),
+      preview: { theme: 'modern', color: organization.brandColor, headline: organization.name },
+    },
+  ];
+
+  async function submitSite({ name, template }: Values) {
+    const look = looks.find(({ value }) => value === template)?.preview;
+    const id = await saveSite({
+      name,
+      template: template || undefined,
+      theme: look?.theme,
+      color: look?.color,
+    });
+    return () => navigation.replace('Site', { id });
+  }
+
+  return (
+    <FormScreen
+      title={t('sites.new')}
+      form={form}
+      submitLabel={t('sites.create')}
+      onSubmit={submitSite}
+    >
+      <Card variant="padded">
+        <TextField control={form.control} name="name" kind="name" label={t('sites.fields.name')} />
+      </Card>
+      <Section title={t('sites.startFrom')}>
+        {!data && error && (
+          <Notice
+            tone="warning"
+            message={t('sites.templatesUnavailable')}
+            action={{ label: t('common.retry'), onPress: refresh }}
+          />
+        )}
+        {data || error ? (
+          <LookGrid looks={looks} value={field.value} onSelect={field.onChange} />
+        ) : (
+          <SkeletonList rowCount={4} />
+        )}
+      </Section>
+    </FormScreen>
+  );
+}

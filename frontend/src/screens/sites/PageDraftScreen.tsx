@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { Notice } from '../../components/common/Notice';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import { Section } from '../../components/common/Section';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { DraftReview } from '../../components/sites/DraftReview';
+import { LookGrid } from '../../components/sites/LookGrid';
+import { listTemplateLooks } from '../../components/sites/templateLooks';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useRecord } from '../../hooks/useRecord';
+import { useRouteParams } from '../../navigation/routes';
+import { pagesResource } from '../../resources/pages';
+import {
+  api,
+  type PageDraft,
+  type PageTemplate,
+  type PageTemplateList,
+  usePageDraftsCreateMutation,
+} from '../../services/generated/api';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({ prompt: requiredText(2000) });
+
+interface DraftSourceProps {
+  templates: PageTemplateList;
+  initialPrompt: string;
+  onDraft(draft: PageDraft, prompt: string): void;
+}
+
+function DraftSource({ templates, initialPrompt, onDraft }: DraftSourceProps) {
+  const { t } = useTranslation();
+  const { runAction } = useOnlineAction();
+  const [createDraft] = usePageDraftsCreateMutation();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { prompt: initialPrompt } });
+
+  async function submitPrompt({ prompt }: z.infer<typeof schema>) {
+    const draft = await createDraft({ pageDraftSourceRequest: { prompt } }).unwrap();
+    return () => onDraft(draft, prompt);
+  }
+
+  function chooseTemplate(template: PageTemplate['id']): void {
+    void runAction(async () => {
+      onDraft(
+        await createDraft({ pageDraftSourceRequest: { template } }).unwrap(),
+        form.getValues('prompt'),
+      );
+    });
+  }
+
+  const gallery = (
+    <Section title={t(templates.aiAvailable ? 'sites.orTemplate' : 'sites.templates')}>
+      <LookGrid looks={listTemplateLooks(templates.results)} onSelect={chooseTemplate} />
+    </Section>
+  );
+  if (!templates.aiAvailable) {
+    return (
+      <Screen title={t('sites.aiDraft')}>
+        <ScrollContent>
+          <Notice icon="creation" message={t('sites.noAiProvider')} />
+          {gallery}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={t('sites.aiDraft')}
+      form={form}
+      submitLabel={t('sites.writeDraft')}
+      onSubmit={submitPrompt}
+    >
+      <Card variant="padded">
+        <TextField
+          control={form.control}
+          name="prompt"
+          label={t('sites.prompt')}
+          help={t('sites.promptHelp')}
+          multiline
+        />
+      </Card>
+      {gallery}
+    </FormScreen>
+  );
+}
+
+export default function PageDraftScreen() {
+  const { t } = useTranslation();
+  const pageQuery = useRecord(pagesResource, useRouteParams<'PageDraft'>().id);
+  const templatesQuery = useCachedQuery(api.endpoints.pageTemplatesRetrieve, undefined);
+  const [{ draft, prompt }, setResult] = useState<{ draft?: PageDraft; prompt: string }>({
+    prompt: '',
+  });
+  if (draft) {
+    return (
+      <QueryScreen query={pageQuery} title={t('sites.review')}>
+        {(page) => <DraftReview page={page} draft={draft} onBack={() => setResult({ prompt })} />}
+      </QueryScreen>
+    );
+  }
+  return (
+    <QueryScreen query={templatesQuery} title={t('sites.aiDraft')}>
+      {(templates) => (
+        <DraftSource
+          templates={templates}
+          initialPrompt={prompt}
+          onDraft={(newDraft, newPrompt) => setResult({ draft: newDraft, prompt: newPrompt })}
+        />
+      )}
+    </QueryScreen>
+  );
+}
