@@ -1,5 +1,5 @@
 import { type MixedStyleRecord, RenderHTML } from '@native-html/render';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -39,6 +39,10 @@ export function RichText({ html }: { html: string }) {
   const openUrl = useOpenUrl();
   const { width } = useWindowDimensions();
   const tagsStyles = useMemo(() => createTagStyles(palette), [palette]);
+  // RenderHTML renders its whole tree again when this object changes.
+  const [renderersProps] = useState({
+    a: { onPress: (_event: unknown, url: string) => OPENABLE_URL.test(url) && openUrl(url) },
+  });
   // The editor wraps each list item's text in a paragraph, whose margins would displace the marker.
   const source = useMemo(
     () => ({ html: html.replace(/<li><p>(.*?)<\/p>/g, '<li><div>$1</div>') }),
@@ -50,7 +54,7 @@ export function RichText({ html }: { html: string }) {
       contentWidth={width - HORIZONTAL_INSET}
       tagsStyles={tagsStyles}
       enableCSSInlineProcessing={false}
-      renderersProps={{ a: { onPress: (_event, url) => OPENABLE_URL.test(url) && openUrl(url) } }}
+      renderersProps={renderersProps}
     />
   );
 }
