@@ -27,6 +27,7 @@ from onefold.providers.errors import (
     RecipientRejected,
 )
 from onefold.providers.http_api import clean_reason, describe_connection_error
+from onefold.providers.mime import serialize_email
 from onefold.providers.models import Provider, Security
 from onefold.providers.oauth import get_access_token
 from onefold.providers.status import record_refusal
@@ -111,7 +112,7 @@ class SmtpConnection(smtplib.SMTP):
             ]
         except ValueError as error:
             raise RecipientRejected(_("the email address is not valid.")) from error
-        content = message.message().as_bytes(linesep="\r\n")  # type: ignore[call-arg]
+        content = serialize_email(message)  # type: ignore[call-arg]
         self.send_content(recipients, content)
 
     def send_content(self, recipients: Sequence[str], content: bytes) -> None:
