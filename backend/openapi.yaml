@@ -8142,7 +8142,6 @@ components:
             type: array
             items:
               $ref: '#/components/schemas/HoursRange'
-            maxItems: 12
         daysOff:
           type: array
           items:
@@ -8223,7 +8222,6 @@ components:
             type: array
             items:
               $ref: '#/components/schemas/HoursRangeRequest'
-            maxItems: 12
         daysOff:
           type: array
           items:
@@ -8239,8 +8237,6 @@ components:
             $ref: '#/components/schemas/BookingQuestionRequest'
     BookingQuestion:
       type: object
-      description: A nested value that a PATCH replaces whole, so its required fields
-        stay required.
       properties:
         key:
           type: string
@@ -8258,8 +8254,6 @@ components:
       - required
     BookingQuestionRequest:
       type: object
-      description: A nested value that a PATCH replaces whole, so its required fields
-        stay required.
       properties:
         key:
           type: string
@@ -10096,8 +10090,6 @@ components:
       - upcomingMeetings
     HoursRange:
       type: object
-      description: A nested value that a PATCH replaces whole, so its required fields
-        stay required.
       properties:
         start:
           type: string
@@ -10110,8 +10102,6 @@ components:
       - start
     HoursRangeRequest:
       type: object
-      description: A nested value that a PATCH replaces whole, so its required fields
-        stay required.
       properties:
         start:
           type: string
@@ -12209,7 +12199,6 @@ components:
             type: array
             items:
               $ref: '#/components/schemas/HoursRangeRequest'
-            maxItems: 12
         daysOff:
           type: array
           items:

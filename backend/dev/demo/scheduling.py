@@ -6,11 +6,21 @@ from dev.demo._organizations import OWNER_EMAIL, Demo
 from dev.standins.office_calendar import CALENDAR_URL, build_calendar
 from onefold.accounts.models import User
 from onefold.core.actors import Role
+from onefold.files.services import store_file
+from onefold.scheduling.audio_parts import BYTES_PER_SECOND, build_part
 from onefold.scheduling.bookings import create_booking
 from onefold.scheduling.busy_times import read_busy_periods
 from onefold.scheduling.linked_calendars import save_busy_periods
 from onefold.scheduling.meetings import create_meeting
-from onefold.scheduling.models import WEEKDAYS, BookingPage, LinkedCalendar, Meeting
+from onefold.scheduling.models import (
+    WEEKDAYS,
+    BookingPage,
+    LinkedCalendar,
+    Meeting,
+    Recording,
+    TranscriptStatus,
+)
+from onefold.scheduling.recordings import update_meeting_transcript
 from onefold.scheduling.slots import Period, list_slots
 
 LOAD_ORDER = 40
@@ -26,6 +36,15 @@ MEETINGS = [
     ("Closing paperwork", "Kenji", Role.ADMIN, 3, 9, 0, 90, "12 Quay Street, Portland, ME"),
     ("Mortgage call", "Grace", Role.OWNER, 4, 16, 0, 30, ""),
 ]
+RECORDING_SECONDS = 45
+TRANSCRIPT = (
+    "Thanks for coming, Dana. The house has three bedrooms, and the kitchen was redone two years "
+    "ago. I love the light in here. Does the garden get the afternoon sun? It does, it faces south "
+    "west, and the shed stays with the house. My only worry is the roof, because the listing does "
+    "not say how old it is. I will ask the sellers for the inspection report and send it to you by "
+    "Friday. If that is fine, and the garden fence gets repaired, we are ready to make an offer. "
+    "Then I will draft it at six hundred and twenty thousand, and we can talk on Monday."
+)
 
 
 def load_meetings(demo: Demo) -> None:
@@ -88,7 +107,21 @@ def load_booking_pages(demo: Demo) -> None:
     create_booking(page, booking_values)
 
 
+def load_recording(demo: Demo) -> None:
+    """Add a transcribed recording. The audio is silence, since the demo ships no speech."""
+    audio = build_part(0, bytearray(RECORDING_SECONDS * BYTES_PER_SECOND)).wav_content
+    recording = Recording.objects.create(
+        meeting=Meeting.objects.get(title="Viewing, 88 Cedar Court"),
+        file=store_file(demo.owner, "recording.wav", audio),
+        duration_seconds=RECORDING_SECONDS,
+        transcript_status=TranscriptStatus.READY,
+        segments=[{"startSeconds": 0, "text": TRANSCRIPT}],
+    )
+    update_meeting_transcript(demo.owner, recording.meeting_id)
+
+
 def load_data(demo: Demo) -> None:
     load_meetings(demo)
+    load_recording(demo)
     load_linked_calendar(demo)
     load_booking_pages(demo)

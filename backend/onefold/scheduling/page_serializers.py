@@ -11,6 +11,7 @@ from rest_framework import serializers
 
 from onefold.accounts.fields import StaffUserField
 from onefold.contacts.fields import EmailField, PhoneField
+from onefold.core.json_lists import JsonListField
 from onefold.core.regions import validate_time_zone
 from onefold.core.serializers import (
     RECORD_FIELDS,
@@ -37,16 +38,7 @@ class ClockTimeField(serializers.RegexField):
         super().__init__(r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")
 
 
-class CompleteSerializer(Serializer):
-    """A nested value that a PATCH replaces whole, so its required fields stay required."""
-
-    def to_internal_value(self, data: Any) -> Any:
-        if not self.parent:
-            return super().to_internal_value(data)
-        return type(self)().run_validation(data)
-
-
-class HoursRangeSerializer(CompleteSerializer):
+class HoursRangeSerializer(Serializer):
     start = ClockTimeField()
     end = ClockTimeField()
 
@@ -59,7 +51,7 @@ class HoursRangeSerializer(CompleteSerializer):
 class WeeklyHoursField(serializers.DictField):
     """Maps `mon` to `sun` to their ranges. A day that is left out has no hours."""
 
-    child = serializers.ListField(child=HoursRangeSerializer(), max_length=MAX_RANGE_COUNT)
+    child = JsonListField(HoursRangeSerializer, max_length=MAX_RANGE_COUNT)
 
     def to_internal_value(self, data: Any) -> Row:
         weekly_hours = super().to_internal_value(data)
@@ -72,7 +64,7 @@ class WeeklyHoursField(serializers.DictField):
         return weekly_hours
 
 
-class BookingQuestionSerializer(CompleteSerializer):
+class BookingQuestionSerializer(Serializer):
     key = serializers.SlugField(max_length=40)
     label = serializers.CharField(max_length=200)  # type: ignore[assignment]
     required = serializers.BooleanField(default=False)  # type: ignore[assignment]
@@ -95,7 +87,9 @@ class BookingPageSerializer(RecordSerializer, ColumnSerializer[BookingPage]):
     horizon_days = serializers.IntegerField(min_value=1, max_value=MAX_HORIZON_DAYS, required=False)
     weekly_hours = WeeklyHoursField(required=False)
     days_off = serializers.ListField(child=serializers.DateField(), max_length=1000, required=False)
-    questions = BookingQuestionSerializer(many=True, max_length=MAX_QUESTION_COUNT, required=False)  # type: ignore[call-arg]
+    questions = JsonListField(
+        BookingQuestionSerializer, max_length=MAX_QUESTION_COUNT, required=False
+    )
     public_url = BookingPageUrlField(source="id")
 
     class Meta:

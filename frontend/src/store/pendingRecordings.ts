@@ -112,7 +112,8 @@ export function createRecordingUploader(options: UploaderOptions) {
     saveRecording,
     /** Takes a finished recording, and starts its upload. */
     async submitRecording(recording: StoredRecording): Promise<void> {
-      await saveRecording(recording);
+      // If this fails, the entry from the start remains, and lacks only the duration.
+      await saveRecording(recording).catch(() => undefined);
       setRecordings([...recordings, recording]);
       void uploadRecording(recording);
     },

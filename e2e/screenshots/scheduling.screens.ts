@@ -1,0 +1,42 @@
+import { getButton, getField, getText, test } from '../support/fixtures';
+import { allowMicrophone } from '../support/microphone';
+import { captureScreen, openDemo } from './capture';
+
+test('calendar, meetings and recordings', async ({ page }) => {
+  await allowMicrophone(page);
+  await openDemo(page);
+  await captureScreen(page, 'home-meetings');
+  await getButton(page, 'Calendar').click();
+  await captureScreen(page, 'calendar-day');
+  await getButton(page, 'Week').click();
+  await captureScreen(page, 'calendar-week');
+  await getText(page, 'Viewing, 88 Cedar Court').click();
+  await captureScreen(page, 'meeting');
+  await getButton(page, 'Edit meeting').click();
+  await captureScreen(page, 'meeting-form');
+  await getButton(page, 'Back').click();
+  await getText(page, 'Transcript ready').click();
+  await page.getByPlaceholder('Search the transcript').fill('garden');
+  await captureScreen(page, 'transcript');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Record').click();
+  await captureScreen(page, 'recorder-consent');
+  await getButton(page, 'Start recording').click();
+  await getText(page, '0:03').waitFor();
+  await captureScreen(page, 'recorder');
+});
+
+test('booking pages and calendar settings', async ({ page }) => {
+  await openDemo(page, '/calendar-settings');
+  await captureScreen(page, 'calendar-settings');
+  await page.goto('/booking-pages');
+  await captureScreen(page, 'booking-pages');
+  await getText(page, 'Buyer call').click();
+  await captureScreen(page, 'booking-page-form');
+  await getText(page, 'Wednesday').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'booking-page-hours');
+  await getField(page, 'Question 1').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'booking-page-questions');
+  await getButton(page, 'Pick days off').click();
+  await captureScreen(page, 'booking-page-days-off');
+});

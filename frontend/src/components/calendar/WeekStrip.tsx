@@ -1,0 +1,82 @@
+import moment from 'moment';
+import { StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { usePalette } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { HOUR_COLUMN_WIDTH } from './EntryTimeline';
+
+const MAX_FONT_SCALE = 1.3;
+
+interface WeekStripProps {
+  dates: string[];
+  /** Without it, the days are the column headings of the week view. */
+  selectedDate: string | undefined;
+  hasEntries(date: string): boolean;
+  onSelect(date: string): void;
+  onShift(weekCount: number): void;
+}
+
+export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }: WeekStripProps) {
+  const { onAppBar } = usePalette();
+  const createFling = (direction: Directions, weekCount: number) =>
+    Gesture.Fling()
+      .direction(direction)
+      .runOnJS(true)
+      .onStart(() => onShift(weekCount));
+  const gesture = Gesture.Race(createFling(Directions.LEFT, 1), createFling(Directions.RIGHT, -1));
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={[styles.strip, !selectedDate && styles.columnHeadings]}>
+        {dates.map((date) => {
+          const day = moment(date);
+          const isSelected = date === selectedDate;
+          const colors = {
+            backgroundColor: isSelected ? onAppBar : undefined,
+            borderColor: day.isSame(moment(), 'day') ? onAppBar : 'transparent',
+          };
+          return (
+            <Touchable
+              key={date}
+              aria-label={day.format('dddd, LL')}
+              aria-current={isSelected && 'date'}
+              style={styles.day}
+              onPress={() => onSelect(date)}
+            >
+              <Text variant="label" color="onAppBar" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {day.format('dd').charAt(0).toUpperCase()}
+              </Text>
+              <View style={[styles.circle, colors]}>
+                <Text
+                  variant="heading"
+                  color={isSelected ? 'appBar' : 'onAppBar'}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                >
+                  {day.date()}
+                </Text>
+              </View>
+              <View style={[styles.dot, hasEntries(date) && { backgroundColor: onAppBar }]} />
+            </Touchable>
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
+  columnHeadings: { marginHorizontal: -spacing.lg, paddingStart: HOUR_COLUMN_WIDTH },
+  day: { flex: 1, alignItems: 'center', gap: 2 },
+  circle: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.full,
+  },
+  dot: { width: 4, height: 4, borderRadius: radius.full },
+});

@@ -1,0 +1,136 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EntryTimeline } from '../../components/calendar/EntryTimeline';
+import { MonthSheet } from '../../components/calendar/MonthSheet';
+import { WeekStrip } from '../../components/calendar/WeekStrip';
+import { Chip } from '../../components/common/Chip';
+import { ChipRow } from '../../components/common/ChipRow';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useCalendarEntries } from '../../components/calendar/useCalendarEntries';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { DATE_FORMAT } from '../../utils/dates';
+import { clipToDay } from '../../utils/meetingTimes';
+import { TEAM_ROLES } from '../../utils/roles';
+
+const VIEWS = ['day', 'week'] as const;
+
+const getToday = () => moment().format(DATE_FORMAT);
+
+export default function CalendarScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { user, role } = useWorkspace();
+  const linkedDay = moment(useRouteParams<'Calendar'>()?.date ?? '', DATE_FORMAT, true);
+  const [date, setDate] = useState(linkedDay.isValid() ? linkedDay.format(DATE_FORMAT) : getToday);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+  const [isTeam, setIsTeam] = useState(false);
+  const monthSheet = useDisclosure();
+
+  const getWeekDay = (index: number) => moment(date).startOf('week').add(index, 'days');
+  const weekDates = Array.from({ length: 7 }, (_, index) => getWeekDay(index).format(DATE_FORMAT));
+  const week = { startAt: getWeekDay(0).toISOString(), endAt: getWeekDay(7).toISOString() };
+  const { entries, isLoading, error, refresh } = useCalendarEntries(
+    week,
+    isTeam ? undefined : user.id,
+  );
+  const hasEntries = (day: string) =>
+    entries.some((entry) => entry.kind !== 'busy' && clipToDay(entry, day));
+  const dates = view === 'day' ? [date] : weekDates;
+  const monthName = moment(date).format('MMM YYYY');
+
+  function openDay(day: string): void {
+    setDate(day);
+    setView('day');
+  }
+
+  return (
+    <Screen
+      title={monthName.charAt(0).toUpperCase() + monthName.slice(1)}
+      titleMenu={{
+        label: t('scheduling.calendar.goToDate'),
+        arrowPosition: 'title',
+        onPress: monthSheet.open,
+      }}
+      actions={[
+        {
+          icon: 'link-variant',
+          label: t('scheduling.page.listTitle'),
+          onPress: () => navigation.navigate('BookingPages'),
+        },
+        { icon: 'calendar-today', label: t('common.today'), onPress: () => setDate(getToday()) },
+        {
+          icon: 'cog-outline',
+          label: t('scheduling.settings.title'),
+          onPress: () => navigation.navigate('CalendarSettings'),
+        },
+      ]}
+      headerContent={
+        <WeekStrip
+          dates={weekDates}
+          selectedDate={view === 'day' ? date : undefined}
+          hasEntries={hasEntries}
+          onSelect={openDay}
+          onShift={(count) => setDate(moment(date).add(count, 'weeks').format(DATE_FORMAT))}
+        />
+      }
+      fab={{
+        label: t('scheduling.meeting.title'),
+        accessibilityLabel: t('scheduling.meeting.add'),
+        onPress: () => navigation.navigate('MeetingForm', { date }),
+      }}
+    >
+      <ChipRow
+        options={VIEWS.map((value) => ({ value, label: t(`scheduling.calendar.${value}`) }))}
+        value={view}
+        onChange={setView}
+      >
+        {TEAM_ROLES.includes(role) && (
+          <Chip
+            icon="account-multiple-outline"
+            label={t('scheduling.calendar.team')}
+            isSelected={isTeam}
+            onPress={() => setIsTeam(!isTeam)}
+          />
+        )}
+      </ChipRow>
+      {(error || !(isLoading || dates.some(hasEntries))) && (
+        <View style={styles.notice}>
+          <Notice
+            tone={error ? 'error' : 'neutral'}
+            message={error?.message ?? t(`scheduling.calendar.empty.${view}`)}
+            action={error && { label: t('common.retry'), onPress: refresh }}
+          />
+        </View>
+      )}
+      {isLoading ? (
+        <View style={layout.padded}>
+          <SkeletonList rowCount={4} />
+        </View>
+      ) : (
+        <EntryTimeline dates={dates} entries={entries} />
+      )}
+      <MonthSheet
+        {...monthSheet.props}
+        title={t('scheduling.calendar.goToDate')}
+        selectedDates={[date]}
+        onSelect={(day) => {
+          monthSheet.props.onClose();
+          setDate(day);
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
