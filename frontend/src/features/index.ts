@@ -1,5 +1,8 @@
+import { assistantFeature } from './assistant';
 import { campaignsFeature } from './campaigns';
+import { commandsFeature } from './commands';
 import { contactsFeature } from './contacts';
+import { coursesFeature } from './courses';
 import { dealsFeature } from './deals';
 import { filesFeature } from './files';
 import { financeFeature } from './finance';
@@ -7,17 +10,22 @@ import { formsFeature } from './forms';
 import { importsFeature } from './imports';
 import { inboxFeature } from './inbox';
 import { notificationsFeature } from './notifications';
+import { portalFeature } from './portal';
 import { providersFeature } from './providers';
 import { schedulingFeature } from './scheduling';
 import { settingsFeature } from './settings';
 import { shellFeature } from './shell';
 import { sitesFeature } from './sites';
 import { tasksFeature } from './tasks';
+import { workflowsFeature } from './workflows';
 import type { Feature } from './types';
 
 export const features: Feature[] = [
+  assistantFeature,
   campaignsFeature,
+  commandsFeature,
   contactsFeature,
+  coursesFeature,
   dealsFeature,
   filesFeature,
   financeFeature,
@@ -25,10 +33,12 @@ export const features: Feature[] = [
   importsFeature,
   inboxFeature,
   notificationsFeature,
+  portalFeature,
   providersFeature,
   schedulingFeature,
   settingsFeature,
   shellFeature,
   sitesFeature,
   tasksFeature,
+  workflowsFeature,
 ];

@@ -1,7 +1,10 @@
+import assistant from './assistant.json';
 import auth from './auth.json';
 import campaigns from './campaigns.json';
+import commands from './commands.json';
 import common from './common.json';
 import contacts from './contacts.json';
+import courses from './courses.json';
 import deals from './deals.json';
 import files from './files.json';
 import finance from './finance.json';
@@ -10,18 +13,23 @@ import home from './home.json';
 import imports from './imports.json';
 import inbox from './inbox.json';
 import notifications from './notifications.json';
+import portal from './portal.json';
 import providers from './providers.json';
 import scheduling from './scheduling.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
+import workflows from './workflows.json';
 
 export default {
+  assistant,
   auth,
   campaigns,
+  commands,
   common,
   contacts,
+  courses,
   deals,
   files,
   finance,
@@ -30,10 +38,12 @@ export default {
   imports,
   inbox,
   notifications,
+  portal,
   providers,
   scheduling,
   settings,
   sites,
   sync,
   tasks,
+  workflows,
 };
