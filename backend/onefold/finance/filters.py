@@ -7,7 +7,7 @@ from onefold.core.text import fold_text
 from onefold.finance.models import UNPAID, ExpenseCategory, Invoice, InvoiceStatus, ProposalStatus
 
 
-class SearchFilter(filters.CharFilter):
+class MultiColumnSearchFilter(filters.CharFilter):
     """Matches rows that contain the text in any of `columns`, whatever its case and accents."""
 
     def __init__(self, *columns: str) -> None:
@@ -15,7 +15,7 @@ class SearchFilter(filters.CharFilter):
         self.columns = columns
 
     def filter(self, queryset: QuerySet[Any], value: str) -> QuerySet[Any]:
-        matches = [(f"{column}__unaccent__icontains", value) for column in self.columns]
+        matches = [(f"{column}__folded__contains", value) for column in self.columns]
         return queryset.filter(Q(*matches, _connector=Q.OR)) if value else queryset
 
 
@@ -34,7 +34,9 @@ class InvoiceFilters(DocumentFilters):
         drafts = Invoice.objects.filter(
             status=InvoiceStatus.DRAFT, contact__search_text__contains=term
         )
-        return queryset.filter(Q(search_text__contains=term) | Q(id__in=drafts.values("id")))
+        # With a list of ids in place of a subquery, PostgreSQL can use the trigram index.
+        draft_ids = list(drafts.values_list("id", flat=True))
+        return queryset.filter(Q(search_text__contains=term) | Q(id__in=draft_ids))
 
     def filter_unpaid(
         self, queryset: QuerySet[Invoice], name: str, is_unpaid: bool
@@ -43,19 +45,19 @@ class InvoiceFilters(DocumentFilters):
 
 
 class ProposalFilters(DocumentFilters):
-    search = SearchFilter("title", "contact__display_name", "contact__company")
+    search = MultiColumnSearchFilter("title", "contact__display_name", "contact__company")
     status = filters.ChoiceFilter(choices=ProposalStatus.choices)
 
 
 class PaymentFilters(filters.FilterSet):
-    search = SearchFilter("invoice__number", "invoice__client_name", "note")
+    search = MultiColumnSearchFilter("invoice__number", "invoice__client_name", "note")
     invoiceId = filters.UUIDFilter("invoice_id")
 
 
 class ExpenseFilters(filters.FilterSet):
-    search = SearchFilter("description", "vendor")
+    search = MultiColumnSearchFilter("description", "vendor")
     category = filters.ChoiceFilter(choices=ExpenseCategory.choices)
 
 
 class CatalogItemFilters(filters.FilterSet):
-    search = SearchFilter("desc")
+    search = MultiColumnSearchFilter("desc")

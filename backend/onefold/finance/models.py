@@ -3,6 +3,7 @@ from datetime import date
 
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.utils import timezone
@@ -11,6 +12,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.models import UNDELETED, Contact
 from onefold.core.models import Organization, Record, RestorableRecord, TenantModel
 from onefold.core.money import MoneyField, validate_currency
+from onefold.core.search import PENDING_LIST_KILOBYTES
 from onefold.deals.models import Deal
 
 
@@ -190,6 +192,12 @@ class Invoice(PricedDocument):
         indexes = [
             models.Index(fields=["organization", "created_at", "id"], name="invoice_created"),
             models.Index(fields=["organization", "due_date", "id"], name="invoice_due"),
+            GinIndex(
+                fields=["search_text"],
+                opclasses=["gin_trgm_ops"],
+                name="invoice_search",
+                gin_pending_list_limit=PENDING_LIST_KILOBYTES,
+            ),
             models.Index(
                 fields=["organization", "status", "created_at", "id"], name="invoice_status"
             ),

@@ -173,7 +173,7 @@ export const financeFeature: Feature = {
         tone,
         title: t(titleKey),
         target: data.invoiceId
-          ? { resourceName: 'invoices', id: String(data.invoiceId) }
+          ? { resource: 'invoices', recordId: String(data.invoiceId) }
           : undefined,
         subtitle: joinDetails(
           String(data.number ?? data.title),

@@ -4,6 +4,7 @@ import pytest
 
 from onefold.contacts.services import update_contact
 from onefold.contacts.tests.factories import ContactFactory
+from onefold.finance.erasure_rules import prepare_contact_erasure
 from onefold.finance.tasks import mark_overdue_invoices
 from onefold.finance.tests.factories import LINES, InvoiceFactory
 from onefold.finance.tests.support import (
@@ -79,6 +80,13 @@ def test_issued_invoice_outlives_its_contact(api):
     invoice = InvoiceFactory(contact__first_name="Ana", status="paid")
     invoice.contact.delete()
     assert get_fields(api, invoice, "contactId", "contactName", "status") == (None, "Ana", "paid")
+
+
+@pytest.mark.parametrize(("status", "expected"), [("draft", ""), ("sent", "DE123")])
+def test_erasure_keeps_a_tax_id_only_on_an_issued_invoice(api, actor, status, expected):
+    invoice = InvoiceFactory(status=status, client_tax_id="DE123")
+    prepare_contact_erasure(actor, invoice.contact)
+    assert get_fields(api, invoice, "clientTaxId") == (expected,)
 
 
 def test_void_and_duplicate_replaces_an_invoice(api):

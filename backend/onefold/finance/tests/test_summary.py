@@ -5,6 +5,7 @@ from decimal import Decimal
 import pytest
 
 from onefold.finance.tests.factories import ExpenseFactory, InvoiceFactory, PaymentFactory
+from tests.support import get_results
 
 TODAY = date(2027, 6, 15)
 
@@ -90,6 +91,12 @@ def test_invoice_csv_lists_void_invoices(api):
 def test_expense_csv_keeps_a_formula_as_text(api):
     ExpenseFactory(vendor="=1+1")
     assert read_csv(api, "expenses")[0]["Vendor"] == "'=1+1"
+
+
+def test_expense_search_ignores_case_and_accents(api):
+    ExpenseFactory(vendor="Café Sol")
+    ExpenseFactory(vendor="Harbor Fuel")
+    assert get_results(api, "/expenses", {"search": "CAFE"}, "vendor") == ["Café Sol"]
 
 
 def test_expense_needs_only_an_amount(api):

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useRecordList } from '../../hooks/useRecordList';
 import { catalogItemsResource } from '../../resources/catalogItems';
 import type { Line } from '../../services/generated/api';
-import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 import { createCatalogLine } from './lines';
 
-const MAX_CHIP_COUNT = 4;
+const MAX_CHIP_COUNT = 12;
 
 interface CatalogChipsProps {
   search?: string;
@@ -22,7 +22,13 @@ export function CatalogChips({ search = '', onSelect }: CatalogChipsProps) {
   const suggestions = items.filter(({ desc }) => desc !== search).slice(0, MAX_CHIP_COUNT);
   if (suggestions.length === 0) return null;
   return (
-    <View style={layout.wrap}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
       {suggestions.map((item) => (
         <Chip
           key={item.id}
@@ -32,6 +38,11 @@ export function CatalogChips({ search = '', onSelect }: CatalogChipsProps) {
           onPress={() => onSelect(createCatalogLine(item))}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -24,6 +24,7 @@ export function RevenueCard({ label, summary, summaries, onSelectCurrency }: Rev
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { currency } = summary;
+  const hasRevenue = summary.months.some(({ revenue }) => Number(revenue) !== 0);
   const currencyLabel = t('finance.fields.currency');
   return (
     <Card variant="padded">
@@ -41,7 +42,8 @@ export function RevenueCard({ label, summary, summaries, onSelectCurrency }: Rev
           />
         )}
       </View>
-      {summary.months.length > 1 && (
+      {!hasRevenue && <Text variant="secondary">{t('finance.report.noRevenue')}</Text>}
+      {hasRevenue && summary.months.length > 1 && (
         <BarChart
           bars={summary.months.map(({ month, revenue }) => ({
             key: month,

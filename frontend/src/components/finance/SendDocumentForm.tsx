@@ -1,13 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useLinkActions } from '../../hooks/useLinkActions';
 import { useRecord } from '../../hooks/useRecord';
+import { useAppNavigation } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
+import { toApiError } from '../../services/apiError';
 import type { SendDocumentRequest } from '../../services/generated/api';
+import { ADMIN_ROLES } from '../../utils/roles';
 import { formatPhone } from '../../utils/text';
 import { optionalText } from '../../utils/validation';
 import { Card } from '../common/Card';
@@ -37,6 +42,9 @@ interface SendDocumentFormProps {
 export function SendDocumentForm({ document, title, onSend }: SendDocumentFormProps) {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
+  const navigation = useAppNavigation();
+  const { role } = useWorkspace();
+  const [unconfiguredChannel, setUnconfiguredChannel] = useState<string>();
   const { shareLink } = useLinkActions();
   const { assertSynced, storeDocument, markAsSent } = useDocumentRequests(document);
   const { email = '', phone = '' } = useRecord(contactsResource, document.contactId).data ?? {};
@@ -56,7 +64,12 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
   async function sendDocument({ message }: z.infer<typeof schema>): Promise<void> {
     if (channel === 'link') return shareLink((isDraft ? await markAsSent() : document).publicUrl);
     assertSynced();
-    storeDocument(await onSend({ channel, message }));
+    try {
+      storeDocument(await onSend({ channel, message }));
+    } catch (error) {
+      if (toApiError(error).code === 'provider_not_configured') setUnconfiguredChannel(channel);
+      throw error;
+    }
     showMessage(
       t('finance.send.sent', { address: channel === 'sms' ? formatPhone(phone) : email }),
     );
@@ -71,6 +84,19 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
       onSubmit={sendDocument}
     >
       <DocumentSummary document={document} />
+      {channel !== 'link' && channel === unconfiguredChannel && (
+        <Notice
+          message={t('finance.send.noProvider')}
+          action={
+            ADMIN_ROLES.includes(role)
+              ? {
+                  label: t('finance.send.setUp'),
+                  onPress: () => navigation.navigate('ProviderForm', { kind: channel }),
+                }
+              : undefined
+          }
+        />
+      )}
       <Section title={t('finance.send.channel')}>
         <Card>
           {options.map(([value, icon, address]) => (
