@@ -28,4 +28,4 @@ def serialize_email(message: EmailMessage) -> bytes:
     if mime_message.is_multipart():
         # The generator would compile a regular expression for each boundary that it chooses.
         mime_message.set_boundary(uuid4().hex)
-    return mime_message.as_bytes(linesep="\r\n")
+    return mime_message.as_bytes(linesep="\r\n")  # type: ignore[call-arg]
