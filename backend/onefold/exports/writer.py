@@ -42,12 +42,12 @@ def open_snapshot() -> Iterator[None]:
 
 def list_referenced_users() -> QuerySet[User]:
     exported_models = rules.list_exported_models()
-    user_ids: set[UUID | None] = set()
+    user_ids: set[UUID] = set()
     for field in list_references(User):
         if field.model in exported_models:
-            rows = list_organization_rows(field.model).order_by()
+            rows = list_organization_rows(field.model).exclude(**{field.name: None}).order_by()
             user_ids.update(rows.values_list(field.attname, flat=True).distinct())
-    return User.objects.filter(id__in=user_ids - {None})
+    return User.objects.filter(id__in=user_ids)
 
 
 def list_exported_rows(model: AnyModel) -> QuerySet[Any]:

@@ -26,6 +26,7 @@ from onefold.files.models import StoredFile
 from onefold.files.services import read_content, store_file
 from onefold.finance.models import Proposal
 from onefold.finance.tests.factories import ProposalFactory
+from onefold.inbox.models import Message
 
 VERSION_1_DIRECTORY = Path(__file__).parent / "version_1"
 
@@ -57,6 +58,8 @@ def test_demo_data_survives_export_restore_and_export(db):
     load_demo_data()
     organization = Organization.objects.get(name="Harbor Realty")
     with organization_scope(organization.id):
+        # A restore deliberately fails a message that was still queued, so let each finish first.
+        Message.objects.filter(status="queued").update(status="sent", due_at=None)
         first_entries = export_entries()
         delete_organization(organization)
         connection.check_constraints()
