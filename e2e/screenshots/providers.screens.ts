@@ -41,7 +41,7 @@ test('attachments', async ({ page }) => {
   await page.route('**/files', () => undefined);
   await page.route('**/files', (route) => route.fulfill({ status: 500 }), { times: 1 });
   await chooseFiles(page, [SAMPLE_IMAGE, 'frontend/assets/mark.png']);
-  await captureScreen(page, 'contact-files');
+  await captureScreen(page, 'contact-files', { isLoading: true });
   await page.goto(`/deals/${(await get('/attachments?search=pdf')).results[0].dealId}`);
   await getText(page, 'Add a file').scrollIntoViewIfNeeded();
   await captureScreen(page, 'deal-files');
