@@ -27,6 +27,9 @@ MEMBERSHIP_QUERY = """
     JOIN accounts_member AS member ON member.user_id = session.user_id
     JOIN core_organization AS organization ON organization.id = member.organization_id
     WHERE session.id = %s AND organization.id = %s AND member.status = %s
+    AND NOT EXISTS (
+        SELECT FROM contacts_contact WHERE id = member.contact_id AND deleted_at IS NOT NULL
+    )
 """
 
 

@@ -25,9 +25,9 @@ def get_or_create_user(email: str, display_name: str = "") -> User:
 
 
 def list_memberships(user_id: UUID, status: str = MemberStatus.ACTIVE) -> QuerySet[Member]:
-    """List the user's memberships across organizations."""
+    """List the user's memberships across organizations. A deleted contact's guest has none."""
     with scopes_disabled():
-        return Member.objects.filter(user_id=user_id, status=status)
+        return Member.objects.filter(user_id=user_id, status=status, contact__deleted_at=None)
 
 
 def accept_invitations(user_id: UUID) -> None:

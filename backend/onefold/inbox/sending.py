@@ -166,7 +166,7 @@ def send_message(
 
 @transaction.atomic(savepoint=False)
 def send_notice(
-    actor: Actor, contact: Contact, content: MessageContent, address: str = ""
+    actor: Actor, contact: Contact | None, content: MessageContent, address: str = ""
 ) -> Message | None:
     """Queue an invitation or a booking or portal notice, or return None if it cannot be sent.
 
