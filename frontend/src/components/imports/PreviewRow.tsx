@@ -11,12 +11,13 @@ import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 import { RowError } from './RowError';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function PreviewRow({ row }: { row: ContactPreview }) {
   const { t } = useTranslation();
   if (row.error) return <RowError line={row.line} message={row.error} />;
-  const details = [row.company, row.email, formatPhone(row.phone)].filter(
-    (text) => text !== row.displayName,
-  );
+  const phone = formatPhone(row.phone).replace(/ /g, NO_BREAK_SPACE);
+  const details = [row.company, row.email, phone].filter((text) => text !== row.displayName);
   const detailText = joinDetails(...details);
   return (
     <ListRow

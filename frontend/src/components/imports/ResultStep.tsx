@@ -5,11 +5,11 @@ import type { ImportRowError } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
-import { Text } from '../common/Text';
 import { ImportCounts } from './ImportCounts';
 import { createCompleteList, describeCount, type ImportStepProps } from './importData';
 import { RowError } from './RowError';
@@ -38,6 +38,9 @@ export function ResultStep({ contactImport, onRefresh }: ResultStepProps) {
     </>
   );
   const rows = errors.map((error) => ({ ...error, id: String(error.line) }));
+  const isTruncated = rows.length < skippedCount;
+  const truncationText = t('imports.errorsTruncated', describeCount(rows.length));
+  const helpText = t('imports.errorsHelp');
   return (
     <Screen
       title={t('imports.title')}
@@ -61,11 +64,7 @@ export function ResultStep({ contactImport, onRefresh }: ResultStepProps) {
             <>
               {summary}
               <Section title={t('imports.errorsTitle')}>
-                <Text variant="secondary">
-                  {rows.length < skippedCount &&
-                    `${t('imports.errorsTruncated', describeCount(rows.length))} `}
-                  {t('imports.errorsHelp')}
-                </Text>
+                <Notice message={isTruncated ? `${truncationText} ${helpText}` : helpText} />
               </Section>
             </>
           }
