@@ -34,7 +34,8 @@ class ContactViewSet(RestorableViewSet[Contact]):
     default_ordering = "name"
 
     def should_select_ids_first(self) -> bool:
-        return bool(self.request.query_params.get("search"))
+        query = self.request.query_params
+        return bool(query.get("search")) and query.get("ordering", "name").endswith("name")
 
     def create_record(self, values: Row) -> Contact:
         return services.create_contact(self.actor, values)

@@ -4,6 +4,7 @@ from contextlib import suppress
 from itertools import islice
 from typing import IO, Any
 
+from django.conf import settings
 from django.core.exceptions import ValidationError as DjangoValidationError
 from django.core.files.uploadedfile import UploadedFile
 from django.db import transaction
@@ -88,11 +89,13 @@ def analyze_file(contact_import: ContactImport, file: IO[bytes], values: dict[st
     contact_import.preview = [importer.preview_row(row) for row in rows[:PREVIEW_ROW_COUNT]]
 
 
-def create_import(actor: Actor, upload: UploadedFile, values: dict[str, Any]) -> ContactImport:
+def create_import(
+    actor: Actor, upload: "UploadedFile[Any]", values: dict[str, Any]
+) -> ContactImport:
     contact_import = ContactImport(
         organization=actor.organization,
         user_id=actor.user_id,
-        language=translation.get_language(),
+        language=translation.get_language() or settings.LANGUAGE_CODE,
         file_name=clean_file_name(values.get("name") or upload.name or ""),
     )
     analyze_file(contact_import, upload, values)

@@ -41,7 +41,7 @@ class BaseImportViewSet(ListViewSet[ContactImport]):
     def get_queryset(self) -> QuerySet[ContactImport]:
         if self.actor.role in ADMIN_ROLES:
             return ContactImport.objects.all()
-        return ContactImport.objects.filter(user_id=self.actor.user_id)
+        return ContactImport.objects.filter(user_id=self.credentials.user_id)
 
 
 class ContactImportListViewSet(BaseImportViewSet):

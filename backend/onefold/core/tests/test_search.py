@@ -1,0 +1,14 @@
+import pytest
+
+from onefold.deals.tests.factories import DealFactory
+from tests.support import get_results
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_titles"),
+    [("alva", ["Álvarez loft"]), ("LÓFT", ["Álvarez loft"]), ("%", ["50% deposit"])],
+)
+def test_search_filter_matches_literal_text_in_any_case_or_accent(api, query, expected_titles):
+    DealFactory(title="Álvarez loft")
+    DealFactory(title="50% deposit")
+    assert get_results(api, "/deals", {"search": query}, "title") == expected_titles
