@@ -112,7 +112,7 @@ class SmtpConnection(smtplib.SMTP):
             ]
         except ValueError as error:
             raise RecipientRejected(_("the email address is not valid.")) from error
-        content = serialize_email(message)  # type: ignore[call-arg]
+        content = serialize_email(message)
         self.send_content(recipients, content)
 
     def send_content(self, recipients: Sequence[str], content: bytes) -> None:
