@@ -56,7 +56,7 @@ function EntryCard({ entry, isCompact }: { entry: CalendarEntry; isCompact: bool
       <Text
         variant={isCompact ? 'label' : 'action'}
         color={entry.tone}
-        numberOfLines={isCompact ? undefined : 1}
+        numberOfLines={isCompact ? 3 : 1}
         accessibilityLabel={joinDetails(entry.title, moment(entry.startAt).format('dddd'))}
         style={isCompact && styles.compactTitle}
       >

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLinkActions } from '../../hooks/useLinkActions';
 import { toApiError } from '../../services/apiError';
@@ -11,11 +9,11 @@ import { ErrorState } from '../common/ErrorState';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { useConfirmedAction } from '../settings/useConfirmedAction';
 
 export function FeedSection() {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+  const { runAction, runConfirmed } = useConfirmedAction();
   const openUrl = useOpenUrl();
   const { copyLink } = useLinkActions();
   const { data, error, refetch } = api.useCalendarFeedRetrieveQuery();
@@ -24,13 +22,12 @@ export function FeedSection() {
   const url = data?.url;
 
   async function revokeFeed(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('scheduling.feed.revokeTitle'),
       message: t('scheduling.feed.revokeMessage'),
       confirmLabel: t('scheduling.feed.revoke'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(() => deleteFeed().unwrap());
+    };
+    await runConfirmed(question, () => deleteFeed().unwrap());
   }
 
   return (

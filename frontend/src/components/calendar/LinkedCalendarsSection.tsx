@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { usePagedList } from '../../hooks/usePagedList';
 import { api, type LinkedCalendar } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
@@ -15,13 +13,13 @@ import { ListRow } from '../common/ListRow';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { useConfirmedAction } from '../settings/useConfirmedAction';
 import { AddressSheet } from './AddressSheet';
 
 function LinkedCalendarRow({ calendar }: { calendar: LinkedCalendar }) {
   const { id, name, hostName, syncedAt, error } = calendar;
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+  const { runAction, runConfirmed } = useConfirmedAction();
   const [syncCalendar] = api.useLinkedCalendarsSyncCreateMutation();
   const [deleteCalendar] = api.useLinkedCalendarsDestroyMutation();
   const menu = useDisclosure();
@@ -32,13 +30,12 @@ function LinkedCalendarRow({ calendar }: { calendar: LinkedCalendar }) {
   const failure = [error, time && t('scheduling.settings.keptBusyTimes', { time })];
 
   async function unlinkCalendar(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('scheduling.settings.unlinkTitle', { name }),
       message: t('scheduling.settings.unlinkMessage'),
       confirmLabel: t('scheduling.settings.unlink'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(() => deleteCalendar({ id }).unwrap());
+    };
+    await runConfirmed(question, () => deleteCalendar({ id }).unwrap());
   }
 
   return (

@@ -10,9 +10,8 @@ import { SearchField } from '../../components/common/SearchField';
 import { PlayerBar } from '../../components/recordings/PlayerBar';
 import { TranscriptParagraph } from '../../components/recordings/TranscriptParagraph';
 import { usePlayer } from '../../components/recordings/usePlayer';
-import { useFeedback } from '../../contexts/FeedbackContext';
+import { useConfirmedAction } from '../../components/settings/useConfirmedAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { meetingsResource } from '../../resources/meetings';
@@ -29,8 +28,7 @@ function RecordingDetail({ recording, onRefresh }: RecordingDetailProps) {
   const { id, segments, transcriptStatus, error } = recording;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm } = useFeedback();
-  const { runAction, isRunning } = useOnlineAction();
+  const { runAction, runConfirmed, isRunning } = useConfirmedAction();
   const [retryTranscript] = api.useRecordingsRetryCreateMutation();
   const [deleteRecording] = api.useRecordingsDestroyMutation();
   const meeting = useRecord(meetingsResource, recording.meetingId).data;
@@ -43,14 +41,12 @@ function RecordingDetail({ recording, onRefresh }: RecordingDetailProps) {
   );
 
   async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('scheduling.recording.deleteTitle'),
       message: t('common.deleteMessage'),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await runAction(() => deleteRecording({ id }).unwrap())))
-      navigation.goBack();
+    };
+    if (await runConfirmed(question, () => deleteRecording({ id }).unwrap())) navigation.goBack();
   }
 
   const retry = {
