@@ -48,6 +48,7 @@ def create_site(actor: Actor, values: Row) -> Site:
         "slug": values.get("slug") or generate_slug(values["name"]),
         "color": actor.organization.brand_color,
         "footer_text": actor.organization.address,
+        "logo": actor.organization.logo,
     }
     if template := PAGE_TEMPLATES.get(template_id):
         defaults |= {"theme": template.theme, "color": template.color}

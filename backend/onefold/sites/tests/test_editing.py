@@ -127,3 +127,9 @@ def test_duplicated_site_has_drafts_and_no_domain(api):
     copy = api.post(f"/sites/{site.id}/duplicate").json()
     assert copy["customDomain"] == ""
     assert get_results(api, "/pages", {"siteId": copy["id"]}, "published") == [False]
+
+
+def test_new_site_takes_the_organizations_logo(api, organization):
+    organization.logo = StoredFileFactory()
+    organization.save()
+    assert api.post("/sites", {"name": "A"}).json()["logoId"] == str(organization.logo_id)
