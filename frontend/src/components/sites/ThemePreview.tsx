@@ -48,8 +48,8 @@ export function ThemePreview({ theme, color, font = 'theme', headline }: ThemePr
           <View
             style={[
               styles.picture,
-              { backgroundColor: color + SOFT_ALPHA, borderRadius: look.radius },
-              theme === 'editorial' && styles.arch,
+              { backgroundColor: color + SOFT_ALPHA },
+              theme === 'editorial' ? styles.arch : { borderRadius: look.radius },
             ]}
           >
             <View style={[styles.sun, { backgroundColor: SITE_ACCENT }]} />
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   centeredText: { textAlign: 'center' },
   button: { width: 34, height: 9 },
   picture: { flex: 1, overflow: 'hidden' },
-  arch: { borderTopLeftRadius: 40, borderTopRightRadius: 40 },
+  arch: { borderTopStartRadius: 28, borderTopEndRadius: 28 },
   sun: { position: 'absolute', top: '18%', end: '22%', width: 14, height: 14, borderRadius: 7 },
   hill: { position: 'absolute', top: '55%', start: -16, width: 84, height: 84, borderRadius: 42 },
 });

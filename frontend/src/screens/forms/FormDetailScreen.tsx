@@ -50,7 +50,7 @@ function FormDetail({ form }: { form: Form }) {
   }
 
   const header = (
-    <View style={layout.content}>
+    <View style={layout.stack}>
       {isOnServer && !search && (
         <Card>
           <LinkRow title={t('forms.publicLink')} url={form.publicUrl} />

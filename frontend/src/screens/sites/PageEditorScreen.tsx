@@ -74,6 +74,8 @@ function PageEditor({ page, onRefresh }: { page: Page; onRefresh(): Promise<unkn
         onPress={openDraft}
       />
       <Button
+        variant={status === 'live' ? 'tonal' : 'filled'}
+        tone="success"
         icon={status === 'live' ? 'check' : undefined}
         label={t(status === 'live' ? 'sites.upToDate' : 'sites.publish')}
         isLoading={actions.isBusy}
