@@ -7,10 +7,12 @@ const PACKAGES_TO_TRANSFORM = [
   '@native-html',
   '@reduxjs',
   '@shopify',
+  'character-entities',
   'color',
   'immer',
   'react-redux',
   'standard-navigation',
+  'stringify-entities',
 ];
 
 module.exports = {
