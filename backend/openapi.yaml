@@ -3,6 +3,76 @@ info:
   title: Onefold API
   version: '1'
 paths:
+  /actions:
+    get:
+      operationId: actions_list
+      description: List the actions that the caller may run, with their parameters.
+      tags:
+      - actions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActionCatalog'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /actions/options:
+    get:
+      operationId: actions_options_list
+      description: List the first 30 records that a parameter of this kind can name.
+      parameters:
+      - in: query
+        name: id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - contact
+          - deal
+          - task
+          - invoice
+          - stage
+          - member
+          type: string
+          x-spec-enum-id: fc2b719f8719b2aa
+          minLength: 1
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - actions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActionOptionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api-keys:
     get:
       operationId: api_keys_list
@@ -7464,6 +7534,100 @@ components:
           format: uri
       required:
       - url
+    ActionCatalog:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionDefinition'
+      required:
+      - results
+    ActionDefinition:
+      type: object
+      properties:
+        type:
+          type: string
+        label:
+          type: string
+        icon:
+          type: string
+        isDestructive:
+          type: boolean
+        parameters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionParameter'
+      required:
+      - icon
+      - isDestructive
+      - label
+      - parameters
+      - type
+    ActionOption:
+      type: object
+      properties:
+        id:
+          type: string
+        label:
+          type: string
+        detail:
+          type: string
+      required:
+      - detail
+      - id
+      - label
+    ActionOptionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionOption'
+      required:
+      - results
+    ActionParameter:
+      type: object
+      properties:
+        name:
+          type: string
+          description: A key of params. values.title is params.values.title.
+        kind:
+          enum:
+          - text
+          - longText
+          - email
+          - phone
+          - url
+          - money
+          - currency
+          - minutes
+          - date
+          - dateTime
+          - choice
+          - contact
+          - deal
+          - task
+          - invoice
+          - stage
+          - member
+          - course
+          type: string
+          x-spec-enum-id: 06bd1a87c63fecce
+        label:
+          type: string
+        required:
+          type: boolean
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionOption'
+      required:
+      - kind
+      - label
+      - name
+      - options
+      - required
     AnswersRequest:
       type: object
       properties:

@@ -1,5 +1,6 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
+  "actions",
   "api-keys",
   "attachments",
   "audit-log",
@@ -56,6 +57,24 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      actionsList: build.query<ActionsListApiResponse, ActionsListApiArg>({
+        query: () => ({ url: `/actions` }),
+        providesTags: ["actions"],
+      }),
+      actionsOptionsList: build.query<
+        ActionsOptionsListApiResponse,
+        ActionsOptionsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/actions/options`,
+          params: {
+            id: queryArg.id,
+            kind: queryArg.kind,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["actions"],
+      }),
       apiKeysList: build.query<ApiKeysListApiResponse, ApiKeysListApiArg>({
         query: (queryArg) => ({
           url: `/api-keys`,
@@ -2452,6 +2471,14 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ActionsListApiResponse = /** status 200  */ ActionCatalog;
+export type ActionsListApiArg = void;
+export type ActionsOptionsListApiResponse = /** status 200  */ ActionOptionList;
+export type ActionsOptionsListApiArg = {
+  id?: string;
+  kind: "contact" | "deal" | "task" | "invoice" | "stage" | "member";
+  search?: string;
+};
 export type ApiKeysListApiResponse = /** status 200  */ PaginatedApiKeyList;
 export type ApiKeysListApiArg = {
   cursor?: string;
@@ -3626,6 +3653,60 @@ export type VideoServerUpdateApiResponse = /** status 200  */ VideoServer;
 export type VideoServerUpdateApiArg = {
   videoServerRequest: VideoServerRequest;
 };
+export type ActionOption = {
+  id: string;
+  label: string;
+  detail: string;
+};
+export type ActionParameter = {
+  /** A key of params. values.title is params.values.title. */
+  name: string;
+  kind:
+    | "text"
+    | "longText"
+    | "email"
+    | "phone"
+    | "url"
+    | "money"
+    | "currency"
+    | "minutes"
+    | "date"
+    | "dateTime"
+    | "choice"
+    | "contact"
+    | "deal"
+    | "task"
+    | "invoice"
+    | "stage"
+    | "member"
+    | "course";
+  label: string;
+  required: boolean;
+  options: ActionOption[];
+};
+export type ActionDefinition = {
+  type: string;
+  label: string;
+  icon: string;
+  isDestructive: boolean;
+  parameters: ActionParameter[];
+};
+export type ActionCatalog = {
+  results: ActionDefinition[];
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  fields: {
+    [key: string]: string[];
+  };
+  currentValues?: {
+    [key: string]: unknown;
+  };
+};
+export type ActionOptionList = {
+  results: ActionOption[];
+};
 export type ApiKey = {
   id: string;
   name: string;
@@ -3638,16 +3719,6 @@ export type ApiKey = {
 export type PaginatedApiKeyList = {
   results: ApiKey[];
   nextCursor: string | null;
-};
-export type ErrorBody = {
-  code: string;
-  message: string;
-  fields: {
-    [key: string]: string[];
-  };
-  currentValues?: {
-    [key: string]: unknown;
-  };
 };
 export type NewApiKey = {
   id: string;
@@ -5917,6 +5988,8 @@ export type VideoServerRequest = {
   url: string;
 };
 export const {
+  useActionsListQuery,
+  useActionsOptionsListQuery,
   useApiKeysListQuery,
   useApiKeysCreateMutation,
   useApiKeysRetrieveQuery,
