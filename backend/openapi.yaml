@@ -1743,6 +1743,109 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /certificates:
+    get:
+      operationId: certificates_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - certificates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCertificateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /certificates/{id}:
+    get:
+      operationId: certificates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /certificates/{id}/revoke:
+    post:
+      operationId: certificates_revoke_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - certificates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contact-imports:
     get:
       operationId: contact_imports_list
@@ -2259,6 +2362,201 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /courses:
+    get:
+      operationId: courses_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: published
+        schema:
+          type: boolean
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - courses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCourseList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: courses_create
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CourseRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /courses/{id}:
+    get:
+      operationId: courses_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: courses_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCourseRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Course'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: courses_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /courses/{id}/enroll-tag:
+    post:
+      operationId: courses_enroll_tag_create
+      description: Enroll each contact that has the tag and an email.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - courses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TagEnrollmentRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagEnrollmentResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /deals:
     get:
       operationId: deals_list
@@ -2467,6 +2765,208 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Deal'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /enrollments:
+    get:
+      operationId: enrollments_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: courseId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: maxProgress
+        schema:
+          type: number
+      - in: query
+        name: minProgress
+        schema:
+          type: number
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - enrollments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEnrollmentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: enrollments_create
+      tags:
+      - enrollments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrollmentRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enrollment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /enrollments/{id}:
+    get:
+      operationId: enrollments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enrollments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enrollment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: enrollments_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enrollments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /enrollments/{id}/certificate:
+    post:
+      operationId: enrollments_certificate_create
+      description: Issue a certificate, whatever the progress, or return the valid
+        one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enrollments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /enrollments/{id}/invitation:
+    post:
+      operationId: enrollments_invitation_create
+      description: Invite the contact's current email. Any earlier address loses its
+        access.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - enrollments
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enrollment'
           description: ''
         4XX:
           description: The request was refused.
@@ -3563,6 +4063,417 @@ paths:
               schema:
                 $ref: '#/components/schemas/Invoice'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /learning/certificates:
+    get:
+      operationId: learning_certificates_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - learning
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCertificateList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /learning/certificates/{id}:
+    get:
+      operationId: learning_certificates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learning
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /learning/enrollments:
+    get:
+      operationId: learning_enrollments_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - learning
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLearningEnrollmentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /learning/enrollments/{id}:
+    get:
+      operationId: learning_enrollments_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learning
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LearningEnrollment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: learning_enrollments_partial_update
+      description: Add to the completed lessons. None is removed, so two devices never
+        conflict.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learning
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLessonCompletionRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LearningEnrollment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /learning/lessons/{id}:
+    get:
+      operationId: learning_lessons_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learning
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LearningLesson'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /learning/lessons/{id}/attempts:
+    post:
+      operationId: learning_lessons_attempts_create
+      description: Grade the lesson's quiz. The result does not say which answers
+        were correct.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - learning
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuizAttemptRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuizResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /lessons:
+    get:
+      operationId: lessons_list
+      parameters:
+      - in: query
+        name: courseId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - order
+          - -order
+          - createdAt
+          - -createdAt
+          default: order
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - lessons
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLessonList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: lessons_create
+      tags:
+      - lessons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lesson'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /lessons/{id}:
+    get:
+      operationId: lessons_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lesson'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: lessons_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLessonRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lesson'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: lessons_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lessons
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -8939,6 +9850,50 @@ components:
       required:
       - desc
       - unitPrice
+    Certificate:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        contactId:
+          type: string
+          format: uuid
+        learnerName:
+          type: string
+        courseTitle:
+          type: string
+        code:
+          type: string
+        publicUrl:
+          type: string
+          format: uri
+        revokedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - code
+      - contactId
+      - courseTitle
+      - createdAt
+      - id
+      - learnerName
+      - orgId
+      - publicUrl
+      - revokedAt
+      - updatedAt
     Contact:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -9338,6 +10293,132 @@ components:
           type: integer
       required:
       - count
+    Course:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        coverId:
+          type: string
+          format: uuid
+          nullable: true
+        coverUrl:
+          type: string
+          format: uri
+          nullable: true
+        published:
+          type: boolean
+        certifiesOnCompletion:
+          type: boolean
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseLesson'
+          description: Only a create accepts it. Edit lessons at /lessons.
+        learnerCount:
+          type: integer
+      required:
+      - certifiesOnCompletion
+      - coverId
+      - coverUrl
+      - createdAt
+      - description
+      - id
+      - learnerCount
+      - lessons
+      - orgId
+      - published
+      - title
+      - updatedAt
+    CourseLesson:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        content:
+          type: string
+          maxLength: 100000
+        order:
+          type: integer
+          maximum: 10000
+          minimum: 0
+      required:
+      - content
+      - id
+      - order
+      - title
+    CourseLessonRequest:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        content:
+          type: string
+          maxLength: 100000
+        order:
+          type: integer
+          maximum: 10000
+          minimum: 0
+      required:
+      - title
+    CourseRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        coverId:
+          type: string
+          format: uuid
+          nullable: true
+        published:
+          type: boolean
+        certifiesOnCompletion:
+          type: boolean
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseLessonRequest'
+          description: Only a create accepts it. Edit lessons at /lessons.
+      required:
+      - title
     CsvLink:
       type: object
       properties:
@@ -9607,6 +10688,97 @@ components:
       required:
       - encoding
       - text
+    Enrollment:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        completedLessonIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        lessonCount:
+          type: integer
+        progress:
+          type: integer
+          description: From 0 to 100, rounded down.
+        certificateId:
+          type: string
+          format: uuid
+          nullable: true
+        certificateIssuedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        courseId:
+          type: string
+          format: uuid
+        courseTitle:
+          type: string
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        learnerUserId:
+          type: string
+          format: uuid
+          nullable: true
+        learnerEmail:
+          type: string
+          nullable: true
+          description: The address that has access.
+        isInvitationDue:
+          type: boolean
+      required:
+      - certificateId
+      - certificateIssuedAt
+      - completedAt
+      - completedLessonIds
+      - contactId
+      - contactName
+      - courseId
+      - courseTitle
+      - createdAt
+      - id
+      - isInvitationDue
+      - learnerEmail
+      - learnerUserId
+      - lessonCount
+      - orgId
+      - progress
+      - updatedAt
+    EnrollmentRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        courseId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+      required:
+      - contactId
+      - courseId
     ErrorBody:
       type: object
       required:
@@ -10616,6 +11788,248 @@ components:
           type: boolean
       required:
       - contactId
+    LearningEnrollment:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        completedLessonIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        lessonCount:
+          type: integer
+        progress:
+          type: integer
+          description: From 0 to 100, rounded down.
+        certificateId:
+          type: string
+          format: uuid
+          nullable: true
+        certificateIssuedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        courseId:
+          type: string
+          format: uuid
+        courseTitle:
+          type: string
+        description:
+          type: string
+        coverId:
+          type: string
+          format: uuid
+          nullable: true
+        coverUrl:
+          type: string
+          format: uri
+          nullable: true
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonOutline'
+      required:
+      - certificateId
+      - certificateIssuedAt
+      - completedAt
+      - completedLessonIds
+      - courseId
+      - courseTitle
+      - coverId
+      - coverUrl
+      - createdAt
+      - description
+      - id
+      - lessonCount
+      - lessons
+      - orgId
+      - progress
+      - updatedAt
+    LearningLesson:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        content:
+          type: string
+        videoUrl:
+          type: string
+          format: uri
+          title: Video link
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/File'
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizPrompt'
+        passMark:
+          type: integer
+      required:
+      - content
+      - files
+      - id
+      - passMark
+      - questions
+      - title
+      - videoUrl
+    Lesson:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        courseId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        content:
+          type: string
+          maxLength: 100000
+        order:
+          type: integer
+          maximum: 10000
+          minimum: 0
+        videoUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        fileIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/File'
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizQuestion'
+        passMark:
+          type: integer
+          maximum: 100
+          minimum: 1
+      required:
+      - content
+      - courseId
+      - createdAt
+      - fileIds
+      - files
+      - id
+      - order
+      - orgId
+      - passMark
+      - questions
+      - title
+      - updatedAt
+      - videoUrl
+    LessonOutline:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        hasQuiz:
+          type: boolean
+        hasVideo:
+          type: boolean
+      required:
+      - hasQuiz
+      - hasVideo
+      - id
+      - title
+    LessonRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        courseId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        content:
+          type: string
+          maxLength: 100000
+        order:
+          type: integer
+          maximum: 10000
+          minimum: 0
+        videoUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        fileIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizQuestionRequest'
+        passMark:
+          type: integer
+          maximum: 100
+          minimum: 1
+      required:
+      - courseId
+      - title
     Line:
       type: object
       properties:
@@ -11938,6 +13352,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedCertificateList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Certificate'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedContactImportSummaryList:
       type: object
       required:
@@ -11964,6 +13391,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedCourseList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Course'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedDealList:
       type: object
       required:
@@ -11974,6 +13414,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Deal'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedEnrollmentList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Enrollment'
         nextCursor:
           type: string
           nullable: true
@@ -12026,6 +13479,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Invoice'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLearningEnrollmentList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LearningEnrollment'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLessonList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lesson'
         nextCursor:
           type: string
           nullable: true
@@ -12537,6 +14016,39 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedCourseRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        coverId:
+          type: string
+          format: uuid
+          nullable: true
+        published:
+          type: boolean
+        certifiesOnCompletion:
+          type: boolean
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseLessonRequest'
+          description: Only a create accepts it. Edit lessons at /lessons.
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     PatchedDealRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -12773,6 +14285,67 @@ components:
           nullable: true
         sendsRepeats:
           type: boolean
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedLessonCompletionRequest:
+      type: object
+      properties:
+        completedLessonIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 400
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedLessonRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        courseId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        content:
+          type: string
+          maxLength: 100000
+        order:
+          type: integer
+          maximum: 10000
+          minimum: 0
+        videoUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        fileIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizQuestionRequest'
+        passMark:
+          type: integer
+          maximum: 100
+          minimum: 1
         baseValues:
           type: object
           additionalProperties: true
@@ -13838,6 +15411,89 @@ components:
           minimum: 1
       required:
       - kind
+    QuizAttemptRequest:
+      type: object
+      properties:
+        answers:
+          type: array
+          items:
+            type: integer
+            minimum: 0
+          description: The index of the chosen option, for each question.
+          maxItems: 50
+      required:
+      - answers
+    QuizPrompt:
+      type: object
+      properties:
+        prompt:
+          type: string
+          maxLength: 500
+        options:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 6
+          minItems: 2
+      required:
+      - options
+      - prompt
+    QuizQuestion:
+      type: object
+      properties:
+        prompt:
+          type: string
+          maxLength: 500
+        options:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 6
+          minItems: 2
+        correctIndex:
+          type: integer
+          minimum: 0
+      required:
+      - correctIndex
+      - options
+      - prompt
+    QuizQuestionRequest:
+      type: object
+      properties:
+        prompt:
+          type: string
+          minLength: 1
+          maxLength: 500
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          maxItems: 6
+          minItems: 2
+        correctIndex:
+          type: integer
+          minimum: 0
+      required:
+      - correctIndex
+      - options
+      - prompt
+    QuizResult:
+      type: object
+      properties:
+        score:
+          type: integer
+        correctCount:
+          type: integer
+        passed:
+          type: boolean
+      required:
+      - correctCount
+      - passed
+      - score
     Recording:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -14398,6 +16054,26 @@ components:
       required:
       - id
       - name
+    TagEnrollmentRequest:
+      type: object
+      properties:
+        tag:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - tag
+    TagEnrollmentResult:
+      type: object
+      properties:
+        enrolledCount:
+          type: integer
+        skippedCount:
+          type: integer
+          description: Contacts without an email.
+      required:
+      - enrolledCount
+      - skippedCount
     Task:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

@@ -5,11 +5,10 @@ from decimal import Decimal
 from django.utils import translation
 from django.utils.translation import gettext as _
 
-from onefold.core.models import Organization
 from onefold.core.money import round_money
-from onefold.core.pdf import encode_data_url, render_pdf
+from onefold.core.pdf import render_pdf
 from onefold.core.serializers import Row
-from onefold.files.services import read_content
+from onefold.files.logos import embed_logo
 from onefold.finance import formatting
 from onefold.finance.models import (
     UNPAID_STATUSES,
@@ -22,7 +21,6 @@ from onefold.finance.models import (
 from onefold.finance.numbering import get_finance_settings
 from onefold.finance.parties import read_current_parties, read_invoice_parties
 from onefold.finance.totals import Line, compute_line_amount
-from onefold.providers.errors import ProviderError
 
 
 def describe_line(line: Line, currency: str) -> Row:
@@ -93,16 +91,6 @@ def describe_proposal(proposal: Proposal) -> Row:
         "responded_at": responded_at
         and formatting.format_instant(responded_at, organization.tzinfo),
     }
-
-
-def embed_logo(organization: Organization) -> str:
-    """Return the logo as a data URL, or "" if there is none or its storage is unreachable."""
-    if organization.logo is None:
-        return ""
-    try:
-        return encode_data_url(read_content(organization.logo), organization.logo.content_type)
-    except (FileNotFoundError, ProviderError):
-        return ""
 
 
 def render_document_pdf(document: Invoice | Proposal) -> tuple[bytes, str]:

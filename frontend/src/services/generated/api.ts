@@ -11,9 +11,12 @@ export const addTagTypes = [
   "calls",
   "campaigns",
   "catalog-items",
+  "certificates",
   "contact-imports",
   "contacts",
+  "courses",
   "deals",
+  "enrollments",
   "expenses",
   "exports",
   "files",
@@ -22,6 +25,8 @@ export const addTagTypes = [
   "health",
   "home",
   "invoices",
+  "learning",
+  "lessons",
   "linked-calendars",
   "mailbox",
   "me",
@@ -624,6 +629,38 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["catalog-items"],
       }),
+      certificatesList: build.query<
+        CertificatesListApiResponse,
+        CertificatesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certificates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["certificates"],
+      }),
+      certificatesRetrieve: build.query<
+        CertificatesRetrieveApiResponse,
+        CertificatesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/certificates/${queryArg.id}` }),
+        providesTags: ["certificates"],
+      }),
+      certificatesRevokeCreate: build.mutation<
+        CertificatesRevokeCreateApiResponse,
+        CertificatesRevokeCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/certificates/${queryArg.id}/revoke`,
+          method: "POST",
+        }),
+        invalidatesTags: ["certificates"],
+      }),
       contactImportsList: build.query<
         ContactImportsListApiResponse,
         ContactImportsListApiArg
@@ -792,6 +829,69 @@ const injectedRtkApi = api
         }),
         providesTags: ["contacts"],
       }),
+      coursesList: build.query<CoursesListApiResponse, CoursesListApiArg>({
+        query: (queryArg) => ({
+          url: `/courses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            published: queryArg.published,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["courses"],
+      }),
+      coursesCreate: build.mutation<
+        CoursesCreateApiResponse,
+        CoursesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/courses`,
+          method: "POST",
+          body: queryArg.courseRequest,
+        }),
+        invalidatesTags: ["courses"],
+      }),
+      coursesRetrieve: build.query<
+        CoursesRetrieveApiResponse,
+        CoursesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/courses/${queryArg.id}` }),
+        providesTags: ["courses"],
+      }),
+      coursesPartialUpdate: build.mutation<
+        CoursesPartialUpdateApiResponse,
+        CoursesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/courses/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedCourseRequest,
+        }),
+        invalidatesTags: ["courses"],
+      }),
+      coursesDestroy: build.mutation<
+        CoursesDestroyApiResponse,
+        CoursesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/courses/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["courses"],
+      }),
+      coursesEnrollTagCreate: build.mutation<
+        CoursesEnrollTagCreateApiResponse,
+        CoursesEnrollTagCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/courses/${queryArg.id}/enroll-tag`,
+          method: "POST",
+          body: queryArg.tagEnrollmentRequest,
+        }),
+        invalidatesTags: ["courses"],
+      }),
       dealsList: build.query<DealsListApiResponse, DealsListApiArg>({
         query: (queryArg) => ({
           url: `/deals`,
@@ -852,6 +952,73 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["deals"],
+      }),
+      enrollmentsList: build.query<
+        EnrollmentsListApiResponse,
+        EnrollmentsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments`,
+          params: {
+            contactId: queryArg.contactId,
+            courseId: queryArg.courseId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            maxProgress: queryArg.maxProgress,
+            minProgress: queryArg.minProgress,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["enrollments"],
+      }),
+      enrollmentsCreate: build.mutation<
+        EnrollmentsCreateApiResponse,
+        EnrollmentsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments`,
+          method: "POST",
+          body: queryArg.enrollmentRequest,
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      enrollmentsRetrieve: build.query<
+        EnrollmentsRetrieveApiResponse,
+        EnrollmentsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/enrollments/${queryArg.id}` }),
+        providesTags: ["enrollments"],
+      }),
+      enrollmentsDestroy: build.mutation<
+        EnrollmentsDestroyApiResponse,
+        EnrollmentsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      enrollmentsCertificateCreate: build.mutation<
+        EnrollmentsCertificateCreateApiResponse,
+        EnrollmentsCertificateCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments/${queryArg.id}/certificate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["enrollments"],
+      }),
+      enrollmentsInvitationCreate: build.mutation<
+        EnrollmentsInvitationCreateApiResponse,
+        EnrollmentsInvitationCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/enrollments/${queryArg.id}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["enrollments"],
       }),
       expensesList: build.query<ExpensesListApiResponse, ExpensesListApiArg>({
         query: (queryArg) => ({
@@ -1179,6 +1346,131 @@ const injectedRtkApi = api
           body: queryArg.sendDocumentRequest,
         }),
         invalidatesTags: ["invoices"],
+      }),
+      learningCertificatesList: build.query<
+        LearningCertificatesListApiResponse,
+        LearningCertificatesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/learning/certificates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["learning"],
+      }),
+      learningCertificatesRetrieve: build.query<
+        LearningCertificatesRetrieveApiResponse,
+        LearningCertificatesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/learning/certificates/${queryArg.id}` }),
+        providesTags: ["learning"],
+      }),
+      learningEnrollmentsList: build.query<
+        LearningEnrollmentsListApiResponse,
+        LearningEnrollmentsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/learning/enrollments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["learning"],
+      }),
+      learningEnrollmentsRetrieve: build.query<
+        LearningEnrollmentsRetrieveApiResponse,
+        LearningEnrollmentsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/learning/enrollments/${queryArg.id}` }),
+        providesTags: ["learning"],
+      }),
+      learningEnrollmentsPartialUpdate: build.mutation<
+        LearningEnrollmentsPartialUpdateApiResponse,
+        LearningEnrollmentsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/learning/enrollments/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedLessonCompletionRequest,
+        }),
+        invalidatesTags: ["learning"],
+      }),
+      learningLessonsRetrieve: build.query<
+        LearningLessonsRetrieveApiResponse,
+        LearningLessonsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/learning/lessons/${queryArg.id}` }),
+        providesTags: ["learning"],
+      }),
+      learningLessonsAttemptsCreate: build.mutation<
+        LearningLessonsAttemptsCreateApiResponse,
+        LearningLessonsAttemptsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/learning/lessons/${queryArg.id}/attempts`,
+          method: "POST",
+          body: queryArg.quizAttemptRequest,
+        }),
+        invalidatesTags: ["learning"],
+      }),
+      lessonsList: build.query<LessonsListApiResponse, LessonsListApiArg>({
+        query: (queryArg) => ({
+          url: `/lessons`,
+          params: {
+            courseId: queryArg.courseId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["lessons"],
+      }),
+      lessonsCreate: build.mutation<
+        LessonsCreateApiResponse,
+        LessonsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lessons`,
+          method: "POST",
+          body: queryArg.lessonRequest,
+        }),
+        invalidatesTags: ["lessons"],
+      }),
+      lessonsRetrieve: build.query<
+        LessonsRetrieveApiResponse,
+        LessonsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/lessons/${queryArg.id}` }),
+        providesTags: ["lessons"],
+      }),
+      lessonsPartialUpdate: build.mutation<
+        LessonsPartialUpdateApiResponse,
+        LessonsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lessons/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedLessonRequest,
+        }),
+        invalidatesTags: ["lessons"],
+      }),
+      lessonsDestroy: build.mutation<
+        LessonsDestroyApiResponse,
+        LessonsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lessons/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["lessons"],
       }),
       linkedCalendarsList: build.query<
         LinkedCalendarsListApiResponse,
@@ -2753,6 +3045,23 @@ export type CatalogItemsDestroyApiResponse = unknown;
 export type CatalogItemsDestroyApiArg = {
   id: string;
 };
+export type CertificatesListApiResponse =
+  /** status 200  */ PaginatedCertificateList;
+export type CertificatesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type CertificatesRetrieveApiResponse = /** status 200  */ Certificate;
+export type CertificatesRetrieveApiArg = {
+  id: string;
+};
+export type CertificatesRevokeCreateApiResponse =
+  /** status 200  */ Certificate;
+export type CertificatesRevokeCreateApiArg = {
+  id: string;
+};
 export type ContactImportsListApiResponse =
   /** status 200  */ PaginatedContactImportSummaryList;
 export type ContactImportsListApiArg = {
@@ -2845,6 +3154,37 @@ export type ContactsCountRetrieveApiArg = {
   search?: string;
   tag?: string;
 };
+export type CoursesListApiResponse = /** status 200  */ PaginatedCourseList;
+export type CoursesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  published?: boolean;
+  search?: string;
+};
+export type CoursesCreateApiResponse = /** status 201  */ Course;
+export type CoursesCreateApiArg = {
+  courseRequest: CourseRequest;
+};
+export type CoursesRetrieveApiResponse = /** status 200  */ Course;
+export type CoursesRetrieveApiArg = {
+  id: string;
+};
+export type CoursesPartialUpdateApiResponse = /** status 200  */ Course;
+export type CoursesPartialUpdateApiArg = {
+  id: string;
+  patchedCourseRequest: PatchedCourseRequest;
+};
+export type CoursesDestroyApiResponse = unknown;
+export type CoursesDestroyApiArg = {
+  id: string;
+};
+export type CoursesEnrollTagCreateApiResponse =
+  /** status 200  */ TagEnrollmentResult;
+export type CoursesEnrollTagCreateApiArg = {
+  id: string;
+  tagEnrollmentRequest: TagEnrollmentRequest;
+};
 export type DealsListApiResponse = /** status 200  */ PaginatedDealList;
 export type DealsListApiArg = {
   contactId?: string;
@@ -2876,6 +3216,40 @@ export type DealsDestroyApiArg = {
 };
 export type DealsRestoreCreateApiResponse = /** status 200  */ Deal;
 export type DealsRestoreCreateApiArg = {
+  id: string;
+};
+export type EnrollmentsListApiResponse =
+  /** status 200  */ PaginatedEnrollmentList;
+export type EnrollmentsListApiArg = {
+  contactId?: string;
+  courseId?: string;
+  cursor?: string;
+  limit?: number;
+  maxProgress?: number;
+  minProgress?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type EnrollmentsCreateApiResponse = /** status 201  */ Enrollment;
+export type EnrollmentsCreateApiArg = {
+  enrollmentRequest: EnrollmentRequest;
+};
+export type EnrollmentsRetrieveApiResponse = /** status 200  */ Enrollment;
+export type EnrollmentsRetrieveApiArg = {
+  id: string;
+};
+export type EnrollmentsDestroyApiResponse = unknown;
+export type EnrollmentsDestroyApiArg = {
+  id: string;
+};
+export type EnrollmentsCertificateCreateApiResponse =
+  /** status 201  */ Certificate;
+export type EnrollmentsCertificateCreateApiArg = {
+  id: string;
+};
+export type EnrollmentsInvitationCreateApiResponse =
+  /** status 200  */ Enrollment;
+export type EnrollmentsInvitationCreateApiArg = {
   id: string;
 };
 export type ExpensesListApiResponse = /** status 200  */ PaginatedExpenseList;
@@ -3047,6 +3421,74 @@ export type InvoicesSendCreateApiResponse = /** status 200  */ Invoice;
 export type InvoicesSendCreateApiArg = {
   id: string;
   sendDocumentRequest: SendDocumentRequest;
+};
+export type LearningCertificatesListApiResponse =
+  /** status 200  */ PaginatedCertificateList;
+export type LearningCertificatesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type LearningCertificatesRetrieveApiResponse =
+  /** status 200  */ Certificate;
+export type LearningCertificatesRetrieveApiArg = {
+  id: string;
+};
+export type LearningEnrollmentsListApiResponse =
+  /** status 200  */ PaginatedLearningEnrollmentList;
+export type LearningEnrollmentsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type LearningEnrollmentsRetrieveApiResponse =
+  /** status 200  */ LearningEnrollment;
+export type LearningEnrollmentsRetrieveApiArg = {
+  id: string;
+};
+export type LearningEnrollmentsPartialUpdateApiResponse =
+  /** status 200  */ LearningEnrollment;
+export type LearningEnrollmentsPartialUpdateApiArg = {
+  id: string;
+  patchedLessonCompletionRequest: PatchedLessonCompletionRequest;
+};
+export type LearningLessonsRetrieveApiResponse =
+  /** status 200  */ LearningLesson;
+export type LearningLessonsRetrieveApiArg = {
+  id: string;
+};
+export type LearningLessonsAttemptsCreateApiResponse =
+  /** status 200  */ QuizResult;
+export type LearningLessonsAttemptsCreateApiArg = {
+  id: string;
+  quizAttemptRequest: QuizAttemptRequest;
+};
+export type LessonsListApiResponse = /** status 200  */ PaginatedLessonList;
+export type LessonsListApiArg = {
+  courseId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "order" | "-order" | "createdAt" | "-createdAt";
+  search?: string;
+};
+export type LessonsCreateApiResponse = /** status 201  */ Lesson;
+export type LessonsCreateApiArg = {
+  lessonRequest: LessonRequest;
+};
+export type LessonsRetrieveApiResponse = /** status 200  */ Lesson;
+export type LessonsRetrieveApiArg = {
+  id: string;
+};
+export type LessonsPartialUpdateApiResponse = /** status 200  */ Lesson;
+export type LessonsPartialUpdateApiArg = {
+  id: string;
+  patchedLessonRequest: PatchedLessonRequest;
+};
+export type LessonsDestroyApiResponse = unknown;
+export type LessonsDestroyApiArg = {
+  id: string;
 };
 export type LinkedCalendarsListApiResponse =
   /** status 200  */ PaginatedLinkedCalendarList;
@@ -4116,6 +4558,22 @@ export type PatchedCatalogItemRequest = {
     [key: string]: unknown;
   };
 };
+export type Certificate = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  contactId: string;
+  learnerName: string;
+  courseTitle: string;
+  code: string;
+  publicUrl: string;
+  revokedAt: string | null;
+};
+export type PaginatedCertificateList = {
+  results: Certificate[];
+  nextCursor: string | null;
+};
 export type ContactImportSummary = {
   id: string;
   createdAt: string;
@@ -4389,6 +4847,68 @@ export type PatchedContactRequest = {
 export type Count = {
   count: number;
 };
+export type CourseLesson = {
+  id: string;
+  title: string;
+  content: string;
+  order: number;
+};
+export type Course = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  title: string;
+  description: string;
+  coverId: string | null;
+  coverUrl: string | null;
+  published: boolean;
+  certifiesOnCompletion: boolean;
+  /** Only a create accepts it. Edit lessons at /lessons. */
+  lessons: CourseLesson[];
+  learnerCount: number;
+};
+export type PaginatedCourseList = {
+  results: Course[];
+  nextCursor: string | null;
+};
+export type CourseLessonRequest = {
+  title: string;
+  content?: string;
+  order?: number;
+};
+export type CourseRequest = {
+  id?: string;
+  title: string;
+  description?: string;
+  coverId?: string | null;
+  published?: boolean;
+  certifiesOnCompletion?: boolean;
+  /** Only a create accepts it. Edit lessons at /lessons. */
+  lessons?: CourseLessonRequest[];
+};
+export type PatchedCourseRequest = {
+  id?: string;
+  title?: string;
+  description?: string;
+  coverId?: string | null;
+  published?: boolean;
+  certifiesOnCompletion?: boolean;
+  /** Only a create accepts it. Edit lessons at /lessons. */
+  lessons?: CourseLessonRequest[];
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type TagEnrollmentResult = {
+  enrolledCount: number;
+  /** Contacts without an email. */
+  skippedCount: number;
+};
+export type TagEnrollmentRequest = {
+  tag: string;
+};
 export type Deal = {
   id: string;
   orgId: string;
@@ -4437,6 +4957,35 @@ export type PatchedDealRequest = {
   baseValues?: {
     [key: string]: unknown;
   };
+};
+export type Enrollment = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  completedLessonIds: string[];
+  lessonCount: number;
+  /** From 0 to 100, rounded down. */
+  progress: number;
+  certificateId: string | null;
+  certificateIssuedAt: string | null;
+  completedAt: string | null;
+  courseId: string;
+  courseTitle: string;
+  contactId: string;
+  contactName: string;
+  learnerUserId: string | null;
+  /** The address that has access. */
+  learnerEmail: string | null;
+  isInvitationDue: boolean;
+};
+export type PaginatedEnrollmentList = {
+  results: Enrollment[];
+  nextCursor: string | null;
+};
+export type EnrollmentRequest = {
+  courseId: string;
+  contactId: string;
 };
 export type Expense = {
   id: string;
@@ -4914,6 +5463,119 @@ export type DuplicateInvoiceRequest = {
 export type SendDocumentRequest = {
   channel?: "email" | "sms";
   message?: string;
+};
+export type LessonOutline = {
+  id: string;
+  title: string;
+  hasQuiz: boolean;
+  hasVideo: boolean;
+};
+export type LearningEnrollment = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  completedLessonIds: string[];
+  lessonCount: number;
+  /** From 0 to 100, rounded down. */
+  progress: number;
+  certificateId: string | null;
+  certificateIssuedAt: string | null;
+  completedAt: string | null;
+  courseId: string;
+  courseTitle: string;
+  description: string;
+  coverId: string | null;
+  coverUrl: string | null;
+  lessons: LessonOutline[];
+};
+export type PaginatedLearningEnrollmentList = {
+  results: LearningEnrollment[];
+  nextCursor: string | null;
+};
+export type PatchedLessonCompletionRequest = {
+  completedLessonIds?: string[];
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type QuizPrompt = {
+  prompt: string;
+  options: string[];
+};
+export type LearningLesson = {
+  id: string;
+  title: string;
+  content: string;
+  videoUrl: string;
+  files: File[];
+  questions: QuizPrompt[];
+  passMark: number;
+};
+export type QuizResult = {
+  score: number;
+  correctCount: number;
+  passed: boolean;
+};
+export type QuizAttemptRequest = {
+  /** The index of the chosen option, for each question. */
+  answers: number[];
+};
+export type QuizQuestion = {
+  prompt: string;
+  options: string[];
+  correctIndex: number;
+};
+export type Lesson = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  courseId: string;
+  title: string;
+  content: string;
+  order: number;
+  videoUrl: string;
+  fileIds: string[];
+  files: File[];
+  questions: QuizQuestion[];
+  passMark: number;
+};
+export type PaginatedLessonList = {
+  results: Lesson[];
+  nextCursor: string | null;
+};
+export type QuizQuestionRequest = {
+  prompt: string;
+  options: string[];
+  correctIndex: number;
+};
+export type LessonRequest = {
+  id?: string;
+  courseId: string;
+  title: string;
+  content?: string;
+  order?: number;
+  videoUrl?: string;
+  fileIds?: string[];
+  questions?: QuizQuestionRequest[];
+  passMark?: number;
+};
+export type PatchedLessonRequest = {
+  id?: string;
+  courseId?: string;
+  title?: string;
+  content?: string;
+  order?: number;
+  videoUrl?: string;
+  fileIds?: string[];
+  questions?: QuizQuestionRequest[];
+  passMark?: number;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
 };
 export type LinkedCalendar = {
   id: string;
@@ -6043,6 +6705,9 @@ export const {
   useCatalogItemsRetrieveQuery,
   useCatalogItemsPartialUpdateMutation,
   useCatalogItemsDestroyMutation,
+  useCertificatesListQuery,
+  useCertificatesRetrieveQuery,
+  useCertificatesRevokeCreateMutation,
   useContactImportsListQuery,
   useContactImportsCreateMutation,
   useContactImportsRetrieveQuery,
@@ -6058,12 +6723,24 @@ export const {
   useContactsDestroyMutation,
   useContactsRestoreCreateMutation,
   useContactsCountRetrieveQuery,
+  useCoursesListQuery,
+  useCoursesCreateMutation,
+  useCoursesRetrieveQuery,
+  useCoursesPartialUpdateMutation,
+  useCoursesDestroyMutation,
+  useCoursesEnrollTagCreateMutation,
   useDealsListQuery,
   useDealsCreateMutation,
   useDealsRetrieveQuery,
   useDealsPartialUpdateMutation,
   useDealsDestroyMutation,
   useDealsRestoreCreateMutation,
+  useEnrollmentsListQuery,
+  useEnrollmentsCreateMutation,
+  useEnrollmentsRetrieveQuery,
+  useEnrollmentsDestroyMutation,
+  useEnrollmentsCertificateCreateMutation,
+  useEnrollmentsInvitationCreateMutation,
   useExpensesListQuery,
   useExpensesCreateMutation,
   useExpensesRetrieveQuery,
@@ -6098,6 +6775,18 @@ export const {
   useInvoicesDuplicateCreateMutation,
   useInvoicesPdfRetrieveQuery,
   useInvoicesSendCreateMutation,
+  useLearningCertificatesListQuery,
+  useLearningCertificatesRetrieveQuery,
+  useLearningEnrollmentsListQuery,
+  useLearningEnrollmentsRetrieveQuery,
+  useLearningEnrollmentsPartialUpdateMutation,
+  useLearningLessonsRetrieveQuery,
+  useLearningLessonsAttemptsCreateMutation,
+  useLessonsListQuery,
+  useLessonsCreateMutation,
+  useLessonsRetrieveQuery,
+  useLessonsPartialUpdateMutation,
+  useLessonsDestroyMutation,
   useLinkedCalendarsListQuery,
   useLinkedCalendarsCreateMutation,
   useLinkedCalendarsRetrieveQuery,
