@@ -33,6 +33,11 @@ class Actor:
     # The path that the write took, such as "api" or "import".
     source: str = "api"
 
+    @property
+    def reader_id(self) -> UUID | None:
+        """The user whose private messages this actor may read. An API key may read nobody's."""
+        return None if self.source == "api_key" else self.user_id
+
 
 @dataclass(frozen=True)
 class Credentials:

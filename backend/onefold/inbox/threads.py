@@ -40,7 +40,7 @@ ROLES_BY_KIND: dict[str, frozenset[Role]] = {
 
 def list_visible_threads(actor: Actor) -> QuerySet[Thread]:
     kinds = [kind for kind, roles in ROLES_BY_KIND.items() if actor.role in roles]
-    joined_ids = ThreadParticipant.objects.filter(user=actor.user_id).values("thread_id")
+    joined_ids = ThreadParticipant.objects.filter(user=actor.reader_id).values("thread_id")
     return Thread.objects.filter(Q(kind__in=kinds) | Q(id__in=joined_ids), contact__deleted_at=None)
 
 

@@ -36,7 +36,7 @@ class NotificationViewSet(ReadOnlyViewSet[Notification]):
     filterset_class = NotificationFilters
 
     def get_queryset(self) -> QuerySet[Notification]:
-        return Notification.objects.filter(recipient=self.actor.user_id)
+        return Notification.objects.filter(recipient=self.actor.reader_id)
 
     @extend_schema(responses=CountSerializer)
     @action(detail=False, url_path="unread-count")

@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from onefold.administration.tests.test_api_keys import create_key_client
 from onefold.core.actors import Actor, Role
 from onefold.inbox.chat import get_or_create_portal_thread, post_chat_message
 from onefold.inbox.tests.factories import ThreadFactory
@@ -49,6 +50,13 @@ def test_direct_message_is_hidden_from_the_owner(api, leo):
     assert len(get_results(sign_in(leo), "/threads", {"search": "secret"})) == 1
     assert get_results(api, "/threads", {"search": "secret"}) == []
     assert api.get(f"/threads/{thread_id}/messages").status_code == 404
+
+
+@pytest.mark.parametrize("path", ["/threads", "/notifications"])
+def test_direct_message_is_hidden_from_a_participants_api_key(api, owner, leo, path):
+    sender = sign_in(leo)
+    post_message(sender, open_direct_thread(sender, owner), "secret plan")
+    assert get_results(create_key_client(api), path) == []
 
 
 def test_direct_message_is_published_to_its_participants_only(api, owner, leo, published_events):
