@@ -9,7 +9,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: '*.screens.ts',
-  // The files share the demo users' mailboxes and data.
+  // Parallel runs would race for the demo users' sign-in links. The files also share their data.
   workers: 1,
   fullyParallel: false,
   timeout: 300_000,

@@ -1,3 +1,4 @@
+from ctypes.util import find_library
 from typing import Any
 
 import psycopg
@@ -20,6 +21,8 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         self.check_redis()
+        if not find_library("pangoft2-1.0"):
+            self.stderr.write("Install Pango for PDFs to work. README.md names its packages.")
         self.create_database(options["reset"])
         call_command("migrate", verbosity=0)
         if not options["without_demo_data"]:

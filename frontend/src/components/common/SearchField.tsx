@@ -57,7 +57,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     fontSize: typography.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
@@ -5,6 +6,9 @@ import { spacing, TOUCH_TARGET } from '../../styles/tokens';
 import type { Choice } from './ChipRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** How much of the earlier tabs stays in view when the strip scrolls to the active one. */
+const LEADING_ROOM = 140;
 
 interface TabStripProps<Value> {
   options: Choice<Value>[];
@@ -15,8 +19,12 @@ interface TabStripProps<Value> {
 /** Underlined tabs within a screen. They share the width, and scroll when they do not fit. */
 export function TabStrip<Value extends string>({ options, value, onChange }: TabStripProps<Value>) {
   const palette = usePalette();
+  const scrollView = useRef<ScrollView>(null);
+  const revealTab = (x: number) =>
+    scrollView.current?.scrollTo({ x: Math.max(0, x - LEADING_ROOM), animated: false });
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -31,6 +39,7 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
             role="tab"
             aria-selected={isActive}
             style={[styles.tab, isActive && { borderBottomColor: palette.primary }]}
+            onLayout={({ nativeEvent }) => isActive && revealTab(nativeEvent.layout.x)}
             onPress={() => onChange(option.value)}
           >
             <Text variant="action" color={isActive ? 'primary' : 'secondary'}>
