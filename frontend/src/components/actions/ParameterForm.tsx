@@ -1,0 +1,68 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ActionParameter } from '../../services/generated/api';
+import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
+import { Button } from '../common/Button';
+import { CurrencyField } from '../form/CurrencyField';
+import { DateField } from '../form/DateField';
+import { DateTimeField } from '../form/DateTimeField';
+import { TextField } from '../form/TextField';
+import { InsertionChips } from '../richText/InsertionChips';
+import type { Insertion } from '../richText/types';
+
+const KEYPADS: Partial<
+  Record<ActionParameter['kind'], 'email' | 'phone' | 'url' | 'decimal' | 'integer'>
+> = { email: 'email', phone: 'phone', url: 'url', money: 'decimal', minutes: 'integer' };
+
+interface ParameterFormProps {
+  parameter: ActionParameter;
+  value: string;
+  insertions?: Insertion[];
+  onSave(value: string): void;
+}
+
+export function ParameterForm({ parameter, value, insertions, onSave }: ParameterFormProps) {
+  const { kind, label } = parameter;
+  const { t } = useTranslation();
+  const { control, getValues, setValue, setError } = useForm<{ value: string | null }>({
+    defaultValues: { value: kind === 'money' ? formatDecimalInput(value) : value },
+  });
+  const field = { control, name: 'value', label } as const;
+  const isClearable = !parameter.required;
+
+  function saveValue(): void {
+    const text = getValues('value')?.trim() ?? '';
+    const newValue = kind === 'money' && text ? parseDecimalInput(text) : text;
+    if (newValue === null) setError('value', { message: t('common.invalidAmount') });
+    else onSave(newValue);
+  }
+
+  function renderInput() {
+    if (kind === 'date') return <DateField {...field} isClearable={isClearable} />;
+    if (kind === 'dateTime') return <DateTimeField {...field} isClearable={isClearable} />;
+    if (kind === 'currency') return <CurrencyField {...field} isClearable />;
+    return (
+      <TextField
+        {...field}
+        autoFocus
+        kind={KEYPADS[kind]}
+        multiline={kind === 'longText'}
+        onSubmitEditing={kind === 'longText' ? undefined : saveValue}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderInput()}
+      {insertions && (kind === 'text' || kind === 'longText') && (
+        <InsertionChips
+          insertions={insertions}
+          onInsert={(text) => setValue('value', `${getValues('value') ?? ''}${text}`)}
+        />
+      )}
+      <Button label={t('common.done')} onPress={saveValue} />
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { type ActionOption, type ActionParameter, api } from '../../services/generated/api';
+import { formatTime } from '../../utils/dates';
+import { formatMoney, formatNumber } from '../../utils/money';
+import { Icon, type IconName } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { OptionSheet } from '../common/OptionSheet';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import type { Insertion } from '../richText/types';
+import { ParameterForm } from './ParameterForm';
+import { getRecordKind } from './params';
+import { RecordOptions } from './RecordOptions';
+
+const ICONS: Record<ActionParameter['kind'], IconName> = {
+  text: 'format-title',
+  longText: 'text',
+  email: 'email-outline',
+  phone: 'phone-outline',
+  url: 'link-variant',
+  money: 'cash',
+  currency: 'cash-multiple',
+  minutes: 'timer-outline',
+  date: 'calendar-outline',
+  dateTime: 'calendar-clock-outline',
+  choice: 'format-list-bulleted',
+  contact: 'account-outline',
+  deal: 'briefcase-outline',
+  task: 'check-circle-outline',
+  invoice: 'file-document-outline',
+  stage: 'view-column-outline',
+  member: 'account-tie-outline',
+  course: 'school-outline',
+};
+
+interface ParameterRowProps {
+  parameter: ActionParameter;
+  value: string;
+  /** The action's own currency, or '' when the record or the organization decides it. */
+  currency: string;
+  error?: string;
+  insertions?: Insertion[];
+  knownOptions?: ActionOption[];
+  onChange(value: string): void;
+}
+
+function formatValue({ kind, options }: ActionParameter, value: string, currency: string): string {
+  if (kind === 'date' || kind === 'dateTime') {
+    const date = moment(value, moment.ISO_8601);
+    if (!date.isValid()) return value;
+    return kind === 'date'
+      ? date.format('ddd, ll')
+      : `${date.format('ddd, ll')} · ${formatTime(date)}`;
+  }
+  if (kind === 'money' && Number.isFinite(Number(value))) {
+    return /^[A-Z]{3}$/.test(currency) ? formatMoney(value, currency) : formatNumber(value);
+  }
+  return options.find(({ id }) => id === value)?.label ?? value;
+}
+
+export function ParameterRow(props: ParameterRowProps) {
+  const { parameter, value, currency, error, insertions, knownOptions, onChange } = props;
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const kind = getRecordKind(parameter);
+  const knownOption = knownOptions?.find(({ id }) => id === value);
+  const lookup = useCachedQuery(
+    api.endpoints.actionsOptionsList,
+    kind && value && !knownOption ? { kind, id: value } : skipToken,
+  );
+  const option = knownOption ?? lookup.data?.results[0];
+
+  function getTitle(): string {
+    if (!value) return t(parameter.required ? 'common.required' : 'common.notSet');
+    if (!kind) return formatValue(parameter, value, currency);
+    return option?.label ?? t(lookup.data || lookup.error ? 'common.goneTitle' : 'common.loading');
+  }
+
+  function saveValue(newValue: string): void {
+    sheet.props.onClose();
+    onChange(newValue);
+  }
+
+  const caption = [parameter.label, error ?? option?.detail].filter(Boolean).join(' · ');
+  return (
+    <>
+      <ListRow
+        leading={<Icon name={ICONS[parameter.kind]} />}
+        title={getTitle()}
+        titleColor={value ? undefined : 'secondary'}
+        titleLines={0}
+        subtitle={
+          <Text variant="secondary" color={error ? 'error' : undefined}>
+            {caption}
+          </Text>
+        }
+        trailing={<Icon name="pencil-outline" size={20} />}
+        onPress={sheet.open}
+      />
+      {parameter.kind === 'choice' ? (
+        <OptionSheet
+          {...sheet.props}
+          title={parameter.label}
+          options={parameter.options.map(({ id, label }) => ({ value: id, label }))}
+          value={value}
+          onSelect={onChange}
+        />
+      ) : (
+        <Sheet {...sheet.props} title={parameter.label} variant="padded">
+          {kind ? (
+            <RecordOptions
+              {...{ kind, value }}
+              isClearable={!parameter.required}
+              onSelect={saveValue}
+            />
+          ) : (
+            <ParameterForm {...{ parameter, value, insertions }} onSave={saveValue} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
