@@ -8,7 +8,7 @@ from onefold.accounts.models import Member
 from onefold.accounts.sessions import get_or_create_user
 from onefold.contacts.normalization import normalize_email
 from onefold.core.actors import ALL_ROLES, STAFF_ROLES, Actor, Role
-from onefold.core.events import save_events
+from onefold.core.events import list_subscribers, save_events
 from onefold.core.models import Event, Organization
 from onefold.core.realtime import publish_event
 from onefold.core.regions import get_country_currency
@@ -43,6 +43,7 @@ def record_organization_event(actor: Actor, verb: str, **data: Any) -> None:
         source=actor.source,
         data=data,
     )
+    event.is_pending = bool(list_subscribers(actor.organization, event.type))
     save_events([event])
     # Guests also show the organization's name and subscription status.
     change = {"type": "record.changed", "resource": "organization", "id": organization_id}

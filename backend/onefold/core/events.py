@@ -2,7 +2,7 @@
 
 import logging
 from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -16,15 +16,17 @@ from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.json import dump_json
-from onefold.core.models import Event, TenantModel
+from onefold.core.models import Event, Organization, TenantModel
 from onefold.core.realtime import publish_change
-from onefold.core.tenancy import organization_scope
+from onefold.core.tenancy import get_active_organization_id, organization_scope
 
 Subscriber = Callable[[Event], None]
 
 logger = logging.getLogger(__name__)
 subscribers_by_type: defaultdict[str, list[Subscriber]] = defaultdict(list)
+subscribers_by_module: dict[str, Subscriber] = {}
 
+ALL_EVENTS = "*"
 DISPATCH_BATCH_SIZE = 100
 
 
@@ -37,6 +39,37 @@ def subscribe(*event_types: str) -> Callable[[Subscriber], Subscriber]:
         return subscriber
 
     return register_subscriber
+
+
+def subscribe_on_request(module_name: str) -> Callable[[Subscriber], Subscriber]:
+    """Call the function once for each event of a type that request_events() stored."""
+
+    def register_subscriber(subscriber: Subscriber) -> Subscriber:
+        subscribers_by_module[module_name] = subscriber
+        return subscriber
+
+    return register_subscriber
+
+
+@transaction.atomic(savepoint=False)
+def request_events(module_name: str, list_event_types: Callable[[], Iterable[str]]) -> None:
+    """Replace the event types that `module_name` receives in the active organization.
+
+    `list_event_types` runs under the organization's row lock, so concurrent changes all count.
+    It may return ALL_EVENTS. An Organization instance loaded earlier keeps the previous types.
+    """
+    organizations = Organization.objects.filter(id=get_active_organization_id())
+    requested_events = organizations.select_for_update(no_key=True).get().requested_events
+    requested_events[module_name] = sorted(set(list_event_types()))
+    organizations.update(requested_events=requested_events)
+
+
+def list_subscribers(organization: Organization, event_type: str) -> list[Subscriber]:
+    return subscribers_by_type.get(event_type, []) + [
+        subscribers_by_module[module_name]
+        for module_name, event_types in organization.requested_events.items()
+        if event_type in event_types or ALL_EVENTS in event_types
+    ]
 
 
 @cache
@@ -59,7 +92,7 @@ def build_event(
         source=actor.source,
         contact_id=contact_id,
         data=orjson.loads(dump_json(data)),
-        is_pending=event_type in subscribers_by_type,
+        is_pending=bool(list_subscribers(actor.organization, event_type)),
     )
 
 
@@ -80,7 +113,7 @@ def record_event(
 
 
 def notify_subscribers(event: Event) -> None:
-    for subscriber in subscribers_by_type.get(event.type, ()):
+    for subscriber in list_subscribers(event.organization, event.type):
         try:
             with transaction.atomic():
                 subscriber(event)
@@ -93,7 +126,11 @@ def dispatch_events(organization_id: str) -> None:
     with organization_scope(organization_id), transaction.atomic():
         pending = Event.objects.filter(is_pending=True).select_for_update(skip_locked=True)
         events = list(pending.order_by("created_at")[:DISPATCH_BATCH_SIZE])
+        if not events:
+            return
+        organization = Organization.objects.get(id=organization_id)
         for event in events:
+            event.organization = organization
             notify_subscribers(event)
         Event.objects.filter(id__in=[event.id for event in events]).update(is_pending=False)
         if len(events) == DISPATCH_BATCH_SIZE:

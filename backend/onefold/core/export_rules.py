@@ -6,8 +6,8 @@ EXCLUDED_MODELS = {
     RateLimitCounter: "counts requests to this server",
 }
 EXCLUDED_FIELDS = {
-    # The server that hosts an organization decides these.
-    Organization: ["plan", "subscription_status", "hosting", "deletion_due_at"],
+    # The server that hosts an organization decides these, and derives requested_events.
+    Organization: ["plan", "subscription_status", "hosting", "deletion_due_at", "requested_events"],
     # A restored event must not run its subscribers a second time.
     Event: ["is_pending"],
 }

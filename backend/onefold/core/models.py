@@ -54,6 +54,8 @@ class Organization(models.Model):
     address = models.TextField(_("address"), max_length=500, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
     deletion_due_at = models.DateTimeField(null=True, blank=True, editable=False)
+    # Event types by module name. Every write has this row loaded, so the check costs no query.
+    requested_events = models.JSONField(default=dict, blank=True, editable=False)
 
     @property
     def is_active(self) -> bool:

@@ -9,6 +9,7 @@ from kombu.exceptions import OperationalError
 from onefold.contacts.models import Contact
 from onefold.contacts.tests.factories import ContactFactory
 from onefold.core import events
+from onefold.core.models import Event
 from onefold.core.tasks import purge_deleted_records, sweep_pending_events
 from onefold.deals.tests.factories import DealFactory
 from tests.support import run_as_new_process
@@ -50,6 +51,23 @@ def test_sweep_delivers_an_event_that_the_broker_lost(api, received_events, monk
     with run_as_new_process():
         sweep_pending_events()
     assert len(received_events) == 1
+
+
+@pytest.mark.parametrize("event_type", ["pipeline.created", events.ALL_EVENTS])
+def test_subscriber_receives_a_requested_event(api, monkeypatch, event_type):
+    received = []
+    monkeypatch.setattr(events, "subscribers_by_module", {"sample": received.append})
+    events.request_events("sample", lambda: [event_type])
+    api.post("/pipelines", {"name": "Rentals"})
+    assert [event.type for event in received] == ["pipeline.created"]
+
+
+def test_event_that_the_organization_did_not_request_is_not_pending(actor, monkeypatch):
+    monkeypatch.setattr(events, "subscribers_by_module", {"sample": print})
+    events.request_events("sample", lambda: ["deal.won"])
+    actor.organization.refresh_from_db()
+    events.record_event(actor, "archived", DealFactory())
+    assert not Event.objects.get(type="deal.archived").is_pending
 
 
 def test_purge_removes_only_records_deleted_over_30_days_ago(organization):

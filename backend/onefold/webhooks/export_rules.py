@@ -1,0 +1,9 @@
+from onefold.webhooks.models import DisabledReason, Webhook, WebhookDelivery
+
+EXPORTED_MODELS = [Webhook]
+EXCLUDED_MODELS = {WebhookDelivery: "a 30-day log of copies of the exported events"}
+EXCLUDED_FIELDS = {Webhook: ["secret", "available_at"]}
+
+
+def finish_restore() -> None:
+    Webhook.objects.update(is_enabled=False, disabled_reason=DisabledReason.SECRET_MISSING)
