@@ -1,0 +1,95 @@
+import re
+
+import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from onefold.core.models import Organization
+from onefold.portal.models import PortalFile
+from onefold.portal.notices import get_portal_path
+from onefold.portal.tests.factories import ContractFactory, PortalFileFactory
+from tests.support import ApiClient, get_results
+
+
+@pytest.fixture
+def root(organization):
+    return get_portal_path(organization.id)
+
+
+def submit_form(client, path, **values):
+    return client.post(path, values, format="multipart")
+
+
+@pytest.fixture
+def link(root, guest, mailoutbox):
+    submit_form(ApiClient(), f"{root}/sign-in", email=guest.user.email.upper())
+    return re.search(r"/client/\S+", mailoutbox.pop().body)[0]
+
+
+@pytest.fixture
+def browser(link):
+    client = ApiClient()
+    submit_form(client, link)
+    return client
+
+
+def test_a_page_needs_a_session(visitor, root):
+    assert visitor.get(f"{root}/files")["Location"] == f"{root}/sign-in"
+
+
+def test_an_unknown_address_gets_the_same_page_and_no_email(visitor, root, mailoutbox):
+    response = submit_form(visitor, f"{root}/sign-in", email="nobody@example.com")
+    assert (b"Check your email" in response.content, mailoutbox) == (True, [])
+
+
+def test_a_link_survives_a_scanner_and_works_once(visitor, link):
+    visitor.get(link)
+    assert [submit_form(visitor, link).status_code for _ in range(2)] == [303, 410]
+
+
+def test_a_form_needs_a_csrf_token(browser, root):
+    browser.handler.enforce_csrf_checks = True
+    assert submit_form(browser, f"{root}/messages", body="Hello").status_code == 403
+
+
+def test_the_files_page_lists_only_the_clients_files(browser, root, guest):
+    PortalFileFactory(contact=guest.contact, name="Own.pdf")
+    PortalFileFactory(name="Other.pdf")
+    assert re.findall(r"\w+\.pdf", browser.get(f"{root}/files").text) == ["Own.pdf"]
+
+
+def test_a_client_uploads_a_file(browser, root, guest):
+    submit_form(browser, f"{root}/files", file=SimpleUploadedFile("Scan.txt", b"Scan"))
+    assert PortalFile.objects.get(contact=guest.contact).is_from_client
+
+
+def test_a_client_signs_a_contract(stub_signed_pdf, browser, root, guest):
+    path = f"{root}/contracts/{ContractFactory(contact=guest.contact).id}"
+    submit_form(browser, path, signed_name="Ana")
+    assert "Signed by Ana" in browser.get(path).text
+
+
+def test_another_clients_contract_is_not_found(browser, root):
+    path = f"{root}/contracts/{ContractFactory().id}"
+    assert submit_form(browser, path, signed_name="Ana").status_code == 404
+    assert browser.get(path).status_code == 404
+
+
+def test_a_message_stays_text(browser, root):
+    submit_form(browser, f"{root}/messages", body="<b>Hello</b>")
+    assert "&lt;b&gt;Hello" in browser.get(f"{root}/messages").text
+
+
+def test_an_inactive_subscription_blocks_writes(browser, root, guest_api):
+    Organization.objects.update(subscription_status="inactive")
+    assert "Subscription inactive" in submit_form(browser, f"{root}/messages", body="Hello").text
+    assert get_results(guest_api, "/portal/messages") == []
+
+
+def test_revoking_ends_the_web_session(api, browser, root, guest):
+    api.delete(f"/contacts/{guest.contact_id}/portal-invitation")
+    assert browser.get(f"{root}/files").status_code == 303
+
+
+def test_signing_out_ends_the_session(browser, root, guest):
+    submit_form(browser, f"{root}/sign-out")
+    assert not guest.user.sessions.exists()

@@ -1,0 +1,152 @@
+"""Sign-in for the web pages. A cookie holds the same kind of session token as the app's."""
+
+import logging
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
+from urllib.parse import urlencode
+from uuid import UUID
+
+from django import forms
+from django.conf import settings
+from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from django.views.decorators.cache import never_cache
+from django.views.decorators.http import require_http_methods, require_POST
+from rest_framework.exceptions import APIException
+
+from onefold.accounts import magic_links, sessions
+from onefold.accounts.authentication import load_credentials
+from onefold.core.actors import Actor, Credentials, Role
+from onefold.core.mail import EmailContent, build_email
+from onefold.core.models import Organization
+from onefold.core.pages import render_page
+from onefold.core.rate_limits import get_client_address
+from onefold.core.tenancy import organization_scope
+from onefold.guests.services import list_guests
+from onefold.portal.notices import get_portal_path, get_portal_url
+
+logger = logging.getLogger(__name__)
+
+COOKIE_NAME = "portal_session"
+COOKIE_LIFETIME_SECONDS = 30 * 24 * 3600
+
+
+class EmailForm(forms.Form):
+    email = forms.EmailField(label=_("Email"), widget=forms.EmailInput({"autocomplete": "email"}))
+
+
+def redirect_to_page(organization_id: UUID, page: str = "") -> HttpResponse:
+    return HttpResponseRedirect(get_portal_path(organization_id, page), status=303)
+
+
+def load_cookie_credentials(request: HttpRequest, organization_id: UUID) -> Credentials | None:
+    return load_credentials(request.COOKIES.get(COOKIE_NAME, ""), organization_id)
+
+
+def require_client(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
+    """Call view(request, actor, …) in the organization's scope, or redirect to the sign-in."""
+
+    @wraps(view)
+    @never_cache
+    @require_http_methods(["GET", "HEAD", "POST"])
+    def run_view(request: HttpRequest, organization_id: UUID, **kwargs: Any) -> HttpResponse:
+        credentials = load_cookie_credentials(request, organization_id)
+        actors = credentials.actors if credentials else ()
+        actor: Actor | None = next((each for each in actors if each.role == Role.CLIENT), None)
+        if actor is None:
+            return redirect_to_page(organization_id, "sign-in")
+        with organization_scope(organization_id), timezone.override(actor.organization.tzinfo):
+            return view(request, actor, **kwargs)
+
+    return run_view
+
+
+def send_sign_in_link(organization: Organization, email: str, client_address: str) -> None:
+    """Email a link if `email` is a client's. The caller cannot tell whether it is."""
+    token, _code = magic_links.create_magic_link(email, client_address)
+    with organization_scope(organization.id):
+        if not list_guests(Role.CLIENT).filter(user__email=email, contact__deleted_at=None):
+            return
+    content = EmailContent(
+        subject=_("Sign in to your portal at %s") % organization.name,
+        paragraphs=[str(_("Use this link to open your files, contracts and messages."))],
+        action_label=str(_("Sign in")),
+        action_url=get_portal_url(organization.id, f"verify?token={token}"),
+        footnote=str(
+            _("It works once, for 15 minutes. If you did not ask for it, ignore this email.")
+        ),
+    )
+    try:
+        build_email(email, content, organization).send()
+    except OSError as error:
+        logger.exception("Sending a portal sign-in link through EMAIL_URL failed.")
+        raise magic_links.MailUnavailable from error
+
+
+def render_sign_in(
+    request: HttpRequest, organization_id: UUID, status: int = 200, **context: Any
+) -> HttpResponse:
+    organization = get_object_or_404(Organization, id=organization_id)
+    context = {
+        "form": EmailForm(),
+        "portal_path": get_portal_path(organization_id),
+        "app_link": f"{settings.APP_URL}sign-in?{urlencode({'server': settings.PUBLIC_URL})}",
+        **context,
+    }
+    return render_page(request, "portal/sign_in.html", context, organization, status)
+
+
+@never_cache
+@require_http_methods(["GET", "HEAD", "POST"])
+def request_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
+    if request.method != "POST":
+        return render_sign_in(request, organization_id)
+    form = EmailForm(request.POST)
+    if not form.is_valid():
+        return render_sign_in(request, organization_id, 400, form=form)
+    email = form.cleaned_data["email"].lower()
+    organization = get_object_or_404(Organization, id=organization_id)
+    try:
+        send_sign_in_link(organization, email, get_client_address(request))
+    except APIException as error:
+        return render_sign_in(
+            request, organization_id, error.status_code, form=form, error=error.detail
+        )
+    return render_sign_in(request, organization_id, sent_email=email)
+
+
+@never_cache
+@require_http_methods(["GET", "HEAD", "POST"])
+def verify_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
+    """Only a POST consumes the token, since mail scanners open links."""
+    token = request.GET.get("token", "")
+    if request.method != "POST" and magic_links.is_token_usable(token):
+        return render_sign_in(request, organization_id, has_token=True)
+    try:
+        user = magic_links.redeem_token(token)
+    except magic_links.InvalidSignIn as error:
+        return render_sign_in(request, organization_id, 410, error=error.detail)
+    response = redirect_to_page(organization_id)
+    response.set_cookie(
+        COOKIE_NAME,
+        sessions.start_session(user, str(_("Web browser"))),
+        max_age=COOKIE_LIFETIME_SECONDS,
+        path=get_portal_path(organization_id),
+        secure=settings.CSRF_COOKIE_SECURE,
+        httponly=True,
+        samesite="Lax",
+    )
+    return response
+
+
+@require_POST
+def sign_out(request: HttpRequest, organization_id: UUID) -> HttpResponse:
+    credentials = load_cookie_credentials(request, organization_id)
+    if credentials and credentials.session_id:
+        sessions.end_session(credentials.user_id, credentials.session_id)
+    response = redirect_to_page(organization_id, "sign-in")
+    response.delete_cookie(COOKIE_NAME, get_portal_path(organization_id))
+    return response
