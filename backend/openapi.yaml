@@ -2163,6 +2163,116 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /contacts/{id}/portal-invitation:
+    get:
+      operationId: contacts_portal_invitation_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortalAccess'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: contacts_portal_invitation_create
+      description: Invite the contact's current email. An earlier address loses its
+        access.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortalAccess'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: contacts_portal_invitation_destroy
+      description: Revoke the client's access at once. The portal's records stay.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contacts/{id}/portal-thread:
+    post:
+      operationId: contacts_portal_thread_create
+      description: Return the contact's portal thread, and start it if there is none.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortalThread'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts/{id}/timeline:
     get:
       operationId: contacts_timeline_list
@@ -2355,6 +2465,177 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Count'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts:
+    get:
+      operationId: contracts_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: f10d656fe5489d4b
+          enum:
+          - sent
+          - signed
+          - withdrawn
+      tags:
+      - contracts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContractList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: contracts_create
+      tags:
+      - contracts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContractRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{id}:
+    get:
+      operationId: contracts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{id}/remind:
+    post:
+      operationId: contracts_remind_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contracts/{id}/withdraw:
+    post:
+      operationId: contracts_withdraw_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contracts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
           description: ''
         4XX:
           description: The request was refused.
@@ -6457,6 +6738,545 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /portal-clients:
+    get:
+      operationId: portal_clients_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - portal-clients
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPortalClientList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal-files:
+    get:
+      operationId: portal_files_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - portal-files
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPortalFileList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: portal_files_create
+      tags:
+      - portal-files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PortalFileRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortalFile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal-files/{id}:
+    get:
+      operationId: portal_files_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portal-files
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortalFile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: portal_files_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portal-files
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/contracts:
+    get:
+      operationId: portal_contracts_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: f10d656fe5489d4b
+          enum:
+          - sent
+          - signed
+          - withdrawn
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContractList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/contracts/{id}:
+    get:
+      operationId: portal_contracts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/contracts/{id}/sign:
+    post:
+      operationId: portal_contracts_sign_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignatureRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/files:
+    get:
+      operationId: client_files_list
+      parameters:
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClientFileList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: client_files_create
+      tags:
+      - portal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientFileRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientFile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/files/{id}:
+    get:
+      operationId: client_files_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientFile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: client_files_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/home:
+    get:
+      operationId: portal_home_retrieve
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PortalHome'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/messages:
+    get:
+      operationId: portal_messages_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - sentAt
+          - -sentAt
+          default: -sentAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClientMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: portal_messages_create
+      tags:
+      - portal
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClientMessageRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClientMessage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /portal/read-mark:
+    post:
+      operationId: portal_read_mark_create
+      tags:
+      - portal
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /proposals:
     get:
       operationId: proposals_list
@@ -9894,6 +10714,210 @@ components:
       - publicUrl
       - revokedAt
       - updatedAt
+    ClientFile:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        fileId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        contentType:
+          type: string
+        sizeBytes:
+          type: integer
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        isFromClient:
+          type: boolean
+      required:
+      - contactId
+      - contentType
+      - createdAt
+      - fileId
+      - id
+      - isFromClient
+      - name
+      - orgId
+      - sizeBytes
+      - updatedAt
+      - url
+    ClientFileRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - fileId
+    ClientInvoice:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        status:
+          enum:
+          - draft
+          - sent
+          - paid
+          - overdue
+          - void
+          type: string
+          x-spec-enum-id: e2a24d69283fd474
+        currency:
+          type: string
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        dueDate:
+          type: string
+          format: date
+        publicUrl:
+          type: string
+          format: uri
+      required:
+      - balance
+      - currency
+      - dueDate
+      - id
+      - number
+      - publicUrl
+      - status
+      - total
+    ClientMeeting:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        location:
+          type: string
+        joinUrl:
+          type: string
+      required:
+      - endAt
+      - id
+      - joinUrl
+      - location
+      - startAt
+      - title
+    ClientMessage:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        direction:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 0f24e466029e9822
+        senderName:
+          type: string
+        body:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/File'
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - attachments
+      - body
+      - direction
+      - id
+      - senderName
+      - sentAt
+    ClientProposal:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        status:
+          enum:
+          - draft
+          - sent
+          - accepted
+          - declined
+          type: string
+          x-spec-enum-id: bd9b00c9578d3cfd
+        isExpired:
+          type: boolean
+        currency:
+          type: string
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,4})?$
+        publicUrl:
+          type: string
+          format: uri
+      required:
+      - currency
+      - id
+      - isExpired
+      - publicUrl
+      - status
+      - title
+      - total
     Contact:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -10280,6 +11304,120 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+    Contract:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        fileId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        contentType:
+          type: string
+        sizeBytes:
+          type: integer
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        title:
+          type: string
+          maxLength: 200
+        fileName:
+          type: string
+        fileSha256:
+          type: string
+        status:
+          enum:
+          - sent
+          - signed
+          - withdrawn
+          type: string
+          x-spec-enum-id: f10d656fe5489d4b
+        remindedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signedName:
+          type: string
+        signedAt:
+          type: string
+          format: date-time
+          nullable: true
+        signerEmail:
+          type: string
+        signerIpAddress:
+          type: string
+        signedFileUrl:
+          type: string
+          format: uri
+          nullable: true
+        signedFileName:
+          type: string
+          nullable: true
+        signedFileSizeBytes:
+          type: integer
+          nullable: true
+      required:
+      - contactId
+      - contactName
+      - contentType
+      - createdAt
+      - fileId
+      - fileName
+      - fileSha256
+      - id
+      - orgId
+      - remindedAt
+      - signedAt
+      - signedFileName
+      - signedFileSizeBytes
+      - signedFileUrl
+      - signedName
+      - signerEmail
+      - signerIpAddress
+      - sizeBytes
+      - status
+      - title
+      - updatedAt
+      - url
+    ContractRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - contactId
+      - fileId
     ConvertProposalRequest:
       type: object
       properties:
@@ -12831,6 +13969,19 @@ components:
       - name
       - prefix
       - role
+    NewClientMessageRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A resend with this id adds nothing.
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - body
     Note:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -13365,6 +14516,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedClientFileList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientFile'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedClientMessageList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientMessage'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedContactImportSummaryList:
       type: object
       required:
@@ -13388,6 +14565,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Contact'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedContractList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contract'
         nextCursor:
           type: string
           nullable: true
@@ -13622,6 +14812,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Pipeline'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedPortalClientList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortalClient'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedPortalFileList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortalFile'
         nextCursor:
           type: string
           nullable: true
@@ -15017,6 +16233,167 @@ components:
             $ref: '#/components/schemas/StageRequest'
       required:
       - name
+    PortalAccess:
+      type: object
+      properties:
+        status:
+          enum:
+          - none
+          - invited
+          - active
+          type: string
+          x-spec-enum-id: ac59a02b9ae66736
+        email:
+          type: string
+          description: The address that was invited. Blank without access.
+        webUrl:
+          type: string
+          format: uri
+      required:
+      - email
+      - status
+      - webUrl
+    PortalClient:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        status:
+          enum:
+          - invited
+          - active
+          type: string
+          x-spec-enum-id: f5bce6279c330c02
+        unsignedCount:
+          type: integer
+      required:
+      - contactId
+      - email
+      - id
+      - name
+      - status
+      - unsignedCount
+    PortalFile:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        fileId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        contentType:
+          type: string
+        sizeBytes:
+          type: integer
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        isFromClient:
+          type: boolean
+      required:
+      - contactId
+      - contentType
+      - createdAt
+      - fileId
+      - id
+      - isFromClient
+      - name
+      - orgId
+      - sizeBytes
+      - updatedAt
+      - url
+    PortalFileRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - contactId
+      - fileId
+    PortalHome:
+      type: object
+      properties:
+        unreadMessageCount:
+          type: integer
+        unsignedContracts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contract'
+        recentFiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientFile'
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientInvoice'
+        proposals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientProposal'
+        meetings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClientMeeting'
+      required:
+      - invoices
+      - meetings
+      - proposals
+      - recentFiles
+      - unreadMessageCount
+      - unsignedContracts
+    PortalThread:
+      type: object
+      properties:
+        threadId:
+          type: string
+          format: uuid
+      required:
+      - threadId
     PreviewLink:
       type: object
       properties:
@@ -15679,6 +17056,15 @@ components:
       required:
       - googleClientIds
       - signUpUrl
+    SignatureRequest:
+      type: object
+      properties:
+        signedName:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - signedName
     Site:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

@@ -27,6 +27,12 @@ def get_contact_id(actor: Actor) -> UUID:
     return actor.contact_id
 
 
+def get_user_id(actor: Actor) -> UUID:
+    if actor.user_id is None:
+        raise ValueError("actor.user_id is None: the actor is not signed in.")
+    return actor.user_id
+
+
 def get_contact(actor: Actor) -> Contact:
     return Contact.objects.get(id=get_contact_id(actor))
 
@@ -76,8 +82,9 @@ def count_unread_messages(actor: Actor) -> int:
 
 
 def mark_messages_read(actor: Actor) -> None:
-    values = {"read_at": timezone.now()}
-    PortalReadMark.objects.update_or_create(user_id=actor.user_id, defaults=values)
+    PortalReadMark.objects.update_or_create(
+        user_id=get_user_id(actor), defaults={"read_at": timezone.now()}
+    )
 
 
 @transaction.atomic

@@ -20,6 +20,7 @@ from onefold.core.jobs import enqueue_on_commit
 from onefold.files.models import StoredFile
 from onefold.files.services import read_content
 from onefold.notifications.services import notify_member
+from onefold.portal.client_records import get_user_id
 from onefold.portal.models import Contract, ContractStatus
 from onefold.portal.notices import email_client, publish_portal_change
 from onefold.portal.tasks import build_signed_files
@@ -98,7 +99,7 @@ def sign_contract(actor: Actor, contract: Contract, signed_name: str, ip_address
     if compute_sha256(contract.file) != contract.file_sha256:
         message = _("This file has changed since it was sent. Ask for a new contract.")
         raise Conflict(str(message), "file_changed")
-    signer, now = User.objects.filter(id=actor.user_id).get(), timezone.now()
+    signer, now = User.objects.get(id=get_user_id(actor)), timezone.now()
     contract.assign_values(
         {
             "status": ContractStatus.SIGNED,

@@ -100,7 +100,7 @@ class TestSignedContract:
 
 def test_the_client_is_emailed_the_signed_file(stub_signed_pdf, guest_api, contract, mailoutbox):
     sign_contract(guest_api, contract)
-    assert mailoutbox[0].attachments[0][0] == "Listing agreement (signed).pdf"
+    assert mailoutbox[0].attachments[0].get_filename() == "Listing agreement (signed).pdf"
 
 
 def test_the_audit_page_follows_the_contract_and_shows_any_script(guest, guest_api):

@@ -14,6 +14,7 @@ export const addTagTypes = [
   "certificates",
   "contact-imports",
   "contacts",
+  "contracts",
   "courses",
   "deals",
   "enrollments",
@@ -41,6 +42,9 @@ export const addTagTypes = [
   "pages",
   "payments",
   "pipelines",
+  "portal-clients",
+  "portal-files",
+  "portal",
   "proposals",
   "providers",
   "public",
@@ -762,6 +766,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["contacts"],
       }),
+      contactsPortalInvitationRetrieve: build.query<
+        ContactsPortalInvitationRetrieveApiResponse,
+        ContactsPortalInvitationRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/portal-invitation`,
+        }),
+        providesTags: ["contacts"],
+      }),
+      contactsPortalInvitationCreate: build.mutation<
+        ContactsPortalInvitationCreateApiResponse,
+        ContactsPortalInvitationCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/portal-invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsPortalInvitationDestroy: build.mutation<
+        ContactsPortalInvitationDestroyApiResponse,
+        ContactsPortalInvitationDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/portal-invitation`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsPortalThreadCreate: build.mutation<
+        ContactsPortalThreadCreateApiResponse,
+        ContactsPortalThreadCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/portal-thread`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contacts"],
+      }),
       contactsTimelineList: build.query<
         ContactsTimelineListApiResponse,
         ContactsTimelineListApiArg
@@ -828,6 +871,60 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["contacts"],
+      }),
+      contractsList: build.query<ContractsListApiResponse, ContractsListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/contracts`,
+            params: {
+              contactId: queryArg.contactId,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              search: queryArg.search,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["contracts"],
+        },
+      ),
+      contractsCreate: build.mutation<
+        ContractsCreateApiResponse,
+        ContractsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contracts`,
+          method: "POST",
+          body: queryArg.contractRequest,
+        }),
+        invalidatesTags: ["contracts"],
+      }),
+      contractsRetrieve: build.query<
+        ContractsRetrieveApiResponse,
+        ContractsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/contracts/${queryArg.id}` }),
+        providesTags: ["contracts"],
+      }),
+      contractsRemindCreate: build.mutation<
+        ContractsRemindCreateApiResponse,
+        ContractsRemindCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contracts/${queryArg.id}/remind`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contracts"],
+      }),
+      contractsWithdrawCreate: build.mutation<
+        ContractsWithdrawCreateApiResponse,
+        ContractsWithdrawCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contracts/${queryArg.id}/withdraw`,
+          method: "POST",
+        }),
+        invalidatesTags: ["contracts"],
       }),
       coursesList: build.query<CoursesListApiResponse, CoursesListApiArg>({
         query: (queryArg) => ({
@@ -2130,6 +2227,184 @@ const injectedRtkApi = api
         }),
         providesTags: ["pipelines"],
       }),
+      portalClientsList: build.query<
+        PortalClientsListApiResponse,
+        PortalClientsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal-clients`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["portal-clients"],
+      }),
+      portalFilesList: build.query<
+        PortalFilesListApiResponse,
+        PortalFilesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal-files`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["portal-files"],
+      }),
+      portalFilesCreate: build.mutation<
+        PortalFilesCreateApiResponse,
+        PortalFilesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal-files`,
+          method: "POST",
+          body: queryArg.portalFileRequest,
+        }),
+        invalidatesTags: ["portal-files"],
+      }),
+      portalFilesRetrieve: build.query<
+        PortalFilesRetrieveApiResponse,
+        PortalFilesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/portal-files/${queryArg.id}` }),
+        providesTags: ["portal-files"],
+      }),
+      portalFilesDestroy: build.mutation<
+        PortalFilesDestroyApiResponse,
+        PortalFilesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal-files/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["portal-files"],
+      }),
+      portalContractsList: build.query<
+        PortalContractsListApiResponse,
+        PortalContractsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/contracts`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["portal"],
+      }),
+      portalContractsRetrieve: build.query<
+        PortalContractsRetrieveApiResponse,
+        PortalContractsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/portal/contracts/${queryArg.id}` }),
+        providesTags: ["portal"],
+      }),
+      portalContractsSignCreate: build.mutation<
+        PortalContractsSignCreateApiResponse,
+        PortalContractsSignCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/contracts/${queryArg.id}/sign`,
+          method: "POST",
+          body: queryArg.signatureRequest,
+        }),
+        invalidatesTags: ["portal"],
+      }),
+      clientFilesList: build.query<
+        ClientFilesListApiResponse,
+        ClientFilesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/files`,
+          params: {
+            contactId: queryArg.contactId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["portal"],
+      }),
+      clientFilesCreate: build.mutation<
+        ClientFilesCreateApiResponse,
+        ClientFilesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/files`,
+          method: "POST",
+          body: queryArg.clientFileRequest,
+        }),
+        invalidatesTags: ["portal"],
+      }),
+      clientFilesRetrieve: build.query<
+        ClientFilesRetrieveApiResponse,
+        ClientFilesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/portal/files/${queryArg.id}` }),
+        providesTags: ["portal"],
+      }),
+      clientFilesDestroy: build.mutation<
+        ClientFilesDestroyApiResponse,
+        ClientFilesDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/files/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["portal"],
+      }),
+      portalHomeRetrieve: build.query<
+        PortalHomeRetrieveApiResponse,
+        PortalHomeRetrieveApiArg
+      >({
+        query: () => ({ url: `/portal/home` }),
+        providesTags: ["portal"],
+      }),
+      portalMessagesList: build.query<
+        PortalMessagesListApiResponse,
+        PortalMessagesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["portal"],
+      }),
+      portalMessagesCreate: build.mutation<
+        PortalMessagesCreateApiResponse,
+        PortalMessagesCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/portal/messages`,
+          method: "POST",
+          body: queryArg.newClientMessageRequest,
+        }),
+        invalidatesTags: ["portal"],
+      }),
+      portalReadMarkCreate: build.mutation<
+        PortalReadMarkCreateApiResponse,
+        PortalReadMarkCreateApiArg
+      >({
+        query: () => ({ url: `/portal/read-mark`, method: "POST" }),
+        invalidatesTags: ["portal"],
+      }),
       proposalsList: build.query<ProposalsListApiResponse, ProposalsListApiArg>(
         {
           query: (queryArg) => ({
@@ -3122,6 +3397,25 @@ export type ContactsEraseCreateApiResponse = unknown;
 export type ContactsEraseCreateApiArg = {
   id: string;
 };
+export type ContactsPortalInvitationRetrieveApiResponse =
+  /** status 200  */ PortalAccess;
+export type ContactsPortalInvitationRetrieveApiArg = {
+  id: string;
+};
+export type ContactsPortalInvitationCreateApiResponse =
+  /** status 201  */ PortalAccess;
+export type ContactsPortalInvitationCreateApiArg = {
+  id: string;
+};
+export type ContactsPortalInvitationDestroyApiResponse = unknown;
+export type ContactsPortalInvitationDestroyApiArg = {
+  id: string;
+};
+export type ContactsPortalThreadCreateApiResponse =
+  /** status 200  */ PortalThread;
+export type ContactsPortalThreadCreateApiArg = {
+  id: string;
+};
 export type ContactsTimelineListApiResponse =
   /** status 200  */ PaginatedTimelineEntryList;
 export type ContactsTimelineListApiArg = {
@@ -3153,6 +3447,31 @@ export type ContactsCountRetrieveApiArg = {
   ownerId?: string;
   search?: string;
   tag?: string;
+};
+export type ContractsListApiResponse = /** status 200  */ PaginatedContractList;
+export type ContractsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  status?: "sent" | "signed" | "withdrawn";
+};
+export type ContractsCreateApiResponse = /** status 201  */ Contract;
+export type ContractsCreateApiArg = {
+  contractRequest: ContractRequest;
+};
+export type ContractsRetrieveApiResponse = /** status 200  */ Contract;
+export type ContractsRetrieveApiArg = {
+  id: string;
+};
+export type ContractsRemindCreateApiResponse = /** status 200  */ Contract;
+export type ContractsRemindCreateApiArg = {
+  id: string;
+};
+export type ContractsWithdrawCreateApiResponse = /** status 200  */ Contract;
+export type ContractsWithdrawCreateApiArg = {
+  id: string;
 };
 export type CoursesListApiResponse = /** status 200  */ PaginatedCourseList;
 export type CoursesListApiArg = {
@@ -3790,6 +4109,91 @@ export type PipelinesBoardRetrieveApiArg = {
   id: string;
   ownerId?: string;
 };
+export type PortalClientsListApiResponse =
+  /** status 200  */ PaginatedPortalClientList;
+export type PortalClientsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type PortalFilesListApiResponse =
+  /** status 200  */ PaginatedPortalFileList;
+export type PortalFilesListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type PortalFilesCreateApiResponse = /** status 201  */ PortalFile;
+export type PortalFilesCreateApiArg = {
+  portalFileRequest: PortalFileRequest;
+};
+export type PortalFilesRetrieveApiResponse = /** status 200  */ PortalFile;
+export type PortalFilesRetrieveApiArg = {
+  id: string;
+};
+export type PortalFilesDestroyApiResponse = unknown;
+export type PortalFilesDestroyApiArg = {
+  id: string;
+};
+export type PortalContractsListApiResponse =
+  /** status 200  */ PaginatedContractList;
+export type PortalContractsListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  status?: "sent" | "signed" | "withdrawn";
+};
+export type PortalContractsRetrieveApiResponse = /** status 200  */ Contract;
+export type PortalContractsRetrieveApiArg = {
+  id: string;
+};
+export type PortalContractsSignCreateApiResponse = /** status 200  */ Contract;
+export type PortalContractsSignCreateApiArg = {
+  id: string;
+  signatureRequest: SignatureRequest;
+};
+export type ClientFilesListApiResponse =
+  /** status 200  */ PaginatedClientFileList;
+export type ClientFilesListApiArg = {
+  contactId?: string;
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type ClientFilesCreateApiResponse = /** status 201  */ ClientFile;
+export type ClientFilesCreateApiArg = {
+  clientFileRequest: ClientFileRequest;
+};
+export type ClientFilesRetrieveApiResponse = /** status 200  */ ClientFile;
+export type ClientFilesRetrieveApiArg = {
+  id: string;
+};
+export type ClientFilesDestroyApiResponse = unknown;
+export type ClientFilesDestroyApiArg = {
+  id: string;
+};
+export type PortalHomeRetrieveApiResponse = /** status 200  */ PortalHome;
+export type PortalHomeRetrieveApiArg = void;
+export type PortalMessagesListApiResponse =
+  /** status 200  */ PaginatedClientMessageList;
+export type PortalMessagesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "sentAt" | "-sentAt";
+  search?: string;
+};
+export type PortalMessagesCreateApiResponse = /** status 201  */ ClientMessage;
+export type PortalMessagesCreateApiArg = {
+  newClientMessageRequest: NewClientMessageRequest;
+};
+export type PortalReadMarkCreateApiResponse = unknown;
+export type PortalReadMarkCreateApiArg = void;
 export type ProposalsListApiResponse = /** status 200  */ PaginatedProposalList;
 export type ProposalsListApiArg = {
   contactId?: string;
@@ -4807,6 +5211,15 @@ export type ContactRequest = {
   emailSubscribed?: boolean;
   smsSubscribed?: boolean;
 };
+export type PortalAccess = {
+  status: "none" | "invited" | "active";
+  /** The address that was invited. Blank without access. */
+  email: string;
+  webUrl: string;
+};
+export type PortalThread = {
+  threadId: string;
+};
 export type TimelineEntry = {
   id: string;
   type: string;
@@ -4846,6 +5259,40 @@ export type PatchedContactRequest = {
 };
 export type Count = {
   count: number;
+};
+export type Contract = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  fileId: string;
+  url: string;
+  contentType: string;
+  sizeBytes: number;
+  contactId: string;
+  contactName: string;
+  title: string;
+  fileName: string;
+  fileSha256: string;
+  status: "sent" | "signed" | "withdrawn";
+  remindedAt: string | null;
+  signedName: string;
+  signedAt: string | null;
+  signerEmail: string;
+  signerIpAddress: string;
+  signedFileUrl: string | null;
+  signedFileName: string | null;
+  signedFileSizeBytes: number | null;
+};
+export type PaginatedContractList = {
+  results: Contract[];
+  nextCursor: string | null;
+};
+export type ContractRequest = {
+  id?: string;
+  fileId: string;
+  contactId: string;
+  title?: string;
 };
 export type CourseLesson = {
   id: string;
@@ -6145,6 +6592,118 @@ export type Board = {
   name: string;
   stages: BoardStage[];
 };
+export type PortalClient = {
+  id: string;
+  contactId: string;
+  name: string;
+  email: string;
+  status: "invited" | "active";
+  unsignedCount: number;
+};
+export type PaginatedPortalClientList = {
+  results: PortalClient[];
+  nextCursor: string | null;
+};
+export type PortalFile = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  fileId: string;
+  url: string;
+  contentType: string;
+  sizeBytes: number;
+  contactId: string;
+  name: string;
+  isFromClient: boolean;
+};
+export type PaginatedPortalFileList = {
+  results: PortalFile[];
+  nextCursor: string | null;
+};
+export type PortalFileRequest = {
+  id?: string;
+  fileId: string;
+  contactId: string;
+  name?: string;
+};
+export type SignatureRequest = {
+  signedName: string;
+};
+export type ClientFile = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  fileId: string;
+  url: string;
+  contentType: string;
+  sizeBytes: number;
+  contactId: string;
+  name: string;
+  isFromClient: boolean;
+};
+export type PaginatedClientFileList = {
+  results: ClientFile[];
+  nextCursor: string | null;
+};
+export type ClientFileRequest = {
+  id?: string;
+  fileId: string;
+  name?: string;
+};
+export type ClientInvoice = {
+  id: string;
+  number: string;
+  status: "draft" | "sent" | "paid" | "overdue" | "void";
+  currency: string;
+  total: string;
+  balance: string;
+  dueDate: string;
+  publicUrl: string;
+};
+export type ClientProposal = {
+  id: string;
+  title: string;
+  status: "draft" | "sent" | "accepted" | "declined";
+  isExpired: boolean;
+  currency: string;
+  total: string;
+  publicUrl: string;
+};
+export type ClientMeeting = {
+  id: string;
+  title: string;
+  startAt: string;
+  endAt: string;
+  location: string;
+  joinUrl: string;
+};
+export type PortalHome = {
+  unreadMessageCount: number;
+  unsignedContracts: Contract[];
+  recentFiles: ClientFile[];
+  invoices: ClientInvoice[];
+  proposals: ClientProposal[];
+  meetings: ClientMeeting[];
+};
+export type ClientMessage = {
+  id: string;
+  direction: "in" | "out";
+  senderName: string;
+  body: string;
+  attachments: File[];
+  sentAt: string;
+};
+export type PaginatedClientMessageList = {
+  results: ClientMessage[];
+  nextCursor: string | null;
+};
+export type NewClientMessageRequest = {
+  /** A resend with this id adds nothing. */
+  id?: string;
+  body: string;
+};
 export type Proposal = {
   id: string;
   orgId: string;
@@ -6717,12 +7276,21 @@ export const {
   useContactsListQuery,
   useContactsCreateMutation,
   useContactsEraseCreateMutation,
+  useContactsPortalInvitationRetrieveQuery,
+  useContactsPortalInvitationCreateMutation,
+  useContactsPortalInvitationDestroyMutation,
+  useContactsPortalThreadCreateMutation,
   useContactsTimelineListQuery,
   useContactsRetrieveQuery,
   useContactsPartialUpdateMutation,
   useContactsDestroyMutation,
   useContactsRestoreCreateMutation,
   useContactsCountRetrieveQuery,
+  useContractsListQuery,
+  useContractsCreateMutation,
+  useContractsRetrieveQuery,
+  useContractsRemindCreateMutation,
+  useContractsWithdrawCreateMutation,
   useCoursesListQuery,
   useCoursesCreateMutation,
   useCoursesRetrieveQuery,
@@ -6855,6 +7423,22 @@ export const {
   usePipelinesPartialUpdateMutation,
   usePipelinesDestroyMutation,
   usePipelinesBoardRetrieveQuery,
+  usePortalClientsListQuery,
+  usePortalFilesListQuery,
+  usePortalFilesCreateMutation,
+  usePortalFilesRetrieveQuery,
+  usePortalFilesDestroyMutation,
+  usePortalContractsListQuery,
+  usePortalContractsRetrieveQuery,
+  usePortalContractsSignCreateMutation,
+  useClientFilesListQuery,
+  useClientFilesCreateMutation,
+  useClientFilesRetrieveQuery,
+  useClientFilesDestroyMutation,
+  usePortalHomeRetrieveQuery,
+  usePortalMessagesListQuery,
+  usePortalMessagesCreateMutation,
+  usePortalReadMarkCreateMutation,
   useProposalsListQuery,
   useProposalsCreateMutation,
   useProposalsRetrieveQuery,
