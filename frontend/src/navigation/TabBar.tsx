@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createElement } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { createElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,9 +20,14 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const setHeight = useContext(BottomTabBarHeightCallbackContext);
   const colors = { backgroundColor: palette.surface, borderTopColor: palette.divider };
   return (
-    <View role="tablist" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, colors, { paddingBottom: insets.bottom }]}
+      onLayout={({ nativeEvent }) => setHeight?.(nativeEvent.layout.height)}
+    >
       {tabs.map((tab, index) => {
         const isActive = state.index === index;
         const color = isActive ? 'info' : 'secondary';

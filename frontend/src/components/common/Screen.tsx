@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomOffset } from '../../hooks/useBottomOffset';
 import { useAppNavigation } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
@@ -26,6 +27,7 @@ export function Screen({ children, fab, footer, ...appBarProps }: ScreenProps) {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  const bottomOffset = useBottomOffset();
   const footerStyle = {
     backgroundColor: palette.surface,
     borderTopColor: palette.divider,
@@ -40,7 +42,7 @@ export function Screen({ children, fab, footer, ...appBarProps }: ScreenProps) {
         {fab && <Fab {...fab} />}
       </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: bottomOffset }}>
           <View style={[styles.footer, footerStyle]}>{footer}</View>
         </KeyboardStickyView>
       )}

@@ -7,11 +7,12 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { Message, Thread } from '../../services/generated/api';
 import type { ContentColor } from '../../styles/colors';
 import { usePalette } from '../../styles/theme';
-import { type Palette, radius, spacing } from '../../styles/tokens';
+import { type Palette, spacing } from '../../styles/tokens';
 import { formatTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Bubble } from './Bubble';
 import { BubbleAction } from './BubbleAction';
 import { LinkedText } from './LinkedText';
 import { MessageAttachments } from './MessageAttachments';
@@ -71,9 +72,8 @@ export function MessageBubble({ message, thread }: MessageBubbleProps) {
     formatTime(message.sentAt),
     isOwnSide && channel !== 'chat' && t(`inbox.statuses.${message.status}`),
   );
-  const surface = { backgroundColor: colors.fill, boxShadow: palette.cardShadow };
   return (
-    <View style={[styles.bubble, isOwnSide ? styles.own : styles.other, surface]}>
+    <Bubble isOwnSide={isOwnSide} fill={colors.fill}>
       {sender !== '' && (
         <Text variant="label" color={colors.action}>
           {sender}
@@ -116,20 +116,11 @@ export function MessageBubble({ message, thread }: MessageBubbleProps) {
           {details}
         </Text>
       </View>
-    </View>
+    </Bubble>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: {
-    maxWidth: '85%',
-    gap: 2,
-    paddingHorizontal: spacing.md + 2,
-    paddingVertical: spacing.sm + 2,
-    borderRadius: radius.card,
-  },
-  own: { alignSelf: 'flex-end', borderBottomEndRadius: spacing.xs },
-  other: { alignSelf: 'flex-start', borderBottomStartRadius: spacing.xs },
   details: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: spacing.xs },
   detailText: { flexShrink: 1, fontWeight: '400' },
 });

@@ -2,8 +2,8 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomOffset } from '../../hooks/useBottomOffset';
 import type { ListState } from '../../hooks/usePagedList';
 import type { Message } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
@@ -14,18 +14,21 @@ import { ScrollContent } from '../common/ScrollContent';
 import { SkeletonList } from '../common/SkeletonList';
 import { Text } from '../common/Text';
 
-interface MessageListProps {
+interface MessageListProps<Item> {
   /** The newest message is first. */
-  list: ListState<Message>;
-  renderMessage(message: Message): ReactElement;
+  list: ListState<Item>;
+  renderMessage(message: Item): ReactElement;
   empty: ReactElement;
 }
 
 /** An inverted list opens at the newest message, and stays there as messages arrive. */
-export function MessageList({ list, renderMessage, empty }: MessageListProps) {
-  const bottomInset = useSafeAreaInsets().bottom;
+export function MessageList<Item extends Pick<Message, 'id' | 'sentAt'>>(
+  props: MessageListProps<Item>,
+) {
+  const { list, renderMessage, empty } = props;
+  const bottomOffset = useBottomOffset();
   // The composer rides on the keyboard, over the end of this list.
-  const marginBottom = useKeyboardState(({ height }) => Math.max(0, height - bottomInset));
+  const marginBottom = useKeyboardState(({ height }) => Math.max(0, height - bottomOffset));
   if (list.items.length === 0) {
     const error = list.error && <ErrorState error={list.error} onRetry={list.refresh} />;
     return (

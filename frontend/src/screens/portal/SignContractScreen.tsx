@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { Text } from '../../components/common/Text';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useRouteParams } from '../../navigation/routes';
+import { api } from '../../services/generated/api';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({ signedName: requiredText(200) });
+
+export default function SignContractScreen() {
+  const { t } = useTranslation();
+  const { id } = useRouteParams<'SignContract'>();
+  const query = useCachedQuery(api.endpoints.portalContractsRetrieve, { id });
+  const [signContract] = api.usePortalContractsSignCreateMutation();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { signedName: '' } });
+  return (
+    <QueryScreen query={query} title={t('portal.sign')}>
+      {(contract) => (
+        <FormScreen
+          title={t('portal.sign')}
+          form={form}
+          submitLabel={t('portal.agreeAndSign')}
+          onSubmit={async (signatureRequest) => {
+            await signContract({ id, signatureRequest }).unwrap();
+          }}
+        >
+          <Card variant="padded">
+            <Text variant="title" role="heading">
+              {contract.title}
+            </Text>
+            <Text color="secondary">{t('portal.consent')}</Text>
+            <TextField
+              control={form.control}
+              name="signedName"
+              label={t('portal.fullName')}
+              kind="name"
+              autoComplete="name"
+              autoFocus
+            />
+          </Card>
+        </FormScreen>
+      )}
+    </QueryScreen>
+  );
+}
