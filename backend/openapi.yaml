@@ -9255,6 +9255,361 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /webhook-deliveries:
+    get:
+      operationId: webhook_deliveries_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 469489865b979fb7
+          enum:
+          - failed
+          - pending
+          - succeeded
+      - in: query
+        name: webhookId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - webhook-deliveries
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWebhookDeliveryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhook-deliveries/{id}:
+    get:
+      operationId: webhook_deliveries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhook-deliveries
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookDelivery'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhook-deliveries/{id}/resend:
+    post:
+      operationId: webhook_deliveries_resend_create
+      description: Send the same body again now, with the same webhook-id.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhook-deliveries
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookDelivery'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhooks:
+    get:
+      operationId: webhooks_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - webhooks
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWebhookList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: webhooks_create
+      description: Create a webhook. Only this response holds its signing secret.
+      tags:
+      - webhooks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WebhookRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookWithSecret'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhooks/{id}:
+    get:
+      operationId: webhooks_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhooks
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Webhook'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: webhooks_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhooks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWebhookRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Webhook'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: webhooks_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhooks
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhooks/{id}/secret:
+    post:
+      operationId: webhooks_secret_create
+      description: Replace the signing secret. Only this response holds the new one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhooks
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookWithSecret'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhooks/{id}/test:
+    post:
+      operationId: webhooks_test_create
+      description: Queue a `webhook.test` delivery, which is attempted once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - webhooks
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookDelivery'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /webhooks/event-types:
+    get:
+      operationId: webhooks_event_types_retrieve
+      description: List the event types that a webhook can subscribe to.
+      tags:
+      - webhooks
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookEventTypes'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     AccountLink:
@@ -14984,6 +15339,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedWebhookDeliveryList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WebhookDelivery'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedWebhookList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Webhook'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedAttachmentRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -16069,6 +16450,37 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedWebhookRequest:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        url:
+          type: string
+          minLength: 1
+          title: address
+          maxLength: 2000
+        eventTypes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          description: '`["*"]` subscribes to every event.'
+        isEnabled:
+          type: boolean
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
     Payment:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -17843,6 +18255,226 @@ components:
           type: string
           maxLength: 2000
       required:
+      - url
+    Webhook:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        url:
+          type: string
+          title: address
+          maxLength: 2000
+        eventTypes:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          description: '`["*"]` subscribes to every event.'
+        isEnabled:
+          type: boolean
+        disabledReason:
+          enum:
+          - gone
+          - secret_missing
+          - ''
+          type: string
+          x-spec-enum-id: 193491f5788a76c6
+        isFailing:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - disabledReason
+      - eventTypes
+      - id
+      - isEnabled
+      - isFailing
+      - name
+      - updatedAt
+      - url
+    WebhookDelivery:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The value of the webhook-id header.
+        webhookId:
+          type: string
+          format: uuid
+        eventType:
+          type: string
+        body:
+          type: string
+        status:
+          enum:
+          - pending
+          - succeeded
+          - failed
+          type: string
+          x-spec-enum-id: 469489865b979fb7
+        failure:
+          enum:
+          - error_status
+          - connection_failed
+          - private_address
+          - no_response
+          - disabled
+          - ''
+          type: string
+          x-spec-enum-id: b03ec2e7a93cfb37
+        attemptCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        attemptedAt:
+          type: string
+          format: date-time
+          nullable: true
+        nextAttemptAt:
+          type: string
+          format: date-time
+          nullable: true
+        responseStatus:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        responseExcerpt:
+          type: string
+        durationMs:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attemptCount
+      - attemptedAt
+      - body
+      - createdAt
+      - durationMs
+      - eventType
+      - failure
+      - id
+      - nextAttemptAt
+      - responseExcerpt
+      - responseStatus
+      - status
+      - webhookId
+    WebhookEventTypes:
+      type: object
+      properties:
+        eventTypes:
+          type: array
+          items:
+            type: string
+      required:
+      - eventTypes
+    WebhookRequest:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        url:
+          type: string
+          minLength: 1
+          title: address
+          maxLength: 2000
+        eventTypes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          description: '`["*"]` subscribes to every event.'
+        isEnabled:
+          type: boolean
+      required:
+      - name
+      - url
+    WebhookWithSecret:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        url:
+          type: string
+          title: address
+          maxLength: 2000
+        eventTypes:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          description: '`["*"]` subscribes to every event.'
+        isEnabled:
+          type: boolean
+        disabledReason:
+          enum:
+          - gone
+          - secret_missing
+          - ''
+          type: string
+          x-spec-enum-id: 193491f5788a76c6
+        isFailing:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        secret:
+          type: string
+      required:
+      - createdAt
+      - disabledReason
+      - eventTypes
+      - id
+      - isEnabled
+      - isFailing
+      - name
+      - secret
+      - updatedAt
       - url
   securitySchemes:
     bearer:

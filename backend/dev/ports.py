@@ -14,4 +14,5 @@ STORAGE_PORT = API_PORT + 8
 CUSTOMER_PAGE_PORT = API_PORT + 10
 AUTHORIZATION_PORT = API_PORT + 11
 DNS_PORT = API_PORT + 17
+WEBHOOK_RECEIVER_PORT = API_PORT + 18
 # Offsets up to 19 are for stand-ins. The root dev/ports.ts gives 20 to Expo.

@@ -72,7 +72,8 @@ def save_attempt(delivery: WebhookDelivery, outcome: Outcome, duration: timedelt
         return
     is_slow_failure = outcome.failure and duration >= SLOW_FAILURE_DURATION
     webhook.available_at = now + PAUSE_DURATION if is_slow_failure else now
-    webhook.save(update_fields=["available_at"])
+    webhook.is_failing = bool(outcome.failure)
+    webhook.save(update_fields=["available_at", "is_failing"])
     # An admin may have replaced the URL during the request.
     if outcome.response_status == HTTPStatus.GONE and webhook.url == delivery.webhook.url:
         disable_webhook(webhook, DisabledReason.GONE)
@@ -93,9 +94,10 @@ def save_attempt(delivery: WebhookDelivery, outcome: Outcome, duration: timedelt
     )
 
 
-@shared_task
+# At the lowest priority, a backlog delays no other kind of task.
+@shared_task(priority=9)
 def deliver_due_webhooks(organization_id: str, webhook_id: str) -> None:
-    """Send one webhook's due deliveries for SLICE_SECONDS, then requeue behind other tasks."""
+    """Send one webhook's due deliveries for SLICE_SECONDS, then requeue."""
     slice_end, attempt_count = monotonic() + SLICE_SECONDS, 0
     with organization_scope(organization_id):
         while delivery := claim_due_delivery(webhook_id):

@@ -2,7 +2,7 @@ from onefold.webhooks.models import DisabledReason, Webhook, WebhookDelivery
 
 EXPORTED_MODELS = [Webhook]
 EXCLUDED_MODELS = {WebhookDelivery: "a 30-day log of copies of the exported events"}
-EXCLUDED_FIELDS = {Webhook: ["secret", "available_at"]}
+EXCLUDED_FIELDS = {Webhook: ["secret", "is_failing", "available_at"]}
 
 
 def finish_restore() -> None:

@@ -33,6 +33,8 @@ class Webhook(Record):
     is_enabled = models.BooleanField(default=True)
     # Blank unless the server itself disabled the webhook.
     disabled_reason = models.CharField(choices=DisabledReason, blank=True, editable=False)
+    # Whether the latest attempt failed.
+    is_failing = models.BooleanField(default=False, editable=False)
     # No attempt starts before this time: one is in flight, or the endpoint just timed out.
     available_at = models.DateTimeField(default=timezone.now, editable=False)
 

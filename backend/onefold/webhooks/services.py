@@ -8,9 +8,19 @@ from django.utils.translation import gettext as _
 
 from onefold.core.errors import Conflict
 from onefold.core.jobs import enqueue_on_commit
-from onefold.core.json import dump_json
 from onefold.webhooks.delivery import deliver_due_webhooks
-from onefold.webhooks.models import Webhook, WebhookDelivery
+from onefold.webhooks.models import TEST_EVENT_TYPE, DeliveryStatus, Webhook, WebhookDelivery
+from onefold.webhooks.payloads import build_body
+
+
+def schedule_delivery(delivery: WebhookDelivery) -> None:
+    """Make `delivery` due now. A worker sends it after commit."""
+    webhook = delivery.webhook
+    if not webhook.is_enabled:
+        raise Conflict(_("This webhook is turned off. Turn it on first."), "webhook_disabled")
+    delivery.status, delivery.due_at = DeliveryStatus.PENDING, timezone.now()
+    delivery.save()
+    enqueue_on_commit(deliver_due_webhooks, str(webhook.organization_id), str(webhook.id))
 
 
 def queue_delivery(
@@ -20,20 +30,20 @@ def queue_delivery(
     contact_id: UUID | None = None,
     occurred_at: datetime | None = None,
 ) -> WebhookDelivery:
-    """Store a delivery in the current transaction. A worker sends it after commit.
+    """Store a delivery in the current transaction.
 
     Pass `contact_id` when `data` describes a contact, so that erasure deletes the delivery.
     """
-    if not webhook.is_enabled:
-        raise Conflict(_("This webhook is turned off. Turn it on first."), "webhook_disabled")
-    now = timezone.now()
-    payload = {"type": event_type, "timestamp": occurred_at or now, "data": data}
-    delivery = WebhookDelivery.objects.create(
+    delivery = WebhookDelivery(
         webhook=webhook,
         contact_id=contact_id,
         event_type=event_type,
-        body=dump_json(payload).decode(),
-        due_at=now,
+        body=build_body(event_type, occurred_at or timezone.now(), data),
     )
-    enqueue_on_commit(deliver_due_webhooks, str(webhook.organization_id), str(webhook.id))
+    schedule_delivery(delivery)
     return delivery
+
+
+def queue_test_delivery(webhook: Webhook) -> WebhookDelivery:
+    data = {"orgId": webhook.organization_id, "resource": "webhooks", "recordId": webhook.id}
+    return queue_delivery(webhook, TEST_EVENT_TYPE, data)

@@ -56,6 +56,8 @@ def update_webhook(actor: Actor, webhook: Webhook, values: dict[str, Any]) -> No
     changed_names = webhook.assign_values(values)
     if not changed_names:
         return
+    if "url" in changed_names:
+        webhook.is_failing = False
     if webhook.is_enabled:
         webhook.disabled_reason = ""
     else:

@@ -59,6 +59,8 @@ export const addTagTypes = [
   "tasks",
   "threads",
   "video-server",
+  "webhook-deliveries",
+  "webhooks",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -3034,6 +3036,118 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["video-server"],
       }),
+      webhookDeliveriesList: build.query<
+        WebhookDeliveriesListApiResponse,
+        WebhookDeliveriesListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhook-deliveries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            status: queryArg.status,
+            webhookId: queryArg.webhookId,
+          },
+        }),
+        providesTags: ["webhook-deliveries"],
+      }),
+      webhookDeliveriesRetrieve: build.query<
+        WebhookDeliveriesRetrieveApiResponse,
+        WebhookDeliveriesRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/webhook-deliveries/${queryArg.id}` }),
+        providesTags: ["webhook-deliveries"],
+      }),
+      webhookDeliveriesResendCreate: build.mutation<
+        WebhookDeliveriesResendCreateApiResponse,
+        WebhookDeliveriesResendCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhook-deliveries/${queryArg.id}/resend`,
+          method: "POST",
+        }),
+        invalidatesTags: ["webhook-deliveries"],
+      }),
+      webhooksList: build.query<WebhooksListApiResponse, WebhooksListApiArg>({
+        query: (queryArg) => ({
+          url: `/webhooks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["webhooks"],
+      }),
+      webhooksCreate: build.mutation<
+        WebhooksCreateApiResponse,
+        WebhooksCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks`,
+          method: "POST",
+          body: queryArg.webhookRequest,
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      webhooksRetrieve: build.query<
+        WebhooksRetrieveApiResponse,
+        WebhooksRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/webhooks/${queryArg.id}` }),
+        providesTags: ["webhooks"],
+      }),
+      webhooksPartialUpdate: build.mutation<
+        WebhooksPartialUpdateApiResponse,
+        WebhooksPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedWebhookRequest,
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      webhooksDestroy: build.mutation<
+        WebhooksDestroyApiResponse,
+        WebhooksDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      webhooksSecretCreate: build.mutation<
+        WebhooksSecretCreateApiResponse,
+        WebhooksSecretCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${queryArg.id}/secret`,
+          method: "POST",
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      webhooksTestCreate: build.mutation<
+        WebhooksTestCreateApiResponse,
+        WebhooksTestCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/${queryArg.id}/test`,
+          method: "POST",
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      webhooksEventTypesRetrieve: build.query<
+        WebhooksEventTypesRetrieveApiResponse,
+        WebhooksEventTypesRetrieveApiArg
+      >({
+        query: () => ({ url: `/webhooks/event-types` }),
+        providesTags: ["webhooks"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -4499,6 +4613,62 @@ export type VideoServerUpdateApiResponse = /** status 200  */ VideoServer;
 export type VideoServerUpdateApiArg = {
   videoServerRequest: VideoServerRequest;
 };
+export type WebhookDeliveriesListApiResponse =
+  /** status 200  */ PaginatedWebhookDeliveryList;
+export type WebhookDeliveriesListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  status?: "failed" | "pending" | "succeeded";
+  webhookId?: string;
+};
+export type WebhookDeliveriesRetrieveApiResponse =
+  /** status 200  */ WebhookDelivery;
+export type WebhookDeliveriesRetrieveApiArg = {
+  id: string;
+};
+export type WebhookDeliveriesResendCreateApiResponse =
+  /** status 202  */ WebhookDelivery;
+export type WebhookDeliveriesResendCreateApiArg = {
+  id: string;
+};
+export type WebhooksListApiResponse = /** status 200  */ PaginatedWebhookList;
+export type WebhooksListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type WebhooksCreateApiResponse = /** status 201  */ WebhookWithSecret;
+export type WebhooksCreateApiArg = {
+  webhookRequest: WebhookRequest;
+};
+export type WebhooksRetrieveApiResponse = /** status 200  */ Webhook;
+export type WebhooksRetrieveApiArg = {
+  id: string;
+};
+export type WebhooksPartialUpdateApiResponse = /** status 200  */ Webhook;
+export type WebhooksPartialUpdateApiArg = {
+  id: string;
+  patchedWebhookRequest: PatchedWebhookRequest;
+};
+export type WebhooksDestroyApiResponse = unknown;
+export type WebhooksDestroyApiArg = {
+  id: string;
+};
+export type WebhooksSecretCreateApiResponse =
+  /** status 200  */ WebhookWithSecret;
+export type WebhooksSecretCreateApiArg = {
+  id: string;
+};
+export type WebhooksTestCreateApiResponse = /** status 202  */ WebhookDelivery;
+export type WebhooksTestCreateApiArg = {
+  id: string;
+};
+export type WebhooksEventTypesRetrieveApiResponse =
+  /** status 200  */ WebhookEventTypes;
+export type WebhooksEventTypesRetrieveApiArg = void;
 export type ActionOption = {
   id: string;
   label: string;
@@ -7208,6 +7378,82 @@ export type VideoServer = {
 export type VideoServerRequest = {
   url: string;
 };
+export type WebhookDelivery = {
+  /** The value of the webhook-id header. */
+  id: string;
+  webhookId: string;
+  eventType: string;
+  body: string;
+  status: "pending" | "succeeded" | "failed";
+  failure:
+    | "error_status"
+    | "connection_failed"
+    | "private_address"
+    | "no_response"
+    | "disabled"
+    | "";
+  attemptCount: number;
+  attemptedAt: string | null;
+  nextAttemptAt: string | null;
+  responseStatus: number | null;
+  responseExcerpt: string;
+  durationMs: number | null;
+  createdAt: string;
+};
+export type PaginatedWebhookDeliveryList = {
+  results: WebhookDelivery[];
+  nextCursor: string | null;
+};
+export type Webhook = {
+  id: string;
+  name: string;
+  url: string;
+  /** `["*"]` subscribes to every event. */
+  eventTypes: string[];
+  isEnabled: boolean;
+  disabledReason: "gone" | "secret_missing" | "";
+  isFailing: boolean;
+  createdAt: string;
+  updatedAt: string;
+};
+export type PaginatedWebhookList = {
+  results: Webhook[];
+  nextCursor: string | null;
+};
+export type WebhookWithSecret = {
+  id: string;
+  name: string;
+  url: string;
+  /** `["*"]` subscribes to every event. */
+  eventTypes: string[];
+  isEnabled: boolean;
+  disabledReason: "gone" | "secret_missing" | "";
+  isFailing: boolean;
+  createdAt: string;
+  updatedAt: string;
+  secret: string;
+};
+export type WebhookRequest = {
+  name: string;
+  url: string;
+  /** `["*"]` subscribes to every event. */
+  eventTypes?: string[];
+  isEnabled?: boolean;
+};
+export type PatchedWebhookRequest = {
+  name?: string;
+  url?: string;
+  /** `["*"]` subscribes to every event. */
+  eventTypes?: string[];
+  isEnabled?: boolean;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type WebhookEventTypes = {
+  eventTypes: string[];
+};
 export const {
   useActionsListQuery,
   useActionsOptionsListQuery,
@@ -7499,4 +7745,15 @@ export const {
   useThreadsUnreadCountRetrieveQuery,
   useVideoServerRetrieveQuery,
   useVideoServerUpdateMutation,
+  useWebhookDeliveriesListQuery,
+  useWebhookDeliveriesRetrieveQuery,
+  useWebhookDeliveriesResendCreateMutation,
+  useWebhooksListQuery,
+  useWebhooksCreateMutation,
+  useWebhooksRetrieveQuery,
+  useWebhooksPartialUpdateMutation,
+  useWebhooksDestroyMutation,
+  useWebhooksSecretCreateMutation,
+  useWebhooksTestCreateMutation,
+  useWebhooksEventTypesRetrieveQuery,
 } = injectedRtkApi;
