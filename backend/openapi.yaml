@@ -73,6 +73,224 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /ai/campaign-text:
+    post:
+      operationId: ai_campaign_text_create
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CampaignBriefRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CampaignDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/contacts/{id}/summary:
+    post:
+      operationId: ai_contacts_summary_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ai
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactSummaryDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/course-outline:
+    post:
+      operationId: ai_course_outline_create
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftBriefRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseOutlineDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/meetings/{id}/summary:
+    post:
+      operationId: ai_meetings_summary_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ai
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeetingSummaryDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/proposal-text:
+    post:
+      operationId: ai_proposal_text_create
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProposalBriefRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProposalDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/settings:
+    get:
+      operationId: ai_settings_retrieve
+      tags:
+      - ai
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AiSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: ai_settings_partial_update
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAiSettingsRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AiSettings'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/threads/{id}/reply:
+    post:
+      operationId: ai_threads_reply_create
+      description: Draft the next message of a conversation with a customer. Nothing
+        is sent.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ai
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyBriefRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplyDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /api-keys:
     get:
       operationId: api_keys_list
@@ -9714,6 +9932,28 @@ components:
       - name
       - options
       - required
+    AiSettings:
+      type: object
+      properties:
+        dailyCallLimit:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        scoresLeads:
+          type: boolean
+        hasProvider:
+          type: boolean
+        todayCallCount:
+          type: integer
+        periodCallCount:
+          type: integer
+          description: In the last 30 days.
+      required:
+      - dailyCallLimit
+      - hasProvider
+      - periodCallCount
+      - scoresLeads
+      - todayCallCount
     AnswersRequest:
       type: object
       properties:
@@ -10726,6 +10966,35 @@ components:
       required:
       - exclusions
       - recipientCount
+    CampaignBriefRequest:
+      type: object
+      properties:
+        request:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        channel:
+          enum:
+          - email
+          - sms
+          type: string
+          x-spec-enum-id: a718e613965537ee
+      required:
+      - channel
+      - request
+    CampaignDraft:
+      type: object
+      properties:
+        subject:
+          type: string
+          maxLength: 250
+        body:
+          type: string
+          description: HTML for an email, else plain text.
+          maxLength: 20000
+      required:
+      - body
+      - subject
     CampaignPreview:
       type: object
       properties:
@@ -11354,6 +11623,12 @@ components:
           items:
             type: integer
             nullable: true
+        scoreSource:
+          enum:
+          - rules
+          - ai
+          type: string
+          x-spec-enum-id: f6cccf7ad5f292b2
       required:
       - additionalEmails
       - additionalPhones
@@ -11373,6 +11648,7 @@ components:
       - score
       - scorePoints
       - scoreReasons
+      - scoreSource
       - smsSubscribed
       - source
       - tags
@@ -11659,6 +11935,18 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+    ContactSummaryDraft:
+      type: object
+      properties:
+        summary:
+          type: string
+          maxLength: 5000
+        nextStep:
+          type: string
+          maxLength: 200
+      required:
+      - nextStep
+      - summary
     Contract:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -11881,6 +12169,25 @@ components:
           maximum: 10000
           minimum: 0
       required:
+      - title
+    CourseOutlineDraft:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 2000
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutlineLesson'
+          maxItems: 30
+          minItems: 1
+      required:
+      - description
+      - lessons
       - title
     CourseRequest:
       type: object
@@ -12149,6 +12456,15 @@ components:
       - name
       - type
       - value
+    DraftBriefRequest:
+      type: object
+      properties:
+        request:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - request
     DuplicateInvoiceRequest:
       type: object
       properties:
@@ -14005,6 +14321,21 @@ components:
       required:
       - startAt
       - title
+    MeetingSummaryDraft:
+      type: object
+      properties:
+        summary:
+          type: string
+          maxLength: 5000
+        actionItems:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 30
+      required:
+      - actionItems
+      - summary
     Member:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -14516,6 +14847,18 @@ components:
       - plan
       - subscriptionStatus
       - timeZone
+    OutlineLesson:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        summary:
+          type: string
+          maxLength: 5000
+      required:
+      - summary
+      - title
     OverdueAge:
       type: object
       properties:
@@ -15365,6 +15708,15 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PatchedAiSettingsRequest:
+      type: object
+      properties:
+        dailyCallLimit:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        scoresLeads:
+          type: boolean
     PatchedAttachmentRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -16938,6 +17290,38 @@ components:
       - total
       - updatedAt
       - validUntil
+    ProposalBriefRequest:
+      type: object
+      properties:
+        request:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        title:
+          type: string
+          default: ''
+          maxLength: 200
+        items:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 1000
+          maxItems: 200
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - request
+    ProposalDraft:
+      type: object
+      properties:
+        body:
+          type: string
+          description: HTML.
+      required:
+      - body
     ProposalRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -17376,6 +17760,30 @@ components:
       - countries
       - currencies
       - timeZones
+    ReplyBriefRequest:
+      type: object
+      properties:
+        request:
+          type: string
+          default: ''
+          maxLength: 2000
+        channel:
+          enum:
+          - email
+          - sms
+          - chat
+          - null
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+          nullable: true
+    ReplyDraft:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 20000
+      required:
+      - text
     SavedReply:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
@@ -16,9 +18,15 @@ MAX_TAG_COUNT = 50
 MAX_ADDITIONAL_VALUE_COUNT = 20
 # With sort_name, search_text must fit a B-tree entry of 2,704 bytes.
 MAX_SEARCH_TEXT_BYTES = 1800
-SCORE_COLUMNS = ["score", "score_reasons", "score_expires_at"]
+SCORE_COLUMNS = ["score", "score_reasons", "score_expires_at", "score_source", "ai_score_due_at"]
+AI_SCORE_DELAY = timedelta(minutes=1)
 
 UNDELETED = models.Q(deleted_at=None)
+
+
+class ScoreSource(models.TextChoices):
+    RULES = "rules"
+    AI = "ai"
 
 
 class Contact(RestorableRecord):
@@ -56,6 +64,9 @@ class Contact(RestorableRecord):
     score = models.PositiveSmallIntegerField(default=0, editable=False)
     score_reasons = ArrayField(models.TextField(), default=list, editable=False)
     score_expires_at = models.DateTimeField(null=True, editable=False)
+    score_source = models.CharField(choices=ScoreSource, default=ScoreSource.RULES, editable=False)
+    # When a worker may request the AI's score. The worker moves it forward as its lease.
+    ai_score_due_at = models.DateTimeField(null=True, editable=False)
 
     class Meta:
         indexes = [
@@ -80,6 +91,11 @@ class Contact(RestorableRecord):
                 name="contact_opted_out",
             ),
             models.Index(fields=["score_expires_at"], name="contact_score_expiry"),
+            models.Index(
+                fields=["ai_score_due_at"],
+                condition=models.Q(ai_score_due_at__isnull=False),
+                name="contact_ai_score_due",
+            ),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="contact_deleted"),
             GinIndex(
                 fields=["search_text"],
@@ -116,6 +132,12 @@ class Contact(RestorableRecord):
         self.score = score.value
         self.score_reasons = score.rule_codes
         self.score_expires_at = score.expires_at
+        self.score_source = ScoreSource.RULES
+        self.ai_score_due_at = None
+
+    def request_ai_score(self) -> None:
+        """Call after update_score(). Each call postpones the request, which debounces it."""
+        self.ai_score_due_at = timezone.now() + AI_SCORE_DELAY
 
 
 class Tag(TenantModel):

@@ -1,3 +1,6 @@
+from typing import Any
+
+from django.db.models import QuerySet
 from rest_framework import serializers
 
 from onefold.accounts.fields import StaffUserField
@@ -14,14 +17,17 @@ from onefold.contacts.models import (
     MAX_TAG_LENGTH,
     Contact,
     Note,
+    ScoreSource,
     Tag,
 )
+from onefold.core.actors import Role
 from onefold.core.models import Event
 from onefold.core.serializers import (
     RECORD_FIELDS,
     ColumnSerializer,
     RecordSerializer,
     RelatedIdField,
+    Row,
     TextField,
 )
 
@@ -67,7 +73,21 @@ class ContactSerializer(RecordSerializer, ColumnSerializer[Contact]):
             "score",
             "score_reasons",
             "score_points",
+            "score_source",
         )
+
+    @classmethod
+    def read_keyed_rows(
+        cls, queryset: QuerySet[Contact], key_column: str, context: Row | None = None
+    ) -> list[tuple[Any, Row]]:
+        """Hide the AI's reasons from educators, who may not read the records behind them."""
+        keyed_rows = super().read_keyed_rows(queryset, key_column, context)
+        actor = (context or {}).get("actor")
+        if actor and actor.role == Role.EDUCATOR:
+            for _key, row in keyed_rows:
+                if row["scoreSource"] == ScoreSource.AI:
+                    row.update(scoreReasons=[], scorePoints=[])
+        return keyed_rows
 
 
 class TagSerializer(ColumnSerializer[Tag]):

@@ -56,6 +56,7 @@ def insert_contacts(actor: Actor, contacts: Sequence[Contact]) -> None:
 
 def create_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     contact = build_contact(actor, values)
+    contact.request_ai_score()
     insert_contacts(actor, [contact])
     notify_assignee(actor, contact.owner_id, contact, contact.display_name, contact.id)
     return contact
@@ -77,6 +78,7 @@ def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> No
     if not changed_names:
         return
     prepare_contact(contact)
+    contact.request_ai_score()
     contact.save()
     if {"owner", "owner_id"} & set(changed_names):
         notify_assignee(actor, contact.owner_id, contact, contact.display_name, contact.id)
@@ -95,7 +97,7 @@ def find_contact(email: str = "", phone: str = "") -> Contact | None:
 
 
 @transaction.atomic(savepoint=False)
-def record_activity(contact_id: UUID | None, **facts: Any) -> None:
+def record_activity(contact_id: UUID | None, is_imported: bool = False, **facts: Any) -> None:
     """Mark the contact as active now, store `facts` such as last_reply_at, and rescore it."""
     contacts = Contact.including_deleted.select_for_update(no_key=True)
     contact = contacts.filter(id=contact_id).first() if contact_id else None
@@ -104,5 +106,7 @@ def record_activity(contact_id: UUID | None, **facts: Any) -> None:
     values = {"last_activity_at": timezone.now(), **facts}
     contact.assign_values(values)
     contact.update_score()
+    if not is_imported:
+        contact.request_ai_score()
     contact.save(update_fields=[*values, *SCORE_COLUMNS, "updated_at"])
     publish_change(Contact.resource_name, contact.id)

@@ -6,12 +6,13 @@ from onefold.inbox import threads
 from onefold.inbox.models import Message, Thread
 
 
-def record_reply(message: Message) -> None:
+def record_reply(message: Message, is_imported: bool = False) -> None:
     """Lock and rescore the contact. Call it before changing the thread, as sending does."""
     contact = message.contact
     if contact and not message.is_automated:
         record_activity(
             contact.id,
+            is_imported,
             last_reply_at=max(message.sent_at, contact.last_reply_at or message.sent_at),
             last_activity_at=max(message.sent_at, contact.last_activity_at),
         )

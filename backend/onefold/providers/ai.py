@@ -1,4 +1,4 @@
-"""OpenAI-compatible chat completion and transcription."""
+"""OpenAI-compatible chat completion and transcription, within the daily call limit."""
 
 from dataclasses import dataclass
 from typing import Any
@@ -9,6 +9,7 @@ from rest_framework.exceptions import ParseError
 from urllib3 import encode_multipart_formdata
 
 from onefold.core.json import check_storable, dump_json
+from onefold.providers.ai_usage import reserve_call
 from onefold.providers.errors import InvalidProviderResponse, ProviderNotConfigured
 from onefold.providers.http_api import call_api, get_text
 from onefold.providers.models import Provider
@@ -27,6 +28,8 @@ class Prompt:
     # Reasoning models count their reasoning against this limit.
     max_tokens: int = 4000
     timeout_seconds: float = COMPLETION_TIMEOUT_SECONDS
+    # A call that no user waits for has a lower daily limit.
+    is_background: bool = False
 
 
 def post_request(
@@ -64,6 +67,7 @@ def read_content(completion: dict[str, Any]) -> str:
 
 
 def complete_text(provider: Provider, prompt: Prompt) -> str:
+    reserve_call(provider.organization, prompt.is_background)
     return read_content(request_completion(provider, prompt))
 
 
@@ -71,6 +75,7 @@ def complete_json(
     provider: Provider, prompt: Prompt, schema_name: str, schema: dict[str, Any]
 ) -> dict[str, Any]:
     """Return the model's JSON object. Some servers ignore `schema`, so validate the result."""
+    reserve_call(provider.organization, prompt.is_background)
     json_schema = {"name": schema_name, "schema": schema, "strict": True}
     completion = request_completion(
         provider, prompt, response_format={"type": "json_schema", "json_schema": json_schema}
@@ -100,6 +105,7 @@ def transcribe_audio(provider: Provider, file_name: str, audio: bytes) -> str:
     if not provider.transcription_model:
         message = _("Add a transcription model to the AI provider in Settings.")
         raise ProviderNotConfigured(message)
+    reserve_call(provider.organization)
     body, content_type = encode_multipart_formdata(
         {
             "model": provider.transcription_model,

@@ -72,3 +72,9 @@ class InvalidProviderResponse(ProviderError):
 
     default_code = "provider_invalid_response"
     default_detail = _("The provider's answer could not be used. Try again.")
+
+
+class AiLimitReached(ProviderError):
+    status_code = 429
+    default_code = "ai_limit_reached"
+    default_detail = _("Today's AI limit is used up. An admin can raise it in Settings.")

@@ -1,8 +1,6 @@
-from django.db import models
+from onefold.providers.models import AiSettings, AiUsage, Bucket, MailboxGrant, Provider
 
-from onefold.providers.models import Bucket, MailboxGrant, Provider
-
-EXPORTED_MODELS: list[type[models.Model]] = []
+EXPORTED_MODELS = [AiSettings, AiUsage]
 EXCLUDED_MODELS = {
     Provider: "holds keys, which an admin enters again after a restore",
     Bucket: "holds a key, and the archive has the files themselves",

@@ -112,3 +112,27 @@ class MailboxGrant(TenantModel):
     access_token = EncryptedField()
     refresh_token = EncryptedField()
     expires_at = models.DateTimeField()
+
+
+class AiSettings(Record):
+    """It outlives the AI provider, so replacing a key keeps the limit."""
+
+    resource_name = "ai"
+
+    daily_call_limit = models.PositiveIntegerField(default=500)
+    scores_leads = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["organization"], name="ai_settings_unique")]
+
+
+class AiUsage(TenantModel):
+    """The AI calls of one day in the organization's time zone."""
+
+    date = models.DateField()
+    call_count = models.PositiveIntegerField(default=0)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["organization", "date"], name="ai_usage_unique")
+        ]

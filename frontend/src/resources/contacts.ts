@@ -37,6 +37,7 @@ export const contactsResource: Resource<Contact, ContactsListApiArg, ContactRequ
     score: 0,
     scoreReasons: [],
     scorePoints: [],
+    scoreSource: 'rules',
   },
   getLabel: (contact) => contact.displayName,
   deriveValues: ({ firstName, lastName, company, email, phone }) => ({

@@ -156,7 +156,7 @@ def store_email(actor: Actor, email: ParsedEmail, arrival: Arrival) -> None:
     ]
     message = build_message(actor, email, arrival)
     if not arrival.is_sent:
-        record_reply(message)
+        record_reply(message, is_imported=arrival.is_backfill)
     thread = choose_thread(message, email)
     threads.add_message(thread, message, files)
     is_ignorable = message.is_automated and thread.status == ThreadStatus.CLOSED

@@ -1,6 +1,7 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "actions",
+  "ai",
   "api-keys",
   "attachments",
   "audit-log",
@@ -85,6 +86,88 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["actions"],
+      }),
+      aiCampaignTextCreate: build.mutation<
+        AiCampaignTextCreateApiResponse,
+        AiCampaignTextCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/campaign-text`,
+          method: "POST",
+          body: queryArg.campaignBriefRequest,
+        }),
+        invalidatesTags: ["ai"],
+      }),
+      aiContactsSummaryCreate: build.mutation<
+        AiContactsSummaryCreateApiResponse,
+        AiContactsSummaryCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/contacts/${queryArg.id}/summary`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ai"],
+      }),
+      aiCourseOutlineCreate: build.mutation<
+        AiCourseOutlineCreateApiResponse,
+        AiCourseOutlineCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/course-outline`,
+          method: "POST",
+          body: queryArg.draftBriefRequest,
+        }),
+        invalidatesTags: ["ai"],
+      }),
+      aiMeetingsSummaryCreate: build.mutation<
+        AiMeetingsSummaryCreateApiResponse,
+        AiMeetingsSummaryCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/meetings/${queryArg.id}/summary`,
+          method: "POST",
+        }),
+        invalidatesTags: ["ai"],
+      }),
+      aiProposalTextCreate: build.mutation<
+        AiProposalTextCreateApiResponse,
+        AiProposalTextCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/proposal-text`,
+          method: "POST",
+          body: queryArg.proposalBriefRequest,
+        }),
+        invalidatesTags: ["ai"],
+      }),
+      aiSettingsRetrieve: build.query<
+        AiSettingsRetrieveApiResponse,
+        AiSettingsRetrieveApiArg
+      >({
+        query: () => ({ url: `/ai/settings` }),
+        providesTags: ["ai"],
+      }),
+      aiSettingsPartialUpdate: build.mutation<
+        AiSettingsPartialUpdateApiResponse,
+        AiSettingsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/settings`,
+          method: "PATCH",
+          body: queryArg.patchedAiSettingsRequest,
+        }),
+        invalidatesTags: ["ai"],
+      }),
+      aiThreadsReplyCreate: build.mutation<
+        AiThreadsReplyCreateApiResponse,
+        AiThreadsReplyCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/threads/${queryArg.id}/reply`,
+          method: "POST",
+          body: queryArg.replyBriefRequest,
+        }),
+        invalidatesTags: ["ai"],
       }),
       apiKeysList: build.query<ApiKeysListApiResponse, ApiKeysListApiArg>({
         query: (queryArg) => ({
@@ -3160,6 +3243,40 @@ export type ActionsOptionsListApiArg = {
   kind: "contact" | "deal" | "task" | "invoice" | "stage" | "member";
   search?: string;
 };
+export type AiCampaignTextCreateApiResponse = /** status 200  */ CampaignDraft;
+export type AiCampaignTextCreateApiArg = {
+  campaignBriefRequest: CampaignBriefRequest;
+};
+export type AiContactsSummaryCreateApiResponse =
+  /** status 200  */ ContactSummaryDraft;
+export type AiContactsSummaryCreateApiArg = {
+  id: string;
+};
+export type AiCourseOutlineCreateApiResponse =
+  /** status 200  */ CourseOutlineDraft;
+export type AiCourseOutlineCreateApiArg = {
+  draftBriefRequest: DraftBriefRequest;
+};
+export type AiMeetingsSummaryCreateApiResponse =
+  /** status 200  */ MeetingSummaryDraft;
+export type AiMeetingsSummaryCreateApiArg = {
+  id: string;
+};
+export type AiProposalTextCreateApiResponse = /** status 200  */ ProposalDraft;
+export type AiProposalTextCreateApiArg = {
+  proposalBriefRequest: ProposalBriefRequest;
+};
+export type AiSettingsRetrieveApiResponse = /** status 200  */ AiSettings;
+export type AiSettingsRetrieveApiArg = void;
+export type AiSettingsPartialUpdateApiResponse = /** status 200  */ AiSettings;
+export type AiSettingsPartialUpdateApiArg = {
+  patchedAiSettingsRequest: PatchedAiSettingsRequest;
+};
+export type AiThreadsReplyCreateApiResponse = /** status 200  */ ReplyDraft;
+export type AiThreadsReplyCreateApiArg = {
+  id: string;
+  replyBriefRequest: ReplyBriefRequest;
+};
 export type ApiKeysListApiResponse = /** status 200  */ PaginatedApiKeyList;
 export type ApiKeysListApiArg = {
   cursor?: string;
@@ -4723,6 +4840,64 @@ export type ErrorBody = {
 export type ActionOptionList = {
   results: ActionOption[];
 };
+export type CampaignDraft = {
+  subject: string;
+  /** HTML for an email, else plain text. */
+  body: string;
+};
+export type CampaignBriefRequest = {
+  request: string;
+  channel: "email" | "sms";
+};
+export type ContactSummaryDraft = {
+  summary: string;
+  nextStep: string;
+};
+export type OutlineLesson = {
+  title: string;
+  summary: string;
+};
+export type CourseOutlineDraft = {
+  title: string;
+  description: string;
+  lessons: OutlineLesson[];
+};
+export type DraftBriefRequest = {
+  request: string;
+};
+export type MeetingSummaryDraft = {
+  summary: string;
+  actionItems: string[];
+};
+export type ProposalDraft = {
+  /** HTML. */
+  body: string;
+};
+export type ProposalBriefRequest = {
+  request: string;
+  title?: string;
+  items?: string[];
+  contactId?: string | null;
+};
+export type AiSettings = {
+  dailyCallLimit: number;
+  scoresLeads: boolean;
+  hasProvider: boolean;
+  todayCallCount: number;
+  /** In the last 30 days. */
+  periodCallCount: number;
+};
+export type PatchedAiSettingsRequest = {
+  dailyCallLimit?: number;
+  scoresLeads?: boolean;
+};
+export type ReplyDraft = {
+  text: string;
+};
+export type ReplyBriefRequest = {
+  request?: string;
+  channel?: ("email" | "sms" | "chat" | null) | null;
+};
 export type ApiKey = {
   id: string;
   name: string;
@@ -5358,6 +5533,7 @@ export type Contact = {
   score: number;
   scoreReasons: string[];
   scorePoints: (number | null)[];
+  scoreSource: "rules" | "ai";
 };
 export type PaginatedContactList = {
   results: Contact[];
@@ -7457,6 +7633,14 @@ export type WebhookEventTypes = {
 export const {
   useActionsListQuery,
   useActionsOptionsListQuery,
+  useAiCampaignTextCreateMutation,
+  useAiContactsSummaryCreateMutation,
+  useAiCourseOutlineCreateMutation,
+  useAiMeetingsSummaryCreateMutation,
+  useAiProposalTextCreateMutation,
+  useAiSettingsRetrieveQuery,
+  useAiSettingsPartialUpdateMutation,
+  useAiThreadsReplyCreateMutation,
   useApiKeysListQuery,
   useApiKeysCreateMutation,
   useApiKeysRetrieveQuery,
