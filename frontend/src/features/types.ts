@@ -67,6 +67,8 @@ export interface SlotProps {
   contactsMenu: object;
   /** A MenuRow in a contact's menu. */
   contactMenu: { contact: Contact };
+  /** A Chip at the bottom of a contact's score card. */
+  contactScoreAction: { contact: Contact };
   dealSection: { deal: Deal };
 }
 

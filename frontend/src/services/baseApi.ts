@@ -21,10 +21,16 @@ export interface ThunkExtra {
   client: AxiosInstance;
 }
 
+/** The server waits up to 60 seconds for the AI provider. */
+const AI_TIMEOUT_MS = 75_000;
+const AI_PATH = /^\/(ai\/|page-drafts)/;
+
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError, object, ResponseMeta> = async (
-  { url, method, body, params, timeout },
+  { url, method, body, params, timeout: customTimeout },
   { extra, signal },
 ) => {
+  const isAiCall = method === 'POST' && AI_PATH.test(url);
+  const timeout = customTimeout ?? (isAiCall ? AI_TIMEOUT_MS : undefined);
   const meta = { requestedAt: Date.now() };
   try {
     const { client } = extra as ThunkExtra;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Slot } from '../../features/Slot';
 import type { Contact } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
@@ -27,51 +28,62 @@ export function ScoreCard({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { score, scoreReasons, scorePoints } = contact;
+  const scoreSource = contact.scoreSource === 'ai' ? 'ai' : 'rules';
   const tone = getScoreTone(score);
   return (
-    <Card variant="padded" style={styles.card}>
-      <View accessible aria-label={t('contacts.scoreLabel', { score })} style={styles.ring}>
-        <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
-          <Circle {...CIRCLE} stroke={palette.divider} />
-          <Circle
-            {...CIRCLE}
-            stroke={palette.tones[tone].text}
-            strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
-          />
-        </Svg>
-        <Text variant="display" maxFontSizeMultiplier={1.2}>
-          {score}
-        </Text>
-      </View>
-      <View style={styles.reasons}>
-        <Text>{t(`contacts.levels.${LEVELS[tone]}`)}</Text>
-        {scoreReasons.length === 0 && <Text variant="secondary">{t('contacts.noReasons')}</Text>}
-        {scoreReasons.map((reason, index) => {
-          const points = scorePoints[index];
-          return (
-            <View key={reason} style={layout.row}>
-              <Text variant="secondary" style={layout.fill}>
-                {reason}
-              </Text>
-              {typeof points === 'number' && (
-                <Text
-                  variant="action"
-                  color={points > 0 ? 'success' : 'error'}
-                  style={styles.points}
-                >
-                  {points > 0 ? `+${points}` : `−${-points}`}
+    <Card variant="padded">
+      <View style={styles.score}>
+        <View accessible aria-label={t('contacts.scoreLabel', { score })} style={styles.ring}>
+          <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
+            <Circle {...CIRCLE} stroke={palette.divider} />
+            <Circle
+              {...CIRCLE}
+              stroke={palette.tones[tone].text}
+              strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
+            />
+          </Svg>
+          <Text variant="display" maxFontSizeMultiplier={1.2}>
+            {score}
+          </Text>
+        </View>
+        <View style={styles.reasons}>
+          <Text>{t(`contacts.levels.${LEVELS[tone]}`)}</Text>
+          {scoreReasons.length === 0 && scoreSource === 'rules' && (
+            <Text variant="secondary">{t('contacts.noReasons')}</Text>
+          )}
+          {scoreReasons.map((reason, index) => {
+            const points = scorePoints[index];
+            return (
+              <View key={reason} style={layout.row}>
+                <Text variant="secondary" style={layout.fill}>
+                  {reason}
                 </Text>
-              )}
-            </View>
-          );
-        })}
+                {typeof points === 'number' && (
+                  <Text
+                    variant="action"
+                    color={points > 0 ? 'success' : 'error'}
+                    style={styles.points}
+                  >
+                    {points > 0 ? `+${points}` : `−${-points}`}
+                  </Text>
+                )}
+              </View>
+            );
+          })}
+        </View>
+      </View>
+      <View style={layout.row}>
+        <Text variant="secondary" style={layout.fill}>
+          {t(`assistant.scoreSources.${scoreSource}`)}
+        </Text>
+        <Slot name="contactScoreAction" props={{ contact }} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  score: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   reasons: { flex: 1, gap: 1 },

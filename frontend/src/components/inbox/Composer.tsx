@@ -13,6 +13,7 @@ import {
   getRecipientAddress,
 } from '../../utils/messages';
 import { MAX_SMS_LENGTH, measureSms } from '../../utils/smsLength';
+import { ReplyDraft } from '../assistant/ReplyDraft';
 import { SmsCounter } from '../common/SmsCounter';
 import { AttachButton } from './AttachButton';
 import { ComposerInput } from './ComposerInput';
@@ -90,6 +91,13 @@ export function Composer({ draftName, thread, contact, defaultMode, onSend }: Co
                 {...{ mode, thread, contact }}
                 onChange={(value) => updateDraft(() => ({ mode: value }))}
               />
+              {thread && mode !== 'note' && (
+                <ReplyDraft
+                  threadId={thread.id}
+                  channel={mode}
+                  onAccept={(addition) => setBody((text) => appendText(text, addition))}
+                />
+              )}
               <ReplyChips
                 contactId={contact?.id}
                 onInsert={(addition) => setBody((text) => appendText(text, addition))}

@@ -51,6 +51,15 @@ export function OrganizationSection() {
             onPress={() => navigation.navigate('Providers')}
           />
         )}
+        {isAdmin && (
+          <SettingsRow
+            icon="creation"
+            tone="violet"
+            title={t('assistant.settings.title')}
+            subtitle={t('assistant.settings.subtitle')}
+            onPress={() => navigation.navigate('AiSettings')}
+          />
+        )}
         <SettingsRow
           icon="credit-card"
           tone="violet"

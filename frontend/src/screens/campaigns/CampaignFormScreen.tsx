@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { CampaignTextDraft } from '../../components/assistant/CampaignTextDraft';
 import { AudienceSummary } from '../../components/campaigns/AudienceSummary';
 import { CHANNEL_ICONS } from '../../components/campaigns/formatting';
 import { MergeTextField } from '../../components/campaigns/MergeTextField';
@@ -135,6 +136,14 @@ function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string 
           <Text variant="secondary">{t('campaigns.unicodeHelp')}</Text>
         )}
         {body.includes('{{') && <Text variant="secondary">{t('campaigns.mergeFieldHelp')}</Text>}
+        <CampaignTextDraft
+          channel={channel}
+          hasText={body !== ''}
+          onAccept={(draft) => {
+            if (draft.subject) form.setValue('subject', draft.subject, AS_EDIT);
+            form.setValue('body', draft.body, AS_EDIT);
+          }}
+        />
         {body === '' && <TemplatePicker channel={channel} onSelect={applyTemplate} />}
       </Card>
     </FormScreen>

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { ProposalTextDraft } from '../../components/assistant/ProposalTextDraft';
 import { Card } from '../../components/common/Card';
 import { ClientField } from '../../components/finance/ClientField';
 import { linesSchema } from '../../components/finance/lines';
@@ -66,9 +67,9 @@ function ProposalForm({ proposal, title }: { proposal?: Proposal; title: string 
     defaultValues: proposal ?? newValues,
   });
   const { control } = form;
-  const [contactId, dealId, currency] = useWatch({
+  const [contactId, dealId, currency, body] = useWatch({
     control,
-    name: ['contactId', 'dealId', 'currency'],
+    name: ['contactId', 'dealId', 'currency', 'body'],
   });
   const contact = useRecord(contactsResource, contactId).data;
   const deal = useRecord(dealsResource, dealId).data;
@@ -105,6 +106,15 @@ function ProposalForm({ proposal, title }: { proposal?: Proposal; title: string 
       <Card variant="padded">
         <TextField {...bindField('title')} />
         <RichTextField {...bindField('body')} />
+        <ProposalTextDraft
+          hasText={body !== ''}
+          getDetails={() => ({
+            contactId,
+            title: form.getValues('title'),
+            items: form.getValues('lines').map((line) => line.desc),
+          })}
+          onAccept={(html) => form.setValue('body', html, { shouldDirty: true })}
+        />
       </Card>
       <LinesField control={control} name="lines" currency={currency} />
       <Card variant="padded">

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MeetingRecap } from '../../components/assistant/MeetingRecap';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -196,6 +197,7 @@ function MeetingDetail({
       <ScrollContent onRefresh={onRefresh}>
         <MeetingSummary meeting={meeting} />
         <RecordingsSection meeting={meeting} />
+        <MeetingRecap meeting={meeting} />
         <MeetingFacts meeting={meeting} />
       </ScrollContent>
       <MenuSheet {...menu.props} title={meeting.title}>

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useSaveRecord } from '../../hooks/useRecordActions';
+import { tasksResource } from '../../resources/tasks';
+import { layout } from '../../styles/layout';
+import { Button } from '../common/Button';
+import { Pill } from '../common/Pill';
+import { Text } from '../common/Text';
+
+interface SuggestedTaskRowProps {
+  title: string;
+  contact?: { id: string; displayName: string };
+  isAdded: boolean;
+  onAdded(): void;
+}
+
+export function SuggestedTaskRow({ title, contact, isAdded, onAdded }: SuggestedTaskRowProps) {
+  const { t } = useTranslation();
+  const { user } = useWorkspace();
+  const saveTask = useSaveRecord(tasksResource);
+  const { isRunning, runAction } = useOnlineAction();
+
+  async function addTask(): Promise<void> {
+    const values = { title, assigneeId: user.id, contactId: contact?.id ?? null };
+    await saveTask(values, { contactName: contact?.displayName ?? null });
+    onAdded();
+  }
+
+  return (
+    <View role="group" aria-label={title} style={layout.row}>
+      <Text style={layout.fill}>{title}</Text>
+      {isAdded ? (
+        <View>
+          <Pill tone="success" icon="check" label={t('assistant.taskAdded')} />
+        </View>
+      ) : (
+        <Button
+          variant="tonal"
+          icon="plus"
+          label={t('assistant.addTask')}
+          isLoading={isRunning}
+          onPress={() => void runAction(addTask)}
+        />
+      )}
+    </View>
+  );
+}
