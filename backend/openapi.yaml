@@ -45,8 +45,10 @@ paths:
           - invoice
           - stage
           - member
+          - course
+          - webhook
           type: string
-          x-spec-enum-id: fc2b719f8719b2aa
+          x-spec-enum-id: d0ad17a368d9dc7f
           minLength: 1
         required: true
       - in: query
@@ -93,6 +95,93 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CampaignDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/command:
+    post:
+      operationId: commands_preview
+      description: Read a command, and preview its actions or answer it. No record
+        changes.
+      tags:
+      - commands
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommandInputRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommandPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/command/{id}/confirm:
+    post:
+      operationId: commands_confirm
+      description: Run a previewed command once. A repeated request returns the first
+        results.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - commands
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommandConfirmationRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommandOutcome'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /ai/command/hints:
+    get:
+      operationId: commands_hints
+      description: List examples, and the caller's last commands that were confirmed
+        or answered.
+      tags:
+      - commands
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommandHints'
           description: ''
         4XX:
           description: The request was refused.
@@ -9902,7 +9991,6 @@ components:
           - longText
           - email
           - phone
-          - url
           - money
           - currency
           - minutes
@@ -9916,8 +10004,9 @@ components:
           - stage
           - member
           - course
+          - webhook
           type: string
-          x-spec-enum-id: 06bd1a87c63fecce
+          x-spec-enum-id: fa70a9f5438034f6
         label:
           type: string
         required:
@@ -11542,6 +11631,194 @@ components:
       - status
       - title
       - total
+    CommandActionPreview:
+      type: object
+      properties:
+        type:
+          type: string
+        params:
+          type: object
+          additionalProperties: {}
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommandChoice'
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionOption'
+          description: The records that params can name.
+        errors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - choices
+      - errors
+      - options
+      - params
+      - type
+    CommandActionRequest:
+      type: object
+      properties:
+        type:
+          type: string
+          minLength: 1
+        params:
+          type: object
+          additionalProperties: {}
+      required:
+      - params
+      - type
+    CommandAnswer:
+      type: object
+      properties:
+        title:
+          type: string
+        period:
+          type: string
+        total:
+          type: string
+        count:
+          type: integer
+          nullable: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommandAnswerRow'
+      required:
+      - count
+      - period
+      - rows
+      - title
+      - total
+    CommandAnswerRow:
+      type: object
+      properties:
+        id:
+          type: string
+        label:
+          type: string
+        detail:
+          type: string
+        resource:
+          type: string
+      required:
+      - detail
+      - id
+      - label
+      - resource
+    CommandChoice:
+      type: object
+      description: A name that matches no record, or several. Its parameter is missing
+        from params.
+      properties:
+        name:
+          type: string
+        query:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActionOption'
+      required:
+      - name
+      - options
+      - query
+    CommandConfirmationRequest:
+      type: object
+      properties:
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommandActionRequest'
+        confirmDelete:
+          type: boolean
+          default: false
+    CommandHints:
+      type: object
+      properties:
+        recent:
+          type: array
+          items:
+            type: string
+        examples:
+          type: array
+          items:
+            type: string
+      required:
+      - examples
+      - recent
+    CommandInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 600
+      required:
+      - text
+    CommandOutcome:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommandResult'
+      required:
+      - results
+    CommandPreview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        source:
+          enum:
+          - rules
+          - ai
+          type: string
+          x-spec-enum-id: 4b08c3dc612fe291
+        notice:
+          type: string
+          description: Why the AI provider was not used, if it failed.
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/CommandActionPreview'
+        answer:
+          allOf:
+          - $ref: '#/components/schemas/CommandAnswer'
+          nullable: true
+        suggestions:
+          type: array
+          items:
+            type: string
+      required:
+      - actions
+      - answer
+      - id
+      - notice
+      - source
+      - suggestions
+    CommandResult:
+      type: object
+      properties:
+        type:
+          type: string
+        resource:
+          type: string
+          nullable: true
+        id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - resource
+      - type
     Contact:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

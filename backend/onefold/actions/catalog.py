@@ -1,12 +1,12 @@
 """Every action, by name. One that is added here appears in the command bar and in workflows."""
 
 from onefold.actions.base import Action
-from onefold.actions.definitions import contacts, deals, finance, messages, work
+from onefold.actions.definitions import contacts, deals, delivery, finance, messages, work
 from onefold.core.actors import Actor
 
 ACTIONS: dict[str, Action] = {
     action.name: action
-    for module in (work, messages, contacts, deals, finance)
+    for module in (work, messages, contacts, deals, finance, delivery)
     for action in module.ACTIONS
 }
 

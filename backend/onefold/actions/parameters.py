@@ -12,7 +12,6 @@ from rest_framework import serializers
 from onefold.actions.records import RECORD_SOURCES, list_visible_records
 from onefold.core.actors import Actor
 from onefold.core.money import validate_currency
-from onefold.core.outgoing_http import validate_url
 from onefold.core.serializers import AnyField, RelatedIdField, Row
 from onefold.finance.fields import AmountField, BoundedDateField
 from onefold.scheduling.fields import InstantField
@@ -29,7 +28,6 @@ class Kind(StrEnum):
     LONG_TEXT = "longText"
     EMAIL = "email"
     PHONE = "phone"
-    URL = "url"
     MONEY = "money"
     CURRENCY = "currency"
     MINUTES = "minutes"
@@ -43,6 +41,7 @@ class Kind(StrEnum):
     STAGE = "stage"
     MEMBER = "member"
     COURSE = "course"
+    WEBHOOK = "webhook"
 
 
 @dataclass(frozen=True)
@@ -81,8 +80,6 @@ class Parameter:
                 return InstantField(**options)
             case Kind.CHOICE:
                 return serializers.ChoiceField(self.choices, **options)
-            case Kind.URL:
-                return serializers.CharField(max_length=2000, validators=[validate_url], **options)
             case Kind.CURRENCY:
                 return serializers.CharField(validators=[validate_currency], **options)
         return serializers.CharField(max_length=self.max_length, **options)

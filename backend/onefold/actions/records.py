@@ -9,14 +9,16 @@ from django.db.models import Model, QuerySet
 from onefold.accounts.fields import StaffUserField
 from onefold.contacts.models import Contact
 from onefold.contacts.search import search_contacts
-from onefold.core.actors import Actor, Role
+from onefold.core.actors import ADMIN_ROLES, Actor, Role
 from onefold.core.events import record_event
 from onefold.core.models import RestorableRecord
 from onefold.core.text import fold_text
+from onefold.courses.models import Course
 from onefold.deals.models import Deal, Stage
 from onefold.finance.formatting import format_money
 from onefold.finance.models import Invoice
 from onefold.tasks.models import Task
+from onefold.webhooks.models import Webhook
 
 RecordT = TypeVar("RecordT", bound=Model)
 
@@ -69,6 +71,8 @@ RECORD_SOURCES = {
         lambda user: user.email,
         ("display_name",),
     ),
+    "course": RecordSource(lambda: Course.objects.all(), "title", lambda _course: "", ("title",)),
+    "webhook": RecordSource(lambda: Webhook.objects.all(), "name", lambda _webhook: "", ("name",)),
 }
 
 
@@ -77,6 +81,8 @@ def list_visible_records(actor: Actor, kind: str) -> QuerySet[Any]:
     records = source.list_records().order_by(*source.ordering)
     if source.related_names:
         records = records.select_related(*source.related_names)
+    if kind == "webhook" and actor.role not in {*ADMIN_ROLES, None}:
+        return records.none()
     if actor.role != Role.EDUCATOR:
         return records
     if kind == "task":

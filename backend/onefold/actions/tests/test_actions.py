@@ -1,3 +1,5 @@
+from dataclasses import replace
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -7,10 +9,15 @@ from onefold.actions.catalog import ACTIONS
 from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.actors import Actor, Role
 from onefold.core.tenancy import organization_scope
+from onefold.courses.tests.factories import CourseFactory
 from onefold.deals.tests.factories import DealFactory
 from onefold.finance.tests.factories import InvoiceFactory
+from onefold.guests.services import find_guest
 from onefold.inbox.sending import MessageRefused
+from onefold.notifications.models import Notification
 from onefold.tasks.tests.factories import TaskFactory
+from onefold.webhooks.models import WebhookDelivery
+from onefold.webhooks.tests.factories import WebhookFactory
 from tests.support import create_member, get_results, sign_in
 
 
@@ -89,3 +96,51 @@ def test_options_ignore_case_and_accents(api):
     DealFactory(title="Roof")
     query = {"kind": "deal", "search": "atico"}
     assert get_results(api, "/actions/options", query, "label") == ["Ático centro"]
+
+
+def test_webhook_call_carries_the_contact(actor):
+    params = {"webhookId": str(WebhookFactory().id), "contactId": str(ContactFactory().id)}
+    ACTIONS["call_webhook"].run(actor, params)
+    assert params["contactId"] in str(
+        WebhookDelivery.objects.get(event_type="workflow.called").body
+    )
+
+
+def test_enrollment_adds_the_contact_to_the_course(actor):
+    contact = ContactFactory(email="ana@example.com")
+    params = {"courseId": str(CourseFactory().id), "contactId": str(contact.id)}
+    ACTIONS["enroll_learner"].run(actor, params)
+    assert contact.enrollments.count() == 1
+
+
+def test_portal_invitation_makes_the_contact_a_client(actor):
+    contact = ContactFactory(email="ana@example.com")
+    ACTIONS["invite_client"].run(actor, {"contactId": str(contact.id)})
+    assert find_guest(contact.id, Role.CLIENT)
+
+
+def test_meeting_lasts_the_given_minutes(actor):
+    params = {"title": "Viewing", "startAt": "2031-05-02T09:00:00Z", "durationMin": "45"}
+    meeting = ACTIONS["create_meeting"].run(actor, params)
+    assert meeting.end_at - meeting.start_at == timedelta(minutes=45)
+
+
+def test_campaign_text_is_escaped(actor):
+    campaign = ACTIONS["create_campaign"].run(actor, {"body": "1 <b> 2"})
+    assert campaign.body == "<p>1 &lt;b&gt; 2</p>"
+
+
+def test_invoice_is_sent_by_email_by_default(actor, email_standin):
+    invoice = ACTIONS["send_invoice"].run(actor, {"invoiceId": str(InvoiceFactory().id)})
+    assert (invoice.status, invoice.sent_channel) == ("sent", "email")
+
+
+def test_workflow_notifies_its_own_author(actor):
+    params = {"userId": str(actor.user_id), "message": "New lead"}
+    ACTIONS["notify_member"].run(replace(actor, source="workflow"), params)
+    assert Notification.objects.get().title == "New lead"
+
+
+@pytest.mark.parametrize(("name", "status"), [("win_deal", "won"), ("lose_deal", "lost")])
+def test_closing_a_deal_sets_its_status(actor, name, status):
+    assert ACTIONS[name].run(actor, {"dealId": str(DealFactory().id)}).status == status

@@ -12,8 +12,8 @@ import { InsertionChips } from '../richText/InsertionChips';
 import type { Insertion } from '../richText/types';
 
 const KEYPADS: Partial<
-  Record<ActionParameter['kind'], 'email' | 'phone' | 'url' | 'decimal' | 'integer'>
-> = { email: 'email', phone: 'phone', url: 'url', money: 'decimal', minutes: 'integer' };
+  Record<ActionParameter['kind'], 'email' | 'phone' | 'decimal' | 'integer'>
+> = { email: 'email', phone: 'phone', money: 'decimal', minutes: 'integer' };
 
 interface ParameterFormProps {
   parameter: ActionParameter;

@@ -22,7 +22,6 @@ const ICONS: Record<ActionParameter['kind'], IconName> = {
   longText: 'text',
   email: 'email-outline',
   phone: 'phone-outline',
-  url: 'link-variant',
   money: 'cash',
   currency: 'cash-multiple',
   minutes: 'timer-outline',
@@ -36,6 +35,7 @@ const ICONS: Record<ActionParameter['kind'], IconName> = {
   stage: 'view-column-outline',
   member: 'account-tie-outline',
   course: 'school-outline',
+  webhook: 'webhook',
 };
 
 interface ParameterRowProps {

@@ -4,7 +4,7 @@ export type ActionParams = Record<string, unknown>;
 export type RecordKind = ActionsOptionsListApiArg['kind'];
 
 const VALUES_PREFIX = 'values.';
-const RECORD_KINDS = ['contact', 'deal', 'task', 'invoice', 'stage', 'member', 'course'];
+const RECORD_KINDS = ['contact', 'deal', 'task', 'invoice', 'stage', 'member', 'course', 'webhook'];
 
 export function getRecordKind({ kind }: ActionParameter): RecordKind | undefined {
   return RECORD_KINDS.includes(kind) ? (kind as RecordKind) : undefined;

@@ -2,6 +2,7 @@ import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "actions",
   "ai",
+  "commands",
   "api-keys",
   "attachments",
   "audit-log",
@@ -98,6 +99,34 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["ai"],
       }),
+      commandsPreview: build.mutation<
+        CommandsPreviewApiResponse,
+        CommandsPreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/command`,
+          method: "POST",
+          body: queryArg.commandInputRequest,
+        }),
+        invalidatesTags: ["commands"],
+      }),
+      commandsConfirm: build.mutation<
+        CommandsConfirmApiResponse,
+        CommandsConfirmApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/command/${queryArg.id}/confirm`,
+          method: "POST",
+          body: queryArg.commandConfirmationRequest,
+        }),
+        invalidatesTags: ["commands"],
+      }),
+      commandsHints: build.query<CommandsHintsApiResponse, CommandsHintsApiArg>(
+        {
+          query: () => ({ url: `/ai/command/hints` }),
+          providesTags: ["commands"],
+        },
+      ),
       aiContactsSummaryCreate: build.mutation<
         AiContactsSummaryCreateApiResponse,
         AiContactsSummaryCreateApiArg
@@ -3240,13 +3269,32 @@ export type ActionsListApiArg = void;
 export type ActionsOptionsListApiResponse = /** status 200  */ ActionOptionList;
 export type ActionsOptionsListApiArg = {
   id?: string;
-  kind: "contact" | "deal" | "task" | "invoice" | "stage" | "member";
+  kind:
+    | "contact"
+    | "deal"
+    | "task"
+    | "invoice"
+    | "stage"
+    | "member"
+    | "course"
+    | "webhook";
   search?: string;
 };
 export type AiCampaignTextCreateApiResponse = /** status 200  */ CampaignDraft;
 export type AiCampaignTextCreateApiArg = {
   campaignBriefRequest: CampaignBriefRequest;
 };
+export type CommandsPreviewApiResponse = /** status 200  */ CommandPreview;
+export type CommandsPreviewApiArg = {
+  commandInputRequest: CommandInputRequest;
+};
+export type CommandsConfirmApiResponse = /** status 200  */ CommandOutcome;
+export type CommandsConfirmApiArg = {
+  id: string;
+  commandConfirmationRequest: CommandConfirmationRequest;
+};
+export type CommandsHintsApiResponse = /** status 200  */ CommandHints;
+export type CommandsHintsApiArg = void;
 export type AiContactsSummaryCreateApiResponse =
   /** status 200  */ ContactSummaryDraft;
 export type AiContactsSummaryCreateApiArg = {
@@ -4799,7 +4847,6 @@ export type ActionParameter = {
     | "longText"
     | "email"
     | "phone"
-    | "url"
     | "money"
     | "currency"
     | "minutes"
@@ -4812,7 +4859,8 @@ export type ActionParameter = {
     | "invoice"
     | "stage"
     | "member"
-    | "course";
+    | "course"
+    | "webhook";
   label: string;
   required: boolean;
   options: ActionOption[];
@@ -4848,6 +4896,70 @@ export type CampaignDraft = {
 export type CampaignBriefRequest = {
   request: string;
   channel: "email" | "sms";
+};
+export type CommandChoice = {
+  name: string;
+  query: string;
+  options: ActionOption[];
+};
+export type CommandActionPreview = {
+  type: string;
+  params: {
+    [key: string]: unknown;
+  };
+  choices: CommandChoice[];
+  /** The records that params can name. */
+  options: ActionOption[];
+  errors: {
+    [key: string]: string[];
+  };
+};
+export type CommandAnswerRow = {
+  id: string;
+  label: string;
+  detail: string;
+  resource: string;
+};
+export type CommandAnswer = {
+  title: string;
+  period: string;
+  total: string;
+  count: number | null;
+  rows: CommandAnswerRow[];
+};
+export type CommandPreview = {
+  id: string;
+  source: "rules" | "ai";
+  /** Why the AI provider was not used, if it failed. */
+  notice: string;
+  actions: CommandActionPreview[];
+  answer: CommandAnswer | null;
+  suggestions: string[];
+};
+export type CommandInputRequest = {
+  text: string;
+};
+export type CommandResult = {
+  type: string;
+  resource: string | null;
+  id: string | null;
+};
+export type CommandOutcome = {
+  results: CommandResult[];
+};
+export type CommandActionRequest = {
+  type: string;
+  params: {
+    [key: string]: unknown;
+  };
+};
+export type CommandConfirmationRequest = {
+  actions?: CommandActionRequest[];
+  confirmDelete?: boolean;
+};
+export type CommandHints = {
+  recent: string[];
+  examples: string[];
 };
 export type ContactSummaryDraft = {
   summary: string;
@@ -7634,6 +7746,9 @@ export const {
   useActionsListQuery,
   useActionsOptionsListQuery,
   useAiCampaignTextCreateMutation,
+  useCommandsPreviewMutation,
+  useCommandsConfirmMutation,
+  useCommandsHintsQuery,
   useAiContactsSummaryCreateMutation,
   useAiCourseOutlineCreateMutation,
   useAiMeetingsSummaryCreateMutation,
