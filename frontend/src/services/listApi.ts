@@ -38,7 +38,7 @@ export const listApi = baseApi.injectEndpoints({
     getRecord: build.query<{ record: unknown; requestedAt: number }, { name: string; id: string }>({
       query: ({ name, id }) => ({ url: `/${name}/${id}` }),
       transformResponse: (record, meta) => ({ record, requestedAt: meta?.requestedAt ?? 0 }),
-      providesTags: (_result, _error, { name }) => [name],
+      providesTags: (_result, _error, { name }) => [name.split('/')[0] ?? name],
     }),
   }),
 });

@@ -6,12 +6,13 @@ import type { BaseRecord, Resource } from '../../store/resource';
 import type { EmptyStateProps } from './EmptyState';
 import type { FabProps } from './Fab';
 import { PagedList } from './PagedList';
-import { Screen } from './Screen';
+import { Screen, type ScreenProps } from './Screen';
 import { SearchField } from './SearchField';
 
 interface RecordListScreenProps<Item extends BaseRecord, Params, Body> {
   resource: Resource<Item, Params, Body>;
   title: string;
+  actions?: ScreenProps['actions'];
   /** The create button, which floats over the rows or sits in the empty state. */
   fab: FabProps;
   empty: Omit<EmptyStateProps, 'action'>;
@@ -22,7 +23,7 @@ interface RecordListScreenProps<Item extends BaseRecord, Params, Body> {
 export function RecordListScreen<Item extends BaseRecord, Params extends { search?: string }, Body>(
   props: RecordListScreenProps<Item, Params, Body>,
 ) {
-  const { resource, title, fab, empty, renderRow } = props;
+  const { resource, title, actions, fab, empty, renderRow } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const list = useRecordList(resource, { search: search.trim() } as Params);
@@ -30,6 +31,7 @@ export function RecordListScreen<Item extends BaseRecord, Params extends { searc
   return (
     <Screen
       title={title}
+      actions={actions}
       headerContent={
         hasControls && (
           <SearchField value={search} placeholder={t('common.search')} onChange={setSearch} />
