@@ -17,6 +17,7 @@ import { settingsFeature } from './settings';
 import { shellFeature } from './shell';
 import { sitesFeature } from './sites';
 import { tasksFeature } from './tasks';
+import { webhooksFeature } from './webhooks';
 import { workflowsFeature } from './workflows';
 import type { Feature } from './types';
 
@@ -40,5 +41,6 @@ export const features: Feature[] = [
   shellFeature,
   sitesFeature,
   tasksFeature,
+  webhooksFeature,
   workflowsFeature,
 ];

@@ -1,25 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenRecord } from '../../hooks/useOpenRecord';
-import { i18n, type TranslationKey } from '../../i18n';
 import type { AuditEntry } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { translateTerm } from './translateTerm';
 
 const FINAL_VERBS = ['deleted', 'erased'];
 
 interface AuditRowProps {
   entry: AuditEntry;
-}
-
-/** A newer server can record events that this app has no text for, which read as plain words. */
-function translateTerm(group: string, term: string): string {
-  const key = `${group}.${term}`;
-  if (i18n.exists(key)) return i18n.t(key as TranslationKey);
-  return term.charAt(0).toUpperCase() + term.slice(1).replaceAll('_', ' ');
 }
 
 export function AuditRow({ entry }: AuditRowProps) {

@@ -6,9 +6,10 @@ import { z } from 'zod';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { CreatedApiKey } from '../../components/settings/CreatedApiKey';
 import { STAFF_ROLE_NAMES } from '../../components/settings/options';
 import { RoleField } from '../../components/settings/RoleField';
+import { SecretScreen } from '../../components/settings/SecretScreen';
+import { useAppNavigation } from '../../navigation/routes';
 import { type NewApiKey, useApiKeysCreateMutation } from '../../services/generated/api';
 import { requiredText } from '../../utils/validation';
 
@@ -18,6 +19,7 @@ type Values = z.infer<typeof schema>;
 
 export default function NewApiKeyScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [createKey] = useApiKeysCreateMutation();
   const [createdKey, setCreatedKey] = useState<NewApiKey>();
   const form = useForm<Values>({
@@ -30,7 +32,19 @@ export default function NewApiKeyScreen() {
     return () => setCreatedKey(apiKey);
   }
 
-  if (createdKey) return <CreatedApiKey apiKey={createdKey} />;
+  if (createdKey) {
+    return (
+      <SecretScreen
+        title={createdKey.name}
+        secret={createdKey.key}
+        warning={t('settings.apiKeys.shownOnce')}
+        help={t('settings.apiKeys.actsAsYou')}
+        copyLabel={t('settings.apiKeys.copy')}
+        copiedMessage={t('settings.apiKeys.copied')}
+        onDone={navigation.goBack}
+      />
+    );
+  }
   return (
     <FormScreen
       title={t('settings.apiKeys.newTitle')}

@@ -54,6 +54,14 @@ export default function SettingsScreen() {
             )}
             {isAdmin && (
               <SettingsRow
+                icon="webhook"
+                tone="teal"
+                title={t('webhooks.title')}
+                onPress={() => navigation.navigate('Webhooks')}
+              />
+            )}
+            {isAdmin && (
+              <SettingsRow
                 icon="history"
                 tone="teal"
                 title={t('settings.audit.title')}

@@ -20,6 +20,7 @@ import settings from './settings.json';
 import sites from './sites.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
+import webhooks from './webhooks.json';
 import workflows from './workflows.json';
 
 export default {
@@ -45,5 +46,6 @@ export default {
   sites,
   sync,
   tasks,
+  webhooks,
   workflows,
 };

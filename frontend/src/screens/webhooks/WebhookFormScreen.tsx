@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { QueryScreen } from '../../components/common/QueryScreen';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { ALL_EVENTS } from '../../components/webhooks/eventNames';
+import { EventTypesField } from '../../components/webhooks/EventTypesField';
+import { WebhookSecret } from '../../components/webhooks/WebhookSecret';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import {
+  api,
+  useWebhooksCreateMutation,
+  useWebhooksPartialUpdateMutation,
+  type Webhook,
+  type WebhookWithSecret,
+} from '../../services/generated/api';
+import { getWebUrl } from '../../utils/links';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({
+  name: requiredText(120),
+  url: requiredText(2000),
+  hasAllEvents: z.boolean(),
+  eventTypes: z.array(z.string()),
+});
+
+type Values = z.infer<typeof schema>;
+
+function WebhookForm({ webhook }: { webhook?: Webhook }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [createWebhook] = useWebhooksCreateMutation();
+  const [updateWebhook] = useWebhooksPartialUpdateMutation();
+  const [created, setCreated] = useState<WebhookWithSecret>();
+  const storedTypes = webhook?.eventTypes ?? [];
+  const form = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      name: webhook?.name ?? '',
+      url: webhook?.url ?? '',
+      hasAllEvents: storedTypes.includes(ALL_EVENTS),
+      eventTypes: storedTypes.filter((type) => type !== ALL_EVENTS),
+    },
+  });
+  const { control } = form;
+  const hasAllEvents = useWatch({ control, name: 'hasAllEvents' });
+
+  async function saveWebhook(values: Values) {
+    const eventTypes = values.hasAllEvents ? [ALL_EVENTS] : values.eventTypes;
+    const request = { name: values.name, url: getWebUrl(values.url), eventTypes };
+    if (webhook) {
+      await updateWebhook({ id: webhook.id, patchedWebhookRequest: request }).unwrap();
+      return undefined;
+    }
+    const response = await createWebhook({ webhookRequest: request }).unwrap();
+    return () => setCreated(response);
+  }
+
+  if (created) {
+    const openWebhook = () => navigation.replace('Webhook', { id: created.id });
+    return <WebhookSecret webhook={created} onDone={openWebhook} />;
+  }
+  return (
+    <FormScreen
+      title={webhook ? t('webhooks.edit') : t('webhooks.new')}
+      submitLabel={webhook ? undefined : t('webhooks.create')}
+      form={form}
+      onSubmit={saveWebhook}
+    >
+      <TextField
+        control={control}
+        name="name"
+        autoFocus={!webhook}
+        label={t('webhooks.name')}
+        help={t('webhooks.nameHelp')}
+      />
+      <TextField
+        control={control}
+        name="url"
+        kind="url"
+        label={t('webhooks.url')}
+        help={t('webhooks.urlHelp')}
+      />
+      <SwitchField control={control} name="hasAllEvents" label={t('webhooks.sendAllEvents')} />
+      {!hasAllEvents && (
+        <EventTypesField
+          control={control}
+          name="eventTypes"
+          label={t('webhooks.events')}
+          help={t('webhooks.eventsHelp')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function StoredWebhookForm({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const query = useCachedQuery(api.endpoints.webhooksRetrieve, { id });
+  return (
+    <QueryScreen query={query} title={t('webhooks.edit')}>
+      {(webhook) => <WebhookForm webhook={webhook} />}
+    </QueryScreen>
+  );
+}
+
+export default function WebhookFormScreen() {
+  const id = useRouteParams<'WebhookForm'>()?.id;
+  return id ? <StoredWebhookForm id={id} /> : <WebhookForm />;
+}
