@@ -19,7 +19,7 @@ from onefold.courses import learning_serializers as serializers
 from onefold.courses import progress
 from onefold.courses.models import Certificate, Enrollment, Lesson
 from onefold.courses.serializers import CertificateSerializer
-from onefold.courses.views import CertificateFilters
+from onefold.courses.views import CertificateFilters, list_lessons_with_files
 
 LEARNER_ROLES = frozenset({Role.LEARNER})
 QUIZ_ATTEMPTS_PER_HOUR = 5
@@ -31,7 +31,7 @@ def list_own_enrollments(actor: Actor) -> QuerySet[Enrollment]:
 
 def get_own_lesson(actor: Actor, lesson_id: UUID) -> Lesson:
     course_ids = list_own_enrollments(actor).values("course_id")
-    return get_object_or_404(Lesson.objects.filter(course__in=course_ids), pk=lesson_id)
+    return get_object_or_404(list_lessons_with_files().filter(course__in=course_ids), pk=lesson_id)
 
 
 class LearningEnrollmentFilters(filters.FilterSet):

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -16,7 +16,12 @@ from onefold.core.viewsets import ReadOnlyViewSet, RecordViewSet
 from onefold.courses import authoring, certificates, enrollments, serializers
 from onefold.courses.models import Certificate, Course, Enrollment, Lesson
 from onefold.courses.progress import annotate_progress, count_rows
+from onefold.files.models import StoredFile
 from onefold.guests.services import list_guests
+
+
+def list_lessons_with_files() -> QuerySet[Lesson]:
+    return Lesson.objects.prefetch_related(Prefetch("files", StoredFile.objects.order_by("id")))
 
 
 class TitleFilters(filters.FilterSet):
@@ -90,7 +95,7 @@ class LessonViewSet(RecordViewSet[Lesson]):
     default_ordering = "order"
 
     def get_queryset(self) -> QuerySet[Lesson]:
-        return Lesson.objects.prefetch_related("files")
+        return list_lessons_with_files()
 
     def create_record(self, values: Row) -> Lesson:
         return authoring.create_lesson(self.actor, values)

@@ -1,0 +1,33 @@
+import { getButton, getText, openTab, test } from '../support/fixtures';
+import { captureScreen, openDemo } from './capture';
+
+test('educator', async ({ page }) => {
+  await openDemo(page, '/courses', 'ines@harbor.example');
+  await getText(page, 'Buying your first home').click();
+  await captureScreen(page, 'course');
+  await getText(page, 'From offer to keys').click();
+  await getText(page, 'Add an image or a file').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'lesson-form');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Learners');
+  await captureScreen(page, 'learners');
+  await getText(page, 'Priya Raman').click();
+  await captureScreen(page, 'learner');
+});
+
+test('learner', async ({ page }) => {
+  await openDemo(page, '/', 'grace@example.com');
+  await captureScreen(page, 'my-courses');
+  await getButton(page, 'View certificate').click();
+  await captureScreen(page, 'certificate');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Resume').click();
+  await captureScreen(page, 'lesson');
+  await getButton(page, 'Back').click();
+  await getText(page, 'Buying your first home').click();
+  await getText(page, 'From offer to keys').click();
+  await getButton(page, 'Take the quiz').click();
+  await page.getByRole('radio', { name: 'A mortgage pre-approval' }).click();
+  await captureScreen(page, 'quiz');
+});

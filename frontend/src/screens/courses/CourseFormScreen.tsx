@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { ImageField } from '../../components/files/ImageField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { RecordFormLoader } from '../../components/form/RecordFormLoader';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { useSaveRecord } from '../../hooks/useRecordActions';
+import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { coursesResource } from '../../resources/courses';
+import type { Course } from '../../services/generated/api';
+import { optionalId, optionalText, requiredText } from '../../utils/validation';
+
+const schema = z.object({
+  title: requiredText(200),
+  description: optionalText(2000),
+  coverId: optionalId,
+  certifiesOnCompletion: z.boolean(),
+});
+
+type CourseValues = z.infer<typeof schema>;
+
+function CourseForm({ course, title }: { course?: Course; title: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const saveCourse = useSaveRecord(coursesResource, course);
+  const [coverUrl, setCoverUrl] = useState(course?.coverUrl);
+  const form = useForm<CourseValues>({
+    resolver: zodResolver(schema),
+    defaultValues: course ?? coursesResource.defaults,
+  });
+  const bindField = (name: keyof CourseValues) => ({
+    control: form.control,
+    name,
+    label: t(`courses.fields.${name}`),
+  });
+
+  async function submitCourse(values: CourseValues) {
+    const id = await saveCourse(values, { coverUrl: values.coverId && coverUrl });
+    return course ? undefined : () => navigation.replace('Course', { id });
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={submitCourse}>
+      <Card variant="padded">
+        <TextField {...bindField('title')} autoFocus={!course} />
+        <TextField {...bindField('description')} multiline />
+        <ImageField
+          {...bindField('coverId')}
+          imageUrl={course?.coverUrl}
+          onUploaded={({ url }) => setCoverUrl(url)}
+        />
+      </Card>
+      <Card variant="padded">
+        <SwitchField {...bindField('certifiesOnCompletion')} help={t('courses.certifiesHelp')} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export default function CourseFormScreen() {
+  const { t } = useTranslation();
+  const id = useRouteParams<'CourseForm'>()?.id;
+  const title = t(id ? 'courses.edit' : 'courses.new');
+  return (
+    <RecordFormLoader resource={coursesResource} id={id} title={title}>
+      {(course) => <CourseForm course={course} title={title} />}
+    </RecordFormLoader>
+  );
+}
