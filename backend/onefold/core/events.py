@@ -2,7 +2,9 @@
 
 import logging
 from collections import defaultdict
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from contextlib import contextmanager
+from contextvars import ContextVar
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -25,6 +27,7 @@ Subscriber = Callable[[Event], None]
 logger = logging.getLogger(__name__)
 subscribers_by_type: defaultdict[str, list[Subscriber]] = defaultdict(list)
 subscribers_by_module: dict[str, Subscriber] = {}
+active_cause_ids: ContextVar[Sequence[str]] = ContextVar("active_cause_ids", default=())
 
 ALL_EVENTS = "*"
 DISPATCH_BATCH_SIZE = 100
@@ -72,6 +75,20 @@ def list_subscribers(organization: Organization, event_type: str) -> list[Subscr
     ]
 
 
+@contextmanager
+def attribute_events_to(cause_ids: Sequence[str]) -> Iterator[None]:
+    """Mark each event built in the block with `cause_ids`, the chain of workflows behind it."""
+    token = active_cause_ids.set(cause_ids)
+    try:
+        yield
+    finally:
+        active_cause_ids.reset(token)
+
+
+def get_cause_ids(event: Event) -> list[str]:
+    return list(event.data.get("causeIds", ()))
+
+
 @cache
 def get_event_subject(model: type) -> str:
     """Return the part of an event type that names `model`, such as `booking_page`."""
@@ -83,6 +100,8 @@ def build_event(
 ) -> Event:
     """Build an unsaved `<model>.<verb>` event. With `contact_id` it shows on that timeline."""
     event_type = f"{get_event_subject(type(record))}.{verb}"
+    if cause_ids := active_cause_ids.get():
+        data["causeIds"] = cause_ids
     return Event(
         organization_id=record.organization_id,
         type=event_type,
