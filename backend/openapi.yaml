@@ -8157,6 +8157,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /public/workflow-hooks/{token}:
+    post:
+      operationId: public_workflow_hooks_create
+      description: Start a run. `email` or `phone` selects the contact, which is created
+        if it is new.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - public
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: {}
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowHookReceipt'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ready:
     get:
       operationId: ready_retrieve
@@ -9910,6 +9942,508 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/WebhookEventTypes'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-catalog:
+    get:
+      operationId: workflow_catalog_retrieve
+      description: List the triggers, built-in steps, fields and recipes. /actions
+        lists the actions.
+      tags:
+      - workflow-catalog
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowCatalog'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-checks:
+    post:
+      operationId: workflow_checks_create
+      description: List what would keep this definition from being enabled.
+      tags:
+      - workflow-checks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowDefinitionRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowCheck'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-drafts:
+    post:
+      operationId: workflow_drafts_create
+      description: Draft a workflow from a description through the AI provider, without
+        saving it.
+      tags:
+      - workflow-drafts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowDescriptionRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowDraft'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-dry-runs:
+    post:
+      operationId: workflow_dry_runs_create
+      description: Show what the steps would do for one record, and change nothing.
+      tags:
+      - workflow-dry-runs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowDryRunInputRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowDryRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-runs/{id}:
+    get:
+      operationId: workflow_runs_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflow-runs
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-runs/{id}/resume:
+    post:
+      operationId: workflow_runs_resume_create
+      description: End the run's current wait now.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflow-runs
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-runs/{id}/retry:
+    post:
+      operationId: workflow_runs_retry_create
+      description: Continue a failed run from its failed step.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflow-runs
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflow-runs/{id}/stop:
+    post:
+      operationId: workflow_runs_stop_create
+      description: Stop a queued or waiting run.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflow-runs
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflows:
+    get:
+      operationId: workflows_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          - name
+          - -name
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - workflows
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkflowList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: workflows_create
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflows/{id}/runs:
+    get:
+      operationId: workflows_runs_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: bde77fca2adb95ca
+          enum:
+          - failed
+          - ok
+          - queued
+          - stopped
+          - waiting
+      tags:
+      - workflows
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkflowRunList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflows/{id}:
+    get:
+      operationId: workflows_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: workflows_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkflowRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: workflows_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflows/{id}/replace-url:
+    post:
+      operationId: workflows_replace_url_create
+      description: Replace `webhookUrl`. The previous address stops working.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workflows/{id}/restore:
+    post:
+      operationId: workflows_restore_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
           description: ''
         4XX:
           description: The request was refused.
@@ -15985,6 +16519,32 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedWorkflowList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Workflow'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedWorkflowRunList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowRun'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedAiSettingsRequest:
       type: object
       properties:
@@ -17105,6 +17665,31 @@ components:
           description: '`["*"]` subscribes to every event.'
         isEnabled:
           type: boolean
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedWorkflowRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        enabled:
+          type: boolean
+        trigger:
+          $ref: '#/components/schemas/WorkflowTriggerRequest'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepRequest'
         baseValues:
           type: object
           additionalProperties: true
@@ -19161,6 +19746,545 @@ components:
       - secret
       - updatedAt
       - url
+    Workflow:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 120
+        enabled:
+          type: boolean
+        trigger:
+          $ref: '#/components/schemas/WorkflowTrigger'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStep'
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowProblem'
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        webhookUrl:
+          type: string
+        lastRunAt:
+          type: string
+          format: date-time
+          nullable: true
+        weekRunCount:
+          type: integer
+        failedRunCount:
+          type: integer
+      required:
+      - authorId
+      - createdAt
+      - enabled
+      - failedRunCount
+      - id
+      - lastRunAt
+      - name
+      - orgId
+      - problems
+      - steps
+      - trigger
+      - updatedAt
+      - webhookUrl
+      - weekRunCount
+    WorkflowCatalog:
+      type: object
+      properties:
+        triggers:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowTriggerType'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepType'
+        conditionFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowConditionField'
+        mergeFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowMergeField'
+        recipes:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowRecipe'
+      required:
+      - conditionFields
+      - mergeFields
+      - recipes
+      - steps
+      - triggers
+    WorkflowCheck:
+      type: object
+      properties:
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowProblem'
+      required:
+      - problems
+    WorkflowChoice:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+      required:
+      - label
+      - value
+    WorkflowConditionField:
+      type: object
+      properties:
+        label:
+          type: string
+        name:
+          type: string
+        record:
+          type: string
+        operators:
+          type: array
+          items:
+            type: string
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowChoice'
+      required:
+      - choices
+      - label
+      - name
+      - operators
+      - record
+    WorkflowDefinitionRequest:
+      type: object
+      properties:
+        trigger:
+          $ref: '#/components/schemas/WorkflowTriggerRequest'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepRequest'
+      required:
+      - steps
+      - trigger
+    WorkflowDescriptionRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
+    WorkflowDraft:
+      type: object
+      properties:
+        trigger:
+          $ref: '#/components/schemas/WorkflowTrigger'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStep'
+        name:
+          type: string
+          maxLength: 120
+      required:
+      - name
+      - steps
+      - trigger
+    WorkflowDryRun:
+      type: object
+      properties:
+        status:
+          enum:
+          - queued
+          - waiting
+          - ok
+          - failed
+          - stopped
+          type: string
+          x-spec-enum-id: 304c152f39b2f9f5
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowRunStep'
+      required:
+      - status
+      - steps
+    WorkflowDryRunInputRequest:
+      type: object
+      properties:
+        trigger:
+          $ref: '#/components/schemas/WorkflowTriggerRequest'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepRequest'
+        recordId:
+          type: string
+          format: uuid
+          description: Of the trigger's first record.
+        values:
+          type: object
+          additionalProperties: {}
+          description: Sample form answers or a webhook body.
+      required:
+      - steps
+      - trigger
+    WorkflowHookReceipt:
+      type: object
+      properties:
+        runId:
+          type: string
+          format: uuid
+      required:
+      - runId
+    WorkflowMergeField:
+      type: object
+      properties:
+        label:
+          type: string
+        name:
+          type: string
+        record:
+          type: string
+      required:
+      - label
+      - name
+      - record
+    WorkflowOption:
+      type: object
+      properties:
+        label:
+          type: string
+        name:
+          type: string
+        kind:
+          enum:
+          - text
+          - number
+          - boolean
+          - choice
+          - choices
+          - time
+          - dateTime
+          type: string
+          x-spec-enum-id: 4aeb677d2a98925a
+        required:
+          type: boolean
+        defaultValue:
+          type: string
+          nullable: true
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowChoice'
+      required:
+      - choices
+      - defaultValue
+      - kind
+      - label
+      - name
+      - required
+    WorkflowProblem:
+      type: object
+      properties:
+        stepIndex:
+          type: integer
+          nullable: true
+          description: Null for the trigger.
+        message:
+          type: string
+      required:
+      - message
+      - stepIndex
+    WorkflowProblemRequest:
+      type: object
+      properties:
+        stepIndex:
+          type: integer
+          nullable: true
+          description: Null for the trigger.
+        message:
+          type: string
+          minLength: 1
+      required:
+      - message
+      - stepIndex
+    WorkflowRecipe:
+      type: object
+      properties:
+        trigger:
+          $ref: '#/components/schemas/WorkflowTrigger'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStep'
+        name:
+          type: string
+          maxLength: 120
+        key:
+          type: string
+        description:
+          type: string
+      required:
+      - description
+      - key
+      - name
+      - steps
+      - trigger
+    WorkflowRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        enabled:
+          type: boolean
+        trigger:
+          $ref: '#/components/schemas/WorkflowTriggerRequest'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepRequest'
+      required:
+      - name
+    WorkflowRun:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        workflowId:
+          type: string
+          format: uuid
+        workflowName:
+          type: string
+        contactId:
+          type: string
+          format: uuid
+          nullable: true
+        contactName:
+          type: string
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          enum:
+          - queued
+          - waiting
+          - ok
+          - failed
+          - stopped
+          type: string
+          x-spec-enum-id: 304c152f39b2f9f5
+        stopReason:
+          type: string
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowRunStep'
+        log:
+          type: string
+      required:
+      - contactId
+      - contactName
+      - dueAt
+      - id
+      - log
+      - startedAt
+      - status
+      - steps
+      - stopReason
+      - workflowId
+      - workflowName
+    WorkflowRunStep:
+      type: object
+      properties:
+        type:
+          type: string
+          maxLength: 60
+        params:
+          type: object
+          additionalProperties: {}
+        branch:
+          enum:
+          - ''
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 93a3b92538a05098
+          default: ''
+          description: Run this step only after that outcome of the preceding `branch`
+            step.
+        status:
+          enum:
+          - ok
+          - skipped
+          - waiting
+          - failed
+          - stopped
+          - pending
+          type: string
+          x-spec-enum-id: 3e7904192c796dcb
+        message:
+          type: string
+        at:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the step reached its status.
+      required:
+      - at
+      - branch
+      - message
+      - params
+      - status
+      - type
+    WorkflowStep:
+      type: object
+      properties:
+        type:
+          type: string
+          maxLength: 60
+        params:
+          type: object
+          additionalProperties: {}
+        branch:
+          enum:
+          - ''
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 93a3b92538a05098
+          default: ''
+          description: Run this step only after that outcome of the preceding `branch`
+            step.
+      required:
+      - branch
+      - params
+      - type
+    WorkflowStepRequest:
+      type: object
+      properties:
+        type:
+          type: string
+          maxLength: 60
+        params:
+          type: object
+          additionalProperties: {}
+        branch:
+          enum:
+          - ''
+          - 'yes'
+          - 'no'
+          type: string
+          x-spec-enum-id: 93a3b92538a05098
+          default: ''
+          description: Run this step only after that outcome of the preceding `branch`
+            step.
+      required:
+      - type
+    WorkflowStepType:
+      type: object
+      properties:
+        label:
+          type: string
+        type:
+          type: string
+        icon:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowOption'
+      required:
+      - icon
+      - label
+      - options
+      - type
+    WorkflowTrigger:
+      type: object
+      properties:
+        type:
+          type: string
+          maxLength: 60
+        params:
+          type: object
+          additionalProperties: {}
+      required:
+      - params
+      - type
+    WorkflowTriggerRequest:
+      type: object
+      properties:
+        type:
+          type: string
+          maxLength: 60
+        params:
+          type: object
+          additionalProperties: {}
+      required:
+      - type
+    WorkflowTriggerType:
+      type: object
+      properties:
+        label:
+          type: string
+        type:
+          type: string
+        icon:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowOption'
+        records:
+          type: array
+          items:
+            type: string
+      required:
+      - icon
+      - label
+      - options
+      - records
+      - type
   securitySchemes:
     bearer:
       type: http

@@ -11,6 +11,7 @@ from onefold.assistant.answers import build_prompt, get_language_name, request_a
 from onefold.assistant.prompt_data import describe_contact
 from onefold.assistant.serializers import ScoreAnswerSerializer
 from onefold.contacts.models import Contact, ScoreSource
+from onefold.contacts.score_events import record_score_change
 from onefold.contacts.scoring import HOT_SCORE
 from onefold.core.models import Organization
 from onefold.core.realtime import publish_change
@@ -79,6 +80,9 @@ def release_contact(contact: Contact, **score_values: object) -> None:
     """End the lease and store `score_values`, unless the contact changed after the claim."""
     leased = Contact.objects.filter(id=contact.id, ai_score_due_at=contact.ai_score_due_at)
     if leased.update(ai_score_due_at=None, **score_values) and score_values:
+        previous_score = contact.score
+        contact.assign_values(score_values)
+        record_score_change(contact, previous_score)
         publish_change(Contact.resource_name, contact.id)
 
 

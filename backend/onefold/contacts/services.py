@@ -9,6 +9,7 @@ from rest_framework.exceptions import ValidationError
 
 from onefold.contacts.models import SCORE_COLUMNS, Contact, Tag
 from onefold.contacts.normalization import get_phone_key
+from onefold.contacts.score_events import record_score_change
 from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
 from onefold.core.events import build_event, save_events
@@ -58,6 +59,7 @@ def create_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     contact = build_contact(actor, values)
     contact.request_ai_score()
     insert_contacts(actor, [contact])
+    record_score_change(contact, 0, actor.organization)
     notify_assignee(actor, contact.owner_id, contact, contact.display_name, contact.id)
     return contact
 
@@ -73,7 +75,7 @@ def build_update_event(
 @transaction.atomic
 def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> None:
     """Apply `values` to `contact`, which the caller loaded with select_for_update()."""
-    previous_tags = contact.tags
+    previous_tags, previous_score = contact.tags, contact.score
     changed_names = contact.assign_values(values)
     if not changed_names:
         return
@@ -85,6 +87,7 @@ def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> No
     if "tags" in changed_names:
         register_tags([contact])
     save_events([build_update_event(actor, contact, previous_tags, changed_names)])
+    record_score_change(contact, previous_score, actor.organization)
 
 
 def find_contact(email: str = "", phone: str = "") -> Contact | None:
@@ -104,9 +107,11 @@ def record_activity(contact_id: UUID | None, is_imported: bool = False, **facts:
     if contact is None:
         return
     values = {"last_activity_at": timezone.now(), **facts}
+    previous_score = contact.score
     contact.assign_values(values)
     contact.update_score()
     if not is_imported:
         contact.request_ai_score()
+        record_score_change(contact, previous_score)
     contact.save(update_fields=[*values, *SCORE_COLUMNS, "updated_at"])
     publish_change(Contact.resource_name, contact.id)

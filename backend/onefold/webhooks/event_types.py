@@ -2,7 +2,7 @@
 
 EDITS = "created updated deleted"
 VERBS_BY_SUBJECT = {
-    "contact": f"{EDITS} restored merged erased",
+    "contact": f"{EDITS} restored merged erased score_changed",
     "deal": f"{EDITS} restored moved won lost",
     "task": f"{EDITS} restored completed reopened",
     "note": EDITS,
@@ -36,7 +36,7 @@ VERBS_BY_SUBJECT = {
     "lesson": EDITS,
     "enrollment": "created completed deleted",
     "certificate": "issued revoked",
-    "workflow": EDITS,
+    "workflow": f"{EDITS} restored",
     "member": "invited role_changed left removed guest_invited guest_revoked",
     "organization": "updated subscription_changed deletion_requested deletion_cancelled",
     "provider": EDITS,

@@ -1,5 +1,6 @@
 """The comparison that `condition` and `branch` steps make, on the records' current values."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal, InvalidOperation
 from typing import TYPE_CHECKING, Any
@@ -38,7 +39,7 @@ class ConditionField:
     name: str
     label: "StrOrPromise"
     operators: tuple[str, ...] = TEXT_OPERATORS
-    values: "dict[str, StrOrPromise] | None" = None
+    values: "Mapping[str, StrOrPromise] | None" = None
 
     @property
     def record(self) -> str:

@@ -116,7 +116,9 @@ def advance_batch(organization: Organization, limit: int) -> int:
     @cache
     def find_actor(author_id: UUID | None) -> Actor | None:
         member = list_team_members().filter(user=author_id).first() if author_id else None
-        return member and Actor(organization, author_id, Role(member.role), source="workflow")
+        if member is None:
+            return None
+        return Actor(organization, author_id, Role(member.role), source="workflow")
 
     for run_count in range(limit):
         with transaction.atomic():

@@ -53,6 +53,13 @@ def load_run_values(event: Event) -> Row | None:
     return {**values, "data": data, "cause_ids": get_cause_ids(event)}
 
 
+def get_trigger_key(event: Event) -> str:
+    if event.type == "contact.score_changed":
+        # Activity resets an AI score to the rules' score until it is rescored, which crosses again.
+        return f"{event.record_id} {event.created_at.date()}"
+    return str(event.id)
+
+
 def stop_chain(run: WorkflowRun) -> None:
     with use_organization_locale(run.organization):
         message = _("Stopped: %d workflows in a row had already started one another.")
@@ -72,7 +79,7 @@ def start_triggered_runs(event: Event) -> None:
     if values is None:
         return
     for workflow in workflows:
-        run = build_run(workflow, str(event.id), **values)
+        run = build_run(workflow, get_trigger_key(event), **values)
         if len(run.cause_ids) >= MAX_CHAIN_DEPTH:
             stop_chain(run)
         queue_runs([run])

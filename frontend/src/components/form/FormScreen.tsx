@@ -9,7 +9,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAppNavigation } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import type { AppBarProps } from '../common/AppBar';
-import { Button } from '../common/Button';
+import { Button, type ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 
@@ -26,6 +26,8 @@ interface FormScreenProps<Values extends FieldValues> extends AppBarProps {
   onSubmit: SubmitHandler<Values>;
   /** A second way to submit, such as "Save draft". */
   secondarySubmit?: { label: string; onSubmit: SubmitHandler<Values> };
+  /** A second button that does not submit. */
+  secondaryAction?: ButtonProps;
   /** Adds a Delete action. It resolves with whether the record was deleted. */
   onDelete?(): Promise<boolean>;
   children: ReactNode;
@@ -33,8 +35,16 @@ interface FormScreenProps<Values extends FieldValues> extends AppBarProps {
 
 /** A form with a Save button, server errors in place, and a question before changes are lost. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>) {
-  const { form, submitLabel, onSubmit, secondarySubmit, onDelete, children, ...appBarProps } =
-    props;
+  const {
+    form,
+    submitLabel,
+    onSubmit,
+    secondarySubmit,
+    secondaryAction,
+    onDelete,
+    children,
+    ...appBarProps
+  } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { confirm } = useFeedback();
@@ -72,6 +82,9 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const isBusy = isSubmitting || exit !== undefined;
   const footer = (
     <>
+      {secondaryAction && (
+        <Button variant="outlined" disabled={isBusy} style={layout.fill} {...secondaryAction} />
+      )}
       {secondarySubmit && (
         <Button
           variant="outlined"

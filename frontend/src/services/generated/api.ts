@@ -63,6 +63,12 @@ export const addTagTypes = [
   "video-server",
   "webhook-deliveries",
   "webhooks",
+  "workflow-catalog",
+  "workflow-checks",
+  "workflow-drafts",
+  "workflow-dry-runs",
+  "workflow-runs",
+  "workflows",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -2703,6 +2709,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["public"],
       }),
+      publicWorkflowHooksCreate: build.mutation<
+        PublicWorkflowHooksCreateApiResponse,
+        PublicWorkflowHooksCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public/workflow-hooks/${queryArg.token}`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["public"],
+      }),
       readyRetrieve: build.query<ReadyRetrieveApiResponse, ReadyRetrieveApiArg>(
         {
           query: () => ({ url: `/ready` }),
@@ -3259,6 +3276,172 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/webhooks/event-types` }),
         providesTags: ["webhooks"],
+      }),
+      workflowCatalogRetrieve: build.query<
+        WorkflowCatalogRetrieveApiResponse,
+        WorkflowCatalogRetrieveApiArg
+      >({
+        query: () => ({ url: `/workflow-catalog` }),
+        providesTags: ["workflow-catalog"],
+      }),
+      workflowChecksCreate: build.mutation<
+        WorkflowChecksCreateApiResponse,
+        WorkflowChecksCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflow-checks`,
+          method: "POST",
+          body: queryArg.workflowDefinitionRequest,
+        }),
+        invalidatesTags: ["workflow-checks"],
+      }),
+      workflowDraftsCreate: build.mutation<
+        WorkflowDraftsCreateApiResponse,
+        WorkflowDraftsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflow-drafts`,
+          method: "POST",
+          body: queryArg.workflowDescriptionRequest,
+        }),
+        invalidatesTags: ["workflow-drafts"],
+      }),
+      workflowDryRunsCreate: build.mutation<
+        WorkflowDryRunsCreateApiResponse,
+        WorkflowDryRunsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflow-dry-runs`,
+          method: "POST",
+          body: queryArg.workflowDryRunInputRequest,
+        }),
+        invalidatesTags: ["workflow-dry-runs"],
+      }),
+      workflowRunsRetrieve: build.query<
+        WorkflowRunsRetrieveApiResponse,
+        WorkflowRunsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/workflow-runs/${queryArg.id}` }),
+        providesTags: ["workflow-runs"],
+      }),
+      workflowRunsResumeCreate: build.mutation<
+        WorkflowRunsResumeCreateApiResponse,
+        WorkflowRunsResumeCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflow-runs/${queryArg.id}/resume`,
+          method: "POST",
+        }),
+        invalidatesTags: ["workflow-runs"],
+      }),
+      workflowRunsRetryCreate: build.mutation<
+        WorkflowRunsRetryCreateApiResponse,
+        WorkflowRunsRetryCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflow-runs/${queryArg.id}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["workflow-runs"],
+      }),
+      workflowRunsStopCreate: build.mutation<
+        WorkflowRunsStopCreateApiResponse,
+        WorkflowRunsStopCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflow-runs/${queryArg.id}/stop`,
+          method: "POST",
+        }),
+        invalidatesTags: ["workflow-runs"],
+      }),
+      workflowsList: build.query<WorkflowsListApiResponse, WorkflowsListApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/workflows`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              ordering: queryArg.ordering,
+              search: queryArg.search,
+            },
+          }),
+          providesTags: ["workflows"],
+        },
+      ),
+      workflowsCreate: build.mutation<
+        WorkflowsCreateApiResponse,
+        WorkflowsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflows`,
+          method: "POST",
+          body: queryArg.workflowRequest,
+        }),
+        invalidatesTags: ["workflows"],
+      }),
+      workflowsRunsList: build.query<
+        WorkflowsRunsListApiResponse,
+        WorkflowsRunsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflows/${queryArg.id}/runs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["workflows"],
+      }),
+      workflowsRetrieve: build.query<
+        WorkflowsRetrieveApiResponse,
+        WorkflowsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/workflows/${queryArg.id}` }),
+        providesTags: ["workflows"],
+      }),
+      workflowsPartialUpdate: build.mutation<
+        WorkflowsPartialUpdateApiResponse,
+        WorkflowsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflows/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedWorkflowRequest,
+        }),
+        invalidatesTags: ["workflows"],
+      }),
+      workflowsDestroy: build.mutation<
+        WorkflowsDestroyApiResponse,
+        WorkflowsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflows/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["workflows"],
+      }),
+      workflowsReplaceUrlCreate: build.mutation<
+        WorkflowsReplaceUrlCreateApiResponse,
+        WorkflowsReplaceUrlCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflows/${queryArg.id}/replace-url`,
+          method: "POST",
+        }),
+        invalidatesTags: ["workflows"],
+      }),
+      workflowsRestoreCreate: build.mutation<
+        WorkflowsRestoreCreateApiResponse,
+        WorkflowsRestoreCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workflows/${queryArg.id}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["workflows"],
       }),
     }),
     overrideExisting: false,
@@ -4562,6 +4745,14 @@ export type PublicFormsSubmissionsCreateApiArg = {
   id: string;
   answersRequest: AnswersRequest;
 };
+export type PublicWorkflowHooksCreateApiResponse =
+  /** status 202  */ WorkflowHookReceipt;
+export type PublicWorkflowHooksCreateApiArg = {
+  token: string;
+  body: {
+    [key: string]: unknown;
+  };
+};
 export type ReadyRetrieveApiResponse = /** status 200  */ Health;
 export type ReadyRetrieveApiArg = void;
 export type RecordingsListApiResponse =
@@ -4834,6 +5025,81 @@ export type WebhooksTestCreateApiArg = {
 export type WebhooksEventTypesRetrieveApiResponse =
   /** status 200  */ WebhookEventTypes;
 export type WebhooksEventTypesRetrieveApiArg = void;
+export type WorkflowCatalogRetrieveApiResponse =
+  /** status 200  */ WorkflowCatalog;
+export type WorkflowCatalogRetrieveApiArg = void;
+export type WorkflowChecksCreateApiResponse = /** status 200  */ WorkflowCheck;
+export type WorkflowChecksCreateApiArg = {
+  workflowDefinitionRequest: WorkflowDefinitionRequest;
+};
+export type WorkflowDraftsCreateApiResponse = /** status 200  */ WorkflowDraft;
+export type WorkflowDraftsCreateApiArg = {
+  workflowDescriptionRequest: WorkflowDescriptionRequest;
+};
+export type WorkflowDryRunsCreateApiResponse =
+  /** status 200  */ WorkflowDryRun;
+export type WorkflowDryRunsCreateApiArg = {
+  workflowDryRunInputRequest: WorkflowDryRunInputRequest;
+};
+export type WorkflowRunsRetrieveApiResponse = /** status 200  */ WorkflowRun;
+export type WorkflowRunsRetrieveApiArg = {
+  id: string;
+};
+export type WorkflowRunsResumeCreateApiResponse =
+  /** status 200  */ WorkflowRun;
+export type WorkflowRunsResumeCreateApiArg = {
+  id: string;
+};
+export type WorkflowRunsRetryCreateApiResponse = /** status 200  */ WorkflowRun;
+export type WorkflowRunsRetryCreateApiArg = {
+  id: string;
+};
+export type WorkflowRunsStopCreateApiResponse = /** status 200  */ WorkflowRun;
+export type WorkflowRunsStopCreateApiArg = {
+  id: string;
+};
+export type WorkflowsListApiResponse = /** status 200  */ PaginatedWorkflowList;
+export type WorkflowsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt" | "name" | "-name";
+  search?: string;
+};
+export type WorkflowsCreateApiResponse = /** status 201  */ Workflow;
+export type WorkflowsCreateApiArg = {
+  workflowRequest: WorkflowRequest;
+};
+export type WorkflowsRunsListApiResponse =
+  /** status 200  */ PaginatedWorkflowRunList;
+export type WorkflowsRunsListApiArg = {
+  cursor?: string;
+  id: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+  status?: "failed" | "ok" | "queued" | "stopped" | "waiting";
+};
+export type WorkflowsRetrieveApiResponse = /** status 200  */ Workflow;
+export type WorkflowsRetrieveApiArg = {
+  id: string;
+};
+export type WorkflowsPartialUpdateApiResponse = /** status 200  */ Workflow;
+export type WorkflowsPartialUpdateApiArg = {
+  id: string;
+  patchedWorkflowRequest: PatchedWorkflowRequest;
+};
+export type WorkflowsDestroyApiResponse = unknown;
+export type WorkflowsDestroyApiArg = {
+  id: string;
+};
+export type WorkflowsReplaceUrlCreateApiResponse = /** status 200  */ Workflow;
+export type WorkflowsReplaceUrlCreateApiArg = {
+  id: string;
+};
+export type WorkflowsRestoreCreateApiResponse = /** status 200  */ Workflow;
+export type WorkflowsRestoreCreateApiArg = {
+  id: string;
+};
 export type ActionOption = {
   id: string;
   label: string;
@@ -7388,6 +7654,9 @@ export type AnswersRequest = {
       ((string | null) | (boolean | null) | (string[] | null)) | null;
   };
 };
+export type WorkflowHookReceipt = {
+  runId: string;
+};
 export type TranscriptSegment = {
   startSeconds: number;
   text: string;
@@ -7742,6 +8011,187 @@ export type PatchedWebhookRequest = {
 export type WebhookEventTypes = {
   eventTypes: string[];
 };
+export type WorkflowChoice = {
+  label: string;
+  value: string;
+};
+export type WorkflowOption = {
+  label: string;
+  name: string;
+  kind:
+    "text" | "number" | "boolean" | "choice" | "choices" | "time" | "dateTime";
+  required: boolean;
+  defaultValue: string | null;
+  choices: WorkflowChoice[];
+};
+export type WorkflowTriggerType = {
+  label: string;
+  type: string;
+  icon: string;
+  options: WorkflowOption[];
+  records: string[];
+};
+export type WorkflowStepType = {
+  label: string;
+  type: string;
+  icon: string;
+  options: WorkflowOption[];
+};
+export type WorkflowConditionField = {
+  label: string;
+  name: string;
+  record: string;
+  operators: string[];
+  choices: WorkflowChoice[];
+};
+export type WorkflowMergeField = {
+  label: string;
+  name: string;
+  record: string;
+};
+export type WorkflowTrigger = {
+  type: string;
+  params: {
+    [key: string]: unknown;
+  };
+};
+export type WorkflowStep = {
+  type: string;
+  params: {
+    [key: string]: unknown;
+  };
+  /** Run this step only after that outcome of the preceding `branch` step. */
+  branch: "" | "yes" | "no";
+};
+export type WorkflowRecipe = {
+  trigger: WorkflowTrigger;
+  steps: WorkflowStep[];
+  name: string;
+  key: string;
+  description: string;
+};
+export type WorkflowCatalog = {
+  triggers: WorkflowTriggerType[];
+  steps: WorkflowStepType[];
+  conditionFields: WorkflowConditionField[];
+  mergeFields: WorkflowMergeField[];
+  recipes: WorkflowRecipe[];
+};
+export type WorkflowProblem = {
+  /** Null for the trigger. */
+  stepIndex: number | null;
+  message: string;
+};
+export type WorkflowCheck = {
+  problems: WorkflowProblem[];
+};
+export type WorkflowTriggerRequest = {
+  type: string;
+  params?: {
+    [key: string]: unknown;
+  };
+};
+export type WorkflowStepRequest = {
+  type: string;
+  params?: {
+    [key: string]: unknown;
+  };
+  /** Run this step only after that outcome of the preceding `branch` step. */
+  branch?: "" | "yes" | "no";
+};
+export type WorkflowDefinitionRequest = {
+  trigger: WorkflowTriggerRequest;
+  steps: WorkflowStepRequest[];
+};
+export type WorkflowDraft = {
+  trigger: WorkflowTrigger;
+  steps: WorkflowStep[];
+  name: string;
+};
+export type WorkflowDescriptionRequest = {
+  text: string;
+};
+export type WorkflowRunStep = {
+  type: string;
+  params: {
+    [key: string]: unknown;
+  };
+  /** Run this step only after that outcome of the preceding `branch` step. */
+  branch: "" | "yes" | "no";
+  status: "ok" | "skipped" | "waiting" | "failed" | "stopped" | "pending";
+  message: string;
+  /** When the step reached its status. */
+  at: string | null;
+};
+export type WorkflowDryRun = {
+  status: "queued" | "waiting" | "ok" | "failed" | "stopped";
+  steps: WorkflowRunStep[];
+};
+export type WorkflowDryRunInputRequest = {
+  trigger: WorkflowTriggerRequest;
+  steps: WorkflowStepRequest[];
+  /** Of the trigger's first record. */
+  recordId?: string;
+  /** Sample form answers or a webhook body. */
+  values?: {
+    [key: string]: unknown;
+  };
+};
+export type WorkflowRun = {
+  id: string;
+  workflowId: string;
+  workflowName: string;
+  contactId: string | null;
+  contactName: string | null;
+  startedAt: string;
+  dueAt: string | null;
+  status: "queued" | "waiting" | "ok" | "failed" | "stopped";
+  stopReason: string;
+  steps: WorkflowRunStep[];
+  log: string;
+};
+export type Workflow = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  enabled: boolean;
+  trigger: WorkflowTrigger;
+  steps: WorkflowStep[];
+  problems: WorkflowProblem[];
+  authorId: string | null;
+  webhookUrl: string;
+  lastRunAt: string | null;
+  weekRunCount: number;
+  failedRunCount: number;
+};
+export type PaginatedWorkflowList = {
+  results: Workflow[];
+  nextCursor: string | null;
+};
+export type WorkflowRequest = {
+  id?: string;
+  name: string;
+  enabled?: boolean;
+  trigger?: WorkflowTriggerRequest;
+  steps?: WorkflowStepRequest[];
+};
+export type PaginatedWorkflowRunList = {
+  results: WorkflowRun[];
+  nextCursor: string | null;
+};
+export type PatchedWorkflowRequest = {
+  id?: string;
+  name?: string;
+  enabled?: boolean;
+  trigger?: WorkflowTriggerRequest;
+  steps?: WorkflowStepRequest[];
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
 export const {
   useActionsListQuery,
   useActionsOptionsListQuery,
@@ -8001,6 +8451,7 @@ export const {
   usePublicBookingPagesBookingsCreateMutation,
   usePublicBookingPagesSlotsRetrieveQuery,
   usePublicFormsSubmissionsCreateMutation,
+  usePublicWorkflowHooksCreateMutation,
   useReadyRetrieveQuery,
   useRecordingsListQuery,
   useRecordingsCreateMutation,
@@ -8055,4 +8506,20 @@ export const {
   useWebhooksSecretCreateMutation,
   useWebhooksTestCreateMutation,
   useWebhooksEventTypesRetrieveQuery,
+  useWorkflowCatalogRetrieveQuery,
+  useWorkflowChecksCreateMutation,
+  useWorkflowDraftsCreateMutation,
+  useWorkflowDryRunsCreateMutation,
+  useWorkflowRunsRetrieveQuery,
+  useWorkflowRunsResumeCreateMutation,
+  useWorkflowRunsRetryCreateMutation,
+  useWorkflowRunsStopCreateMutation,
+  useWorkflowsListQuery,
+  useWorkflowsCreateMutation,
+  useWorkflowsRunsListQuery,
+  useWorkflowsRetrieveQuery,
+  useWorkflowsPartialUpdateMutation,
+  useWorkflowsDestroyMutation,
+  useWorkflowsReplaceUrlCreateMutation,
+  useWorkflowsRestoreCreateMutation,
 } = injectedRtkApi;
