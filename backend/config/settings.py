@@ -136,7 +136,10 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": REDIS_KEY_PREFIX}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # With Redis, a worker takes a task of priority 9 only when no other task is waiting.
-CELERY_TASK_ROUTES = {"onefold.campaigns.delivery.send_slice": {"priority": 9}}
+CELERY_TASK_ROUTES = {
+    "onefold.campaigns.delivery.send_slice": {"priority": 9},
+    "onefold.webhooks.delivery.deliver_due_webhooks": {"priority": 9},
+}
 
 LOGGING = {
     "version": 1,

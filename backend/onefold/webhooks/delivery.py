@@ -94,8 +94,7 @@ def save_attempt(delivery: WebhookDelivery, outcome: Outcome, duration: timedelt
     )
 
 
-# At the lowest priority, a backlog delays no other kind of task.
-@shared_task(priority=9)
+@shared_task
 def deliver_due_webhooks(organization_id: str, webhook_id: str) -> None:
     """Send one webhook's due deliveries for SLICE_SECONDS, then requeue."""
     slice_end, attempt_count = monotonic() + SLICE_SECONDS, 0
