@@ -21,6 +21,7 @@ interface ActionFieldsProps {
   knownOptions?: ActionOption[];
   /** Puts empty optional parameters behind a "More fields" row. */
   isCollapsed?: boolean;
+  isOutlined?: boolean;
   onChange(params: ActionParams): void;
 }
 
@@ -35,7 +36,7 @@ export function ActionFields(props: ActionFieldsProps) {
   );
   if (parameters.length === 0) return null;
   return (
-    <Card>
+    <Card isOutlined={props.isOutlined}>
       {visibleParameters.map((parameter) => (
         <ParameterRow
           key={parameter.name}

@@ -11,9 +11,8 @@ import { TextField } from '../form/TextField';
 import { InsertionChips } from '../richText/InsertionChips';
 import type { Insertion } from '../richText/types';
 
-const KEYPADS: Partial<
-  Record<ActionParameter['kind'], 'email' | 'phone' | 'decimal' | 'integer'>
-> = { email: 'email', phone: 'phone', money: 'decimal', minutes: 'integer' };
+const KEYPADS: Partial<Record<ActionParameter['kind'], 'email' | 'phone' | 'decimal' | 'integer'>> =
+  { email: 'email', phone: 'phone', money: 'decimal', minutes: 'integer' };
 
 interface ParameterFormProps {
   parameter: ActionParameter;

@@ -9,12 +9,16 @@ interface CardProps {
   children: ReactNode;
   /** `rows` puts a divider between children. `padded` insets and spaces them. */
   variant?: 'rows' | 'padded' | 'plain';
+  /** For a card on a sheet, whose color it shares. */
+  isOutlined?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, variant = 'rows', style }: CardProps) {
-  const { surface, cardShadow } = usePalette();
-  const colors = { backgroundColor: surface, boxShadow: cardShadow };
+export function Card({ children, variant = 'rows', isOutlined, style }: CardProps) {
+  const { surface, cardShadow, divider } = usePalette();
+  const colors = isOutlined
+    ? { borderWidth: 1, borderColor: divider }
+    : { backgroundColor: surface, boxShadow: cardShadow };
   return (
     <View style={[styles.card, colors, variant === 'padded' && styles.padded, style]}>
       {variant === 'rows'

@@ -23,6 +23,8 @@ export interface ListRowProps {
   trailingControl?: ReactNode;
   hasChevron?: boolean;
   isSelected?: boolean;
+  /** Makes the row a radio button for screen readers. */
+  isChecked?: boolean;
   /** A bold title, as for something unread. */
   isEmphasized?: boolean;
   onPress?(): void;
@@ -65,6 +67,8 @@ export function ListRow(props: ListRowProps) {
       {props.leadingControl && <View style={styles.control}>{props.leadingControl}</View>}
       {onPress ? (
         <Touchable
+          role={props.isChecked === undefined ? 'button' : 'radio'}
+          aria-checked={props.isChecked}
           aria-selected={props.isSelected}
           style={style}
           onPress={() => onPress()}

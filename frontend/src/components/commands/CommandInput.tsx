@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { usePalette } from '../../styles/theme';
+import { radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+
+const MAX_TEXT_LENGTH = 600;
+
+interface CommandInputProps {
+  value: string;
+  /** Whether the current text has been read, which turns the submit button into a clear button. */
+  isRead: boolean;
+  onChange(value: string): void;
+  onSubmit(): void;
+}
+
+export function CommandInput({ value, isRead, onChange, onSubmit }: CommandInputProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View style={[styles.field, { backgroundColor: palette.tones.neutral.fill }]}>
+      <Icon name="creation" color="primary" />
+      <TextInput
+        autoFocus
+        aria-label={t('commands.inputLabel')}
+        value={value}
+        placeholder={t('commands.placeholder')}
+        placeholderTextColor={palette.secondaryText}
+        autoCapitalize="none"
+        maxLength={MAX_TEXT_LENGTH}
+        returnKeyType="go"
+        style={[styles.input, { color: palette.text }]}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+      />
+      {value.trim() !== '' &&
+        (isRead ? (
+          <IconButton icon="close" label={t('commands.clear')} onPress={() => onChange('')} />
+        ) : (
+          <IconButton icon="arrow-right" label={t('commands.preview')} onPress={onSubmit} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingStart: spacing.lg,
+    borderRadius: radius.full,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    fontSize: typography.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});
