@@ -13,7 +13,7 @@ test('command bar', async ({ page }) => {
   await getText(page, /^Fri, /).click();
   await captureScreen(page, 'command-field');
   await getButton(page, 'Done').click();
-  await submitCommand(page, 'invoice Kenji $500 for staging and send it and tag Zed as vip');
+  await submitCommand(page, 'invoice Kenji $500 for staging and tag Zed as vip');
   await captureScreen(page, 'command-actions');
   await submitCommand(page, 'overdue invoices');
   await captureScreen(page, 'command-answer');

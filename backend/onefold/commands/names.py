@@ -55,7 +55,7 @@ def list_conditions(kind: Kind, name: str, context: Context) -> list[Q]:
         return [match_words("sort_name", words, "search_text"), match_words("search_text", words)]
     by_contact = match_words("contact__sort_name", words, "contact__search_text")
     if kind == Kind.INVOICE:
-        if number := INVOICE_NUMBER.search(fold_text(name)):
+        if number := INVOICE_NUMBER.fullmatch("-".join(words)):
             return [Q(**{key: int(value) for key, value in number.groupdict().items() if value})]
         return [by_contact]
     by_label = match_words(f"{RECORD_SOURCES[kind].label_attribute}__folded", words)

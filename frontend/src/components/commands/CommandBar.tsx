@@ -32,7 +32,7 @@ export function CommandBar() {
       </Touchable>
       <Sheet {...sheet.props} title={t('commands.title')} variant="list">
         <CommandPanel
-          text={text}
+          initialText={text}
           onChangeText={setText}
           onFinish={() => {
             sheet.props.onClose();

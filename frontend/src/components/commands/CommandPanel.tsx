@@ -1,5 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 
@@ -16,22 +16,25 @@ import { CommandList } from './CommandList';
 import { CommandReview } from './CommandReview';
 
 interface CommandPanelProps {
-  text: string;
+  initialText: string;
   onChangeText(text: string): void;
   /** Closes the sheet and clears the text. */
   onFinish(): void;
 }
 
-export function CommandPanel({ text, onChangeText, onFinish }: CommandPanelProps) {
+export function CommandPanel({ initialText, onChangeText, onFinish }: CommandPanelProps) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
   const hints = useCachedQuery(api.endpoints.commandsHints, undefined).data;
   const catalog = useCachedQuery(api.endpoints.actionsList, undefined);
   const [requestPreview, { data: preview, error, isLoading, reset }] = useCommandsPreviewMutation();
+  // Props cross the sheet's portal one render late, which would move the input's cursor.
+  const [text, setText] = useState(initialText);
   const currentText = useRef(text);
 
   function changeText(newText: string): void {
     currentText.current = newText;
+    setText(newText);
     reset();
     onChangeText(newText);
   }
