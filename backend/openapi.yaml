@@ -15666,6 +15666,7 @@ components:
           maxLength: 200
         summary:
           type: string
+          description: HTML.
           maxLength: 5000
       required:
       - summary

@@ -28,3 +28,19 @@ test('a campaign draft succeeds on retry after a rate limit', async ({ page, own
   await getButton(page, 'Use draft').click();
   await expect(getField(page, 'Subject')).toHaveValue('Open house on Saturday');
 });
+
+test('saving an outlined course creates its lessons in order', async ({ page, owner }) => {
+  const { queueReply } = await addProvider(owner, 'ai');
+  const lessons = ['Budget', 'Viewings', 'Offers'].map((title) => ({ title, summary: 'Basics.' }));
+  await queueReply({ title: 'First home', description: 'A guide.', lessons });
+  await openApp(page, owner, '/course-form');
+  await getButton(page, 'Outline with AI').click();
+  await getField(page, 'What will it teach?').fill('Buying a home');
+  await getButton(page, 'Write a draft').click();
+  await getButton(page, 'Use outline').click();
+  await getButton(page, 'Remove Viewings').click();
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(async () => (await owner.get('/courses')).results)
+    .toMatchObject([{ title: 'First home', lessons: [{ title: 'Budget' }, { title: 'Offers' }] }]);
+});

@@ -21,15 +21,22 @@ test('AI drafts', async ({ page }) => {
   const meetings: { id: string; transcriptStatus: string }[] = (await get('/meetings')).results;
   await page.goto(`/meetings/${meetings.find((each) => each.transcriptStatus === 'ready')?.id}`);
   await getButton(page, 'Summary and action items').click();
-  await getButton(page, 'Add task').first().click();
+  await getButton(page, 'Add task').click();
   await captureScreen(page, 'ai-meeting-summary');
 
-  await page.goto('/proposal-form');
+  await page.goto(`/proposal-form?contactId=${contact.id}`);
   await getButton(page, 'Write with AI').click();
   await getField(page, 'What are you proposing?').fill('Stage and sell 14 Alder Lane by spring.');
   await getButton(page, 'Write a draft').click();
   await expect(getButton(page, 'Use draft')).toBeVisible();
   await captureScreen(page, 'ai-proposal');
+
+  await page.goto('/course-form');
+  await getButton(page, 'Outline with AI').click();
+  await getField(page, 'What will it teach?').fill('Buying your first home');
+  await getButton(page, 'Write a draft').click();
+  await getButton(page, 'Use outline').click();
+  await captureScreen(page, 'ai-outline');
 
   await page.goto('/ai-settings');
   await captureScreen(page, 'ai-settings');

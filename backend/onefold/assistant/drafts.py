@@ -116,4 +116,7 @@ def draft_proposal(
 
 def draft_course_outline(organization: Organization, request: str) -> Row:
     prompt = build_prompt(organization, OUTLINE_INSTRUCTIONS, request=request)
-    return request_answer(prompt, "course_outline", serializers.CourseOutlineDraftSerializer)
+    outline = request_answer(prompt, "course_outline", serializers.CourseOutlineDraftSerializer)
+    for lesson in outline["lessons"]:
+        lesson["summary"] = convert_text_to_html(lesson["summary"])
+    return outline

@@ -80,7 +80,7 @@ class ProposalDraftSerializer(Serializer):
 
 class OutlineLessonSerializer(Serializer):
     title = TextField(max_length=MAX_TITLE_LENGTH)
-    summary = TextField(max_length=MAX_SUMMARY_LENGTH)
+    summary = TextField(max_length=MAX_SUMMARY_LENGTH, help_text="HTML.")
 
 
 class CourseOutlineDraftSerializer(Serializer):

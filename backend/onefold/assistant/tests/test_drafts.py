@@ -122,3 +122,10 @@ def test_proposal_text_is_escaped(api, ai_standin):
     ai_standin.queue_reply({"sections": [{"heading": "<i>", "text": "A & B"}]})
     body = api.post("/ai/proposal-text", BRIEF).json()["body"]
     assert body == "<h2>&lt;i&gt;</h2><p>A &amp; B</p>"
+
+
+def test_lesson_summary_is_escaped(api, ai_standin):
+    lessons = [{"title": "Budget", "summary": "A & B"}]
+    ai_standin.queue_reply({"title": "Homes", "description": "Basics.", "lessons": lessons})
+    outline = api.post("/ai/course-outline", BRIEF).json()
+    assert outline["lessons"] == [{"title": "Budget", "summary": "<p>A &amp; B</p>"}]

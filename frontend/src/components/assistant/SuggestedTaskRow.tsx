@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { tasksResource } from '../../resources/tasks';
 import { layout } from '../../styles/layout';
+import { TOUCH_TARGET } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -30,7 +31,7 @@ export function SuggestedTaskRow({ title, contact, isAdded, onAdded }: Suggested
   }
 
   return (
-    <View role="group" aria-label={title} style={layout.row}>
+    <View role="group" aria-label={title} style={[layout.row, styles.row]}>
       <Text style={layout.fill}>{title}</Text>
       {isAdded ? (
         <View>
@@ -48,3 +49,5 @@ export function SuggestedTaskRow({ title, contact, isAdded, onAdded }: Suggested
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET } });

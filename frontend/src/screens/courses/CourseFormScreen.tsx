@@ -4,6 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { CourseOutlineSection } from '../../components/assistant/CourseOutlineSection';
+import { useCreateLessons } from '../../components/assistant/useCreateLessons';
 import { Card } from '../../components/common/Card';
 import { ImageField } from '../../components/files/ImageField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -13,7 +15,7 @@ import { TextField } from '../../components/form/TextField';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { coursesResource } from '../../resources/courses';
-import type { Course } from '../../services/generated/api';
+import type { Course, CourseOutlineDraft, OutlineLesson } from '../../services/generated/api';
 import { optionalId, optionalText, requiredText } from '../../utils/validation';
 
 const schema = z.object({
@@ -30,6 +32,8 @@ function CourseForm({ course, title }: { course?: Course; title: string }) {
   const navigation = useAppNavigation();
   const saveCourse = useSaveRecord(coursesResource, course);
   const [coverUrl, setCoverUrl] = useState(course?.coverUrl);
+  const [lessons, setLessons] = useState<OutlineLesson[]>([]);
+  const createLessons = useCreateLessons();
   const form = useForm<CourseValues>({
     resolver: zodResolver(schema),
     defaultValues: course ?? coursesResource.defaults,
@@ -40,8 +44,17 @@ function CourseForm({ course, title }: { course?: Course; title: string }) {
     label: t(`courses.fields.${name}`),
   });
 
+  function applyOutline(outline: CourseOutlineDraft): void {
+    for (const name of ['title', 'description'] as const) {
+      const value = form.getValues(name) || outline[name];
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+    }
+    setLessons(outline.lessons);
+  }
+
   async function submitCourse(values: CourseValues) {
     const id = await saveCourse(values, { coverUrl: values.coverId && coverUrl });
+    await createLessons(id, lessons);
     return course ? undefined : () => navigation.replace('Course', { id });
   }
 
@@ -56,6 +69,13 @@ function CourseForm({ course, title }: { course?: Course; title: string }) {
           onUploaded={({ url }) => setCoverUrl(url)}
         />
       </Card>
+      {!course && (
+        <CourseOutlineSection
+          lessons={lessons}
+          onAccept={applyOutline}
+          onLessonsChange={setLessons}
+        />
+      )}
       <Card variant="padded">
         <SwitchField {...bindField('certifiesOnCompletion')} help={t('courses.certifiesHelp')} />
       </Card>

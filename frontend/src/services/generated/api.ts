@@ -5233,6 +5233,7 @@ export type ContactSummaryDraft = {
 };
 export type OutlineLesson = {
   title: string;
+  /** HTML. */
   summary: string;
 };
 export type CourseOutlineDraft = {
