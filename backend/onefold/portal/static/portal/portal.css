@@ -117,3 +117,14 @@
   background: none;
   color: var(--brand);
 }
+
+::file-selector-button {
+  margin-inline-end: 12px;
+  padding: 6px 14px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--background);
+  color: var(--brand);
+  font: inherit;
+  font-weight: 500;
+}
