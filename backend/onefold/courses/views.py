@@ -21,7 +21,8 @@ from onefold.guests.services import list_guests
 
 
 def list_lessons_with_files() -> QuerySet[Lesson]:
-    return Lesson.objects.prefetch_related(Prefetch("files", StoredFile.objects.order_by("id")))
+    files = Prefetch("files", StoredFile.objects.order_by("created_at", "id"))
+    return Lesson.objects.prefetch_related(files)
 
 
 class TitleFilters(filters.FilterSet):

@@ -7,6 +7,7 @@ import { Card } from '../../components/common/Card';
 import { LessonFilesEditor } from '../../components/courses/LessonFilesEditor';
 import { lessonSchema, type LessonValues } from '../../components/courses/lessonSchema';
 import { QuizEditor } from '../../components/courses/QuizEditor';
+import { isRasterImage } from '../../components/files/fileTypes';
 import { useUploads } from '../../components/files/useUploads';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
@@ -17,7 +18,9 @@ import { useRecordList } from '../../hooks/useRecordList';
 import { useRouteParams } from '../../navigation/routes';
 import { lessonsResource, MAX_LESSON_COUNT } from '../../resources/lessons';
 import { createApiError } from '../../services/apiError';
+import type { LocalFile } from '../../services/deviceFiles';
 import type { Lesson } from '../../services/generated/api';
+import type { StoredFile } from '../../services/uploads';
 import { getWebUrl } from '../../utils/links';
 
 function LessonForm({ lesson, title }: { lesson?: Lesson; title: string }) {
@@ -36,18 +39,26 @@ function LessonForm({ lesson, title }: { lesson?: Lesson; title: string }) {
   const { field: fileIds, fieldState } = useController({ control, name: 'fileIds' });
   const [knownFiles, setKnownFiles] = useState(initialValues.files);
   const files = knownFiles.filter(({ id }) => fileIds.value.includes(id));
-  const { uploads, addFiles } = useUploads({
-    onUploaded(file) {
-      setKnownFiles((all) => [...all, file]);
-      // The server lists files by id, and conflict detection compares the lists.
-      fileIds.onChange([...form.getValues('fileIds'), file.id].sort());
-    },
-  });
+  const imageUploads = useUploads({ isImage: true, onUploaded: linkFile });
+  const otherUploads = useUploads({ onUploaded: linkFile });
+  const uploads = [...imageUploads.uploads, ...otherUploads.uploads];
   const bindField = (name: keyof LessonValues) => ({
     control,
     name,
     label: t(`courses.fields.${name}`),
   });
+
+  function linkFile(file: StoredFile): void {
+    setKnownFiles((all) => [...all, file]);
+    fileIds.onChange([...form.getValues('fileIds'), file.id]);
+  }
+
+  /** The server scales an image down and removes its metadata, such as the location. */
+  function addFiles(localFiles: LocalFile[]): void {
+    for (const file of localFiles) {
+      (isRasterImage(file.contentType) ? imageUploads : otherUploads).addFiles([file]);
+    }
+  }
 
   async function submitLesson({ videoUrl, passMark, ...values }: LessonValues): Promise<void> {
     if (uploads.length > 0) throw createApiError('upload_pending', t('courses.uploadPending'));

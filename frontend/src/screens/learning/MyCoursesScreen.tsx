@@ -12,6 +12,9 @@ import { learningEnrollmentsResource } from '../../resources/learningEnrollments
 import type { LearningEnrollment } from '../../services/generated/api';
 import { spacing } from '../../styles/tokens';
 
+const compareByCompletion = (first: LearningEnrollment, second: LearningEnrollment) =>
+  Number(first.progress === 100) - Number(second.progress === 100);
+
 const renderCard = (enrollment: LearningEnrollment) => (
   <View style={styles.card}>
     <EnrollmentCard enrollment={enrollment} />
@@ -27,7 +30,7 @@ export default function MyCoursesScreen() {
     <Screen title={t('courses.myCourses')} subtitle={organization.name}>
       {list.items.length > 0 ? (
         <FlashList
-          data={list.items}
+          data={[...list.items].sort(compareByCompletion)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderCard(item)}
           refreshControl={refreshControl}
