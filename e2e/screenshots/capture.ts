@@ -23,6 +23,7 @@ export async function captureScreen(page: Page, name: string, { isLoading = fals
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(SETTLE_MS);
-  const directory = path.join(rootDirectory, 'screenshots', test.info().project.name);
-  await page.screenshot({ path: path.join(directory, `${name}.png`) });
+  const { project } = test.info();
+  const directory = project.metadata.outputDirectory ?? `screenshots/${project.name}`;
+  await page.screenshot({ path: path.join(rootDirectory, directory, `${name}.png`) });
 }
