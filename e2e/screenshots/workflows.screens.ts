@@ -1,0 +1,21 @@
+import { getButton, getText, test } from '../support/fixtures';
+import { captureScreen, openDemo } from './capture';
+
+test('workflows', async ({ page }) => {
+  await openDemo(page, '/workflows');
+  await captureScreen(page, 'workflows');
+  await getText(page, 'Meeting reminder').click();
+  await captureScreen(page, 'workflow-branch');
+  await getButton(page, 'Back').click();
+  await getText(page, 'New lead follow-up').click();
+  await captureScreen(page, 'workflow-editor');
+  await getText(page, 'Create a task').click();
+  await getText(page, /^With no teammate chosen/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'workflow-step');
+  await getButton(page, 'Run log').click();
+  await captureScreen(page, 'workflow-runs');
+  await page.getByRole('button', { name: /\w.*Waiting/ }).click();
+  await captureScreen(page, 'workflow-run');
+  await openDemo(page, '/workflow-recipes');
+  await captureScreen(page, 'workflow-recipes');
+});

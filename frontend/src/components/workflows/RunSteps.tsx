@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { WorkflowRunStep } from '../../services/generated/api';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { StatusPill } from './StatusPill';
+import { summarizeStep } from './summaries';
+import type { Catalog } from './useCatalog';
+
+interface RunStepsProps {
+  catalog: Catalog;
+  steps: WorkflowRunStep[];
+  isDryRun?: boolean;
+}
+
+export function RunSteps({ catalog, steps, isDryRun }: RunStepsProps) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {steps.map((step, index) => {
+        const { icon, tone, label, title } = summarizeStep(catalog, step, t);
+        const time = !isDryRun && step.at ? formatDateTime(step.at) : '';
+        return (
+          <ListRow
+            key={index}
+            leading={<IconTile icon={icon} tone={step.at ? tone : 'neutral'} />}
+            title={tone === 'info' ? title : `${label}: ${title}`}
+            titleLines={2}
+            subtitle={joinDetails(step.message, time)}
+            subtitleLines={6}
+            trailing={
+              <StatusPill status={isDryRun && step.status === 'ok' ? 'wouldRun' : step.status} />
+            }
+          />
+        );
+      })}
+    </Card>
+  );
+}

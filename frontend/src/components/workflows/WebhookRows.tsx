@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useRecord } from '../../hooks/useRecord';
+import { workflowsResource } from '../../resources/workflows';
+import { useWorkflowsReplaceUrlCreateMutation } from '../../services/generated/api';
+import { Button } from '../common/Button';
+import { CopyRow } from '../common/CopyRow';
+import { Text } from '../common/Text';
+
+/** The address of an incoming webhook, which exists once the workflow is saved. */
+export function WebhookRows({ workflowId: id }: { workflowId?: string }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const { runAction, isRunning } = useOnlineAction();
+  const [replaceUrl] = useWorkflowsReplaceUrlCreateMutation();
+  const url = useRecord(workflowsResource, id).data?.webhookUrl;
+  if (!id || !url) return <Text variant="secondary">{t('workflows.webhook.unsaved')}</Text>;
+
+  const confirmReplacement = async () => {
+    const isConfirmed = await confirm({
+      title: t('workflows.webhook.replaceTitle'),
+      message: t('workflows.webhook.replaceMessage'),
+      confirmLabel: t('workflows.webhook.replace'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(() => replaceUrl({ id }).unwrap());
+  };
+
+  return (
+    <>
+      <CopyRow icon="link-variant" title={t('workflows.webhook.url')} subtitle={url} text={url} />
+      <Text variant="secondary">{t('workflows.webhook.help', { example: '{{data.item}}' })}</Text>
+      <Button
+        variant="text"
+        label={t('workflows.webhook.replace')}
+        isLoading={isRunning}
+        onPress={confirmReplacement}
+      />
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
+import { useAppNavigation } from '../../navigation/routes';
+import { workflowsResource } from '../../resources/workflows';
+import type { Workflow, WorkflowDraft } from '../../services/generated/api';
+import { joinDetails } from '../../utils/text';
+import { requiredText } from '../../utils/validation';
+import { Card } from '../common/Card';
+import { Sheet } from '../common/Sheet';
+import { FormScreen } from '../form/FormScreen';
+import { SwitchField } from '../form/SwitchField';
+import { TextField } from '../form/TextField';
+import { DescribeForm } from './DescribeForm';
+import { DryRunPanel } from './DryRunPanel';
+import { StepsEditor } from './StepsEditor';
+import { TriggerCard } from './TriggerCard';
+import type { Catalog } from './useCatalog';
+import { useProblems } from './useProblems';
+
+const triggerSchema = z.object({ type: z.string(), params: z.record(z.string(), z.unknown()) });
+const schema = z.object({
+  name: requiredText(120),
+  enabled: z.boolean(),
+  trigger: triggerSchema,
+  steps: z.array(triggerSchema.extend({ branch: z.enum(['', 'yes', 'no']) })),
+});
+
+interface WorkflowEditorProps {
+  catalog: Catalog;
+  record?: Workflow;
+  recipe?: WorkflowDraft;
+}
+
+export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
+  const [describeSheet, dryRunSheet] = [useDisclosure(), useDisclosure()];
+  const saveWorkflow = useSaveRecord(workflowsResource, record);
+  const { deleteRecord } = useRecordActions(workflowsResource);
+  const form = useForm<z.infer<typeof schema>>({
+    resolver: zodResolver(schema),
+    defaultValues: record ?? { ...workflowsResource.defaults, name: t('workflows.new'), ...recipe },
+  });
+  const { control } = form;
+  const [name, enabled] = useWatch({ control, name: ['name', 'enabled'] });
+  const { field: trigger, fieldState: triggerState } = useController({ control, name: 'trigger' });
+  const { field: steps, formState } = useController({ control, name: 'steps' });
+  const definition = { trigger: trigger.value, steps: steps.value };
+  const problems = useProblems(definition);
+  const findProblem = (index: number | null) =>
+    problems.find(({ stepIndex }) => stepIndex === index)?.message;
+  const recordKinds =
+    catalog.triggers.find(({ type }) => type === trigger.value.type)?.records ?? [];
+  // An empty editor is no mistake until the user tries to enable it.
+  const isTriggerProblemShown = steps.value.length > 0 || enabled;
+
+  function applyDraft(draft: WorkflowDraft): void {
+    const setDraft = (values: WorkflowDraft) => {
+      trigger.onChange(values.trigger);
+      steps.onChange(values.steps);
+      if (!record) form.setValue('name', values.name);
+    };
+    describeSheet.props.onClose();
+    setDraft(draft);
+    showMessage(t('workflows.describe.done'), () => setDraft({ ...definition, name }));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={name || t('workflows.workflow')}
+      subtitle={joinDetails(
+        t(enabled ? 'workflows.on' : 'workflows.off'),
+        record && t('workflows.weekRunCount', { count: record.weekRunCount }),
+      )}
+      actions={[
+        record && {
+          icon: 'history',
+          label: t('workflows.runLog'),
+          onPress: () => navigation.navigate('WorkflowRuns', { id: record.id }),
+        },
+        steps.value.length > 0 && {
+          icon: 'play-outline',
+          label: t('workflows.dryRun.title'),
+          onPress: dryRunSheet.open,
+        },
+      ]}
+      secondaryAction={{
+        icon: 'creation',
+        label: t('workflows.describe.title'),
+        onPress: describeSheet.open,
+      }}
+      onSubmit={async (values) => void (await saveWorkflow(values, { problems }))}
+      onDelete={record && (() => deleteRecord(record, t('workflows.deleted')))}
+    >
+      <View>
+        <TriggerCard
+          catalog={catalog}
+          trigger={trigger.value}
+          workflowId={record?.id}
+          error={isTriggerProblemShown ? (findProblem(null) ?? triggerState.error?.message) : ''}
+          onChange={trigger.onChange}
+        />
+        <StepsEditor
+          {...{ catalog, recordKinds }}
+          steps={steps.value}
+          getError={(index) => findProblem(index) ?? formState.errors.steps?.[index]?.message}
+          onChange={steps.onChange}
+        />
+      </View>
+      <Card variant="padded">
+        <TextField control={control} name="name" label={t('workflows.fields.name')} />
+        <SwitchField
+          control={control}
+          name="enabled"
+          label={t('workflows.fields.enabled')}
+          help={t('workflows.enabledHelp')}
+        />
+      </Card>
+      <Sheet {...describeSheet.props} title={t('workflows.describe.title')} variant="padded">
+        <DescribeForm onDraft={applyDraft} />
+      </Sheet>
+      <Sheet {...dryRunSheet.props} title={t('workflows.dryRun.title')} variant="padded">
+        <DryRunPanel {...{ catalog, definition }} recordKind={recordKinds[0]} />
+      </Sheet>
+    </FormScreen>
+  );
+}

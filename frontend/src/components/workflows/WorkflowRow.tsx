@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useAppNavigation } from '../../navigation/routes';
+import { workflowsResource } from '../../resources/workflows';
+import type { Workflow } from '../../services/generated/api';
+import { formatDateTime } from '../../utils/dates';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { Switch } from '../common/Switch';
+import { SyncStatus } from '../common/SyncStatus';
+import { Text } from '../common/Text';
+
+export function WorkflowRow({ workflow }: { workflow: Workflow }) {
+  const { id, name, enabled, lastRunAt, failedRunCount, problems } = workflow;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showMessage } = useFeedback();
+  const { updateRecord } = useRecordActions(workflowsResource);
+  const openEditor = () => navigation.navigate('Workflow', { id });
+  const isIncomplete = problems.length > 0;
+
+  function changeEnabled(value: boolean): void {
+    if (!(value && isIncomplete)) return void updateRecord(workflow, { enabled: value });
+    showMessage(t('workflows.finishFirst'));
+    openEditor();
+  }
+
+  function getDetail(): string {
+    if (isIncomplete) return t('workflows.incomplete');
+    if (!lastRunAt) return t('workflows.noRuns');
+    return t('workflows.lastRun', { time: formatDateTime(lastRunAt) });
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={
+        <>
+          <SyncStatus recordId={id}>{getDetail()}</SyncStatus>
+          {failedRunCount > 0 && (
+            <Text variant="secondary" color="error">
+              {t('workflows.failedCount', { count: failedRunCount })}
+            </Text>
+          )}
+        </>
+      }
+      leading={<IconTile icon="sitemap" tone={enabled ? 'violet' : 'neutral'} />}
+      trailingControl={<Switch label={name} value={enabled} onChange={changeEnabled} />}
+      onPress={openEditor}
+    />
+  );
+}

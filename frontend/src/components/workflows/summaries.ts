@@ -1,0 +1,82 @@
+import type { TFunction } from 'i18next';
+
+import type { WorkflowStep, WorkflowTrigger } from '../../services/generated/api';
+import type { Tone } from '../../styles/tokens';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { type ActionParams, getParam } from '../actions/params';
+import type { IconName } from '../common/Icon';
+import { formatOption, listOptions } from './options';
+import type { Catalog } from './useCatalog';
+
+const MERGE_FIELD = /\{\{\s*([\w.]+)[^{}]*\}\}/g;
+const STEP_TONES: Partial<Record<string, Tone>> = {
+  condition: 'warning',
+  branch: 'warning',
+  wait: 'teal',
+};
+
+export interface Summary {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  title: string;
+  description?: string;
+}
+
+export function getStepTone(type: string): Tone {
+  return STEP_TONES[type] ?? 'info';
+}
+
+function listOptionTexts(catalog: Catalog, { type, params }: WorkflowTrigger): string[] {
+  return listOptions(catalog, type, params).map((option) => {
+    const text = formatOption(option, params);
+    return text && option.kind === 'number' ? `${option.label}: ${text}` : text;
+  });
+}
+
+export function summarizeTrigger(catalog: Catalog, trigger: WorkflowTrigger, t: TFunction) {
+  const definition = catalog.triggers.find(({ type }) => type === trigger.type);
+  return {
+    icon: (definition?.icon ?? 'lightning-bolt') as IconName,
+    tone: 'violet',
+    label: t('workflows.when'),
+    title: definition?.label ?? t('workflows.chooseTrigger'),
+    description: joinDetails(...listOptionTexts(catalog, trigger)),
+  } satisfies Summary;
+}
+
+function describeWait(params: ActionParams, t: TFunction): string {
+  const unit = (['minutes', 'hours'] as const).find((each) => each === params.unit) ?? 'days';
+  const period = params.until
+    ? t('workflows.until', { time: formatDateTime(getParam(params, 'until')) })
+    : t(`workflows.units.${unit}`, { count: Number(params.amount) || 1 });
+  return params.stopOnReply ? t('workflows.stopOnReply', { period }) : period;
+}
+
+function describeAction(catalog: Catalog, step: WorkflowStep, t: TFunction): string {
+  const parameters = catalog.actions.find(({ type }) => type === step.type)?.parameters ?? [];
+  const texts = parameters
+    .filter(({ kind }) => kind === 'text' || kind === 'longText')
+    .map(({ name }) => getParam(step.params, name));
+  return joinDetails(...texts).replace(MERGE_FIELD, (_match, name: string) => {
+    const labels: Partial<Record<string, string>> = t('workflows.contactFields', {
+      returnObjects: true,
+    });
+    const label = labels[name] ?? catalog.mergeFields.find((each) => each.name === name)?.label;
+    return `{${label?.toLowerCase() ?? name}}`;
+  });
+}
+
+export function summarizeStep(catalog: Catalog, step: WorkflowStep, t: TFunction): Summary {
+  const definition = [...catalog.steps, ...catalog.actions].find(({ type }) => type === step.type);
+  const label = definition?.label ?? step.type;
+  const style = { icon: (definition?.icon ?? 'help') as IconName, tone: getStepTone(step.type) };
+  const optionTexts = listOptionTexts(catalog, step).filter(Boolean);
+  if (step.type === 'wait') return { ...style, label, title: describeWait(step.params, t) };
+  if (step.type === 'condition' || step.type === 'branch') {
+    return { ...style, label, title: optionTexts.join(' ') };
+  }
+  const description = joinDetails(...optionTexts, describeAction(catalog, step, t));
+  return { ...style, label: t('workflows.then'), title: label, description };
+}
