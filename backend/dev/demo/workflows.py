@@ -3,6 +3,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from dev.demo._organizations import Demo
+from onefold.contacts.models import Contact
 from onefold.forms.models import Form
 from onefold.workflows.engine import build_result
 from onefold.workflows.models import RunStatus, StepStatus, Workflow
@@ -30,17 +31,16 @@ SENT = (StepStatus.OK, "Hi there, thanks for your enquiry.")
 # Hours ago, status, results.
 RUNS = [
     (2, RunStatus.WAITING, [MET, SENT, (StepStatus.WAITING, "")]),
-    (9, RunStatus.OK, [(StepStatus.STOPPED, "The condition is not met, so the run ends here.")]),
     (30, RunStatus.FAILED, [MET, (StepStatus.FAILED, "Add an SMS provider in Settings.")]),
     (75, RunStatus.OK, [MET, SENT, (StepStatus.OK, ""), (StepStatus.OK, "Call back")]),
 ]
 
 
-def create_runs(workflow: Workflow, form: Form) -> None:
-    submissions = form.submissions.order_by("-created_at")
-    for submission, (hour_count, status, outcomes) in zip(submissions, RUNS, strict=False):
+def create_runs(workflow: Workflow) -> None:
+    contacts = Contact.objects.order_by("-score", "sort_name")
+    for contact, (hour_count, status, outcomes) in zip(contacts, RUNS, strict=False):
         started_at = timezone.now() - timedelta(hours=hour_count)
-        run = build_run(workflow, str(submission.id), contact=submission.contact, status=status)
+        run = build_run(workflow, str(contact.id), contact=contact, status=status)
         run.created_at = started_at
         run.results = [build_result(*each) | {"at": started_at.isoformat()} for each in outcomes]
         run.due_at = started_at + timedelta(days=2) if status == RunStatus.WAITING else None
@@ -55,4 +55,4 @@ def load_data(demo: Demo) -> None:
     form = Form.objects.get(name="Buyer enquiry")
     trigger = {"type": "form.submitted", "params": {"formId": str(form.id)}}
     values = {"name": "New lead follow-up", "trigger": trigger, "steps": FOLLOW_UP_STEPS}
-    create_runs(create_workflow(demo.owner, {**values, "enabled": True}), form)
+    create_runs(create_workflow(demo.owner, {**values, "enabled": True}))

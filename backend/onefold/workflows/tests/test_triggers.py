@@ -13,9 +13,11 @@ from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.actors import Actor
 from onefold.core.models import Event
 from onefold.deals.models import Stage
+from onefold.finance.models import Invoice
 from onefold.forms.tests.factories import FormFactory
 from onefold.tasks.tests.factories import TaskFactory
-from onefold.workflows.recipes import build_step
+from onefold.webhooks.event_types import VERBS_BY_SUBJECT
+from onefold.workflows.recipes import build_step, list_recipes
 from onefold.workflows.tasks import sweep_timed_triggers
 from onefold.workflows.tests.support import (
     CREATE_TASK,
@@ -26,6 +28,7 @@ from onefold.workflows.tests.support import (
     post_record,
     run_sweep,
 )
+from onefold.workflows.triggers import TRIGGERS
 
 
 def scan_after(**duration):
@@ -88,6 +91,28 @@ def test_moved_trigger_matches_its_stage(api):
     for stage in stages[1:3]:
         api.patch(f"/deals/{deal['id']}", {"stageId": stage.id})
     assert len(list_runs(api, workflow)) == 1
+
+
+def test_every_trigger_listens_to_a_known_event_type():
+    pairs = [name.split(".") for trigger in TRIGGERS.values() for name in trigger.event_types]
+    assert [pair for pair in pairs if pair[1] not in VERBS_BY_SUBJECT[pair[0]].split()] == []
+
+
+def test_won_deal_recipe_drafts_the_invoice_and_invites_the_client(api):
+    [recipe] = [each for each in list_recipes() if each["key"] == "deal_won"]
+    workflow = enable_workflow(api, "deal.won", *recipe["steps"])
+    contact = post_contact(api, email="ana@example.com")
+    deal = post_record(api, "/deals", title="Flat", value="100.00", contactId=contact["id"])
+    api.patch(f"/deals/{deal['id']}", {"status": "won"})
+    assert (list_runs(api, workflow, "status"), Invoice.objects.get().total) == (["ok"], 100)
+
+
+def test_paid_trigger_provides_the_invoice(api):
+    enable_workflow(api, "invoice.paid", build_step("create_task", title="{{invoiceTotal}}"))
+    steps = build_step("create_invoice", amount="50"), build_step("record_payment")
+    enable_workflow(api, "contact.created", *steps)
+    post_contact(api)
+    assert list_task_titles() == ["$50.00"]
 
 
 def test_overdue_task_starts_one_run(api):

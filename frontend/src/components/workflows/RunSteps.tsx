@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkflowRunStep } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -29,7 +28,7 @@ export function RunSteps({ catalog, steps, isDryRun }: RunStepsProps) {
             leading={<IconTile icon={icon} tone={step.at ? tone : 'neutral'} />}
             title={tone === 'info' ? title : `${label}: ${title}`}
             titleLines={2}
-            subtitle={joinDetails(step.message, time)}
+            subtitle={[step.message, time].filter(Boolean).join('\n')}
             subtitleLines={6}
             trailing={
               <StatusPill status={isDryRun && step.status === 'ok' ? 'wouldRun' : step.status} />

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { workflowsResource } from '../../resources/workflows';
 import type { Workflow } from '../../services/generated/api';
+import { spacing } from '../../styles/tokens';
 import { formatDateTime } from '../../utils/dates';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -47,8 +49,14 @@ export function WorkflowRow({ workflow }: { workflow: Workflow }) {
         </>
       }
       leading={<IconTile icon="sitemap" tone={enabled ? 'violet' : 'neutral'} />}
-      trailingControl={<Switch label={name} value={enabled} onChange={changeEnabled} />}
+      trailingControl={
+        <View style={styles.toggle}>
+          <Switch label={name} value={enabled} onChange={changeEnabled} />
+        </View>
+      }
       onPress={openEditor}
     />
   );
 }
+
+const styles = StyleSheet.create({ toggle: { paddingEnd: spacing.sm } });
