@@ -34,7 +34,8 @@ class RecordSource:
 
 def describe_amount(record: Deal | Invoice) -> str:
     amount = record.value if isinstance(record, Deal) else record.total
-    parts = [record.contact and record.contact.display_name, format_money(amount, record.currency)]
+    name = record.contact.display_name if record.contact else ""
+    parts = [name, format_money(amount, record.currency)]
     return " · ".join(filter(None, parts))
 
 

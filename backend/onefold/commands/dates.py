@@ -20,7 +20,7 @@ def parse_phrase(phrase: str, context: Context) -> datetime | None:
     numeric_order = "MDY" if is_month_first else "DMY"
     start_of_day = datetime.combine(context.now.date(), time.min)
     is_delay = re.fullmatch(context.language.data["dates"]["delay"], phrase)
-    return parse(
+    parsed: datetime | None = parse(
         phrase,
         languages=[context.language.code],
         settings={
@@ -29,6 +29,7 @@ def parse_phrase(phrase: str, context: Context) -> datetime | None:
             "DATE_ORDER": "YMD" if "-" in phrase else numeric_order,
         },
     )
+    return parsed
 
 
 def take_day(clause: Clause, context: Context) -> date | None:

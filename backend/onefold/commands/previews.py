@@ -82,6 +82,7 @@ def preview_command(actor: Actor, text: str) -> Row:
     if not intents:
         intents, context = parse_in_any_language(text, context)
     preview = build_preview(intents, context)
+    assert actor.user_id is not None
     command = Command.objects.create(user_id=actor.user_id, text=text, actions=preview["actions"])
     suggestions = [] if intents else get_close_matches(text, list_examples(), SUGGESTION_COUNT, 0)
     return preview | {

@@ -46,7 +46,7 @@ class CommandConfirmationView(TenantView):
     )
     def post(self, request: Request, id: UUID) -> Response:
         """Run a previewed command once. A repeated request returns the first results."""
-        commands = Command.objects.select_for_update().filter(user_id=self.actor.user_id)
+        commands = Command.objects.select_for_update().filter(user_id=self.credentials.user_id)
         command = get_object_or_404(commands, id=id)
         values = self.validate_body(serializers.CommandConfirmationSerializer)
         edits, is_delete_confirmed = values.get("actions"), values["confirm_delete"]
@@ -65,7 +65,7 @@ class CommandHintsView(TenantView):
     )
     def get(self, request: Request) -> Response:
         """List examples, and the caller's last commands that were confirmed or answered."""
-        commands = Command.objects.filter(user_id=self.actor.user_id).order_by("-created_at")
+        commands = Command.objects.filter(user_id=self.credentials.user_id).order_by("-created_at")
         texts = dict.fromkeys(
             command.text
             for command in commands[:RECENT_SCAN_COUNT]

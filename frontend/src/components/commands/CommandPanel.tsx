@@ -3,6 +3,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { listContributions, screens } from '../../features/registry';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { toApiError } from '../../services/apiError';
 import { api, useCommandsPreviewMutation } from '../../services/generated/api';
@@ -25,6 +28,8 @@ interface CommandPanelProps {
 export function CommandPanel({ initialText, onChangeText, onFinish }: CommandPanelProps) {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
+  const { role } = useWorkspace();
+  const { showMessage } = useFeedback();
   const hints = useCachedQuery(api.endpoints.commandsHints, undefined).data;
   const catalog = useCachedQuery(api.endpoints.actionsList, undefined);
   const [requestPreview, { data: preview, error, isLoading, reset }] = useCommandsPreviewMutation();
@@ -39,6 +44,13 @@ export function CommandPanel({ initialText, onChangeText, onFinish }: CommandPan
     onChangeText(newText);
   }
 
+  function openScreen(path: string): void {
+    const destinations = [...screens, ...listContributions('tabs', role)];
+    const isAllowed = destinations.some((each) => each.path === path && each.roles.includes(role));
+    if (isAllowed) linkTo(`/${path}`);
+    else showMessage(t('commands.screenUnavailable'));
+  }
+
   async function submitText(newText: string): Promise<void> {
     if (newText.trim() === '') return;
     changeText(newText);
@@ -48,7 +60,7 @@ export function CommandPanel({ initialText, onChangeText, onFinish }: CommandPan
     const action = data?.actions[0];
     if (action?.type === 'open_screen' && currentText.current === newText) {
       onFinish();
-      linkTo(`/${String(action.params.screen)}`);
+      openScreen(String(action.params.screen));
     }
   }
 
