@@ -21,8 +21,12 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
-    // Features load their components lazily, and Jest mocks load theirs inside factories.
-    files: ['frontend/src/features/**', 'frontend/testing/**'],
+    // Features and services load their components lazily, and Jest mocks load theirs inside factories.
+    files: [
+      'frontend/src/features/**',
+      'frontend/src/services/deviceServices.ts',
+      'frontend/testing/**',
+    ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
@@ -110,7 +111,7 @@ def post_chat_message(
     )
     message.id = message_id or message.id
     if is_with_client:
-        facts = {"last_reply_at": message.sent_at} if is_from_client else {}
+        facts: dict[str, Any] = {"last_reply_at": message.sent_at} if is_from_client else {}
         record_activity(thread.contact_id, **facts)
     threads.add_message(thread, message, files)
     if is_from_client:

@@ -2,7 +2,7 @@
 
 EDITS = "created updated deleted"
 VERBS_BY_SUBJECT = {
-    "contact": f"{EDITS} restored score_changed merged erased score_changed",
+    "contact": f"{EDITS} restored score_changed erased",
     "deal": f"{EDITS} restored moved won lost",
     "task": f"{EDITS} restored completed reopened",
     "note": EDITS,

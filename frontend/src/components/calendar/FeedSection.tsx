@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useLinkActions } from '../../hooks/useLinkActions';
 import { toApiError } from '../../services/apiError';
@@ -9,7 +10,6 @@ import { ErrorState } from '../common/ErrorState';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { useConfirmedAction } from '../settings/useConfirmedAction';
 
 export function FeedSection() {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePagedList } from '../../hooks/usePagedList';
 import { api, type LinkedCalendar } from '../../services/generated/api';
@@ -13,7 +14,6 @@ import { ListRow } from '../common/ListRow';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import { useConfirmedAction } from '../settings/useConfirmedAction';
 import { AddressSheet } from './AddressSheet';
 
 function LinkedCalendarRow({ calendar }: { calendar: LinkedCalendar }) {

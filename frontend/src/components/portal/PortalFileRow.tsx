@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { api, type PortalFile } from '../../services/generated/api';
 import { formatDay } from '../../utils/dates';
@@ -9,7 +10,6 @@ import { IconButton } from '../common/IconButton';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
 import { FileRow } from '../files/FileRow';
 import { useFileActions } from '../files/useFileActions';
-import { useConfirmedAction } from '../settings/useConfirmedAction';
 
 /** A file in a portal, as the team or as the client sees it. */
 export function PortalFileRow({ file }: { file: PortalFile }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { api, type Contact } from '../../services/generated/api';
-import { useConfirmedAction } from '../settings/useConfirmedAction';
 
 export function usePortalAccess(contact: Contact) {
   const { id } = contact;

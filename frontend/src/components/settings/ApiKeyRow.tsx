@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { type ApiKey, useApiKeysDestroyMutation } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
-import { useConfirmedAction } from './useConfirmedAction';
 
 interface ApiKeyRowProps {
   apiKey: ApiKey;

@@ -3,11 +3,11 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../contexts/SessionContext';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
-import { useConfirmedAction } from './useConfirmedAction';
 
 const PATHS = { account: '/me/deletion-request', organization: '/organization/deletion-request' };
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { type Contact, useContactsEraseCreateMutation } from '../../services/generated/api';
 import { recordsReceived } from '../../store/records';
-import { useConfirmedAction } from './useConfirmedAction';
 
 /** Returns a function that asks, erases the contact, and resolves with whether it did. */
 export function useEraseContact(): (contact: Contact) => Promise<boolean> {

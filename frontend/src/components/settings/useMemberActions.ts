@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../contexts/SessionContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useMembers } from '../../hooks/useMembers';
 import {
   type Member,
@@ -12,7 +13,6 @@ import {
   useOrganizationLeaveCreateMutation,
 } from '../../services/generated/api';
 import type { StaffRole } from './options';
-import { useConfirmedAction } from './useConfirmedAction';
 
 export function useMemberActions({ id, displayName: name, userId }: Member) {
   const { t } = useTranslation();

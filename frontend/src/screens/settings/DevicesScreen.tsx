@@ -9,8 +9,8 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Text } from '../../components/common/Text';
-import { useConfirmedAction } from '../../components/settings/useConfirmedAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { api, type Device, useMeDevicesDestroyMutation } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
 

@@ -1,6 +1,6 @@
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
-import type { Confirmation } from '../common/ConfirmDialog';
+import type { Confirmation } from '../components/common/ConfirmDialog';
+import { useFeedback } from '../contexts/FeedbackContext';
+import { useOnlineAction } from './useOnlineAction';
 
 /** Runs an action that cannot be undone, after the user confirms it. */
 export function useConfirmedAction() {
