@@ -19,9 +19,9 @@ const withDevSettings = '--settings dev.settings';
 // The longest checks come first, so that the short ones fill the end.
 const CHECKS: Record<string, { cwd: string; command: string }> = {
   playwright: { cwd: rootDirectory, command: 'npm run --silent test:e2e' },
+  pytest: { cwd: backendDirectory, command: 'pytest --quiet --durations 5' },
   bundles: { cwd: rootDirectory, command: 'tsx dev/scripts/checkBundles.ts' },
   jest: { cwd: rootDirectory, command: 'npm run --silent test:app -- --runInBand' },
-  pytest: { cwd: backendDirectory, command: 'pytest --quiet' },
   eslint: { cwd: rootDirectory, command: 'npm run --silent lint' },
   tsc: { cwd: rootDirectory, command: 'tsc' },
   mypy: { cwd: backendDirectory, command: 'mypy' },

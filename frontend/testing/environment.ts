@@ -59,6 +59,7 @@ export async function createEnvironment({
       return sockets.at(-1);
     },
     createSubscriptionService: () => createFakeSubscription('active'),
+    addressBook: { requestPermission: async () => false },
     openUrl: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
   };
