@@ -41,10 +41,11 @@ test('a client sees only their own files and contracts, and signs', async ({ pag
   await openTab(page, 'Files');
   await expect(getText(page, 'Ana notes.txt')).toBeVisible();
   await openTab(page, 'Contracts');
-  await expect(getText(page, 'Ana lease')).toBeVisible();
+  // The Home tab names the contract too, and only a role locator skips an inactive tab.
+  await expect(getButton(page, /Ana lease/)).toBeVisible();
   await expect(page.getByText(/^Ben /)).toHaveCount(0);
 
-  await getText(page, 'Ana lease').click();
+  await getButton(page, /Ana lease/).click();
   await getButton(page, 'Sign').click();
   await getField(page, 'Your full name').fill('Ana Álvarez');
   await getButton(page, 'Agree and sign').click();
@@ -96,7 +97,7 @@ test('a client without the app signs on the web', async ({ page, owner }) => {
   const text = (await listMail(mailboxUrl, email)).map((message) => message.text).join('\n');
   await page.goto(/\S+\/verify\?token=\S+/.exec(text)?.[0] ?? '');
   await getButton(page, 'Open your portal').click();
-  await getText(page, 'Ana lease').click();
+  await getButton(page, /Ana lease/).click();
   await getField(page, 'Your full name').fill('Ana Álvarez');
   await getButton(page, 'Agree and sign').click();
   await expect(page.getByText('Signed by Ana Álvarez')).toBeVisible();
