@@ -18,8 +18,9 @@ def read_first_cards(
 ) -> defaultdict[UUID, list[tuple[Any, Row]]]:
     """Read each stage's first page, and the row after it, in one query."""
     ids = deals.order_by(COLUMN_ORDER, "-id").values("id")
-    first, *others = (ids.filter(stage_id=each)[: CARDS_PER_STAGE + 1] for each in stage_ids)
-    cards = Deal.objects.filter(id__in=first.union(*others, all=True)).order_by(COLUMN_ORDER, "-id")
+    pages = [ids.filter(stage_id=each)[: CARDS_PER_STAGE + 1] for each in stage_ids]
+    card_ids = pages[0].union(*pages[1:], all=True) if pages else ids.none()
+    cards = Deal.objects.filter(id__in=card_ids).order_by(COLUMN_ORDER, "-id")
     cards_by_stage = defaultdict(list)
     for key, row in DealSerializer.read_keyed_rows(cards, COLUMN_ORDER.removeprefix("-")):
         cards_by_stage[row["stageId"]].append((key, row))
