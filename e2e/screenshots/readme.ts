@@ -9,7 +9,7 @@ test("the README's pictures", async ({ page }) => {
   await openTab(page, 'Deals');
   await openTab(page, 'Viewing');
   await captureScreen(page, 'board');
-  await openTab(page, 'Contacts');
+  await page.goto('/contacts');
   await getText(page, 'Ana Álvarez').click();
   await captureScreen(page, 'contact');
   await page.emulateMedia({ colorScheme: 'dark' });
