@@ -55,7 +55,7 @@ export const darkPalette: Palette = {
   background: '#121212',
   surface: '#1E1E1E',
   raisedSurface: '#26282B',
-  sunkenSurface: '#18191B',
+  sunkenSurface: '#0A0B0C',
   text: '#ECEFF3',
   secondaryText: '#A6B0BB',
   divider: '#2F3338',
