@@ -18,6 +18,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A retried test is still listed, as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '50%',
   timeout: 90_000,
   expect: { timeout: 20_000 },
