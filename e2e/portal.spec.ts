@@ -97,7 +97,7 @@ test('a client without the app signs on the web', async ({ page, owner }) => {
   const text = (await listMail(mailboxUrl, email)).map((message) => message.text).join('\n');
   await page.goto(/\S+\/verify\?token=\S+/.exec(text)?.[0] ?? '');
   await getButton(page, 'Open your portal').click();
-  await getButton(page, /Ana lease/).click();
+  await getText(page, 'Ana lease').click();
   await getField(page, 'Your full name').fill('Ana Álvarez');
   await getButton(page, 'Agree and sign').click();
   await expect(page.getByText('Signed by Ana Álvarez')).toBeVisible();
