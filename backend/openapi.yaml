@@ -2357,6 +2357,27 @@ paths:
     get:
       operationId: contacts_list
       parameters:
+      - in: query
+        name: activeWithinDays
+        schema:
+          type: number
+      - in: query
+        name: company
+        schema:
+          type: string
+        description: Ignores case and accents.
+      - in: query
+        name: createdAfter
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
       - name: cursor
         in: query
         required: false
@@ -2366,6 +2387,10 @@ paths:
         name: hot
         schema:
           type: boolean
+      - in: query
+        name: inactiveForDays
+        schema:
+          type: number
       - name: limit
         in: query
         required: false
@@ -2373,6 +2398,10 @@ paths:
           type: integer
           minimum: 1
           maximum: 200
+      - in: query
+        name: noSource
+        schema:
+          type: boolean
       - name: ordering
         in: query
         required: false
@@ -2394,13 +2423,36 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: scoreMax
+        schema:
+          type: integer
+      - in: query
+        name: scoreMin
+        schema:
+          type: integer
+      - in: query
         name: search
+        schema:
+          type: string
+      - in: query
+        name: source
         schema:
           type: string
       - in: query
         name: tag
         schema:
           type: string
+      - in: query
+        name: tags
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+      - in: query
+        name: unowned
+        schema:
+          type: boolean
       tags:
       - contacts
       security:
@@ -2745,7 +2797,36 @@ paths:
       operationId: contacts_count_retrieve
       parameters:
       - in: query
+        name: activeWithinDays
+        schema:
+          type: number
+      - in: query
+        name: company
+        schema:
+          type: string
+        description: Ignores case and accents.
+      - in: query
+        name: createdAfter
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
         name: hot
+        schema:
+          type: boolean
+      - in: query
+        name: inactiveForDays
+        schema:
+          type: number
+      - in: query
+        name: noSource
         schema:
           type: boolean
       - in: query
@@ -2754,13 +2835,36 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: scoreMax
+        schema:
+          type: integer
+      - in: query
+        name: scoreMin
+        schema:
+          type: integer
+      - in: query
         name: search
+        schema:
+          type: string
+      - in: query
+        name: source
         schema:
           type: string
       - in: query
         name: tag
         schema:
           type: string
+      - in: query
+        name: tags
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+      - in: query
+        name: unowned
+        schema:
+          type: boolean
       tags:
       - contacts
       security:
@@ -2772,6 +2876,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Count'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contacts/sources:
+    get:
+      operationId: contacts_sources_retrieve
+      description: List the 200 most frequent sources.
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactSources'
           description: ''
         4XX:
           description: The request was refused.
@@ -3149,6 +3275,10 @@ paths:
     get:
       operationId: deals_list
       parameters:
+      - in: query
+        name: company
+        schema:
+          type: string
       - in: query
         name: contactId
         schema:
@@ -8387,6 +8517,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /saved-filters:
+    get:
+      operationId: saved_filters_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - saved-filters
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedFilterList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: saved_filters_create
+      tags:
+      - saved-filters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedFilterRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedFilter'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /saved-filters/{id}:
+    get:
+      operationId: saved_filters_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-filters
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedFilter'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: saved_filters_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-filters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSavedFilterRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedFilter'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: saved_filters_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-filters
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /saved-replies:
     get:
       operationId: saved_replies_list
@@ -12440,6 +12726,9 @@ components:
           - ai
           type: string
           x-spec-enum-id: f6cccf7ad5f292b2
+        lastActivityAt:
+          type: string
+          format: date-time
       required:
       - additionalEmails
       - additionalPhones
@@ -12452,6 +12741,7 @@ components:
       - firstName
       - id
       - jobTitle
+      - lastActivityAt
       - lastName
       - orgId
       - ownerId
@@ -12465,6 +12755,121 @@ components:
       - tags
       - updatedAt
       - website
+    ContactFilterValues:
+      type: object
+      description: A contact must match every value. Each has the meaning that it
+        has in GET /contacts.
+      properties:
+        search:
+          type: string
+          maxLength: 200
+        tag:
+          type: string
+          maxLength: 60
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 60
+          maxItems: 50
+          minItems: 1
+        ownerId:
+          type: string
+          format: uuid
+        unowned:
+          type: boolean
+        hot:
+          type: boolean
+        scoreMin:
+          type: integer
+          maximum: 100
+          minimum: 0
+        scoreMax:
+          type: integer
+          maximum: 100
+          minimum: 0
+        source:
+          type: string
+          maxLength: 100
+        noSource:
+          type: boolean
+        company:
+          type: string
+          maxLength: 200
+        createdAfter:
+          type: string
+          format: date-time
+        createdBefore:
+          type: string
+          format: date-time
+        activeWithinDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+        inactiveForDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+    ContactFilterValuesRequest:
+      type: object
+      description: A contact must match every value. Each has the meaning that it
+        has in GET /contacts.
+      properties:
+        search:
+          type: string
+          minLength: 1
+          maxLength: 200
+        tag:
+          type: string
+          minLength: 1
+          maxLength: 60
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          maxItems: 50
+          minItems: 1
+        ownerId:
+          type: string
+          format: uuid
+        unowned:
+          type: boolean
+        hot:
+          type: boolean
+        scoreMin:
+          type: integer
+          maximum: 100
+          minimum: 0
+        scoreMax:
+          type: integer
+          maximum: 100
+          minimum: 0
+        source:
+          type: string
+          minLength: 1
+          maxLength: 100
+        noSource:
+          type: boolean
+        company:
+          type: string
+          minLength: 1
+          maxLength: 200
+        createdAfter:
+          type: string
+          format: date-time
+        createdBefore:
+          type: string
+          format: date-time
+        activeWithinDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
+        inactiveForDays:
+          type: integer
+          maximum: 3650
+          minimum: 1
     ContactImport:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -12746,6 +13151,15 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+    ContactSources:
+      type: object
+      properties:
+        sources:
+          type: array
+          items:
+            type: string
+      required:
+      - sources
     ContactSummaryDraft:
       type: object
       properties:
@@ -16390,6 +16804,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedSavedFilterList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedFilter'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedSavedReplyList:
       type: object
       required:
@@ -17466,6 +17893,25 @@ components:
           type: integer
           maximum: 1000000
           minimum: 1
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedSavedFilterRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        filters:
+          $ref: '#/components/schemas/ContactFilterValuesRequest'
         baseValues:
           type: object
           additionalProperties: true
@@ -18647,6 +19093,52 @@ components:
           maxLength: 20000
       required:
       - text
+    SavedFilter:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          maxLength: 60
+        filters:
+          $ref: '#/components/schemas/ContactFilterValues'
+      required:
+      - createdAt
+      - filters
+      - id
+      - name
+      - orgId
+      - updatedAt
+    SavedFilterRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        filters:
+          $ref: '#/components/schemas/ContactFilterValuesRequest'
+      required:
+      - filters
+      - name
     SavedReply:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

@@ -1,6 +1,6 @@
-from onefold.contacts.models import Contact, Note, Tag
+from onefold.contacts.models import Contact, Note, SavedFilter, Tag
 
-EXPORTED_MODELS = [Contact, Note, Tag]
+EXPORTED_MODELS = [Contact, Note, SavedFilter, Tag]
 CSV_FILES = {
     Contact: {
         "ID": "id",

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import Any
 
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
@@ -10,7 +11,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.normalization import get_digits, get_phone_key
 from onefold.contacts.scoring import compute_score
 from onefold.core.models import Record, RestorableRecord, TenantModel
-from onefold.core.search import PENDING_LIST_KILOBYTES
+from onefold.core.search import PENDING_LIST_KILOBYTES, Folded, create_search_index
 from onefold.core.text import fold_text
 
 MAX_TAG_LENGTH = 60
@@ -90,6 +91,15 @@ class Contact(RestorableRecord):
                 condition=models.Q(email_subscribed=False) | models.Q(sms_subscribed=False),
                 name="contact_opted_out",
             ),
+            *(
+                models.Index(
+                    fields=["organization", column], condition=UNDELETED, name=f"contact_{column}"
+                )
+                for column in ("source", "last_activity_at")
+            ),
+            models.Index(
+                "organization", Folded("company"), condition=UNDELETED, name="contact_company"
+            ),
             models.Index(fields=["score_expires_at"], name="contact_score_expiry"),
             models.Index(
                 fields=["ai_score_due_at"],
@@ -159,4 +169,30 @@ class Note(Record):
     body = models.TextField(_("body"), max_length=20_000)
 
     class Meta:
-        indexes = [models.Index(fields=["organization", "created_at", "id"], name="note_created")]
+        indexes = [
+            models.Index(fields=["organization", "created_at", "id"], name="note_created"),
+            create_search_index("body", "note_search"),
+        ]
+
+
+class SavedFilter(Record):
+    """Named parameters of GET /contacts, which the whole team shares."""
+
+    resource_name = "saved-filters"
+
+    name = models.CharField(_("name"), max_length=60)
+    # Every parameter except ownerId, which restoring an archive must be able to remap.
+    filters = models.JSONField(default=dict)
+    contact_owner = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.CASCADE, null=True, related_name="+"
+    )
+
+    @property
+    def filter_values(self) -> dict[str, Any]:
+        owner_values = {"ownerId": str(self.contact_owner_id)} if self.contact_owner_id else {}
+        return {**self.filters, **owner_values}
+
+    @filter_values.setter
+    def filter_values(self, values: dict[str, Any]) -> None:
+        self.filters = dict(values)
+        self.contact_owner_id = self.filters.pop("ownerId", None)

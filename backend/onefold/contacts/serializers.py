@@ -74,6 +74,7 @@ class ContactSerializer(RecordSerializer, ColumnSerializer[Contact]):
             "score_reasons",
             "score_points",
             "score_source",
+            "last_activity_at",
         )
 
     @classmethod

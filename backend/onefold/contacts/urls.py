@@ -6,6 +6,7 @@ from onefold.core.viewsets import create_router
 router = create_router()
 router.register("contacts", views.ContactViewSet)
 router.register("notes", views.NoteViewSet)
+router.register("saved-filters", views.SavedFilterViewSet)
 router.register("tags", views.TagViewSet)
 
 urlpatterns = [

@@ -1,7 +1,7 @@
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import Exists, Func, OuterRef, Q, QuerySet, TextField
+from django.db.models import Count, Exists, Func, OuterRef, Q, QuerySet, TextField
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.exceptions import NotFound
@@ -9,13 +9,15 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.contacts import filters, notes, serializers, services
-from onefold.contacts.models import Contact, Note, Tag
+from onefold.contacts.filter_serializers import ContactSourcesSerializer, SavedFilterSerializer
+from onefold.contacts.models import Contact, Note, SavedFilter, Tag
 from onefold.core.actors import STAFF_ROLES, TEAM_ROLES
 from onefold.core.models import Event
 from onefold.core.serializers import CountSerializer, Row
 from onefold.core.viewsets import ListViewSet, RecordViewSet, RestorableViewSet
 
 TAG_SAMPLE_SIZE = 100
+MAX_SOURCE_COUNT = 200
 
 
 class ContactViewSet(RestorableViewSet[Contact]):
@@ -47,6 +49,22 @@ class ContactViewSet(RestorableViewSet[Contact]):
     @action(detail=False)
     def count(self, request: Request) -> Response:
         return Response({"count": self.filter_queryset(self.get_queryset()).count()})
+
+    @extend_schema(responses=ContactSourcesSerializer)
+    @action(detail=False)
+    def sources(self, request: Request) -> Response:
+        """List the 200 most frequent sources."""
+        groups = Contact.objects.exclude(source="").values("source").annotate(count=Count("*"))
+        rows = groups.order_by("-count", "source")[:MAX_SOURCE_COUNT]
+        return Response({"sources": [row["source"] for row in rows]})
+
+
+class SavedFilterViewSet(RecordViewSet[SavedFilter]):
+    roles = TEAM_ROLES
+    queryset = SavedFilter.objects.none()
+    serializer_class = SavedFilterSerializer
+    filterset_class = filters.SavedFilterFilters
+    default_ordering = "createdAt"
 
 
 class TimelineViewSet(ListViewSet[Event]):

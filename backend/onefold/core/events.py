@@ -115,12 +115,16 @@ def build_event(
     )
 
 
-def save_events(events: Sequence[Event]) -> None:
-    """Store events of one resource in the current transaction, and announce them after it."""
+def save_events(events: Sequence[Event], publishes_change: bool = True) -> None:
+    """Store events of one resource in the current transaction, and announce them after it.
+
+    A job of many batches passes `publishes_change=False`, and calls publish_change() at its end.
+    """
     if not events:
         return
     copy_rows(events)
-    publish_change(events[0].resource, events[0].record_id if len(events) == 1 else None)
+    if publishes_change:
+        publish_change(events[0].resource, events[0].record_id if len(events) == 1 else None)
     if any(event.is_pending for event in events):
         enqueue_on_commit(dispatch_events, str(events[0].organization_id))
 

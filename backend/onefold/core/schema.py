@@ -63,10 +63,14 @@ class AutoSchema(openapi.AutoSchema):
         return operation
 
 
+# Response objects that leave out the keys that have no value.
+SPARSE_SCHEMAS = {"ErrorBody", "ContactFilterValues"}
+
+
 def require_response_fields(result: Row, **_context: Any) -> Row:
     """Mark every response field as required, and declare the security schemes."""
     for name, schema in result["components"]["schemas"].items():
-        if name != "ErrorBody" and not name.endswith("Request") and "properties" in schema:
+        if name not in SPARSE_SCHEMAS and not name.endswith("Request") and "properties" in schema:
             schema["required"] = sorted(schema["properties"])
             for field_schema in schema["properties"].values():
                 # The code generator would otherwise split each type into Read and Write variants.

@@ -6,6 +6,8 @@ VERBS_BY_SUBJECT = {
     "deal": f"{EDITS} restored moved won lost",
     "task": f"{EDITS} restored completed reopened",
     "note": EDITS,
+    "saved_filter": EDITS,
+    "bulk_action": "requested",
     "call": "logged deleted",
     "attachment": EDITS,
     "pipeline": EDITS,

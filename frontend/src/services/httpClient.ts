@@ -18,7 +18,13 @@ interface HttpClientOptions {
 /** Creates an axios client whose requests reject with an ApiError. */
 export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   const { serverUrl, adapter, organizationId, getToken, onSettled } = options;
-  const client = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, adapter });
+  const client = create({
+    baseURL: serverUrl,
+    timeout: TIMEOUT_MS,
+    adapter,
+    // An array repeats its name, without brackets.
+    paramsSerializer: { indexes: null },
+  });
   client.interceptors.request.use((config) => {
     const token = getToken?.();
     config.headers.set({

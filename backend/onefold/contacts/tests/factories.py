@@ -1,6 +1,6 @@
 import factory
 
-from onefold.contacts.models import Contact, Note
+from onefold.contacts.models import Contact, Note, SavedFilter
 from onefold.contacts.services import prepare_contact, register_tags
 
 
@@ -25,3 +25,11 @@ class NoteFactory(factory.django.DjangoModelFactory):
 
     class Meta:
         model = Note
+
+
+class SavedFilterFactory(factory.django.DjangoModelFactory):
+    name = "Buyers"
+    filters = {"tags": ["buyer"]}
+
+    class Meta:
+        model = SavedFilter

@@ -53,6 +53,7 @@ export const addTagTypes = [
   "ready",
   "recordings",
   "regions",
+  "saved-filters",
   "saved-replies",
   "sites",
   "submissions",
@@ -854,13 +855,24 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/contacts`,
           params: {
+            activeWithinDays: queryArg.activeWithinDays,
+            company: queryArg.company,
+            createdAfter: queryArg.createdAfter,
+            createdBefore: queryArg.createdBefore,
             cursor: queryArg.cursor,
             hot: queryArg.hot,
+            inactiveForDays: queryArg.inactiveForDays,
             limit: queryArg.limit,
+            noSource: queryArg.noSource,
             ordering: queryArg.ordering,
             ownerId: queryArg.ownerId,
+            scoreMax: queryArg.scoreMax,
+            scoreMin: queryArg.scoreMin,
             search: queryArg.search,
+            source: queryArg.source,
             tag: queryArg.tag,
+            tags: queryArg.tags,
+            unowned: queryArg.unowned,
           },
         }),
         providesTags: ["contacts"],
@@ -984,12 +996,30 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/contacts/count`,
           params: {
+            activeWithinDays: queryArg.activeWithinDays,
+            company: queryArg.company,
+            createdAfter: queryArg.createdAfter,
+            createdBefore: queryArg.createdBefore,
             hot: queryArg.hot,
+            inactiveForDays: queryArg.inactiveForDays,
+            noSource: queryArg.noSource,
             ownerId: queryArg.ownerId,
+            scoreMax: queryArg.scoreMax,
+            scoreMin: queryArg.scoreMin,
             search: queryArg.search,
+            source: queryArg.source,
             tag: queryArg.tag,
+            tags: queryArg.tags,
+            unowned: queryArg.unowned,
           },
         }),
+        providesTags: ["contacts"],
+      }),
+      contactsSourcesRetrieve: build.query<
+        ContactsSourcesRetrieveApiResponse,
+        ContactsSourcesRetrieveApiArg
+      >({
+        query: () => ({ url: `/contacts/sources` }),
         providesTags: ["contacts"],
       }),
       contractsList: build.query<ContractsListApiResponse, ContractsListApiArg>(
@@ -1113,6 +1143,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/deals`,
           params: {
+            company: queryArg.company,
             contactId: queryArg.contactId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
@@ -2787,6 +2818,60 @@ const injectedRtkApi = api
         query: () => ({ url: `/regions` }),
         providesTags: ["regions"],
       }),
+      savedFiltersList: build.query<
+        SavedFiltersListApiResponse,
+        SavedFiltersListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["saved-filters"],
+      }),
+      savedFiltersCreate: build.mutation<
+        SavedFiltersCreateApiResponse,
+        SavedFiltersCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters`,
+          method: "POST",
+          body: queryArg.savedFilterRequest,
+        }),
+        invalidatesTags: ["saved-filters"],
+      }),
+      savedFiltersRetrieve: build.query<
+        SavedFiltersRetrieveApiResponse,
+        SavedFiltersRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/saved-filters/${queryArg.id}` }),
+        providesTags: ["saved-filters"],
+      }),
+      savedFiltersPartialUpdate: build.mutation<
+        SavedFiltersPartialUpdateApiResponse,
+        SavedFiltersPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedSavedFilterRequest,
+        }),
+        invalidatesTags: ["saved-filters"],
+      }),
+      savedFiltersDestroy: build.mutation<
+        SavedFiltersDestroyApiResponse,
+        SavedFiltersDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["saved-filters"],
+      }),
       savedRepliesList: build.query<
         SavedRepliesListApiResponse,
         SavedRepliesListApiArg
@@ -3835,9 +3920,18 @@ export type ContactImportsStopCreateApiArg = {
 };
 export type ContactsListApiResponse = /** status 200  */ PaginatedContactList;
 export type ContactsListApiArg = {
+  activeWithinDays?: number;
+  /** Ignores case and accents. */
+  company?: string;
+  /** Inclusive. */
+  createdAfter?: string;
+  /** Exclusive. */
+  createdBefore?: string;
   cursor?: string;
   hot?: boolean;
+  inactiveForDays?: number;
   limit?: number;
+  noSource?: boolean;
   ordering?:
     | "name"
     | "-name"
@@ -3848,8 +3942,13 @@ export type ContactsListApiArg = {
     | "createdAt"
     | "-createdAt";
   ownerId?: string;
+  scoreMax?: number;
+  scoreMin?: number;
   search?: string;
+  source?: string;
   tag?: string;
+  tags?: string[];
+  unowned?: boolean;
 };
 export type ContactsCreateApiResponse = /** status 201  */ Contact;
 export type ContactsCreateApiArg = {
@@ -3905,11 +4004,28 @@ export type ContactsRestoreCreateApiArg = {
 };
 export type ContactsCountRetrieveApiResponse = /** status 200  */ Count;
 export type ContactsCountRetrieveApiArg = {
+  activeWithinDays?: number;
+  /** Ignores case and accents. */
+  company?: string;
+  /** Inclusive. */
+  createdAfter?: string;
+  /** Exclusive. */
+  createdBefore?: string;
   hot?: boolean;
+  inactiveForDays?: number;
+  noSource?: boolean;
   ownerId?: string;
+  scoreMax?: number;
+  scoreMin?: number;
   search?: string;
+  source?: string;
   tag?: string;
+  tags?: string[];
+  unowned?: boolean;
 };
+export type ContactsSourcesRetrieveApiResponse =
+  /** status 200  */ ContactSources;
+export type ContactsSourcesRetrieveApiArg = void;
 export type ContractsListApiResponse = /** status 200  */ PaginatedContractList;
 export type ContractsListApiArg = {
   contactId?: string;
@@ -3968,6 +4084,7 @@ export type CoursesEnrollTagCreateApiArg = {
 };
 export type DealsListApiResponse = /** status 200  */ PaginatedDealList;
 export type DealsListApiArg = {
+  company?: string;
   contactId?: string;
   cursor?: string;
   limit?: number;
@@ -4782,6 +4899,32 @@ export type RecordingsRetryCreateApiArg = {
 };
 export type RegionsRetrieveApiResponse = /** status 200  */ Regions;
 export type RegionsRetrieveApiArg = void;
+export type SavedFiltersListApiResponse =
+  /** status 200  */ PaginatedSavedFilterList;
+export type SavedFiltersListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type SavedFiltersCreateApiResponse = /** status 201  */ SavedFilter;
+export type SavedFiltersCreateApiArg = {
+  savedFilterRequest: SavedFilterRequest;
+};
+export type SavedFiltersRetrieveApiResponse = /** status 200  */ SavedFilter;
+export type SavedFiltersRetrieveApiArg = {
+  id: string;
+};
+export type SavedFiltersPartialUpdateApiResponse =
+  /** status 200  */ SavedFilter;
+export type SavedFiltersPartialUpdateApiArg = {
+  id: string;
+  patchedSavedFilterRequest: PatchedSavedFilterRequest;
+};
+export type SavedFiltersDestroyApiResponse = unknown;
+export type SavedFiltersDestroyApiArg = {
+  id: string;
+};
 export type SavedRepliesListApiResponse =
   /** status 200  */ PaginatedSavedReplyList;
 export type SavedRepliesListApiArg = {
@@ -5913,6 +6056,7 @@ export type Contact = {
   scoreReasons: string[];
   scorePoints: (number | null)[];
   scoreSource: "rules" | "ai";
+  lastActivityAt: string;
 };
 export type PaginatedContactList = {
   results: Contact[];
@@ -5984,6 +6128,9 @@ export type PatchedContactRequest = {
 };
 export type Count = {
   count: number;
+};
+export type ContactSources = {
+  sources: string[];
 };
 export type Contract = {
   id: string;
@@ -7698,6 +7845,66 @@ export type Regions = {
   currencies: NamedCode[];
   timeZones: NamedCode[];
 };
+export type ContactFilterValues = {
+  search?: string;
+  tag?: string;
+  tags?: string[];
+  ownerId?: string;
+  unowned?: boolean;
+  hot?: boolean;
+  scoreMin?: number;
+  scoreMax?: number;
+  source?: string;
+  noSource?: boolean;
+  company?: string;
+  createdAfter?: string;
+  createdBefore?: string;
+  activeWithinDays?: number;
+  inactiveForDays?: number;
+};
+export type SavedFilter = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  name: string;
+  filters: ContactFilterValues;
+};
+export type PaginatedSavedFilterList = {
+  results: SavedFilter[];
+  nextCursor: string | null;
+};
+export type ContactFilterValuesRequest = {
+  search?: string;
+  tag?: string;
+  tags?: string[];
+  ownerId?: string;
+  unowned?: boolean;
+  hot?: boolean;
+  scoreMin?: number;
+  scoreMax?: number;
+  source?: string;
+  noSource?: boolean;
+  company?: string;
+  createdAfter?: string;
+  createdBefore?: string;
+  activeWithinDays?: number;
+  inactiveForDays?: number;
+};
+export type SavedFilterRequest = {
+  id?: string;
+  name: string;
+  filters: ContactFilterValuesRequest;
+};
+export type PatchedSavedFilterRequest = {
+  id?: string;
+  name?: string;
+  filters?: ContactFilterValuesRequest;
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
 export type SavedReply = {
   id: string;
   orgId: string;
@@ -8282,6 +8489,7 @@ export const {
   useContactsDestroyMutation,
   useContactsRestoreCreateMutation,
   useContactsCountRetrieveQuery,
+  useContactsSourcesRetrieveQuery,
   useContractsListQuery,
   useContractsCreateMutation,
   useContractsRetrieveQuery,
@@ -8460,6 +8668,11 @@ export const {
   useRecordingsDestroyMutation,
   useRecordingsRetryCreateMutation,
   useRegionsRetrieveQuery,
+  useSavedFiltersListQuery,
+  useSavedFiltersCreateMutation,
+  useSavedFiltersRetrieveQuery,
+  useSavedFiltersPartialUpdateMutation,
+  useSavedFiltersDestroyMutation,
   useSavedRepliesListQuery,
   useSavedRepliesCreateMutation,
   useSavedRepliesRetrieveQuery,
