@@ -21,9 +21,10 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
-    // Features and services load their components lazily, and Jest mocks load theirs inside factories.
+    // Features, languages and services load lazily, and Jest mocks load theirs inside factories.
     files: [
       'frontend/src/features/**',
+      'frontend/src/i18n/languages.ts',
       'frontend/src/services/deviceServices.ts',
       'frontend/testing/**',
     ],

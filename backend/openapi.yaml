@@ -16031,8 +16031,16 @@ components:
           enum:
           - en
           - es
+          - fr
+          - de
+          - pt
+          - it
+          - nl
+          - ja
+          - zh-hans
+          - ar
           type: string
-          x-spec-enum-id: 90b58b0cd02404cf
+          x-spec-enum-id: 68c88c92fa0d6b1d
         country:
           type: string
         currency:
@@ -17663,8 +17671,16 @@ components:
           enum:
           - en
           - es
+          - fr
+          - de
+          - pt
+          - it
+          - nl
+          - ja
+          - zh-hans
+          - ar
           type: string
-          x-spec-enum-id: 90b58b0cd02404cf
+          x-spec-enum-id: 68c88c92fa0d6b1d
         country:
           type: string
           minLength: 1
@@ -18080,8 +18096,16 @@ components:
           enum:
           - en
           - es
+          - fr
+          - de
+          - pt
+          - it
+          - nl
+          - ja
+          - zh-hans
+          - ar
           type: string
-          x-spec-enum-id: 90b58b0cd02404cf
+          x-spec-enum-id: 68c88c92fa0d6b1d
         lastOrgId:
           type: string
           format: uuid
@@ -19986,8 +20010,16 @@ components:
           enum:
           - en
           - es
+          - fr
+          - de
+          - pt
+          - it
+          - nl
+          - ja
+          - zh-hans
+          - ar
           type: string
-          x-spec-enum-id: 90b58b0cd02404cf
+          x-spec-enum-id: 68c88c92fa0d6b1d
         lastOrgId:
           type: string
           format: uuid

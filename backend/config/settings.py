@@ -96,7 +96,18 @@ MAILBOX_OAUTH_SERVERS: list[dict[str, Any]] = env.json("MAILBOX_OAUTH_SERVERS", 
 # Languages and time
 
 LANGUAGE_CODE = "en"
-LANGUAGES = [("en", "English"), ("es", "Español")]
+LANGUAGES = [
+    ("en", "English"),
+    ("es", "Español"),
+    ("fr", "Français"),
+    ("de", "Deutsch"),
+    ("pt", "Português"),
+    ("it", "Italiano"),
+    ("nl", "Nederlands"),
+    ("ja", "日本語"),
+    ("zh-hans", "简体中文"),
+    ("ar", "العربية"),
+]
 TIME_ZONE = "UTC"
 
 # API

@@ -3,20 +3,17 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from babel import Locale, dates
-from django.utils import translation
+from babel import dates
 
-
-def get_locale() -> Locale:
-    return Locale.parse(translation.to_locale(translation.get_language() or "en"))
+from onefold.core.regions import get_active_locale
 
 
 def format_day(day: date) -> str:
-    return dates.format_date(day, "full", get_locale())
+    return dates.format_date(day, "full", get_active_locale())
 
 
 def format_clock_time(instant: datetime, zone: ZoneInfo) -> str:
-    return dates.format_time(instant, "short", zone, get_locale())
+    return dates.format_time(instant, "short", zone, get_active_locale())
 
 
 def format_zone(zone_name: str) -> str:

@@ -10,8 +10,8 @@ from zoneinfo import ZoneInfo
 
 from babel.dates import format_date, format_skeleton
 
-from onefold.core.regions import get_time_zone_names
-from onefold.scheduling.formatting import format_clock_time, format_day, format_zone, get_locale
+from onefold.core.regions import get_active_locale, get_time_zone_names
+from onefold.scheduling.formatting import format_clock_time, format_day, format_zone
 from onefold.scheduling.models import BookingPage
 from onefold.scheduling.slots import Period, get_bookable_window, list_slots
 
@@ -54,7 +54,7 @@ def build_weeks(month: date, open_days: set[date], selected_day: date | None) ->
             }
             for day in week
         ]
-        for week in Calendar(get_locale().first_week_day).monthdatescalendar(
+        for week in Calendar(get_active_locale().first_week_day).monthdatescalendar(
             month.year, month.month
         )
     ]
@@ -88,10 +88,12 @@ def build_picker(
     weeks = build_weeks(month, set(starts_by_day), selected_day)
     previous_month = (month - timedelta(days=1)).replace(day=1)
     return {
-        "month_label": format_skeleton("yMMMM", month, locale=get_locale()),
+        "month_label": format_skeleton("yMMMM", month, locale=get_active_locale()),
         "previous_month": previous_month if month > first_day else None,
         "next_month": get_next_month(month) if get_next_month(month) <= last_day else None,
-        "weekday_labels": [format_date(cell["date"], "EEE", get_locale()) for cell in weeks[0]],
+        "weekday_labels": [
+            format_date(cell["date"], "EEE", get_active_locale()) for cell in weeks[0]
+        ],
         "weeks": weeks,
         "selected_day": selected_day,
         "selected_day_label": format_day(selected_day) if selected_day else "",

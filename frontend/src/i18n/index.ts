@@ -1,19 +1,14 @@
 import '@formatjs/intl-pluralrules/polyfill';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/es';
-import 'moment/locale/es';
 
 import { getLocales } from 'expo-localization';
 import { createInstance, type ParseKeys } from 'i18next';
-import moment from 'moment';
 import { initReactI18next } from 'react-i18next';
-import { en as enDates, es as esDates, registerTranslation } from 'react-native-paper-dates';
 
-import type { User } from '../services/generated/api';
-import en from './locales/en';
-import es from './locales/es';
+import { applyDateLocale } from './dateLocale';
+import { type Language, LANGUAGES } from './languages';
+import type en from './locales/en';
 
-export type Language = User['language'];
+export type { Language };
 export type TranslationKey = ParseKeys;
 
 declare module 'i18next' {
@@ -22,15 +17,20 @@ declare module 'i18next' {
   }
 }
 
-/** Each language, named in that language. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
 
 export function getDeviceLanguage(): Language {
-  const codes = getLocales().map((locale) => locale.languageCode ?? '');
-  return codes.find((code): code is Language => code in LANGUAGE_NAMES) ?? 'en';
+  const matches = getLocales().flatMap(({ languageCode }) =>
+    LANGUAGE_CODES.filter((language) => LANGUAGES[language].baseCode === languageCode),
+  );
+  return matches[0] ?? 'en';
 }
 
 export const i18n = createInstance();
+
+export function getActiveLanguage() {
+  return LANGUAGES[i18n.language as Language];
+}
 
 let formatLocale = 'en';
 
@@ -40,20 +40,27 @@ export function getFormatLocale(): string {
 }
 
 export function applyLanguage(language: Language): void {
-  const deviceLocale = getLocales().find((locale) => locale.languageCode === language);
-  formatLocale = deviceLocale?.languageTag ?? language;
-  moment.locale(language);
+  const { baseCode, loadCatalog } = LANGUAGES[language];
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(language, 'translation', loadCatalog());
+  }
+  const deviceLocale = getLocales().find(({ languageCode }) => languageCode === baseCode);
+  const tag = [language, deviceLocale?.regionCode].filter(Boolean).join('-');
+  // Counts, dates and phone numbers have Latin digits, so amounts in Arabic have them too.
+  formatLocale = language === 'ar' ? `${tag}-u-nu-latn` : tag;
+  applyDateLocale(language, deviceLocale?.regionCode);
   void i18n.changeLanguage(language);
 }
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, es: { translation: es } },
+  resources: {},
   lng: 'en',
-  fallbackLng: 'en',
+  // A test keeps every catalog complete, so only the active one is loaded.
+  fallbackLng: false,
+  lowerCaseLng: true,
+  load: 'currentOnly',
   initAsync: false,
   // React Native renders strings as text, so values need no HTML escaping.
   interpolation: { escapeValue: false },
 });
-registerTranslation('en', enDates);
-registerTranslation('es', esDates);
 applyLanguage(getDeviceLanguage());

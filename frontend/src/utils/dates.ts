@@ -16,10 +16,23 @@ export function getDayOffset(value: MomentInput): number {
   return moment(value).startOf('day').diff(moment().startOf('day'), 'days');
 }
 
+/** The year of a moment format, with the words and punctuation that belong to it. */
+const YEAR_PATTERN = /,? ?(\[de\] )?YYYY年?/;
+
+function getMonthDayFormat(): string {
+  return moment.localeData().longDateFormat('ll').replace(YEAR_PATTERN, '');
+}
+
+/** Jan 2027, or 2027年1月 where the year comes first. */
+export function formatMonth(value: MomentInput): string {
+  const isYearFirst = moment.localeData().longDateFormat('ll').startsWith('YYYY');
+  return moment(value).format(isYearFirst ? 'YYYY年M月' : 'MMM YYYY');
+}
+
 /** Jan 14, with the year unless it is this one. */
 export function formatDate(value: MomentInput): string {
   const date = moment(value);
-  return date.format(date.isSame(moment(), 'year') ? i18n.t('common.monthDayFormat') : 'll');
+  return date.format(date.isSame(moment(), 'year') ? getMonthDayFormat() : 'll');
 }
 
 export function formatTime(value: MomentInput): string {

@@ -1,4 +1,4 @@
-import { getFormatLocale, i18n } from '../i18n';
+import { getActiveLanguage, getFormatLocale, i18n } from '../i18n';
 import type { Money } from '../services/generated/api';
 
 const formatters = new Map<string, Intl.NumberFormat>();
@@ -35,8 +35,9 @@ export function formatShortMoney(amount: number | string, currency: string): str
 export function formatCompactMoney(amount: number | string, currency: string): string {
   const value = Number(amount);
   if (Math.abs(value) < 1e6) return formatWithDigits(value, currency, 0);
-  const text = formatWithDigits(value / 1e6, currency, 1);
-  return text.replace(/\d(?=\D*$)/, (digit) => digit + i18n.t('common.millionSuffix'));
+  const { largeAmountUnit = 1e6 } = getActiveLanguage();
+  const text = formatWithDigits(value / largeAmountUnit, currency, 1);
+  return text.replace(/\d(?=\D*$)/, (digit) => digit + i18n.t('common.largeAmountSuffix'));
 }
 
 /** Lists one amount per currency, since sums never mix currencies. */
@@ -54,12 +55,21 @@ export function formatDecimalInput(value: string): string {
   return trimmed.replace('.', getDecimalSeparator());
 }
 
+/** Replaces what Arabic, Japanese and Chinese keyboards type with ASCII digits and separators. */
+function convertToLatinDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/٬/g, '');
+}
+
 /**
  * Turns typed text into a decimal string, or null. Either separator can mark the decimals, since
  * keypads differ. Only where both readings are possible (1.234) does the locale decide.
  */
 export function parseDecimalInput(text: string): string | null {
-  const compact = text.replace(/[\s'’]/g, '');
+  const compact = convertToLatinDigits(text).replace(/[\s'’]/g, '');
   const isGrouped = /^-?[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.exec(compact);
   if (isGrouped && (isGrouped[2] || isGrouped[1] !== getDecimalSeparator())) {
     return compact.replace(/[.,]/g, '');

@@ -79,20 +79,24 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("--check", action="store_true", help="Report instead of writing.")
+        parser.add_argument("--language", help="Update only this language, such as zh-hans.")
 
     def handle(self, *args: Any, **options: Any) -> None:
+        languages = [code for code, _name in settings.LANGUAGES if code != settings.LANGUAGE_CODE]
+        if options["language"]:
+            languages = [options["language"]]
         problems: list[str] = []
         for app in apps.get_app_configs():
             if app.name in settings.ONEFOLD_MODULES:
-                problems += self.update_module(Path(app.path), options["check"])
+                problems += self.update_module(Path(app.path), languages, options["check"])
         if problems:
             raise CommandError("\n".join(problems))
 
-    def update_module(self, module_directory: Path, is_check: bool) -> Iterator[str]:
+    def update_module(
+        self, module_directory: Path, languages: list[str], is_check: bool
+    ) -> Iterator[str]:
         messages = list(extract_messages(module_directory))
-        for language, _name in settings.LANGUAGES:
-            if language == settings.LANGUAGE_CODE or not messages:
-                continue
+        for language in languages if messages else ():
             po_path = module_directory / f"locale/{to_locale(language)}/LC_MESSAGES/django.po"
             catalog = build_catalog(messages, po_path, to_locale(language))
             label = f"{module_directory.name} ({language})"

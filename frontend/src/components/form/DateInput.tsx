@@ -1,10 +1,10 @@
 import moment from 'moment';
-import { useTranslation } from 'react-i18next';
 import { DatePickerModal } from 'react-native-paper-dates';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { DATE_FORMAT } from '../../utils/dates';
 import { PickerInput, type PickerInputProps } from './PickerInput';
+import { usePickerLocale } from './usePickerLocale';
 
 interface DateInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
   /** YYYY-MM-DD. */
@@ -13,7 +13,7 @@ interface DateInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
 }
 
 export function DateInput({ value, onChange, ...props }: DateInputProps) {
-  const { i18n } = useTranslation();
+  const locale = usePickerLocale();
   const picker = useDisclosure();
   return (
     <>
@@ -27,7 +27,7 @@ export function DateInput({ value, onChange, ...props }: DateInputProps) {
         <DatePickerModal
           visible
           mode="single"
-          locale={i18n.language}
+          locale={locale}
           label={props.label}
           date={value ? moment(value).toDate() : undefined}
           startWeekOnMonday={moment.localeData().firstDayOfWeek() === 1}

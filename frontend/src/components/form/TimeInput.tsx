@@ -5,6 +5,7 @@ import { TimePickerModal } from 'react-native-paper-dates';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatTime, TIME_FORMAT } from '../../utils/dates';
 import { PickerInput, type PickerInputProps } from './PickerInput';
+import { usePickerLocale } from './usePickerLocale';
 
 interface TimeInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
   /** HH:mm. */
@@ -13,7 +14,8 @@ interface TimeInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
 }
 
 export function TimeInput({ value, onChange, ...props }: TimeInputProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const locale = usePickerLocale();
   const picker = useDisclosure();
   const time = moment(value ?? '09:00', TIME_FORMAT);
   return (
@@ -27,7 +29,7 @@ export function TimeInput({ value, onChange, ...props }: TimeInputProps) {
       {picker.props.isVisible && (
         <TimePickerModal
           visible
-          locale={i18n.language}
+          locale={locale}
           label={props.label}
           cancelLabel={t('common.cancel')}
           confirmLabel={t('common.done')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession, useSessionState } from '../../contexts/SessionContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { LANGUAGE_NAMES } from '../../i18n';
+import { LANGUAGES } from '../../i18n/languages';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
 import { Text } from '../common/Text';
@@ -18,7 +18,7 @@ export function LanguageRow() {
       <ListRow
         icon="translate"
         title={t('home.language')}
-        trailing={<Text color="secondary">{LANGUAGE_NAMES[language]}</Text>}
+        trailing={<Text color="secondary">{LANGUAGES[language].name}</Text>}
         hasChevron
         onPress={sheet.open}
       />

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { type Language, LANGUAGE_NAMES } from '../../i18n';
+import { LANGUAGE_CODES } from '../../i18n';
+import { LANGUAGES } from '../../i18n/languages';
 import type { Role } from '../../utils/roles';
 import type { Option } from '../common/OptionSheet';
 
@@ -8,9 +9,9 @@ export const STAFF_ROLE_NAMES = ['owner', 'admin', 'member', 'educator'] as cons
 
 export type StaffRole = (typeof STAFF_ROLE_NAMES)[number];
 
-export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
-  value: value as Language,
-  label,
+export const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((value) => ({
+  value,
+  label: LANGUAGES[value].name,
 }));
 
 /** Lists the roles that a user with `ownRole` may give. */

@@ -17,7 +17,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { DATE_FORMAT } from '../../utils/dates';
+import { DATE_FORMAT, formatMonth } from '../../utils/dates';
 import { clipToDay } from '../../utils/meetingTimes';
 import { TEAM_ROLES } from '../../utils/roles';
 
@@ -45,7 +45,7 @@ export default function CalendarScreen() {
   const hasEntries = (day: string) =>
     entries.some((entry) => entry.kind !== 'busy' && clipToDay(entry, day));
   const dates = view === 'day' ? [date] : weekDates;
-  const monthName = moment(date).format('MMM YYYY');
+  const monthName = formatMonth(date);
 
   function openDay(day: string): void {
     setDate(day);

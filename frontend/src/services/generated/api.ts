@@ -5504,7 +5504,8 @@ export type User = {
   id: string;
   email: string;
   displayName: string;
-  language: "en" | "es";
+  language:
+    "en" | "es" | "fr" | "de" | "pt" | "it" | "nl" | "ja" | "zh-hans" | "ar";
   lastOrgId: string | null;
   deletionDueAt: string | null;
 };
@@ -6946,7 +6947,8 @@ export type MailboxConnectionRequest = {
 };
 export type PatchedUserRequest = {
   displayName?: string;
-  language?: "en" | "es";
+  language?:
+    "en" | "es" | "fr" | "de" | "pt" | "it" | "nl" | "ja" | "zh-hans" | "ar";
   lastOrgId?: string | null;
 };
 export type Device = {
@@ -6966,7 +6968,8 @@ export type Organization = {
   plan: string;
   subscriptionStatus: "active" | "past_due" | "inactive";
   hosting: "cloud" | "self";
-  locale: "en" | "es";
+  locale:
+    "en" | "es" | "fr" | "de" | "pt" | "it" | "nl" | "ja" | "zh-hans" | "ar";
   country: string;
   currency: string;
   timeZone: string;
@@ -7154,7 +7157,8 @@ export type PaginatedNotificationList = {
 };
 export type PatchedOrganizationUpdateRequest = {
   name?: string;
-  locale?: "en" | "es";
+  locale?:
+    "en" | "es" | "fr" | "de" | "pt" | "it" | "nl" | "ja" | "zh-hans" | "ar";
   country?: string;
   currency?: string;
   timeZone?: string;

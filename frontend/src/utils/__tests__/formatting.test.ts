@@ -1,5 +1,5 @@
 import vectors from '../../../../backend/onefold/contacts/tests/search_vectors.json';
-import { applyLanguage } from '../../i18n';
+import { applyLanguage, LANGUAGE_CODES } from '../../i18n';
 import { contactsResource } from '../../resources/contacts';
 import { matchesContactSearch } from '../contactSearch';
 import { sumByCurrency } from '../dealTotals';
@@ -27,6 +27,9 @@ it.each([
   ['en', '.5', '0.5'],
   ['en', '1,23,4', null],
   ['en', '1.234.56', null],
+  ['ar', '١٬٢٥٠٫٥', '1250.5'],
+  ['ja', '１，２５０', '1250'],
+  ['fr', '1\u202f250,50', '1250.50'],
   ['en', 'ten', null],
   ['en', '.', null],
 ])('in %s, reads %j as %j', (language, text, expected) => {
@@ -34,13 +37,18 @@ it.each([
   expect(parseDecimalInput(text)).toBe(expected);
 });
 
-it.each(['en', 'es'])('in %s, reads back an amount that it put in a field', (language) => {
+it.each(LANGUAGE_CODES)('in %s, reads back an amount that it put in a field', (language) => {
   applyLanguage(language);
   expect(parseDecimalInput(formatDecimalInput('1.250'))).toBe('1.250');
 });
 
 it('abbreviates millions', () => {
   expect(formatCompactMoney('1240000.00', 'USD')).toBe('$1.2M');
+});
+
+it('abbreviates in units of 10,000 in Japanese', () => {
+  applyLanguage('ja');
+  expect(formatCompactMoney('1240000', 'JPY')).toBe('￥124万');
 });
 
 it('sums each currency separately and exactly', () => {

@@ -1,12 +1,12 @@
-import { i18n } from '../../../i18n';
+import { applyLanguage } from '../../../i18n';
 import { formatLineText, lineSchema, parseLineText } from '../lines';
 
 const TEXT = { desc: 'Audit', qty: '1', unitPrice: '35', taxRate: '', discountRate: '' };
 
-afterEach(() => i18n.changeLanguage('en'));
+afterEach(() => applyLanguage('en'));
 
-it('reads a price typed with a decimal comma in Spanish', async () => {
-  await i18n.changeLanguage('es');
+it('reads a price typed with a decimal comma in Spanish', () => {
+  applyLanguage('es');
   expect(parseLineText({ ...TEXT, unitPrice: '35,00' }, false).unitPrice).toBe('35.00');
 });
 

@@ -1,0 +1,66 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import moment from 'moment';
+
+import { DATE_FORMAT, formatDate, formatMonth, formatTime } from '../../utils/dates';
+import { applyLanguage, getDeviceLanguage, LANGUAGE_CODES } from '..';
+
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => []),
+  getCalendars: jest.fn(() => [{}]),
+}));
+
+const afternoon = moment().month(2).date(14).hour(15).minute(30).toDate();
+
+afterEach(() => {
+  getLocales.mockReturnValue([]);
+  getCalendars.mockReturnValue([{}]);
+});
+
+it.each([
+  ['en', 'Mar 14'],
+  ['es', '14 de mar.'],
+  ['fr', '14 mars'],
+  ['de', '14. März'],
+  ['pt', '14 de mar'],
+  ['it', '14 mar'],
+  ['nl', '14 mrt.'],
+  ['ja', '3月14日'],
+  ['zh-hans', '3月14日'],
+  ['ar', '14 مارس'],
+])('in %s, writes a date of this year as %s', (language, expected) => {
+  applyLanguage(language);
+  expect(formatDate(afternoon)).toBe(expected);
+});
+
+it.each(LANGUAGE_CODES)('in %s, writes dates for the API in ASCII', (language) => {
+  applyLanguage(language);
+  expect(moment('2027-03-14').format(DATE_FORMAT)).toBe('2027-03-14');
+});
+
+it('puts the year before the month in Chinese', () => {
+  applyLanguage('zh-hans');
+  expect(formatMonth('2027-03-14')).toBe('2027年3月');
+});
+
+it('puts the day first in the English of a British device', () => {
+  getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'GB' }]);
+  applyLanguage('en');
+  expect(formatDate(afternoon)).toBe('14 Mar');
+});
+
+it("uses the device's 24-hour clock", () => {
+  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
+  applyLanguage('en');
+  expect(formatTime(afternoon)).toBe('15:30');
+});
+
+it("starts the week on the device's first weekday", () => {
+  getCalendars.mockReturnValue([{ firstWeekday: 7 }]);
+  applyLanguage('en');
+  expect(moment().startOf('week').format('dddd')).toBe('Saturday');
+});
+
+it("defaults to the first of the device's languages that the app has", () => {
+  getLocales.mockReturnValue(['ko', 'zh', 'en'].map((languageCode) => ({ languageCode })));
+  expect(getDeviceLanguage()).toBe('zh-hans');
+});

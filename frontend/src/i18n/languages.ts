@@ -1,0 +1,122 @@
+import type { User } from '../services/generated/api';
+
+export type Language = User['language'];
+
+export interface LanguageDefinition {
+  /** The language's name in that language. */
+  name: string;
+  /** Its code in expo-localization and react-native-paper-dates. */
+  baseCode: 'en' | 'es' | 'fr' | 'de' | 'pt' | 'it' | 'nl' | 'ja' | 'zh' | 'ar';
+  momentLocale: string;
+  /** The amount that `common.largeAmountSuffix` stands for, where it is not a million. */
+  largeAmountUnit?: number;
+  isRightToLeft?: boolean;
+  /** Registers the plural rules and the moment locale, and returns the catalog. */
+  loadCatalog(): object;
+}
+
+export const LANGUAGES: Record<Language, LanguageDefinition> = {
+  en: {
+    name: 'English',
+    baseCode: 'en',
+    momentLocale: 'en',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/en');
+      require('moment/locale/en-gb');
+      return require('./locales/en').default;
+    },
+  },
+  es: {
+    name: 'Español',
+    baseCode: 'es',
+    momentLocale: 'es',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/es');
+      require('moment/locale/es');
+      return require('./locales/es').default;
+    },
+  },
+  fr: {
+    name: 'Français',
+    baseCode: 'fr',
+    momentLocale: 'fr',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/fr');
+      require('moment/locale/fr');
+      return require('./locales/fr.json');
+    },
+  },
+  de: {
+    name: 'Deutsch',
+    baseCode: 'de',
+    momentLocale: 'de',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/de');
+      require('moment/locale/de');
+      return require('./locales/de.json');
+    },
+  },
+  pt: {
+    name: 'Português',
+    baseCode: 'pt',
+    momentLocale: 'pt-br',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/pt');
+      require('moment/locale/pt-br');
+      return require('./locales/pt.json');
+    },
+  },
+  it: {
+    name: 'Italiano',
+    baseCode: 'it',
+    momentLocale: 'it',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/it');
+      require('moment/locale/it');
+      return require('./locales/it.json');
+    },
+  },
+  nl: {
+    name: 'Nederlands',
+    baseCode: 'nl',
+    momentLocale: 'nl',
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/nl');
+      require('moment/locale/nl');
+      return require('./locales/nl.json');
+    },
+  },
+  ja: {
+    name: '日本語',
+    baseCode: 'ja',
+    momentLocale: 'ja',
+    largeAmountUnit: 10_000,
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/ja');
+      require('moment/locale/ja');
+      return require('./locales/ja.json');
+    },
+  },
+  'zh-hans': {
+    name: '简体中文',
+    baseCode: 'zh',
+    momentLocale: 'zh-cn',
+    largeAmountUnit: 10_000,
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/zh');
+      require('moment/locale/zh-cn');
+      return require('./locales/zh-hans.json');
+    },
+  },
+  ar: {
+    name: 'العربية',
+    baseCode: 'ar',
+    momentLocale: 'ar',
+    isRightToLeft: true,
+    loadCatalog() {
+      require('@formatjs/intl-pluralrules/locale-data/ar');
+      require('moment/locale/ar');
+      return require('./locales/ar.json');
+    },
+  },
+};
