@@ -3490,6 +3490,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /deals/lost-reasons:
+    get:
+      operationId: deals_lost_reasons_retrieve
+      description: List the organization's most frequent lost reasons, the most frequent
+        first.
+      tags:
+      - deals
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LostReasons'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /enrollments:
     get:
       operationId: enrollments_list
@@ -13546,6 +13569,11 @@ components:
           - lost
           type: string
           x-spec-enum-id: cff6b92b8ff4f9a6
+        lostReason:
+          type: string
+          maxLength: 100
+        hasOpenTask:
+          type: boolean
         closeDate:
           type: string
           format: date
@@ -13560,7 +13588,9 @@ components:
       - contactName
       - createdAt
       - currency
+      - hasOpenTask
       - id
+      - lostReason
       - orgId
       - ownerId
       - pipelineId
@@ -13606,6 +13636,9 @@ components:
           - lost
           type: string
           x-spec-enum-id: cff6b92b8ff4f9a6
+        lostReason:
+          type: string
+          maxLength: 100
         closeDate:
           type: string
           format: date
@@ -15179,6 +15212,15 @@ components:
       required:
       - name
       - url
+    LostReasons:
+      type: object
+      properties:
+        reasons:
+          type: array
+          items:
+            type: string
+      required:
+      - reasons
     MagicLinkProofRequest:
       type: object
       properties:
@@ -17307,6 +17349,9 @@ components:
           - lost
           type: string
           x-spec-enum-id: cff6b92b8ff4f9a6
+        lostReason:
+          type: string
+          maxLength: 100
         closeDate:
           type: string
           format: date
@@ -18040,6 +18085,19 @@ components:
           nullable: true
         done:
           type: boolean
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrenceInterval:
+          type: integer
+          maximum: 365
+          minimum: 1
         contactId:
           type: string
           format: uuid
@@ -19692,6 +19750,19 @@ components:
           type: string
           format: date-time
           nullable: true
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrenceInterval:
+          type: integer
+          maximum: 365
+          minimum: 1
         contactId:
           type: string
           format: uuid
@@ -19723,6 +19794,8 @@ components:
       - dueAt
       - id
       - orgId
+      - recurrence
+      - recurrenceInterval
       - title
       - updatedAt
     TaskRequest:
@@ -19746,6 +19819,19 @@ components:
           nullable: true
         done:
           type: boolean
+        recurrence:
+          enum:
+          - none
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: c4d4b59153afb43a
+        recurrenceInterval:
+          type: integer
+          maximum: 365
+          minimum: 1
         contactId:
           type: string
           format: uuid

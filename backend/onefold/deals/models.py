@@ -9,6 +9,8 @@ from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.money import MoneyField, validate_currency
 from onefold.core.search import create_search_index
 
+MAX_LOST_REASON_LENGTH = 100
+
 
 class DealStatus(models.TextChoices):
     OPEN = "open"
@@ -51,6 +53,13 @@ class Deal(RestorableRecord):
         settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
     )
     stage_entered_at = models.DateTimeField(default=timezone.now, editable=False)
+    lost_reason = models.CharField(_("lost reason"), max_length=MAX_LOST_REASON_LENGTH, blank=True)
+    # The open stage from which the deal was won or lost. Null while it is open, or if unknown.
+    closed_from_stage = models.ForeignKey(
+        Stage, models.SET_NULL, null=True, related_name="+", db_index=False, editable=False
+    )
+    # The tasks module maintains this, so that reading a deal needs no subquery.
+    has_open_task = models.BooleanField(default=False, editable=False)
 
     class Meta:
         indexes = [
@@ -67,6 +76,11 @@ class Deal(RestorableRecord):
                 include=["value", "status"],
                 condition=UNDELETED,
                 name="deal_totals",
+            ),
+            models.Index(
+                fields=["organization", "lost_reason"],
+                condition=UNDELETED & ~models.Q(lost_reason=""),
+                name="deal_lost_reason",
             ),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="deal_deleted"),
             create_search_index("title", "deal_search"),

@@ -57,10 +57,16 @@ class DealSerializer(RecordSerializer, ColumnSerializer[Deal]):
             "value",
             "currency",
             "status",
+            "lost_reason",
+            "has_open_task",
             "close_date",
             "owner_id",
         )
         extra_kwargs = {"currency": {"required": False}}
+
+
+class LostReasonsSerializer(Serializer):
+    reasons = serializers.ListField(child=serializers.CharField())
 
 
 class BoardStageSerializer(StageSerializer):

@@ -12,8 +12,11 @@ from onefold.contacts.services import record_activity
 from onefold.core.actors import Actor
 from onefold.core.events import record_event
 from onefold.core.money import round_money
+from onefold.deals.lost_reasons import resolve_lost_reason
 from onefold.deals.models import Deal, DealStatus, Pipeline, Stage
 from onefold.notifications.assignments import notify_assignee
+
+STAGE_VALUE_NAMES = {"stage", "pipeline_id", "status", "stage_entered_at", "closed_from_stage_id"}
 
 
 def choose_stage(values: dict[str, Any], deal: Deal | None = None) -> Stage | None:
@@ -35,17 +38,27 @@ def choose_stage(values: dict[str, Any], deal: Deal | None = None) -> Stage | No
     return Stage.objects.filter(pipeline_id=pipeline_id, kind=status)[0]
 
 
+def get_closed_from_stage_id(deal: Deal | None, stage: Stage) -> UUID | None:
+    """Return the value of `closed_from_stage_id` after `deal` moves to `stage`."""
+    if deal is None or stage.kind == DealStatus.OPEN or stage.pipeline_id != deal.pipeline_id:
+        return None
+    return deal.stage_id if deal.status == DealStatus.OPEN else deal.closed_from_stage_id
+
+
 def resolve_stage_values(values: dict[str, Any], deal: Deal | None = None) -> dict[str, Any]:
     """Replace `stage`, `pipeline` and `status` in `values` with three that agree."""
     stage = choose_stage(values, deal)
     values = {name: values[name] for name in values.keys() - {"stage", "pipeline", "status"}}
     if stage is None or (deal and deal.stage_id == stage.id):
         return values
+    # For a closed deal this is the time of the outcome, which a change of pipeline must keep.
+    if not (deal and deal.status == stage.kind != DealStatus.OPEN):
+        values["stage_entered_at"] = timezone.now()
     return values | {
         "stage": stage,
         "pipeline_id": stage.pipeline_id,
         "status": stage.kind,
-        "stage_entered_at": timezone.now(),
+        "closed_from_stage_id": get_closed_from_stage_id(deal, stage),
     }
 
 
@@ -70,12 +83,14 @@ def record_deal_event(actor: Actor, verb: str, deal: Deal) -> None:
         value=deal.value,
         currency=deal.currency,
         stageName=deal.stage.name,
+        **({"lostReason": deal.lost_reason} if deal.lost_reason else {}),
     )
 
 
 @transaction.atomic(savepoint=False)
 def create_deal(actor: Actor, values: dict[str, Any]) -> Deal:
-    deal = Deal(**{"currency": actor.organization.currency, **resolve_stage_values(values)})
+    values = resolve_lost_reason(resolve_stage_values(values))
+    deal = Deal(**{"currency": actor.organization.currency, **values})
     if "owner" not in values:
         deal.owner_id = actor.user_id
     deal.value = round_money(Decimal(deal.value), deal.currency)
@@ -90,7 +105,9 @@ def create_deal(actor: Actor, values: dict[str, Any]) -> Deal:
 def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
     """Apply `values` to `deal`, which the caller loaded with select_for_update()."""
     previous_contact_id = deal.contact_id
-    changed_names = deal.assign_values(resolve_stage_values(values, deal))
+    changed_names = deal.assign_values(
+        resolve_lost_reason(resolve_stage_values(values, deal), deal)
+    )
     if not changed_names:
         return
     deal.value = round_money(deal.value, deal.currency)
@@ -99,7 +116,10 @@ def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
         notify_assignee(actor, deal.owner_id, deal, deal.title, deal.contact_id)
     if "stage" in changed_names:
         record_deal_event(actor, "moved" if deal.status == DealStatus.OPEN else deal.status, deal)
-    if set(changed_names) - {"stage", "pipeline_id", "status", "stage_entered_at"}:
+    move_names = (
+        STAGE_VALUE_NAMES | {"lost_reason"} if "status" in changed_names else STAGE_VALUE_NAMES
+    )
+    if set(changed_names) - move_names:
         record_event(actor, "updated", deal)
     if {"status", "contact"} & set(changed_names):
         for contact_id in sorted({previous_contact_id, deal.contact_id}, key=str):

@@ -13,6 +13,7 @@ from onefold.core.serializers import Row, Serializer
 from onefold.core.viewsets import RecordViewSet, RestorableViewSet
 from onefold.deals import filters, pipelines, serializers, services
 from onefold.deals.board import read_board
+from onefold.deals.lost_reasons import list_lost_reasons
 from onefold.deals.models import Deal, Pipeline
 
 
@@ -70,3 +71,9 @@ class DealViewSet(RestorableViewSet[Deal]):
 
     def restore_record(self, record: Deal) -> None:
         services.set_deal_deleted(self.actor, record, False)
+
+    @extend_schema(responses=serializers.LostReasonsSerializer)
+    @action(detail=False, url_path="lost-reasons", filter_backends=(), pagination_class=None)
+    def lost_reasons(self, request: Request) -> Response:
+        """List the organization's most frequent lost reasons, the most frequent first."""
+        return Response({"reasons": list_lost_reasons()})

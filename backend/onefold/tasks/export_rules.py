@@ -1,4 +1,6 @@
+from onefold.deals.models import Deal
 from onefold.tasks.models import Task
+from onefold.tasks.services import build_open_task_condition
 
 EXPORTED_MODELS = [Task]
 CSV_FILES = {
@@ -14,3 +16,8 @@ CSV_FILES = {
         "Created": "created_at",
     }
 }
+
+
+def finish_restore() -> None:
+    """Derive Deal.has_open_task, since an archive may have no such column."""
+    Deal.including_deleted.filter(build_open_task_condition()).update(has_open_task=True)

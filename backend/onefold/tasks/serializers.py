@@ -36,6 +36,8 @@ class TaskSerializer(RecordSerializer, ColumnSerializer[Task]):
             "due_at",
             "done",
             "completed_at",
+            "recurrence",
+            "recurrence_interval",
             "contact_id",
             "contact_name",
             "deal_id",

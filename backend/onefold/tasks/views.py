@@ -27,3 +27,9 @@ class TaskViewSet(RestorableViewSet[Task]):
 
     def update_record(self, record: Task, values: Row) -> None:
         services.update_task(self.actor, record, values)
+
+    def delete_record(self, record: Task) -> None:
+        services.set_task_deleted(self.actor, record, True)
+
+    def restore_record(self, record: Task) -> None:
+        services.set_task_deleted(self.actor, record, False)

@@ -15,6 +15,8 @@ export const dealsResource: Resource<Deal, DealsListApiArg, DealRequest> = {
     value: '0',
     currency: 'USD',
     status: 'open',
+    lostReason: '',
+    hasOpenTask: false,
     closeDate: null,
     ownerId: null,
   },

@@ -20,6 +20,8 @@ export const tasksResource: Resource<Task, TasksListApiArg, TaskRequest> = {
     dueAt: null,
     done: false,
     completedAt: null,
+    recurrence: 'none',
+    recurrenceInterval: 1,
     contactId: null,
     contactName: null,
     dealId: null,

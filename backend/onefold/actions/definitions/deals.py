@@ -6,10 +6,11 @@ from onefold.actions.records import lock_record
 from onefold.core.actors import Actor
 from onefold.core.serializers import Row
 from onefold.deals import services
-from onefold.deals.models import Deal, DealStatus
+from onefold.deals.models import MAX_LOST_REASON_LENGTH, Deal, DealStatus
 from onefold.deals.serializers import DealSerializer
 
 DEAL = Parameter("dealId", Kind.DEAL, _("Deal"), required=True)
+LOST_REASON = Parameter("lostReason", Kind.TEXT, _("Reason"), max_length=MAX_LOST_REASON_LENGTH)
 FIELDS = (
     TITLE,
     Parameter("value", Kind.MONEY, _("Value")),
@@ -23,6 +24,10 @@ def change_deal(actor: Actor, deal: Deal, changes: Row) -> Deal:
     deal = lock_record(deal)
     services.update_deal(actor, deal, changes)
     return deal
+
+
+def lose_deal(actor: Actor, values: Row) -> Deal:
+    return change_deal(actor, values.pop("deal"), {**values, "status": DealStatus.LOST})
 
 
 def delete_deal(actor: Actor, values: Row) -> Deal:
@@ -74,7 +79,7 @@ ACTIONS = [
         "lose_deal",
         _("Mark a deal lost"),
         "close-circle-outline",
-        (DEAL,),
-        lambda actor, values: change_deal(actor, values["deal"], {"status": DealStatus.LOST}),
+        (DEAL, LOST_REASON),
+        lose_deal,
     ),
 ]

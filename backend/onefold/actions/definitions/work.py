@@ -6,7 +6,7 @@ from django.utils.translation import gettext_lazy as _
 
 from onefold.actions.base import Action, nest_parameters
 from onefold.actions.parameters import OPTIONAL_CONTACT, TITLE, Kind, Parameter
-from onefold.actions.records import delete_record, lock_record
+from onefold.actions.records import lock_record
 from onefold.core.actors import STAFF_ROLES, Actor
 from onefold.core.serializers import Row
 from onefold.notifications import services as notifications
@@ -28,6 +28,12 @@ TASK_FIELDS = (
 def change_task(actor: Actor, task: Task, changes: Row) -> Task:
     task = lock_record(task)
     services.update_task(actor, task, changes)
+    return task
+
+
+def delete_task(actor: Actor, values: Row) -> Task:
+    task: Task = lock_record(values["task"])
+    services.set_task_deleted(actor, task, True)
     return task
 
 
@@ -78,7 +84,7 @@ ACTIONS = [
         _("Delete a task"),
         "trash-can-outline",
         (TASK,),
-        lambda actor, values: delete_record(actor, values["task"]),
+        delete_task,
         STAFF_ROLES,
         is_destructive=True,
     ),

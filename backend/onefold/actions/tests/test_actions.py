@@ -141,6 +141,11 @@ def test_workflow_notifies_its_own_author(actor):
     assert Notification.objects.get().title == "New lead"
 
 
+def test_lose_deal_takes_a_reason(actor):
+    params = {"dealId": str(DealFactory().id), "lostReason": "Price"}
+    assert ACTIONS["lose_deal"].run(actor, params).lost_reason == "Price"
+
+
 @pytest.mark.parametrize(("name", "status"), [("win_deal", "won"), ("lose_deal", "lost")])
 def test_closing_a_deal_sets_its_status(actor, name, status):
     assert ACTIONS[name].run(actor, {"dealId": str(DealFactory().id)}).status == status

@@ -6,5 +6,6 @@ ROUTES = [
     *list_resource_routes("/pipelines", PipelineFactory, TEAM_ROLES),
     Route("GET", "/pipelines/{}/board", TEAM_ROLES, PipelineFactory),
     *list_resource_routes("/deals", DealFactory, TEAM_ROLES),
+    Route("GET", "/deals/lost-reasons", TEAM_ROLES),
     Route("POST", "/deals/{}/restore", TEAM_ROLES, DealFactory),
 ]

@@ -1201,6 +1201,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["deals"],
       }),
+      dealsLostReasonsRetrieve: build.query<
+        DealsLostReasonsRetrieveApiResponse,
+        DealsLostReasonsRetrieveApiArg
+      >({
+        query: () => ({ url: `/deals/lost-reasons` }),
+        providesTags: ["deals"],
+      }),
       enrollmentsList: build.query<
         EnrollmentsListApiResponse,
         EnrollmentsListApiArg
@@ -4116,6 +4123,9 @@ export type DealsRestoreCreateApiResponse = /** status 200  */ Deal;
 export type DealsRestoreCreateApiArg = {
   id: string;
 };
+export type DealsLostReasonsRetrieveApiResponse =
+  /** status 200  */ LostReasons;
+export type DealsLostReasonsRetrieveApiArg = void;
 export type EnrollmentsListApiResponse =
   /** status 200  */ PaginatedEnrollmentList;
 export type EnrollmentsListApiArg = {
@@ -6243,6 +6253,8 @@ export type Deal = {
   value: string;
   currency: string;
   status: "open" | "won" | "lost";
+  lostReason: string;
+  hasOpenTask: boolean;
   closeDate: string | null;
   ownerId: string | null;
 };
@@ -6259,6 +6271,7 @@ export type DealRequest = {
   value?: string;
   currency?: string;
   status?: "open" | "won" | "lost";
+  lostReason?: string;
   closeDate?: string | null;
   ownerId?: string | null;
 };
@@ -6271,12 +6284,16 @@ export type PatchedDealRequest = {
   value?: string;
   currency?: string;
   status?: "open" | "won" | "lost";
+  lostReason?: string;
   closeDate?: string | null;
   ownerId?: string | null;
   /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
   baseValues?: {
     [key: string]: unknown;
   };
+};
+export type LostReasons = {
+  reasons: string[];
 };
 export type Enrollment = {
   id: string;
@@ -6710,6 +6727,8 @@ export type Task = {
   dueAt: string | null;
   done: boolean;
   completedAt: string | null;
+  recurrence: "none" | "daily" | "weekly" | "monthly" | "yearly";
+  recurrenceInterval: number;
   contactId: string | null;
   contactName: string | null;
   dealId: string | null;
@@ -8060,6 +8079,8 @@ export type TaskRequest = {
   description?: string;
   dueAt?: string | null;
   done?: boolean;
+  recurrence?: "none" | "daily" | "weekly" | "monthly" | "yearly";
+  recurrenceInterval?: number;
   contactId?: string | null;
   dealId?: string | null;
   assigneeId?: string | null;
@@ -8070,6 +8091,8 @@ export type PatchedTaskRequest = {
   description?: string;
   dueAt?: string | null;
   done?: boolean;
+  recurrence?: "none" | "daily" | "weekly" | "monthly" | "yearly";
+  recurrenceInterval?: number;
   contactId?: string | null;
   dealId?: string | null;
   assigneeId?: string | null;
@@ -8511,6 +8534,7 @@ export const {
   useDealsPartialUpdateMutation,
   useDealsDestroyMutation,
   useDealsRestoreCreateMutation,
+  useDealsLostReasonsRetrieveQuery,
   useEnrollmentsListQuery,
   useEnrollmentsCreateMutation,
   useEnrollmentsRetrieveQuery,
