@@ -2384,6 +2384,12 @@ paths:
         schema:
           type: string
       - in: query
+        name: custom
+        schema:
+          type: string
+        description: 'A JSON list of conditions on custom fields: [{"key", "operator",
+          "value"}].'
+      - in: query
         name: hot
         schema:
           type: boolean
@@ -2817,6 +2823,12 @@ paths:
           type: string
           format: date-time
         description: Exclusive.
+      - in: query
+        name: custom
+        schema:
+          type: string
+        description: 'A JSON list of conditions on custom fields: [{"key", "operator",
+          "value"}].'
       - in: query
         name: hot
         schema:
@@ -3271,6 +3283,189 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /custom-fields:
+    get:
+      operationId: custom_fields_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - order
+          - -order
+          default: order
+      - in: query
+        name: recordType
+        schema:
+          type: string
+          x-spec-enum-id: 9f5fe1ca61c0170f
+          enum:
+          - contact
+          - deal
+      tags:
+      - custom-fields
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomFieldList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: custom_fields_create
+      tags:
+      - custom-fields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFieldRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomField'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /custom-fields/{id}:
+    get:
+      operationId: custom_fields_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomField'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: custom_fields_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCustomFieldRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomField'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: custom_fields_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /custom-fields/reorder:
+    post:
+      operationId: custom_fields_reorder_create
+      tags:
+      - custom-fields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFieldOrderRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /deals:
     get:
       operationId: deals_list
@@ -3289,6 +3484,12 @@ paths:
         required: false
         schema:
           type: string
+      - in: query
+        name: custom
+        schema:
+          type: string
+        description: 'A JSON list of conditions on custom fields: [{"key", "operator",
+          "value"}].'
       - name: limit
         in: query
         required: false
@@ -12732,6 +12933,8 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+        customValues:
+          $ref: '#/components/schemas/CustomValues'
         score:
           type: integer
         scoreReasons:
@@ -12758,6 +12961,7 @@ components:
       - address
       - company
       - createdAt
+      - customValues
       - displayName
       - email
       - emailSubscribed
@@ -13174,6 +13378,8 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+        customValues:
+          $ref: '#/components/schemas/CustomValues'
     ContactSources:
       type: object
       properties:
@@ -13520,6 +13726,162 @@ components:
       - profit
       - revenue
       - taxCollected
+    CustomChoice:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+          maxLength: 80
+        isArchived:
+          type: boolean
+      required:
+      - isArchived
+      - key
+      - label
+    CustomChoiceRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+        label:
+          type: string
+          minLength: 1
+          maxLength: 80
+        isArchived:
+          type: boolean
+      required:
+      - label
+    CustomField:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: 9f5fe1ca61c0170f
+        key:
+          type: string
+        label:
+          type: string
+          maxLength: 80
+        valueType:
+          enum:
+          - text
+          - number
+          - money
+          - date
+          - choice
+          - checkbox
+          - link
+          type: string
+          x-spec-enum-id: 1d8c8c0135069101
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomChoice'
+        order:
+          type: integer
+      required:
+      - choices
+      - createdAt
+      - id
+      - key
+      - label
+      - order
+      - orgId
+      - recordType
+      - updatedAt
+      - valueType
+    CustomFieldOrderRequest:
+      type: object
+      properties:
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: 9f5fe1ca61c0170f
+        fieldIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+      required:
+      - fieldIds
+      - recordType
+    CustomFieldRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: 9f5fe1ca61c0170f
+        label:
+          type: string
+          minLength: 1
+          maxLength: 80
+        valueType:
+          enum:
+          - text
+          - number
+          - money
+          - date
+          - choice
+          - checkbox
+          - link
+          type: string
+          x-spec-enum-id: 1d8c8c0135069101
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomChoiceRequest'
+      required:
+      - label
+      - recordType
+      - valueType
+    CustomValues:
+      type: object
+      additionalProperties:
+        nullable: true
+        oneOf:
+        - type: string
+        - type: number
+        - type: boolean
+        - type: object
+          required:
+          - amount
+          - currency
+          properties:
+            amount:
+              type: string
+            currency:
+              type: string
     Deal:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -13582,12 +13944,15 @@ components:
           type: string
           format: uuid
           nullable: true
+        customValues:
+          $ref: '#/components/schemas/CustomValues'
       required:
       - closeDate
       - contactId
       - contactName
       - createdAt
       - currency
+      - customValues
       - hasOpenTask
       - id
       - lostReason
@@ -13647,6 +14012,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        customValues:
+          $ref: '#/components/schemas/CustomValues'
       required:
       - title
     Device:
@@ -16568,6 +16935,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedCustomFieldList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomField'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedDealList:
       type: object
       required:
@@ -17275,6 +17655,8 @@ components:
           type: boolean
         smsSubscribed:
           type: boolean
+        customValues:
+          $ref: '#/components/schemas/CustomValues'
         baseValues:
           type: object
           additionalProperties: true
@@ -17308,6 +17690,44 @@ components:
           items:
             $ref: '#/components/schemas/CourseLessonRequest'
           description: Only a create accepts it. Edit lessons at /lessons.
+        baseValues:
+          type: object
+          additionalProperties: true
+          description: The values that the edit started from. A mismatch answers 409
+            edit_conflict.
+    PatchedCustomFieldRequest:
+      type: object
+      description: 'The fields of every record. List it first: `class X(RecordSerializer,
+        ColumnSerializer)`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: 9f5fe1ca61c0170f
+        label:
+          type: string
+          minLength: 1
+          maxLength: 80
+        valueType:
+          enum:
+          - text
+          - number
+          - money
+          - date
+          - choice
+          - checkbox
+          - link
+          type: string
+          x-spec-enum-id: 1d8c8c0135069101
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomChoiceRequest'
         baseValues:
           type: object
           additionalProperties: true
@@ -17360,6 +17780,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        customValues:
+          $ref: '#/components/schemas/CustomValues'
         baseValues:
           type: object
           additionalProperties: true

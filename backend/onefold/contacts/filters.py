@@ -12,6 +12,7 @@ from rest_framework import serializers
 from onefold.contacts.models import Contact
 from onefold.contacts.scoring import HOT_SCORE
 from onefold.contacts.search import search_contacts
+from onefold.custom_fields.conditions import CustomValuesFilter
 
 Contacts = QuerySet[Contact]
 
@@ -41,6 +42,7 @@ class ContactFilters(filters.FilterSet):
     ownerId = filters.UUIDFilter("owner_id")
     unowned = filters.BooleanFilter("owner_id", "isnull")
     hot = filters.BooleanFilter(method="filter_hot")
+    custom = CustomValuesFilter()
     scoreMin = IntegerFilter("score", "gte", min_value=0, max_value=100)
     scoreMax = IntegerFilter("score", "lte", min_value=0, max_value=100)
     source = filters.CharFilter(max_length=100)

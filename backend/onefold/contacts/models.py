@@ -13,6 +13,7 @@ from onefold.contacts.scoring import compute_score
 from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.search import PENDING_LIST_KILOBYTES, Folded, create_search_index
 from onefold.core.text import fold_text
+from onefold.custom_fields.models import CustomValuesModel, RecordType, create_values_index
 
 MAX_TAG_LENGTH = 60
 MAX_TAG_COUNT = 50
@@ -30,8 +31,9 @@ class ScoreSource(models.TextChoices):
     AI = "ai"
 
 
-class Contact(RestorableRecord):
+class Contact(CustomValuesModel, RestorableRecord):
     resource_name = "contacts"
+    custom_record_type = RecordType.CONTACT
 
     first_name = models.CharField(_("first name"), max_length=100, blank=True)
     last_name = models.CharField(_("last name"), max_length=100, blank=True)
@@ -116,6 +118,7 @@ class Contact(RestorableRecord):
             # An import looks up thousands of keys, and each lookup would read the pending list.
             GinIndex(fields=["match_keys"], name="contact_match_keys", fastupdate=False),
             GinIndex(fields=["tags"], name="contact_tags", gin_pending_list_limit=64),
+            create_values_index("contact_custom_values"),
         ]
 
     @property

@@ -30,6 +30,8 @@ from onefold.core.serializers import (
     Row,
     TextField,
 )
+from onefold.custom_fields.fields import CustomValuesField
+from onefold.custom_fields.models import RecordType
 
 
 class ContactSerializer(RecordSerializer, ColumnSerializer[Contact]):
@@ -47,6 +49,7 @@ class ContactSerializer(RecordSerializer, ColumnSerializer[Contact]):
         required=False,
     )
     owner_id = StaffUserField(source="owner", allow_null=True, required=False)
+    custom_values = CustomValuesField(RecordType.CONTACT)
     score_reasons = ScoreReasonsField()
     score_points = ScorePointsField(source="score_reasons")
 
@@ -70,6 +73,7 @@ class ContactSerializer(RecordSerializer, ColumnSerializer[Contact]):
             "owner_id",
             "email_subscribed",
             "sms_subscribed",
+            "custom_values",
             "score",
             "score_reasons",
             "score_points",

@@ -5,9 +5,16 @@ from typing import Any
 from django.core.exceptions import ValidationError as DjangoValidationError
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
-from rest_framework.serializers import BaseSerializer
+from rest_framework.serializers import BaseSerializer, Field
 
-from onefold.core.serializers import AnyField
+from onefold.core.serializers import AnyField, Row
+
+
+class KeyedField(Field[Row, Any, Row, Any]):
+    """An object whose keys are edited, and conflict, independently of each other."""
+
+    def find_conflicting_keys(self, base_values: Any, changes: Row, current_values: Row) -> Row:
+        raise NotImplementedError
 
 
 def normalize_value(field: AnyField, value: Any) -> Any:
@@ -29,6 +36,11 @@ def find_conflicts(serializer: BaseSerializer[Any], current_row: dict[str, Any])
     for name in base_values.keys() & changes.keys() & current_row.keys():
         current_value = current_row[name]
         if fields[name].read_only or current_value == base_values[name]:
+            continue
+        if isinstance(fields[name], KeyedField):
+            arguments = (base_values[name], changes[name], current_value)
+            if conflicting_keys := fields[name].find_conflicting_keys(*arguments):
+                conflicts[name] = conflicting_keys
             continue
         accepted_values = [
             normalize_value(fields[name], value) for value in (base_values[name], changes[name])

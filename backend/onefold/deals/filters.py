@@ -3,6 +3,7 @@ from django_filters import rest_framework as filters
 
 from onefold.contacts.models import Contact
 from onefold.core.search import SearchFilter
+from onefold.custom_fields.conditions import CustomValuesFilter
 from onefold.deals.models import Deal, DealStatus
 
 
@@ -18,6 +19,7 @@ class DealFilters(filters.FilterSet):
     company = filters.CharFilter(method="filter_company", max_length=200)
     ownerId = filters.UUIDFilter("owner_id")
     status = filters.ChoiceFilter(choices=DealStatus.choices)
+    custom = CustomValuesFilter()
 
     def filter_company(self, deals: QuerySet[Deal], _name: str, company: str) -> QuerySet[Deal]:
         return deals.filter(contact__in=Contact.objects.filter(company__folded=company))

@@ -8,6 +8,7 @@ from onefold.contacts.models import UNDELETED, Contact
 from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.money import MoneyField, validate_currency
 from onefold.core.search import create_search_index
+from onefold.custom_fields.models import CustomValuesModel, RecordType, create_values_index
 
 MAX_LOST_REASON_LENGTH = 100
 
@@ -38,8 +39,9 @@ class Stage(TenantModel):
         ordering = ["order"]
 
 
-class Deal(RestorableRecord):
+class Deal(CustomValuesModel, RestorableRecord):
     resource_name = "deals"
+    custom_record_type = RecordType.DEAL
 
     title = models.CharField(_("title"), max_length=200)
     contact = models.ForeignKey(Contact, models.SET_NULL, null=True, related_name="deals")
@@ -84,4 +86,5 @@ class Deal(RestorableRecord):
             ),
             models.Index(fields=["deleted_at"], condition=~UNDELETED, name="deal_deleted"),
             create_search_index("title", "deal_search"),
+            create_values_index("deal_custom_values"),
         ]

@@ -11,6 +11,8 @@ from onefold.core.serializers import (
     RelatedIdField,
     Serializer,
 )
+from onefold.custom_fields.fields import CustomValuesField
+from onefold.custom_fields.models import RecordType
 from onefold.deals.models import Deal, Pipeline, Stage
 
 MAX_STAGE_COUNT = 20
@@ -43,6 +45,7 @@ class DealSerializer(RecordSerializer, ColumnSerializer[Deal]):
     pipeline_id = RelatedIdField(source="pipeline", queryset=Pipeline.objects, required=False)
     stage_id = RelatedIdField(source="stage", queryset=Stage.objects, required=False)
     owner_id = StaffUserField(source="owner", allow_null=True, required=False)
+    custom_values = CustomValuesField(RecordType.DEAL)
 
     class Meta:
         model = Deal
@@ -61,6 +64,7 @@ class DealSerializer(RecordSerializer, ColumnSerializer[Deal]):
             "has_open_task",
             "close_date",
             "owner_id",
+            "custom_values",
         )
         extra_kwargs = {"currency": {"required": False}}
 

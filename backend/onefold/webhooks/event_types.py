@@ -11,6 +11,7 @@ VERBS_BY_SUBJECT = {
     "call": "logged deleted",
     "attachment": EDITS,
     "pipeline": EDITS,
+    "custom_field": EDITS,
     "message": "received sent delivered failed",
     "thread": "updated deleted",
     "saved_reply": EDITS,

@@ -40,6 +40,7 @@ export const contactsResource: Resource<Contact, ContactsListApiArg, ContactRequ
     ownerId: null,
     emailSubscribed: true,
     smsSubscribed: true,
+    customValues: {},
     score: 0,
     scoreReasons: [],
     scorePoints: [],

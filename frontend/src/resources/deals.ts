@@ -19,6 +19,7 @@ export const dealsResource: Resource<Deal, DealsListApiArg, DealRequest> = {
     hasOpenTask: false,
     closeDate: null,
     ownerId: null,
+    customValues: {},
   },
   getLabel: (deal) => deal.title,
   filters: { search: (deal, search) => includesText(deal.title, search) },

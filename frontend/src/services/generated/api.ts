@@ -18,6 +18,7 @@ export const addTagTypes = [
   "contacts",
   "contracts",
   "courses",
+  "custom-fields",
   "deals",
   "enrollments",
   "expenses",
@@ -860,6 +861,7 @@ const injectedRtkApi = api
             createdAfter: queryArg.createdAfter,
             createdBefore: queryArg.createdBefore,
             cursor: queryArg.cursor,
+            custom: queryArg.custom,
             hot: queryArg.hot,
             inactiveForDays: queryArg.inactiveForDays,
             limit: queryArg.limit,
@@ -1000,6 +1002,7 @@ const injectedRtkApi = api
             company: queryArg.company,
             createdAfter: queryArg.createdAfter,
             createdBefore: queryArg.createdBefore,
+            custom: queryArg.custom,
             hot: queryArg.hot,
             inactiveForDays: queryArg.inactiveForDays,
             noSource: queryArg.noSource,
@@ -1139,6 +1142,71 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["courses"],
       }),
+      customFieldsList: build.query<
+        CustomFieldsListApiResponse,
+        CustomFieldsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/custom-fields`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            recordType: queryArg.recordType,
+          },
+        }),
+        providesTags: ["custom-fields"],
+      }),
+      customFieldsCreate: build.mutation<
+        CustomFieldsCreateApiResponse,
+        CustomFieldsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/custom-fields`,
+          method: "POST",
+          body: queryArg.customFieldRequest,
+        }),
+        invalidatesTags: ["custom-fields"],
+      }),
+      customFieldsRetrieve: build.query<
+        CustomFieldsRetrieveApiResponse,
+        CustomFieldsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/custom-fields/${queryArg.id}` }),
+        providesTags: ["custom-fields"],
+      }),
+      customFieldsPartialUpdate: build.mutation<
+        CustomFieldsPartialUpdateApiResponse,
+        CustomFieldsPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/custom-fields/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedCustomFieldRequest,
+        }),
+        invalidatesTags: ["custom-fields"],
+      }),
+      customFieldsDestroy: build.mutation<
+        CustomFieldsDestroyApiResponse,
+        CustomFieldsDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/custom-fields/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["custom-fields"],
+      }),
+      customFieldsReorderCreate: build.mutation<
+        CustomFieldsReorderCreateApiResponse,
+        CustomFieldsReorderCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/custom-fields/reorder`,
+          method: "POST",
+          body: queryArg.customFieldOrderRequest,
+        }),
+        invalidatesTags: ["custom-fields"],
+      }),
       dealsList: build.query<DealsListApiResponse, DealsListApiArg>({
         query: (queryArg) => ({
           url: `/deals`,
@@ -1146,6 +1214,7 @@ const injectedRtkApi = api
             company: queryArg.company,
             contactId: queryArg.contactId,
             cursor: queryArg.cursor,
+            custom: queryArg.custom,
             limit: queryArg.limit,
             ordering: queryArg.ordering,
             ownerId: queryArg.ownerId,
@@ -3935,6 +4004,8 @@ export type ContactsListApiArg = {
   /** Exclusive. */
   createdBefore?: string;
   cursor?: string;
+  /** A JSON list of conditions on custom fields: [{"key", "operator", "value"}]. */
+  custom?: string;
   hot?: boolean;
   inactiveForDays?: number;
   limit?: number;
@@ -4018,6 +4089,8 @@ export type ContactsCountRetrieveApiArg = {
   createdAfter?: string;
   /** Exclusive. */
   createdBefore?: string;
+  /** A JSON list of conditions on custom fields: [{"key", "operator", "value"}]. */
+  custom?: string;
   hot?: boolean;
   inactiveForDays?: number;
   noSource?: boolean;
@@ -4089,11 +4162,43 @@ export type CoursesEnrollTagCreateApiArg = {
   id: string;
   tagEnrollmentRequest: TagEnrollmentRequest;
 };
+export type CustomFieldsListApiResponse =
+  /** status 200  */ PaginatedCustomFieldList;
+export type CustomFieldsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "order" | "-order";
+  recordType?: "contact" | "deal";
+};
+export type CustomFieldsCreateApiResponse = /** status 201  */ CustomField;
+export type CustomFieldsCreateApiArg = {
+  customFieldRequest: CustomFieldRequest;
+};
+export type CustomFieldsRetrieveApiResponse = /** status 200  */ CustomField;
+export type CustomFieldsRetrieveApiArg = {
+  id: string;
+};
+export type CustomFieldsPartialUpdateApiResponse =
+  /** status 200  */ CustomField;
+export type CustomFieldsPartialUpdateApiArg = {
+  id: string;
+  patchedCustomFieldRequest: PatchedCustomFieldRequest;
+};
+export type CustomFieldsDestroyApiResponse = unknown;
+export type CustomFieldsDestroyApiArg = {
+  id: string;
+};
+export type CustomFieldsReorderCreateApiResponse = unknown;
+export type CustomFieldsReorderCreateApiArg = {
+  customFieldOrderRequest: CustomFieldOrderRequest;
+};
 export type DealsListApiResponse = /** status 200  */ PaginatedDealList;
 export type DealsListApiArg = {
   company?: string;
   contactId?: string;
   cursor?: string;
+  /** A JSON list of conditions on custom fields: [{"key", "operator", "value"}]. */
+  custom?: string;
   limit?: number;
   ordering?: "updatedAt" | "-updatedAt" | "stageEnteredAt" | "-stageEnteredAt";
   ownerId?: string;
@@ -6042,6 +6147,19 @@ export type ImportOptionsRequest = {
   };
   tag?: string;
 };
+export type CustomValues = {
+  [key: string]:
+    | (
+        | (string | null)
+        | (number | null)
+        | (boolean | null)
+        | ({
+            amount: string;
+            currency: string;
+          } | null)
+      )
+    | null;
+};
 export type Contact = {
   id: string;
   orgId: string;
@@ -6063,6 +6181,7 @@ export type Contact = {
   ownerId: string | null;
   emailSubscribed: boolean;
   smsSubscribed: boolean;
+  customValues: CustomValues;
   score: number;
   scoreReasons: string[];
   scorePoints: (number | null)[];
@@ -6090,6 +6209,7 @@ export type ContactRequest = {
   ownerId?: string | null;
   emailSubscribed?: boolean;
   smsSubscribed?: boolean;
+  customValues?: CustomValues;
 };
 export type PortalAccess = {
   status: "none" | "invited" | "active";
@@ -6132,6 +6252,7 @@ export type PatchedContactRequest = {
   ownerId?: string | null;
   emailSubscribed?: boolean;
   smsSubscribed?: boolean;
+  customValues?: CustomValues;
   /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
   baseValues?: {
     [key: string]: unknown;
@@ -6239,6 +6360,57 @@ export type TagEnrollmentResult = {
 export type TagEnrollmentRequest = {
   tag: string;
 };
+export type CustomChoice = {
+  key: string;
+  label: string;
+  isArchived: boolean;
+};
+export type CustomField = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  recordType: "contact" | "deal";
+  key: string;
+  label: string;
+  valueType:
+    "text" | "number" | "money" | "date" | "choice" | "checkbox" | "link";
+  choices: CustomChoice[];
+  order: number;
+};
+export type PaginatedCustomFieldList = {
+  results: CustomField[];
+  nextCursor: string | null;
+};
+export type CustomChoiceRequest = {
+  key?: string;
+  label: string;
+  isArchived?: boolean;
+};
+export type CustomFieldRequest = {
+  id?: string;
+  recordType: "contact" | "deal";
+  label: string;
+  valueType:
+    "text" | "number" | "money" | "date" | "choice" | "checkbox" | "link";
+  choices?: CustomChoiceRequest[];
+};
+export type PatchedCustomFieldRequest = {
+  id?: string;
+  recordType?: "contact" | "deal";
+  label?: string;
+  valueType?:
+    "text" | "number" | "money" | "date" | "choice" | "checkbox" | "link";
+  choices?: CustomChoiceRequest[];
+  /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
+  baseValues?: {
+    [key: string]: unknown;
+  };
+};
+export type CustomFieldOrderRequest = {
+  recordType: "contact" | "deal";
+  fieldIds: string[];
+};
 export type Deal = {
   id: string;
   orgId: string;
@@ -6257,6 +6429,7 @@ export type Deal = {
   hasOpenTask: boolean;
   closeDate: string | null;
   ownerId: string | null;
+  customValues: CustomValues;
 };
 export type PaginatedDealList = {
   results: Deal[];
@@ -6274,6 +6447,7 @@ export type DealRequest = {
   lostReason?: string;
   closeDate?: string | null;
   ownerId?: string | null;
+  customValues?: CustomValues;
 };
 export type PatchedDealRequest = {
   id?: string;
@@ -6287,6 +6461,7 @@ export type PatchedDealRequest = {
   lostReason?: string;
   closeDate?: string | null;
   ownerId?: string | null;
+  customValues?: CustomValues;
   /** The values that the edit started from. A mismatch answers 409 edit_conflict. */
   baseValues?: {
     [key: string]: unknown;
@@ -8528,6 +8703,12 @@ export const {
   useCoursesPartialUpdateMutation,
   useCoursesDestroyMutation,
   useCoursesEnrollTagCreateMutation,
+  useCustomFieldsListQuery,
+  useCustomFieldsCreateMutation,
+  useCustomFieldsRetrieveQuery,
+  useCustomFieldsPartialUpdateMutation,
+  useCustomFieldsDestroyMutation,
+  useCustomFieldsReorderCreateMutation,
   useDealsListQuery,
   useDealsCreateMutation,
   useDealsRetrieveQuery,

@@ -1,0 +1,3 @@
+from onefold.custom_fields.models import CustomField
+
+EXPORTED_MODELS = [CustomField]
