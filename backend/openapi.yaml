@@ -4732,6 +4732,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /home/dismiss-checklist:
+    post:
+      operationId: home_dismiss_checklist_create
+      description: Hide the first-run checklist for the whole organization.
+      tags:
+      - home
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /invoices:
     get:
       operationId: invoices_list
@@ -6481,6 +6499,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /notification-preferences:
+    get:
+      operationId: notification_preferences_retrieve
+      description: List the caller's channels for every kind of notification.
+      tags:
+      - notification-preferences
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferenceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: notification_preferences_partial_update
+      description: Change the channels that the body names, for its `kind`.
+      tags:
+      - notification-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationPreferenceChangeRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferenceList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications:
     get:
       operationId: notifications_list
@@ -6581,6 +6647,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/alerts:
+    get:
+      operationId: notifications_alerts_retrieve
+      description: List the newest unread notifications of the kinds that the caller
+        gets on their phone.
+      tags:
+      - notifications
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhoneAlertList'
           description: ''
         4XX:
           description: The request was refused.
@@ -14821,6 +14910,10 @@ components:
           items:
             $ref: '#/components/schemas/Contact'
           nullable: true
+        setupChecklist:
+          allOf:
+          - $ref: '#/components/schemas/SetupChecklist'
+          nullable: true
         openDeals:
           allOf:
           - $ref: '#/components/schemas/OpenDeals'
@@ -14855,6 +14948,7 @@ components:
       - openDeals
       - overdueInvoiceCount
       - overdueInvoices
+      - setupChecklist
       - todayTasks
       - unreadThreadCount
       - upcomingMeetings
@@ -16398,6 +16492,44 @@ components:
       - recordId
       - resource
       - title
+    NotificationPreference:
+      type: object
+      properties:
+        kind:
+          enum:
+          - assignment
+          - mention
+          - lead
+          - form_submitted
+          - booking
+          - signature
+          - payment
+          - portal
+          - workflow
+          - message_failed
+          - campaign_stopped
+          type: string
+          x-spec-enum-id: e7ada03013feb039
+        inApp:
+          type: boolean
+        email:
+          type: boolean
+        phone:
+          type: boolean
+      required:
+      - email
+      - inApp
+      - kind
+      - phone
+    NotificationPreferenceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationPreference'
+      required:
+      - results
     OpenDeals:
       type: object
       properties:
@@ -18125,6 +18257,30 @@ components:
           additionalProperties: true
           description: The values that the edit started from. A mismatch answers 409
             edit_conflict.
+    PatchedNotificationPreferenceChangeRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - assignment
+          - mention
+          - lead
+          - form_submitted
+          - booking
+          - signature
+          - payment
+          - portal
+          - workflow
+          - message_failed
+          - campaign_stopped
+          type: string
+          x-spec-enum-id: e7ada03013feb039
+        inApp:
+          type: boolean
+        email:
+          type: boolean
+        phone:
+          type: boolean
     PatchedOrganizationUpdateRequest:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -18761,6 +18917,15 @@ components:
           type: boolean
       required:
       - invoiceId
+    PhoneAlertList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - results
     Pipeline:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -19723,6 +19888,22 @@ components:
       required:
       - token
       - user
+    SetupChecklist:
+      type: object
+      properties:
+        hasContacts:
+          type: boolean
+        hasEmail:
+          type: boolean
+        hasBookingPage:
+          type: boolean
+        hasTeam:
+          type: boolean
+      required:
+      - hasBookingPage
+      - hasContacts
+      - hasEmail
+      - hasTeam
     SignInOptions:
       type: object
       properties:

@@ -21,7 +21,7 @@ from onefold.files.cleanup import release_files
 @transaction.atomic
 def create_organization(owner_email: str, owner_name: str = "", **values: Any) -> Organization:
     """Create an active organization with its owner and its default pipeline."""
-    organization = Organization(**values)
+    organization = Organization(**values, shows_setup_checklist=True)
     if "currency" not in values:
         organization.currency = get_country_currency(organization.country)
     organization.full_clean()

@@ -8,6 +8,7 @@ from onefold.contacts.models import MAX_TAG_COUNT, Contact
 from onefold.contacts.normalization import get_phone_key, remove_duplicates
 from onefold.contacts.services import create_contact, find_contact, update_contact
 from onefold.core.actors import Actor
+from onefold.notifications.leads import notify_of_lead
 
 FILLABLE_FIELDS = (
     "first_name",
@@ -57,7 +58,9 @@ def upsert_visitor_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     lock_match_keys(actor, match_keys)
     match = find_contact(email, phone)
     if match is None:
-        return create_contact(actor, values | get_deleted_opt_outs(match_keys))
+        lead = create_contact(actor, values | get_deleted_opt_outs(match_keys))
+        notify_of_lead(actor, lead, lead.display_name, lead.owner_id)
+        return lead
     contact = Contact.including_deleted.select_for_update(no_key=True).get(id=match.id)
     changes = {
         name: values[name]

@@ -56,6 +56,8 @@ class Organization(models.Model):
     deletion_due_at = models.DateTimeField(null=True, blank=True, editable=False)
     # Event types by module name. Every write has this row loaded, so the check costs no query.
     requested_events = models.JSONField(default=dict, blank=True, editable=False)
+    # True from sign-up until Home's first-run checklist is complete or dismissed.
+    shows_setup_checklist = models.BooleanField(db_default=False, default=False, editable=False)
 
     @property
     def is_active(self) -> bool:

@@ -1,11 +1,13 @@
 from django.utils.module_loading import autodiscover_modules
 from drf_spectacular.utils import extend_schema, inline_serializer
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from onefold.core.actors import STAFF_ROLES
+from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES
 from onefold.core.home import home_sections
 from onefold.core.views import TenantView
+from onefold.dashboard.setup_checklist import close_checklist
 
 autodiscover_modules("home_sections")
 
@@ -24,3 +26,14 @@ class HomeView(TenantView):
                 for name, section in home_sections.items()
             }
         )
+
+
+class DismissChecklistView(TenantView):
+    roles = ADMIN_ROLES
+    requires_active_subscription = False
+
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Hide the first-run checklist for the whole organization."""
+        close_checklist(self.actor.organization)
+        return Response(status=status.HTTP_204_NO_CONTENT)

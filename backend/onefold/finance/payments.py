@@ -4,7 +4,9 @@ from decimal import Decimal
 from typing import Any
 
 from django.db import transaction
+from django.utils.text import format_lazy
 from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 from rest_framework.exceptions import ValidationError
 
 from onefold.contacts.services import record_activity
@@ -29,6 +31,7 @@ from onefold.finance.models import (
     PaymentKind,
     get_today,
 )
+from onefold.notifications.services import notify_member
 
 
 def clean_amount(amount: Decimal, currency: str) -> Decimal:
@@ -105,7 +108,12 @@ def record_payment(actor: Actor, invoice: Invoice, values: dict[str, Any]) -> Pa
     if amount > limit:
         message = _("Enter at most %s.") % format_money(limit, invoice.currency)
         raise ValidationError({"amount": message})
-    return store_payment(actor, invoice, {**values, "amount": amount})
+    payment = store_payment(actor, invoice, {**values, "amount": amount})
+    if payment.kind != PaymentKind.REFUND:
+        title = format_lazy(gettext_lazy("Payment recorded for {number}"), number=invoice.number)
+        body = invoice.client_company or invoice.client_name
+        notify_member(actor, invoice.owner_id, "payment", title, body, invoice, invoice.contact_id)
+    return payment
 
 
 @transaction.atomic(savepoint=False)

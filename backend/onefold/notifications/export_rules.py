@@ -1,4 +1,4 @@
-from onefold.notifications.models import Notification
+from onefold.notifications.models import Notification, NotificationPreference
 
-EXPORTED_MODELS: list[type] = []
+EXPORTED_MODELS = [NotificationPreference]
 EXCLUDED_MODELS = {Notification: "Private to one member, and repeats text of exported records."}

@@ -19,7 +19,10 @@ class Notification(TenantModel):
     resource = models.CharField(blank=True)
     record_id = models.UUIDField(null=True)
     read_at = models.DateTimeField(null=True)
+    # These three apply the preference that the recipient had when the row was created.
     email_due_at = models.DateTimeField(null=True)
+    is_listed = models.BooleanField(db_default=True, default=True)
+    alerts_phone = models.BooleanField(db_default=False, default=False)
 
     class Meta:
         indexes = [
@@ -29,4 +32,21 @@ class Notification(TenantModel):
                 condition=models.Q(email_due_at__isnull=False),
                 name="notification_email_due",
             ),
+        ]
+
+
+class NotificationPreference(TenantModel):
+    """The channels on which one member receives one kind. Without a row, the defaults apply."""
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
+    kind = models.CharField()
+    in_app = models.BooleanField(default=True)
+    email = models.BooleanField(default=True)
+    phone = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["organization", "user", "kind"], name="notification_preference_unique"
+            )
         ]

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from onefold.core.serializers import ColumnSerializer
+from onefold.core.serializers import ColumnSerializer, Serializer
+from onefold.notifications.kinds import NOTIFICATION_KINDS
 from onefold.notifications.models import Notification
 
 
@@ -20,3 +21,25 @@ class NotificationSerializer(ColumnSerializer[Notification]):
             "read_at",
             "created_at",
         )
+
+
+class PhoneAlertListSerializer(Serializer):
+    results = NotificationSerializer(many=True)
+
+
+class NotificationPreferenceSerializer(Serializer):
+    kind = serializers.ChoiceField(NOTIFICATION_KINDS)
+    in_app = serializers.BooleanField()
+    email = serializers.BooleanField()
+    phone = serializers.BooleanField()
+
+
+class NotificationPreferenceListSerializer(Serializer):
+    results = NotificationPreferenceSerializer(many=True)
+
+
+class NotificationPreferenceChangeSerializer(Serializer):
+    kind = serializers.ChoiceField(NOTIFICATION_KINDS)
+    in_app = serializers.BooleanField(required=False)
+    email = serializers.BooleanField(required=False)
+    phone = serializers.BooleanField(required=False)

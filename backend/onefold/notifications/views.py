@@ -13,7 +13,7 @@ from onefold.core.serializers import CountSerializer
 from onefold.core.viewsets import ReadOnlyViewSet
 from onefold.notifications import services
 from onefold.notifications.models import Notification
-from onefold.notifications.serializers import NotificationSerializer
+from onefold.notifications.serializers import NotificationSerializer, PhoneAlertListSerializer
 
 
 class NotificationFilters(filters.FilterSet):
@@ -36,12 +36,21 @@ class NotificationViewSet(ReadOnlyViewSet[Notification]):
     filterset_class = NotificationFilters
 
     def get_queryset(self) -> QuerySet[Notification]:
-        return Notification.objects.filter(recipient=self.actor.reader_id)
+        notifications = Notification.objects.filter(recipient=self.actor.reader_id)
+        return notifications.filter(is_listed=True) if self.action == "list" else notifications
 
     @extend_schema(responses=CountSerializer)
     @action(detail=False, url_path="unread-count")
     def unread_count(self, request: Request) -> Response:
-        return Response({"count": services.list_unread_notifications(self.actor.user_id).count()})
+        unread = services.list_unread_notifications(self.actor.user_id)
+        return Response({"count": unread.filter(is_listed=True).count()})
+
+    @extend_schema(responses=PhoneAlertListSerializer)
+    @action(detail=False)
+    def alerts(self, request: Request) -> Response:
+        """List the newest unread notifications of the kinds that the caller gets on their phone."""
+        alerts = services.list_phone_alerts(self.actor.reader_id)
+        return Response({"results": NotificationSerializer.read_rows(alerts)})
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"])

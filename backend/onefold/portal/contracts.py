@@ -117,5 +117,5 @@ def sign_contract(actor: Actor, contract: Contract, signed_name: str, ip_address
     contact = contract.contact
     title = format_lazy(_("{name} signed a contract"), name=contact.display_name)
     for user_id in {contract.sender_id, contact.owner_id}:
-        notify_member(actor, user_id, "portal", title, contract.title, contract, contact.id)
+        notify_member(actor, user_id, "signature", title, contract.title, contract, contact.id)
     enqueue_on_commit(build_signed_files, str(contract.organization_id))

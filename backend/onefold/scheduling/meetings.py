@@ -16,6 +16,7 @@ from onefold.contacts.services import record_activity
 from onefold.core.actors import Actor
 from onefold.core.events import build_event, record_event, save_events
 from onefold.core.text import to_camel_case
+from onefold.notifications.assignments import notify_assignee
 from onefold.scheduling.invitations import Notice, notify_attendees
 from onefold.scheduling.models import Attendee, Booking, Meeting, Recording, VideoServer
 from onefold.scheduling.reminders import get_reminder_time
@@ -78,6 +79,11 @@ def insert_meeting(actor: Actor, values: dict[str, Any], contacts: Sequence[Cont
     return meeting
 
 
+def notify_new_host(actor: Actor, meeting: Meeting, contacts: Sequence[Contact]) -> None:
+    contact_id = contacts[0].id if contacts else None
+    notify_assignee(actor, meeting.host_id, meeting, meeting.title, contact_id)
+
+
 @transaction.atomic(savepoint=False)
 def create_meeting(actor: Actor, values: dict[str, Any]) -> Meeting:
     """Create a meeting and invite values["attendee_contacts"], a list of contacts."""
@@ -87,6 +93,7 @@ def create_meeting(actor: Actor, values: dict[str, Any]) -> Meeting:
     record_meeting_event(actor, "created", meeting, contacts)
     if not meeting.is_cancelled:
         notify_attendees(actor, meeting, contacts, Notice.INVITATION)
+        notify_new_host(actor, meeting, contacts)
     return meeting
 
 
@@ -132,6 +139,8 @@ def update_meeting(actor: Actor, meeting: Meeting, values: dict[str, Any]) -> No
         uninvited = previous if meeting.is_cancelled else removed
         notify_attendees(actor, meeting, uninvited, Notice.CANCELLATION, previous_end_at)
     if not meeting.is_cancelled:
+        if changed_names & {"host", "host_id"}:
+            notify_new_host(actor, meeting, current)
         is_invited = "sends_invitations" in changed_names or was_cancelled
         notify_attendees(actor, meeting, current if is_invited else added, Notice.INVITATION)
         if not is_invited and changed_names & INVITATION_FIELDS:

@@ -1,4 +1,7 @@
-from onefold.core.actors import STAFF_ROLES
+from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES
 from tests.route_table import Route
 
-ROUTES = [Route("GET", "/home", STAFF_ROLES)]
+ROUTES = [
+    Route("GET", "/home", STAFF_ROLES),
+    Route("POST", "/home/dismiss-checklist", ADMIN_ROLES),
+]

@@ -2,9 +2,12 @@ from decimal import Decimal
 
 import pytest
 
+from onefold.core.actors import Role
 from onefold.finance.models import Payment
 from onefold.finance.tests.factories import InvoiceFactory, PaymentFactory
 from onefold.finance.tests.support import count_events, get_fields, post_payment
+from onefold.notifications.models import Notification
+from tests.support import create_member
 
 
 @pytest.fixture
@@ -85,3 +88,9 @@ def test_tax_shares_of_instalments_add_up_to_the_tax(api, invoice):
     for amount in ("36.67", "36.67", "36.66"):
         post_payment(api, invoice, amount=amount)
     assert sum(payment.tax for payment in Payment.objects.all()) == Decimal("10.00")
+
+
+def test_payment_recorded_by_a_colleague_notifies_the_invoice_owner(api):
+    colleague = create_member(Role.MEMBER)
+    post_payment(api, InvoiceFactory(status="sent", owner=colleague.user))
+    assert Notification.objects.get(kind="payment").recipient == colleague.user

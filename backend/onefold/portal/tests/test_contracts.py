@@ -90,7 +90,7 @@ class TestSignedContract:
         assert Event.objects.get(type="contract.signed").contact_id == guest.contact_id
 
     def test_the_sender_is_notified(self, owner):
-        assert Notification.objects.get().recipient == owner.user
+        assert Notification.objects.get(kind="signature").recipient == owner.user
 
     def test_the_team_can_download_the_signed_file(self, api, contract):
         assert (

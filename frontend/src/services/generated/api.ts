@@ -38,6 +38,7 @@ export const addTagTypes = [
   "members",
   "messages",
   "notes",
+  "notification-preferences",
   "notifications",
   "organization",
   "page-drafts",
@@ -1587,6 +1588,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/home` }),
         providesTags: ["home"],
       }),
+      homeDismissChecklistCreate: build.mutation<
+        HomeDismissChecklistCreateApiResponse,
+        HomeDismissChecklistCreateApiArg
+      >({
+        query: () => ({ url: `/home/dismiss-checklist`, method: "POST" }),
+        invalidatesTags: ["home"],
+      }),
       invoicesList: build.query<InvoicesListApiResponse, InvoicesListApiArg>({
         query: (queryArg) => ({
           url: `/invoices`,
@@ -2147,6 +2155,24 @@ const injectedRtkApi = api
           invalidatesTags: ["notes"],
         },
       ),
+      notificationPreferencesRetrieve: build.query<
+        NotificationPreferencesRetrieveApiResponse,
+        NotificationPreferencesRetrieveApiArg
+      >({
+        query: () => ({ url: `/notification-preferences` }),
+        providesTags: ["notification-preferences"],
+      }),
+      notificationPreferencesPartialUpdate: build.mutation<
+        NotificationPreferencesPartialUpdateApiResponse,
+        NotificationPreferencesPartialUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notification-preferences`,
+          method: "PATCH",
+          body: queryArg.patchedNotificationPreferenceChangeRequest,
+        }),
+        invalidatesTags: ["notification-preferences"],
+      }),
       notificationsList: build.query<
         NotificationsListApiResponse,
         NotificationsListApiArg
@@ -2179,6 +2205,13 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["notifications"],
+      }),
+      notificationsAlertsRetrieve: build.query<
+        NotificationsAlertsRetrieveApiResponse,
+        NotificationsAlertsRetrieveApiArg
+      >({
+        query: () => ({ url: `/notifications/alerts` }),
+        providesTags: ["notifications"],
       }),
       notificationsReadAllCreate: build.mutation<
         NotificationsReadAllCreateApiResponse,
@@ -4393,6 +4426,8 @@ export type HealthRetrieveApiResponse = /** status 200  */ Health;
 export type HealthRetrieveApiArg = void;
 export type HomeRetrieveApiResponse = /** status 200  */ Home;
 export type HomeRetrieveApiArg = void;
+export type HomeDismissChecklistCreateApiResponse = unknown;
+export type HomeDismissChecklistCreateApiArg = void;
 export type InvoicesListApiResponse = /** status 200  */ PaginatedInvoiceList;
 export type InvoicesListApiArg = {
   contactId?: string;
@@ -4665,6 +4700,14 @@ export type NotesDestroyApiResponse = unknown;
 export type NotesDestroyApiArg = {
   id: string;
 };
+export type NotificationPreferencesRetrieveApiResponse =
+  /** status 200  */ NotificationPreferenceList;
+export type NotificationPreferencesRetrieveApiArg = void;
+export type NotificationPreferencesPartialUpdateApiResponse =
+  /** status 200  */ NotificationPreferenceList;
+export type NotificationPreferencesPartialUpdateApiArg = {
+  patchedNotificationPreferenceChangeRequest: PatchedNotificationPreferenceChangeRequest;
+};
 export type NotificationsListApiResponse =
   /** status 200  */ PaginatedNotificationList;
 export type NotificationsListApiArg = {
@@ -4683,6 +4726,9 @@ export type NotificationsReadCreateApiResponse =
 export type NotificationsReadCreateApiArg = {
   id: string;
 };
+export type NotificationsAlertsRetrieveApiResponse =
+  /** status 200  */ PhoneAlertList;
+export type NotificationsAlertsRetrieveApiArg = void;
 export type NotificationsReadAllCreateApiResponse = unknown;
 export type NotificationsReadAllCreateApiArg = void;
 export type NotificationsUnreadCountRetrieveApiResponse =
@@ -6810,6 +6856,12 @@ export type CsvLink = {
 export type Health = {
   status: string;
 };
+export type SetupChecklist = {
+  hasContacts: boolean;
+  hasEmail: boolean;
+  hasBookingPage: boolean;
+  hasTeam: boolean;
+};
 export type Money = {
   amount: string;
   currency: string;
@@ -6912,6 +6964,7 @@ export type Task = {
 };
 export type Home = {
   hotLeads: Contact[] | null;
+  setupChecklist: SetupChecklist | null;
   openDeals: OpenDeals | null;
   overdueInvoices: Invoice[] | null;
   overdueInvoiceCount: number | null;
@@ -7334,6 +7387,43 @@ export type PatchedNoteRequest = {
     [key: string]: unknown;
   };
 };
+export type NotificationPreference = {
+  kind:
+    | "assignment"
+    | "mention"
+    | "lead"
+    | "form_submitted"
+    | "booking"
+    | "signature"
+    | "payment"
+    | "portal"
+    | "workflow"
+    | "message_failed"
+    | "campaign_stopped";
+  inApp: boolean;
+  email: boolean;
+  phone: boolean;
+};
+export type NotificationPreferenceList = {
+  results: NotificationPreference[];
+};
+export type PatchedNotificationPreferenceChangeRequest = {
+  kind?:
+    | "assignment"
+    | "mention"
+    | "lead"
+    | "form_submitted"
+    | "booking"
+    | "signature"
+    | "payment"
+    | "portal"
+    | "workflow"
+    | "message_failed"
+    | "campaign_stopped";
+  inApp?: boolean;
+  email?: boolean;
+  phone?: boolean;
+};
 export type Notification = {
   id: string;
   kind: string;
@@ -7348,6 +7438,9 @@ export type Notification = {
 export type PaginatedNotificationList = {
   results: Notification[];
   nextCursor: string | null;
+};
+export type PhoneAlertList = {
+  results: Notification[];
 };
 export type PatchedOrganizationUpdateRequest = {
   name?: string;
@@ -8748,6 +8841,7 @@ export const {
   useFormsRestoreCreateMutation,
   useHealthRetrieveQuery,
   useHomeRetrieveQuery,
+  useHomeDismissChecklistCreateMutation,
   useInvoicesListQuery,
   useInvoicesCreateMutation,
   useInvoicesRetrieveQuery,
@@ -8804,9 +8898,12 @@ export const {
   useNotesRetrieveQuery,
   useNotesPartialUpdateMutation,
   useNotesDestroyMutation,
+  useNotificationPreferencesRetrieveQuery,
+  useNotificationPreferencesPartialUpdateMutation,
   useNotificationsListQuery,
   useNotificationsRetrieveQuery,
   useNotificationsReadCreateMutation,
+  useNotificationsAlertsRetrieveQuery,
   useNotificationsReadAllCreateMutation,
   useNotificationsUnreadCountRetrieveQuery,
   useOrganizationRetrieveQuery,
