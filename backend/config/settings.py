@@ -14,7 +14,9 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 # Addresses and secrets
 
 SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY_FALLBACKS: list[str] = env.list("SECRET_KEY_FALLBACKS", default=[])
 ENCRYPTION_KEY: str = env.str("ENCRYPTION_KEY")
+ENCRYPTION_KEY_FALLBACKS: list[str] = env.list("ENCRYPTION_KEY_FALLBACKS", default=[])
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 APP_URL: str = env.str("APP_URL", "onefold://")
 REDIS_URL: str = env.str("REDIS_URL")
@@ -32,6 +34,13 @@ CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
 SECURE_HSTS_SECONDS = 365 * 24 * 3600 if USES_HTTPS else 0
 TRUSTED_PROXY_COUNT: int = env.int("TRUSTED_PROXY_COUNT", 0)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
+SILENCED_SYSTEM_CHECKS = [
+    # HSTS for subdomains, and preloading, would bind the other hosts of a customer's own domain.
+    "security.W005",
+    "security.W021",
+    # The proxy that ends TLS redirects HTTP to HTTPS.
+    "security.W008",
+]
 
 # Applications: every package in onefold/ is a Django app.
 
@@ -47,6 +56,7 @@ INSTALLED_APPS = [
     *ONEFOLD_MODULES,
 ]
 MIDDLEWARE = [
+    "onefold.core.logs.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "onefold.sites.middleware.route_custom_domains",
     "whitenoise.middleware.WhiteNoiseMiddleware",
@@ -152,9 +162,20 @@ CELERY_TASK_ROUTES = {
     "onefold.webhooks.delivery.deliver_due_webhooks": {"priority": 9},
 }
 
-LOGGING = {
+# Logs. LOG_LEVEL applies to Onefold alone, since libraries log keys and bodies at lower levels.
+
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "formatters": {"json": {"()": "onefold.core.logs.JsonFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "onefold": {"level": env.str("LOG_LEVEL", "WARNING").upper()},
+        "celery.app.trace": {"level": "CRITICAL"},
+        "django.request": {"level": "ERROR"},
+        # These lose their own handlers, which print whole addresses.
+        "gunicorn.error": {"level": "WARNING", "propagate": True},
+        "uvicorn": {"level": "WARNING", "propagate": True},
+    },
 }

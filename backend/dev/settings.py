@@ -18,11 +18,13 @@ for name, value in {
     os.environ.setdefault(name, value)
 
 from config.settings import *  # noqa: E402, F403
-from config.settings import INSTALLED_APPS, MIDDLEWARE  # noqa: E402
+from config.settings import INSTALLED_APPS, LOGGING, MIDDLEWARE  # noqa: E402
 
 ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 WHITENOISE_AUTOREFRESH = True
+# Plain text, with whole paths and exception messages.
+LOGGING = {**LOGGING, "handlers": {"console": {"class": "logging.StreamHandler"}}}
 
 # The browser preview calls the API from another port.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -24,6 +24,7 @@ UNSCOPED_FILES = {
     "core/viewsets.py": "checks that a client-generated id is unused",
     "deals/pipelines.py": "checks that a client-generated stage id is unused",
     "files/cleanup.py": "finds every row that refers to given files, deleted records too",
+    "providers/management/commands/reencrypt_secrets.py": "rewrites every stored secret",
 }
 
 
