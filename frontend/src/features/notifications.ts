@@ -4,6 +4,7 @@ import type { Feature } from './types';
 declare module '../navigation/routes' {
   interface RouteParams {
     Notifications: undefined;
+    NotificationSettings: undefined;
   }
 }
 
@@ -14,6 +15,12 @@ export const notificationsFeature: Feature = {
       path: 'notifications',
       roles: STAFF_ROLES,
       getComponent: () => require('../screens/notifications/NotificationsScreen').default,
+    },
+    {
+      name: 'NotificationSettings',
+      path: 'settings/notifications',
+      roles: STAFF_ROLES,
+      getComponent: () => require('../screens/notifications/NotificationSettingsScreen').default,
     },
   ],
   slots: [

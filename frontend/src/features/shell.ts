@@ -1,4 +1,4 @@
-import { ALL_ROLES, STAFF_ROLES } from '../utils/roles';
+import { ADMIN_ROLES, ALL_ROLES, STAFF_ROLES } from '../utils/roles';
 import type { Feature } from './types';
 
 declare module '../navigation/routes' {
@@ -36,6 +36,14 @@ export const shellFeature: Feature = {
       path: 'sync-issues',
       roles: ALL_ROLES,
       getComponent: () => require('../screens/sync/SyncIssuesScreen').default,
+    },
+  ],
+  slots: [
+    {
+      slot: 'homeSection',
+      roles: ADMIN_ROLES,
+      order: 0,
+      getComponent: () => require('../components/home/SetupChecklist').default,
     },
   ],
   menuItems: [

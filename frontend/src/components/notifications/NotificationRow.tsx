@@ -1,23 +1,10 @@
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { api, type Notification } from '../../services/generated/api';
-import type { Tone } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
-import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { UnreadStamp } from '../inbox/UnreadStamp';
-
-const TILES_BY_KIND: Record<string, { icon: IconName; tone: Tone }> = {
-  assignment: { icon: 'account-arrow-left', tone: 'info' },
-  booking: { icon: 'calendar-check', tone: 'info' },
-  campaign_stopped: { icon: 'bullhorn', tone: 'error' },
-  form_submitted: { icon: 'form-select', tone: 'warning' },
-  mention: { icon: 'at', tone: 'violet' },
-  message_failed: { icon: 'message-alert', tone: 'error' },
-  payment: { icon: 'cash-check', tone: 'success' },
-  signature: { icon: 'draw-pen', tone: 'success' },
-};
-const DEFAULT_TILE = { icon: 'bell', tone: 'teal' } as const;
+import { getKindTile } from './kinds';
 
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { id, kind, resource, recordId } = notification;
@@ -31,7 +18,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       isEmphasized={isUnread}
       subtitle={joinDetails(notification.actorName, notification.body)}
       subtitleLines={3}
-      leading={<IconTile {...(TILES_BY_KIND[kind] ?? DEFAULT_TILE)} />}
+      leading={<IconTile {...getKindTile(kind)} />}
       trailing={<UnreadStamp time={notification.createdAt} isUnread={isUnread} />}
       onPress={() => {
         if (isUnread) void markRead({ id });

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSession, useSessionState } from '../../contexts/SessionContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useAppNavigation } from '../../navigation/routes';
+import { STAFF_ROLES } from '../../utils/roles';
 import { Card } from '../common/Card';
 import { OptionSheet } from '../common/OptionSheet';
 import { Section } from '../common/Section';
@@ -20,6 +22,7 @@ export function PreferencesSection() {
   const navigation = useAppNavigation();
   const session = useSession();
   const { language, theme } = useSessionState();
+  const { role } = useWorkspace();
   const languageSheet = useDisclosure();
   const themeSheet = useDisclosure();
   return (
@@ -37,6 +40,13 @@ export function PreferencesSection() {
           subtitle={t(`settings.themes.${theme}`)}
           onPress={themeSheet.open}
         />
+        {STAFF_ROLES.includes(role) && (
+          <SettingsRow
+            icon="bell"
+            title={t('notifications.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
         <SettingsRow
           icon="cellphone"
           title={t('settings.devices.title')}

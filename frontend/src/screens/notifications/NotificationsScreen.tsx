@@ -8,12 +8,14 @@ import { NotificationRow } from '../../components/notifications/NotificationRow'
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useAppNavigation } from '../../navigation/routes';
 import { api, type Notification } from '../../services/generated/api';
 
 const renderRow = (notification: Notification) => <NotificationRow notification={notification} />;
 
 export default function NotificationsScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { runAction } = useOnlineAction();
   const [markAllRead] = api.useNotificationsReadAllCreateMutation();
   const [filter, setFilter] = useState('all');
@@ -36,6 +38,11 @@ export default function NotificationsScreen() {
           icon: 'check-all',
           label: t('notifications.markAllRead'),
           onPress: () => void runAction(() => markAllRead().unwrap()),
+        },
+        {
+          icon: 'cog-outline',
+          label: t('notifications.settings'),
+          onPress: () => navigation.navigate('NotificationSettings'),
         },
       ]}
     >
