@@ -1019,6 +1019,173 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /bulk-actions:
+    get:
+      operationId: bulk_actions_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: 8e1084824aaa811b
+          enum:
+          - failed
+          - ready
+          - running
+      tags:
+      - bulk-actions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBulkActionList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: bulk_actions_create
+      description: Start an action on contacts. Up to 1,000 of them are done when
+        it answers.
+      tags:
+      - bulk-actions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkActionInputRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkAction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bulk-actions/{id}:
+    get:
+      operationId: bulk_actions_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bulk-actions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkAction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bulk-actions/{id}/csv:
+    get:
+      operationId: bulk_actions_csv_retrieve
+      description: Download the contacts of an `export` action.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bulk-actions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /bulk-actions/{id}/undo:
+    post:
+      operationId: bulk_actions_undo_create
+      description: Start the `restore` action that reverses a deletion.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bulk-actions
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkAction'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /busy-times:
     get:
       operationId: busy_times_list
@@ -2146,6 +2313,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /companies/summary:
+    get:
+      operationId: companies_summary_retrieve
+      description: Count the contacts whose company is `name`, and sum their deals.
+      parameters:
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      tags:
+      - companies
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanySummary'
           description: ''
         4XX:
           description: The request was refused.
@@ -9176,6 +9373,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /search:
+    get:
+      operationId: search_retrieve
+      description: Search every record that the caller may see, ignoring case and
+        accents.
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 50
+          minimum: 1
+          default: 5
+        description: Per group.
+      - in: query
+        name: query
+        schema:
+          type: string
+          maxLength: 200
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - contacts
+          - deals
+          - tasks
+          - messages
+          - notes
+          - invoices
+          - files
+          - transcripts
+          type: string
+          x-spec-enum-id: 040558e1e8af20ae
+          minLength: 1
+      tags:
+      - search
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResponse'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sites:
     get:
       operationId: sites_list
@@ -11982,6 +12232,103 @@ components:
       required:
       - key
       - label
+    BulkAction:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - tag
+          - untag
+          - assign
+          - export
+          - delete
+          - restore
+          type: string
+          x-spec-enum-id: 29f576f88c1065cb
+        status:
+          enum:
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: 8e1084824aaa811b
+        totalCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        processedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        changedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        skippedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - changedCount
+      - createdAt
+      - id
+      - processedCount
+      - skippedCount
+      - status
+      - totalCount
+      - type
+    BulkActionInputRequest:
+      type: object
+      description: Selects contacts by `ids` or by `filters`, where an empty object
+        selects all of them.
+      properties:
+        type:
+          enum:
+          - tag
+          - untag
+          - assign
+          - export
+          - delete
+          type: string
+          x-spec-enum-id: f8bc5a45131f3a56
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+          minItems: 1
+        filters:
+          $ref: '#/components/schemas/ContactFilterValuesRequest'
+        excludedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        tag:
+          type: string
+          minLength: 1
+          description: For `tag` and `untag`.
+          maxLength: 60
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: For `assign`.
+      required:
+      - type
     BusyTime:
       type: object
       description: |-
@@ -12952,6 +13299,23 @@ components:
       - id
       - resource
       - type
+    CompanySummary:
+      type: object
+      properties:
+        contactCount:
+          type: integer
+        openTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        wonTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+      required:
+      - contactCount
+      - openTotals
+      - wonTotals
     Contact:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -16911,6 +17275,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedBulkActionList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BulkAction'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedBusyTimeList:
       type: object
       required:
@@ -19864,6 +20241,75 @@ components:
           type: string
       required:
       - text
+    SearchGroup:
+      type: object
+      properties:
+        type:
+          enum:
+          - contacts
+          - deals
+          - tasks
+          - messages
+          - notes
+          - invoices
+          - files
+          - transcripts
+          type: string
+          x-spec-enum-id: 040558e1e8af20ae
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - results
+      - type
+    SearchResponse:
+      type: object
+      properties:
+        companies:
+          type: array
+          items:
+            type: string
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchGroup'
+      required:
+      - companies
+      - groups
+    SearchResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        resource:
+          type: string
+          description: With `recordId`, the record to open.
+        recordId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subtitle:
+          type: string
+        snippet:
+          type: string
+          description: Plain text.
+        time:
+          type: string
+          format: date-time
+      required:
+      - id
+      - recordId
+      - resource
+      - snippet
+      - subtitle
+      - time
+      - title
     SendDocumentRequest:
       type: object
       properties:

@@ -3,6 +3,7 @@ from django.utils.translation import gettext_lazy as _
 
 from onefold.contacts.models import Contact
 from onefold.core.models import Record
+from onefold.core.search import create_search_index
 from onefold.deals.models import Deal
 from onefold.files.models import MAX_NAME_LENGTH, StoredFile
 
@@ -18,6 +19,10 @@ class Attachment(Record):
     deal = models.ForeignKey(Deal, models.CASCADE, null=True, related_name="attachments")
 
     class Meta:
+        indexes = [
+            models.Index(fields=["organization", "created_at", "id"], name="attachment_created"),
+            create_search_index("name", "attachment_search"),
+        ]
         constraints = [
             models.CheckConstraint(
                 condition=models.Q(contact=None) ^ models.Q(deal=None), name="attachment_one_parent"

@@ -174,6 +174,9 @@ class Message(TenantModel):
         indexes = [
             models.Index(fields=["thread", "sent_at", "id"], name="message_thread"),
             models.Index(
+                fields=["organization", "sent_at"], condition=IN_THREAD, name="message_recent"
+            ),
+            models.Index(
                 fields=["due_at"], condition=models.Q(due_at__isnull=False), name="message_due"
             ),
             GinIndex(fields=["references"], condition=IN_THREAD, name="message_references"),

@@ -4,6 +4,7 @@ from django.utils.translation import gettext_lazy as _
 
 from onefold.contacts.models import Contact
 from onefold.core.models import Record, TenantModel
+from onefold.core.search import create_search_index
 from onefold.files.models import MAX_NAME_LENGTH, StoredFile
 
 MAX_SIGNED_NAME_LENGTH = 200
@@ -20,7 +21,10 @@ class PortalFile(Record):
     is_from_client = models.BooleanField(default=False, editable=False)
 
     class Meta:
-        indexes = [models.Index(fields=["contact", "created_at", "id"], name="portal_file_contact")]
+        indexes = [
+            models.Index(fields=["contact", "created_at", "id"], name="portal_file_contact"),
+            create_search_index("name", "portal_file_search"),
+        ]
 
 
 class ContractStatus(models.TextChoices):

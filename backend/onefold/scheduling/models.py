@@ -11,6 +11,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.models import Contact
 from onefold.core.models import Record, TenantModel
 from onefold.core.regions import validate_time_zone
+from onefold.core.search import create_search_index
 from onefold.files.models import StoredFile
 from onefold.providers.encryption import EncryptedField
 
@@ -108,6 +109,7 @@ class Meeting(Record):
             models.Index(fields=["organization", "start_at", "id"], name="meeting_start"),
             models.Index(fields=["organization", "end_at"], name="meeting_end"),
             models.Index(fields=["host", "organization", "end_at"], name="meeting_host_end"),
+            create_search_index("transcript", "meeting_transcript_search"),
         ]
 
     @property

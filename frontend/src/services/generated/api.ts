@@ -8,12 +8,14 @@ export const addTagTypes = [
   "audit-log",
   "auth",
   "booking-pages",
+  "bulk-actions",
   "busy-times",
   "calendar-feed",
   "calls",
   "campaigns",
   "catalog-items",
   "certificates",
+  "companies",
   "contact-imports",
   "contacts",
   "contracts",
@@ -57,6 +59,7 @@ export const addTagTypes = [
   "regions",
   "saved-filters",
   "saved-replies",
+  "search",
   "sites",
   "submissions",
   "suppressions",
@@ -427,6 +430,56 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["booking-pages"],
       }),
+      bulkActionsList: build.query<
+        BulkActionsListApiResponse,
+        BulkActionsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bulk-actions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["bulk-actions"],
+      }),
+      bulkActionsCreate: build.mutation<
+        BulkActionsCreateApiResponse,
+        BulkActionsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bulk-actions`,
+          method: "POST",
+          body: queryArg.bulkActionInputRequest,
+        }),
+        invalidatesTags: ["bulk-actions"],
+      }),
+      bulkActionsRetrieve: build.query<
+        BulkActionsRetrieveApiResponse,
+        BulkActionsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/bulk-actions/${queryArg.id}` }),
+        providesTags: ["bulk-actions"],
+      }),
+      bulkActionsCsvRetrieve: build.query<
+        BulkActionsCsvRetrieveApiResponse,
+        BulkActionsCsvRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/bulk-actions/${queryArg.id}/csv` }),
+        providesTags: ["bulk-actions"],
+      }),
+      bulkActionsUndoCreate: build.mutation<
+        BulkActionsUndoCreateApiResponse,
+        BulkActionsUndoCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bulk-actions/${queryArg.id}/undo`,
+          method: "POST",
+        }),
+        invalidatesTags: ["bulk-actions"],
+      }),
       busyTimesList: build.query<BusyTimesListApiResponse, BusyTimesListApiArg>(
         {
           query: (queryArg) => ({
@@ -787,6 +840,18 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["certificates"],
+      }),
+      companiesSummaryRetrieve: build.query<
+        CompaniesSummaryRetrieveApiResponse,
+        CompaniesSummaryRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/companies/summary`,
+          params: {
+            name: queryArg.name,
+          },
+        }),
+        providesTags: ["companies"],
       }),
       contactImportsList: build.query<
         ContactImportsListApiResponse,
@@ -3047,6 +3112,20 @@ const injectedRtkApi = api
         }),
         providesTags: ["saved-replies"],
       }),
+      searchRetrieve: build.query<
+        SearchRetrieveApiResponse,
+        SearchRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            limit: queryArg.limit,
+            query: queryArg.query,
+            type: queryArg["type"],
+          },
+        }),
+        providesTags: ["search"],
+      }),
       sitesList: build.query<SitesListApiResponse, SitesListApiArg>({
         query: (queryArg) => ({
           url: `/sites`,
@@ -3805,6 +3884,30 @@ export type BookingPagesDestroyApiResponse = unknown;
 export type BookingPagesDestroyApiArg = {
   id: string;
 };
+export type BulkActionsListApiResponse =
+  /** status 200  */ PaginatedBulkActionList;
+export type BulkActionsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  status?: "failed" | "ready" | "running";
+};
+export type BulkActionsCreateApiResponse = /** status 201  */ BulkAction;
+export type BulkActionsCreateApiArg = {
+  bulkActionInputRequest: BulkActionInputRequest;
+};
+export type BulkActionsRetrieveApiResponse = /** status 200  */ BulkAction;
+export type BulkActionsRetrieveApiArg = {
+  id: string;
+};
+export type BulkActionsCsvRetrieveApiResponse = /** status 200  */ Blob;
+export type BulkActionsCsvRetrieveApiArg = {
+  id: string;
+};
+export type BulkActionsUndoCreateApiResponse = /** status 201  */ BulkAction;
+export type BulkActionsUndoCreateApiArg = {
+  id: string;
+};
 export type BusyTimesListApiResponse = /** status 200  */ PaginatedBusyTimeList;
 export type BusyTimesListApiArg = {
   cursor?: string;
@@ -3992,6 +4095,11 @@ export type CertificatesRevokeCreateApiResponse =
   /** status 200  */ Certificate;
 export type CertificatesRevokeCreateApiArg = {
   id: string;
+};
+export type CompaniesSummaryRetrieveApiResponse =
+  /** status 200  */ CompanySummary;
+export type CompaniesSummaryRetrieveApiArg = {
+  name: string;
 };
 export type ContactImportsListApiResponse =
   /** status 200  */ PaginatedContactImportSummaryList;
@@ -5118,6 +5226,21 @@ export type SavedRepliesTextRetrieveApiArg = {
   contactId?: string;
   id: string;
 };
+export type SearchRetrieveApiResponse = /** status 200  */ SearchResponse;
+export type SearchRetrieveApiArg = {
+  /** Per group. */
+  limit?: number;
+  query: string;
+  type?:
+    | "contacts"
+    | "deals"
+    | "tasks"
+    | "messages"
+    | "notes"
+    | "invoices"
+    | "files"
+    | "transcripts";
+};
 export type SitesListApiResponse = /** status 200  */ PaginatedSiteList;
 export type SitesListApiArg = {
   cursor?: string;
@@ -5780,6 +5903,47 @@ export type PatchedBookingPageRequest = {
     [key: string]: unknown;
   };
 };
+export type BulkAction = {
+  id: string;
+  type: "tag" | "untag" | "assign" | "export" | "delete" | "restore";
+  status: "running" | "ready" | "failed";
+  totalCount: number;
+  processedCount: number;
+  changedCount: number;
+  skippedCount: number;
+  createdAt: string;
+};
+export type PaginatedBulkActionList = {
+  results: BulkAction[];
+  nextCursor: string | null;
+};
+export type ContactFilterValuesRequest = {
+  search?: string;
+  tag?: string;
+  tags?: string[];
+  ownerId?: string;
+  unowned?: boolean;
+  hot?: boolean;
+  scoreMin?: number;
+  scoreMax?: number;
+  source?: string;
+  noSource?: boolean;
+  company?: string;
+  createdAfter?: string;
+  createdBefore?: string;
+  activeWithinDays?: number;
+  inactiveForDays?: number;
+};
+export type BulkActionInputRequest = {
+  type: "tag" | "untag" | "assign" | "export" | "delete";
+  ids?: string[];
+  filters?: ContactFilterValuesRequest;
+  excludedIds?: string[];
+  /** For `tag` and `untag`. */
+  tag?: string;
+  /** For `assign`. */
+  ownerId?: string | null;
+};
 export type BusyTime = {
   id: string;
   userId: string;
@@ -6006,6 +6170,15 @@ export type Certificate = {
 export type PaginatedCertificateList = {
   results: Certificate[];
   nextCursor: string | null;
+};
+export type Money = {
+  amount: string;
+  currency: string;
+};
+export type CompanySummary = {
+  contactCount: number;
+  openTotals: Money[];
+  wonTotals: Money[];
 };
 export type ContactImportSummary = {
   id: string;
@@ -6861,10 +7034,6 @@ export type SetupChecklist = {
   hasEmail: boolean;
   hasBookingPage: boolean;
   hasTeam: boolean;
-};
-export type Money = {
-  amount: string;
-  currency: string;
 };
 export type OpenDeals = {
   count: number;
@@ -8165,23 +8334,6 @@ export type PaginatedSavedFilterList = {
   results: SavedFilter[];
   nextCursor: string | null;
 };
-export type ContactFilterValuesRequest = {
-  search?: string;
-  tag?: string;
-  tags?: string[];
-  ownerId?: string;
-  unowned?: boolean;
-  hot?: boolean;
-  scoreMin?: number;
-  scoreMax?: number;
-  source?: string;
-  noSource?: boolean;
-  company?: string;
-  createdAfter?: string;
-  createdBefore?: string;
-  activeWithinDays?: number;
-  inactiveForDays?: number;
-};
 export type SavedFilterRequest = {
   id?: string;
   name: string;
@@ -8224,6 +8376,34 @@ export type PatchedSavedReplyRequest = {
 };
 export type SavedReplyText = {
   text: string;
+};
+export type SearchResult = {
+  id: string;
+  /** With `recordId`, the record to open. */
+  resource: string;
+  recordId: string;
+  title: string;
+  subtitle: string;
+  /** Plain text. */
+  snippet: string;
+  time: string;
+};
+export type SearchGroup = {
+  type:
+    | "contacts"
+    | "deals"
+    | "tasks"
+    | "messages"
+    | "notes"
+    | "invoices"
+    | "files"
+    | "transcripts";
+  results: SearchResult[];
+  hasMore: boolean;
+};
+export type SearchResponse = {
+  companies: string[];
+  groups: SearchGroup[];
 };
 export type DnsRecord = {
   type: string;
@@ -8730,6 +8910,11 @@ export const {
   useBookingPagesRetrieveQuery,
   useBookingPagesPartialUpdateMutation,
   useBookingPagesDestroyMutation,
+  useBulkActionsListQuery,
+  useBulkActionsCreateMutation,
+  useBulkActionsRetrieveQuery,
+  useBulkActionsCsvRetrieveQuery,
+  useBulkActionsUndoCreateMutation,
   useBusyTimesListQuery,
   useCalendarFeedRetrieveQuery,
   useCalendarFeedCreateMutation,
@@ -8765,6 +8950,7 @@ export const {
   useCertificatesListQuery,
   useCertificatesRetrieveQuery,
   useCertificatesRevokeCreateMutation,
+  useCompaniesSummaryRetrieveQuery,
   useContactImportsListQuery,
   useContactImportsCreateMutation,
   useContactImportsRetrieveQuery,
@@ -8985,6 +9171,7 @@ export const {
   useSavedRepliesPartialUpdateMutation,
   useSavedRepliesDestroyMutation,
   useSavedRepliesTextRetrieveQuery,
+  useSearchRetrieveQuery,
   useSitesListQuery,
   useSitesCreateMutation,
   useSitesRetrieveQuery,
