@@ -9027,6 +9027,469 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /reports/activity:
+    get:
+      operationId: reports_activity_retrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/activity/records:
+    get:
+      operationId: reports_activity_records_retrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - tasks
+          - calls
+          - meetings
+          - messages
+          - notes
+          - deals
+          type: string
+          x-spec-enum-id: d2245766f0e9a9d4
+          minLength: 1
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityRecordPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/forecast:
+    get:
+      operationId: reports_forecast_retrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: pipelineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ForecastReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/forecast/deals:
+    get:
+      operationId: reports_forecast_deals_list
+      parameters:
+      - in: query
+        name: closing
+        schema:
+          enum:
+          - within
+          - earlier
+          - undated
+          type: string
+          x-spec-enum-id: e1102647de9b54ac
+          minLength: 1
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: pipelineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: stageId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDealList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/funnel:
+    get:
+      operationId: reports_funnel_retrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: pipelineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FunnelReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/funnel/deals:
+    get:
+      operationId: reports_funnel_deals_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: pipelineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: stageId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: cff6b92b8ff4f9a6
+          minLength: 1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDealList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/leads:
+    get:
+      operationId: reports_leads_retrieve
+      description: GET /contacts lists a figure's records, given `source` and the
+        two instants.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeadReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/outcomes:
+    get:
+      operationId: reports_outcomes_retrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: pipelineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OutcomeReport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reports/outcomes/deals:
+    get:
+      operationId: reports_outcomes_deals_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: lostReason
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+      - in: query
+        name: noLostReason
+        schema:
+          type: boolean
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - stageEnteredAt
+          - -stageEnteredAt
+          default: -stageEnteredAt
+      - in: query
+        name: pipelineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 08c965863a07165f
+          minLength: 1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - reports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDealList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /saved-filters:
     get:
       operationId: saved_filters_list
@@ -11404,6 +11867,79 @@ components:
       - name
       - options
       - required
+    ActivityCounts:
+      type: object
+      properties:
+        tasks:
+          type: integer
+        calls:
+          type: integer
+        meetings:
+          type: integer
+        messages:
+          type: integer
+        notes:
+          type: integer
+        deals:
+          type: integer
+      required:
+      - calls
+      - deals
+      - meetings
+      - messages
+      - notes
+      - tasks
+    ActivityRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        contactName:
+          type: string
+          nullable: true
+        occurredAt:
+          type: string
+          format: date-time
+        resource:
+          type: string
+        recordId:
+          type: string
+          format: uuid
+      required:
+      - contactName
+      - id
+      - occurredAt
+      - recordId
+      - resource
+      - text
+    ActivityRecordPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityRecord'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ActivityReport:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/ActivityCounts'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberActivity'
+      required:
+      - members
+      - totals
     AiSettings:
       type: object
       properties:
@@ -14418,6 +14954,18 @@ components:
       - title
       - updatedAt
       - value
+    DealFigure:
+      type: object
+      properties:
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+      required:
+      - count
+      - totals
     DealRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -15004,6 +15552,93 @@ components:
       - currencies
       - from
       - to
+    ForecastPeriod:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        weighted:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+      required:
+      - count
+      - from
+      - to
+      - totals
+      - weighted
+    ForecastReport:
+      type: object
+      properties:
+        total:
+          $ref: '#/components/schemas/WeightedFigure'
+        unit:
+          enum:
+          - day
+          - week
+          - month
+          - year
+          type: string
+          x-spec-enum-id: cf8e742c49e533bc
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastPeriod'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ForecastStage'
+        earlier:
+          $ref: '#/components/schemas/DealFigure'
+        undated:
+          $ref: '#/components/schemas/DealFigure'
+      required:
+      - earlier
+      - periods
+      - stages
+      - total
+      - undated
+      - unit
+    ForecastStage:
+      type: object
+      properties:
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        weighted:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        stageId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        pipelineName:
+          type: string
+        probability:
+          type: integer
+      required:
+      - count
+      - name
+      - pipelineName
+      - probability
+      - stageId
+      - totals
+      - weighted
     Form:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -15233,6 +15868,57 @@ components:
             maxLength: 0
       required:
       - name
+    FunnelReport:
+      type: object
+      properties:
+        pipelineId:
+          type: string
+          format: uuid
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/FunnelStep'
+      required:
+      - pipelineId
+      - steps
+    FunnelStep:
+      type: object
+      properties:
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        stageId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: cff6b92b8ff4f9a6
+        openCount:
+          type: integer
+        lostCount:
+          type: integer
+        conversionRate:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - conversionRate
+      - count
+      - kind
+      - lostCount
+      - name
+      - openCount
+      - stageId
+      - totals
     GoogleClientIds:
       type: object
       properties:
@@ -15680,6 +16366,36 @@ components:
           type: boolean
       required:
       - contactId
+    LeadReport:
+      type: object
+      properties:
+        count:
+          type: integer
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeadSource'
+        createdAfter:
+          type: string
+          format: date-time
+        createdBefore:
+          type: string
+          format: date-time
+      required:
+      - count
+      - createdAfter
+      - createdBefore
+      - sources
+    LeadSource:
+      type: object
+      properties:
+        source:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - source
     LearningEnrollment:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -16037,6 +16753,21 @@ components:
       required:
       - name
       - url
+    LostReasonFigure:
+      type: object
+      properties:
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        reason:
+          type: string
+      required:
+      - count
+      - reason
+      - totals
     LostReasons:
       type: object
       properties:
@@ -16479,6 +17210,20 @@ components:
       - role
       - status
       - updatedAt
+      - userId
+    MemberActivity:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        counts:
+          $ref: '#/components/schemas/ActivityCounts'
+      required:
+      - counts
+      - displayName
       - userId
     MemberInvitationRequest:
       type: object
@@ -16985,6 +17730,58 @@ components:
       - plan
       - subscriptionStatus
       - timeZone
+    OutcomePeriod:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        won:
+          $ref: '#/components/schemas/DealFigure'
+        lost:
+          $ref: '#/components/schemas/DealFigure'
+      required:
+      - from
+      - lost
+      - to
+      - won
+    OutcomeReport:
+      type: object
+      properties:
+        won:
+          $ref: '#/components/schemas/DealFigure'
+        lost:
+          $ref: '#/components/schemas/DealFigure'
+        winRate:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          enum:
+          - day
+          - week
+          - month
+          - year
+          type: string
+          x-spec-enum-id: cf8e742c49e533bc
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutcomePeriod'
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/LostReasonFigure'
+      required:
+      - lost
+      - periods
+      - reasons
+      - unit
+      - winRate
+      - won
     OutlineLesson:
       type: object
       properties:
@@ -21406,6 +22203,23 @@ components:
       - secret
       - updatedAt
       - url
+    WeightedFigure:
+      type: object
+      properties:
+        count:
+          type: integer
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+        weighted:
+          type: array
+          items:
+            $ref: '#/components/schemas/Money'
+      required:
+      - count
+      - totals
+      - weighted
     Workflow:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,

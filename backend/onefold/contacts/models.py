@@ -79,7 +79,13 @@ class Contact(CustomValuesModel, RestorableRecord):
                     condition=UNDELETED,
                     name=f"contact_{column}",
                 )
-                for column in ("score", "updated_at", "created_at")
+                for column in ("score", "updated_at")
+            ),
+            models.Index(
+                fields=["organization", "created_at", "id"],
+                include=["source"],
+                condition=UNDELETED,
+                name="contact_created_at",
             ),
             # A search for a common term scans this index in order, without reading the table.
             models.Index(

@@ -124,6 +124,17 @@ class UnreadMark(TenantModel):
         ]
 
 
+# The messages that a person wrote to a contact, which the activity report counts.
+SENT_BY_MEMBER = models.Q(
+    ~models.Q(status=MessageStatus.FAILED),
+    IN_THREAD,
+    contact__isnull=False,
+    direction=Direction.OUT,
+    is_automated=False,
+    is_note=False,
+)
+
+
 class Message(TenantModel):
     resource_name = "messages"
 
@@ -173,6 +184,12 @@ class Message(TenantModel):
         ]
         indexes = [
             models.Index(fields=["thread", "sent_at", "id"], name="message_thread"),
+            models.Index(
+                fields=["organization", "sent_at", "id"],
+                include=["author"],
+                condition=SENT_BY_MEMBER,
+                name="message_sent_by_member",
+            ),
             models.Index(
                 fields=["organization", "sent_at"], condition=IN_THREAD, name="message_recent"
             ),
@@ -232,6 +249,9 @@ class Call(Record):
     outcome = models.CharField(_("outcome"), choices=CallOutcome, default=CallOutcome.CONNECTED)
     duration_minutes = models.PositiveSmallIntegerField(_("duration"), null=True)
     notes = models.TextField(_("notes"), max_length=MAX_BODY_LENGTH, blank=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["organization", "created_at", "id"], name="call_created")]
 
 
 class MailboxSync(TenantModel):

@@ -57,6 +57,7 @@ export const addTagTypes = [
   "ready",
   "recordings",
   "regions",
+  "reports",
   "saved-filters",
   "saved-replies",
   "search",
@@ -2992,6 +2993,149 @@ const injectedRtkApi = api
         query: () => ({ url: `/regions` }),
         providesTags: ["regions"],
       }),
+      reportsActivityRetrieve: build.query<
+        ReportsActivityRetrieveApiResponse,
+        ReportsActivityRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/activity`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsActivityRecordsRetrieve: build.query<
+        ReportsActivityRecordsRetrieveApiResponse,
+        ReportsActivityRecordsRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/activity/records`,
+          params: {
+            cursor: queryArg.cursor,
+            from: queryArg["from"],
+            kind: queryArg.kind,
+            limit: queryArg.limit,
+            to: queryArg.to,
+            userId: queryArg.userId,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsForecastRetrieve: build.query<
+        ReportsForecastRetrieveApiResponse,
+        ReportsForecastRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/forecast`,
+          params: {
+            from: queryArg["from"],
+            pipelineId: queryArg.pipelineId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsForecastDealsList: build.query<
+        ReportsForecastDealsListApiResponse,
+        ReportsForecastDealsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/forecast/deals`,
+          params: {
+            closing: queryArg.closing,
+            cursor: queryArg.cursor,
+            from: queryArg["from"],
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            pipelineId: queryArg.pipelineId,
+            stageId: queryArg.stageId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsFunnelRetrieve: build.query<
+        ReportsFunnelRetrieveApiResponse,
+        ReportsFunnelRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/funnel`,
+          params: {
+            from: queryArg["from"],
+            pipelineId: queryArg.pipelineId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsFunnelDealsList: build.query<
+        ReportsFunnelDealsListApiResponse,
+        ReportsFunnelDealsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/funnel/deals`,
+          params: {
+            cursor: queryArg.cursor,
+            from: queryArg["from"],
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            pipelineId: queryArg.pipelineId,
+            stageId: queryArg.stageId,
+            status: queryArg.status,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsLeadsRetrieve: build.query<
+        ReportsLeadsRetrieveApiResponse,
+        ReportsLeadsRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/leads`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsOutcomesRetrieve: build.query<
+        ReportsOutcomesRetrieveApiResponse,
+        ReportsOutcomesRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/outcomes`,
+          params: {
+            from: queryArg["from"],
+            pipelineId: queryArg.pipelineId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      reportsOutcomesDealsList: build.query<
+        ReportsOutcomesDealsListApiResponse,
+        ReportsOutcomesDealsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/outcomes/deals`,
+          params: {
+            cursor: queryArg.cursor,
+            from: queryArg["from"],
+            limit: queryArg.limit,
+            lostReason: queryArg.lostReason,
+            noLostReason: queryArg.noLostReason,
+            ordering: queryArg.ordering,
+            pipelineId: queryArg.pipelineId,
+            status: queryArg.status,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
       savedFiltersList: build.query<
         SavedFiltersListApiResponse,
         SavedFiltersListApiArg
@@ -5168,6 +5312,84 @@ export type RecordingsRetryCreateApiArg = {
 };
 export type RegionsRetrieveApiResponse = /** status 200  */ Regions;
 export type RegionsRetrieveApiArg = void;
+export type ReportsActivityRetrieveApiResponse =
+  /** status 200  */ ActivityReport;
+export type ReportsActivityRetrieveApiArg = {
+  from?: string;
+  to?: string;
+};
+export type ReportsActivityRecordsRetrieveApiResponse =
+  /** status 200  */ ActivityRecordPage;
+export type ReportsActivityRecordsRetrieveApiArg = {
+  cursor?: string;
+  from?: string;
+  kind: "tasks" | "calls" | "meetings" | "messages" | "notes" | "deals";
+  limit?: number;
+  to?: string;
+  userId?: string;
+};
+export type ReportsForecastRetrieveApiResponse =
+  /** status 200  */ ForecastReport;
+export type ReportsForecastRetrieveApiArg = {
+  from?: string;
+  pipelineId?: string;
+  to?: string;
+};
+export type ReportsForecastDealsListApiResponse =
+  /** status 200  */ PaginatedDealList;
+export type ReportsForecastDealsListApiArg = {
+  closing?: "within" | "earlier" | "undated";
+  cursor?: string;
+  from?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  pipelineId?: string;
+  stageId?: string;
+  to?: string;
+};
+export type ReportsFunnelRetrieveApiResponse = /** status 200  */ FunnelReport;
+export type ReportsFunnelRetrieveApiArg = {
+  from?: string;
+  pipelineId?: string;
+  to?: string;
+};
+export type ReportsFunnelDealsListApiResponse =
+  /** status 200  */ PaginatedDealList;
+export type ReportsFunnelDealsListApiArg = {
+  cursor?: string;
+  from?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  pipelineId?: string;
+  stageId?: string;
+  status?: "open" | "won" | "lost";
+  to?: string;
+};
+export type ReportsLeadsRetrieveApiResponse = /** status 200  */ LeadReport;
+export type ReportsLeadsRetrieveApiArg = {
+  from?: string;
+  to?: string;
+};
+export type ReportsOutcomesRetrieveApiResponse =
+  /** status 200  */ OutcomeReport;
+export type ReportsOutcomesRetrieveApiArg = {
+  from?: string;
+  pipelineId?: string;
+  to?: string;
+};
+export type ReportsOutcomesDealsListApiResponse =
+  /** status 200  */ PaginatedDealList;
+export type ReportsOutcomesDealsListApiArg = {
+  cursor?: string;
+  from?: string;
+  limit?: number;
+  lostReason?: string;
+  noLostReason?: boolean;
+  ordering?: "stageEnteredAt" | "-stageEnteredAt";
+  pipelineId?: string;
+  status?: "won" | "lost";
+  to?: string;
+};
 export type SavedFiltersListApiResponse =
   /** status 200  */ PaginatedSavedFilterList;
 export type SavedFiltersListApiArg = {
@@ -8305,6 +8527,111 @@ export type Regions = {
   currencies: NamedCode[];
   timeZones: NamedCode[];
 };
+export type ActivityCounts = {
+  tasks: number;
+  calls: number;
+  meetings: number;
+  messages: number;
+  notes: number;
+  deals: number;
+};
+export type MemberActivity = {
+  userId: string;
+  displayName: string;
+  counts: ActivityCounts;
+};
+export type ActivityReport = {
+  totals: ActivityCounts;
+  members: MemberActivity[];
+};
+export type ActivityRecord = {
+  id: string;
+  text: string;
+  contactName: string | null;
+  occurredAt: string;
+  resource: string;
+  recordId: string;
+};
+export type ActivityRecordPage = {
+  results: ActivityRecord[];
+  nextCursor: string | null;
+};
+export type WeightedFigure = {
+  count: number;
+  totals: Money[];
+  weighted: Money[];
+};
+export type ForecastPeriod = {
+  from: string;
+  to: string;
+  count: number;
+  totals: Money[];
+  weighted: Money[];
+};
+export type ForecastStage = {
+  count: number;
+  totals: Money[];
+  weighted: Money[];
+  stageId: string;
+  name: string;
+  pipelineName: string;
+  probability: number;
+};
+export type DealFigure = {
+  count: number;
+  totals: Money[];
+};
+export type ForecastReport = {
+  total: WeightedFigure;
+  unit: "day" | "week" | "month" | "year";
+  periods: ForecastPeriod[];
+  stages: ForecastStage[];
+  earlier: DealFigure;
+  undated: DealFigure;
+};
+export type FunnelStep = {
+  count: number;
+  totals: Money[];
+  stageId: string;
+  name: string;
+  kind: "open" | "won" | "lost";
+  openCount: number;
+  lostCount: number;
+  conversionRate: number | null;
+};
+export type FunnelReport = {
+  pipelineId: string;
+  steps: FunnelStep[];
+};
+export type LeadSource = {
+  source: string;
+  count: number;
+};
+export type LeadReport = {
+  count: number;
+  sources: LeadSource[];
+  createdAfter: string;
+  createdBefore: string;
+};
+export type OutcomePeriod = {
+  from: string;
+  to: string;
+  won: DealFigure;
+  lost: DealFigure;
+};
+export type LostReasonFigure = {
+  count: number;
+  totals: Money[];
+  reason: string;
+};
+export type OutcomeReport = {
+  won: DealFigure;
+  lost: DealFigure;
+  winRate: number | null;
+  unit: "day" | "week" | "month" | "year";
+  periods: OutcomePeriod[];
+  reasons: LostReasonFigure[];
+};
 export type ContactFilterValues = {
   search?: string;
   tag?: string;
@@ -9160,6 +9487,15 @@ export const {
   useRecordingsDestroyMutation,
   useRecordingsRetryCreateMutation,
   useRegionsRetrieveQuery,
+  useReportsActivityRetrieveQuery,
+  useReportsActivityRecordsRetrieveQuery,
+  useReportsForecastRetrieveQuery,
+  useReportsForecastDealsListQuery,
+  useReportsFunnelRetrieveQuery,
+  useReportsFunnelDealsListQuery,
+  useReportsLeadsRetrieveQuery,
+  useReportsOutcomesRetrieveQuery,
+  useReportsOutcomesDealsListQuery,
   useSavedFiltersListQuery,
   useSavedFiltersCreateMutation,
   useSavedFiltersRetrieveQuery,
