@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import cast
+from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q, QuerySet
@@ -28,7 +29,7 @@ from onefold.inbox.sending import build_message, store_batch
 from onefold.inbox.statuses import save_batch_outcomes
 from onefold.inbox.transports import set_failure
 
-MAX_BATCH_SIZE = 50
+MAX_BATCH_SIZE = 100
 # Each open batch holds a worker and a provider connection.
 MAX_OPEN_BATCH_COUNT = 2
 # Longer than any single send, with its connection and reply timeouts.
@@ -40,6 +41,7 @@ NOT_ATTEMPTED = [RecipientStatus.PENDING, RecipientStatus.SKIPPED]
 class Batch:
     campaign: Campaign
     claimed_at: datetime
+    recipient_ids: list[UUID]
     deliveries: list[tuple[CampaignRecipient, Message]]
     # Whether another claim is likely to find both recipients and allowance.
     is_full: bool = False
@@ -47,7 +49,10 @@ class Batch:
     @property
     def rows(self) -> QuerySet[CampaignRecipient]:
         """The rows that still belong to this batch. None do after its claim has expired."""
-        return CampaignRecipient.objects.filter(claimed_at=self.claimed_at, campaign=self.campaign)
+        # A filter on the campaign would scan all its rows: the statistics show a new one as empty.
+        return CampaignRecipient.objects.filter(
+            claimed_at=self.claimed_at, id__in=self.recipient_ids
+        )
 
 
 def count_open_batches(channel: str) -> int:
@@ -89,7 +94,8 @@ def claim_recipients(campaign: Campaign, limit: int) -> Batch:
         build_message(actor, each.contact, renderer.render_content(each.contact, each))
         for each in recipients
     ]
-    batch = Batch(campaign, timezone.now(), [], is_full=len(recipients) == MAX_BATCH_SIZE)
+    ids = [recipient.id for recipient in recipients]
+    batch = Batch(campaign, timezone.now(), ids, [], is_full=len(ids) == MAX_BATCH_SIZE)
     reasons = list_skip_reasons(campaign, messages)
     for recipient, message, reason in zip(recipients, messages, reasons, strict=True):
         if reason:
@@ -185,7 +191,10 @@ def close_expired_batches() -> None:
     for campaign_id, claimed_at in expired.values_list("campaign_id", "claimed_at").distinct():
         with transaction.atomic():
             campaign = lock_campaign(campaign_id)
-            batch = Batch(campaign, cast(datetime, claimed_at), [])
+            ids = expired.filter(campaign=campaign, claimed_at=claimed_at).values_list(
+                "id", flat=True
+            )
+            batch = Batch(campaign, cast(datetime, claimed_at), list(ids), [])
             # The row locks stop a worker that is slow, not dead, from starting another send.
             recipients = batch.rows.select_related("message").select_for_update(of=["self"])
             batch.deliveries.extend((each, each.message) for each in recipients if each.message)

@@ -5,7 +5,7 @@ from datetime import timedelta
 from time import monotonic, time
 
 from celery import shared_task
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils import timezone
 
 from onefold.campaigns import lifecycle, throttling
@@ -34,6 +34,10 @@ from onefold.providers.services import find_provider
 SWEEP_INTERVAL = timedelta(seconds=5)
 SLICE_SECONDS = 2
 MAX_DEFERRAL_COUNT = 5
+# Plain SQL, because building this statement with the ORM takes a fifth of an email's CPU time.
+ATTEMPT_STATEMENT = (
+    "UPDATE campaigns_campaignrecipient SET sent_at = %s WHERE id = %s AND claimed_at = %s"
+)
 
 STATUSES_BY_FAILURE_CODE: dict[str, RecipientStatus] = {
     FailureCode.BOUNCED: RecipientStatus.BOUNCED,
@@ -70,18 +74,24 @@ def defer_recipient(recipient: CampaignRecipient, error: ProviderError) -> None:
     )
 
 
+def commit_attempt(recipient: CampaignRecipient) -> bool:
+    """Return False when the claim has expired or the contact has been erased."""
+    with connection.cursor() as cursor:
+        cursor.execute(ATTEMPT_STATEMENT, [timezone.now(), recipient.id, recipient.claimed_at])
+        return bool(cursor.rowcount)
+
+
 def send_to_recipient(transport: Transport, recipient: CampaignRecipient, message: Message) -> None:
     """Commit the attempt, send, and commit a failure. Run it outside a transaction.
 
     A success needs no write: the next recipient's attempt, or closing the batch, implies it.
     """
-    row = CampaignRecipient.objects.filter(id=recipient.id, claimed_at=recipient.claimed_at)
-    # No row matches once the claim has expired or the contact has been erased.
-    if not row.update(sent_at=timezone.now()):
+    if not commit_attempt(recipient):
         return
     if message.status == MessageStatus.QUEUED:
         transport.send(message)
     if message.status == MessageStatus.FAILED:
+        row = CampaignRecipient.objects.filter(id=recipient.id, claimed_at=recipient.claimed_at)
         row.update(status=get_recipient_status(message), reason=message.failure_code)
 
 

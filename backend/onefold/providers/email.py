@@ -1,6 +1,7 @@
 """SMTP sending and IMAP reading through an organization's own mailbox."""
 
 import imaplib
+import re
 import smtplib
 import socket
 import ssl
@@ -33,6 +34,7 @@ from onefold.providers.oauth import get_access_token
 from onefold.providers.status import record_refusal
 
 TIMEOUT_SECONDS = 20
+PLAIN_ADDRESS = re.compile(r"[\w+-]+(\.[\w+-]+)*@[\w-]+(\.[\w-]+)*", re.ASCII)
 AUTHENTICATION_REPLY_CODES = {530, 534, 535, 538}
 
 
@@ -53,6 +55,14 @@ def get_sender(provider: Provider) -> str:
     """Return the From header's value."""
     name = provider.from_name or provider.organization.name
     return formataddr((" ".join(name.split()), provider.from_address))
+
+
+def get_envelope_address(recipient: str) -> str:
+    """Return the address for RCPT, with its domain in punycode, or raise ValueError."""
+    # The header parser takes a tenth of an email's CPU time.
+    if PLAIN_ADDRESS.fullmatch(recipient):
+        return recipient
+    return parseaddr(sanitize_address(recipient, "utf-8"))[1]
 
 
 def open_socket(host: str, port: int, security: str) -> socket.socket:
@@ -106,10 +116,7 @@ class SmtpConnection(smtplib.SMTP):
     def send_email(self, message: EmailMessage) -> None:
         """Send `message`, whose from_email is normally get_sender(provider)."""
         try:
-            recipients = [
-                parseaddr(sanitize_address(recipient, "utf-8"))[1]
-                for recipient in message.recipients()
-            ]
+            recipients = list(map(get_envelope_address, message.recipients()))
         except ValueError as error:
             raise RecipientRejected(_("the email address is not valid.")) from error
         content = serialize_email(message)
