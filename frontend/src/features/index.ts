@@ -3,6 +3,7 @@ import { campaignsFeature } from './campaigns';
 import { commandsFeature } from './commands';
 import { contactsFeature } from './contacts';
 import { coursesFeature } from './courses';
+import { customFieldsFeature } from './customFields';
 import { dealsFeature } from './deals';
 import { filesFeature } from './files';
 import { financeFeature } from './finance';
@@ -27,6 +28,7 @@ export const features: Feature[] = [
   commandsFeature,
   contactsFeature,
   coursesFeature,
+  customFieldsFeature,
   dealsFeature,
   filesFeature,
   financeFeature,

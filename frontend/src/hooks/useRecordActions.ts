@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import isEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useWorkspace } from '../contexts/WorkspaceContext';
 import type { EditDraft } from '../store/editor';
+import { mergeValues, pickBaseValues, pickChanges } from '../store/keyedValues';
 import type { AnyResource, BaseRecord, Resource, Values } from '../store/resource';
 
 /** Drafts an update of the fields of `values` that differ from `record`, if there are any. */
@@ -15,20 +15,15 @@ function draftUpdate(
   values: object,
   preview: object = {},
 ): EditDraft | undefined {
-  const current = record as unknown as Values;
-  const listChanges = (source: object) =>
-    Object.entries(source).filter(
-      ([name, value]) => value !== undefined && !isEqual(value, current[name]),
-    );
-  const changes = listChanges(values);
-  if (changes.length === 0) return undefined;
+  const body = pickChanges(values, record);
+  if (Object.keys(body).length === 0) return undefined;
   return {
     resourceName: resource.name,
     action: 'update',
     record,
-    body: Object.fromEntries(changes),
-    baseValues: Object.fromEntries(changes.map(([name]) => [name, current[name]])),
-    preview: { ...Object.fromEntries(listChanges(preview)), updatedAt: new Date().toISOString() },
+    body,
+    baseValues: pickBaseValues(record, body),
+    preview: { ...pickChanges(preview, record), updatedAt: new Date().toISOString() },
   };
 }
 
@@ -98,7 +93,7 @@ export function useRecordActions<Item extends BaseRecord, Params, Body extends o
         const draft = draftUpdate(resource, record, values, preview);
         const isQueued = await enqueueDraft(draft);
         if (draft && isQueued && undoMessage) {
-          const edited = { ...record, ...values, ...preview };
+          const edited = { ...mergeValues(record, values), ...preview };
           const inverse = draftUpdate(resource, edited, draft.baseValues ?? {}, record);
           showMessage(undoMessage, () => void enqueueDraft(inverse));
         }

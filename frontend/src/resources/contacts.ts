@@ -1,6 +1,7 @@
 import type { Contact, ContactRequest, ContactsListApiArg } from '../services/generated/api';
 import { type Resource, TIMESTAMP_ORDERINGS } from '../store/resource';
 import { matchesContactSearch } from '../utils/contactSearch';
+import { matchesConditions } from '../utils/customConditions';
 import { TEAM_ROLES } from '../utils/roles';
 import { foldText } from '../utils/text';
 
@@ -52,6 +53,7 @@ export const contactsResource: Resource<Contact, ContactsListApiArg, ContactRequ
     displayName: `${firstName} ${lastName}`.trim() || company || email || phone,
   }),
   filters: {
+    custom: matchesConditions,
     search: matchesContactSearch,
     tag: (contact, tag) => contact.tags.includes(tag),
     tags: (contact, tags) => tags.some((tag) => contact.tags.includes(tag)),

@@ -1,5 +1,6 @@
 import type { Deal, DealRequest, DealsListApiArg } from '../services/generated/api';
 import { type Resource, TIMESTAMP_ORDERINGS } from '../store/resource';
+import { matchesConditions } from '../utils/customConditions';
 import { TEAM_ROLES } from '../utils/roles';
 import { includesText } from '../utils/text';
 
@@ -22,7 +23,10 @@ export const dealsResource: Resource<Deal, DealsListApiArg, DealRequest> = {
     customValues: {},
   },
   getLabel: (deal) => deal.title,
-  filters: { search: (deal, search) => includesText(deal.title, search) },
+  filters: {
+    custom: matchesConditions,
+    search: (deal, search) => includesText(deal.title, search),
+  },
   orderings: { ...TIMESTAMP_ORDERINGS, stageEnteredAt: (deal) => deal.stageEnteredAt },
   defaultOrdering: '-updatedAt',
   isRestorable: true,

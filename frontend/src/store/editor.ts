@@ -3,10 +3,10 @@ import { randomUUID } from 'expo-crypto';
 
 import { i18n } from '../i18n';
 import { createApiError } from '../services/apiError';
+import { mergeValues, omitValues } from './keyedValues';
 import { editsDiscarded, editStored, type QueuedEdit } from './queue';
 import type { QueueRunner } from './queueRunner';
 import type { QueueWriter } from './queueStorage';
-import type { Values } from './resource';
 import { selectEditsById, type WorkspaceStore } from './workspaceStore';
 
 /** How long a form stays open for the server's answer before it leaves the edit to the queue. */
@@ -17,16 +17,12 @@ export type EditDraft = Pick<QueuedEdit, 'resourceName' | 'action' | 'record'> &
 
 export type Editor = ReturnType<typeof createEditor>;
 
-function omitKeys(values: Values, keys: string[]): Values {
-  return Object.fromEntries(Object.entries(values).filter(([key]) => !keys.includes(key)));
-}
-
 /** Folds a later update into an edit. The earlier base values are the ones the server has. */
 function combineEdits(first: QueuedEdit, second: QueuedEdit): QueuedEdit {
   return {
     ...first,
-    body: { ...first.body, ...second.body },
-    baseValues: { ...second.baseValues, ...first.baseValues },
+    body: mergeValues(first.body, second.body),
+    baseValues: mergeValues(second.baseValues, first.baseValues),
     preview: { ...first.preview, ...second.preview },
   };
 }
@@ -114,10 +110,10 @@ export function createEditor(store: WorkspaceStore, writer: QueueWriter, runner:
   /** Settles the conflicting fields in favor of one side. The edit's other fields are sent. */
   function resolveConflict(edit: QueuedEdit, winner: 'mine' | 'theirs'): void {
     const currentValues = edit.error?.currentValues ?? {};
-    const body = winner === 'mine' ? edit.body : omitKeys(edit.body, Object.keys(currentValues));
+    const body = winner === 'mine' ? edit.body : omitValues(edit.body, currentValues);
     if (Object.keys(body).length === 0) return discardEdit(edit);
     const preview = winner === 'mine' ? edit.preview : {};
-    resendEdit({ ...edit, body, preview, baseValues: { ...edit.baseValues, ...currentValues } });
+    resendEdit({ ...edit, body, preview, baseValues: mergeValues(edit.baseValues, currentValues) });
   }
 
   return { enqueueEdit, submitEdit, resendEdit, discardEdit, resolveConflict };

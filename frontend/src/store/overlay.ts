@@ -1,4 +1,5 @@
 /** Pure functions that show local edits over the server's data. */
+import { mergeValues } from './keyedValues';
 import type { QueuedEdit } from './queue';
 import type { RecordTable } from './records';
 import { type AnyResource, type BaseRecord, createComparator, createMatcher } from './resource';
@@ -21,7 +22,7 @@ export function applyEdits<Item extends BaseRecord>(
 ): Item | undefined {
   return edits.reduce<Item | undefined>((current, edit) => {
     if (edit.action === 'delete') return undefined;
-    const edited = { ...(current ?? edit.record), ...edit.body, ...edit.preview } as Item;
+    const edited = { ...mergeValues(current ?? edit.record, edit.body), ...edit.preview } as Item;
     return { ...edited, ...resource.deriveValues?.(edited) };
   }, record);
 }

@@ -12,6 +12,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { ScrollContent } from '../common/ScrollContent';
+import { CustomValuesCard } from '../customFields/CustomValuesCard';
 
 export default function DetailsTab({ contact, header }: ContactTabProps) {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export default function DetailsTab({ contact, header }: ContactTabProps) {
         {renderDetail('source-branch', t('contacts.fields.source'), sources[source] ?? source)}
         {renderDetail('calendar-outline', t('contacts.added'), formatDate(contact.createdAt))}
       </Card>
+      <CustomValuesCard recordType="contact" record={contact} />
       <Card>
         {renderConsent(t('contacts.fields.emailSubscribed'), contact.emailSubscribed)}
         {renderConsent(t('contacts.fields.smsSubscribed'), contact.smsSubscribed)}

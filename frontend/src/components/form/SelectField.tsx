@@ -1,9 +1,8 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { type Option, OptionSheet } from '../common/OptionSheet';
-import { PickerInput } from './PickerInput';
+import type { Option } from '../common/OptionSheet';
+import { SelectInput } from './SelectInput';
 import type { FieldProps } from './types';
 
 export interface SelectFieldProps<Values extends FieldValues, Value> extends FieldProps<Values> {
@@ -19,26 +18,16 @@ export function SelectField<Values extends FieldValues, Value>(
 ) {
   const { control, name, label, help, options, isClearable, style, onSelect } = props;
   const { field, fieldState } = useController({ control, name });
-  const sheet = useDisclosure();
   return (
-    <>
-      <PickerInput
-        {...{ label, help, style }}
-        text={options.find((option) => option.value === field.value)?.label ?? ''}
-        error={fieldState.error?.message}
-        onPress={sheet.open}
-        onClear={isClearable && (() => field.onChange(null))}
-      />
-      <OptionSheet
-        {...sheet.props}
-        title={label}
-        options={options}
-        value={field.value}
-        onSelect={(value) => {
-          field.onChange(value);
-          onSelect?.(value);
-        }}
-      />
-    </>
+    <SelectInput
+      {...{ label, help, style, options }}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={(value) => {
+        field.onChange(value);
+        onSelect?.(value);
+      }}
+      onClear={isClearable && (() => field.onChange(null))}
+    />
   );
 }

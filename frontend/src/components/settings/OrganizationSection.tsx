@@ -41,6 +41,15 @@ export function OrganizationSection() {
         />
         {isAdmin && (
           <SettingsRow
+            icon="form-textbox"
+            tone="violet"
+            title={t('customFields.title')}
+            subtitle={t('customFields.subtitle')}
+            onPress={() => navigation.navigate('CustomFields')}
+          />
+        )}
+        {isAdmin && (
+          <SettingsRow
             icon="power-plug"
             tone="violet"
             title={t('settings.providers')}

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
 import { TagsField } from '../../components/contacts/TagsField';
+import { CustomValuesSection } from '../../components/customFields/CustomValuesSection';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MemberField } from '../../components/form/MemberField';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
@@ -14,49 +15,54 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { TextListField } from '../../components/form/TextListField';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useCustomFields } from '../../hooks/useCustomFields';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { i18n } from '../../i18n';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
-import type { Contact } from '../../services/generated/api';
+import type { Contact, CustomField } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
+import { createCustomValuesSchema } from '../../utils/customValues';
 import { optionalEmail, optionalId, optionalPhone, optionalText } from '../../utils/validation';
 
 // Parsing drops the record's other fields, so the whole record can be the default values.
-const schema = z
-  .object({
-    firstName: optionalText(100),
-    lastName: optionalText(100),
-    company: optionalText(200),
-    jobTitle: optionalText(200),
-    email: optionalEmail,
-    phone: optionalPhone,
-    additionalEmails: z.array(optionalEmail),
-    additionalPhones: z.array(optionalPhone),
-    address: optionalText(500),
-    website: optionalText(500),
-    tags: z.array(z.string()),
-    ownerId: optionalId,
-    emailSubscribed: z.boolean(),
-    smsSubscribed: z.boolean(),
-  })
-  .refine((form) => form.firstName || form.lastName || form.company || form.email || form.phone, {
-    path: ['firstName'],
-    error: () => i18n.t('contacts.identityRequired'),
-  });
+const createSchema = (customFields: CustomField[]) =>
+  z
+    .object({
+      firstName: optionalText(100),
+      lastName: optionalText(100),
+      company: optionalText(200),
+      jobTitle: optionalText(200),
+      email: optionalEmail,
+      phone: optionalPhone,
+      additionalEmails: z.array(optionalEmail),
+      additionalPhones: z.array(optionalPhone),
+      address: optionalText(500),
+      website: optionalText(500),
+      tags: z.array(z.string()),
+      ownerId: optionalId,
+      emailSubscribed: z.boolean(),
+      smsSubscribed: z.boolean(),
+      customValues: createCustomValuesSchema(customFields),
+    })
+    .refine((form) => form.firstName || form.lastName || form.company || form.email || form.phone, {
+      path: ['firstName'],
+      error: () => i18n.t('contacts.identityRequired'),
+    });
 
-type ContactValues = z.infer<typeof schema>;
+type ContactValues = z.infer<ReturnType<typeof createSchema>>;
 
 function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { user } = useWorkspace();
   const saveContact = useSaveRecord(contactsResource, contact);
+  const customFields = useCustomFields('contact').items;
   const form = useForm<ContactValues>({
-    resolver: zodResolver(schema),
-    defaultValues: contact ?? { ...contactsResource.defaults, ownerId: user.id },
+    resolver: zodResolver(createSchema(customFields)),
+    defaultValues: { ...contactsResource.defaults, ownerId: user.id, ...contact },
   });
-  const bindField = (name: keyof ContactValues) => ({
+  const bindField = (name: Exclude<keyof ContactValues, 'customValues'>) => ({
     control: form.control,
     name,
     label: t(`contacts.fields.${name}`),
@@ -104,6 +110,7 @@ function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
           <TextField {...bindField('address')} multiline />
         </Card>
       </Section>
+      <CustomValuesSection control={form.control} name="customValues" fields={customFields} />
       <Section title={t('contacts.organizeSection')}>
         <Card variant="padded">
           <TagsField {...bindField('tags')} />

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { ContactField } from '../../components/contacts/ContactField';
+import { CustomValuesSection } from '../../components/customFields/CustomValuesSection';
 import { CurrencyField } from '../../components/form/CurrencyField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -16,6 +17,7 @@ import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useCustomFields } from '../../hooks/useCustomFields';
 import { previewStage } from '../../hooks/useMoveDeal';
 import { usePipelines } from '../../hooks/usePipelines';
 import { useRecord } from '../../hooks/useRecord';
@@ -23,23 +25,26 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import { dealsResource } from '../../resources/deals';
-import type { Deal, Pipeline } from '../../services/generated/api';
+import type { CustomField, Deal, Pipeline } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
+import { createCustomValuesSchema } from '../../utils/customValues';
 import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
 import { optionalAmount, optionalId, requiredText } from '../../utils/validation';
 
-const schema = z.object({
-  title: requiredText(200),
-  contactId: optionalId,
-  value: optionalAmount,
-  currency: z.string(),
-  pipelineId: z.string(),
-  stageId: z.string(),
-  closeDate: z.string().nullable(),
-  ownerId: optionalId,
-});
+const createSchema = (customFields: CustomField[]) =>
+  z.object({
+    title: requiredText(200),
+    contactId: optionalId,
+    value: optionalAmount,
+    currency: z.string(),
+    pipelineId: z.string(),
+    stageId: z.string(),
+    closeDate: z.string().nullable(),
+    ownerId: optionalId,
+    customValues: createCustomValuesSchema(customFields),
+  });
 
-type DealValues = z.infer<typeof schema>;
+type DealValues = z.infer<ReturnType<typeof createSchema>>;
 
 interface DealFormProps {
   deal?: Deal;
@@ -50,7 +55,7 @@ interface DealFormProps {
 function useDefaultValues({ deal, pipelines }: DealFormProps): DealValues {
   const { user, organization } = useWorkspace();
   const params = useRouteParams<'DealForm'>();
-  if (deal) return { ...deal, value: formatDecimalInput(deal.value) };
+  if (deal) return { ...dealsResource.defaults, ...deal, value: formatDecimalInput(deal.value) };
   const hasStage = ({ stages }: Pipeline) => stages.some(({ id }) => id === params?.stageId);
   const pipeline = pipelines.find(hasStage) ?? pipelines[0];
   return {
@@ -62,6 +67,7 @@ function useDefaultValues({ deal, pipelines }: DealFormProps): DealValues {
     stageId: params?.stageId ?? pipeline?.stages[0]?.id ?? '',
     closeDate: null,
     ownerId: user.id,
+    customValues: {},
   };
 }
 
@@ -69,12 +75,16 @@ function DealForm(props: DealFormProps) {
   const { deal, pipelines, title } = props;
   const { t } = useTranslation();
   const saveDeal = useSaveRecord(dealsResource, deal);
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: useDefaultValues(props) });
+  const customFields = useCustomFields('deal').items;
+  const form = useForm({
+    resolver: zodResolver(createSchema(customFields)),
+    defaultValues: useDefaultValues(props),
+  });
   const { control } = form;
   const [pipelineId, contactId] = useWatch({ control, name: ['pipelineId', 'contactId'] });
   const contact = useRecord(contactsResource, contactId).data;
   const listStages = (id: string) => pipelines.find((pipeline) => pipeline.id === id)?.stages ?? [];
-  const bindField = (name: keyof DealValues) => ({
+  const bindField = (name: Exclude<keyof DealValues, 'customValues'>) => ({
     control,
     name,
     label: t(`deals.fields.${name}`),
@@ -119,6 +129,7 @@ function DealForm(props: DealFormProps) {
         <DateField {...bindField('closeDate')} isClearable />
         <MemberField {...bindField('ownerId')} isClearable />
       </Card>
+      <CustomValuesSection control={control} name="customValues" fields={customFields} />
     </FormScreen>
   );
 }

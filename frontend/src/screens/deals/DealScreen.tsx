@@ -12,6 +12,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SyncStatus } from '../../components/common/SyncStatus';
 import { Text } from '../../components/common/Text';
+import { CustomValuesCard } from '../../components/customFields/CustomValuesCard';
 import { DealStatusPill } from '../../components/deals/DealStatusPill';
 import { Slot } from '../../features/Slot';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -123,6 +124,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
             value={ownerName || t('common.notSet')}
           />
         </Card>
+        <CustomValuesCard recordType="deal" record={deal} />
         <Slot name="dealSection" props={{ deal }} />
       </ScrollContent>
       <OptionSheet

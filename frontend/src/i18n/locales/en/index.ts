@@ -5,6 +5,7 @@ import commands from './commands.json';
 import common from './common.json';
 import contacts from './contacts.json';
 import courses from './courses.json';
+import customFields from './customFields.json';
 import deals from './deals.json';
 import files from './files.json';
 import finance from './finance.json';
@@ -31,6 +32,7 @@ export default {
   common,
   contacts,
   courses,
+  customFields,
   deals,
   files,
   finance,
