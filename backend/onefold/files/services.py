@@ -13,6 +13,7 @@ from django.db.models import QuerySet
 
 from onefold.core.actors import ADMIN_ROLES, Actor
 from onefold.files.models import MAX_NAME_LENGTH, StoredFile
+from onefold.files.rollbacks import track_write
 from onefold.providers.models import Bucket
 from onefold.providers.storage import read_object, save_object
 
@@ -48,6 +49,7 @@ def write_content(stored_file: StoredFile, content: bytes | IO[bytes]) -> None:
     stored_file.size_bytes = source.size
     stored_file.key = f"{stored_file.organization_id}/{uuid4().hex}"
     stored_file.bucket = get_current_bucket(stored_file.organization_id)
+    track_write(stored_file)
     save_object(stored_file.bucket, stored_file.key, source)
 
 
