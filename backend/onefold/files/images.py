@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from math import prod
 from pathlib import PurePosixPath
 from typing import IO
 
@@ -16,7 +17,9 @@ DEFAULT_MAX_SIDE = 2048
 MAX_IMAGE_BYTES = 30 * 1024 * 1024
 # A JPEG decodes at down to an eighth of its size. The other formats decode whole.
 MAX_DECODED_PIXELS = 25_000_000
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF")
+# The decoder of a progressive JPEG holds every coefficient, at whatever size it outputs.
+MAX_PROGRESSIVE_PIXELS = 50_000_000
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
 
 
 @dataclass(frozen=True)
@@ -36,13 +39,19 @@ def check_image_size(size_bytes: int, field_name: str) -> None:
 def encode_image(source: IO[bytes], max_side: int, field_name: str = "file") -> EncodedImage:
     """Raise ValidationError for `field_name` if `source` is not an image or is too large."""
     from PIL import Image, ImageOps
+    from pillow_heif import register_heif_opener
 
+    register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
     try:
         with Image.open(source, formats=ACCEPTED_FORMATS) as original:
             scale = min(1.0, max_side / max(original.size))
             width, height = (max(1, int(side * scale)) for side in original.size)
+            progressive_pixels = prod(original.size) if original.info.get("progressive") else 0
             original.draft(None, (width, height))
-            if original.width * original.height > MAX_DECODED_PIXELS:
+            if (
+                prod(original.size) > MAX_DECODED_PIXELS
+                or progressive_pixels > MAX_PROGRESSIVE_PIXELS
+            ):
                 raise Image.DecompressionBombError(f"The image is {original.size} pixels.")
             image = original.convert("RGBA" if original.has_transparency_data else "RGB")
             image.thumbnail((max_side, max_side))
@@ -50,7 +59,7 @@ def encode_image(source: IO[bytes], max_side: int, field_name: str = "file") -> 
             profile = original.info.get("icc_profile") if "RGB" in original.mode else None
     except Image.DecompressionBombError as error:
         raise ValidationError({field_name: _("Choose an image under 25 megapixels.")}) from error
-    except (OSError, ValueError, SyntaxError) as error:
+    except (EOFError, OSError, RuntimeError, SyntaxError, ValueError) as error:
         raise ValidationError({field_name: _("Choose a JPEG, PNG, WebP or GIF image.")}) from error
     if image.mode == "RGBA" and image.getchannel("A").getextrema()[0] == 255:
         image = image.convert("RGB")

@@ -40,7 +40,7 @@ const UNKNOWN_CONTENT_TYPE = 'application/octet-stream';
 const IMAGE_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
   quality: 0.85,
-  // iOS then hands over a JPEG in place of HEIC, which the server does not decode.
+  // iOS then hands over a JPEG in place of HEIC, which most browsers cannot display.
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };

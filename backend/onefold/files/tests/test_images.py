@@ -2,6 +2,7 @@ from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
+from pillow_heif import register_heif_opener
 from rest_framework.exceptions import ValidationError
 
 from onefold.files.images import encode_image, prepare_image
@@ -12,8 +13,9 @@ def encode_and_open(content, max_side=100):
     return Image.open(BytesIO(encode_image(BytesIO(content), max_side).content))
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])
 def test_location_is_removed(image_format):
+    register_heif_opener()
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (43.0, 39.0, 0.0)}
     image = encode_and_open(build_image(image_format=image_format, exif=exif, xmp=b"<gps/>"))
@@ -46,3 +48,11 @@ def test_other_content_is_refused(content):
 def test_prepared_image_is_not_encoded_again(actor):
     image = prepare_image(actor, StoredFileFactory(content=build_image()))
     assert (image.content_type, prepare_image(actor, image)) == ("image/jpeg", image)
+
+
+def test_huge_progressive_jpeg_is_refused_before_it_is_decoded():
+    content = bytearray(build_image((8, 8), "JPEG", progressive=True))
+    size_offset = content.index(b"\xff\xc2") + 5
+    content[size_offset : size_offset + 4] = (8000).to_bytes(2) * 2
+    with pytest.raises(ValidationError, match="megapixels"):
+        encode_and_open(bytes(content))

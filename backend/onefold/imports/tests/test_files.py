@@ -3,6 +3,8 @@ from io import BytesIO
 import pytest
 from openpyxl import Workbook
 
+from onefold.imports.tables.spreadsheet import read_spreadsheet_table
+from onefold.imports.tables.table import UnreadableFile
 from onefold.imports.tests.support import import_file, list_contacts, upload_file
 
 
@@ -145,3 +147,17 @@ def test_damaged_vcard_fails_alone(api):
 def test_vcard_soft_line_break_may_have_trailing_spaces(api):
     import_file(api, build_card(b"FN;ENCODING=QUOTED-PRINTABLE:Jos=  ", b"=C3=A9"))
     assert list_contacts(api, "firstName") == [("José",)]
+
+
+def test_small_workbook_with_a_distant_cell_is_refused_before_it_is_loaded():
+    workbook, output = Workbook(), BytesIO()
+    workbook.active["A1"] = workbook.active["CA1000000"] = "Name"
+    workbook.save(output)
+    with pytest.raises(UnreadableFile, match="too large"):
+        read_spreadsheet_table(output, bool)
+
+
+def test_workbook_that_unpacks_past_the_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("onefold.imports.tables.spreadsheet.MAX_UNPACKED_BYTES", 1000)
+    with pytest.raises(UnreadableFile, match="too large"):
+        read_spreadsheet_table(BytesIO(build_workbook([["Name"]])), bool)
