@@ -1,3 +1,4 @@
+from datetime import timedelta
 from urllib.parse import urlencode
 
 from django.conf import settings
@@ -15,8 +16,11 @@ from onefold.accounts.google import get_google_client_ids, redeem_id_token
 from onefold.accounts.models import User
 from onefold.accounts.views import AccountView
 from onefold.core.pages import render_message, render_page
-from onefold.core.rate_limits import get_client_address
+from onefold.core.rate_limits import enforce_rate_limit, get_client_address
 from onefold.core.views import PublicView
+
+# Each attempt fetches Google's certificates.
+GOOGLE_SIGN_INS_PER_CLIENT = 60
 
 
 def build_session_response(token: str, user: User) -> Response:
@@ -57,6 +61,8 @@ class GoogleSignInView(PublicView):
     )
     def post(self, request: Request) -> Response:
         proof = self.validate_body(serializers.GoogleProofSerializer)
+        key = f"sign-in:google:{get_client_address(request)}"
+        enforce_rate_limit(key, GOOGLE_SIGN_INS_PER_CLIENT, timedelta(minutes=15))
         user = redeem_id_token(proof["id_token"])
         return build_session_response(sessions.start_session(user, proof["device_name"]), user)
 

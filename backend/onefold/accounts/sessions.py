@@ -10,6 +10,9 @@ from rest_framework_simplejwt.tokens import AccessToken
 from onefold.accounts.models import Member, MemberStatus, Session, User
 from onefold.core.realtime import reauthorize_sockets
 
+# Holds the session token of a client on the portal's web pages.
+COOKIE_NAME = "portal_session"
+
 
 def get_or_create_user(email: str, display_name: str = "") -> User:
     email = email.strip().lower()

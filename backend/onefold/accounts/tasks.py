@@ -4,6 +4,7 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
 from onefold.accounts.models import MagicLink, Session
+from onefold.accounts.sessions import end_session
 from onefold.core.jobs import periodic_task
 
 
@@ -11,4 +12,7 @@ from onefold.core.jobs import periodic_task
 def purge_expired_credentials() -> None:
     now = timezone.now()
     MagicLink.objects.filter(expires_at__lt=now).delete()
-    Session.objects.filter(renewed_at__lt=now - AccessToken.lifetime).delete()
+    expired_sessions = Session.objects.filter(renewed_at__lt=now - AccessToken.lifetime)
+    for user_id, session_id in expired_sessions.values_list("user_id", "id"):
+        # This also closes a socket that has outlived its token.
+        end_session(user_id, session_id)

@@ -1,3 +1,6 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from contextvars import ContextVar
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -50,3 +53,16 @@ class Credentials:
 
     # DRF's IsAuthenticated permission reads this attribute.
     is_authenticated = True
+
+
+# The caller of the current request, for code that has no serializer context.
+request_actor: ContextVar[Actor | None] = ContextVar("request_actor", default=None)
+
+
+@contextmanager
+def activate_actor(actor: Actor) -> Iterator[None]:
+    reset_token = request_actor.set(actor)
+    try:
+        yield
+    finally:
+        request_actor.reset(reset_token)

@@ -100,14 +100,18 @@ def validate_host(host: str) -> None:
 
 
 def validate_url(url: str) -> None:
-    """A field validator for an HTTP or HTTPS URL on an allowed host."""
+    """A field validator for an HTTPS URL. A host in ALLOWED_PRIVATE_HOSTS may use HTTP."""
     try:
         parts = urllib3.util.parse_url(url)
     except LocationValueError:
         parts = None
+    message = _("Enter an address that starts with https://.")
     if not (parts and parts.host and parts.scheme in {"http", "https"}) or parts.auth:
-        raise ValidationError(_("Enter an address that starts with https://."))
-    validate_host(parts.host.strip("[]"))
+        raise ValidationError(message)
+    host = parts.host.strip("[]")
+    validate_host(host)
+    if parts.scheme == "http" and not is_allowed_private_host(host):
+        raise ValidationError(message)
 
 
 class GuardedHttpConnection(HTTPConnection):

@@ -16,7 +16,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from onefold.core.actors import Actor, Credentials, Role
+from onefold.core.actors import Actor, Credentials, Role, activate_actor
 from onefold.core.errors import SubscriptionInactive
 from onefold.core.idempotency import run_once
 from onefold.core.regions import get_time_zone_names
@@ -25,6 +25,10 @@ from onefold.core.tenancy import organization_scope
 
 
 class BaseView(APIView):
+    @property
+    def default_response_headers(self) -> dict[str, str]:
+        return {**super().default_response_headers, "Cache-Control": "no-store"}
+
     def get_serializer_context(self) -> dict[str, Any]:
         return {"request": self.request, "view": self}
 
@@ -83,6 +87,7 @@ class TenantView(UserView):
         is_write = request.method not in SAFE_METHODS
         self.actor = self.authorize_actor(is_write)
         self.request_context.enter_context(organization_scope(self.actor.organization.id))
+        self.request_context.enter_context(activate_actor(self.actor))
         self.request_context.enter_context(timezone.override(self.get_time_zone()))
         method = str(request.method).lower()
         if is_write and self.has_atomic_writes and hasattr(self, method):

@@ -88,13 +88,12 @@ def build_file_response(request: HttpRequest, stored_file: StoredFile) -> HttpRe
 @require_safe
 def download_file(request: HttpRequest, token: str) -> HttpResponseBase:
     grant = read_token(token)
-    organization_id = grant and find_organization_id(StoredFile, id=grant[0])
-    if not (grant and organization_id):
+    organization_id = grant and find_organization_id(StoredFile, id=grant.file_id)
+    if not (grant and organization_id) or grant.is_revoked(organization_id):
         message = _("Open the file again from the app, or ask the sender for a new link.")
         return render_error(request, 404, "not_found", _("This link has expired"), message)
-    file_id, remaining_seconds = grant
     with organization_scope(organization_id):
-        stored_file = StoredFile.objects.select_related("bucket").get(id=file_id)
+        stored_file = StoredFile.objects.select_related("bucket").get(id=grant.file_id)
         try:
             response = build_file_response(request, stored_file)
         except ProviderError as error:
@@ -102,8 +101,8 @@ def download_file(request: HttpRequest, token: str) -> HttpResponseBase:
             code = str(error.get_codes())
             return render_error(request, error.status_code, code, str(error), message)
     response["Cache-Control"] = (
-        f"private, max-age={remaining_seconds}"
-        if remaining_seconds
+        f"private, max-age={grant.remaining_seconds}"
+        if grant.remaining_seconds
         else f"public, max-age={PUBLIC_CACHE_SECONDS}"
     )
     return response

@@ -9,7 +9,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from onefold.core.serializers import ConvertedField, ModelSerializer, RelatedIdField
-from onefold.files.links import get_file_url
+from onefold.files.links import get_caller_file_url
 from onefold.files.models import StoredFile
 from onefold.files.services import list_accessible_files
 
@@ -44,7 +44,7 @@ class FileUrlField(ConvertedField):
     """A signed URL for the file id in `source`, such as "receipt_id"."""
 
     def to_representation(self, value: UUID | None) -> str | None:
-        return get_file_url(value) if value else None
+        return get_caller_file_url(value) if value else None
 
 
 class FileSerializer(ModelSerializer[StoredFile]):

@@ -19,6 +19,7 @@ from rest_framework.exceptions import APIException
 
 from onefold.accounts import magic_links, sessions
 from onefold.accounts.authentication import load_credentials
+from onefold.accounts.sessions import COOKIE_NAME
 from onefold.core.actors import Actor, Credentials, Role
 from onefold.core.mail import EmailContent, build_email
 from onefold.core.models import Organization
@@ -30,7 +31,6 @@ from onefold.portal.notices import get_portal_path, get_portal_url
 
 logger = logging.getLogger(__name__)
 
-COOKIE_NAME = "portal_session"
 COOKIE_LIFETIME_SECONDS = 30 * 24 * 3600
 
 
@@ -66,7 +66,7 @@ def require_client(view: Callable[..., HttpResponse]) -> Callable[..., HttpRespo
 
 def send_sign_in_link(organization: Organization, email: str, client_address: str) -> None:
     """Email a link if `email` is a client's. The caller cannot tell whether it is."""
-    token, _code = magic_links.create_magic_link(email, client_address)
+    token = magic_links.create_magic_link(email, client_address)
     with organization_scope(organization.id):
         if not list_guests(Role.CLIENT).filter(user__email=email, contact__deleted_at=None):
             return

@@ -108,7 +108,7 @@ def show_files(request: HttpRequest, actor: Actor) -> HttpResponse:
         return redirect_to_page(actor.organization.id, "files")
     files = client_records.list_files(actor).select_related("file").order_by("-created_at")
     page = get_page(request, files)
-    rows = [(each, get_file_path(each.file_id)) for each in page]
+    rows = [(each, get_file_path(each.file_id, holder=actor)) for each in page]
     return render_portal(request, actor, "files.html", "files", form=form, page=page, rows=rows)
 
 
@@ -138,8 +138,9 @@ def show_contract(request: HttpRequest, actor: Actor, pk: UUID) -> HttpResponse:
         "contracts",
         form=form,
         contract=contract,
-        file_path=get_file_path(contract.file_id),
-        signed_file_path=contract.signed_file_id and get_file_path(contract.signed_file_id),
+        file_path=get_file_path(contract.file_id, holder=actor),
+        signed_file_path=contract.signed_file_id
+        and get_file_path(contract.signed_file_id, holder=actor),
     )
 
 
@@ -151,7 +152,13 @@ def show_messages(request: HttpRequest, actor: Actor) -> HttpResponse:
     client_records.mark_messages_read(actor)
     page = get_page(request, client_records.list_messages(actor).order_by("-sent_at"))
     rows = [
-        (message, [(each.file, get_file_path(each.file_id)) for each in message.attachments.all()])
+        (
+            message,
+            [
+                (each.file, get_file_path(each.file_id, holder=actor))
+                for each in message.attachments.all()
+            ],
+        )
         for message in page
     ]
     return render_portal(

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Iterator
 from typing import Any
-from urllib.parse import urlsplit
 
 import phonenumbers
 from django.core.exceptions import ValidationError
@@ -37,9 +36,6 @@ REGION_PATTERN = re.compile(r"[a-z0-9]*[a-z]([a-z0-9-]*[a-z0-9])?")
 
 def clean_base_url(url: str) -> str:
     validate_url(url)
-    parts = urlsplit(url)
-    if not (parts.scheme == "https" or is_allowed_private_host(parts.hostname or "")):
-        raise ValidationError(_("Enter an address that starts with https://."))
     if not re.fullmatch(r"[!-~]+", url) or re.search(r"[?#]", url):
         raise ValidationError(_("Enter the address without spaces, accents, ? or #."))
     return url.rstrip("/")

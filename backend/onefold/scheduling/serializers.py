@@ -19,7 +19,7 @@ from onefold.core.serializers import (
     Serializer,
 )
 from onefold.files.fields import FileIdField, FileUrlField
-from onefold.files.links import get_file_url
+from onefold.files.links import get_caller_file_url
 from onefold.scheduling.fields import InstantField, WebAddressField
 from onefold.scheduling.models import BusyTime, LinkedCalendar, Meeting, Recording
 
@@ -30,7 +30,7 @@ PLAYBACK_URL_LIFETIME = timedelta(hours=6)
 
 class PlaybackUrlField(FileUrlField):
     def to_representation(self, value: UUID | None) -> str | None:
-        return get_file_url(value, PLAYBACK_URL_LIFETIME) if value else None
+        return get_caller_file_url(value, PLAYBACK_URL_LIFETIME) if value else None
 
 
 class BookingAnswerSerializer(Serializer):

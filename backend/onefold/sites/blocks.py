@@ -10,7 +10,7 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from onefold.core.serializers import Row, Serializer, TextField
-from onefold.files.links import get_file_url
+from onefold.files.links import get_caller_file_url
 from onefold.sites.icons import ICON_PATHS
 
 MAX_BLOCK_COUNT = 40
@@ -93,7 +93,7 @@ class BlockSerializer(Serializer):
     )
 
     def get_image_url(self, block: Row) -> str | None:
-        return get_file_url(UUID(block["image_id"])) if block["image_id"] else None
+        return get_caller_file_url(UUID(block["image_id"])) if block["image_id"] else None
 
     def validate(self, block: Row) -> Row:
         used_names = {"id", "type", "is_sample", *BLOCK_FIELDS[block["type"]]}

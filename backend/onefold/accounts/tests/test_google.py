@@ -64,3 +64,9 @@ def test_untrusted_token_is_refused(visitor, overrides):
 def test_sign_in_is_refused_without_client_ids(visitor, settings):
     settings.GOOGLE_IOS_CLIENT_ID = ""
     assert sign_in_with_google(visitor).status_code == 400
+
+
+def test_attempts_from_one_client_are_rate_limited(visitor, monkeypatch):
+    monkeypatch.setattr("onefold.accounts.auth_views.GOOGLE_SIGN_INS_PER_CLIENT", 1)
+    responses = [visitor.post("/auth/google", {"idToken": "forged"}) for _index in range(2)]
+    assert [response.status_code for response in responses] == [400, 429]

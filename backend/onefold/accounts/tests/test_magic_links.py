@@ -87,3 +87,34 @@ def test_mail_failure_is_reported(visitor, monkeypatch):
 
     monkeypatch.setattr(mail.EmailMessage, "send", refuse_connection)
     assert visitor.post("/auth/magic", {"email": EMAIL}).json()["code"] == "mail_unavailable"
+
+
+def exhaust_daily_codes(visitor):
+    for _link_index in range(4):
+        request_link(visitor)
+        for _attempt_index in range(5):
+            verify_proof(visitor, email=EMAIL, code="wrong")
+
+
+def test_new_links_allow_no_more_than_20_wrong_codes_a_day(visitor):
+    exhaust_daily_codes(visitor)
+    _token, code = request_link(visitor)
+    assert "Open the link" in verify_proof(visitor, email=EMAIL, code=code).json()["message"]
+
+
+def test_wrong_codes_do_not_lock_out_the_link(visitor):
+    exhaust_daily_codes(visitor)
+    token, _code = request_link(visitor)
+    assert verify_proof(visitor, token=token).status_code == 200
+
+
+def test_correct_code_does_not_count_toward_the_daily_limit(visitor, monkeypatch):
+    monkeypatch.setattr("onefold.accounts.magic_links.MAX_WRONG_CODES_PER_DAY", 1)
+    codes = [request_link(visitor)[1], request_link(visitor)[1]]
+    responses = [verify_proof(visitor, email=EMAIL, code=code) for code in codes]
+    assert [response.status_code for response in responses] == [200, 200]
+
+
+def test_session_token_is_not_cacheable(visitor):
+    token, _code = request_link(visitor)
+    assert verify_proof(visitor, token=token)["Cache-Control"] == "no-store"

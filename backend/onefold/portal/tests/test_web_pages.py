@@ -3,6 +3,7 @@ import re
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from onefold.accounts.models import MagicLink
 from onefold.core.models import Organization
 from onefold.portal.models import PortalFile
 from onefold.portal.notices import get_portal_path
@@ -93,3 +94,15 @@ def test_revoking_ends_the_web_session(api, browser, root, guest):
 def test_signing_out_ends_the_session(browser, root, guest):
     submit_form(browser, f"{root}/sign-out")
     assert not guest.user.sessions.exists()
+
+
+def test_link_has_no_code_to_guess(link):
+    assert MagicLink.objects.get().code_digest == ""
+
+
+def test_download_link_ends_with_the_clients_access(browser, root, guest, visitor):
+    PortalFileFactory(contact=guest.contact)
+    path = re.search(r'/downloads/[^"]+', browser.get(f"{root}/files").text)[0]
+    assert visitor.get(path).status_code == 200
+    guest.contact.set_deleted(True)
+    assert visitor.get(path).status_code == 404
