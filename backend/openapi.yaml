@@ -2725,6 +2725,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /contacts/{id}/merge:
+    post:
+      operationId: contacts_merge_create
+      description: Move the source's records and values to this contact. This cannot
+        be undone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MergeRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /contacts/{id}/merge-preview:
+    get:
+      operationId: contacts_merge_preview_retrieve
+      description: Describe what merging the source into this contact would do.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: sourceId
+        schema:
+          type: string
+          format: uuid
+        description: The contact that ceases to exist.
+        required: true
+      tags:
+      - contacts
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MergePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts/{id}/portal-invitation:
     get:
       operationId: contacts_portal_invitation_retrieve
@@ -3904,6 +3976,159 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LostReasons'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /duplicates:
+    get:
+      operationId: duplicates_retrieve
+      description: List the pairs of contacts that share an email, then a phone, then
+        a full name.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{65}$
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - duplicates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuplicatePairPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /duplicates/distinct/{id}/{other_id}:
+    put:
+      operationId: duplicates_distinct_update
+      description: Mark two contacts as different people, which removes them from
+        the review list.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: other_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - duplicates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: duplicates_distinct_destroy
+      description: Return two contacts to the review list.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: other_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - duplicates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /duplicates/matches:
+    get:
+      operationId: duplicates_matches_retrieve
+      description: List up to 3 contacts that a new contact with these values would
+        duplicate.
+      parameters:
+      - in: query
+        name: company
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: email
+        schema:
+          type: string
+          default: ''
+          maxLength: 254
+      - in: query
+        name: firstName
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: lastName
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: phone
+        schema:
+          type: string
+          default: ''
+          maxLength: 60
+      tags:
+      - duplicates
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactMatchList'
           description: ''
         4XX:
           description: The request was refused.
@@ -10276,6 +10501,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /tags/delete:
+    post:
+      operationId: tags_delete_create
+      description: Remove a tag everywhere, or answer 409 tag_in_use if a record depends
+        on it.
+      tags:
+      - tags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TagNameRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tags/rename:
+    post:
+      operationId: tags_rename_create
+      description: Rename a tag everywhere. If newName is in use, the two tags are
+        merged.
+      tags:
+      - tags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TagRenameRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /tags/usage:
+    get:
+      operationId: tags_usage_retrieve
+      description: List the tags by name, each with its contact count and the records
+        that use it.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - tags
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagUsagePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /tasks:
     get:
       operationId: tasks_list
@@ -10850,6 +11168,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Count'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /trash/contacts:
+    get:
+      operationId: trash_contacts_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - deletedAt
+          - -deletedAt
+          default: -deletedAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - trash
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTrashEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /trash/deals:
+    get:
+      operationId: trash_deals_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - deletedAt
+          - -deletedAt
+          default: -deletedAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - trash
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTrashEntryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /trash/tasks:
+    get:
+      operationId: trash_tasks_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - deletedAt
+          - -deletedAt
+          default: -deletedAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - trash
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTrashEntryList'
           description: ''
         4XX:
           description: The request was refused.
@@ -14278,6 +14737,30 @@ components:
       - status
       - unchangedCount
       - updatedCount
+    ContactMatch:
+      type: object
+      properties:
+        reason:
+          enum:
+          - email
+          - phone
+          - name
+          type: string
+          x-spec-enum-id: 1af1b0ee81987d77
+        contact:
+          $ref: '#/components/schemas/Contact'
+      required:
+      - contact
+      - reason
+    ContactMatchList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactMatch'
+      required:
+      - results
     ContactPreview:
       type: object
       properties:
@@ -15097,6 +15580,42 @@ components:
         voidOriginal:
           type: boolean
           default: false
+    DuplicatePair:
+      type: object
+      properties:
+        id:
+          type: string
+        reason:
+          enum:
+          - email
+          - phone
+          - name
+          type: string
+          x-spec-enum-id: 1af1b0ee81987d77
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          description: The older of the two.
+        otherContact:
+          $ref: '#/components/schemas/Contact'
+      required:
+      - contact
+      - id
+      - otherContact
+      - reason
+    DuplicatePairPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DuplicatePair'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     EncodingSample:
       type: object
       properties:
@@ -17281,6 +17800,77 @@ components:
       required:
       - nextCursor
       - results
+    MergeGuest:
+      type: object
+      properties:
+        email:
+          type: string
+        role:
+          enum:
+          - owner
+          - admin
+          - member
+          - educator
+          - client
+          - learner
+          type: string
+          x-spec-enum-id: 6d6a7fba59e5c752
+        keepsAccess:
+          type: boolean
+          description: If true, the guest will also see the source's records.
+      required:
+      - email
+      - keepsAccess
+      - role
+    MergePreview:
+      type: object
+      properties:
+        conflictingFields:
+          type: array
+          items:
+            type: string
+        emailSubscribed:
+          type: boolean
+        smsSubscribed:
+          type: boolean
+        movedRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/MovedRecords'
+        guests:
+          type: array
+          items:
+            $ref: '#/components/schemas/MergeGuest'
+        targetContact:
+          $ref: '#/components/schemas/Contact'
+        sourceContact:
+          $ref: '#/components/schemas/Contact'
+      required:
+      - conflictingFields
+      - emailSubscribed
+      - guests
+      - movedRecords
+      - smsSubscribed
+      - sourceContact
+      - targetContact
+    MergeRequest:
+      type: object
+      properties:
+        sourceId:
+          type: string
+          format: uuid
+          description: The contact that ceases to exist.
+        sourceFields:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          description: Those of the preview's conflictingFields that take the source's
+            value.
+          maxItems: 200
+      required:
+      - sourceId
     Message:
       type: object
       description: Serializes model instances. Use it for responses with nested or
@@ -17437,6 +18027,35 @@ components:
       required:
       - amount
       - currency
+    MovedRecords:
+      type: object
+      properties:
+        kind:
+          enum:
+          - deals
+          - tasks
+          - notes
+          - messages
+          - calls
+          - meetings
+          - invoices
+          - proposals
+          - contracts
+          - portalFiles
+          - attachments
+          - submissions
+          - campaigns
+          - enrollments
+          - certificates
+          - workflowRuns
+          - timeline
+          type: string
+          x-spec-enum-id: b65c3b92f387de0e
+        count:
+          type: integer
+      required:
+      - count
+      - kind
     NamedCode:
       type: object
       properties:
@@ -18654,6 +19273,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TimelineEntry'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedTrashEntryList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrashEntry'
         nextCursor:
           type: string
           nullable: true
@@ -21563,6 +22195,79 @@ components:
       required:
       - enrolledCount
       - skippedCount
+    TagNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - name
+    TagReference:
+      type: object
+      properties:
+        kind:
+          enum:
+          - campaign
+          - form
+          - workflow
+          - savedFilter
+          type: string
+          x-spec-enum-id: bfba358e068a78cc
+        name:
+          type: string
+        blocksDeletion:
+          type: boolean
+      required:
+      - blocksDeletion
+      - kind
+      - name
+    TagRenameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        newName:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
+      - newName
+    TagUsage:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        contactCount:
+          type: integer
+        references:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagReference'
+      required:
+      - contactCount
+      - id
+      - name
+      - references
+    TagUsagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagUsage'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Task:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -21908,6 +22613,41 @@ components:
       required:
       - startSeconds
       - text
+    TrashEntry:
+      type: object
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        detail:
+          type: string
+          nullable: true
+          description: A contact's email, or the contact of a deal or a task.
+        deletedAt:
+          type: string
+          format: date-time
+        deletedByName:
+          type: string
+          nullable: true
+        purgeAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for a contact that is kept for a signed document.
+      required:
+      - deletedAt
+      - deletedByName
+      - detail
+      - id
+      - label
+      - purgeAt
     UploadRequest:
       type: object
       properties:

@@ -13,7 +13,8 @@ from django.db.models.deletion import Collector
 
 from onefold.accounts.models import Member
 from onefold.administration.account_deletion import delete_unused_accounts
-from onefold.contacts.models import Contact
+from onefold.contacts.models import Contact, ContactAlias
+from onefold.contacts.opt_outs import preserve_opt_outs
 from onefold.core.actors import Actor
 from onefold.core.events import record_event
 from onefold.core.models import Event, IdempotencyRecord
@@ -33,8 +34,10 @@ class LoadingCollector(Collector):
 def clear_stored_responses(contact: Contact) -> None:
     """Blank the responses that mention `contact`. Their keys stay, so a replay writes nothing."""
     body = Func(F("response_body"), Value("escape"), function="encode", output_field=TextField())
-    responses = IdempotencyRecord.objects.alias(body=body).filter(body__contains=str(contact.id))
-    responses.update(response_body=b"null")
+    responses = IdempotencyRecord.objects.alias(body=body)
+    former_ids = ContactAlias.objects.filter(contact=contact).values_list("id", flat=True)
+    for contact_id in (contact.id, *former_ids):
+        responses.filter(body__contains=str(contact_id)).update(response_body=b"null")
 
 
 @transaction.atomic
@@ -42,6 +45,7 @@ def erase_contact(actor: Actor, contact: Contact) -> None:
     """Erase `contact`, which the caller loaded with select_for_update()."""
     for module in import_submodules("erasure_rules"):
         module.prepare_contact_erasure(actor, contact)
+    preserve_opt_outs([contact])
     guest_ids = list(Member.objects.filter(contact=contact).values_list("user_id", flat=True))
     collector = LoadingCollector(DEFAULT_DB_ALIAS)
     collector.collect([contact])

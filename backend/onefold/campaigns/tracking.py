@@ -8,6 +8,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime, timedelta
 from typing import Literal
+from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
@@ -66,7 +67,8 @@ def unsubscribe_contact(
         record_unsubscribe(recipient)
     contacts = Contact.including_deleted.select_for_update(no_key=True)
     # A merge moves the recipient row to the surviving contact.
-    contact = contacts.filter(id=recipient.contact_id if recipient else contact_id).first()
+    current_id = recipient.contact_id if recipient else Contact.find_current_id(UUID(contact_id))
+    contact = contacts.filter(id=current_id or contact_id).first()
     if contact:
         actor = Actor(organization, source="unsubscribe")
         update_contact(actor, contact, {"email_subscribed": False})

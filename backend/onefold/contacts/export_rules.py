@@ -1,6 +1,6 @@
-from onefold.contacts.models import Contact, Note, SavedFilter, Tag
+from onefold.contacts.models import Contact, ContactAlias, Note, OptOut, SavedFilter, Tag
 
-EXPORTED_MODELS = [Contact, Note, SavedFilter, Tag]
+EXPORTED_MODELS = [Contact, ContactAlias, Note, OptOut, SavedFilter, Tag]
 CSV_FILES = {
     Contact: {
         "ID": "id",

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
@@ -127,6 +128,11 @@ class Contact(CustomValuesModel, RestorableRecord):
             create_values_index("contact_custom_values"),
         ]
 
+    @classmethod
+    def find_current_id(cls, former_id: UUID) -> UUID | None:
+        aliases = ContactAlias.objects.filter(id=former_id)
+        return aliases.values_list("contact_id", flat=True).first()
+
     @property
     def emails(self) -> list[str]:
         return [email for email in (self.email, *self.additional_emails) if email]
@@ -159,8 +165,29 @@ class Contact(CustomValuesModel, RestorableRecord):
         self.ai_score_due_at = timezone.now() + AI_SCORE_DELAY
 
 
+class ContactAlias(TenantModel):
+    """Its id is that of a contact that was merged into `contact`."""
+
+    contact = models.ForeignKey(Contact, models.CASCADE, related_name="+")
+
+
+class OptOut(TenantModel):
+    """An opted-out email or phone of a purged or erased contact. See opt_outs.py."""
+
+    digest = models.CharField(max_length=64)
+    # The number replied STOP, so only its START ends the opt-out.
+    is_stop_reply = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["organization", "digest"], name="opt_out_unique")
+        ]
+
+
 class Tag(TenantModel):
     """Each tag name that a contact has carried, so that listing tags scans no contacts."""
+
+    resource_name = "tags"
 
     name = models.TextField()
 

@@ -9,6 +9,7 @@ from rest_framework.exceptions import ValidationError
 
 from onefold.contacts.models import SCORE_COLUMNS, Contact, Tag
 from onefold.contacts.normalization import get_phone_key
+from onefold.contacts.opt_outs import apply_opt_outs, update_opt_outs
 from onefold.contacts.score_events import record_score_change
 from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
@@ -57,6 +58,7 @@ def insert_contacts(actor: Actor, contacts: Sequence[Contact]) -> None:
 
 def create_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     contact = build_contact(actor, values)
+    apply_opt_outs([contact])
     contact.request_ai_score()
     insert_contacts(actor, [contact])
     record_score_change(contact, 0, actor.organization)
@@ -79,7 +81,9 @@ def update_contact(actor: Actor, contact: Contact, values: dict[str, Any]) -> No
     changed_names = contact.assign_values(values)
     if not changed_names:
         return
+    previous_keys = contact.match_keys
     prepare_contact(contact)
+    update_opt_outs(contact, previous_keys, changed_names)
     contact.request_ai_score()
     contact.save()
     if {"owner", "owner_id"} & set(changed_names):

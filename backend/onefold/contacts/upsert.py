@@ -10,6 +10,7 @@ from django.db import transaction
 from onefold.contacts.matching import ContactIndex
 from onefold.contacts.models import MAX_ADDITIONAL_VALUE_COUNT, MAX_TAG_COUNT, Contact
 from onefold.contacts.normalization import remove_duplicates
+from onefold.contacts.opt_outs import apply_opt_outs
 from onefold.contacts.services import (
     build_update_event,
     insert_contacts,
@@ -61,6 +62,7 @@ def upsert_contacts(actor: Actor, rows: Sequence[Contact]) -> list[UpsertResult]
     """
     # One batch at a time for each organization, so concurrent batches see each other's contacts.
     lock_match_keys(actor, ["batch"])
+    apply_opt_outs(rows)
     index = ContactIndex(rows)
     results = []
     # Maps each updated contact's id to the contact, its previous tags and its changed fields.

@@ -9,18 +9,19 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.contacts import filters, notes, serializers, services
+from onefold.contacts.aliases import AliasingViewSet
 from onefold.contacts.filter_serializers import ContactSourcesSerializer, SavedFilterSerializer
 from onefold.contacts.models import Contact, Note, SavedFilter, Tag
 from onefold.core.actors import STAFF_ROLES, TEAM_ROLES
 from onefold.core.models import Event
 from onefold.core.serializers import CountSerializer, Row
-from onefold.core.viewsets import ListViewSet, RecordViewSet, RestorableViewSet
+from onefold.core.viewsets import ListViewSet, RecordViewSet
 
 TAG_SAMPLE_SIZE = 100
 MAX_SOURCE_COUNT = 200
 
 
-class ContactViewSet(RestorableViewSet[Contact]):
+class ContactViewSet(AliasingViewSet):
     # Educators read contacts in order to enroll them.
     roles = STAFF_ROLES
     write_roles = TEAM_ROLES
@@ -40,6 +41,9 @@ class ContactViewSet(RestorableViewSet[Contact]):
         return bool(query.get("search")) and query.get("ordering", "name").endswith("name")
 
     def create_record(self, values: Row) -> Contact:
+        # A create that is sent again after a merge must not bring the merged contact back.
+        if "id" in values and (survivor_id := Contact.find_current_id(values["id"])):
+            return Contact.including_deleted.get(id=survivor_id)
         return services.create_contact(self.actor, values)
 
     def update_record(self, record: Contact, values: Row) -> None:

@@ -103,6 +103,11 @@ class TenantModel(models.Model):
     class Meta:
         abstract = True
 
+    @classmethod
+    def find_current_id(cls, former_id: UUID) -> UUID | None:
+        """Return the id of the row that `former_id` was merged into, in a model with merges."""
+        return None
+
 
 class Record(TenantModel):
     """A tenant row that users edit."""
@@ -172,6 +177,10 @@ class Event(TenantModel):
         indexes = [
             models.Index(fields=["contact", "created_at", "id"], name="event_timeline"),
             models.Index(fields=["organization", "created_at", "id"], name="event_audit_log"),
+            # Finds a record's events that are on no timeline, such as its deletion.
+            models.Index(
+                fields=["record_id"], condition=models.Q(contact=None), name="event_record"
+            ),
             models.Index(
                 fields=["organization", "created_at"],
                 condition=models.Q(is_pending=True),

@@ -10,6 +10,7 @@ from rest_framework import serializers
 from rest_framework.fields import Field, empty
 
 from onefold.core.actors import Actor
+from onefold.core.models import TenantModel
 from onefold.core.text import to_camel_case
 
 ModelT = TypeVar("ModelT", bound=models.Model)
@@ -48,6 +49,17 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField[Any]):
 
     def __init__(self, **options: Any) -> None:
         super().__init__(pk_field=serializers.UUIDField(), **options)
+
+    def to_internal_value(self, data: Any) -> Any:
+        """Follow the id of a merged row, which an edit that was queued earlier still names."""
+        try:
+            return super().to_internal_value(data)
+        except serializers.ValidationError:
+            model = self.get_queryset().model
+            former_id = serializers.UUIDField().to_internal_value(data)
+            if issubclass(model, TenantModel) and (current_id := model.find_current_id(former_id)):
+                return super().to_internal_value(current_id)
+            raise
 
 
 class ModelSerializer(Serializer, serializers.ModelSerializer[ModelT]):

@@ -1,12 +1,11 @@
 from datetime import timedelta
 
-from django.apps import apps
 from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.events import dispatch_events
 from onefold.core.jobs import periodic_task
-from onefold.core.models import Event, IdempotencyRecord, RateLimitCounter, RestorableRecord
+from onefold.core.models import Event, IdempotencyRecord, RateLimitCounter
 from onefold.core.tenancy import list_organization_ids, organization_scope
 
 RETENTION_PERIOD = timedelta(days=30)
@@ -16,16 +15,6 @@ RETENTION_PERIOD = timedelta(days=30)
 def sweep_pending_events() -> None:
     for organization_id in list_organization_ids(Event, Q(is_pending=True)):
         dispatch_events.delay(str(organization_id))
-
-
-@periodic_task(timedelta(hours=1))
-def purge_deleted_records() -> None:
-    is_expired = Q(deleted_at__lt=timezone.now() - RETENTION_PERIOD)
-    for model in apps.get_models():
-        if issubclass(model, RestorableRecord):
-            for organization_id in list_organization_ids(model, is_expired):
-                with organization_scope(organization_id):
-                    model.including_deleted.filter(is_expired).delete()
 
 
 @periodic_task(timedelta(hours=1))

@@ -75,13 +75,18 @@ def revoke_guest(actor: Actor, contact_id: UUID, role: Role) -> None:
         end_guest_membership(actor, member)
 
 
+def is_revoked_by_merge(source: Contact, role: Role) -> bool:
+    """A guest of `source`, a former one too, shows that its records may be another person's."""
+    return Member.objects.filter(contact=source, role=role).exists()
+
+
 def prepare_guest_merge(actor: Actor, target: Contact, source: Contact) -> None:
     """Revoke each guest who would gain another's records when `source` merges into `target`.
 
     Call it before the source's rows move. Two contacts that both have a guest have two users.
     """
     for role in GUEST_ROLES:
-        if Member.objects.filter(contact=source, role=role).exists():
+        if is_revoked_by_merge(source, role):
             revoke_guest(actor, source.id, role)
             revoke_guest(actor, target.id, role)
 

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from django.db.models import Q
 
 from onefold.contacts.models import Contact
+from onefold.contacts.opt_outs import find_opted_out_keys, list_opt_outs
 from onefold.core.realtime import publish_change
 from onefold.inbox.models import Channel, FailureCode, Message, Purpose, Suppression
 
@@ -65,6 +66,8 @@ def list_refusals(messages: Sequence[Message]) -> list[FailureCode | None]:
     addresses = [message.address for message in messages]
     suppressions = Suppression.objects.filter(address__in=addresses)
     suppressed = set(suppressions.values_list("address", flat=True))
+    phones = [message.address for message in messages if message.channel == Channel.SMS]
+    suppressed |= find_opted_out_keys(phones, is_stop_reply=True)
     opted_out = list_opted_out_addresses(addresses)
     return [get_refusal(message, suppressed, opted_out) for message in messages]
 
@@ -76,4 +79,7 @@ def suppress_address(channel: str, address: str) -> None:
 
 def unsuppress_address(address: str) -> None:
     Suppression.objects.filter(address=address).delete()
+    # A phone gets here only through its owner's START. An email's opt-out is not its bounce.
+    if "@" not in address:
+        list_opt_outs([address]).delete()
     publish_change(Suppression.resource_name)

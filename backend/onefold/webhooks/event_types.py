@@ -2,7 +2,8 @@
 
 EDITS = "created updated deleted"
 VERBS_BY_SUBJECT = {
-    "contact": f"{EDITS} restored score_changed erased",
+    "contact": f"{EDITS} restored merged score_changed erased",
+    "tag": "renamed merged deleted",
     "deal": f"{EDITS} restored moved won lost",
     "task": f"{EDITS} restored completed reopened",
     "note": EDITS,

@@ -22,6 +22,7 @@ export const addTagTypes = [
   "courses",
   "custom-fields",
   "deals",
+  "duplicates",
   "enrollments",
   "expenses",
   "exports",
@@ -67,6 +68,7 @@ export const addTagTypes = [
   "tags",
   "tasks",
   "threads",
+  "trash",
   "video-server",
   "webhook-deliveries",
   "webhooks",
@@ -967,6 +969,29 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["contacts"],
       }),
+      contactsMergeCreate: build.mutation<
+        ContactsMergeCreateApiResponse,
+        ContactsMergeCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/merge`,
+          method: "POST",
+          body: queryArg.mergeRequest,
+        }),
+        invalidatesTags: ["contacts"],
+      }),
+      contactsMergePreviewRetrieve: build.query<
+        ContactsMergePreviewRetrieveApiResponse,
+        ContactsMergePreviewRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.id}/merge-preview`,
+          params: {
+            sourceId: queryArg.sourceId,
+          },
+        }),
+        providesTags: ["contacts"],
+      }),
       contactsPortalInvitationRetrieve: build.query<
         ContactsPortalInvitationRetrieveApiResponse,
         ContactsPortalInvitationRetrieveApiArg
@@ -1343,6 +1368,55 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/deals/lost-reasons` }),
         providesTags: ["deals"],
+      }),
+      duplicatesRetrieve: build.query<
+        DuplicatesRetrieveApiResponse,
+        DuplicatesRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/duplicates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["duplicates"],
+      }),
+      duplicatesDistinctUpdate: build.mutation<
+        DuplicatesDistinctUpdateApiResponse,
+        DuplicatesDistinctUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/duplicates/distinct/${queryArg.id}/${queryArg.otherId}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["duplicates"],
+      }),
+      duplicatesDistinctDestroy: build.mutation<
+        DuplicatesDistinctDestroyApiResponse,
+        DuplicatesDistinctDestroyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/duplicates/distinct/${queryArg.id}/${queryArg.otherId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["duplicates"],
+      }),
+      duplicatesMatchesRetrieve: build.query<
+        DuplicatesMatchesRetrieveApiResponse,
+        DuplicatesMatchesRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/duplicates/matches`,
+          params: {
+            company: queryArg.company,
+            email: queryArg.email,
+            firstName: queryArg.firstName,
+            lastName: queryArg.lastName,
+            phone: queryArg.phone,
+          },
+        }),
+        providesTags: ["duplicates"],
       }),
       enrollmentsList: build.query<
         EnrollmentsListApiResponse,
@@ -3390,6 +3464,42 @@ const injectedRtkApi = api
         }),
         providesTags: ["tags"],
       }),
+      tagsDeleteCreate: build.mutation<
+        TagsDeleteCreateApiResponse,
+        TagsDeleteCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tags/delete`,
+          method: "POST",
+          body: queryArg.tagNameRequest,
+        }),
+        invalidatesTags: ["tags"],
+      }),
+      tagsRenameCreate: build.mutation<
+        TagsRenameCreateApiResponse,
+        TagsRenameCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tags/rename`,
+          method: "POST",
+          body: queryArg.tagRenameRequest,
+        }),
+        invalidatesTags: ["tags"],
+      }),
+      tagsUsageRetrieve: build.query<
+        TagsUsageRetrieveApiResponse,
+        TagsUsageRetrieveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tags/usage`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["tags"],
+      }),
       tasksList: build.query<TasksListApiResponse, TasksListApiArg>({
         query: (queryArg) => ({
           url: `/tasks`,
@@ -3563,6 +3673,51 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/threads/unread-count` }),
         providesTags: ["threads"],
+      }),
+      trashContactsList: build.query<
+        TrashContactsListApiResponse,
+        TrashContactsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trash/contacts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["trash"],
+      }),
+      trashDealsList: build.query<
+        TrashDealsListApiResponse,
+        TrashDealsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trash/deals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["trash"],
+      }),
+      trashTasksList: build.query<
+        TrashTasksListApiResponse,
+        TrashTasksListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/trash/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["trash"],
       }),
       videoServerRetrieve: build.query<
         VideoServerRetrieveApiResponse,
@@ -4321,6 +4476,18 @@ export type ContactsEraseCreateApiResponse = unknown;
 export type ContactsEraseCreateApiArg = {
   id: string;
 };
+export type ContactsMergeCreateApiResponse = /** status 200  */ Contact;
+export type ContactsMergeCreateApiArg = {
+  id: string;
+  mergeRequest: MergeRequest;
+};
+export type ContactsMergePreviewRetrieveApiResponse =
+  /** status 200  */ MergePreview;
+export type ContactsMergePreviewRetrieveApiArg = {
+  id: string;
+  /** The contact that ceases to exist. */
+  sourceId: string;
+};
 export type ContactsPortalInvitationRetrieveApiResponse =
   /** status 200  */ PortalAccess;
 export type ContactsPortalInvitationRetrieveApiArg = {
@@ -4516,6 +4683,31 @@ export type DealsRestoreCreateApiArg = {
 export type DealsLostReasonsRetrieveApiResponse =
   /** status 200  */ LostReasons;
 export type DealsLostReasonsRetrieveApiArg = void;
+export type DuplicatesRetrieveApiResponse =
+  /** status 200  */ DuplicatePairPage;
+export type DuplicatesRetrieveApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type DuplicatesDistinctUpdateApiResponse = unknown;
+export type DuplicatesDistinctUpdateApiArg = {
+  id: string;
+  otherId: string;
+};
+export type DuplicatesDistinctDestroyApiResponse = unknown;
+export type DuplicatesDistinctDestroyApiArg = {
+  id: string;
+  otherId: string;
+};
+export type DuplicatesMatchesRetrieveApiResponse =
+  /** status 200  */ ContactMatchList;
+export type DuplicatesMatchesRetrieveApiArg = {
+  company?: string;
+  email?: string;
+  firstName?: string;
+  lastName?: string;
+  phone?: string;
+};
 export type EnrollmentsListApiResponse =
   /** status 200  */ PaginatedEnrollmentList;
 export type EnrollmentsListApiArg = {
@@ -5522,6 +5714,20 @@ export type TagsListApiArg = {
   ordering?: "name" | "-name";
   search?: string;
 };
+export type TagsDeleteCreateApiResponse = unknown;
+export type TagsDeleteCreateApiArg = {
+  tagNameRequest: TagNameRequest;
+};
+export type TagsRenameCreateApiResponse = unknown;
+export type TagsRenameCreateApiArg = {
+  tagRenameRequest: TagRenameRequest;
+};
+export type TagsUsageRetrieveApiResponse = /** status 200  */ TagUsagePage;
+export type TagsUsageRetrieveApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+};
 export type TasksListApiResponse = /** status 200  */ PaginatedTaskList;
 export type TasksListApiArg = {
   assigneeId?: string;
@@ -5612,6 +5818,30 @@ export type ThreadsUnreadCreateApiArg = {
 };
 export type ThreadsUnreadCountRetrieveApiResponse = /** status 200  */ Count;
 export type ThreadsUnreadCountRetrieveApiArg = void;
+export type TrashContactsListApiResponse =
+  /** status 200  */ PaginatedTrashEntryList;
+export type TrashContactsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "deletedAt" | "-deletedAt";
+  search?: string;
+};
+export type TrashDealsListApiResponse =
+  /** status 200  */ PaginatedTrashEntryList;
+export type TrashDealsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "deletedAt" | "-deletedAt";
+  search?: string;
+};
+export type TrashTasksListApiResponse =
+  /** status 200  */ PaginatedTrashEntryList;
+export type TrashTasksListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "deletedAt" | "-deletedAt";
+  search?: string;
+};
 export type VideoServerRetrieveApiResponse = /** status 200  */ VideoServer;
 export type VideoServerRetrieveApiArg = void;
 export type VideoServerUpdateApiResponse = /** status 200  */ VideoServer;
@@ -6652,6 +6882,48 @@ export type ContactRequest = {
   smsSubscribed?: boolean;
   customValues?: CustomValues;
 };
+export type MergeRequest = {
+  /** The contact that ceases to exist. */
+  sourceId: string;
+  /** Those of the preview's conflictingFields that take the source's value. */
+  sourceFields?: string[];
+};
+export type MovedRecords = {
+  kind:
+    | "deals"
+    | "tasks"
+    | "notes"
+    | "messages"
+    | "calls"
+    | "meetings"
+    | "invoices"
+    | "proposals"
+    | "contracts"
+    | "portalFiles"
+    | "attachments"
+    | "submissions"
+    | "campaigns"
+    | "enrollments"
+    | "certificates"
+    | "workflowRuns"
+    | "timeline";
+  count: number;
+};
+export type MergeGuest = {
+  email: string;
+  role: "owner" | "admin" | "member" | "educator" | "client" | "learner";
+  /** If true, the guest will also see the source's records. */
+  keepsAccess: boolean;
+};
+export type MergePreview = {
+  conflictingFields: string[];
+  emailSubscribed: boolean;
+  smsSubscribed: boolean;
+  movedRecords: MovedRecords[];
+  guests: MergeGuest[];
+  targetContact: Contact;
+  sourceContact: Contact;
+};
 export type PortalAccess = {
   status: "none" | "invited" | "active";
   /** The address that was invited. Blank without access. */
@@ -6910,6 +7182,24 @@ export type PatchedDealRequest = {
 };
 export type LostReasons = {
   reasons: string[];
+};
+export type DuplicatePair = {
+  id: string;
+  reason: "email" | "phone" | "name";
+  /** The older of the two. */
+  contact: Contact;
+  otherContact: Contact;
+};
+export type DuplicatePairPage = {
+  results: DuplicatePair[];
+  nextCursor: string | null;
+};
+export type ContactMatch = {
+  reason: "email" | "phone" | "name";
+  contact: Contact;
+};
+export type ContactMatchList = {
+  results: ContactMatch[];
 };
 export type Enrollment = {
   id: string;
@@ -8844,6 +9134,28 @@ export type PaginatedTagList = {
   results: Tag[];
   nextCursor: string | null;
 };
+export type TagNameRequest = {
+  name: string;
+};
+export type TagRenameRequest = {
+  name: string;
+  newName: string;
+};
+export type TagReference = {
+  kind: "campaign" | "form" | "workflow" | "savedFilter";
+  name: string;
+  blocksDeletion: boolean;
+};
+export type TagUsage = {
+  id: string;
+  name: string;
+  contactCount: number;
+  references: TagReference[];
+};
+export type TagUsagePage = {
+  results: TagUsage[];
+  nextCursor: string | null;
+};
 export type PaginatedTaskList = {
   results: Task[];
   nextCursor: string | null;
@@ -8938,6 +9250,20 @@ export type PatchedThreadRequest = {
   baseValues?: {
     [key: string]: unknown;
   };
+};
+export type TrashEntry = {
+  id: string;
+  label: string;
+  /** A contact's email, or the contact of a deal or a task. */
+  detail: string | null;
+  deletedAt: string;
+  deletedByName: string | null;
+  /** Null for a contact that is kept for a signed document. */
+  purgeAt: string | null;
+};
+export type PaginatedTrashEntryList = {
+  results: TrashEntry[];
+  nextCursor: string | null;
 };
 export type VideoServer = {
   url: string;
@@ -9287,6 +9613,8 @@ export const {
   useContactsListQuery,
   useContactsCreateMutation,
   useContactsEraseCreateMutation,
+  useContactsMergeCreateMutation,
+  useContactsMergePreviewRetrieveQuery,
   useContactsPortalInvitationRetrieveQuery,
   useContactsPortalInvitationCreateMutation,
   useContactsPortalInvitationDestroyMutation,
@@ -9322,6 +9650,10 @@ export const {
   useDealsDestroyMutation,
   useDealsRestoreCreateMutation,
   useDealsLostReasonsRetrieveQuery,
+  useDuplicatesRetrieveQuery,
+  useDuplicatesDistinctUpdateMutation,
+  useDuplicatesDistinctDestroyMutation,
+  useDuplicatesMatchesRetrieveQuery,
   useEnrollmentsListQuery,
   useEnrollmentsCreateMutation,
   useEnrollmentsRetrieveQuery,
@@ -9520,6 +9852,9 @@ export const {
   useSuppressionsListQuery,
   useSuppressionsDestroyMutation,
   useTagsListQuery,
+  useTagsDeleteCreateMutation,
+  useTagsRenameCreateMutation,
+  useTagsUsageRetrieveQuery,
   useTasksListQuery,
   useTasksCreateMutation,
   useTasksRetrieveQuery,
@@ -9536,6 +9871,9 @@ export const {
   useThreadsReadCreateMutation,
   useThreadsUnreadCreateMutation,
   useThreadsUnreadCountRetrieveQuery,
+  useTrashContactsListQuery,
+  useTrashDealsListQuery,
+  useTrashTasksListQuery,
   useVideoServerRetrieveQuery,
   useVideoServerUpdateMutation,
   useWebhookDeliveriesListQuery,

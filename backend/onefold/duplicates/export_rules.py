@@ -1,0 +1,3 @@
+from onefold.duplicates.models import DistinctPair
+
+EXPORTED_MODELS = [DistinctPair]

@@ -1,0 +1,98 @@
+"""Renames and deletes a tag in every record that stores it, deleted records included.
+
+Contacts keep their updated_at and get no event of their own, so no workflow starts.
+"""
+
+from typing import Any
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import transaction
+from django.db.models import Case, F, Func, QuerySet, TextField, Value, When
+from django.utils import timezone
+from django.utils.translation import gettext as _
+from rest_framework.exceptions import NotFound
+
+from onefold.campaigns.models import Campaign, CampaignStatus
+from onefold.contacts.models import Contact, Tag
+from onefold.contacts.saved_filters import replace_filter_tag
+from onefold.contacts.visitors import lock_match_keys
+from onefold.core.actors import Actor
+from onefold.core.errors import Conflict
+from onefold.core.events import record_event
+from onefold.core.realtime import publish_change
+from onefold.core.text import fold_text
+from onefold.forms.models import Form
+from onefold.imports.models import ContactImport, ImportStatus
+from onefold.tags.usage import TagUsage, load_usage
+from onefold.workflows.tag_references import replace_workflow_tag
+
+
+def call_array_function(function: str, *names: str) -> Func:
+    values = [Value(name) for name in names]
+    return Func(F("tags"), *values, function=function, output_field=ArrayField(TextField()))
+
+
+def update_tag_lists(name: str, tags: Any) -> None:
+    Contact.including_deleted.filter(tags__contains=[name]).update(tags=tags)
+    forms = Form.including_deleted.filter(tags__contains=[name])
+    forms.update(tags=tags, updated_at=timezone.now())
+
+
+def list_unfinished_imports(name: str) -> QuerySet[ContactImport]:
+    imports = ContactImport.objects.filter(tag=name)
+    return imports.exclude(status__in=[ImportStatus.READY, ImportStatus.FAILED])
+
+
+def lock_usage(actor: Actor, name: str) -> dict[str, TagUsage]:
+    # An import's batches take this lock too, and lock many contacts in another order.
+    lock_match_keys(actor, ["batch"])
+    usage = load_usage()
+    if name not in usage:
+        raise NotFound(_("This tag no longer exists."))
+    return usage
+
+
+def publish_tag_changes() -> None:
+    for model in (Contact, Campaign, Form):
+        publish_change(model.resource_name)
+
+
+@transaction.atomic
+def rename_tag(actor: Actor, name: str, new_name: str) -> None:
+    """If `new_name` is in use, the two tags become one."""
+    usage = lock_usage(actor, name)
+    if new_name == name:
+        return
+
+    def is_match(value: str) -> bool:
+        return value == name or (value not in usage and fold_text(value) == fold_text(name))
+
+    replace_workflow_tag(is_match, new_name)
+    replace_filter_tag(name, new_name)
+    campaigns = Campaign.including_deleted.filter(audience_tag=name)
+    campaigns.update(audience_tag=new_name, updated_at=timezone.now())
+    list_unfinished_imports(name).update(tag=new_name)
+    has_both = When(tags__contains=[new_name], then=call_array_function("array_remove", name))
+    update_tag_lists(
+        name, Case(has_both, default=call_array_function("array_replace", name, new_name))
+    )
+    Tag.objects.filter(name=name).delete()
+    tag, _is_new = Tag.objects.get_or_create(name=new_name)
+    verb = "merged" if new_name in usage else "renamed"
+    record_event(actor, verb, tag, name=new_name, previousName=name)
+    publish_tag_changes()
+
+
+@transaction.atomic
+def delete_tag(actor: Actor, name: str) -> None:
+    references = lock_usage(actor, name)[name].references
+    if blocker := next((each for each in references if each.blocks_deletion), None):
+        raise Conflict(_("“%s” depends on this tag. Change it first.") % blocker.name, "tag_in_use")
+    drafts = Campaign.including_deleted.filter(audience_tag=name, status=CampaignStatus.DRAFT)
+    drafts.update(audience_tag="", updated_at=timezone.now())
+    list_unfinished_imports(name).update(tag="")
+    update_tag_lists(name, call_array_function("array_remove", name))
+    tag, _is_new = Tag.objects.get_or_create(name=name)
+    record_event(actor, "deleted", tag, name=name)
+    tag.delete()
+    publish_tag_changes()
