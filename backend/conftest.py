@@ -9,13 +9,16 @@ from onefold.core.tenancy import organization_scope
 from tests.support import ApiClient, create_member, create_test_organization, sign_in
 
 pytest_plugins = ["tests.standin_fixtures"]
+# These start real processes, and run only when they are named.
+collect_ignore = ["tests/system"]
 
 settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None, database=None)
 settings.load_profile("seeded")
 
 
 @pytest.fixture(autouse=True)
-def isolate_process_state(settings, tmp_path):
+def isolate_process_state(settings, tmp_path, monkeypatch):
+    monkeypatch.setattr("onefold.core.jobs.broker_retry_time", 0.0)
     settings.MEDIA_ROOT = tmp_path / "media"
     yield
     translation.deactivate()

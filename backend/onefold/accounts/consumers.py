@@ -9,8 +9,10 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from onefold.accounts.authentication import load_credentials, parse_uuid
 from onefold.core.actors import Credentials
 from onefold.core.realtime import get_organization_group, get_user_group
+from onefold.core.redis_monitor import wait_for_redis_failure
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_SERVICE_RESTART = 1012
 CLOSE_UNAUTHORIZED = 4401
 CLOSE_FORBIDDEN = 4403
 
@@ -26,13 +28,20 @@ class EventConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         await self.accept()
         self.timeout_task = asyncio.create_task(self.close_after_timeout())
+        self.monitor_task = asyncio.create_task(self.close_after_redis_failure())
 
     async def disconnect(self, code: int) -> None:
         self.timeout_task.cancel()
+        self.monitor_task.cancel()
 
     async def close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
         await self.close(CLOSE_UNAUTHORIZED)
+
+    async def close_after_redis_failure(self) -> None:
+        """The client reconnects, which checks its access again, and fetches what it missed."""
+        await wait_for_redis_failure()
+        await self.close(CLOSE_SERVICE_RESTART)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.token:

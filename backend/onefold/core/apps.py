@@ -8,5 +8,6 @@ class CoreConfig(AppConfig):
     name = "onefold.core"
 
     def ready(self) -> None:
+        import_module("onefold.core.database_outages")
         import_module("onefold.core.task_logs")
         autodiscover_modules("subscribers")

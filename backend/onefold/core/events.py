@@ -16,6 +16,7 @@ from django.utils.text import camel_case_to_spaces
 
 from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
+from onefold.core.database_outages import is_transient_database_error
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.json import dump_json
 from onefold.core.models import Event, Organization, TenantModel
@@ -140,7 +141,10 @@ def notify_subscribers(event: Event) -> None:
         try:
             with transaction.atomic():
                 subscriber(event)
-        except Exception:
+        except Exception as error:
+            if is_transient_database_error(error):
+                # The batch rolls back, and its events stay pending for the next sweep.
+                raise
             logger.exception("Subscriber %s failed on event %s.", subscriber.__name__, event.id)
 
 

@@ -3,6 +3,8 @@
 import logging
 from collections.abc import Callable
 from datetime import timedelta
+from functools import partial
+from time import monotonic
 from typing import Any
 
 from celery import Task, current_app, shared_task
@@ -11,17 +13,25 @@ from kombu.exceptions import OperationalError
 
 logger = logging.getLogger(__name__)
 
+BROKER_RETRY_SECONDS = 5
+# After a failure, requests skip Redis until this monotonic() time instead of each waiting for it.
+broker_retry_time = 0.0
+
+
+def enqueue_task(task: "Task[Any, Any]", *arguments: Any) -> None:
+    """Wake a worker. If Redis is down, the module's periodic task does the work."""
+    global broker_retry_time
+    if monotonic() < broker_retry_time:
+        return
+    try:
+        task.apply_async(arguments, retry=False)
+    except OperationalError:
+        broker_retry_time = monotonic() + BROKER_RETRY_SECONDS
+        logger.warning("Enqueueing task %s failed.", task.name, exc_info=True)
+
 
 def enqueue_on_commit(task: "Task[Any, Any]", *arguments: Any) -> None:
-    """Wake a worker after commit. If Redis is down, the module's periodic task does the work."""
-
-    def enqueue_task() -> None:
-        try:
-            task.apply_async(arguments, retry=False)
-        except OperationalError:
-            logger.warning("Enqueueing task %s failed.", task.name, exc_info=True)
-
-    transaction.on_commit(enqueue_task)
+    transaction.on_commit(partial(enqueue_task, task, *arguments))
 
 
 def periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], "Task[[], None]"]:

@@ -1,5 +1,6 @@
 """Public web pages: templates that extend core/base.html, under one Content-Security-Policy."""
 
+import sys
 from typing import Any
 
 from django.http import HttpRequest, HttpResponse, JsonResponse
@@ -9,6 +10,7 @@ from django.views.decorators.cache import cache_control
 from django.views.decorators.http import require_safe
 
 from onefold.core.colors import darken_for_contrast
+from onefold.core.database_outages import is_transient_database_error
 from onefold.core.models import Organization
 
 CONTENT_SECURITY_POLICY = {
@@ -65,6 +67,9 @@ def render_not_found(request: HttpRequest, exception: Exception) -> HttpResponse
 
 def render_server_error(request: HttpRequest) -> HttpResponse:
     message = _("Please try again in a moment.")
+    if is_transient_database_error(sys.exception()):
+        title = _("The server is unavailable for a moment.")
+        return render_error(request, 503, "database_unavailable", title, message)
     return render_error(request, 500, "server_error", _("Something went wrong"), message)
 
 

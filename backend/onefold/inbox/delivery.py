@@ -5,9 +5,11 @@ from datetime import timedelta
 
 from celery import shared_task
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from onefold.core.actors import Actor
+from onefold.core.locks import try_advisory_lock
 from onefold.core.tenancy import organization_scope
 from onefold.files.models import StoredFile
 from onefold.inbox import statuses, threads
@@ -26,14 +28,22 @@ logger = logging.getLogger(__name__)
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (15, 60, 300, 900)]
 
 
+def list_due_messages() -> QuerySet[Message]:
+    return Message.objects.filter(due_at__lte=timezone.now())
+
+
+def list_due_channels() -> list[str]:
+    return list(list_due_messages().values_list("channel", flat=True).order_by().distinct())
+
+
 @transaction.atomic
-def claim_due_message() -> Message | None:
-    now = timezone.now()
-    due = Message.objects.filter(due_at__lte=now).select_for_update(skip_locked=True, no_key=True)
+def claim_due_message(channel: str) -> Message | None:
+    due = list_due_messages().filter(channel=channel)
+    due = due.select_for_update(skip_locked=True, no_key=True)
     while (message := due.order_by("due_at").first()) and message.is_sending:
         statuses.mark_failed(message, FailureCode.OUTCOME_UNKNOWN)
     if message:
-        message.is_sending, message.due_at = True, now + statuses.SENDING_TIMEOUT
+        message.is_sending, message.due_at = True, timezone.now() + statuses.SENDING_TIMEOUT
         message.attempt_count += 1
         message.save(update_fields=["is_sending", "due_at", "attempt_count"])
     return message
@@ -85,9 +95,23 @@ def save_attempt(message: Message) -> None:
         threads.record_message_event(actor, "sent", message)
 
 
+def deliver_channel(organization_id: str, channel: str) -> int:
+    """Send the due messages in order and return their number, unless another task is doing so.
+
+    A provider that hangs thus occupies one worker thread, however many messages wait for it.
+    """
+    message_count = 0
+    with try_advisory_lock(f"inbox.delivery:{organization_id}:{channel}") as is_acquired:
+        while is_acquired and (message := claim_due_message(channel)):
+            attempt_delivery(message)
+            save_attempt(message)
+            message_count += 1
+    return message_count
+
+
 @shared_task
 def deliver_due_messages(organization_id: str) -> None:
     with organization_scope(organization_id):
-        while message := claim_due_message():
-            attempt_delivery(message)
-            save_attempt(message)
+        # The last pass finds a message whose own task ran just before the lock was released.
+        while sum(deliver_channel(organization_id, channel) for channel in list_due_channels()):
+            pass

@@ -1,18 +1,14 @@
 """Records whether a provider accepts its key, which Settings shows."""
 
-import logging
-
 from celery import shared_task
 from django.db import connection
 from django.utils import timezone
-from kombu.exceptions import OperationalError
 
+from onefold.core.jobs import enqueue_task
 from onefold.core.realtime import publish_change
 from onefold.core.tenancy import organization_scope
 from onefold.providers.errors import ProviderRefused
 from onefold.providers.models import Provider, ProviderStatus
-
-logger = logging.getLogger(__name__)
 
 
 @shared_task
@@ -41,8 +37,5 @@ def record_refusal(provider: Provider) -> ProviderRefused:
     store_status(*arguments)
     if connection.in_atomic_block:
         # The error usually rolls the caller's transaction back, so a worker repeats the write.
-        try:
-            store_status.apply_async(arguments, retry=False)
-        except OperationalError:
-            logger.warning("Enqueueing the status of provider %s failed.", provider.id)
+        enqueue_task(store_status, *arguments)
     return ProviderRefused()

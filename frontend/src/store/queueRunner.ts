@@ -9,6 +9,7 @@ import type { BaseRecord } from './resource';
 import type { WorkspaceStore } from './workspaceStore';
 
 const MAX_SERVER_ERROR_COUNT = 5;
+const OUTAGE_CODES = ['offline', 'database_unavailable'];
 
 function buildRequest(edit: QueuedEdit): AxiosRequestConfig {
   const collectionUrl = `/${edit.resourceName}`;
@@ -43,11 +44,12 @@ export function createQueueRunner(
   let serverErrorCount = 0;
 
   function isRetryable(error: ApiError): boolean {
-    const isServerError = error.status >= 500 && !/^(offline|provider_refused)$/.test(error.code);
+    const isOutage = OUTAGE_CODES.includes(error.code);
+    const isServerError = error.status >= 500 && !isOutage && error.code !== 'provider_refused';
     serverErrorCount = isServerError ? serverErrorCount + 1 : 0;
     if (isServerError) return serverErrorCount < MAX_SERVER_ERROR_COUNT;
     // After a 401 the workspace closes, and the edit is sent when the same user is back.
-    return error.code === 'offline' || [0, 401, 429].includes(error.status);
+    return isOutage || [0, 401, 429].includes(error.status);
   }
 
   async function requestEdit(edit: QueuedEdit): Promise<BaseRecord | null> {

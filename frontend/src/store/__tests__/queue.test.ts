@@ -86,6 +86,13 @@ it('flags an edit after five server errors in a row', async () => {
   expect([listWrites().length, getQueue()[0].error.status]).toEqual([5, 500]);
 });
 
+it('keeps retrying through a database outage', async () => {
+  server.writeFaults.push(...Array(9).fill(createErrorReply(503, 'database_unavailable')));
+  await enqueueEdit('create', 'a');
+  await advanceTime(600_000);
+  expect([listServerValues('id'), getQueue()]).toEqual([['a'], []]);
+});
+
 it('sends an independent edit past a refused one', async () => {
   server.writeFaults.push(INVALID);
   await enqueueEdit('create', 'a');
