@@ -16,3 +16,6 @@ AUTHORIZATION_PORT = API_PORT + 11
 DNS_PORT = API_PORT + 17
 WEBHOOK_RECEIVER_PORT = API_PORT + 18
 # Offsets up to 19 are for stand-ins. The root dev/ports.ts gives 20 to Expo.
+# The end-to-end stack has offsets 50 to 70.
+PRODUCTION_TEST_PORT = API_PORT + 80
+FAULT_TEST_PORT = API_PORT + 90

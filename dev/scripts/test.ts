@@ -21,6 +21,7 @@ const CHECKS: Record<string, { cwd: string; command: string }> = {
   playwright: { cwd: rootDirectory, command: 'npm run --silent test:e2e' },
   pytest: { cwd: backendDirectory, command: 'pytest --quiet --durations 5' },
   bundles: { cwd: rootDirectory, command: 'tsx dev/scripts/checkBundles.ts' },
+  production: { cwd: backendDirectory, command: 'pytest --quiet tests/system/production' },
   jest: { cwd: rootDirectory, command: 'npm run --silent test:app -- --runInBand' },
   eslint: { cwd: rootDirectory, command: 'npm run --silent lint' },
   tsc: { cwd: rootDirectory, command: 'tsc' },
