@@ -81,6 +81,13 @@ class EventConsumer(AsyncWebsocketConsumer):
         )
         return credentials
 
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class switches to a thread to close database connections, for every socket.
+        if message["type"] == "forward.event":
+            await self.forward_event(message)
+        else:
+            await super().dispatch(message)
+
     async def forward_event(self, message: dict[str, Any]) -> None:
         if not self.identities.isdisjoint(message["audience"]):
             await self.send(message["text"])
