@@ -8,6 +8,8 @@ from urllib.parse import urlsplit
 
 import environ
 
+from onefold.core.cursors import create_cursor
+
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -79,6 +81,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # This cuts the pool's exponential backoff short, which would outlast a long outage.
     "reconnect_timeout": 3,
 }
+DATABASES["default"]["OPTIONS"].update(cursor_factory=create_cursor, prepare_threshold=1)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 MEDIA_ROOT = env.str("MEDIA_ROOT", str(BASE_DIR / "media"))
 STATIC_URL = "/static/"

@@ -1,13 +1,7 @@
-from importlib.util import find_spec
+from onefold.core.relations import import_submodules
 
-from django.conf import settings
-from django.urls import include, path
-
-urlpatterns = [
-    path("", include(f"{module}.urls"))
-    for module in settings.ONEFOLD_MODULES
-    if find_spec(f"{module}.urls")
-]
+# One flat list, because include() raises an exception for each module that a path is not in.
+urlpatterns = [pattern for module in import_submodules("urls") for pattern in module.urlpatterns]
 
 handler404 = "onefold.core.pages.render_not_found"
 handler500 = "onefold.core.pages.render_server_error"

@@ -5,6 +5,7 @@ import pytest
 from django.apps import apps
 from django_scopes import ScopeError
 
+from onefold.contacts.models import Contact
 from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.actors import Role
 from onefold.core.models import TenantModel
@@ -74,3 +75,17 @@ def test_create_cannot_reuse_another_organizations_id(api, other_organization):
         contact = ContactFactory(first_name="Ana")
     response = api.post("/contacts", {"id": str(contact.id), "firstName": "Eve"})
     assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+
+
+def test_manager_returns_the_rows_of_each_scope_in_turn(organization, other_organization):
+    own_contact = ContactFactory()
+    assert list(Contact.objects.all()) == [own_contact]
+    with organization_scope(other_organization.id):
+        other_contact = ContactFactory()
+        assert list(Contact.objects.all()) == [other_contact]
+
+
+def test_manager_returns_rows_created_after_its_first_query(organization):
+    assert list(Contact.objects.get_queryset()) == []
+    contact = ContactFactory()
+    assert list(Contact.objects.get_queryset()) == [contact]

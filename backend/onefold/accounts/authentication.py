@@ -1,9 +1,9 @@
 from datetime import timedelta
 from functools import lru_cache
-from typing import Any
 from uuid import UUID
 
-from django.db.models import F
+from django.db import connection
+from django.db.models import F, JSONField
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from django_scopes import scopes_disabled
@@ -16,12 +16,20 @@ from rest_framework_simplejwt.tokens import AccessToken
 from onefold.accounts.api_keys import KEY_PREFIX, get_key_digest
 from onefold.accounts.models import ApiKey, MemberStatus, Session
 from onefold.core.actors import STAFF_ROLES, Actor, Credentials, Role
+from onefold.core.cursors import prepare_statements
 from onefold.core.models import Organization
 
 LAST_USE_PRECISION = timedelta(minutes=5)
+ORGANIZATION_FIELDS = Organization._meta.concrete_fields
+ORGANIZATION_NAMES = [field.attname for field in ORGANIZATION_FIELDS]
+# psycopg decodes json, whereas Django makes it return jsonb as text.
+ORGANIZATION_COLUMNS = ", ".join(
+    f"organization.{field.column}{'::json' if isinstance(field, JSONField) else ''}"
+    for field in ORGANIZATION_FIELDS
+)
 # Every request runs this query, and the ORM takes longer to build it than PostgreSQL to answer.
-MEMBERSHIP_QUERY = """
-    SELECT organization.*, member.user_id, member.role, member.contact_id, account.language
+MEMBERSHIP_QUERY = f"""
+    SELECT member.user_id, member.role, member.contact_id, account.language, {ORGANIZATION_COLUMNS}
     FROM accounts_session AS session
     JOIN accounts_user AS account ON account.id = session.user_id
     JOIN accounts_member AS member ON member.user_id = session.user_id
@@ -75,6 +83,19 @@ def load_key_credentials(key: str, organization_id: UUID | None) -> Credentials 
     return Credentials(api_key.creator_id, None, api_key.creator.language, actors)
 
 
+def load_member_credentials(session_id: UUID, organization_id: UUID) -> Credentials | None:
+    with connection.cursor() as cursor:
+        cursor.execute(MEMBERSHIP_QUERY, [session_id, organization_id, MemberStatus.ACTIVE.value])
+        rows = cursor.fetchall()
+    if not rows:
+        return None
+    user_id, _role, _contact_id, language, *values = rows[0]
+    organization = Organization.from_db(connection.alias, ORGANIZATION_NAMES, values)
+    actors = tuple(Actor(organization, user_id, Role(row[1]), row[2]) for row in rows)
+    return Credentials(user_id, session_id, language, actors)
+
+
+@prepare_statements()
 def load_credentials(token: str, organization_id: UUID | None) -> Credentials | None:
     """Check the session, membership, roles and subscription: one query for a member."""
     if token.startswith(KEY_PREFIX):
@@ -82,12 +103,8 @@ def load_credentials(token: str, organization_id: UUID | None) -> Credentials | 
     session_id = get_session_id(token)
     if session_id is None:
         return None
-    if organization_id:
-        parameters = [session_id, organization_id, MemberStatus.ACTIVE.value]
-        rows: list[Any] = list(Organization.objects.raw(MEMBERSHIP_QUERY, parameters))
-        if rows:
-            actors = tuple(Actor(row, row.user_id, Role(row.role), row.contact_id) for row in rows)
-            return Credentials(rows[0].user_id, session_id, rows[0].language, actors)
+    if organization_id and (credentials := load_member_credentials(session_id, organization_id)):
+        return credentials
     user = Session.objects.filter(id=session_id).values_list("user_id", "user__language").first()
     return Credentials(user[0], session_id, user[1]) if user else None
 

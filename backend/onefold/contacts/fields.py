@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from functools import lru_cache
 from typing import Any
 
@@ -39,8 +40,9 @@ def translate_reasons(reasons: tuple[str, ...], language: str | None) -> list[st
 
 @extend_schema_field(serializers.ListField(child=serializers.CharField()))
 class ScoreReasonsField(ConvertedField):
-    def to_representation(self, value: list[str]) -> list[str]:
-        return translate_reasons(tuple(value), translation.get_language())
+    def get_converter(self) -> Callable[[list[str]], list[str]]:
+        language = translation.get_language()
+        return lambda reasons: translate_reasons(tuple(reasons), language)
 
 
 @extend_schema_field(serializers.ListField(child=serializers.IntegerField(allow_null=True)))

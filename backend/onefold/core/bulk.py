@@ -19,7 +19,7 @@ def copy_rows(rows: Sequence[TenantModel]) -> None:
     """
     if len(rows) < MIN_COPY_ROW_COUNT:
         if rows:
-            type(rows[0]).objects.bulk_create(rows)
+            rows[0].save(force_insert=True)
         return
     options = rows[0]._meta
     fields = [field for field in options.concrete_fields if not field.generated]

@@ -9,6 +9,7 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from uuid_utils.compat import uuid7
 
+from onefold.core.cursors import prepare_statements
 from onefold.core.money import validate_currency
 from onefold.core.regions import validate_country, validate_time_zone
 from onefold.core.tenancy import ModelT, TenantManager, get_active_organization_id
@@ -103,6 +104,10 @@ class TenantModel(models.Model):
     class Meta:
         abstract = True
 
+    @prepare_statements()
+    def save(self, **options: Any) -> None:  # type: ignore[override]
+        super().save(**options)
+
     @classmethod
     def find_current_id(cls, former_id: UUID) -> UUID | None:
         """Return the id of the row that `former_id` was merged into, in a model with merges."""
@@ -134,10 +139,7 @@ class Record(TenantModel):
 
 
 class UndeletedManager(TenantManager[ModelT]):
-    def get_queryset(self) -> models.QuerySet[ModelT]:
-        queryset = super().get_queryset()
-        # Outside a scope, DRF still inspects the disabled queryset, and filter() would raise.
-        return queryset.filter(deleted_at=None) if type(queryset) is models.QuerySet else queryset
+    condition = models.Q(deleted_at=None)
 
 
 class RestorableRecord(Record):

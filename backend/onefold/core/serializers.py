@@ -3,13 +3,15 @@
 from collections.abc import Callable
 from copy import deepcopy
 from functools import cache
-from typing import Any, TypeVar
+from operator import itemgetter
+from typing import Any, NamedTuple, TypeVar
 
 from django.db import models
 from rest_framework import serializers
 from rest_framework.fields import Field, empty
 
 from onefold.core.actors import Actor
+from onefold.core.cursors import prepare_statements
 from onefold.core.models import TenantModel
 from onefold.core.text import to_camel_case
 
@@ -50,6 +52,7 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField[Any]):
     def __init__(self, **options: Any) -> None:
         super().__init__(pk_field=serializers.UUIDField(), **options)
 
+    @prepare_statements()
     def to_internal_value(self, data: Any) -> Any:
         """Follow the id of a merged row, which an edit that was queued earlier still names."""
         try:
@@ -112,23 +115,25 @@ class ColumnSerializer(ModelSerializer[ModelT]):
 
     @classmethod
     @cache
-    def get_columns(cls) -> tuple[list[str], list[str], list[tuple[str, Callable[[Any], Any]]]]:
+    def get_columns(cls, key_column: str) -> "Columns":
         fields = {name: field for name, field in cls().fields.items() if not field.write_only}
-        lookups = ["__".join(field.source_attrs) for field in fields.values()]
-        converters: list[tuple[str, Callable[[Any], Any]]] = [
-            (name, field.to_representation)
-            for name, field in fields.items()
-            if isinstance(field, ConvertedField)
-        ]
-        return list(fields), lookups, converters
+        lookups = [*("__".join(field.source_attrs) for field in fields.values()), key_column]
+        unique_lookups = list(dict.fromkeys(lookups))
+        return Columns(
+            list(fields),
+            unique_lookups,
+            itemgetter(*map(unique_lookups.index, lookups)),
+            {name: field for name, field in fields.items() if isinstance(field, ConvertedField)},
+        )
 
     @classmethod
     def read_keyed_rows(
         cls, queryset: models.QuerySet[ModelT], key_column: str, context: Row | None = None
     ) -> list[tuple[Any, Row]]:
-        names, lookups, converters = cls.get_columns()
+        names, lookups, get_values, converted_fields = cls.get_columns(key_column)
+        converters = [(name, field.get_converter()) for name, field in converted_fields.items()]
         keyed_rows = []
-        for values in queryset.values_list(*lookups, key_column):
+        for values in map(get_values, queryset.values_list(*lookups)):
             row = dict(zip(names, values, strict=False))
             for name, convert in converters:
                 row[name] = convert(row[name])
@@ -138,6 +143,19 @@ class ColumnSerializer(ModelSerializer[ModelT]):
 
 class ConvertedField(serializers.ReadOnlyField):
     """A field of a ColumnSerializer whose to_representation() converts the column's value."""
+
+    def get_converter(self) -> Callable[[Any], Any]:
+        """Called once for each query. Override it to do work that every row shares."""
+        return self.to_representation
+
+
+class Columns(NamedTuple):
+    names: list[str]
+    # The arguments of values_list(), without repetitions.
+    lookups: list[str]
+    # Maps a row of values_list() to one value for each name, followed by the key.
+    get_values: Callable[[tuple[Any, ...]], tuple[Any, ...]]
+    converted_fields: dict[str, ConvertedField]
 
 
 class RecordSerializer(Serializer):

@@ -15,6 +15,7 @@ from rest_framework.routers import SimpleRouter
 from rest_framework.viewsets import GenericViewSet
 
 from onefold.core.conflicts import find_conflicts
+from onefold.core.cursors import prepare_statements
 from onefold.core.errors import Conflict, EditConflict
 from onefold.core.events import record_event
 from onefold.core.filters import FilterBackend
@@ -72,6 +73,7 @@ class ReadOnlyViewSet(ListViewSet[TenantModelT]):
     def retrieve(self, request: Request, pk: Any, **kwargs: Any) -> Response:
         return Response(self.read_row(pk))
 
+    @prepare_statements()
     def read_row(self, pk: Any) -> Row:
         rows = self.serializer_class.read_rows(
             self.get_queryset().filter(pk=pk), self.get_serializer_context()
@@ -80,6 +82,7 @@ class ReadOnlyViewSet(ListViewSet[TenantModelT]):
             raise NotFound
         return rows[0]
 
+    @prepare_statements()
     def get_locked_object(self) -> TenantModelT:
         """Load the record that the path names, locked until the write commits."""
         queryset = self.get_queryset().select_for_update(of=["self"], no_key=True)
