@@ -1,5 +1,6 @@
 import type { Services } from '../frontend/src/services/types';
 import { browserAddressBook } from './browserAddressBook';
+import { BrowserAlerts } from './browserAlerts';
 import { browserAudio } from './browserAudio';
 import { browserDocuments } from './browserDocuments';
 import { browserFiles } from './browserFiles';
@@ -29,6 +30,7 @@ export const browserServices: Partial<Services> = {
   documents: browserDocuments,
   audio: browserAudio,
   addressBook: browserAddressBook,
+  alerts: new BrowserAlerts(),
   haptics: { playImpact: () => undefined, playSuccess: () => undefined },
   shareText: async (text) => window.alert(`On a phone, this opens the share sheet with ${text}`),
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),

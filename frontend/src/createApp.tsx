@@ -10,11 +10,13 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/common/ErrorBoundary';
+import { AlertsProvider } from './contexts/AlertsContext';
 import { FeedbackProvider } from './contexts/FeedbackContext';
 import { ServicesProvider } from './contexts/ServicesContext';
 import { SessionProvider, useSessionState } from './contexts/SessionContext';
 import { SessionRoot } from './navigation/SessionRoot';
 import type { Services } from './services/types';
+import { type AlertManager, createAlertManager } from './store/alerts/alertManager';
 import { loadSession, type Session } from './store/session';
 import { layout } from './styles/layout';
 import { darkTheme, lightTheme } from './styles/theme';
@@ -35,22 +37,40 @@ function ThemedRoot() {
   );
 }
 
+interface Runtime {
+  session: Session;
+  alerts: AlertManager;
+}
+
+async function loadRuntime(services: Services): Promise<Runtime> {
+  const session = await loadSession(services);
+  return { session, alerts: createAlertManager(services, session) };
+}
+
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
+  // The screens and the background refresh share one runtime, and either can start first.
+  let loading: Promise<Runtime> | undefined;
+  const getRuntime = () => (loading ??= loadRuntime(services));
+  services.alerts.defineBackgroundRefresh(async () => {
+    await (await getRuntime()).alerts.refreshInBackground();
+  });
 
   return function App() {
-    const [session, setSession] = useState<Session>();
+    const [runtime, setRuntime] = useState<Runtime>();
     useEffect(() => {
-      void loadSession(services).then(setSession).finally(SplashScreen.hide);
+      void getRuntime().then(setRuntime).finally(SplashScreen.hide);
     }, []);
-    if (!session) return null;
+    if (!runtime) return null;
     return (
       <GestureHandlerRootView style={layout.fill}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <ServicesProvider value={services}>
-              <SessionProvider value={session}>
-                <ThemedRoot />
+              <SessionProvider value={runtime.session}>
+                <AlertsProvider value={runtime.alerts}>
+                  <ThemedRoot />
+                </AlertsProvider>
               </SessionProvider>
             </ServicesProvider>
           </KeyboardProvider>

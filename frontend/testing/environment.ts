@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { FakeAlerts } from '../../dev/testing/fakeAlerts';
 import { FakeSocket } from '../../dev/testing/fakeSocket';
 import { createFakeSubscription } from '../../dev/testing/fakeSubscription';
 import { MemoryServer } from '../../dev/testing/memoryServer';
@@ -53,6 +54,7 @@ export async function createEnvironment({
       },
     },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
+    alerts: new FakeAlerts(),
     httpAdapter: server.adapter,
     createSocket() {
       sockets.push(new FakeSocket(() => server.isReachable));

@@ -25,6 +25,12 @@ export const notificationsFeature: Feature = {
   ],
   slots: [
     {
+      slot: 'background',
+      roles: STAFF_ROLES,
+      order: 90,
+      getComponent: () => require('../components/notifications/AlertSync').default,
+    },
+    {
       slot: 'homeAction',
       roles: STAFF_ROLES,
       order: 90,

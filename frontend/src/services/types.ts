@@ -2,6 +2,7 @@ import type { AxiosAdapter, AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { AddressBook } from './addressBook';
+import type { AlertService } from './alerts';
 import type { AudioService } from './audio';
 import type { DocumentService } from './deviceDocuments';
 import type { FileService } from './deviceFiles';
@@ -37,6 +38,7 @@ export interface Services {
   documents: DocumentService;
   audio: AudioService;
   addressBook: AddressBook;
+  alerts: AlertService;
   /** Replaces axios's transport. */
   httpAdapter?: AxiosAdapter;
   createSocket(url: string): Socket;

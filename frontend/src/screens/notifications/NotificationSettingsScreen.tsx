@@ -7,6 +7,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { Text } from '../../components/common/Text';
+import { PhoneAlertsSection } from '../../components/notifications/PhoneAlertsSection';
 import { PreferenceRow } from '../../components/notifications/PreferenceRow';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -22,6 +23,7 @@ export default function NotificationSettingsScreen() {
   return (
     <Screen title={t('notifications.settings')}>
       <ScrollContent onRefresh={refresh}>
+        <PhoneAlertsSection />
         <Section title={t('notifications.kindsSection', { organization: organization.name })}>
           {data ? (
             <Card>
