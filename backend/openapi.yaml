@@ -16263,23 +16263,10 @@ components:
             maxLength: 120
           maxItems: 30
         contactField:
-          enum:
-          - ''
-          - fullName
-          - firstName
-          - lastName
-          - email
-          - phone
-          - company
-          - jobTitle
-          - address
-          - website
-          - emailSubscribed
-          - smsSubscribed
           type: string
-          x-spec-enum-id: 51d7892a7d1b6c96
-          description: The contact field that the answer fills. Defaults to the one
-            named like `key`.
+          description: 'The contact field that the answer fills: fullName, firstName,
+            lastName, email, phone, company, jobTitle, address, website, emailSubscribed,
+            smsSubscribed, or custom.<key>. Defaults to the one named like `key`.'
       required:
       - contactField
       - key
@@ -16322,23 +16309,10 @@ components:
             maxLength: 120
           maxItems: 30
         contactField:
-          enum:
-          - ''
-          - fullName
-          - firstName
-          - lastName
-          - email
-          - phone
-          - company
-          - jobTitle
-          - address
-          - website
-          - emailSubscribed
-          - smsSubscribed
           type: string
-          x-spec-enum-id: 51d7892a7d1b6c96
-          description: The contact field that the answer fills. Defaults to the one
-            named like `key`.
+          description: 'The contact field that the answer fills: fullName, firstName,
+            lastName, email, phone, company, jobTitle, address, website, emailSubscribed,
+            smsSubscribed, or custom.<key>. Defaults to the one named like `key`.'
       required:
       - key
       - label
@@ -23086,8 +23060,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkflowChoice'
+        isDate:
+          type: boolean
       required:
       - choices
+      - isDate
       - label
       - name
       - operators

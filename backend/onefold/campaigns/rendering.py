@@ -11,10 +11,15 @@ from django.utils import translation
 
 from onefold.campaigns import links
 from onefold.campaigns.models import Campaign, CampaignChannel, CampaignRecipient
-from onefold.contacts.merge_fields import get_merge_values, render_merge_fields
+from onefold.contacts.merge_fields import (
+    get_merge_values,
+    list_merged_custom_fields,
+    render_merge_fields,
+)
 from onefold.contacts.models import Contact
 from onefold.core.colors import darken_for_contrast
 from onefold.core.rich_text import convert_html_to_text
+from onefold.custom_fields.models import CustomField
 from onefold.inbox.models import Purpose
 from onefold.inbox.sending import MessageContent
 
@@ -37,8 +42,10 @@ def replace_link_urls(body: str, replace_url: Callable[[str], str]) -> str:
     )
 
 
-def personalize_campaign(campaign: Campaign, contact: Contact | None) -> PersonalizedCampaign:
-    values = get_merge_values(contact, campaign.organization)
+def personalize_campaign(
+    campaign: Campaign, contact: Contact | None, custom_fields: list[CustomField] | None = None
+) -> PersonalizedCampaign:
+    values = get_merge_values(contact, campaign.organization, custom_fields)
     if campaign.channel == CampaignChannel.SMS:
         return PersonalizedCampaign("", render_merge_fields(campaign.body, values))
     body = replace_link_urls(
@@ -60,6 +67,7 @@ class CampaignRenderer:
 
     def __init__(self, campaign: Campaign) -> None:
         self.campaign = campaign
+        self.custom_fields = list_merged_custom_fields(campaign.subject + campaign.body)
         organization = campaign.organization
         context = {
             "organization": organization,
@@ -74,7 +82,8 @@ class CampaignRenderer:
         self, contact: Contact | None, recipient: CampaignRecipient | None = None
     ) -> MessageContent:
         """Render the message for `contact`. Without `recipient`, nothing in it is tracked."""
-        channel, personalized = self.campaign.channel, personalize_campaign(self.campaign, contact)
+        channel = self.campaign.channel
+        personalized = personalize_campaign(self.campaign, contact, self.custom_fields)
         if channel == CampaignChannel.SMS:
             return MessageContent(channel, personalized.body, purpose=Purpose.MARKETING)
         body = personalized.body

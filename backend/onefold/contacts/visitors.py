@@ -50,8 +50,9 @@ def get_deleted_opt_outs(match_keys: list[str]) -> dict[str, bool]:
 def upsert_visitor_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     """Create a contact from normalized `values`, or fill the empty fields of the one that matches.
 
-    The match is by email, then phone. An existing contact takes only FILLABLE_FIELDS and
-    additional `tags`, so its details, owner, source and subscriptions never change.
+    The match is by email, then phone. An existing contact takes only FILLABLE_FIELDS, new keys of
+    `custom_values` and additional `tags`, so its details, owner, source and subscriptions never
+    change.
     """
     email, phone = values.get("email", ""), values.get("phone", "")
     match_keys = list(filter(None, (email, get_phone_key(phone))))
@@ -70,6 +71,7 @@ def upsert_visitor_contact(actor: Actor, values: dict[str, Any]) -> Contact:
     if "phone" in changes and find_contact(phone=phone):
         # Copying another contact's number would redirect that contact's inbound texts.
         del changes["phone"]
+    changes["custom_values"] = values.get("custom_values", {}) | contact.custom_values
     changes["tags"] = remove_duplicates([*contact.tags, *values.get("tags", [])])[:MAX_TAG_COUNT]
     update_contact(actor, contact, changes)
     return contact

@@ -11,6 +11,7 @@ from onefold.core.tenancy import TenantManager
 MAX_FIELD_COUNT = 50
 MAX_CHOICE_COUNT = 200
 MAX_LABEL_LENGTH = 80
+CUSTOM_PREFIX = "custom."
 
 
 class RecordType(models.TextChoices):
@@ -53,6 +54,11 @@ class CustomField(Record):
                 fields=["organization", "record_type", "key"], name="custom_field_key_unique"
             )
         ]
+
+    @property
+    def reference(self) -> str:
+        """The field's name in merge fields, form mappings and import mappings."""
+        return CUSTOM_PREFIX + self.key
 
 
 class CustomValuesModel(models.Model):

@@ -1,6 +1,3 @@
-import re
-from collections.abc import Collection
-from itertools import count
 from uuid import UUID
 
 from django.db import transaction
@@ -15,19 +12,9 @@ from onefold.core.models import Organization
 from onefold.core.realtime import publish_change
 from onefold.core.serializers import Row
 from onefold.core.text import fold_text
+from onefold.custom_fields.keys import generate_key
 from onefold.custom_fields.models import MAX_FIELD_COUNT, CustomField, ValueType, list_fields
 from onefold.custom_fields.tasks import purge_deleted_values
-
-MAX_KEY_LENGTH = 40
-
-
-def generate_key(label: str, used_keys: Collection[str], fallback: str) -> str:
-    """Derive an unused ASCII identifier from `label`: "Move-in date" gives move_in_date."""
-    stem = "_".join(re.findall("[a-z0-9]+", fold_text(label)))[:MAX_KEY_LENGTH].strip("_")
-    # A key that starts with a digit would be read as an array index in a JSON lookup.
-    stem = stem if stem[:1].isalpha() else f"{fallback}_{stem}".strip("_")
-    candidates = (stem if number == 1 else f"{stem}_{number}" for number in count(1))
-    return next(key for key in candidates if key not in used_keys)
 
 
 def lock_definitions(actor: Actor) -> None:

@@ -12,6 +12,7 @@ from rest_framework.exceptions import ValidationError
 
 from onefold.core.money import round_money, validate_currency
 from onefold.core.serializers import Row
+from onefold.core.text import fold_text
 from onefold.custom_fields.models import CustomField, ValueType
 
 MAX_TEXT_LENGTH = 2000
@@ -56,6 +57,14 @@ def clean_choice(field: CustomField, value: Any) -> str:
     if value not in keys:
         raise ValidationError(_("Use one of: %s.") % ", ".join(keys))
     return str(value)
+
+
+def find_choice_key(field: CustomField, label: str) -> str | None:
+    """Find a choice by its label, ignoring case and accents, or else by its key."""
+    folded_label = fold_text(label)
+    keys = [choice["key"] for choice in field.choices if fold_text(choice["label"]) == folded_label]
+    keys += [choice["key"] for choice in field.choices if choice["key"] == folded_label]
+    return keys[0] if keys else None
 
 
 def clean_value(field: CustomField, value: Any, default_currency: str) -> Any:

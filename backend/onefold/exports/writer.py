@@ -1,6 +1,6 @@
 """Writes the active organization to a ZIP file, holding one batch of rows in memory."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from io import BufferedWriter
 from typing import IO, Any
@@ -18,6 +18,7 @@ from onefold.core.csv_files import write_csv
 from onefold.core.models import Organization
 from onefold.core.relations import AnyModel, list_organization_rows, list_references
 from onefold.core.tenancy import get_active_organization_id
+from onefold.custom_fields.csv_rows import read_csv_rows
 from onefold.exports import archive_format, rules
 from onefold.exports.models import ExportJob
 from onefold.exports.progress import Progress
@@ -72,22 +73,23 @@ class ArchiveWriter:
         stream = self.archive.open(entry, "w", force_zip64=True)
         return BufferedWriter(stream, BUFFER_BYTES)
 
-    def iterate_rows(self, rows: QuerySet[Any], lookups: list[str]) -> Iterator[tuple[Any, ...]]:
-        for values in rows.values_list(*lookups).iterator(BATCH_SIZE):
+    def count_rows(self, rows: Iterable[tuple[Any, ...]]) -> Iterator[tuple[Any, ...]]:
+        for values in rows:
             self.progress.done_count += 1
             yield values
 
     def write_model(self, model: AnyModel, rows: QuerySet[Any]) -> None:
         names = [field.attname for field in rules.list_exported_columns(model)]
         with self.open_entry(archive_format.get_data_path(model)) as output:
-            for values in self.iterate_rows(rows.order_by("pk"), names):
+            for values in self.count_rows(
+                rows.order_by("pk").values_list(*names).iterator(BATCH_SIZE)
+            ):
                 output.write(archive_format.encode_row(dict(zip(names, values, strict=True))))
 
     def write_list(self, model: AnyModel, lookups_by_heading: dict[str, str]) -> None:
-        rows = model._default_manager.order_by("pk")
+        header, rows = read_csv_rows(model._default_manager.order_by("pk"), lookups_by_heading)
         with self.open_entry(f"csv/{slugify(str(model._meta.verbose_name_plural))}.csv") as output:
-            values = self.iterate_rows(rows, list(lookups_by_heading.values()))
-            write_csv(output, list(lookups_by_heading), values)
+            write_csv(output, header, self.count_rows(rows))
 
     def write_files(self, stored_files: QuerySet[StoredFile]) -> list[str]:
         """Copy each file's content, and return the ids of those that the storage has lost."""

@@ -35,7 +35,7 @@ def get_contact_values(fields: list[Row], values: Row, country: str) -> dict[str
         contact_field, value = field["contact_field"], values[field["key"]]
         if contact_field in SUBSCRIPTION_ATTRIBUTES:
             contact_values[SUBSCRIPTION_ATTRIBUTES[contact_field]] = value
-        elif not (contact_field and value):
+        elif not (value and contact_field in CONTACT_FIELDS):
             continue
         elif contact_field == FULL_NAME:
             contact_values = split_full_name(value) | contact_values

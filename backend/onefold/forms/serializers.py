@@ -20,7 +20,9 @@ from onefold.core.serializers import (
     Serializer,
     TextField,
 )
+from onefold.custom_fields.models import CUSTOM_PREFIX, RecordType, load_fields_by_key
 from onefold.forms.contact_mapping import CONTACT_FIELDS, list_contact_fields
+from onefold.forms.custom_mapping import VALUE_TYPES
 from onefold.forms.models import FieldType, Form, Submission
 
 MAX_FIELD_COUNT = 40
@@ -42,15 +44,22 @@ class FormFieldSerializer(SubmittedFieldSerializer):
     options = UniqueListField(
         child=TextField(max_length=120, allow_blank=True), max_length=MAX_OPTION_COUNT, default=list
     )
-    contact_field = serializers.ChoiceField(
-        ["", *CONTACT_FIELDS],
+    contact_field = serializers.CharField(
+        allow_blank=True,
         required=False,
-        help_text="The contact field that the answer fills. Defaults to the one named like `key`.",
+        help_text=f"The contact field that the answer fills: {', '.join(CONTACT_FIELDS)}, or"
+        " custom.<key>. Defaults to the one named like `key`.",
     )
 
     def validate(self, field: Row) -> Row:
         allowed_names = list_contact_fields(field["type"])
         field.setdefault("contact_field", field["key"] if field["key"] in allowed_names else "")
+        if field["contact_field"].startswith(CUSTOM_PREFIX):
+            allowed_names = [
+                custom_field.reference
+                for custom_field in load_fields_by_key(RecordType.CONTACT).values()
+                if custom_field.value_type in VALUE_TYPES[field["type"]]
+            ]
         if field["contact_field"] not in ["", *allowed_names]:
             message = _("This type of field cannot fill that contact field.")
             raise serializers.ValidationError({"contactField": message})

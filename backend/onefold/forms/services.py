@@ -17,6 +17,7 @@ from onefold.core.events import record_event
 from onefold.core.json import dump_json
 from onefold.core.serializers import Row
 from onefold.forms.contact_mapping import IDENTIFYING_ATTRIBUTES, get_contact_values
+from onefold.forms.custom_mapping import get_custom_values
 from onefold.forms.models import FieldType, Form, Submission
 from onefold.notifications.services import notify_member
 
@@ -56,6 +57,9 @@ def upsert_submitter(actor: Actor, form: Form, values: Row) -> Contact | None:
     contact_values = get_contact_values(form.fields, values, actor.organization.country)
     if IDENTIFYING_ATTRIBUTES.isdisjoint(contact_values):
         return None
+    contact_values["custom_values"] = get_custom_values(
+        form.fields, values, actor.organization.currency
+    )
     defaults = {"source": "form", "owner_id": form.owner_id, "tags": form.tags}
     contact = upsert_visitor_contact(actor, contact_values | defaults)
     record_activity(contact.id, last_submission_at=timezone.now())

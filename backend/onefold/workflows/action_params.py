@@ -16,6 +16,8 @@ from onefold.contacts.merge_fields import get_merge_values, render_merge_fields
 from onefold.core.exception_handler import flatten_errors
 from onefold.core.models import Organization
 from onefold.core.serializers import Row
+from onefold.custom_fields.display import format_values
+from onefold.custom_fields.models import RecordType, list_fields
 from onefold.finance.formatting import format_money
 from onefold.workflows.models import RECORD_MODELS, WorkflowRun
 
@@ -76,6 +78,8 @@ def load_merge_values(run: WorkflowRun, organization: Organization) -> dict[str,
     values |= {f"data.{key}": text for key, text in run.data.items()}
     if deal := run.load_record("deal"):
         values |= {"dealTitle": deal.title, "dealValue": format_money(deal.value, deal.currency)}
+        custom_texts = format_values(list_fields(RecordType.DEAL), deal.custom_values)
+        values |= {f"deal.{reference}": text for reference, text in custom_texts.items()}
     if task := run.load_record("task"):
         values["taskTitle"] = task.title
     if invoice := run.load_record("invoice"):

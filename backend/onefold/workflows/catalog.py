@@ -1,11 +1,12 @@
 """What the editor offers besides the actions: triggers, built-in steps, fields and recipes."""
 
-from typing import get_args
+from typing import Any, get_args
 
 from rest_framework import serializers
 
 from onefold.core.serializers import Row, Serializer
-from onefold.workflows import conditions
+from onefold.custom_fields.models import RecordType, list_fields
+from onefold.workflows import conditions, custom_conditions
 from onefold.workflows.action_params import RECORD_MERGE_FIELDS
 from onefold.workflows.options import OptionKind
 from onefold.workflows.recipes import list_recipes
@@ -48,6 +49,7 @@ class WorkflowMergeFieldSerializer(LabeledSerializer):
 class WorkflowConditionFieldSerializer(WorkflowMergeFieldSerializer):
     operators = serializers.ListField(child=serializers.CharField())
     choices = WorkflowChoiceSerializer(many=True)
+    is_date = serializers.BooleanField()
 
 
 class WorkflowRecipeSerializer(WorkflowDraftSerializer):
@@ -63,15 +65,24 @@ class WorkflowCatalogSerializer(Serializer):
     recipes = WorkflowRecipeSerializer(many=True)
 
 
+def list_merge_fields() -> list[Row]:
+    """List the merge fields beyond the contact's own."""
+    fields: dict[str, tuple[str, Any]] = {
+        custom_conditions.get_field_name(field): ("deal", custom_conditions.get_field_label(field))
+        for field in list_fields(RecordType.DEAL)
+    }
+    return [
+        {"name": name, "record": record, "label": label}
+        for name, (record, label) in {**RECORD_MERGE_FIELDS, **fields}.items()
+    ]
+
+
 def build_catalog() -> Row:
     catalog = {
         "triggers": TRIGGERS.values(),
         "steps": BUILT_IN_STEPS.values(),
-        "condition_fields": conditions.FIELDS.values(),
-        "merge_fields": [
-            {"name": name, "record": record, "label": label}
-            for name, (record, label) in RECORD_MERGE_FIELDS.items()
-        ],
+        "condition_fields": conditions.list_condition_fields(),
+        "merge_fields": list_merge_fields(),
         "recipes": list_recipes(),
     }
     return dict(WorkflowCatalogSerializer(catalog).data)

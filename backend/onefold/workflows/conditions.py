@@ -11,8 +11,10 @@ from rest_framework.exceptions import ValidationError
 
 from onefold.core.serializers import Row
 from onefold.core.text import fold_text
-from onefold.workflows.models import WorkflowRun
-from onefold.workflows.options import Option, parse_options
+from onefold.custom_fields.models import ValueType
+from onefold.workflows import custom_conditions
+from onefold.workflows.models import RECORD_MODELS, WorkflowRun
+from onefold.workflows.options import Choices, Option, parse_options
 
 if TYPE_CHECKING:
     from django_stubs_ext import StrOrPromise
@@ -40,10 +42,11 @@ class ConditionField:
     label: "StrOrPromise"
     operators: tuple[str, ...] = TEXT_OPERATORS
     values: "Mapping[str, StrOrPromise] | None" = None
+    is_date: bool = False
 
     @property
     def record(self) -> str:
-        return self.name.rpartition(".")[0]
+        return self.name.partition(".")[0] if "." in self.name else ""
 
     @property
     def choices(self) -> list[Row]:
@@ -71,9 +74,28 @@ FIELDS = {
         ConditionField("data", _("Received value"), (*TEXT_OPERATORS, "gte", "lte")),
     ]
 }
-FIELD_LABELS = {name: field.label for name, field in FIELDS.items()}
+
+
+def list_condition_fields() -> list[ConditionField]:
+    custom_fields = [
+        ConditionField(
+            custom_conditions.get_field_name(field),
+            custom_conditions.get_field_label(field),
+            custom_conditions.list_operators(field),
+            custom_conditions.get_value_labels(field),
+            field.value_type == ValueType.DATE,
+        )
+        for field in custom_conditions.list_custom_fields()
+    ]
+    return [*FIELDS.values(), *custom_fields]
+
+
+def list_field_labels() -> Choices:
+    return [(field.name, field.label) for field in list_condition_fields()]
+
+
 OPTIONS = (
-    Option("field", "choice", _("Field"), True, "contact.score", FIELD_LABELS.items),
+    Option("field", "choice", _("Field"), True, "contact.score", list_field_labels),
     Option("key", "text", _("Key")),
     Option("operator", "choice", _("Comparison"), True, "gte", OPERATORS.items),
     Option("value", "text", _("Value")),
@@ -103,6 +125,14 @@ def parse_condition(params: Row) -> Row:
     return values
 
 
+def check_condition(params: Row) -> str:
+    """Raise ValidationError for invalid `params`, or return the record kind that they read."""
+    if custom_field := custom_conditions.find_field(params.get("field")):
+        custom_conditions.build_query(custom_field, params)
+        return custom_field.record_type
+    return FIELDS[parse_condition(params)["field"]].record
+
+
 def compare_values(actual: Any, operator: str, expected: str) -> bool:
     if operator in ("is_set", "is_empty"):
         return (actual in (None, "", [])) == (operator == "is_empty")
@@ -123,6 +153,10 @@ def compare_values(actual: Any, operator: str, expected: str) -> bool:
 
 
 def evaluate_condition(run: WorkflowRun, params: Row) -> bool:
+    if custom_field := custom_conditions.find_field(params.get("field")):
+        record_type = custom_field.record_type
+        records = RECORD_MODELS[record_type].objects.filter(id=getattr(run, f"{record_type}_id"))
+        return bool(records.filter(custom_conditions.build_query(custom_field, params)).exists())
     values = parse_condition(params)
     kind, _separator, attribute = values["field"].rpartition(".")
     actual = (

@@ -10,7 +10,8 @@ from onefold.actions.catalog import ACTIONS
 from onefold.contacts.merge_fields import MERGE_FIELD, validate_merge_fields
 from onefold.core.actors import Actor
 from onefold.core.serializers import Row
-from onefold.workflows import action_params, conditions
+from onefold.custom_fields.models import RecordType, load_fields_by_key
+from onefold.workflows import action_params, conditions, custom_conditions
 from onefold.workflows.action_params import describe_error
 from onefold.workflows.models import RECORD_MODELS
 from onefold.workflows.options import parse_options
@@ -26,6 +27,8 @@ def require_record(kind: str, record_kinds: set[str]) -> None:
 def check_template(template: str, record_kinds: set[str]) -> None:
     fields = action_params.RECORD_MERGE_FIELDS
     names = [name for name in fields if fields[name][0] in record_kinds]
+    if RecordType.DEAL in record_kinds:
+        names += map(custom_conditions.get_field_name, load_fields_by_key(RecordType.DEAL).values())
     used_names = [match["name"] for match in MERGE_FIELD.finditer(template)]
     validate_merge_fields(template, [*names, *(n for n in used_names if n.startswith("data."))])
 
@@ -56,7 +59,7 @@ def check_step(actor: Actor, step: Row, record_kinds: set[str]) -> None:
     if step_type in ACTIONS:
         check_action(actor, ACTIONS[step_type], params, record_kinds)
     elif step_type in ("condition", "branch"):
-        if kind := conditions.FIELDS[conditions.parse_condition(params)["field"]].record:
+        if kind := conditions.check_condition(params):
             require_record(kind, record_kinds)
     elif step_type in BUILT_IN_STEPS:
         parse_options(BUILT_IN_STEPS[step_type].options, params)

@@ -19,7 +19,13 @@ def patch_choices(api, field, choices):
 
 @pytest.mark.parametrize(
     ("label", "expected_key"),
-    [("Move-in date", "move_in_date"), ("Año", "ano"), ("予算", "field"), ("2027", "field_2027")],
+    [
+        ("Move-in date", "move_in_date"),
+        ("Año", "ano"),
+        ("予算", "field"),
+        ("2027", "field_2027"),
+        ("Constructor", "field_constructor"),
+    ],
 )
 def test_key_is_derived_from_the_label(api, label, expected_key):
     assert post_field(api, label).json()["key"] == expected_key

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { type Control, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useCustomFields } from '../../hooks/useCustomFields';
+import { CUSTOM_PREFIX } from '../../utils/customValues';
 import { joinDetails } from '../../utils/text';
 import { StepCard } from '../common/StepCard';
 import { SelectField } from '../form/SelectField';
@@ -9,7 +11,7 @@ import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { TextListField } from '../form/TextListField';
 import type { BuilderValues } from './builderSchema';
-import { FIELD_TYPES, hasOptions } from './fieldTypes';
+import { CUSTOM_VALUE_TYPES, FIELD_TYPES, hasOptions } from './fieldTypes';
 
 interface FieldCardProps {
   control: Control<BuilderValues>;
@@ -25,12 +27,26 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
   const name = `fields.${index}` as const;
   const fields = useWatch({ control, name: 'fields' });
   const hasError = Boolean(useFormState({ control }).errors.fields?.[index]);
+  const customFields = useCustomFields('contact').items;
+  const optionsInput = useController({ control, name: `${name}.options` }).field;
   const field = fields[index];
   if (!field) return null;
   const { icon, tone, contactFields } = FIELD_TYPES[field.type];
-  const contactOptions = contactFields
-    .filter((value) => !fields.some((other) => other !== field && other.contactField === value))
-    .map((value) => ({ value, label: t(`forms.contactFields.${value}`) }));
+  const contactOptions = [
+    ...contactFields.map((value) => ({ value, label: t(`forms.contactFields.${value}`) })),
+    ...customFields
+      .filter(({ valueType }) => CUSTOM_VALUE_TYPES[field.type].includes(valueType))
+      .map(({ key, label }) => ({ value: CUSTOM_PREFIX + key, label })),
+  ].filter(({ value }) => !fields.some((other) => other !== field && other.contactField === value));
+  const filledName = contactOptions.find(({ value }) => value === field.contactField)?.label;
+
+  /** An answer fills a choice field only if it is one of its choices. */
+  function copyChoices(contactField: string): void {
+    const choices = customFields.find(({ key }) => CUSTOM_PREFIX + key === contactField)?.choices;
+    const labels = choices?.filter(({ isArchived }) => !isArchived).map(({ label }) => label);
+    if (labels?.length) optionsInput.onChange(labels);
+  }
+
   const settings = (
     <>
       <TextField
@@ -54,6 +70,7 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
           name={`${name}.contactField`}
           label={t('forms.contactField')}
           options={[{ value: '', label: t('forms.noContactField') }, ...contactOptions]}
+          onSelect={copyChoices}
         />
       )}
       <SwitchField control={control} name={`${name}.required`} label={t('common.required')} />
@@ -65,9 +82,7 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
       label={joinDetails(t(`forms.types.${field.type}`), field.required && t('common.required'))}
       title={field.label || t('forms.newField')}
       description={
-        field.contactField
-          ? t('forms.fills', { name: t(`forms.contactFields.${field.contactField}`) })
-          : joinDetails(...field.options)
+        filledName ? t('forms.fills', { name: filledName }) : joinDetails(...field.options)
       }
     >
       {(isExpanded || hasError) && settings}

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { i18n } from '../../i18n';
-import type { FormField } from '../../services/generated/api';
 import { getWebUrl } from '../../utils/links';
 import { optionalId, optionalText, optionalWebAddress, requiredText } from '../../utils/validation';
 import { type FieldType, hasOptions } from './fieldTypes';
@@ -20,7 +19,7 @@ const fieldSchema = z
         error: () => i18n.t('forms.tooManyOptions', { maxCount: MAX_OPTION_COUNT }),
       })
       .overwrite((options) => options.filter(Boolean)),
-    contactField: z.custom<FormField['contactField']>(),
+    contactField: z.string(),
   })
   .refine(({ type, options }) => !hasOptions(type) || options.length > 0, {
     path: ['options'],

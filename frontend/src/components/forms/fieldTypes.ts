@@ -3,10 +3,22 @@ import type { TFunction } from 'i18next';
 
 import type { FormField } from '../../services/generated/api';
 import type { Tone } from '../../styles/tokens';
+import type { ValueType } from '../../utils/customValues';
 import type { IconName } from '../common/Icon';
 
 export type FieldType = FormField['type'];
-export type ContactField = Exclude<FormField['contactField'], ''>;
+export type ContactField =
+  | 'fullName'
+  | 'firstName'
+  | 'lastName'
+  | 'email'
+  | 'phone'
+  | 'company'
+  | 'jobTitle'
+  | 'address'
+  | 'website'
+  | 'emailSubscribed'
+  | 'smsSubscribed';
 
 interface FieldTypeDefinition {
   icon: IconName;
@@ -43,6 +55,19 @@ export const FIELD_TYPES: Record<FieldType, FieldTypeDefinition> = {
     tone: 'success',
     contactFields: ['emailSubscribed', 'smsSubscribed'],
   },
+};
+
+/** The types of custom field that an answer of each type can fill. */
+export const CUSTOM_VALUE_TYPES: Record<FieldType, ValueType[]> = {
+  text: ['text', 'link'],
+  long_text: ['text'],
+  email: ['text'],
+  phone: ['text'],
+  number: ['number', 'money'],
+  date: ['date'],
+  choice: ['choice', 'text'],
+  multiple_choice: ['text'],
+  consent: ['checkbox'],
 };
 
 const IDENTIFYING_FIELDS = ['fullName', 'firstName', 'lastName', 'company', 'email', 'phone'];

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
-import type { WorkflowOption } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { DATE_FORMAT, TIME_FORMAT } from '../../utils/dates';
 import { type ActionParams, getParam } from '../actions/params';
@@ -15,12 +14,12 @@ import { DateInput } from '../form/DateInput';
 import { OutlinedInput } from '../form/OutlinedInput';
 import { PickerInput } from '../form/PickerInput';
 import { TimeInput } from '../form/TimeInput';
-import { formatOption } from './options';
+import { type EditorOption, formatOption } from './options';
 
 const DEFAULT_TIME = '09:00';
 
 interface OptionInputProps {
-  option: WorkflowOption;
+  option: EditorOption;
   params: ActionParams;
   onChange(value: string | boolean | string[]): void;
 }
@@ -79,6 +78,8 @@ export function OptionInput({ option, params, onChange }: OptionInputProps) {
         </>
       );
     }
+    case 'date':
+      return <DateInput label={label} value={text || null} onChange={onChange} />;
     case 'time':
       return <TimeInput label={label} value={text || null} onChange={onChange} />;
     case 'dateTime': {

@@ -1,6 +1,10 @@
 import type { WorkflowOption } from '../../services/generated/api';
+import { formatDate } from '../../utils/dates';
 import { type ActionParams, getParam } from '../actions/params';
 import type { Catalog } from './useCatalog';
+
+/** The catalog has no date option. A condition on a date field turns its value into one. */
+export type EditorOption = Omit<WorkflowOption, 'kind'> & { kind: WorkflowOption['kind'] | 'date' };
 
 const OPERATORS_WITHOUT_VALUE = ['is_set', 'is_empty'];
 
@@ -10,9 +14,10 @@ export function getDefaultParams(options: WorkflowOption[]): ActionParams {
 }
 
 /** Returns the value of `option` in the user's words, or '' when it has none. */
-export function formatOption(option: WorkflowOption, params: ActionParams): string {
+export function formatOption(option: EditorOption, params: ActionParams): string {
   const text = getParam(params, option.name) || (option.defaultValue ?? '');
   if (option.kind === 'boolean') return params[option.name] === true ? option.label : '';
+  if (option.kind === 'date') return text && formatDate(text);
   if (option.kind !== 'choice' && option.kind !== 'choices') return text;
   const choices = option.choices.filter(({ value }) => text.split(',').includes(value));
   return choices.map(({ label }) => label).join(', ');
@@ -32,12 +37,13 @@ function narrowConditionOption(catalog: Catalog, params: ActionParams, option: W
   }
   if (option.name !== 'value') return [option];
   if (OPERATORS_WITHOUT_VALUE.includes(getParam(params, 'operator'))) return [];
+  if (field?.isDate) return [{ ...option, kind: 'date' as const }];
   if (!field?.choices.length) return [option];
   return [{ ...option, kind: 'choice' as const, required: true, choices: field.choices }];
 }
 
 /** Lists the options of a trigger or built-in step that apply, given its other `params`. */
-export function listOptions(catalog: Catalog, type: string, params: ActionParams) {
+export function listOptions(catalog: Catalog, type: string, params: ActionParams): EditorOption[] {
   const definition = [...catalog.triggers, ...catalog.steps].find((each) => each.type === type);
   const frequency = getParam(params, 'frequency') || 'weekly';
   const isHidden: Partial<Record<string, boolean>> = {
@@ -48,7 +54,7 @@ export function listOptions(catalog: Catalog, type: string, params: ActionParams
   };
   const options = (definition?.options ?? []).filter(({ name }) => !isHidden[name]);
   if (type !== 'condition' && type !== 'branch') return options;
-  return options.flatMap((option): WorkflowOption[] =>
+  return options.flatMap((option): EditorOption[] =>
     narrowConditionOption(catalog, params, option),
   );
 }

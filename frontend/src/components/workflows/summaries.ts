@@ -63,7 +63,10 @@ function describeAction(catalog: Catalog, step: WorkflowStep, t: TFunction): str
     const labels: Partial<Record<string, string>> = t('workflows.contactFields', {
       returnObjects: true,
     });
-    const label = labels[name] ?? catalog.mergeFields.find((each) => each.name === name)?.label;
+    const field =
+      catalog.mergeFields.find((each) => each.name === name) ??
+      catalog.conditionFields.find((each) => each.name === `contact.${name}`);
+    const label = labels[name] ?? field?.label;
     return `{${label?.toLowerCase() ?? name}}`;
   });
 }

@@ -7412,20 +7412,8 @@ export type FormField = {
     | "consent";
   required: boolean;
   options: string[];
-  /** The contact field that the answer fills. Defaults to the one named like `key`. */
-  contactField:
-    | ""
-    | "fullName"
-    | "firstName"
-    | "lastName"
-    | "email"
-    | "phone"
-    | "company"
-    | "jobTitle"
-    | "address"
-    | "website"
-    | "emailSubscribed"
-    | "smsSubscribed";
+  /** The contact field that the answer fills: fullName, firstName, lastName, email, phone, company, jobTitle, address, website, emailSubscribed, smsSubscribed, or custom.<key>. Defaults to the one named like `key`. */
+  contactField: string;
 };
 export type Form = {
   id: string;
@@ -7463,20 +7451,8 @@ export type FormFieldRequest = {
     | "consent";
   required?: boolean;
   options?: string[];
-  /** The contact field that the answer fills. Defaults to the one named like `key`. */
-  contactField?:
-    | ""
-    | "fullName"
-    | "firstName"
-    | "lastName"
-    | "email"
-    | "phone"
-    | "company"
-    | "jobTitle"
-    | "address"
-    | "website"
-    | "emailSubscribed"
-    | "smsSubscribed";
+  /** The contact field that the answer fills: fullName, firstName, lastName, email, phone, company, jobTitle, address, website, emailSubscribed, smsSubscribed, or custom.<key>. Defaults to the one named like `key`. */
+  contactField?: string;
 };
 export type FormRequest = {
   id?: string;
@@ -9379,6 +9355,7 @@ export type WorkflowConditionField = {
   record: string;
   operators: string[];
   choices: WorkflowChoice[];
+  isDate: boolean;
 };
 export type WorkflowMergeField = {
   label: string;
