@@ -1053,6 +1053,11 @@ paths:
           - failed
           - ready
           - running
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
       tags:
       - bulk-actions
       security:
@@ -14463,6 +14468,8 @@ components:
           type: integer
           maximum: 100
           minimum: 0
+        custom:
+          type: string
         source:
           type: string
           maxLength: 100
@@ -14521,6 +14528,9 @@ components:
           type: integer
           maximum: 100
           minimum: 0
+        custom:
+          type: string
+          minLength: 1
         source:
           type: string
           minLength: 1

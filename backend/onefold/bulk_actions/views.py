@@ -20,6 +20,7 @@ from onefold.core.viewsets import ReadOnlyViewSet
 
 class BulkActionFilters(filters.FilterSet):
     status = filters.ChoiceFilter(choices=BulkActionStatus.choices)
+    userId = filters.UUIDFilter("user_id")
 
 
 class BulkActionViewSet(ReadOnlyViewSet[BulkAction]):

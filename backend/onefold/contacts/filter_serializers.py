@@ -35,6 +35,7 @@ class ContactFilterValuesSerializer(Serializer):
     hot = serializers.BooleanField(required=False)
     scoreMin = serializers.IntegerField(min_value=0, max_value=100, required=False)
     scoreMax = serializers.IntegerField(min_value=0, max_value=100, required=False)
+    custom = serializers.CharField(required=False)
     source = serializers.CharField(max_length=100, required=False)
     noSource = serializers.BooleanField(required=False)
     company = serializers.CharField(max_length=200, required=False)

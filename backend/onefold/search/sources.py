@@ -1,17 +1,18 @@
-"""What global search reads: for each result type, the matches that the actor may see."""
+"""What global search reads: for each result type, the matches that the actor may see.
+
+The SQL is compiled once and cached, so a source must not read a row or the clock to build it.
+"""
 
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, NamedTuple
 
 from django.db.models import Case, F, Q, QuerySet, TextField, Value, When
 from django.db.models.functions import Coalesce, NullIf
 
 from onefold.attachments.models import Attachment
 from onefold.contacts.models import Contact, Note
-from onefold.contacts.search import search_contacts
 from onefold.core.actors import STAFF_ROLES, TEAM_ROLES, Actor, Role
-from onefold.core.text import fold_text
 from onefold.deals.models import Deal
 from onefold.finance.models import Invoice, InvoiceStatus
 from onefold.inbox.models import Message
@@ -19,7 +20,7 @@ from onefold.inbox.threads import list_visible_threads
 from onefold.portal.models import PortalFile
 from onefold.scheduling.models import Meeting
 from onefold.scheduling.views import filter_visible
-from onefold.search.terms import match_folded_column, match_text_column
+from onefold.search.terms import QueryShape
 from onefold.tasks.models import Task
 
 BLANK = Value("")
@@ -42,31 +43,28 @@ class Matches:
     record_id: str = "id"
 
 
-def match_contacts(actor: Actor, query: str) -> Iterator[Matches]:
+def match_contacts(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
     contacts = Contact.objects.order_by("sort_name", "id")
     # Names that start with the query come first.
-    for rows in (
-        contacts.filter(sort_name__startswith=fold_text(query)),
-        search_contacts(contacts, query),
-    ):
-        yield Matches(rows, "display_name", "company", "email")
+    for condition in (shape.match_name_start(), shape.match_contact()):
+        yield Matches(contacts.filter(condition), "display_name", "company", "email")
 
 
-def match_deals(actor: Actor, query: str) -> Iterator[Matches]:
-    rows = Deal.objects.filter(match_text_column("title", query)).order_by("-updated_at")
+def match_deals(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
+    rows = Deal.objects.filter(shape.match_text("title")).order_by("-updated_at")
     yield Matches(rows, "title", UNDELETED_CONTACT_NAME, time="updated_at")
 
 
-def match_tasks(actor: Actor, query: str) -> Iterator[Matches]:
-    rows = Task.objects.filter(match_text_column("title", query)).order_by("-updated_at")
+def match_tasks(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
+    rows = Task.objects.filter(shape.match_text("title")).order_by("-updated_at")
     if actor.role == Role.EDUCATOR:
         rows = rows.filter(assignee_id=actor.user_id)
     yield Matches(rows, "title", UNDELETED_CONTACT_NAME, time="updated_at")
 
 
-def match_messages(actor: Actor, query: str) -> Iterator[Matches]:
+def match_messages(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
     rows = Message.objects.filter(
-        match_folded_column("search_text", query), thread__in=list_visible_threads(actor)
+        shape.match_folded_text("search_text"), thread__in=list_visible_threads(actor)
     )
     title = Coalesce(
         "thread__contact__display_name",
@@ -81,43 +79,50 @@ def match_messages(actor: Actor, query: str) -> Iterator[Matches]:
     )
 
 
-def match_notes(actor: Actor, query: str) -> Iterator[Matches]:
-    rows = Note.objects.filter(match_text_column("body", query), contact__deleted_at=None)
+def match_notes(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
+    rows = Note.objects.filter(shape.match_text("body"), contact__deleted_at=None)
     yield Matches(rows.order_by("-created_at"), CONTACT_NAME, text="body")
 
 
-def match_invoices(actor: Actor, query: str) -> Iterator[Matches]:
+def match_invoices(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
     invoices = Invoice.objects.order_by("-created_at")
     client_name = Coalesce(NullIf("client_name", BLANK), UNDELETED_CONTACT_NAME)
-    yield Matches(invoices.filter(match_folded_column("search_text", query)), "number", client_name)
+    yield Matches(invoices.filter(shape.match_folded_text("search_text")), "number", client_name)
     # A draft has no copy of its client's name yet.
     drafts = invoices.filter(
-        status=InvoiceStatus.DRAFT, contact__in=search_contacts(Contact.objects.all(), query)
+        shape.match_contact("contact__search_text"),
+        status=InvoiceStatus.DRAFT,
+        contact__deleted_at=None,
     )
     yield Matches(drafts, "number", CONTACT_NAME)
 
 
-def match_files(actor: Actor, query: str) -> Iterator[Matches]:
-    is_match = match_text_column("name", query) & Q(contact__deleted_at=None)
+def match_files(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
+    is_match = shape.match_text("name") & Q(contact__deleted_at=None)
     attachments = Attachment.objects.filter(is_match, deal__deleted_at=None)
     parent_name = Coalesce(CONTACT_NAME, "deal__title", output_field=TextField())
     yield Matches(attachments.order_by("-created_at"), "name", parent_name)
     yield Matches(PortalFile.objects.filter(is_match).order_by("-created_at"), "name", CONTACT_NAME)
 
 
-def match_transcripts(actor: Actor, query: str) -> Iterator[Matches]:
-    meetings = Meeting.objects.filter(match_text_column("transcript", query))
+def match_transcripts(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
+    meetings = Meeting.objects.filter(shape.match_text("transcript"))
     rows = filter_visible(actor, meetings, "host").order_by("-start_at")
     yield Matches(rows, "title", text="transcript", time="start_at")
 
 
-SOURCES: dict[str, tuple[frozenset[Role], Callable[[Actor, str], Iterator[Matches]]]] = {
-    "contacts": (TEAM_ROLES, match_contacts),
-    "deals": (TEAM_ROLES, match_deals),
-    "tasks": (STAFF_ROLES, match_tasks),
-    "messages": (STAFF_ROLES, match_messages),
-    "notes": (TEAM_ROLES, match_notes),
-    "invoices": (TEAM_ROLES, match_invoices),
-    "files": (TEAM_ROLES, match_files),
-    "transcripts": (STAFF_ROLES, match_transcripts),
+class Source(NamedTuple):
+    roles: frozenset[Role]
+    match: Callable[[Actor, QueryShape], Iterator[Matches]]
+
+
+SOURCES = {
+    "contacts": Source(TEAM_ROLES, match_contacts),
+    "deals": Source(TEAM_ROLES, match_deals),
+    "tasks": Source(STAFF_ROLES, match_tasks),
+    "messages": Source(STAFF_ROLES, match_messages),
+    "notes": Source(TEAM_ROLES, match_notes),
+    "invoices": Source(TEAM_ROLES, match_invoices),
+    "files": Source(TEAM_ROLES, match_files),
+    "transcripts": Source(STAFF_ROLES, match_transcripts),
 }

@@ -1,28 +1,91 @@
-"""Conditions on free text. Unlike contact search, they keep the punctuation between digits."""
+"""Splits a query into terms. A statement refers to them by name, so it serves many queries."""
 
-from django.db.models import Q
+import re
+from dataclasses import dataclass
+from enum import Enum, auto
+from typing import Any
 
-from onefold.contacts.search import MIN_SUBSTRING_LENGTH
+from django.db.models import Expression, Q, TextField
+
+from onefold.contacts.search import MIN_SUBSTRING_LENGTH, get_search_terms
 from onefold.core.text import fold_text
 
 
-def match_terms(lookup: str, terms: list[str]) -> Q:
-    condition = Q()
-    for term in terms:
-        if len(term) < MIN_SUBSTRING_LENGTH and term.isascii():
-            # A term too short for a trigram matches the start of a word, which an index can serve.
-            is_first_word = Q((f"{lookup}__startswith", term))
-            condition &= is_first_word | Q((f"{lookup}__contains", f" {term}"))
-        else:
-            condition &= Q((f"{lookup}__contains", term))
-    return condition
+class Parameter(Expression):
+    """Text that is bound after the statement has been compiled."""
+
+    def __init__(self, name: str) -> None:
+        super().__init__(TextField())
+        self.name = name
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        return "%s", [self]
 
 
-def match_text_column(column: str, query: str) -> Q:
-    """Match every word of `query` in a column that has a create_search_index()."""
-    return match_terms(f"{column}__folded", query.split())
+class WordKind(Enum):
+    SUBSTRING = auto()
+    # Too short for a trigram. An index can still find it at the start of a word.
+    WORD_START = auto()
+    # As short, in a script without case, such as 山田. No index serves it, so it skips folding.
+    CASELESS = auto()
 
 
-def match_folded_column(column: str, query: str) -> Q:
-    """Match every word of `query` in a column that stores the output of fold_text()."""
-    return match_terms(column, fold_text(query).split())
+@dataclass(frozen=True)
+class QueryShape:
+    """All that a statement's SQL depends on. Its methods build conditions on Parameters."""
+
+    contact_term_count: int
+    word_kinds: tuple[WordKind, ...]
+
+    def match_name_start(self) -> Q:
+        return Q(sort_name__startswith=Parameter("folded_query"))
+
+    def match_contact(self, column: str = "search_text") -> Q:
+        """Match as search_contacts() does."""
+        names = (f"contact_term_{index}" for index in range(self.contact_term_count))
+        return Q(*((f"{column}__contains", Parameter(name)) for name in names))
+
+    def match_text(self, column: str) -> Q:
+        """Match every word in a column that has a create_search_index()."""
+        lookups = {
+            WordKind.SUBSTRING: (f"{column}__folded__contains", "word"),
+            WordKind.WORD_START: (f"{column}__folded__regex", "pattern"),
+            WordKind.CASELESS: (f"{column}__contains", "word"),
+        }
+        return self.match_words(lookups)
+
+    def match_folded_text(self, column: str) -> Q:
+        """Match every word in a column that stores the output of fold_text()."""
+        lookups = dict.fromkeys(WordKind, (f"{column}__contains", "folded_word"))
+        return self.match_words(lookups | {WordKind.WORD_START: (f"{column}__regex", "pattern")})
+
+    def match_words(self, lookups: dict[WordKind, tuple[str, str]]) -> Q:
+        """`lookups` maps each kind of word to its lookup and the prefix of its Parameter."""
+        condition = Q()
+        for index, kind in enumerate(self.word_kinds):
+            lookup, prefix = lookups[kind]
+            condition &= Q((lookup, Parameter(f"{prefix}_{index}")))
+        return condition
+
+
+def get_word_kind(word: str) -> WordKind:
+    folded_word = fold_text(word)
+    if len(folded_word) >= MIN_SUBSTRING_LENGTH:
+        return WordKind.SUBSTRING
+    if folded_word.isascii():
+        return WordKind.WORD_START
+    return WordKind.CASELESS if word.lower() == word.upper() else WordKind.SUBSTRING
+
+
+def parse_query(query: str) -> tuple[QueryShape, dict[str, str]]:
+    """Return the shape of `query`, and the value of each Parameter that the shape can name."""
+    contact_terms = get_search_terms(query) or [query]
+    values = {f"contact_term_{index}": term for index, term in enumerate(contact_terms)}
+    values["folded_query"] = fold_text(query)
+    # Unlike contact terms, words keep the punctuation between digits, as in an invoice number.
+    words = query.split()
+    for index, word in enumerate(words):
+        values[f"word_{index}"] = word
+        values[f"folded_word_{index}"] = fold_text(word)
+        values[f"pattern_{index}"] = f"(^| ){re.escape(fold_text(word))}"
+    return QueryShape(len(contact_terms), tuple(map(get_word_kind, words))), values

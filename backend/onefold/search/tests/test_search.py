@@ -76,6 +76,25 @@ def test_only_participant_finds_direct_message(api):
     assert search(sign_in(member), "salary")["messages"][0]["recordId"] == str(thread.id)
 
 
+def test_former_participant_no_longer_finds_direct_message(api, owner):
+    thread = create_message("Salary review", kind="direct", channel="chat", contact=None)
+    participant = ThreadParticipant.objects.create(thread=thread, user=owner.user)
+    assert search(api, "salary")
+    participant.delete()
+    assert search(api, "salary") == {}
+
+
+def test_queries_of_one_shape_have_their_own_results(api):
+    DealFactory(title="Loft")
+    TaskFactory(title="Call")
+    assert [list(search(api, query)) for query in ("loft", "call")] == [["deals"], ["tasks"]]
+
+
+def test_punctuation_alone_does_not_match_every_contact(api):
+    ContactFactory()
+    assert search(api, ",") == {}
+
+
 def test_words_match_in_any_order(api):
     DealFactory(title="14 Alder Lane")
     assert list(search(api, "lane alder")) == ["deals"]
@@ -84,6 +103,17 @@ def test_words_match_in_any_order(api):
 def test_digits_with_punctuation_match_text(api):
     create_message("Reference 2027-0042")
     assert list(search(api, "2027-0042")) == ["messages"]
+
+
+def test_two_character_word_matches_inside_unspaced_text(api):
+    TaskFactory(title="明日山田さんに電話")
+    assert list(search(api, "山田")) == ["tasks"]
+
+
+@pytest.mark.parametrize("query", ["(", "\\", ".", "c+"])
+def test_short_word_is_not_a_regular_expression(api, query):
+    create_record_of_each_type()
+    assert "tasks" not in search(api, query)
 
 
 def test_sql_wildcards_are_text(api):

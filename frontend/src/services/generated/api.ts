@@ -444,6 +444,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             ordering: queryArg.ordering,
             status: queryArg.status,
+            userId: queryArg.userId,
           },
         }),
         providesTags: ["bulk-actions"],
@@ -4190,6 +4191,7 @@ export type BulkActionsListApiArg = {
   limit?: number;
   ordering?: "createdAt" | "-createdAt";
   status?: "failed" | "ready" | "running";
+  userId?: string;
 };
 export type BulkActionsCreateApiResponse = /** status 201  */ BulkAction;
 export type BulkActionsCreateApiArg = {
@@ -6378,6 +6380,7 @@ export type ContactFilterValuesRequest = {
   hot?: boolean;
   scoreMin?: number;
   scoreMax?: number;
+  custom?: string;
   source?: string;
   noSource?: boolean;
   company?: string;
@@ -8907,6 +8910,7 @@ export type ContactFilterValues = {
   hot?: boolean;
   scoreMin?: number;
   scoreMax?: number;
+  custom?: string;
   source?: string;
   noSource?: boolean;
   company?: string;
