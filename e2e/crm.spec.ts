@@ -53,6 +53,7 @@ test('holding a card at the edge scrolls the board', async ({ page, owner }) => 
   await expect(getColumn(page, 'Lost')).toBeInViewport({ ratio: 0.9 });
   await page.mouse.move(200, 400, { steps: 2 });
   await page.mouse.up();
+  await getButton(page, 'Mark as lost').click();
   await expect(getText(getColumn(page, 'Lost'), 'Loft')).toBeVisible();
 });
 

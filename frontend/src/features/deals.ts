@@ -18,6 +18,7 @@ function describeDeal({ data }: TimelineEntry): string {
   return joinDetails(
     String(data.title),
     formatShortMoney(String(data.value), String(data.currency)),
+    typeof data.lostReason === 'string' && data.lostReason,
   );
 }
 

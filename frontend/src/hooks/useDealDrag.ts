@@ -35,7 +35,7 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
-  const moveDeal = useMoveDeal();
+  const { moveDeal, lostReasonSheet } = useMoveDeal();
   const [lifted, setLifted] = useState<{ deal: Deal; grip: Point }>();
   const [targetId, setTargetId] = useState<string>();
   const [edgeDirection, setEdgeDirection] = useState(0);
@@ -75,7 +75,7 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
       setLifted(undefined);
       setTargetId(undefined);
       setEdgeDirection(0);
-      if (stage) void moveDeal(deal, stage);
+      if (stage) moveDeal(deal, stage);
     },
   };
 
@@ -83,6 +83,7 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
     lifted,
     position,
     handlers,
+    lostReasonSheet,
     target: stages.find(({ id }) => id === targetId),
     /** Finds the target again after the board has scrolled under a resting finger. */
     updateTarget: () => lifted && setTargetId(findTarget(position.get())?.id),

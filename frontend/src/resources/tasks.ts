@@ -12,6 +12,11 @@ export function getDueGroup({ done, dueAt }: Task): DueGroup {
   return dayOffset < 0 ? 'overdue' : dayOffset === 0 ? 'today' : 'upcoming';
 }
 
+/** A task that an older release cached has no `recurrence`. */
+export function isRecurring(task: Task): boolean {
+  return (task.recurrence ?? 'none') !== 'none';
+}
+
 export const tasksResource: Resource<Task, TasksListApiArg, TaskRequest> = {
   name: 'tasks',
   defaults: {

@@ -9,6 +9,7 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { Fab } from '../common/Fab';
 import { DragLayer } from './DragLayer';
+import { LostReasonSheet } from './LostReasonSheet';
 import { COLUMN_PADDING, StageColumn } from './StageColumn';
 import { StageProgress } from './StageProgress';
 
@@ -92,6 +93,7 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
           onPress={() => navigation.navigate('DealForm', { stageId })}
         />
       )}
+      <LostReasonSheet {...drag.lostReasonSheet} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
+import { DealProgress } from './DealProgress';
 
 function CloseDatePill({ deal: { closeDate, status } }: { deal: Deal }) {
   if (!closeDate) return null;
@@ -30,11 +31,22 @@ export function DealCard({ deal }: { deal: Deal }) {
         <Text variant="heading">{formatShortMoney(deal.value, deal.currency)}</Text>
         <CloseDatePill deal={deal} />
       </View>
+      {deal.status === 'open' && (
+        <View style={styles.detail}>
+          <DealProgress deal={deal} />
+        </View>
+      )}
+      {deal.lostReason ? (
+        <Text variant="secondary" numberOfLines={1} style={styles.detail}>
+          {deal.lostReason}
+        </Text>
+      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  detail: { marginTop: spacing.xs },
   footer: { alignItems: 'center', justifyContent: 'space-between', marginTop: spacing.sm },
 });

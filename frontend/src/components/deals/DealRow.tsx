@@ -12,7 +12,7 @@ export function DealRow({ deal }: { deal: Deal }) {
   const { value, currency, closeDate } = deal;
   const details = joinDetails(
     formatShortMoney(value, currency),
-    closeDate && formatDate(closeDate),
+    deal.lostReason || (closeDate && formatDate(closeDate)),
   );
   return (
     <ListRow

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { useNextTaskPrompt } from '../../hooks/useNextTaskPrompt';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { getDueGroup, tasksResource } from '../../resources/tasks';
@@ -13,6 +14,7 @@ import { ListRow } from '../common/ListRow';
 import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { RecurrenceMark } from './RecurrenceMark';
 
 const DUE_FORMATS = {
   overdue: formatDay,
@@ -26,6 +28,7 @@ export function TaskRow({ task }: { task: Task }) {
   const navigation = useAppNavigation();
   const { haptics } = useServices();
   const { updateRecord } = useRecordActions(tasksResource);
+  const promptNextTask = useNextTaskPrompt();
   const group = getDueGroup(task);
   const dueText = task.dueAt && DUE_FORMATS[group](task.dueAt);
   const subject = task.contactName ?? task.dealTitle;
@@ -33,7 +36,9 @@ export function TaskRow({ task }: { task: Task }) {
   async function toggleDone(): Promise<void> {
     const undoMessage = t(task.done ? 'tasks.reopened' : 'tasks.completed');
     const isQueued = await updateRecord(task, { done: !task.done }, { undoMessage });
-    if (isQueued && !task.done) haptics.playSuccess();
+    if (!isQueued || task.done) return;
+    haptics.playSuccess();
+    await promptNextTask(task);
   }
 
   return (
@@ -52,6 +57,7 @@ export function TaskRow({ task }: { task: Task }) {
           )}
         </SyncStatus>
       }
+      trailing={<RecurrenceMark task={task} />}
       leadingControl={
         <Touchable
           role="checkbox"

@@ -9,6 +9,7 @@ import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { ContactField } from '../../components/contacts/ContactField';
 import { CustomValuesSection } from '../../components/customFields/CustomValuesSection';
+import { LostReasonChips, MAX_LOST_REASON_LENGTH } from '../../components/deals/LostReasonChips';
 import { CurrencyField } from '../../components/form/CurrencyField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -29,7 +30,7 @@ import type { CustomField, Deal, Pipeline } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { createCustomValuesSchema } from '../../utils/customValues';
 import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
-import { optionalAmount, optionalId, requiredText } from '../../utils/validation';
+import { optionalAmount, optionalId, optionalText, requiredText } from '../../utils/validation';
 
 const createSchema = (customFields: CustomField[]) =>
   z.object({
@@ -39,6 +40,7 @@ const createSchema = (customFields: CustomField[]) =>
     currency: z.string(),
     pipelineId: z.string(),
     stageId: z.string(),
+    lostReason: optionalText(MAX_LOST_REASON_LENGTH),
     closeDate: z.string().nullable(),
     ownerId: optionalId,
     customValues: createCustomValuesSchema(customFields),
@@ -55,7 +57,13 @@ interface DealFormProps {
 function useDefaultValues({ deal, pipelines }: DealFormProps): DealValues {
   const { user, organization } = useWorkspace();
   const params = useRouteParams<'DealForm'>();
-  if (deal) return { ...dealsResource.defaults, ...deal, value: formatDecimalInput(deal.value) };
+  if (deal)
+    return {
+      ...dealsResource.defaults,
+      ...deal,
+      lostReason: deal.lostReason ?? '',
+      value: formatDecimalInput(deal.value),
+    };
   const hasStage = ({ stages }: Pipeline) => stages.some(({ id }) => id === params?.stageId);
   const pipeline = pipelines.find(hasStage) ?? pipelines[0];
   return {
@@ -65,6 +73,7 @@ function useDefaultValues({ deal, pipelines }: DealFormProps): DealValues {
     currency: organization.currency,
     pipelineId: pipeline?.id ?? '',
     stageId: params?.stageId ?? pipeline?.stages[0]?.id ?? '',
+    lostReason: '',
     closeDate: null,
     ownerId: user.id,
     customValues: {},
@@ -81,9 +90,14 @@ function DealForm(props: DealFormProps) {
     defaultValues: useDefaultValues(props),
   });
   const { control } = form;
-  const [pipelineId, contactId] = useWatch({ control, name: ['pipelineId', 'contactId'] });
+  const [pipelineId, stageId, contactId, lostReason] = useWatch({
+    control,
+    name: ['pipelineId', 'stageId', 'contactId', 'lostReason'],
+  });
   const contact = useRecord(contactsResource, contactId).data;
   const listStages = (id: string) => pipelines.find((pipeline) => pipeline.id === id)?.stages ?? [];
+  const stage = listStages(pipelineId).find(({ id }) => id === stageId);
+  const isLost = stage?.kind === 'lost';
   const bindField = (name: Exclude<keyof DealValues, 'customValues'>) => ({
     control,
     name,
@@ -92,9 +106,12 @@ function DealForm(props: DealFormProps) {
 
   async function submitDeal(values: DealValues): Promise<void> {
     const amount = parseDecimalInput(values.value) ?? '0';
-    const stage = listStages(pipelineId).find(({ id }) => id === values.stageId);
     await saveDeal(
-      { ...values, value: deal && Big(deal.value).eq(amount) ? deal.value : amount },
+      {
+        ...values,
+        lostReason: isLost ? values.lostReason : '',
+        value: deal && Big(deal.value).eq(amount) ? deal.value : amount,
+      },
       {
         contactName: contactId && (contact?.displayName ?? deal?.contactName),
         ...(stage && stage.id !== deal?.stageId && previewStage(stage)),
@@ -126,6 +143,15 @@ function DealForm(props: DealFormProps) {
           {...bindField('stageId')}
           options={listStages(pipelineId).map(({ id, name }) => ({ value: id, label: name }))}
         />
+        {isLost && (
+          <>
+            <TextField {...bindField('lostReason')} maxLength={MAX_LOST_REASON_LENGTH} />
+            <LostReasonChips
+              value={lostReason}
+              onChange={(reason) => form.setValue('lostReason', reason, { shouldDirty: true })}
+            />
+          </>
+        )}
         <DateField {...bindField('closeDate')} isClearable />
         <MemberField {...bindField('ownerId')} isClearable />
       </Card>

@@ -13,7 +13,9 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { SyncStatus } from '../../components/common/SyncStatus';
 import { Text } from '../../components/common/Text';
 import { CustomValuesCard } from '../../components/customFields/CustomValuesCard';
+import { DealProgress } from '../../components/deals/DealProgress';
 import { DealStatusPill } from '../../components/deals/DealStatusPill';
+import { LostReasonSheet } from '../../components/deals/LostReasonSheet';
 import { Slot } from '../../features/Slot';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useMembers } from '../../hooks/useMembers';
@@ -32,7 +34,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { deleteRecord } = useRecordActions(dealsResource);
-  const moveDeal = useMoveDeal();
+  const { moveDeal, editLostReason, lostReasonSheet } = useMoveDeal();
   const stageSheet = useDisclosure();
   const ownerName = useMembers().getName(deal.ownerId);
   const pipeline = usePipelines().items.find(({ id }) => id === deal.pipelineId);
@@ -41,7 +43,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
 
   function moveTo(isMatch: (stage: (typeof stages)[number]) => boolean): void {
     const stage = stages.find(isMatch);
-    if (stage) void moveDeal(deal, stage);
+    if (stage) moveDeal(deal, stage);
   }
 
   async function deleteDeal(): Promise<void> {
@@ -96,6 +98,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
             <Text variant="display">{formatShortMoney(deal.value, deal.currency)}</Text>
             <DealStatusPill deal={deal} />
           </View>
+          {deal.status === 'open' && <DealProgress deal={deal} />}
           <Button
             variant="outlined"
             icon="swap-horizontal"
@@ -104,6 +107,15 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
           />
         </Card>
         <Card>
+          {deal.status === 'lost' && (
+            <DetailRow
+              icon="close-circle-outline"
+              label={t('deals.fields.lostReason')}
+              value={deal.lostReason || t('deals.noLostReason')}
+              hasChevron
+              onPress={() => editLostReason(deal)}
+            />
+          )}
           {contactId && contactName && (
             <ListRow
               title={contactName}
@@ -134,6 +146,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
         value={deal.stageId}
         onSelect={(stageId) => moveTo(({ id }) => id === stageId)}
       />
+      <LostReasonSheet {...lostReasonSheet} />
     </Screen>
   );
 }

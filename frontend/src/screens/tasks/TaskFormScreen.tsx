@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Card } from '../../components/common/Card';
 import { ContactField } from '../../components/contacts/ContactField';
@@ -13,7 +12,10 @@ import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { DueShortcuts, getDefaultDueTime } from '../../components/tasks/DueShortcuts';
+import { RecurrenceFields } from '../../components/tasks/RecurrenceFields';
+import { taskSchema, type TaskValues } from '../../components/tasks/taskSchema';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useNextTaskPrompt } from '../../hooks/useNextTaskPrompt';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
@@ -23,19 +25,6 @@ import { dealsResource } from '../../resources/deals';
 import { tasksResource } from '../../resources/tasks';
 import type { Task } from '../../services/generated/api';
 import { TEAM_ROLES } from '../../utils/roles';
-import { optionalId, optionalText, requiredText } from '../../utils/validation';
-
-const schema = z.object({
-  title: requiredText(200),
-  description: optionalText(5000),
-  dueAt: z.string().nullable(),
-  done: z.boolean(),
-  contactId: optionalId,
-  dealId: optionalId,
-  assigneeId: optionalId,
-});
-
-type TaskValues = z.infer<typeof schema>;
 
 function TaskForm({ task, title }: { task?: Task; title: string }) {
   const { t } = useTranslation();
@@ -44,15 +33,22 @@ function TaskForm({ task, title }: { task?: Task; title: string }) {
   const saveTask = useSaveRecord(tasksResource, task);
   const { deleteRecord } = useRecordActions(tasksResource);
   const getOpenHandler = useOpenRecord();
-  const form = useForm<TaskValues>({
-    resolver: zodResolver(schema),
-    defaultValues: task ?? {
-      ...tasksResource.defaults,
+  const promptNextTask = useNextTaskPrompt();
+  const initialValues = {
+    ...tasksResource.defaults,
+    ...(task ?? {
       title: params?.title ?? '',
       contactId: params?.contactId ?? null,
       dealId: params?.dealId ?? null,
       assigneeId: user.id,
       dueAt: getDefaultDueTime(0),
+    }),
+  };
+  const form = useForm<TaskValues>({
+    resolver: zodResolver(taskSchema),
+    defaultValues: {
+      ...initialValues,
+      recurrenceInterval: String(initialValues.recurrenceInterval),
     },
   });
   const { control } = form;
@@ -69,10 +65,14 @@ function TaskForm({ task, title }: { task?: Task; title: string }) {
   });
 
   async function submitTask(values: TaskValues): Promise<void> {
-    await saveTask(values, {
+    const body = { ...values, recurrenceInterval: Number(values.recurrenceInterval) };
+    await saveTask(body, {
       contactName: contactId && (contact?.displayName ?? task?.contactName),
       dealTitle: dealId && (deal?.title ?? task?.dealTitle),
     });
+    if (task && body.done && !form.formState.defaultValues?.done) {
+      void promptNextTask({ ...task, ...body });
+    }
   }
 
   return (
@@ -103,6 +103,7 @@ function TaskForm({ task, title }: { task?: Task; title: string }) {
           dueAt={dueAt}
           onChange={(value) => form.setValue('dueAt', value, { shouldDirty: true })}
         />
+        <RecurrenceFields form={form} />
         {task && <SwitchField {...bindField('done')} />}
       </Card>
       <Card variant="padded">
