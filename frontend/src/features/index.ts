@@ -13,6 +13,7 @@ import { inboxFeature } from './inbox';
 import { notificationsFeature } from './notifications';
 import { portalFeature } from './portal';
 import { providersFeature } from './providers';
+import { reportsFeature } from './reports';
 import { schedulingFeature } from './scheduling';
 import { settingsFeature } from './settings';
 import { shellFeature } from './shell';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   notificationsFeature,
   portalFeature,
   providersFeature,
+  reportsFeature,
   schedulingFeature,
   settingsFeature,
   shellFeature,

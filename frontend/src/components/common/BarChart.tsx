@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { G, Rect } from 'react-native-svg';
 
 import { usePalette } from '../../styles/theme';
 import { radius, spacing, typography } from '../../styles/tokens';
@@ -18,6 +18,10 @@ export interface Bar {
   label: string;
   /** A value of zero or less is drawn as a line. */
   value: number;
+  /** The part of `value` that is drawn in the primary color. The default is all of it. */
+  partValue?: number;
+  /** Replaces the two labels for screen readers. */
+  accessibilityLabel?: string;
   /** Shown above the bar while it is selected. */
   valueLabel: string;
 }
@@ -43,6 +47,9 @@ export function BarChart({ bars, height = 88, initialKey, onSelect }: BarChartPr
     const isSelected = bar === selectedBar;
     const barHeight = Math.max(MIN_BAR_HEIGHT, (Math.max(0, bar.value) / maxValue) * height);
     const cornerRadius = Math.min(radius.chip / labelStep, barHeight);
+    const partHeight =
+      bar.partValue === undefined ? barHeight : (bar.partValue / maxValue) * height;
+    const restHeight = barHeight - partHeight;
     // A value at either end stays inside the chart.
     const edgeDistance = Math.min(index, bars.length - 1 - index);
     const edge = index < bars.length / 2 ? 'flex-start' : 'flex-end';
@@ -51,7 +58,7 @@ export function BarChart({ bars, height = 88, initialKey, onSelect }: BarChartPr
     return (
       <Touchable
         key={bar.key}
-        aria-label={`${bar.label}: ${bar.valueLabel}`}
+        aria-label={bar.accessibilityLabel ?? `${bar.label}: ${bar.valueLabel}`}
         aria-selected={isSelected}
         style={[styles.column, { paddingHorizontal: 6 / labelStep }]}
         onPress={() => {
@@ -68,13 +75,17 @@ export function BarChart({ bars, height = 88, initialKey, onSelect }: BarChartPr
             </View>
           )}
           <Svg width="100%" height={barHeight}>
-            <Rect
-              width="100%"
-              height={barHeight + cornerRadius}
-              rx={cornerRadius}
-              fill={palette.primary}
-              fillOpacity={isSelected ? 1 : 0.28}
-            />
+            <G opacity={isSelected ? 1 : bar.partValue === undefined ? 0.28 : 0.55}>
+              <Rect
+                width="100%"
+                height={barHeight + cornerRadius}
+                rx={cornerRadius}
+                fill={restHeight > 0 ? palette.chipOutline : palette.primary}
+              />
+              {restHeight > 0 && (
+                <Rect y={restHeight} width="100%" height={partHeight} fill={palette.primary} />
+              )}
+            </G>
           </Svg>
         </View>
         <View style={[styles.caption, styles.label]}>

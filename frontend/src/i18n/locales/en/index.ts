@@ -16,6 +16,7 @@ import inbox from './inbox.json';
 import notifications from './notifications.json';
 import portal from './portal.json';
 import providers from './providers.json';
+import reports from './reports.json';
 import scheduling from './scheduling.json';
 import settings from './settings.json';
 import sites from './sites.json';
@@ -43,6 +44,7 @@ export default {
   notifications,
   portal,
   providers,
+  reports,
   scheduling,
   settings,
   sites,
