@@ -5,6 +5,7 @@ import { contactsFeature } from './contacts';
 import { coursesFeature } from './courses';
 import { customFieldsFeature } from './customFields';
 import { dealsFeature } from './deals';
+import { duplicatesFeature } from './duplicates';
 import { filesFeature } from './files';
 import { financeFeature } from './finance';
 import { formsFeature } from './forms';
@@ -18,7 +19,9 @@ import { schedulingFeature } from './scheduling';
 import { settingsFeature } from './settings';
 import { shellFeature } from './shell';
 import { sitesFeature } from './sites';
+import { tagsFeature } from './tags';
 import { tasksFeature } from './tasks';
+import { trashFeature } from './trash';
 import { webhooksFeature } from './webhooks';
 import { workflowsFeature } from './workflows';
 import type { Feature } from './types';
@@ -31,6 +34,7 @@ export const features: Feature[] = [
   coursesFeature,
   customFieldsFeature,
   dealsFeature,
+  duplicatesFeature,
   filesFeature,
   financeFeature,
   formsFeature,
@@ -44,7 +48,9 @@ export const features: Feature[] = [
   settingsFeature,
   shellFeature,
   sitesFeature,
+  tagsFeature,
   tasksFeature,
+  trashFeature,
   webhooksFeature,
   workflowsFeature,
 ];

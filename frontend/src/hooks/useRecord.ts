@@ -38,7 +38,9 @@ export function useRecord<Item extends BaseRecord, Params, Body>(
     if (id && isRemoved) {
       dispatch(recordsReceived({ name, records: [], removedIds: [id], requestedAt: startedAt }));
     } else if (fetched && !isRefused) {
-      dispatch(recordsReceived({ name, records: [fetched], requestedAt }));
+      // The id of a merged record reads the survivor.
+      const removedIds = id && id !== fetched.id ? [id] : [];
+      dispatch(recordsReceived({ name, records: [fetched], removedIds, requestedAt }));
     }
   }, [dispatch, name, id, isRefused, isRemoved, startedAt, fetched, requestedAt]);
 

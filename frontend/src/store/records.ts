@@ -46,12 +46,14 @@ export const recordsSlice = createSlice({
   extraReducers(builder) {
     builder.addCase(editConfirmed, (state, { payload: { edit, record, confirmedAt } }) => {
       const table = (state[edit.resourceName] ??= { byId: {}, writtenAt: {} });
-      const { id } = edit.record;
-      if (record) table.byId[id] = record;
-      else delete table.byId[id];
-      // Deleting first moves the id to the end, so the first key is always the oldest write.
-      delete table.writtenAt[id];
-      table.writtenAt[id] = confirmedAt;
+      // An edit to a merged record returns the survivor, which has another id.
+      if (record?.id !== edit.record.id) delete table.byId[edit.record.id];
+      if (record) table.byId[record.id] = record;
+      for (const id of [edit.record.id, record?.id ?? edit.record.id]) {
+        // Deleting first moves the id to the end, so the first key is always the oldest write.
+        delete table.writtenAt[id];
+        table.writtenAt[id] = confirmedAt;
+      }
       const writtenIds = Object.keys(table.writtenAt);
       writtenIds.slice(0, -MAX_WRITE_COUNT).forEach((oldId) => delete table.writtenAt[oldId]);
     });

@@ -30,6 +30,8 @@ interface FormScreenProps<Values extends FieldValues> extends AppBarProps {
   secondaryAction?: ButtonProps;
   /** Adds a Delete action. It resolves with whether the record was deleted. */
   onDelete?(): Promise<boolean>;
+  /** Stays in view above the fields. */
+  banner?: ReactNode;
   children: ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
     secondarySubmit,
     secondaryAction,
     onDelete,
+    banner,
     children,
     ...appBarProps
   } = props;
@@ -105,6 +108,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   return (
     <Screen {...appBarProps} actions={actions} footer={footer}>
       {errorMessage && <Notice isBanner tone="error" message={errorMessage} />}
+      {banner}
       <KeyboardAwareScrollView
         bottomOffset={FOOTER_CLEARANCE}
         keyboardShouldPersistTaps="handled"

@@ -6,7 +6,9 @@ import { type Contact, useContactsEraseCreateMutation } from '../../services/gen
 import { recordsReceived } from '../../store/records';
 
 /** Returns a function that asks, erases the contact, and resolves with whether it did. */
-export function useEraseContact(): (contact: Contact) => Promise<boolean> {
+export function useEraseContact(): (
+  contact: Pick<Contact, 'id' | 'displayName'>,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const [createErasure] = useContactsEraseCreateMutation();

@@ -8,6 +8,7 @@ import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
 import { TagsField } from '../../components/contacts/TagsField';
 import { CustomValuesSection } from '../../components/customFields/CustomValuesSection';
+import { DuplicateWarning } from '../../components/duplicates/DuplicateWarning';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MemberField } from '../../components/form/MemberField';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
@@ -78,7 +79,12 @@ function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
   }
 
   return (
-    <FormScreen title={title} form={form} onSubmit={submitContact}>
+    <FormScreen
+      title={title}
+      form={form}
+      onSubmit={submitContact}
+      banner={!contact && <DuplicateWarning control={form.control} />}
+    >
       <Card variant="padded">
         <View style={layout.columns}>
           <TextField

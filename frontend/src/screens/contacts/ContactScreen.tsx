@@ -1,4 +1,4 @@
-import { createElement, useState } from 'react';
+import { createElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
@@ -70,7 +70,16 @@ function ContactDetail({ contact }: { contact: Contact }) {
 
 export default function ContactScreen() {
   const { t } = useTranslation();
-  const query = useRecord(contactsResource, useRouteParams<'Contact'>().id);
+  const navigation = useAppNavigation();
+  const { id } = useRouteParams<'Contact'>();
+  const query = useRecord(contactsResource, id);
+  const currentId = query.data?.id;
+
+  // A merged contact's link opens the survivor, whose local edits are stored under its own id.
+  useEffect(() => {
+    if (currentId && currentId !== id) navigation.setParams({ id: currentId });
+  }, [navigation, id, currentId]);
+
   return (
     <QueryScreen query={query} title={t('contacts.contact')}>
       {(contact) => <ContactDetail contact={contact} />}

@@ -7,6 +7,7 @@ import contacts from './contacts.json';
 import courses from './courses.json';
 import customFields from './customFields.json';
 import deals from './deals.json';
+import duplicates from './duplicates.json';
 import files from './files.json';
 import finance from './finance.json';
 import forms from './forms.json';
@@ -21,7 +22,9 @@ import scheduling from './scheduling.json';
 import settings from './settings.json';
 import sites from './sites.json';
 import sync from './sync.json';
+import tags from './tags.json';
 import tasks from './tasks.json';
+import trash from './trash.json';
 import webhooks from './webhooks.json';
 import workflows from './workflows.json';
 
@@ -35,6 +38,7 @@ export default {
   courses,
   customFields,
   deals,
+  duplicates,
   files,
   finance,
   forms,
@@ -49,7 +53,9 @@ export default {
   settings,
   sites,
   sync,
+  tags,
   tasks,
+  trash,
   webhooks,
   workflows,
 };

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TagUsage } from '../../services/generated/api';
+import { formatNumber } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+
+interface TagRowProps {
+  tag: TagUsage;
+  onPress(): void;
+}
+
+export function TagRow({ tag, onPress }: TagRowProps) {
+  const { t } = useTranslation();
+  const kinds = tag.references.map(({ kind }) => kind);
+  const details = [...new Set(kinds)].map((kind) =>
+    t(`tags.references.${kind}`, { count: kinds.filter((each) => each === kind).length }),
+  );
+  const count = tag.contactCount;
+  return (
+    <ListRow
+      title={tag.name}
+      subtitle={joinDetails(
+        t('contacts.count', { count, number: formatNumber(count) }),
+        ...details,
+      )}
+      subtitleLines={2}
+      leading={<IconTile icon="tag" tone={count > 0 ? 'info' : 'neutral'} />}
+      trailing={<Icon name="dots-vertical" />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card } from '../../components/common/Card';
+import { Notice } from '../../components/common/Notice';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useTagActions } from '../../components/tags/useTagActions';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useRouteParams } from '../../navigation/routes';
+import { useTagsListQuery } from '../../services/generated/api';
+import { requiredText } from '../../utils/validation';
+
+const schema = z.object({ newName: requiredText(60) });
+
+export default function TagFormScreen() {
+  const { t } = useTranslation();
+  const { name } = useRouteParams<'TagForm'>();
+  const { showMessage } = useFeedback();
+  const { renameTag } = useTagActions();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { newName: name } });
+  const newName = useWatch({ control: form.control, name: 'newName' }).trim();
+  const { data } = useTagsListQuery({ search: useDebouncedValue(newName), limit: 200 });
+  const isMerge = newName !== name && Boolean(data?.results.some((tag) => tag.name === newName));
+
+  async function submitName(values: z.infer<typeof schema>): Promise<void> {
+    await renameTag(name, values.newName);
+    showMessage(t(isMerge ? 'tags.merged' : 'tags.renamed'));
+  }
+
+  return (
+    <FormScreen
+      title={t('tags.rename')}
+      subtitle={name}
+      form={form}
+      submitLabel={isMerge ? t('duplicates.merge') : undefined}
+      onSubmit={submitName}
+    >
+      <Card variant="padded">
+        <TextField control={form.control} name="newName" label={t('tags.name')} autoFocus />
+      </Card>
+      {isMerge ? (
+        <Notice
+          tone="warning"
+          icon="call-merge"
+          message={t('tags.mergeMessage', { name, newName })}
+        />
+      ) : (
+        <Notice message={t('tags.renameHint')} />
+      )}
+    </FormScreen>
+  );
+}
