@@ -1,5 +1,7 @@
 import { contactsResource } from '../resources/contacts';
 import { notesResource } from '../resources/notes';
+import { savedFiltersResource } from '../resources/savedFilters';
+import type { ContactFilterValues } from '../services/generated/api';
 import { TEAM_ROLES } from '../utils/roles';
 import type { Feature } from './types';
 
@@ -7,13 +9,15 @@ declare module '../navigation/routes' {
   interface RouteParams {
     Contact: { id: string };
     ContactForm: { id?: string } | undefined;
+    ContactList: { title: string; filters: ContactFilterValues };
+    Company: { name: string };
     NoteForm: { id?: string; contactId?: string };
   }
 }
 
 export const contactsFeature: Feature = {
-  resources: [contactsResource, notesResource],
-  dependentTags: { contacts: ['tags'] },
+  resources: [contactsResource, notesResource, savedFiltersResource],
+  dependentTags: { deals: ['companies'], contacts: ['tags', 'companies'] },
   tabs: [
     {
       name: 'Contacts',
@@ -39,6 +43,18 @@ export const contactsFeature: Feature = {
       path: 'contact-form/:id?',
       roles: TEAM_ROLES,
       getComponent: () => require('../screens/contacts/ContactFormScreen').default,
+    },
+    {
+      name: 'ContactList',
+      path: 'contact-list',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/contacts/ContactListScreen').default,
+    },
+    {
+      name: 'Company',
+      path: 'companies/:name',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/contacts/CompanyScreen').default,
     },
     {
       name: 'NoteForm',

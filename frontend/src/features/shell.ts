@@ -3,11 +3,13 @@ import type { Feature } from './types';
 
 declare module '../navigation/routes' {
   interface RouteParams {
+    Search: undefined;
     SyncIssues: undefined;
   }
 }
 
 export const shellFeature: Feature = {
+  dependentTags: { contacts: ['search'], deals: ['search'], tasks: ['search'], notes: ['search'] },
   tabs: [
     {
       name: 'Home',
@@ -32,6 +34,12 @@ export const shellFeature: Feature = {
   ],
   screens: [
     {
+      name: 'Search',
+      path: 'search',
+      roles: STAFF_ROLES,
+      getComponent: () => require('../screens/search/SearchScreen').default,
+    },
+    {
       name: 'SyncIssues',
       path: 'sync-issues',
       roles: ALL_ROLES,
@@ -39,6 +47,12 @@ export const shellFeature: Feature = {
     },
   ],
   slots: [
+    {
+      slot: 'homeAction',
+      roles: STAFF_ROLES,
+      order: 10,
+      getComponent: () => require('../components/search/SearchButton').default,
+    },
     {
       slot: 'homeSection',
       roles: ADMIN_ROLES,

@@ -15,5 +15,5 @@ export const savedFiltersResource: Resource<
   getLabel: (savedFilter) => savedFilter.name,
   orderings: TIMESTAMP_ORDERINGS,
   defaultOrdering: 'createdAt',
-  fieldLabelsKey: 'filters.fields',
+  fieldLabelsKey: 'contacts.filters.fields',
 };

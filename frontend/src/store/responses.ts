@@ -5,8 +5,8 @@ import isEqual from 'fast-deep-equal';
 import type { ResponseMeta } from '../services/baseApi';
 
 const MAX_RESPONSE_COUNT = 200;
-/** These generic endpoints store their own results. */
-const SELF_STORING_ENDPOINTS = ['listPages', 'getRecord'];
+/** The generic endpoints store their own results. Those of the others are of no use offline. */
+const UNSTORED_ENDPOINTS = ['listPages', 'getRecord', 'searchRetrieve', 'bulkActionsList'];
 
 export interface StoredResponse {
   data: unknown;
@@ -50,7 +50,7 @@ export const responsesSlice = createSlice({
     builder.addMatcher(isFulfilled, (state, action) => {
       const { arg, baseQueryMeta } = action.meta as QueryMeta;
       if (arg?.type !== 'query' || !baseQueryMeta) return;
-      if (SELF_STORING_ENDPOINTS.includes(arg.endpointName)) return;
+      if (UNSTORED_ENDPOINTS.includes(arg.endpointName)) return;
       const key = getResponseKey(arg.endpointName, arg.originalArgs);
       storeResponse(state, key, { data: action.payload, requestedAt: baseQueryMeta.requestedAt });
     });

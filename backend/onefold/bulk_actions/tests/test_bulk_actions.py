@@ -11,6 +11,7 @@ from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.actors import Role
 from onefold.core.models import Event
 from onefold.core.tenancy import organization_scope
+from onefold.custom_fields.tests.factories import CustomFieldFactory
 from onefold.notifications.models import Notification
 from tests.support import create_member, get_results
 
@@ -169,3 +170,11 @@ def test_export_writes_selected_contacts_with_formulas_as_text(api):
     ContactFactory()
     rows = export_rows(api, ids=[contact.id])
     assert [(row["First name"], row["Company"]) for row in rows] == [("山田", "'=1+1")]
+
+
+def test_export_by_custom_condition_has_custom_column(api):
+    CustomFieldFactory(key="tier", label="Tier", value_type="text")
+    ContactFactory(custom_values={"tier": "gold"})
+    ContactFactory()
+    rows = export_rows(api, filters={"custom": '[{"key": "tier", "operator": "is_set"}]'})
+    assert [row["Tier"] for row in rows] == ["gold"]

@@ -9,7 +9,9 @@ import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { HeaderAction } from '../common/HeaderAction';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { useCallContact } from '../inbox/useCallContact';
 import { useMessageContact } from '../inbox/useMessageContact';
 
@@ -24,6 +26,11 @@ export function ContactHeader({ contact }: { contact: Contact }) {
     company !== displayName && company,
     ownerName && t('contacts.ownedBy', { name: ownerName }),
   );
+  const subtitleText = (
+    <Text variant="secondary" color="onAppBarSecondary" numberOfLines={1} style={styles.subtitle}>
+      {subtitle || company}
+    </Text>
+  );
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -32,9 +39,19 @@ export function ContactHeader({ contact }: { contact: Contact }) {
           <Text variant="title" color="onAppBar" role="heading" numberOfLines={2}>
             {displayName}
           </Text>
-          <Text variant="secondary" color="onAppBarSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          {company ? (
+            <Touchable
+              role="link"
+              hitSlop={spacing.lg}
+              style={styles.companyLink}
+              onPress={() => navigation.navigate('Company', { name: company })}
+            >
+              <Icon name="domain" color="onAppBarSecondary" size={16} />
+              {subtitleText}
+            </Touchable>
+          ) : (
+            subtitleText
+          )}
         </View>
       </View>
       <View style={layout.row}>
@@ -74,5 +91,7 @@ export function ContactHeader({ contact }: { contact: Contact }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, marginTop: -spacing.sm },
+  companyLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  subtitle: { flexShrink: 1 },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

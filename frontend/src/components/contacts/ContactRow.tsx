@@ -12,7 +12,13 @@ export function describeContact(contact: Contact): string {
   return joinDetails(detail && detail === phone ? formatPhone(phone) : detail, tags[0]);
 }
 
-export function ContactRow({ contact, subtitle }: { contact: Contact; subtitle?: string }) {
+interface ContactRowProps {
+  contact: Contact;
+  subtitle?: string;
+  onLongPress?(): void;
+}
+
+export function ContactRow({ contact, subtitle, onLongPress }: ContactRowProps) {
   const navigation = useAppNavigation();
   return (
     <ListRow
@@ -23,6 +29,7 @@ export function ContactRow({ contact, subtitle }: { contact: Contact; subtitle?:
       leading={<Avatar name={contact.displayName} />}
       trailing={<ScorePill score={contact.score} />}
       onPress={() => navigation.navigate('Contact', { id: contact.id })}
+      onLongPress={onLongPress}
     />
   );
 }
