@@ -82,6 +82,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "reconnect_timeout": 3,
 }
 DATABASES["default"]["OPTIONS"].update(cursor_factory=create_cursor, prepare_threshold=1)
+# PostgreSQL's defaults assume spinning disks and long analytical queries.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c random_page_cost=1.1 -c jit=off")
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 MEDIA_ROOT = env.str("MEDIA_ROOT", str(BASE_DIR / "media"))
 STATIC_URL = "/static/"

@@ -3,13 +3,13 @@ from pathlib import Path
 
 import pytest
 from django.apps import apps
-from django_scopes import ScopeError
+from django_scopes import ScopeError, scopes_disabled
 
 from onefold.contacts.models import Contact
 from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.actors import Role
 from onefold.core.models import TenantModel
-from onefold.core.tenancy import organization_scope
+from onefold.core.tenancy import organization_scope, reuse_queryset
 from tests.support import create_member, sign_in
 
 SOURCE_DIRECTORY = Path(__file__).parent.parent / "onefold"
@@ -89,3 +89,31 @@ def test_manager_returns_rows_created_after_its_first_query(organization):
     assert list(Contact.objects.get_queryset()) == []
     contact = ContactFactory()
     assert list(Contact.objects.get_queryset()) == [contact]
+
+
+@reuse_queryset
+def list_reused_contacts():
+    return Contact.objects.all()
+
+
+def test_reused_queryset_follows_the_scope(organization, other_organization):
+    own_contact = ContactFactory()
+    assert list(list_reused_contacts()) == [own_contact]
+    with organization_scope(other_organization.id):
+        assert list(list_reused_contacts()) == []
+
+
+def test_reused_queryset_keeps_no_rows(organization):
+    assert list(list_reused_contacts()) == []
+    contact = ContactFactory()
+    assert list(list_reused_contacts()) == [contact]
+
+
+def test_reused_queryset_stays_scoped_when_first_built_without_scopes(
+    organization, other_organization
+):
+    with organization_scope(other_organization.id):
+        ContactFactory()
+    with scopes_disabled():
+        list_reused_contacts()
+    assert list(list_reused_contacts()) == []

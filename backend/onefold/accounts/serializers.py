@@ -65,6 +65,8 @@ class MembershipListSerializer(Serializer):
 
 
 class DeviceSerializer(ModelSerializer[Session]):
+    reads_context = True
+
     is_current = serializers.SerializerMethodField()
 
     class Meta:

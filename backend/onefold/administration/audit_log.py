@@ -19,6 +19,7 @@ from onefold.core.events import get_event_subject
 from onefold.core.models import Event
 from onefold.core.relations import AnyModel, list_organization_rows, list_tenant_models
 from onefold.core.serializers import ColumnSerializer, Row
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.viewsets import ListViewSet
 
 # The first of these columns that a model has names its rows.
@@ -36,18 +37,27 @@ def get_name_lookups() -> dict[str, tuple[AnyModel, str]]:
     return lookups
 
 
+@reuse_queryset
+def list_audit_entries() -> QuerySet[Event]:
+    stored_name = Coalesce(KT("data__name"), Value(""), output_field=TextField())
+    return Event.objects.annotate(record_name=stored_name, role=KT("data__role"))
+
+
+@reuse_queryset
+def list_record_names(subject: str) -> QuerySet[Any, tuple[UUID, str]]:
+    model, column = get_name_lookups()[subject]
+    return list_organization_rows(model).order_by().values_list("id", Cast(column, TextField()))
+
+
 def add_record_names(entries: list[Row]) -> None:
     """Read names at request time, so that the log keeps no name of an erased person."""
     record_ids: defaultdict[str, set[UUID]] = defaultdict(set)
     for entry in entries:
         record_ids[entry["type"].partition(".")[0]].add(entry["recordId"])
     queries = [
-        list_organization_rows(model)
-        .filter(id__in=record_ids[subject])
-        .order_by()
-        .values_list("id", Cast(column, TextField()))
-        for subject, (model, column) in get_name_lookups().items()
-        if subject in record_ids
+        list_record_names(subject).filter(id__in=ids)
+        for subject, ids in record_ids.items()
+        if subject in get_name_lookups()
     ]
     names = dict(queries[0].union(*queries[1:], all=True)) if queries else {}
     for entry in entries:
@@ -93,8 +103,7 @@ class AuditLogViewSet(ListViewSet[Event]):
     filterset_class = AuditFilters
 
     def get_queryset(self) -> QuerySet[Event]:
-        stored_name = Coalesce(KT("data__name"), Value(""), output_field=TextField())
-        return Event.objects.annotate(record_name=stored_name, role=KT("data__role"))
+        return list_audit_entries()
 
     def list(self, request: Request, **kwargs: Any) -> Response:
         response = super().list(request)

@@ -8,7 +8,7 @@ from rest_framework.request import Request
 
 
 @lru_cache(maxsize=256)
-def narrow_filterset(filterset_class: Any, names: frozenset[str]) -> Any:
+def narrow_filterset(filterset_class: Any, model: Any, names: frozenset[str]) -> Any:
     """Return a subclass with only the filters in `names`, and the required ones."""
     subclass: Any = type(filterset_class.__name__, (filterset_class,), {})
     subclass.base_filters = {
@@ -16,6 +16,9 @@ def narrow_filterset(filterset_class: Any, names: frozenset[str]) -> Any:
         for name, declared_filter in filterset_class.base_filters.items()
         if name in names or declared_filter.extra["required"]
     }
+    # django-filter would define the form class again for each request.
+    form_class = subclass(queryset=model.objects.none()).get_form_class()
+    subclass.get_form_class = lambda _self: form_class
     return subclass
 
 
@@ -29,7 +32,7 @@ class FilterBackend(filters.DjangoFilterBackend):
         names = filterset_class and filterset_class.base_filters.keys() & request.query_params
         if not names:
             return queryset
-        filterset_class = narrow_filterset(filterset_class, frozenset(names))
+        filterset_class = narrow_filterset(filterset_class, queryset.model, frozenset(names))
         filterset = filterset_class(request.query_params, queryset, request=request)
         if not filterset.is_valid():
             raise translate_validation(filterset.errors)

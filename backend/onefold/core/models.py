@@ -183,6 +183,8 @@ class Event(TenantModel):
             models.Index(
                 fields=["record_id"], condition=models.Q(contact=None), name="event_record"
             ),
+            models.Index(fields=["actor", "organization", "created_at"], name="event_actor"),
+            models.Index(fields=["organization", "resource", "created_at"], name="event_resource"),
             models.Index(
                 fields=["organization", "created_at"],
                 condition=models.Q(is_pending=True),

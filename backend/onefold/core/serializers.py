@@ -4,7 +4,7 @@ from collections.abc import Callable
 from copy import deepcopy
 from functools import cache
 from operator import itemgetter
-from typing import Any, NamedTuple, TypeVar
+from typing import Any, NamedTuple, Self, TypeVar
 
 from django.db import models
 from rest_framework import serializers
@@ -74,12 +74,21 @@ class ModelSerializer(Serializer, serializers.ModelSerializer[ModelT]):
         models.TextField: TextField,
     }
 
+    # Whether to_representation() needs the context. If not, requests share one instance.
+    reads_context = False
+
+    @classmethod
+    @cache
+    def get_shared_instance(cls) -> Self:
+        """Return an instance without context. Building its fields takes longer than a query."""
+        return cls()
+
     @classmethod
     def read_keyed_rows(
         cls, queryset: models.QuerySet[ModelT], key_column: str, context: Row | None = None
     ) -> list[tuple[Any, Row]]:
         """Return each row's `key_column` value with its representation."""
-        serializer = cls(context=context or {})
+        serializer = cls(context=context) if cls.reads_context else cls.get_shared_instance()
         return [(getattr(row, key_column), serializer.to_representation(row)) for row in queryset]
 
     @classmethod

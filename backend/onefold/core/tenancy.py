@@ -1,15 +1,17 @@
 """The active organization, and the only generic lookups that cross organizations."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
-from functools import lru_cache
-from typing import TYPE_CHECKING, Any, ClassVar, TypeVar
+from functools import lru_cache, wraps
+from typing import TYPE_CHECKING, Any, ClassVar, ParamSpec, TypeVar
 from uuid import UUID
 
 from django.db import models
 from django_scopes import ScopedManager, ScopeError, get_scope, scope, scopes_disabled
 
 ModelT = TypeVar("ModelT", bound=models.Model)
+Parameters = ParamSpec("Parameters")
+QuerySetT = TypeVar("QuerySetT", bound="models.QuerySet[Any, Any]")
 
 if TYPE_CHECKING:
     BaseScopedManager = models.Manager
@@ -53,6 +55,25 @@ def get_active_organization_id() -> UUID:
     if organization_id is None:
         raise ScopeError("No organization is active: enter organization_scope() first.")
     return organization_id
+
+
+def reuse_queryset(build: Callable[Parameters, QuerySetT]) -> Callable[Parameters, QuerySetT]:
+    """Call `build` once for each organization and arguments, and return copies of its queryset.
+
+    This saves resolving annotations again, and keeps no rows. `build` must run no query, and must
+    not read the time or an attribute of the organization.
+    """
+
+    @lru_cache(maxsize=128)
+    def build_in_scope(organization_id: UUID, *args: Any, **kwargs: Any) -> QuerySetT:
+        with organization_scope(organization_id):
+            return build(*args, **kwargs)
+
+    @wraps(build)
+    def copy_queryset(*args: Parameters.args, **kwargs: Parameters.kwargs) -> QuerySetT:
+        return build_in_scope(get_active_organization_id(), *args, **kwargs).all()
+
+    return copy_queryset
 
 
 def find_organization_id(model: type[models.Model], **lookup: Any) -> UUID | None:

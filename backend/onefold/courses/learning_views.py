@@ -13,6 +13,7 @@ from rest_framework.response import Response
 from onefold.core.actors import Actor, Role
 from onefold.core.rate_limits import enforce_rate_limit
 from onefold.core.search import SearchFilter
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.views import TenantView
 from onefold.core.viewsets import ReadOnlyViewSet
 from onefold.courses import learning_serializers as serializers
@@ -27,6 +28,11 @@ QUIZ_ATTEMPTS_PER_HOUR = 5
 
 def list_own_enrollments(actor: Actor) -> QuerySet[Enrollment]:
     return Enrollment.objects.filter(contact=actor.contact_id, course__published=True)
+
+
+@reuse_queryset
+def list_own_progress(actor: Actor) -> QuerySet[Enrollment]:
+    return progress.annotate_progress(list_own_enrollments(actor)).select_related("course")
 
 
 def get_own_lesson(actor: Actor, lesson_id: UUID) -> Lesson:
@@ -45,9 +51,8 @@ class LearningEnrollmentViewSet(ReadOnlyViewSet[Enrollment]):
     filterset_class = LearningEnrollmentFilters
 
     def get_queryset(self) -> QuerySet[Enrollment]:
-        enrollments = progress.annotate_progress(list_own_enrollments(self.actor))
         outlines = Prefetch("course__lessons", Lesson.objects.defer("content"))
-        return enrollments.select_related("course").prefetch_related(outlines)
+        return list_own_progress(self.actor).prefetch_related(outlines)
 
     @extend_schema(request=serializers.LessonCompletionSerializer())
     def partial_update(self, request: Request, pk: UUID) -> Response:

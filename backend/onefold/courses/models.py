@@ -62,6 +62,7 @@ class Enrollment(Record):
         ]
         indexes = [
             models.Index(fields=["organization", "created_at", "id"], name="enrollment_list"),
+            models.Index(fields=["course", "organization", "contact"], name="enrollment_count"),
             models.Index(
                 fields=["organization"],
                 condition=models.Q(is_invitation_due=True),

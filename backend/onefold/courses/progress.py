@@ -29,7 +29,7 @@ class QuizResult:
 
 
 def count_rows(rows: QuerySet[Any]) -> Subquery:
-    count = Func("id", function="COUNT", output_field=IntegerField())
+    count = Func(template="COUNT(*)", output_field=IntegerField())
     return Subquery(rows.order_by().values(row_count=count))
 
 

@@ -9,9 +9,11 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from onefold.contacts.models import Contact
 from onefold.core.actors import STAFF_ROLES, Role
 from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.viewsets import ReadOnlyViewSet, RecordViewSet
 from onefold.courses import authoring, certificates, enrollments, serializers
 from onefold.courses.models import Certificate, Course, Enrollment, Lesson
@@ -23,6 +25,25 @@ from onefold.guests.services import list_guests
 def list_lessons_with_files() -> QuerySet[Lesson]:
     files = Prefetch("files", StoredFile.objects.order_by("created_at", "id"))
     return Lesson.objects.prefetch_related(files)
+
+
+@reuse_queryset
+def list_course_rows() -> QuerySet[Course]:
+    # Excluding the few deleted contacts is faster than joining every learner's.
+    deleted_contacts = Contact.including_deleted.filter(deleted_at__isnull=False)
+    learners = Enrollment.objects.filter(course=OuterRef("pk")).exclude(
+        contact__in=deleted_contacts
+    )
+    return Course.objects.annotate(learner_count=count_rows(learners)).prefetch_related("lessons")
+
+
+@reuse_queryset
+def list_enrollment_rows() -> QuerySet[Enrollment]:
+    guests = list_guests(Role.LEARNER).filter(contact=OuterRef("contact_id"))
+    return annotate_progress(Enrollment.objects.filter(contact__deleted_at=None)).annotate(
+        learner_user_id=Subquery(guests.values("user_id")[:1]),
+        learner_email=Subquery(guests.values("user__email")[:1]),
+    )
 
 
 class TitleFilters(filters.FilterSet):
@@ -61,9 +82,7 @@ class CourseViewSet(RecordViewSet[Course]):
     filterset_class = CourseFilters
 
     def get_queryset(self) -> QuerySet[Course]:
-        learners = Enrollment.objects.filter(course=OuterRef("pk"), contact__deleted_at=None)
-        courses = Course.objects.annotate(learner_count=count_rows(learners))
-        return courses.prefetch_related("lessons")
+        return list_course_rows()
 
     def create_record(self, values: Row) -> Course:
         return authoring.create_course(self.actor, values)
@@ -116,11 +135,7 @@ class EnrollmentViewSet(RecordViewSet[Enrollment]):
     filterset_class = EnrollmentFilters
 
     def get_queryset(self) -> QuerySet[Enrollment]:
-        guests = list_guests(Role.LEARNER).filter(contact=OuterRef("contact_id"))
-        return annotate_progress(Enrollment.objects.filter(contact__deleted_at=None)).annotate(
-            learner_user_id=Subquery(guests.values("user_id")[:1]),
-            learner_email=Subquery(guests.values("user__email")[:1]),
-        )
+        return list_enrollment_rows()
 
     def create_record(self, values: Row) -> Enrollment:
         return enrollments.enroll_learner(self.actor, values["course"], values["contact"])

@@ -12,6 +12,7 @@ from onefold.core.serializers import (
     Serializer,
     TextField,
 )
+from onefold.core.tenancy import reuse_queryset
 from onefold.deals.models import Deal
 from onefold.files.fields import FileIdField, FileUrlField
 from onefold.finance.fields import (
@@ -38,9 +39,10 @@ DOCUMENT_FIELDS = (
 )
 
 
-def annotate_client(invoices: QuerySet[Invoice]) -> QuerySet[Invoice]:
-    """Add the columns that InvoiceSerializer needs: a draft's are current, the others' frozen."""
-    return invoices.annotate(
+@reuse_queryset
+def list_invoice_rows() -> QuerySet[Invoice]:
+    """List invoices with their client's names: a draft's are current, the others' frozen."""
+    return Invoice.objects.annotate(
         contact_name=Case(
             When(sent_at=None, then=F("contact__display_name")), default=F("client_name")
         ),

@@ -43,7 +43,7 @@ class DocumentViewSet(RecordViewSet[DocumentT]):
 
 
 def read_invoice(invoice: Invoice) -> Row:
-    rows = serializers.annotate_client(Invoice.objects.filter(id=invoice.id))
+    rows = serializers.list_invoice_rows().filter(id=invoice.id)
     return serializers.InvoiceSerializer.read_rows(rows)[0]
 
 
@@ -54,7 +54,7 @@ class InvoiceViewSet(DocumentViewSet[Invoice]):
     orderings = {"createdAt": "created_at", "dueDate": "due_date"}
 
     def get_queryset(self) -> QuerySet[Invoice]:
-        return serializers.annotate_client(Invoice.objects.all())
+        return serializers.list_invoice_rows()
 
     def create_record(self, values: Row) -> Invoice:
         new_status = values.pop("status", None)

@@ -61,4 +61,7 @@ class Submission(TenantModel):
     fingerprint = models.CharField(blank=True)
 
     class Meta:
-        indexes = [models.Index(fields=["form", "created_at", "id"], name="submission_created")]
+        indexes = [
+            models.Index(fields=["form", "created_at", "id"], name="submission_created"),
+            models.Index(fields=["form", "organization"], name="submission_count"),
+        ]

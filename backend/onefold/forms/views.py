@@ -12,10 +12,18 @@ from rest_framework.response import Response
 from onefold.core.actors import TEAM_ROLES
 from onefold.core.events import record_event
 from onefold.core.serializers import Row
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.viewsets import ReadOnlyViewSet, RestorableViewSet
 from onefold.forms import filters, serializers, services
 from onefold.forms.csv_export import build_csv_url, build_submissions_csv
 from onefold.forms.models import Form, Submission
+
+
+@reuse_queryset
+def list_form_rows() -> QuerySet[Form]:
+    submissions = Submission.objects.filter(form=OuterRef("id"))
+    count = Func("form", function="COUNT", output_field=IntegerField())
+    return Form.objects.annotate(submission_count=Subquery(submissions.values(count=count)))
 
 
 class FormViewSet(RestorableViewSet[Form]):
@@ -26,11 +34,7 @@ class FormViewSet(RestorableViewSet[Form]):
     orderings = {"createdAt": "created_at", "name": "name"}
 
     def get_queryset(self) -> QuerySet[Form]:
-        submissions = Submission.objects.filter(form=OuterRef("id"))
-        count = Subquery(
-            submissions.values(count=Func("form", function="COUNT", output_field=IntegerField()))
-        )
-        return Form.objects.annotate(submission_count=count)
+        return list_form_rows()
 
     def create_record(self, values: Row) -> Form:
         return services.create_form(self.actor, values)

@@ -94,6 +94,9 @@ class Thread(Record):
         indexes = [
             models.Index(fields=["organization", "last_message_at", "id"], name="thread_recent"),
             models.Index(
+                fields=["assignee", "organization", "last_message_at", "id"], name="thread_assignee"
+            ),
+            models.Index(
                 fields=["organization", "status", "channel", "last_message_at", "id"],
                 name="thread_filtered",
             ),

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -13,9 +14,9 @@ from onefold.core.serializers import (
     RECORD_FIELDS,
     ColumnSerializer,
     ConvertedField,
-    ModelSerializer,
     RecordSerializer,
     RelatedIdField,
+    Row,
     Serializer,
     TextField,
 )
@@ -142,13 +143,19 @@ class ThreadInputSerializer(MessageInputSerializer):
         return values
 
 
-class MessageSerializer(ModelSerializer[Message]):
+@extend_schema_field(serializers.CharField())
+class FailureReasonField(ConvertedField):
+    def to_representation(self, value: str) -> str:
+        return str(FailureCode(value).label) if value else ""
+
+
+class MessageSerializer(ColumnSerializer[Message]):
     thread_id = serializers.UUIDField()
     author_id = serializers.UUIDField(allow_null=True)
-    sender_name = serializers.SerializerMethodField()
-    failure_reason = serializers.SerializerMethodField()
+    sender_name = serializers.CharField(source="shown_sender_name", read_only=True)
+    failure_reason = FailureReasonField(source="failure_code")
     has_html = serializers.BooleanField()
-    attachments = serializers.SerializerMethodField()
+    attachments = FileSerializer(source="file_ids", many=True, read_only=True)
 
     class Meta:
         model = Message
@@ -175,15 +182,20 @@ class MessageSerializer(ModelSerializer[Message]):
             "sent_at",
         )
 
-    def get_sender_name(self, message: Message) -> str:
-        return message.author.display_name if message.author else message.sender_name
-
-    def get_failure_reason(self, message: Message) -> str:
-        return str(FailureCode(message.failure_code).label) if message.failure_code else ""
-
-    @extend_schema_field(FileSerializer(many=True))
-    def get_attachments(self, message: Message) -> list[Any]:
-        return [FileSerializer(each.file).data for each in message.attachments.all()]
+    @classmethod
+    def read_keyed_rows(
+        cls, queryset: QuerySet[Message], key_column: str, context: Row | None = None
+    ) -> list[tuple[Any, Row]]:
+        """Replace the file ids in `attachments` with the files."""
+        keyed_rows = super().read_keyed_rows(queryset, key_column, context)
+        if file_ids := [file_id for _key, row in keyed_rows for file_id in row["attachments"]]:
+            files = StoredFile.objects.filter(id__in=file_ids)
+            files_by_id = dict(FileSerializer.read_keyed_rows(files, "id"))
+            for _key, row in keyed_rows:
+                row["attachments"] = [
+                    files_by_id[file_id] for file_id in row["attachments"] if file_id in files_by_id
+                ]
+        return keyed_rows
 
 
 class MessageHtmlQuerySerializer(Serializer):

@@ -14,6 +14,7 @@ from onefold.core.actors import STAFF_ROLES, TEAM_ROLES, Actor, Role
 from onefold.core.events import record_event
 from onefold.core.models import Event
 from onefold.core.realtime import publish_event
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.text import fold_text
 from onefold.files.models import StoredFile
 from onefold.inbox.models import (
@@ -38,6 +39,7 @@ ROLES_BY_KIND: dict[str, frozenset[Role]] = {
 }
 
 
+@reuse_queryset
 def list_visible_threads(actor: Actor) -> QuerySet[Thread]:
     kinds = [kind for kind, roles in ROLES_BY_KIND.items() if actor.role in roles]
     joined_ids = ThreadParticipant.objects.filter(user=actor.reader_id).values("thread_id")
@@ -48,8 +50,13 @@ def list_unread_thread_ids(actor: Actor) -> QuerySet[UnreadMark, Any]:
     return UnreadMark.objects.filter(user=actor.user_id).values("thread_id")
 
 
+@reuse_queryset
+def list_unread_threads(actor: Actor) -> QuerySet[Thread]:
+    return list_visible_threads(actor).filter(id__in=list_unread_thread_ids(actor))
+
+
 def count_unread_threads(actor: Actor) -> int:
-    return list_visible_threads(actor).filter(id__in=list_unread_thread_ids(actor)).count()
+    return list_unread_threads(actor).count()
 
 
 def list_participant_ids(thread: Thread) -> list[UUID]:

@@ -1,9 +1,10 @@
 import re
 from typing import Any
 
-from django.db.models import BooleanField, ExpressionWrapper, Prefetch, Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Q, QuerySet
 from django.db.models.expressions import RawSQL
-from django.db.models.functions import Left
+from django.db.models.functions import Coalesce, Left
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -15,9 +16,11 @@ from rest_framework.response import Response
 
 from onefold.contacts.merge_fields import get_merge_values, render_merge_fields
 from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES, TEAM_ROLES, Actor
+from onefold.core.cursors import prepare_statements
 from onefold.core.errors import Conflict
 from onefold.core.rich_text import sanitize_html
 from onefold.core.serializers import CountSerializer, Row
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.viewsets import ListViewSet, ReadOnlyViewSet, RecordViewSet
 from onefold.inbox import conversations, filters, serializers, threads
 from onefold.inbox.consent import unsuppress_address
@@ -36,13 +39,14 @@ from onefold.inbox.sending import retry_message
 IMAGE_TAG = re.compile(r'<img(?: [a-z]+="[^"]*")*>')
 
 
+@reuse_queryset
 def list_thread_rows(actor: Actor) -> QuerySet[Thread]:
     """List the actor's threads with the annotations that ThreadSerializer reads."""
     participants = "FROM inbox_threadparticipant p WHERE p.thread_id = inbox_thread.id"
     marks = "FROM inbox_unreadmark m WHERE m.thread_id = inbox_thread.id"
     name = "SELECT display_name FROM accounts_user u WHERE u.id = p.user_id"
     user_ids = [actor.user_id]
-    # Building these subqueries with the ORM takes longer than running the whole query.
+    # Compiling these subqueries with the ORM takes longer than running the whole query.
     return threads.list_visible_threads(actor).annotate(
         participant_ids=RawSQL(f"ARRAY(SELECT p.user_id {participants} ORDER BY p.id)", []),
         participant_names=RawSQL(
@@ -54,14 +58,14 @@ def list_thread_rows(actor: Actor) -> QuerySet[Thread]:
     )
 
 
-def annotate_messages(messages: QuerySet[Message]) -> QuerySet[Message]:
-    """Add what MessageSerializer reads."""
-    attachments = MessageAttachment.objects.select_related("file").order_by("id")
-    return (
-        messages.defer("html", "search_text", "calendar")
-        .annotate(has_html=ExpressionWrapper(~Q(html=""), BooleanField()))
-        .select_related("author")
-        .prefetch_related(Prefetch("attachments", attachments))
+@reuse_queryset
+def list_message_rows() -> QuerySet[Message]:
+    """List messages with the annotations that MessageSerializer reads."""
+    attachments = MessageAttachment.objects.filter(message=OuterRef("id")).order_by("id")
+    return Message.objects.annotate(
+        has_html=~Q(html=""),
+        file_ids=ArraySubquery(attachments.values("file_id")),
+        shown_sender_name=Coalesce("author__display_name", "sender_name"),
     )
 
 
@@ -123,11 +127,15 @@ class ThreadMessageViewSet(ListViewSet[Message]):
     orderings = {"sentAt": "sent_at"}
     default_ordering = "-sentAt"
 
+    def get_queryset(self) -> QuerySet[Message]:
+        return list_message_rows()
+
+    @prepare_statements()
     def get_thread(self) -> Thread:
         return get_object_or_404(threads.list_visible_threads(self.actor), pk=self.kwargs["id"])
 
     def filter_queryset(self, queryset: QuerySet[Any]) -> QuerySet[Any]:
-        return annotate_messages(super().filter_queryset(queryset.filter(thread=self.get_thread())))
+        return super().filter_queryset(queryset.filter(thread=self.get_thread()))
 
     @extend_schema(request=serializers.MessageInputSerializer)
     def create(self, request: Request, **kwargs: Any) -> Response:
@@ -135,9 +143,7 @@ class ThreadMessageViewSet(ListViewSet[Message]):
         thread = self.get_thread()
         values = self.validate_body(serializers.MessageInputSerializer)
         message = conversations.post_message(self.actor, thread, values)
-        rows = self.serializer_class.read_rows(
-            annotate_messages(Message.objects.filter(id=message.id))
-        )
+        rows = self.serializer_class.read_rows(self.get_queryset().filter(id=message.id))
         return Response(rows[0], status.HTTP_201_CREATED)
 
 
@@ -151,7 +157,7 @@ class MessageViewSet(ReadOnlyViewSet[Message]):
         return Message.objects.filter(thread__in=threads.list_visible_threads(self.actor))
 
     def get_queryset(self) -> QuerySet[Message]:
-        return annotate_messages(self.list_messages())
+        return list_message_rows().filter(thread__in=threads.list_visible_threads(self.actor))
 
     @extend_schema(request=None)
     def retry(self, request: Request, pk: Any) -> Response:

@@ -17,8 +17,8 @@ from onefold.core.serializers import Serializer
 from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import TenantView
 from onefold.scheduling.icalendar_files import build_feed
-from onefold.scheduling.meetings import annotate_meetings
-from onefold.scheduling.models import CalendarFeed, Meeting, MeetingStatus, generate_token
+from onefold.scheduling.meetings import list_meeting_rows
+from onefold.scheduling.models import CalendarFeed, MeetingStatus, generate_token
 
 HISTORY_PERIOD = timedelta(days=90)
 MAX_MEETING_COUNT = 5000
@@ -64,12 +64,12 @@ def render_feed(request: HttpRequest, token: str) -> HttpResponse:
         staff = Member.objects.filter(role__in=STAFF_ROLES, status=MemberStatus.ACTIVE)
         if not staff.filter(user=feed.user_id).exists():
             raise Http404
-        meetings = Meeting.objects.defer("transcript").filter(
+        meetings = list_meeting_rows().filter(
             host=feed.user_id,
             status=MeetingStatus.SCHEDULED,
             end_at__gt=timezone.now() - HISTORY_PERIOD,
         )
-        rows = annotate_meetings(meetings).order_by("start_at")[:MAX_MEETING_COUNT]
+        rows = meetings.defer("transcript").order_by("start_at")[:MAX_MEETING_COUNT]
         entries = [(meeting, meeting.attendee_names) for meeting in rows]  # type: ignore[attr-defined]
         content = build_feed(feed.organization.name, entries)
     return HttpResponse(content, content_type="text/calendar; charset=utf-8")

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db import transaction
-from django.db.models import CharField, Exists, OuterRef, QuerySet, Subquery, Value
+from django.db.models import CharField, OuterRef, Q, QuerySet, Subquery, Value
 from django.db.models.functions import Coalesce, Concat, NullIf
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -15,6 +15,7 @@ from onefold.contacts.models import Contact
 from onefold.contacts.services import record_activity
 from onefold.core.actors import Actor
 from onefold.core.events import build_event, record_event, save_events
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.text import to_camel_case
 from onefold.notifications.assignments import notify_assignee
 from onefold.scheduling.invitations import Notice, notify_attendees
@@ -27,19 +28,20 @@ TIME_FIELDS = {"start_at", "end_at"}
 INVITATION_FIELDS = TIME_FIELDS | {"title", "location", "video_url", "status"}
 
 
-def annotate_meetings(meetings: QuerySet[Meeting]) -> QuerySet[Meeting]:
-    """Add the computed columns that MeetingSerializer reads."""
+@reuse_queryset
+def list_meeting_rows() -> QuerySet[Meeting]:
+    """List meetings with the computed columns that MeetingSerializer reads."""
     attendees = Attendee.objects.filter(meeting=OuterRef("id"), contact__deleted_at=None)
     attendees = attendees.order_by("id")
     room_urls = VideoServer.objects.values(
         room_url=Concat("url", Value("/"), OuterRef("room_name"), output_field=CharField())
     )
     recordings = Recording.objects.filter(meeting=OuterRef("id")).order_by("created_at")
-    return meetings.annotate(
+    return Meeting.objects.annotate(
         recording_file_id=Subquery(recordings.values("file_id")[:1]),
         attendee_contacts=ArraySubquery(attendees.values("contact_id")),
         attendee_names=ArraySubquery(attendees.values("contact__display_name")),
-        is_booked_online=Exists(Booking.objects.filter(meeting=OuterRef("id"))),
+        is_booked_online=Q(booking__isnull=False),
         join_url=Coalesce(NullIf("video_url", Value("")), Subquery(room_urls)),
     )
 

@@ -11,6 +11,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES, Actor, Role
+from onefold.core.cursors import prepare_statements
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.realtime import publish_change
 from onefold.core.serializers import Row
@@ -60,8 +61,9 @@ class MeetingViewSet(RecordViewSet[Meeting]):
     default_ordering = "startAt"
 
     def get_queryset(self) -> QuerySet[Meeting]:
-        return meetings.annotate_meetings(filter_visible(self.actor, Meeting.objects.all(), "host"))
+        return filter_visible(self.actor, meetings.list_meeting_rows(), "host")
 
+    @prepare_statements()
     def retrieve(self, request: Request, pk: Any, **kwargs: Any) -> Response:
         rows = serializers.MeetingDetailSerializer.read_rows(self.get_queryset().filter(pk=pk))
         if not rows:

@@ -13,6 +13,7 @@ from rest_framework.response import Response
 
 from onefold.core.actors import TEAM_ROLES
 from onefold.core.serializers import Row
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.views import TenantView
 from onefold.core.viewsets import RecordViewSet
 from onefold.providers.models import ProviderKind
@@ -41,6 +42,16 @@ def aggregate_pages(function: str, column: str) -> Coalesce:
     )
 
 
+@reuse_queryset
+def list_site_rows() -> QuerySet[Site]:
+    return Site.objects.annotate(
+        page_count=aggregate_pages("COUNT", "id"),
+        published_page_count=aggregate_pages("COUNT", "live__id"),
+        view_count=aggregate_pages("SUM", "view_count"),
+        submission_count=aggregate_pages("SUM", "submission_count"),
+    )
+
+
 class SiteViewSet(RecordViewSet[Site]):
     roles = TEAM_ROLES
     queryset = Site.objects.none()
@@ -49,12 +60,7 @@ class SiteViewSet(RecordViewSet[Site]):
     orderings = {"createdAt": "created_at", "name": "name"}
 
     def get_queryset(self) -> QuerySet[Site]:
-        return Site.objects.annotate(
-            page_count=aggregate_pages("COUNT", "id"),
-            published_page_count=aggregate_pages("COUNT", "live__id"),
-            view_count=aggregate_pages("SUM", "view_count"),
-            submission_count=aggregate_pages("SUM", "submission_count"),
-        )
+        return list_site_rows()
 
     def create_record(self, values: Row) -> Site:
         return services.create_site(self.actor, values)
