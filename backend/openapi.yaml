@@ -17857,8 +17857,11 @@ components:
       - sourceId
     Message:
       type: object
-      description: Serializes model instances. Use it for responses with nested or
-        computed fields.
+      description: |-
+        Reads with values_list(), without model instances. This is the default for resources.
+
+        Every readable field's source must be a column, a path through foreign keys or an
+        annotation. Values go to the JSON renderer as they are, except those of a ConvertedField.
       properties:
         id:
           type: string

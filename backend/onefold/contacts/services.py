@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
@@ -11,11 +12,14 @@ from onefold.contacts.models import SCORE_COLUMNS, Contact, Tag
 from onefold.contacts.normalization import get_phone_key
 from onefold.contacts.opt_outs import apply_opt_outs, update_opt_outs
 from onefold.contacts.score_events import record_score_change
+from onefold.contacts.scoring import ScoreFacts
 from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
+from onefold.core.cursors import prepare_statements
 from onefold.core.events import build_event, save_events
-from onefold.core.models import Event
+from onefold.core.models import Event, Organization
 from onefold.core.realtime import publish_change
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.text import to_camel_case
 from onefold.notifications.assignments import notify_assignee
 
@@ -103,19 +107,35 @@ def find_contact(email: str = "", phone: str = "") -> Contact | None:
     return None
 
 
-@transaction.atomic(savepoint=False)
-def record_activity(contact_id: UUID | None, is_imported: bool = False, **facts: Any) -> None:
-    """Mark the contact as active now, store `facts` such as last_reply_at, and rescore it."""
+@reuse_queryset
+def list_locked_contacts() -> QuerySet[Contact]:
+    """List contacts, deleted ones too, with only the columns that rescoring reads."""
     contacts = Contact.including_deleted.select_for_update(no_key=True)
-    contact = contacts.filter(id=contact_id).first() if contact_id else None
-    if contact is None:
+    return contacts.only("organization", "score", *ScoreFacts.__annotations__)
+
+
+@transaction.atomic(savepoint=False)
+def record_activity(
+    contact_id: UUID | None,
+    is_imported: bool = False,
+    organization: Organization | None = None,
+    **facts: Any,
+) -> None:
+    """Mark the contact as active now, store `facts` such as last_reply_at, and rescore it.
+
+    Passing `organization` saves a query when the score changes.
+    """
+    with prepare_statements():
+        contacts = list(list_locked_contacts().filter(id=contact_id)) if contact_id else []
+    if not contacts:
         return
+    contact = contacts[0]
     values = {"last_activity_at": timezone.now(), **facts}
     previous_score = contact.score
     contact.assign_values(values)
     contact.update_score()
     if not is_imported:
         contact.request_ai_score()
-        record_score_change(contact, previous_score)
+        record_score_change(contact, previous_score, organization)
     contact.save(update_fields=[*values, *SCORE_COLUMNS, "updated_at"])
     publish_change(Contact.resource_name, contact.id)

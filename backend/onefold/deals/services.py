@@ -7,9 +7,9 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
-from onefold.contacts.models import Contact
-from onefold.contacts.services import record_activity
+from onefold.contacts.services import list_locked_contacts, record_activity
 from onefold.core.actors import Actor
+from onefold.core.cursors import prepare_statements
 from onefold.core.events import record_event
 from onefold.core.money import round_money
 from onefold.deals.lost_reasons import resolve_lost_reason
@@ -66,9 +66,8 @@ def update_contact_facts(contact_id: UUID | None) -> None:
     if contact_id is None:
         return
     # The lock comes first, so the second query sees a concurrent change to another deal.
-    list(
-        Contact.including_deleted.select_for_update(no_key=True).filter(id=contact_id).values("id")
-    )
+    with prepare_statements():
+        list(list_locked_contacts().filter(id=contact_id).values("id"))
     open_deals = Deal.objects.filter(contact_id=contact_id, status=DealStatus.OPEN)
     record_activity(contact_id, has_open_deal=open_deals.exists())
 
@@ -111,7 +110,7 @@ def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
     if not changed_names:
         return
     deal.value = round_money(deal.value, deal.currency)
-    deal.save()
+    deal.save(update_fields=[*changed_names, "value", "updated_at"])
     if {"owner", "owner_id"} & set(changed_names):
         notify_assignee(actor, deal.owner_id, deal, deal.title, deal.contact_id)
     if "stage" in changed_names:
@@ -125,7 +124,7 @@ def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
         for contact_id in sorted({previous_contact_id, deal.contact_id}, key=str):
             update_contact_facts(contact_id)
     else:
-        record_activity(deal.contact_id)
+        record_activity(deal.contact_id, organization=actor.organization)
 
 
 @transaction.atomic
