@@ -37,6 +37,13 @@ export function resolveRange(choice: RangeChoice): DateRange {
   };
 }
 
+/** Like resolveRange(), but a preset ends today at the latest. */
+export function resolvePastRange(choice: RangeChoice): DateRange {
+  const { from, to } = resolveRange(choice);
+  if (typeof choice !== 'string') return { from, to };
+  return { from, to: moment.min(moment(), moment(to)).format(DATE_FORMAT) };
+}
+
 export function formatRange({ from, to }: DateRange): string {
   if (from === to) return formatDate(from);
   const isThisYear = [from, to].every((day) => moment(day).isSame(moment(), 'year'));

@@ -80,7 +80,7 @@ export function BarChart({ bars, height = 88, initialKey, onSelect }: BarChartPr
                 width="100%"
                 height={barHeight + cornerRadius}
                 rx={cornerRadius}
-                fill={restHeight > 0 ? palette.chipOutline : palette.primary}
+                fill={restHeight > 0 ? palette.outline : palette.primary}
               />
               {restHeight > 0 && (
                 <Rect y={restHeight} width="100%" height={partHeight} fill={palette.primary} />

@@ -41,7 +41,9 @@ export function OutcomesReport({ range, pipelineId }: ReportProps) {
   function describePeriod(period: OutcomePeriod) {
     const counts = { won: formatNumber(period.won.count), lost: formatNumber(period.lost.count) };
     const text = t('reports.outcomes.counts', counts);
-    return { value: countClosed(period), partValue: period.won.count, valueLabel: text, text };
+    const value = countClosed(period);
+    const valueLabel = value > 0 ? formatRate(period.won.count / value) : formatNumber(0);
+    return { value, partValue: period.won.count, valueLabel, text };
   }
 
   function renderPeriodRows(period: OutcomePeriod) {

@@ -58,7 +58,7 @@ export function PeriodChart<Period extends DateRange>(props: PeriodChartProps<Pe
               <View
                 style={[
                   styles.swatch,
-                  { backgroundColor: index === 0 ? palette.primary : palette.chipOutline },
+                  { backgroundColor: index === 0 ? palette.primary : palette.outline },
                 ]}
               />
               <Text variant="secondary">{label}</Text>

@@ -4,10 +4,10 @@ import { DatePickerModal } from 'react-native-paper-dates';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
+  type DateRange,
   formatRange,
   type RangeChoice,
   type RangePreset,
-  resolveRange,
 } from '../../utils/dateRanges';
 import { DATE_FORMAT } from '../../utils/dates';
 import { Chip } from '../common/Chip';
@@ -17,10 +17,11 @@ import { usePickerLocale } from '../form/usePickerLocale';
 interface RangeChipProps {
   presets: RangePreset[];
   value: RangeChoice;
+  resolveRange(choice: RangeChoice): DateRange;
   onChange(value: RangeChoice): void;
 }
 
-export function RangeChip({ presets, value, onChange }: RangeChipProps) {
+export function RangeChip({ presets, value, resolveRange, onChange }: RangeChipProps) {
   const { t } = useTranslation();
   const locale = usePickerLocale();
   const sheet = useDisclosure();

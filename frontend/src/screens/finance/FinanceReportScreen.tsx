@@ -16,30 +16,20 @@ import { ShareList } from '../../components/finance/ShareList';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useRouteParams } from '../../navigation/routes';
 import { api, type CurrencySummary } from '../../services/generated/api';
-import { DATE_FORMAT } from '../../utils/dates';
+import { resolvePastRange } from '../../utils/dateRanges';
 import { formatMoney } from '../../utils/money';
 
-/** Each period's unit, and the offsets in that unit of its first and last part. */
 const PERIODS = {
-  recentMonths: ['month', -5, 0],
-  thisMonth: ['month', 0, 0],
-  lastMonth: ['month', -1, -1],
-  thisQuarter: ['quarter', 0, 0],
-  lastQuarter: ['quarter', -1, -1],
-  thisYear: ['year', 0, 0],
-  lastYear: ['year', -1, -1],
+  recentMonths: 'last6Months',
+  thisMonth: 'thisMonth',
+  lastMonth: 'lastMonth',
+  thisQuarter: 'thisQuarter',
+  lastQuarter: 'lastQuarter',
+  thisYear: 'thisYear',
+  lastYear: 'lastYear',
 } as const;
 
 type Period = keyof typeof PERIODS;
-
-function getDateRange(period: Period): { from: string; to: string } {
-  const [unit, firstOffset, lastOffset] = PERIODS[period];
-  const end = moment.min(moment(), moment().add(lastOffset, unit).endOf(unit));
-  return {
-    from: moment().add(firstOffset, unit).startOf(unit).format(DATE_FORMAT),
-    to: end.format(DATE_FORMAT),
-  };
-}
 
 function Breakdown({ summary }: { summary: CurrencySummary }) {
   const { t } = useTranslation();
@@ -86,7 +76,7 @@ export default function FinanceReportScreen() {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('recentMonths');
   const [currency, setCurrency] = useState(useRouteParams<'FinanceReport'>()?.currency);
-  const range = getDateRange(period);
+  const range = resolvePastRange(PERIODS[period]);
   const { data, error, refresh } = useCachedQuery(api.endpoints.financeSummaryRetrieve, range);
   const summaries = data?.currencies ?? [];
   const summary = findSummary(summaries, currency);

@@ -18,6 +18,7 @@ import {
   formatRange,
   type RangeChoice,
   type RangePreset,
+  resolvePastRange,
   resolveRange,
 } from '../../utils/dateRanges';
 
@@ -67,7 +68,8 @@ export default function ReportsScreen() {
   const [chosenPipelineId, setPipelineId] = useState<string>();
   const pipelines = usePipelines().items;
   const { Report, direction, pipelines: scope } = REPORTS[name];
-  const range = resolveRange(choices[direction]);
+  const resolveChoice = direction === 'past' ? resolvePastRange : resolveRange;
+  const range = resolveChoice(choices[direction]);
   // Given no pipeline, the server draws the funnel of the first one.
   const pipelineId = pipelines.find(({ id }) => id === chosenPipelineId)?.id;
   return (
@@ -84,6 +86,7 @@ export default function ReportsScreen() {
         <RangeChip
           presets={PRESETS[direction]}
           value={choices[direction]}
+          resolveRange={resolveChoice}
           onChange={(choice) => setChoices({ ...choices, [direction]: choice })}
         />
         {scope !== 'none' && pipelines.length > 1 && (
@@ -101,5 +104,5 @@ export default function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });
