@@ -72,7 +72,7 @@ def build_invitation(
 def build_feed(name: str, meetings: Iterable[tuple[Meeting, list[str]]]) -> bytes:
     """Build a calendar to subscribe to, from meetings with their attendees' names."""
     calendar = build_calendar("PUBLISH")
-    calendar.add("x-wr-calname", name)
+    calendar.add("x-wr-calname", " ".join(name.split()))
     calendar.add("refresh-interval", timedelta(hours=1), {"VALUE": "DURATION"})
     video_server_url = get_video_server_url()
     for meeting, attendee_names in meetings:
