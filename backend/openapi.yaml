@@ -25,6 +25,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /actions/options:
     get:
       operationId: actions_options_list
@@ -75,6 +81,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ai/campaign-text:
     post:
       operationId: ai_campaign_text_create
@@ -98,6 +110,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -127,6 +145,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -166,6 +190,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ai/command/hints:
     get:
       operationId: commands_hints
@@ -185,6 +215,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -217,6 +253,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ai/course-outline:
     post:
       operationId: ai_course_outline_create
@@ -240,6 +282,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -272,6 +320,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ai/proposal-text:
     post:
       operationId: ai_proposal_text_create
@@ -299,6 +353,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ai/settings:
     get:
       operationId: ai_settings_retrieve
@@ -316,6 +376,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -341,6 +407,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -376,6 +448,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -427,6 +505,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: api_keys_create
       description: Create a key. Only this response holds the key itself.
@@ -450,6 +534,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -482,6 +572,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: api_keys_destroy
       parameters:
@@ -501,6 +597,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -562,6 +664,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: attachments_create
       tags:
@@ -584,6 +692,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -612,6 +726,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -648,6 +768,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: attachments_destroy
       parameters:
@@ -667,6 +793,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -732,6 +864,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/google:
     post:
       operationId: auth_google_create
@@ -756,6 +894,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/logout:
     post:
       operationId: auth_logout_create
@@ -768,6 +912,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -788,6 +938,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -815,6 +971,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/options:
     get:
       operationId: auth_options_retrieve
@@ -829,6 +991,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -851,6 +1019,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -911,6 +1085,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: booking_pages_create
       tags:
@@ -932,6 +1112,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -960,6 +1146,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -996,6 +1188,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: booking_pages_destroy
       parameters:
@@ -1015,6 +1213,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1076,6 +1280,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: bulk_actions_create
       description: Start an action on contacts. Up to 1,000 of them are done when
@@ -1104,6 +1314,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /bulk-actions/{id}:
     get:
       operationId: bulk_actions_retrieve
@@ -1128,6 +1344,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1162,6 +1384,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /bulk-actions/{id}/undo:
     post:
       operationId: bulk_actions_undo_create
@@ -1187,6 +1415,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1249,6 +1483,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /calendar-feed:
     get:
       operationId: calendar_feed_retrieve
@@ -1266,6 +1506,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1291,6 +1537,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: calendar_feed_destroy
       tags:
@@ -1303,6 +1555,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1359,6 +1617,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: calls_create
       tags:
@@ -1381,6 +1645,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1409,6 +1679,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1445,6 +1721,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: calls_destroy
       parameters:
@@ -1464,6 +1746,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1489,6 +1777,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1563,6 +1857,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: campaigns_create
       tags:
@@ -1584,6 +1884,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1656,6 +1962,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}/test:
     post:
       operationId: campaigns_test_create
@@ -1689,6 +2001,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}:
     get:
       operationId: campaigns_retrieve
@@ -1713,6 +2031,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1749,6 +2073,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: campaigns_destroy
       parameters:
@@ -1768,6 +2098,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1801,6 +2137,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}/duplicate:
     post:
       operationId: campaigns_duplicate_create
@@ -1829,6 +2171,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}/pause:
     post:
       operationId: campaigns_pause_create
@@ -1853,6 +2201,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1886,6 +2240,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}/restore:
     post:
       operationId: campaigns_restore_create
@@ -1914,6 +2274,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}/resume:
     post:
       operationId: campaigns_resume_create
@@ -1938,6 +2304,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -1971,6 +2343,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/{id}/schedule:
     post:
       operationId: campaigns_schedule_create
@@ -2000,6 +2378,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2045,6 +2429,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /campaigns/templates:
     get:
       operationId: campaigns_templates_retrieve
@@ -2062,6 +2452,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2113,6 +2509,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: catalog_items_create
       tags:
@@ -2135,6 +2537,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2163,6 +2571,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2199,6 +2613,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: catalog_items_destroy
       parameters:
@@ -2218,6 +2638,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2269,6 +2695,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /certificates/{id}:
     get:
       operationId: certificates_retrieve
@@ -2293,6 +2725,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2325,6 +2763,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /companies/summary:
     get:
       operationId: companies_summary_retrieve
@@ -2351,6 +2795,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2402,6 +2852,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: contact_imports_create
       description: Upload a CSV, XLSX or vCard file of up to 50 MB and 200,000 rows.
@@ -2425,6 +2881,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2453,6 +2915,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2491,6 +2959,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contact-imports/{id}/start:
     post:
       operationId: contact_imports_start_create
@@ -2525,6 +2999,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contact-imports/{id}/stop:
     post:
       operationId: contact_imports_stop_create
@@ -2551,6 +3031,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2679,6 +3165,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: contacts_create
       tags:
@@ -2700,6 +3192,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2726,6 +3224,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2766,6 +3270,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts/{id}/merge-preview:
     get:
       operationId: contacts_merge_preview_retrieve
@@ -2802,6 +3312,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts/{id}/portal-invitation:
     get:
       operationId: contacts_portal_invitation_retrieve
@@ -2826,6 +3342,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2859,6 +3381,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: contacts_portal_invitation_destroy
       description: Revoke the client's access at once. The portal's records stay.
@@ -2879,6 +3407,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2908,6 +3442,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -2961,6 +3501,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts/{id}:
     get:
       operationId: contacts_retrieve
@@ -2985,6 +3531,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3021,6 +3573,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: contacts_destroy
       parameters:
@@ -3040,6 +3598,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3068,6 +3632,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3169,6 +3739,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contacts/sources:
     get:
       operationId: contacts_sources_retrieve
@@ -3187,6 +3763,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3252,6 +3834,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: contracts_create
       tags:
@@ -3274,6 +3862,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3306,6 +3900,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contracts/{id}/remind:
     post:
       operationId: contracts_remind_create
@@ -3334,6 +3934,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /contracts/{id}/withdraw:
     post:
       operationId: contracts_withdraw_create
@@ -3358,6 +3964,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3413,6 +4025,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: courses_create
       tags:
@@ -3435,6 +4053,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3463,6 +4087,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3499,6 +4129,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: courses_destroy
       parameters:
@@ -3518,6 +4154,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3553,6 +4195,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3608,6 +4256,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: custom_fields_create
       tags:
@@ -3630,6 +4284,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3658,6 +4318,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3694,6 +4360,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: custom_fields_destroy
       parameters:
@@ -3717,6 +4389,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /custom-fields/reorder:
     post:
       operationId: custom_fields_reorder_create
@@ -3736,6 +4414,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3828,6 +4512,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: deals_create
       tags:
@@ -3850,6 +4540,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3878,6 +4574,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3914,6 +4616,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: deals_destroy
       parameters:
@@ -3933,6 +4641,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -3965,6 +4679,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /deals/lost-reasons:
     get:
       operationId: deals_lost_reasons_retrieve
@@ -3984,6 +4704,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4025,6 +4751,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /duplicates/distinct/{id}/{other_id}:
     put:
       operationId: duplicates_distinct_update
@@ -4057,6 +4789,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: duplicates_distinct_destroy
       description: Return two contacts to the review list.
@@ -4083,6 +4821,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4137,6 +4881,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4206,6 +4956,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: enrollments_create
       tags:
@@ -4228,6 +4984,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4260,6 +5022,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: enrollments_destroy
       parameters:
@@ -4279,6 +5047,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4313,6 +5087,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /enrollments/{id}/invitation:
     post:
       operationId: enrollments_invitation_create
@@ -4339,6 +5119,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4405,6 +5191,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: expenses_create
       tags:
@@ -4427,6 +5219,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4455,6 +5253,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4491,6 +5295,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: expenses_destroy
       parameters:
@@ -4510,6 +5320,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4538,6 +5354,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4589,6 +5411,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: exports_create
       description: Start an export of everything. If one is queued or running, that
@@ -4607,6 +5435,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4635,6 +5469,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4668,6 +5508,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /files/{id}:
     get:
       operationId: files_retrieve
@@ -4693,6 +5539,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4741,6 +5593,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /finance/settings:
     get:
       operationId: finance_settings_retrieve
@@ -4758,6 +5616,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4783,6 +5647,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4817,6 +5687,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4870,6 +5746,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: forms_create
       tags:
@@ -4892,6 +5774,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -4949,6 +5837,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /forms/{id}:
     get:
       operationId: forms_retrieve
@@ -4973,6 +5867,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5009,6 +5909,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: forms_destroy
       parameters:
@@ -5028,6 +5934,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5061,6 +5973,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /forms/{id}/csv-link:
     get:
       operationId: forms_csv_link_retrieve
@@ -5086,6 +6004,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5118,6 +6042,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /health:
     get:
       operationId: health_retrieve
@@ -5132,6 +6062,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5159,6 +6095,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /home/dismiss-checklist:
     post:
       operationId: home_dismiss_checklist_create
@@ -5173,6 +6115,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5251,6 +6199,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: invoices_create
       tags:
@@ -5273,6 +6227,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5301,6 +6261,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5337,6 +6303,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: invoices_destroy
       parameters:
@@ -5356,6 +6328,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5393,6 +6371,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /invoices/{id}/pdf:
     get:
       operationId: invoices_pdf_retrieve
@@ -5418,6 +6402,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5452,6 +6442,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5503,6 +6499,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /learning/certificates/{id}:
     get:
       operationId: learning_certificates_retrieve
@@ -5527,6 +6529,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5578,6 +6586,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /learning/enrollments/{id}:
     get:
       operationId: learning_enrollments_retrieve
@@ -5602,6 +6616,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5640,6 +6660,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /learning/lessons/{id}:
     get:
       operationId: learning_lessons_retrieve
@@ -5664,6 +6690,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5700,6 +6732,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5758,6 +6796,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: lessons_create
       tags:
@@ -5780,6 +6824,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5808,6 +6858,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5844,6 +6900,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: lessons_destroy
       parameters:
@@ -5863,6 +6925,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5914,6 +6982,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: linked_calendars_create
       tags:
@@ -5936,6 +7010,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -5968,6 +7048,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: linked_calendars_destroy
       parameters:
@@ -5987,6 +7073,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6020,6 +7112,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /mailbox:
     get:
       operationId: mailbox_retrieve
@@ -6037,6 +7135,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6065,6 +7169,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6098,6 +7208,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /mailbox/connection:
     post:
       operationId: mailbox_connection_create
@@ -6127,6 +7243,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: me_retrieve
@@ -6143,6 +7265,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6171,6 +7299,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/deletion-request:
     post:
       operationId: me_deletion_request_create
@@ -6192,6 +7326,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: me_deletion_request_destroy
       description: Cancel the deletion.
@@ -6204,6 +7344,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6225,6 +7371,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6254,6 +7406,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me/memberships:
     get:
       operationId: me_memberships_retrieve
@@ -6270,6 +7428,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6349,6 +7513,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: meetings_create
       tags:
@@ -6371,6 +7541,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6399,6 +7575,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6435,6 +7617,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: meetings_destroy
       parameters:
@@ -6454,6 +7642,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6505,6 +7699,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: members_create
       description: Invite a person by email. They join when they sign in with that
@@ -6529,6 +7729,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6558,6 +7764,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /members/{id}:
     get:
       operationId: members_retrieve
@@ -6582,6 +7794,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6618,6 +7836,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: members_destroy
       description: End a member's access, and reassign their records to the caller
@@ -6649,6 +7873,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /members/{id}/invitation:
     post:
       operationId: members_invitation_create
@@ -6670,6 +7900,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6698,6 +7934,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6737,6 +7979,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /messages/{id}/retry:
     post:
       operationId: messages_retry_create
@@ -6761,6 +8009,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6817,6 +8071,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: notes_create
       tags:
@@ -6839,6 +8099,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6867,6 +8133,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6903,6 +8175,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: notes_destroy
       parameters:
@@ -6922,6 +8200,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -6948,6 +8232,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     patch:
       operationId: notification_preferences_partial_update
       description: Change the channels that the body names, for its `kind`.
@@ -6970,6 +8260,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7025,6 +8321,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications/{id}:
     get:
       operationId: notifications_retrieve
@@ -7049,6 +8351,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7081,6 +8389,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications/alerts:
     get:
       operationId: notifications_alerts_retrieve
@@ -7104,6 +8418,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications/read-all:
     post:
       operationId: notifications_read_all_create
@@ -7117,6 +8437,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7142,6 +8468,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /organization:
     get:
       operationId: organization_retrieve
@@ -7159,6 +8491,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7188,6 +8526,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /organization/account-link:
     get:
       operationId: organization_account_link_retrieve
@@ -7207,6 +8551,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7234,6 +8584,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: organization_deletion_request_destroy
       description: Cancel the deletion.
@@ -7247,6 +8603,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7265,6 +8627,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7297,6 +8665,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /page-templates:
     get:
       operationId: page_templates_retrieve
@@ -7314,6 +8688,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7372,6 +8752,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: pages_create
       tags:
@@ -7394,6 +8780,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7422,6 +8814,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7458,6 +8856,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: pages_destroy
       parameters:
@@ -7477,6 +8881,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7509,6 +8919,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /pages/{id}/preview-link:
     get:
       operationId: pages_preview_link_retrieve
@@ -7534,6 +8950,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7568,6 +8990,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /pages/{id}/unpublish:
     post:
       operationId: pages_unpublish_create
@@ -7592,6 +9020,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7648,6 +9082,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: payments_create
       tags:
@@ -7670,6 +9110,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7702,6 +9148,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: payments_destroy
       parameters:
@@ -7721,6 +9173,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7772,6 +9230,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: pipelines_create
       tags:
@@ -7794,6 +9258,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7822,6 +9292,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7858,6 +9334,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: pipelines_destroy
       parameters:
@@ -7877,6 +9359,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7911,6 +9399,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -7958,6 +9452,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8014,6 +9514,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: portal_files_create
       tags:
@@ -8036,6 +9542,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8068,6 +9580,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: portal_files_destroy
       parameters:
@@ -8087,6 +9605,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8152,6 +9676,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /portal/contracts/{id}:
     get:
       operationId: portal_contracts_retrieve
@@ -8176,6 +9706,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8210,6 +9746,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8266,6 +9808,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: client_files_create
       tags:
@@ -8288,6 +9836,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8320,6 +9874,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: client_files_destroy
       parameters:
@@ -8343,6 +9903,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /portal/home:
     get:
       operationId: portal_home_retrieve
@@ -8360,6 +9926,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8411,6 +9983,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: portal_messages_create
       tags:
@@ -8437,6 +10015,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /portal/read-mark:
     post:
       operationId: portal_read_mark_create
@@ -8450,6 +10034,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8521,6 +10111,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: proposals_create
       tags:
@@ -8543,6 +10139,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8571,6 +10173,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8607,6 +10215,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: proposals_destroy
       parameters:
@@ -8626,6 +10240,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8665,6 +10285,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /proposals/{id}/pdf:
     get:
       operationId: proposals_pdf_retrieve
@@ -8690,6 +10316,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8724,6 +10356,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8786,6 +10424,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: providers_create
       tags:
@@ -8808,6 +10452,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8836,6 +10486,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8872,6 +10528,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: providers_destroy
       parameters:
@@ -8891,6 +10553,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8925,6 +10593,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /public/booking-pages/{id}/bookings:
     post:
       operationId: public_booking_pages_bookings_create
@@ -8953,6 +10627,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -8994,6 +10674,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /public/forms/{id}/submissions:
     post:
       operationId: public_forms_submissions_create
@@ -9023,6 +10709,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9059,6 +10751,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /ready:
     get:
       operationId: ready_retrieve
@@ -9073,6 +10771,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9129,6 +10833,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: recordings_create
       tags:
@@ -9151,6 +10861,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9183,6 +10899,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: recordings_destroy
       parameters:
@@ -9202,6 +10924,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9235,6 +10963,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /regions:
     get:
       operationId: regions_retrieve
@@ -9253,6 +10987,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9285,6 +11025,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9352,6 +11098,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /reports/forecast:
     get:
       operationId: reports_forecast_retrieve
@@ -9385,6 +11137,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9462,6 +11220,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /reports/funnel:
     get:
       operationId: reports_funnel_retrieve
@@ -9495,6 +11259,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9572,6 +11342,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /reports/leads:
     get:
       operationId: reports_leads_retrieve
@@ -9602,6 +11378,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9639,6 +11421,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9720,6 +11508,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /saved-filters:
     get:
       operationId: saved_filters_list
@@ -9767,6 +11561,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: saved_filters_create
       tags:
@@ -9789,6 +11589,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9817,6 +11623,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9853,6 +11665,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: saved_filters_destroy
       parameters:
@@ -9872,6 +11690,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9923,6 +11747,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: saved_replies_create
       tags:
@@ -9945,6 +11775,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -9973,6 +11809,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10009,6 +11851,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: saved_replies_destroy
       parameters:
@@ -10028,6 +11876,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10062,6 +11916,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10119,6 +11979,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sites:
     get:
       operationId: sites_list
@@ -10168,6 +12034,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: sites_create
       tags:
@@ -10190,6 +12062,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10218,6 +12096,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10254,6 +12138,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: sites_destroy
       parameters:
@@ -10273,6 +12163,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10301,6 +12197,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10335,6 +12237,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /submissions/{id}:
     get:
       operationId: submissions_retrieve
@@ -10363,6 +12271,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: submissions_destroy
       parameters:
@@ -10382,6 +12296,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10433,6 +12353,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /suppressions/{id}:
     delete:
       operationId: suppressions_destroy
@@ -10455,6 +12381,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10506,6 +12438,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /tags/delete:
     post:
       operationId: tags_delete_create
@@ -10531,6 +12469,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /tags/rename:
     post:
       operationId: tags_rename_create
@@ -10552,6 +12496,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10595,6 +12545,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10686,6 +12642,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: tasks_create
       tags:
@@ -10708,6 +12670,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10736,6 +12704,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10772,6 +12746,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: tasks_destroy
       parameters:
@@ -10791,6 +12771,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10819,6 +12805,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10914,6 +12906,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: threads_create
       description: Start an email or SMS thread (contactId), a team chat (subject)
@@ -10938,6 +12936,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -10995,6 +12999,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: threads_messages_create
       description: Add a chat message or a note, or queue an email or an SMS.
@@ -11028,6 +13038,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /threads/{id}:
     get:
       operationId: threads_retrieve
@@ -11052,6 +13068,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11088,6 +13110,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: threads_destroy
       parameters:
@@ -11107,6 +13135,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11135,6 +13169,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /threads/{id}/unread:
     post:
       operationId: threads_unread_create
@@ -11159,6 +13199,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /threads/unread-count:
     get:
       operationId: threads_unread_count_retrieve
@@ -11176,6 +13222,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11227,6 +13279,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /trash/deals:
     get:
       operationId: trash_deals_list
@@ -11270,6 +13328,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11321,6 +13385,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /video-server:
     get:
       operationId: video_server_retrieve
@@ -11338,6 +13408,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11366,6 +13442,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11431,6 +13513,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /webhook-deliveries/{id}:
     get:
       operationId: webhook_deliveries_retrieve
@@ -11455,6 +13543,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11484,6 +13578,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11535,6 +13635,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: webhooks_create
       description: Create a webhook. Only this response holds its signing secret.
@@ -11558,6 +13664,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11586,6 +13698,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11622,6 +13740,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: webhooks_destroy
       parameters:
@@ -11641,6 +13765,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11674,6 +13804,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /webhooks/{id}/test:
     post:
       operationId: webhooks_test_create
@@ -11703,6 +13839,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /webhooks/event-types:
     get:
       operationId: webhooks_event_types_retrieve
@@ -11721,6 +13863,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11744,6 +13892,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11772,6 +13926,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11805,6 +13965,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workflow-dry-runs:
     post:
       operationId: workflow_dry_runs_create
@@ -11833,6 +13999,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workflow-runs/{id}:
     get:
       operationId: workflow_runs_retrieve
@@ -11857,6 +14029,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11890,6 +14068,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workflow-runs/{id}/retry:
     post:
       operationId: workflow_runs_retry_create
@@ -11919,6 +14103,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workflow-runs/{id}/stop:
     post:
       operationId: workflow_runs_stop_create
@@ -11944,6 +14134,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -11997,6 +14193,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: workflows_create
       tags:
@@ -12019,6 +14221,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -12087,6 +14295,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workflows/{id}:
     get:
       operationId: workflows_retrieve
@@ -12111,6 +14325,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -12147,6 +14367,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     delete:
       operationId: workflows_destroy
       parameters:
@@ -12166,6 +14392,12 @@ paths:
           description: No response body
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:
@@ -12199,6 +14431,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workflows/{id}/restore:
     post:
       operationId: workflows_restore_create
@@ -12223,6 +14461,12 @@ paths:
           description: ''
         4XX:
           description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
           content:
             application/json:
               schema:

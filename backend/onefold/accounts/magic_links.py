@@ -3,13 +3,14 @@ import secrets
 from datetime import timedelta
 
 from django.conf import settings
+from django.core.validators import EmailValidator
 from django.db import transaction
 from django.db.models import F, QuerySet
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, ValidationError
 
 from onefold.accounts.models import MagicLink, User
 from onefold.accounts.sessions import get_or_create_user
@@ -67,6 +68,9 @@ def send_magic_link(email: str, client_address: str) -> None:
     )
     try:
         build_email(email, content).send()
+    except UnicodeError as error:
+        # The domain has no IDNA form.
+        raise ValidationError({"email": EmailValidator.message}) from error
     except OSError as error:
         logger.exception("Sending a magic link through EMAIL_URL failed.")
         raise MailUnavailable from error

@@ -11,10 +11,10 @@ from rest_framework import serializers
 
 from onefold.actions.records import RECORD_SOURCES, list_visible_records
 from onefold.core.actors import Actor
+from onefold.core.instants import InstantField
 from onefold.core.money import validate_currency
 from onefold.core.serializers import AnyField, RelatedIdField, Row
 from onefold.finance.fields import AmountField, BoundedDateField
-from onefold.scheduling.fields import InstantField
 
 if TYPE_CHECKING:
     from django_stubs_ext import StrOrPromise

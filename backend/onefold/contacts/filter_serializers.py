@@ -9,6 +9,7 @@ from rest_framework import serializers
 from onefold.accounts.fields import StaffUserField
 from onefold.contacts.filters import MAX_DAY_COUNT, apply_filter_values
 from onefold.contacts.models import MAX_TAG_COUNT, MAX_TAG_LENGTH, Contact, SavedFilter
+from onefold.core.instants import InstantField
 from onefold.core.json import dump_json
 from onefold.core.serializers import (
     RECORD_FIELDS,
@@ -39,8 +40,8 @@ class ContactFilterValuesSerializer(Serializer):
     source = serializers.CharField(max_length=100, required=False)
     noSource = serializers.BooleanField(required=False)
     company = serializers.CharField(max_length=200, required=False)
-    createdAfter = serializers.DateTimeField(required=False)
-    createdBefore = serializers.DateTimeField(required=False)
+    createdAfter = InstantField(required=False)
+    createdBefore = InstantField(required=False)
     activeWithinDays = serializers.IntegerField(
         min_value=1, max_value=MAX_DAY_COUNT, required=False
     )

@@ -12,6 +12,7 @@ from rest_framework import serializers
 from onefold.contacts.models import Contact
 from onefold.contacts.scoring import HOT_SCORE
 from onefold.contacts.search import search_contacts
+from onefold.core.instants import InstantFilter
 from onefold.custom_fields.conditions import CustomValuesFilter
 
 Contacts = QuerySet[Contact]
@@ -50,8 +51,8 @@ class ContactFilters(filters.FilterSet):
     company = filters.CharFilter(
         "company", "folded__exact", max_length=200, help_text="Ignores case and accents."
     )
-    createdAfter = filters.IsoDateTimeFilter("created_at", "gte", help_text="Inclusive.")
-    createdBefore = filters.IsoDateTimeFilter("created_at", "lt", help_text="Exclusive.")
+    createdAfter = InstantFilter("created_at", "gte", help_text="Inclusive.")
+    createdBefore = InstantFilter("created_at", "lt", help_text="Exclusive.")
     activeWithinDays = IntegerFilter(
         "last_activity_at__gte", method="filter_days_ago", min_value=1, max_value=MAX_DAY_COUNT
     )

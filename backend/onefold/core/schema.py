@@ -21,6 +21,10 @@ ERROR_SCHEMA = {
         "currentValues": {"type": "object", "additionalProperties": True},
     },
 }
+ERROR_DESCRIPTIONS = {
+    "4XX": "The request was refused.",
+    "5XX": "A provider or the server failed.",
+}
 BASE_VALUES_SCHEMA = {
     "type": "object",
     "additionalProperties": True,
@@ -52,10 +56,9 @@ class AutoSchema(openapi.AutoSchema):
             return None
         error = ResolvedComponent("ErrorBody", ResolvedComponent.SCHEMA, ERROR_SCHEMA, "ErrorBody")
         self.registry.register_on_missing(error)
-        operation["responses"]["4XX"] = {
-            "description": "The request was refused.",
-            "content": {"application/json": {"schema": error.ref}},
-        }
+        for status, description in ERROR_DESCRIPTIONS.items():
+            content = {"application/json": {"schema": error.ref}}
+            operation["responses"][status] = {"description": description, "content": content}
         if getattr(self.view, "action", None) == "partial_update":
             name = self._get_serializer_name(self.get_request_serializer(), "request")
             component = self.registry[f"Patched{name}", ResolvedComponent.SCHEMA]

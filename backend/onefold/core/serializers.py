@@ -12,6 +12,7 @@ from rest_framework.fields import Field, empty
 
 from onefold.core.actors import Actor
 from onefold.core.cursors import prepare_statements
+from onefold.core.instants import InstantField
 from onefold.core.models import TenantModel
 from onefold.core.text import to_camel_case
 
@@ -71,6 +72,7 @@ class ModelSerializer(Serializer, serializers.ModelSerializer[ModelT]):
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.CharField: TextField,
+        models.DateTimeField: InstantField,
         models.TextField: TextField,
     }
 

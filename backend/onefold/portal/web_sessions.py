@@ -35,7 +35,9 @@ COOKIE_LIFETIME_SECONDS = 30 * 24 * 3600
 
 
 class EmailForm(forms.Form):
-    email = forms.EmailField(label=_("Email"), widget=forms.EmailInput({"autocomplete": "email"}))
+    email = forms.EmailField(
+        label=_("Email"), max_length=254, widget=forms.EmailInput({"autocomplete": "email"})
+    )
 
 
 def redirect_to_page(organization_id: UUID, page: str = "") -> HttpResponse:

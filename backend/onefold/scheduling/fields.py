@@ -1,25 +1,8 @@
-from datetime import UTC, datetime
 from typing import Any
 
 from django.core.validators import URLValidator
-from django.utils.translation import gettext as _
-from rest_framework import serializers
 
 from onefold.core.serializers import TextField
-
-MIN_YEAR = 1970
-MAX_YEAR = 2199
-
-
-class InstantField(serializers.DateTimeField):
-    """A time within the years that date arithmetic and calendar programs handle."""
-
-    def to_internal_value(self, value: Any) -> datetime:
-        instant = super().to_internal_value(value)
-        if not MIN_YEAR <= instant.year <= MAX_YEAR:
-            years = {"first": MIN_YEAR, "last": MAX_YEAR}
-            raise serializers.ValidationError(_("Pick a year from %(first)d to %(last)d.") % years)
-        return instant.astimezone(UTC)
 
 
 class WebAddressField(TextField):

@@ -1,13 +1,14 @@
 from django_filters import rest_framework as filters
 
+from onefold.core.instants import InstantFilter
 from onefold.scheduling.models import MeetingStatus
 
 
 class PeriodFilters(filters.FilterSet):
     """Together, these select the rows that overlap a period."""
 
-    endsAfter = filters.IsoDateTimeFilter("end_at", "gt")
-    startsBefore = filters.IsoDateTimeFilter("start_at", "lt")
+    endsAfter = InstantFilter("end_at", "gt")
+    startsBefore = InstantFilter("start_at", "lt")
 
 
 class MeetingFilters(PeriodFilters):

@@ -11,6 +11,7 @@ from rest_framework import serializers
 
 from onefold.accounts.fields import StaffUserField
 from onefold.contacts.fields import EmailField, PhoneField
+from onefold.core.instants import InstantField
 from onefold.core.json_lists import JsonListField
 from onefold.core.regions import validate_time_zone
 from onefold.core.serializers import (
@@ -22,7 +23,6 @@ from onefold.core.serializers import (
     Serializer,
     TextField,
 )
-from onefold.scheduling.fields import InstantField
 from onefold.scheduling.models import MAX_HORIZON_DAYS, WEEKDAYS, BookingPage, get_booking_page_url
 
 MINUTES_PER_DAY = 24 * 60

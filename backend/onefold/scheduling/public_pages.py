@@ -15,12 +15,12 @@ from django.views.decorators.http import require_http_methods, require_safe
 from rest_framework.exceptions import APIException, ValidationError
 
 from onefold.core.exception_handler import NON_FIELD_ERRORS, flatten_errors
+from onefold.core.instants import InstantField
 from onefold.core.pages import render_message, render_page
 from onefold.core.rate_limits import get_client_address
 from onefold.core.regions import get_time_zone_names
 from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.scheduling import bookings
-from onefold.scheduling.fields import InstantField
 from onefold.scheduling.formatting import format_period
 from onefold.scheduling.icalendar_files import get_join_url, get_video_server_url
 from onefold.scheduling.models import Booking, BookingPage

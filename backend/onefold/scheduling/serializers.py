@@ -9,6 +9,7 @@ from rest_framework import serializers
 
 from onefold.accounts.fields import StaffUserField
 from onefold.contacts.models import Contact
+from onefold.core.instants import InstantField
 from onefold.core.outgoing_http import validate_url
 from onefold.core.serializers import (
     RECORD_FIELDS,
@@ -20,7 +21,7 @@ from onefold.core.serializers import (
 )
 from onefold.files.fields import FileIdField, FileUrlField
 from onefold.files.links import get_caller_file_url
-from onefold.scheduling.fields import InstantField, WebAddressField
+from onefold.scheduling.fields import WebAddressField
 from onefold.scheduling.models import BusyTime, LinkedCalendar, Meeting, Recording
 
 MAX_ATTENDEE_COUNT = 50

@@ -4,6 +4,7 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django_filters import rest_framework as filters
 
+from onefold.core.instants import InstantFilter
 from onefold.core.search import SearchFilter
 from onefold.tasks.models import Task
 
@@ -29,8 +30,8 @@ def get_due_condition(group: str) -> Q:
 class TaskFilters(filters.FilterSet):
     search = SearchFilter("title")
     due = filters.ChoiceFilter(method="filter_due", choices=[(name, name) for name in DUE_GROUPS])
-    dueFrom = filters.IsoDateTimeFilter("due_sort_key", "gte")
-    dueBefore = filters.IsoDateTimeFilter("due_sort_key", "lt")
+    dueFrom = InstantFilter("due_sort_key", "gte")
+    dueBefore = InstantFilter("due_sort_key", "lt")
     done = filters.BooleanFilter()
     assigneeId = filters.UUIDFilter("assignee_id")
     contactId = filters.UUIDFilter("contact_id")

@@ -7,6 +7,7 @@ from typing import TYPE_CHECKING, Any, Literal
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from onefold.core.instants import InstantField
 from onefold.core.serializers import AnyField, Row, Serializer
 
 if TYPE_CHECKING:
@@ -43,7 +44,7 @@ class Option:
             case "time":
                 return serializers.TimeField(required=is_required)
             case "dateTime":
-                return serializers.DateTimeField(required=is_required)
+                return InstantField(required=is_required)
             case "choice":
                 return serializers.ChoiceField(
                     [choice["value"] for choice in self.choices],

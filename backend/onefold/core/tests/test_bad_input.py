@@ -50,3 +50,34 @@ def test_unknown_time_zone_is_refused(api):
 
 def test_unknown_path_answers_the_error_body(api):
     assert api.get("/contacts/not-an-id").json()["code"] == "not_found"
+
+
+@pytest.mark.parametrize(
+    "path", ["/contacts?createdAfter", "/meetings?endsAfter", "/tasks?dueFrom"]
+)
+def test_filter_accepts_an_offset_that_postgresql_rejects(api, path):
+    assert api.get(f"{path}=2027-01-01T00:00:00-23:59").status_code == 200
+
+
+def test_filter_refuses_an_instant_past_the_last_year(api):
+    assert api.get("/tasks?dueFrom=9999-12-31T23:59:59-05:00").status_code == 400
+
+
+@pytest.mark.parametrize("time_zone", ["America/New_York", "UTC"])
+def test_instant_in_the_last_year_is_refused(api, time_zone):
+    values = {"title": "Call", "dueAt": "9999-12-31T23:59:59"}
+    assert (
+        "dueAt" in api.post("/tasks", values, headers={"X-Time-Zone": time_zone}).json()["fields"]
+    )
+
+
+def test_null_character_in_a_query_is_refused(api):
+    assert api.get("/audit-log?resource=a%00").json()["code"] == "parse_error"
+
+
+def test_null_character_in_a_path_is_refused(visitor):
+    assert visitor.post("/public/workflow-hooks/%00").json()["code"] == "parse_error"
+
+
+def test_email_domain_without_an_ascii_form_is_refused(visitor):
+    assert "email" in visitor.post("/auth/magic", {"email": f"a@{'é' * 63}.com"}).json()["fields"]
