@@ -37,7 +37,7 @@ class Client:
             **(headers or {}),
         }
         address = urlsplit(url)._replace(scheme="http", netloc=f"127.0.0.1:{next(self.ports)}")
-        return urllib3.request(
+        return urllib3.PoolManager().request(
             method,
             address.geturl(),
             headers={name: value for name, value in all_headers.items() if value},

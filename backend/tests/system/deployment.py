@@ -114,7 +114,7 @@ class Deployment:
     def run_query(self, query, parameters=None):
         with psycopg.connect(self.variables["DATABASE_URL"]) as connection:
             cursor = connection.execute(query, parameters)
-            return cursor.fetchall() if cursor.description else []
+            return cursor.fetchall() if cursor.description is not None else []
 
     def create_organization(self, owner_email):
         """Return a client of both web processes, signed in as the new organization's owner."""

@@ -222,6 +222,7 @@ it('ends with phone and server equal after any edits, faults and restarts', asyn
     const toMap = (records) => new Map(records.map(({ id, company }) => [id, company]));
     expect(toMap(server.listRecords('contacts'))).toEqual(expected);
     expect(toMap(listPhoneRecords())).toEqual(expected);
+    expect(getQueue()).toEqual([]);
   });
   await fc.assert(property, { seed: 1, numRuns: 25 });
 });
