@@ -2928,7 +2928,8 @@ paths:
   /contact-imports/{id}/preview:
     post:
       operationId: contact_imports_preview_create
-      description: Change the encoding, mapping or tag of an import that has not started.
+      description: Change the encoding, mapping or other options of an import that
+        has not started.
       parameters:
       - in: path
         name: id
@@ -3008,7 +3009,7 @@ paths:
   /contact-imports/{id}/stop:
     post:
       operationId: contact_imports_stop_create
-      description: Stop a started import after its current batch. The imported contacts
+      description: Stop a started import after its current batch. The imported records
         stay.
       parameters:
       - in: path
@@ -4412,6 +4413,243 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /deal-imports:
+    get:
+      operationId: deal_imports_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - name: ordering
+        in: query
+        required: false
+        schema:
+          type: string
+          enum:
+          - createdAt
+          - -createdAt
+          default: -createdAt
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - deal-imports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDealImportSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: deal_imports_create
+      description: Upload a CSV, XLSX or vCard file of up to 50 MB and 200,000 rows.
+      tags:
+      - deal-imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /deal-imports/{id}:
+    get:
+      operationId: deal_imports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deal-imports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /deal-imports/{id}/preview:
+    post:
+      operationId: deal_imports_preview_create
+      description: Change the encoding, mapping or other options of an import that
+        has not started.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deal-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealImportOptionsRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /deal-imports/{id}/start:
+    post:
+      operationId: deal_imports_start_create
+      description: Queue the import. A `mapping` replaces the suggested one as a whole.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deal-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DealImportOptionsRequest'
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealImport'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /deal-imports/{id}/stop:
+    post:
+      operationId: deal_imports_stop_create
+      description: Stop a started import after its current batch. The imported records
+        stay.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deal-imports
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DealImport'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -14670,6 +14908,16 @@ components:
       - periodCallCount
       - scoresLeads
       - todayCallCount
+    AmbiguousCell:
+      type: object
+      properties:
+        line:
+          type: integer
+        text:
+          type: string
+      required:
+      - line
+      - text
     AnswersRequest:
       type: object
       properties:
@@ -16807,6 +17055,12 @@ components:
         id:
           type: string
           format: uuid
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: b53cc53f8b5b4452
         createdAt:
           type: string
           format: date-time
@@ -16875,48 +17129,38 @@ components:
         mapping:
           type: object
           additionalProperties:
-            enum:
-            - fullName
-            - firstName
-            - middleName
-            - lastName
-            - company
-            - jobTitle
-            - email
-            - emailDisplayName
-            - phone
-            - website
-            - address
-            - street
-            - city
-            - region
-            - postalCode
-            - country
-            - tags
-            - note
-            - source
-            - emailSubscribed
-            - emailUnsubscribed
-            - smsSubscribed
-            - smsUnsubscribed
-            - null
             type: string
-            x-spec-enum-id: de68c8bae2b05011
             nullable: true
+        dateOrder:
+          type: string
+        decimalSeparator:
+          type: string
+        ambiguousDate:
+          allOf:
+          - $ref: '#/components/schemas/AmbiguousCell'
+          nullable: true
+        ambiguousNumber:
+          allOf:
+          - $ref: '#/components/schemas/AmbiguousCell'
+          nullable: true
         preview:
           type: array
           items:
             $ref: '#/components/schemas/ContactPreview'
-        tag:
-          type: string
         errors:
           type: array
           items:
             $ref: '#/components/schemas/ImportRowError'
+        tag:
+          type: string
       required:
+      - ambiguousDate
+      - ambiguousNumber
       - columns
       - createdAt
       - createdCount
+      - dateOrder
+      - decimalSeparator
       - encoding
       - encodingSamples
       - errors
@@ -16926,6 +17170,7 @@ components:
       - mapping
       - preview
       - processedCount
+      - recordType
       - rowCount
       - skippedCount
       - status
@@ -16940,6 +17185,12 @@ components:
         id:
           type: string
           format: uuid
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: b53cc53f8b5b4452
         createdAt:
           type: string
           format: date-time
@@ -16986,6 +17237,7 @@ components:
       - fileName
       - id
       - processedCount
+      - recordType
       - rowCount
       - skippedCount
       - status
@@ -17703,6 +17955,321 @@ components:
       required:
       - count
       - totals
+    DealImport:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: b53cc53f8b5b4452
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - needs_encoding
+          - draft
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: f64815ec950b0c3a
+        fileName:
+          type: string
+        rowCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        updatedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unchangedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        skippedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        failureMessage:
+          type: string
+        encoding:
+          enum:
+          - utf-8
+          - windows-1252
+          - utf-16
+          - macintosh
+          - windows-1250
+          - windows-1251
+          - windows-1253
+          - windows-1254
+          - windows-1255
+          - windows-1256
+          - shift_jis
+          - gb18030
+          - big5
+          - euc-kr
+          type: string
+          x-spec-enum-id: 83bc61506c5bb66a
+        encodingSamples:
+          type: array
+          items:
+            $ref: '#/components/schemas/EncodingSample'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        mapping:
+          type: object
+          additionalProperties:
+            type: string
+            nullable: true
+        dateOrder:
+          type: string
+        decimalSeparator:
+          type: string
+        ambiguousDate:
+          allOf:
+          - $ref: '#/components/schemas/AmbiguousCell'
+          nullable: true
+        ambiguousNumber:
+          allOf:
+          - $ref: '#/components/schemas/AmbiguousCell'
+          nullable: true
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/DealPreview'
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+        pipelineId:
+          type: string
+          format: uuid
+          nullable: true
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportAssignment'
+        owners:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportAssignment'
+        createdContactCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - ambiguousDate
+      - ambiguousNumber
+      - columns
+      - createdAt
+      - createdContactCount
+      - createdCount
+      - dateOrder
+      - decimalSeparator
+      - encoding
+      - encodingSamples
+      - errors
+      - failureMessage
+      - fileName
+      - id
+      - mapping
+      - owners
+      - pipelineId
+      - preview
+      - processedCount
+      - recordType
+      - rowCount
+      - skippedCount
+      - stages
+      - status
+      - unchangedCount
+      - updatedCount
+      - userId
+    DealImportOptionsRequest:
+      type: object
+      properties:
+        encoding:
+          enum:
+          - utf-8
+          - windows-1252
+          - utf-16
+          - macintosh
+          - windows-1250
+          - windows-1251
+          - windows-1253
+          - windows-1254
+          - windows-1255
+          - windows-1256
+          - shift_jis
+          - gb18030
+          - big5
+          - euc-kr
+          type: string
+          x-spec-enum-id: 83bc61506c5bb66a
+        mapping:
+          type: object
+          additionalProperties:
+            type: string
+            nullable: true
+            minLength: 1
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 9ea3c6229542c1c6
+        decimalSeparator:
+          enum:
+          - point
+          - comma
+          type: string
+          x-spec-enum-id: cc35b426fc136a48
+        pipelineId:
+          type: string
+          format: uuid
+        stageIds:
+          type: object
+          additionalProperties:
+            type: string
+            format: uuid
+            nullable: true
+          description: Maps values of `stages` to stages. Null is the pipeline's first
+            stage.
+        ownerIds:
+          type: object
+          additionalProperties:
+            type: string
+            format: uuid
+            nullable: true
+          description: Maps values of `owners` to users. Null is the user who uploaded
+            the file.
+    DealImportSummary:
+      type: object
+      description: Serializes model instances. Use it for responses with nested or
+        computed fields.
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordType:
+          enum:
+          - contact
+          - deal
+          type: string
+          x-spec-enum-id: b53cc53f8b5b4452
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - needs_encoding
+          - draft
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: f64815ec950b0c3a
+        fileName:
+          type: string
+        rowCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        updatedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        unchangedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        skippedCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        failureMessage:
+          type: string
+      required:
+      - createdAt
+      - createdCount
+      - failureMessage
+      - fileName
+      - id
+      - processedCount
+      - recordType
+      - rowCount
+      - skippedCount
+      - status
+      - unchangedCount
+      - updatedCount
+    DealPreview:
+      type: object
+      properties:
+        line:
+          type: integer
+        title:
+          type: string
+        contactName:
+          type: string
+        value:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        stageName:
+          type: string
+        status:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: 1c753a9bb858c4aa
+        closeDate:
+          type: string
+          format: date
+          nullable: true
+        error:
+          type: string
+      required:
+      - closeDate
+      - contactName
+      - currency
+      - error
+      - line
+      - stageName
+      - status
+      - title
+      - value
     DealRequest:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -18775,6 +19342,18 @@ components:
       required:
       - end
       - start
+    ImportAssignment:
+      type: object
+      properties:
+        value:
+          type: string
+        id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+      - value
     ImportColumn:
       type: object
       properties:
@@ -18811,34 +19390,21 @@ components:
         mapping:
           type: object
           additionalProperties:
-            enum:
-            - fullName
-            - firstName
-            - middleName
-            - lastName
-            - company
-            - jobTitle
-            - email
-            - emailDisplayName
-            - phone
-            - website
-            - address
-            - street
-            - city
-            - region
-            - postalCode
-            - country
-            - tags
-            - note
-            - source
-            - emailSubscribed
-            - emailUnsubscribed
-            - smsSubscribed
-            - smsUnsubscribed
-            - null
             type: string
-            x-spec-enum-id: de68c8bae2b05011
             nullable: true
+            minLength: 1
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          type: string
+          x-spec-enum-id: 9ea3c6229542c1c6
+        decimalSeparator:
+          enum:
+          - point
+          - comma
+          type: string
+          x-spec-enum-id: cc35b426fc136a48
         tag:
           type: string
           maxLength: 60
@@ -21101,6 +21667,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CustomField'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedDealImportSummaryList:
+      type: object
+      required:
+      - nextCursor
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DealImportSummary'
         nextCursor:
           type: string
           nullable: true

@@ -21,6 +21,7 @@ from onefold.contacts.visitors import lock_match_keys
 from onefold.core.actors import Actor
 from onefold.core.bulk import update_rows
 from onefold.core.events import save_events
+from onefold.custom_fields.values import apply_changes
 
 TEXT_FIELDS = ("first_name", "last_name", "company", "job_title", "address", "website")
 SUBSCRIPTION_FIELDS = ("email_subscribed", "sms_subscribed")
@@ -45,6 +46,7 @@ def merge_values(contact: Contact, row: Contact) -> dict[str, Any]:
         "additional_emails": additional_emails[:MAX_ADDITIONAL_VALUE_COUNT],
         "additional_phones": additional_phones[:MAX_ADDITIONAL_VALUE_COUNT],
         "tags": remove_duplicates([*contact.tags, *row.tags])[:MAX_TAG_COUNT],
+        "custom_values": apply_changes(contact.custom_values, row.custom_values),
     }
 
 
@@ -59,6 +61,7 @@ def upsert_contacts(actor: Actor, rows: Sequence[Contact]) -> list[UpsertResult]
     """Merge each of `rows`, from build_contact(), into the contact that it matches, or insert it.
 
     A row also matches an earlier row of the batch. The results are in the order of `rows`.
+    In a row's `custom_values`, None clears the key.
     """
     # One batch at a time for each organization, so concurrent batches see each other's contacts.
     lock_match_keys(actor, ["batch"])
@@ -71,6 +74,7 @@ def upsert_contacts(actor: Actor, rows: Sequence[Contact]) -> list[UpsertResult]
         contact = index.find_match(row) or row
         changed_names = []
         if contact is row:
+            row.custom_values = apply_changes({}, row.custom_values)
             inherit_opt_outs(row, index.list_by_keys(row.match_keys, is_deleted=True))
             index.add_contact(row)
         else:

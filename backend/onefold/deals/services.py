@@ -10,7 +10,8 @@ from rest_framework.exceptions import ValidationError
 from onefold.contacts.services import list_locked_contacts, record_activity
 from onefold.core.actors import Actor
 from onefold.core.cursors import prepare_statements
-from onefold.core.events import record_event
+from onefold.core.events import build_event, record_event, save_events
+from onefold.core.models import Event
 from onefold.core.money import round_money
 from onefold.deals.lost_reasons import resolve_lost_reason
 from onefold.deals.models import Deal, DealStatus, Pipeline, Stage
@@ -72,8 +73,8 @@ def update_contact_facts(contact_id: UUID | None) -> None:
     record_activity(contact_id, has_open_deal=open_deals.exists())
 
 
-def record_deal_event(actor: Actor, verb: str, deal: Deal) -> None:
-    record_event(
+def build_deal_event(actor: Actor, verb: str, deal: Deal) -> Event:
+    return build_event(
         actor,
         verb,
         deal,
@@ -84,6 +85,10 @@ def record_deal_event(actor: Actor, verb: str, deal: Deal) -> None:
         stageName=deal.stage.name,
         **({"lostReason": deal.lost_reason} if deal.lost_reason else {}),
     )
+
+
+def record_deal_event(actor: Actor, verb: str, deal: Deal) -> None:
+    save_events([build_deal_event(actor, verb, deal)])
 
 
 @transaction.atomic(savepoint=False)

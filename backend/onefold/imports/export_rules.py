@@ -1,6 +1,7 @@
-from django.db.models import Model
+from onefold.imports.models import ContactImport, DealImport, ImportedDeal
 
-from onefold.imports.models import ContactImport
-
-EXPORTED_MODELS: list[type[Model]] = []
-EXCLUDED_MODELS = {ContactImport: "the state of a job, whose result is the contacts"}
+EXPORTED_MODELS = [ImportedDeal]
+EXCLUDED_MODELS = {
+    ContactImport: "the state of a job, whose result is the contacts",
+    DealImport: "the state of a job, whose result is the deals",
+}

@@ -6,6 +6,8 @@ declare module '../navigation/routes' {
     ImportSource: undefined;
     AddressBook: undefined;
     ContactImport: { id: string };
+    DealImportSource: undefined;
+    DealImport: { id: string };
   }
 }
 
@@ -29,6 +31,19 @@ export const importsFeature: Feature = {
       resourceName: 'contact-imports',
       roles: TEAM_ROLES,
       getComponent: () => require('../screens/imports/ContactImportScreen').default,
+    },
+    {
+      name: 'DealImportSource',
+      path: 'deal-imports',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/imports/DealImportSourceScreen').default,
+    },
+    {
+      name: 'DealImport',
+      path: 'deal-imports/:id',
+      resourceName: 'deal-imports',
+      roles: TEAM_ROLES,
+      getComponent: () => require('../screens/imports/DealImportScreen').default,
     },
   ],
   slots: [

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 
 from django.core.exceptions import ValidationError
 from rest_framework import exceptions
@@ -10,11 +9,14 @@ from rest_framework import exceptions
 from onefold.contacts.models import Contact
 from onefold.contacts.notes import add_missing_notes
 from onefold.contacts.upsert import upsert_contacts
-from onefold.core.actors import Actor
-from onefold.core.exception_handler import flatten_errors
-from onefold.imports.contacts.rows import ContactRowParser
-from onefold.imports.models import MAX_STORED_ERROR_COUNT, ContactImport
+from onefold.core.serializers import Row
+from onefold.imports.contacts import columns
+from onefold.imports.contacts.fields import ContactField
+from onefold.imports.contacts.rows import ADDRESS_FIELDS, ContactRowParser
+from onefold.imports.importer import DistinctCells, Importer
+from onefold.imports.models import ContactImport
 from onefold.imports.tables.table import SourceRow, Table
+from onefold.imports.values.custom_cells import get_error_message
 
 
 @dataclass
@@ -25,29 +27,41 @@ class ParsedRow:
     error: str = ""
 
 
-class ContactImporter:
-    def __init__(self, contact_import: ContactImport, table: Table) -> None:
-        self.contact_import = contact_import
-        self.table = table
-        self.actor = Actor(contact_import.organization, contact_import.user_id, source="import")
+class ContactImporter(Importer[ContactImport]):
+    field_names = ContactField.values
+    replaceable_fields = (
+        *ADDRESS_FIELDS,
+        ContactField.JOB_TITLE,
+        ContactField.WEBSITE,
+        ContactField.TAGS,
+        ContactField.NOTE,
+        ContactField.SOURCE,
+    )
+    is_known_column = staticmethod(columns.is_known_column)
+    suggest_mapping = staticmethod(columns.suggest_mapping)
+
+    def __init__(self, job: ContactImport, table: Table) -> None:
+        super().__init__(job, table)
         self.parser = ContactRowParser(
-            self.actor,
-            table.columns,
-            contact_import.mapping,
-            contact_import.file_name,
-            contact_import.tag,
+            self.actor, table.columns, job.mapping, job.file_name, job.tag
         )
+
+    @staticmethod
+    def apply_options(job: ContactImport, values: Row, cells: DistinctCells | None) -> None:
+        job.tag = values.get("tag", job.tag)
 
     def parse_row(self, row: SourceRow) -> ParsedRow:
         line, source_cells = row
         try:
-            return ParsedRow(line, *self.parser.parse_contact(self.table.parse_row(source_cells)))
-        except ValidationError as error:
-            return ParsedRow(line, error=error.messages[0])
-        except exceptions.ValidationError as error:
-            return ParsedRow(line, error=next(flatten_errors(error.detail))[1])
+            cells = self.table.parse_row(source_cells)
+            contact, note = self.parser.parse_contact(cells)
+            currency = self.actor.organization.currency
+            contact.custom_values = self.custom_parser.parse_changes(cells, currency)
+        except (ValidationError, exceptions.ValidationError) as error:
+            return ParsedRow(line, error=get_error_message(error))
+        return ParsedRow(line, contact, note)
 
-    def preview_row(self, source_row: SourceRow) -> dict[str, Any]:
+    def preview_row(self, source_row: SourceRow) -> Row:
         row = self.parse_row(source_row)
         contact = row.contact or Contact()
         return {
@@ -62,8 +76,6 @@ class ContactImporter:
         }
 
     def write_batch(self, rows: Sequence[ParsedRow]) -> None:
-        """Write the valid `rows`, and count every row on the unsaved import."""
-        contact_import = self.contact_import
         results = upsert_contacts(self.actor, [row.contact for row in rows if row.contact])
         bodies = [row.note for row in rows if row.contact]
         notes = add_missing_notes(
@@ -76,11 +88,7 @@ class ContactImporter:
         )
         noted_ids = {note.contact_id for note in notes}
         for result in results:
-            contact_import.created_count += result.is_created
-            contact_import.updated_count += not result.is_created
-            contact_import.unchanged_count += not (
-                result.is_changed or result.contact.id in noted_ids
-            )
-        errors = [{"line": row.line, "message": row.error} for row in rows if row.error]
-        contact_import.skipped_count += len(errors)
-        contact_import.errors = (contact_import.errors + errors)[:MAX_STORED_ERROR_COUNT]
+            self.job.created_count += result.is_created
+            self.job.updated_count += not result.is_created
+            self.job.unchanged_count += not (result.is_changed or result.contact.id in noted_ids)
+        self.count_errors(rows)

@@ -89,7 +89,9 @@ class ContactRowParser:
         self.tags = [tag]
         self.is_opted_out_file = bool(OPTED_OUT_FILE_NAME.match(file_name))
         self.fields = {
-            index: field for index, column in enumerate(columns) if (field := mapping.get(column))
+            index: field
+            for index, column in enumerate(columns)
+            if (field := mapping.get(column) or "") in Field.values
         }
         self.address_groups = {
             index: self.get_address_group(columns[index])

@@ -2,7 +2,7 @@ import factory
 
 from onefold.accounts.models import Member
 from onefold.core.actors import Role
-from onefold.imports.models import ContactImport, ImportStatus
+from onefold.imports.models import ContactImport, DealImport, ImportStatus
 
 
 class ContactImportFactory(factory.django.DjangoModelFactory):
@@ -13,3 +13,10 @@ class ContactImportFactory(factory.django.DjangoModelFactory):
 
     class Meta:
         model = ContactImport
+
+
+class DealImportFactory(ContactImportFactory):
+    file_name = "deals.csv"
+
+    class Meta:
+        model = DealImport

@@ -34,7 +34,7 @@ def crash_in_second_batch(contact_import):
 
     def write_then_crash(importer, rows):
         write_batch(importer, rows)
-        if importer.contact_import.processed_count > 2:
+        if importer.job.processed_count > 2:
             raise SystemExit
 
     with pytest.MonkeyPatch.context() as monkeypatch:

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { api, type EncodingSample } from '../../services/generated/api';
+import type { EncodingSample } from '../../services/generated/api';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -11,24 +11,24 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import type { ImportStepProps } from './importData';
+import { useImportRequests } from './useImportRequests';
 
 interface EncodingStepProps extends ImportStepProps {
   /** Set when the user came from the preview, to which choosing or going back returns. */
   onClose?(): void;
 }
 
-export function EncodingStep({ contactImport, onClose }: EncodingStepProps) {
+export function EncodingStep({ job, onClose }: EncodingStepProps) {
   const { t } = useTranslation();
-  const { id, fileName, status, encoding, encodingSamples } = contactImport;
-  const [previewImport] = api.useContactImportsPreviewCreateMutation();
+  const { fileName, status, encoding, encodingSamples } = job;
+  const { previewImport } = useImportRequests(job);
   const { isRunning, runAction } = useOnlineAction();
   const [choice, setChoice] = useState<EncodingSample['encoding']>();
 
   async function chooseEncoding(chosenEncoding: EncodingSample['encoding']): Promise<void> {
     if (isRunning) return;
     setChoice(chosenEncoding);
-    const importOptionsRequest = { encoding: chosenEncoding };
-    if (await runAction(() => previewImport({ id, importOptionsRequest }).unwrap())) onClose?.();
+    if (await runAction(() => previewImport({ encoding: chosenEncoding }))) onClose?.();
   }
 
   return (

@@ -7,7 +7,7 @@ import { joinDetails } from '../../utils/text';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { describeCount } from './importData';
+import { describeCount, getImportRoute } from './importData';
 
 export function ImportRow({ summary }: { summary: ContactImportSummary }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function ImportRow({ summary }: { summary: ContactImportSummary }) {
         t('imports.addedCount', describeCount(createdCount)),
       )}
       trailing={<Pill tone={tone} label={t(`imports.states.${state}`)} />}
-      onPress={() => navigation.navigate('ContactImport', { id })}
+      onPress={() => navigation.navigate(getImportRoute(summary), { id })}
     />
   );
 }

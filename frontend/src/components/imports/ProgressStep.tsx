@@ -12,28 +12,32 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { ImportCounts } from './ImportCounts';
-import type { ImportStepProps } from './importData';
+import { type ImportStepProps, isDealImport } from './importData';
+import { useImportRequests } from './useImportRequests';
 
 /** Socket events also refresh the import. Polling covers a socket that is down. */
 const POLLING_INTERVAL_MS = 2000;
 
-export function ProgressStep({ contactImport }: ImportStepProps) {
+export function ProgressStep({ job }: ImportStepProps) {
   const { t } = useTranslation();
-  const { id, fileName, status, rowCount, processedCount } = contactImport;
+  const { id, fileName, status, rowCount, processedCount } = job;
   const { confirm } = useFeedback();
   const { isRunning, runAction } = useOnlineAction();
-  const [stopImport] = api.useContactImportsStopCreateMutation();
-  api.useContactImportsRetrieveQuery({ id }, { pollingInterval: POLLING_INTERVAL_MS });
+  const { stopImport } = useImportRequests(job);
+  const isDeals = isDealImport(job);
+  const pollingInterval = POLLING_INTERVAL_MS;
+  api.useContactImportsRetrieveQuery({ id }, { pollingInterval, skip: isDeals });
+  api.useDealImportsRetrieveQuery({ id }, { pollingInterval, skip: !isDeals });
 
   async function confirmStop(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('imports.stopTitle'),
-      message: t('imports.stopMessage'),
+      message: t(isDeals ? 'imports.deals.stopMessage' : 'imports.stopMessage'),
       confirmLabel: t('imports.stop'),
       cancelLabel: t('imports.keepImporting'),
       isDestructive: true,
     });
-    if (isConfirmed) await runAction(() => stopImport({ id }).unwrap());
+    if (isConfirmed) await runAction(stopImport);
   }
 
   return (
@@ -63,7 +67,7 @@ export function ProgressStep({ contactImport }: ImportStepProps) {
           <ProgressBar progress={processedCount / rowCount} label={t('imports.states.running')} />
           <Text variant="secondary">{t('imports.progressHelp')}</Text>
         </Card>
-        <ImportCounts contactImport={contactImport} />
+        <ImportCounts job={job} />
       </ScrollContent>
     </Screen>
   );

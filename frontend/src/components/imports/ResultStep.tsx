@@ -11,19 +11,25 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { ImportCounts } from './ImportCounts';
-import { createCompleteList, describeCount, type ImportStepProps } from './importData';
+import {
+  createCompleteList,
+  describeCount,
+  type ImportStepProps,
+  isDealImport,
+} from './importData';
 import { RowError } from './RowError';
 
 const renderError = (error: ImportRowError & { id: string }) => <RowError {...error} />;
 
 interface ResultStepProps extends ImportStepProps {
+  title: string;
   onRefresh(): Promise<unknown>;
 }
 
-export function ResultStep({ contactImport, onRefresh }: ResultStepProps) {
+export function ResultStep({ job, title, onRefresh }: ResultStepProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { fileName, status, failureMessage, errors, skippedCount, rowCount } = contactImport;
+  const { fileName, status, failureMessage, errors, skippedCount, rowCount } = job;
   const isIncomplete = status === 'failed' || skippedCount === rowCount;
   const outcome: EmptyStateProps = {
     icon: isIncomplete ? 'alert-outline' : 'check',
@@ -34,22 +40,23 @@ export function ResultStep({ contactImport, onRefresh }: ResultStepProps) {
   const summary = (
     <>
       <EmptyState isCompact {...outcome} />
-      <ImportCounts contactImport={contactImport} />
+      <ImportCounts job={job} />
     </>
   );
   const rows = errors.map((error) => ({ ...error, id: String(error.line) }));
   const isTruncated = rows.length < skippedCount;
   const truncationText = t('imports.errorsTruncated', describeCount(rows.length));
-  const helpText = t('imports.errorsHelp');
+  const isDeals = isDealImport(job);
+  const helpText = t(isDeals ? 'imports.deals.errorsHelp' : 'imports.errorsHelp');
   return (
     <Screen
-      title={t('imports.title')}
+      title={title}
       subtitle={fileName}
       footer={
         <Button
-          label={t('imports.viewContacts')}
+          label={t(isDeals ? 'imports.deals.view' : 'imports.viewContacts')}
           style={layout.fill}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Contacts' })}
+          onPress={() => navigation.popTo('Tabs', { screen: isDeals ? 'Deals' : 'Contacts' })}
         />
       }
     >

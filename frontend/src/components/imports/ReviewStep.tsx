@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { api } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -15,43 +14,74 @@ import { TabStrip } from '../common/TabStrip';
 import { Text } from '../common/Text';
 import { OutlinedInput } from '../form/OutlinedInput';
 import { ColumnMapping } from './ColumnMapping';
+import { DealAssignments } from './DealAssignments';
+import { DealPreviewRow } from './DealPreviewRow';
 import { EncodingStep } from './EncodingStep';
-import { describeCount, type ImportStepProps, type Mapping } from './importData';
+import { FormatQuestions, hasOpenQuestion } from './FormatQuestions';
+import {
+  describeCount,
+  type ImportOptions,
+  type ImportStepProps,
+  isDealImport,
+} from './importData';
 import { PreviewRow } from './PreviewRow';
+import { useImportRequests } from './useImportRequests';
 
 const MAX_TAG_LENGTH = 60;
 
-export function ReviewStep({ contactImport }: ImportStepProps) {
-  const { t } = useTranslation();
-  const { id, fileName, rowCount, columns, preview, encodingSamples } = contactImport;
-  const { showError } = useFeedback();
-  const { isRunning, runAction } = useOnlineAction();
-  const [previewImport] = api.useContactImportsPreviewCreateMutation();
-  const [startImport, { isSuccess: hasStarted }] = api.useContactImportsStartCreateMutation();
-  const [mapping, setMapping] = useState(contactImport.mapping);
-  const [tag, setTag] = useState('');
-  const hasFields = Object.values(mapping).some(Boolean);
-  const [tab, setTab] = useState<'preview' | 'columns'>(hasFields ? 'preview' : 'columns');
-  const [isChoosingEncoding, setIsChoosingEncoding] = useState(false);
-  const unusedCount = columns.filter(({ name, samples }) => samples[0] && !mapping[name]).length;
+type Tab = 'preview' | 'columns' | 'stages';
 
-  function changeMapping(newMapping: Mapping): void {
-    setMapping(newMapping);
-    previewImport({ id, importOptionsRequest: { mapping: newMapping } })
-      .unwrap()
-      .catch(showError);
+export function ReviewStep({ job }: ImportStepProps) {
+  const { t } = useTranslation();
+  const { showError, showMessage } = useFeedback();
+  const { isRunning, runAction } = useOnlineAction();
+  const { previewImport, startImport } = useImportRequests(job);
+  // The start sends every choice again, so that it does not depend on a preview's success.
+  const [options, setOptions] = useState<ImportOptions>({});
+  const [hasStarted, setHasStarted] = useState(false);
+  const mapping = options.mapping ?? job.mapping;
+  const hasFields = Object.values(mapping).some(Boolean);
+  const [tab, setTab] = useState<Tab>(hasFields ? 'preview' : 'columns');
+  const [isChoosingEncoding, setIsChoosingEncoding] = useState(false);
+  const isDeals = isDealImport(job);
+  const unusedCount = job.columns.filter(
+    ({ name, samples }) => samples[0] && !mapping[name],
+  ).length;
+  const unmatchedCount = isDeals
+    ? [...job.stages, ...job.owners].filter(({ id }) => !id).length
+    : 0;
+  const tabs: Tab[] = isDeals ? ['preview', 'columns', 'stages'] : ['preview', 'columns'];
+
+  function changeOptions(changes: ImportOptions): void {
+    setOptions({ ...options, ...changes });
+    previewImport(changes).catch(showError);
   }
 
+  async function startOrAsk(): Promise<void> {
+    if (hasOpenQuestion(job, options)) {
+      setTab('preview');
+      showMessage(t('imports.answerFirst'));
+    } else {
+      setHasStarted(await runAction(() => startImport(options)));
+    }
+  }
+
+  const renderNotice = (message: string, targetTab: Tab) => (
+    <Notice
+      message={message}
+      action={{ label: t('imports.check'), onPress: () => setTab(targetTab) }}
+    />
+  );
+
   if (isChoosingEncoding) {
-    const closeStep = () => setIsChoosingEncoding(false);
-    return <EncodingStep contactImport={contactImport} onClose={closeStep} />;
+    return <EncodingStep job={job} onClose={() => setIsChoosingEncoding(false)} />;
   }
   return (
     <Screen
       title={t('imports.review')}
-      subtitle={fileName}
+      subtitle={job.fileName}
       actions={[
-        encodingSamples.length > 0 && {
+        job.encodingSamples.length > 0 && {
           icon: 'translate',
           label: t('imports.encoding'),
           onPress: () => setIsChoosingEncoding(true),
@@ -59,55 +89,59 @@ export function ReviewStep({ contactImport }: ImportStepProps) {
       ]}
       footer={
         <Button
-          label={t('imports.start', describeCount(rowCount))}
+          label={t('imports.start', describeCount(job.rowCount))}
           disabled={!hasFields}
           isLoading={isRunning || hasStarted}
           style={layout.fill}
-          onPress={() =>
-            void runAction(() =>
-              startImport({ id, importOptionsRequest: { mapping, tag } }).unwrap(),
-            )
-          }
+          onPress={() => void startOrAsk()}
         />
       }
     >
       <TabStrip
-        options={[
-          { value: 'preview', label: t('imports.preview') },
-          { value: 'columns', label: t('imports.columns') },
-        ]}
+        options={tabs.map((value) => ({ value, label: t(`imports.tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
-      {tab === 'columns' ? (
-        <ScrollContent key="columns">
+      {tab === 'columns' && (
+        <ScrollContent>
           <Notice message={t('imports.columnsHelp')} />
-          <ColumnMapping columns={columns} mapping={mapping} onChange={changeMapping} />
+          <ColumnMapping
+            {...{ job, mapping }}
+            // Another column can hold other stages and owners. The server keeps those that remain.
+            onChange={(changed) => changeOptions({ mapping: changed, stageIds: {}, ownerIds: {} })}
+          />
         </ScrollContent>
-      ) : (
-        <ScrollContent key="preview">
-          {unusedCount > 0 && (
-            <Notice
-              message={t('imports.unusedColumns', describeCount(unusedCount))}
-              action={{ label: t('imports.check'), onPress: () => setTab('columns') }}
+      )}
+      {tab === 'stages' && isDeals && (
+        <ScrollContent>
+          <DealAssignments {...{ job, options }} onChange={changeOptions} />
+        </ScrollContent>
+      )}
+      {tab === 'preview' && (
+        <ScrollContent>
+          <FormatQuestions {...{ job, options }} onChange={changeOptions} />
+          {unmatchedCount > 0 &&
+            renderNotice(t('imports.deals.unmatched', describeCount(unmatchedCount)), 'stages')}
+          {unusedCount > 0 &&
+            renderNotice(t('imports.unusedColumns', describeCount(unusedCount)), 'columns')}
+          {!isDeals && (
+            <OutlinedInput
+              label={t('imports.tag')}
+              value={options.tag ?? ''}
+              autoCapitalize="none"
+              maxLength={MAX_TAG_LENGTH}
+              onChangeText={(tag) => setOptions({ ...options, tag })}
             />
           )}
-          <OutlinedInput
-            label={t('imports.tag')}
-            value={tag}
-            autoCapitalize="none"
-            maxLength={MAX_TAG_LENGTH}
-            onChangeText={setTag}
-          />
           <Section title={t('imports.firstRows')}>
             <Card>
-              {preview.map((row) => (
-                <PreviewRow key={row.line} row={row} />
-              ))}
+              {isDeals
+                ? job.preview.map((row) => <DealPreviewRow key={row.line} row={row} />)
+                : job.preview.map((row) => <PreviewRow key={row.line} row={row} />)}
             </Card>
           </Section>
           <Text variant="secondary" isCentered>
-            {t('imports.matchingHelp')}
+            {t(isDeals ? 'imports.deals.matchingHelp' : 'imports.matchingHelp')}
           </Text>
         </ScrollContent>
       )}

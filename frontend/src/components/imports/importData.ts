@@ -1,12 +1,26 @@
 import type { ListState } from '../../hooks/usePagedList';
-import type { ContactImport } from '../../services/generated/api';
+import type {
+  ContactImport,
+  DealImport,
+  DealImportOptionsRequest,
+  ImportOptionsRequest,
+} from '../../services/generated/api';
 import { formatNumber } from '../../utils/money';
 
 export type Mapping = ContactImport['mapping'];
-export type ContactFieldName = NonNullable<Mapping[string]>;
+export type ImportJob = ContactImport | DealImport;
+export type ImportOptions = ImportOptionsRequest & DealImportOptionsRequest;
 
 export interface ImportStepProps {
-  contactImport: ContactImport;
+  job: ImportJob;
+}
+
+export function isDealImport(job: ImportJob): job is DealImport {
+  return job.recordType === 'deal';
+}
+
+export function getImportRoute({ recordType }: Pick<ImportJob, 'recordType'>) {
+  return recordType === 'deal' ? 'DealImport' : 'ContactImport';
 }
 
 /** The options of a plural text that shows `count` with digit grouping. */

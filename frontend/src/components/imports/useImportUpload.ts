@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalFile } from '../../services/deviceFiles';
-import type { ContactImport } from '../../services/generated/api';
+import type { RecordType } from '../../utils/customValues';
 import { type Upload, useUploads } from '../files/useUploads';
+import { getImportRoute, type ImportJob } from './importData';
 
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
@@ -14,13 +15,13 @@ interface ImportUpload {
   uploadFile(getFile: () => Promise<LocalFile | undefined>): Promise<void>;
 }
 
-export function useImportUpload(): ImportUpload {
+export function useImportUpload(recordType: RecordType): ImportUpload {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showMessage, showError } = useFeedback();
-  const { uploads, addFiles } = useUploads<ContactImport>({
-    path: '/contact-imports',
-    onUploaded: ({ id }) => navigation.navigate('ContactImport', { id }),
+  const { uploads, addFiles } = useUploads<ImportJob>({
+    path: `/${recordType}-imports`,
+    onUploaded: (job) => navigation.navigate(getImportRoute(job), { id: job.id }),
   });
   return {
     uploads,

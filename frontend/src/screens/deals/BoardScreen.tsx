@@ -97,6 +97,12 @@ export default function BoardScreen() {
               titleColor="primary"
               onPress={() => navigation.navigate('PipelineForm')}
             />
+            <MenuRow
+              icon="tray-arrow-down"
+              title={t('imports.deals.title')}
+              titleColor="primary"
+              onPress={() => navigation.navigate('DealImportSource')}
+            />
           </MenuSheet>
           <OptionSheet
             {...ownerSheet.props}

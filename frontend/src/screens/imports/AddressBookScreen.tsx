@@ -31,7 +31,7 @@ export default function AddressBookScreen() {
   const { t } = useTranslation();
   const { addressBook } = useServices();
   const { contacts, isDenied, error, refresh } = useDeviceContacts();
-  const { uploads, uploadFile } = useImportUpload();
+  const { uploads, uploadFile } = useImportUpload('contact');
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const matches = useMemo(

@@ -12,7 +12,7 @@ import { PreferencesSection } from '../../components/settings/PreferencesSection
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useAppNavigation } from '../../navigation/routes';
-import { ADMIN_ROLES, STAFF_ROLES } from '../../utils/roles';
+import { ADMIN_ROLES, STAFF_ROLES, TEAM_ROLES } from '../../utils/roles';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
@@ -36,6 +36,14 @@ export default function SettingsScreen() {
         {STAFF_ROLES.includes(role) && <OrganizationSection />}
         <Section title={t('settings.dataSection')}>
           <Card>
+            {TEAM_ROLES.includes(role) && (
+              <SettingsRow
+                icon="briefcase-upload"
+                tone="teal"
+                title={t('imports.deals.title')}
+                onPress={() => navigation.navigate('DealImportSource')}
+              />
+            )}
             {isAdmin && (
               <SettingsRow
                 icon="tray-arrow-down"

@@ -21,6 +21,7 @@ export const addTagTypes = [
   "contracts",
   "courses",
   "custom-fields",
+  "deal-imports",
   "deals",
   "duplicates",
   "enrollments",
@@ -1299,6 +1300,71 @@ const injectedRtkApi = api
           body: queryArg.customFieldOrderRequest,
         }),
         invalidatesTags: ["custom-fields"],
+      }),
+      dealImportsList: build.query<
+        DealImportsListApiResponse,
+        DealImportsListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deal-imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ordering: queryArg.ordering,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["deal-imports"],
+      }),
+      dealImportsCreate: build.mutation<
+        DealImportsCreateApiResponse,
+        DealImportsCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deal-imports`,
+          method: "POST",
+          body: queryArg.importUploadRequest,
+        }),
+        invalidatesTags: ["deal-imports"],
+      }),
+      dealImportsRetrieve: build.query<
+        DealImportsRetrieveApiResponse,
+        DealImportsRetrieveApiArg
+      >({
+        query: (queryArg) => ({ url: `/deal-imports/${queryArg.id}` }),
+        providesTags: ["deal-imports"],
+      }),
+      dealImportsPreviewCreate: build.mutation<
+        DealImportsPreviewCreateApiResponse,
+        DealImportsPreviewCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deal-imports/${queryArg.id}/preview`,
+          method: "POST",
+          body: queryArg.dealImportOptionsRequest,
+        }),
+        invalidatesTags: ["deal-imports"],
+      }),
+      dealImportsStartCreate: build.mutation<
+        DealImportsStartCreateApiResponse,
+        DealImportsStartCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deal-imports/${queryArg.id}/start`,
+          method: "POST",
+          body: queryArg.dealImportOptionsRequest,
+        }),
+        invalidatesTags: ["deal-imports"],
+      }),
+      dealImportsStopCreate: build.mutation<
+        DealImportsStopCreateApiResponse,
+        DealImportsStopCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deal-imports/${queryArg.id}/stop`,
+          method: "POST",
+        }),
+        invalidatesTags: ["deal-imports"],
       }),
       dealsList: build.query<DealsListApiResponse, DealsListApiArg>({
         query: (queryArg) => ({
@@ -4646,6 +4712,36 @@ export type CustomFieldsReorderCreateApiResponse = unknown;
 export type CustomFieldsReorderCreateApiArg = {
   customFieldOrderRequest: CustomFieldOrderRequest;
 };
+export type DealImportsListApiResponse =
+  /** status 200  */ PaginatedDealImportSummaryList;
+export type DealImportsListApiArg = {
+  cursor?: string;
+  limit?: number;
+  ordering?: "createdAt" | "-createdAt";
+  search?: string;
+};
+export type DealImportsCreateApiResponse = /** status 201  */ DealImport;
+export type DealImportsCreateApiArg = {
+  importUploadRequest: ImportUploadRequest;
+};
+export type DealImportsRetrieveApiResponse = /** status 200  */ DealImport;
+export type DealImportsRetrieveApiArg = {
+  id: string;
+};
+export type DealImportsPreviewCreateApiResponse = /** status 200  */ DealImport;
+export type DealImportsPreviewCreateApiArg = {
+  id: string;
+  dealImportOptionsRequest: DealImportOptionsRequest;
+};
+export type DealImportsStartCreateApiResponse = /** status 200  */ DealImport;
+export type DealImportsStartCreateApiArg = {
+  id: string;
+  dealImportOptionsRequest: DealImportOptionsRequest;
+};
+export type DealImportsStopCreateApiResponse = /** status 200  */ DealImport;
+export type DealImportsStopCreateApiArg = {
+  id: string;
+};
 export type DealsListApiResponse = /** status 200  */ PaginatedDealList;
 export type DealsListApiArg = {
   company?: string;
@@ -6637,6 +6733,7 @@ export type CompanySummary = {
 };
 export type ContactImportSummary = {
   id: string;
+  recordType: "contact" | "deal";
   createdAt: string;
   status:
     "needs_encoding" | "draft" | "queued" | "running" | "ready" | "failed";
@@ -6675,6 +6772,10 @@ export type ImportColumn = {
   name: string;
   samples: string[];
 };
+export type AmbiguousCell = {
+  line: number;
+  text: string;
+};
 export type ContactPreview = {
   line: number;
   displayName: string;
@@ -6691,6 +6792,7 @@ export type ImportRowError = {
 };
 export type ContactImport = {
   id: string;
+  recordType: "contact" | "deal";
   createdAt: string;
   status:
     "needs_encoding" | "draft" | "queued" | "running" | "ready" | "failed";
@@ -6720,38 +6822,15 @@ export type ContactImport = {
   encodingSamples: EncodingSample[];
   columns: ImportColumn[];
   mapping: {
-    [key: string]:
-      | (
-          | "fullName"
-          | "firstName"
-          | "middleName"
-          | "lastName"
-          | "company"
-          | "jobTitle"
-          | "email"
-          | "emailDisplayName"
-          | "phone"
-          | "website"
-          | "address"
-          | "street"
-          | "city"
-          | "region"
-          | "postalCode"
-          | "country"
-          | "tags"
-          | "note"
-          | "source"
-          | "emailSubscribed"
-          | "emailUnsubscribed"
-          | "smsSubscribed"
-          | "smsUnsubscribed"
-          | null
-        )
-      | null;
+    [key: string]: string | null;
   };
+  dateOrder: string;
+  decimalSeparator: string;
+  ambiguousDate: AmbiguousCell | null;
+  ambiguousNumber: AmbiguousCell | null;
   preview: ContactPreview[];
-  tag: string;
   errors: ImportRowError[];
+  tag: string;
 };
 export type ImportUploadRequest = {
   file: Blob;
@@ -6790,35 +6869,10 @@ export type ImportOptionsRequest = {
     | "big5"
     | "euc-kr";
   mapping?: {
-    [key: string]:
-      | (
-          | "fullName"
-          | "firstName"
-          | "middleName"
-          | "lastName"
-          | "company"
-          | "jobTitle"
-          | "email"
-          | "emailDisplayName"
-          | "phone"
-          | "website"
-          | "address"
-          | "street"
-          | "city"
-          | "region"
-          | "postalCode"
-          | "country"
-          | "tags"
-          | "note"
-          | "source"
-          | "emailSubscribed"
-          | "emailUnsubscribed"
-          | "smsSubscribed"
-          | "smsUnsubscribed"
-          | null
-        )
-      | null;
+    [key: string]: string | null;
   };
+  dateOrder?: "day_first" | "month_first";
+  decimalSeparator?: "point" | "comma";
   tag?: string;
 };
 export type CustomValues = {
@@ -7126,6 +7180,117 @@ export type PatchedCustomFieldRequest = {
 export type CustomFieldOrderRequest = {
   recordType: "contact" | "deal";
   fieldIds: string[];
+};
+export type DealImportSummary = {
+  id: string;
+  recordType: "contact" | "deal";
+  createdAt: string;
+  status:
+    "needs_encoding" | "draft" | "queued" | "running" | "ready" | "failed";
+  fileName: string;
+  rowCount: number;
+  processedCount: number;
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  skippedCount: number;
+  failureMessage: string;
+};
+export type PaginatedDealImportSummaryList = {
+  results: DealImportSummary[];
+  nextCursor: string | null;
+};
+export type DealPreview = {
+  line: number;
+  title: string;
+  contactName: string;
+  value: string;
+  currency: string;
+  stageName: string;
+  status: "open" | "won" | "lost";
+  closeDate: string | null;
+  error: string;
+};
+export type ImportAssignment = {
+  value: string;
+  id: string | null;
+};
+export type DealImport = {
+  id: string;
+  recordType: "contact" | "deal";
+  createdAt: string;
+  status:
+    "needs_encoding" | "draft" | "queued" | "running" | "ready" | "failed";
+  fileName: string;
+  rowCount: number;
+  processedCount: number;
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  skippedCount: number;
+  failureMessage: string;
+  encoding:
+    | "utf-8"
+    | "windows-1252"
+    | "utf-16"
+    | "macintosh"
+    | "windows-1250"
+    | "windows-1251"
+    | "windows-1253"
+    | "windows-1254"
+    | "windows-1255"
+    | "windows-1256"
+    | "shift_jis"
+    | "gb18030"
+    | "big5"
+    | "euc-kr";
+  encodingSamples: EncodingSample[];
+  columns: ImportColumn[];
+  mapping: {
+    [key: string]: string | null;
+  };
+  dateOrder: string;
+  decimalSeparator: string;
+  ambiguousDate: AmbiguousCell | null;
+  ambiguousNumber: AmbiguousCell | null;
+  preview: DealPreview[];
+  errors: ImportRowError[];
+  userId: string | null;
+  pipelineId: string | null;
+  stages: ImportAssignment[];
+  owners: ImportAssignment[];
+  createdContactCount: number;
+};
+export type DealImportOptionsRequest = {
+  encoding?:
+    | "utf-8"
+    | "windows-1252"
+    | "utf-16"
+    | "macintosh"
+    | "windows-1250"
+    | "windows-1251"
+    | "windows-1253"
+    | "windows-1254"
+    | "windows-1255"
+    | "windows-1256"
+    | "shift_jis"
+    | "gb18030"
+    | "big5"
+    | "euc-kr";
+  mapping?: {
+    [key: string]: string | null;
+  };
+  dateOrder?: "day_first" | "month_first";
+  decimalSeparator?: "point" | "comma";
+  pipelineId?: string;
+  /** Maps values of `stages` to stages. Null is the pipeline's first stage. */
+  stageIds?: {
+    [key: string]: string | null;
+  };
+  /** Maps values of `owners` to users. Null is the user who uploaded the file. */
+  ownerIds?: {
+    [key: string]: string | null;
+  };
 };
 export type Deal = {
   id: string;
@@ -9624,6 +9789,12 @@ export const {
   useCustomFieldsPartialUpdateMutation,
   useCustomFieldsDestroyMutation,
   useCustomFieldsReorderCreateMutation,
+  useDealImportsListQuery,
+  useDealImportsCreateMutation,
+  useDealImportsRetrieveQuery,
+  useDealImportsPreviewCreateMutation,
+  useDealImportsStartCreateMutation,
+  useDealImportsStopCreateMutation,
   useDealsListQuery,
   useDealsCreateMutation,
   useDealsRetrieveQuery,
