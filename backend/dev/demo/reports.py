@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from itertools import product
 from random import Random
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from django.utils import timezone
 
@@ -13,7 +13,7 @@ from onefold.contacts.models import Contact
 from onefold.contacts.services import build_contact
 from onefold.core.actors import Actor, Role
 from onefold.core.events import build_event
-from onefold.core.models import Event, TenantModel
+from onefold.core.models import Event
 from onefold.deals.models import Deal, DealStatus, Pipeline, Stage
 from onefold.inbox.models import Call
 from onefold.scheduling.models import Meeting
@@ -77,7 +77,7 @@ class History:
         self.demo = demo
         self.random = Random(7)
         self.now = timezone.now()
-        self.rows: list[TenantModel] = []
+        self.rows: list[Any] = []
 
     def choose_weighted(self, weights: dict[Choice, int]) -> Choice:
         return self.random.choices(list(weights), list(weights.values()))[0]
@@ -194,6 +194,7 @@ def load_data(demo: Demo) -> None:
         elif draw < 0.65:
             history.add_deal(actor, contact, rental_stages, random.randrange(14, 40) * 1200)
     for model in (Contact, Deal, Task, Call, Meeting, Event):
-        model.objects.bulk_create([row for row in history.rows if type(row) is model])
+        rows: list[Any] = [row for row in history.rows if type(row) is model]
+        model.objects.bulk_create(rows)
     values = {"title": "Review the pipeline", "due_at": demo.get_time(2), "recurrence": "weekly"}
     create_task(demo.owner, values)

@@ -90,7 +90,7 @@ def read_activity(date_range: DateRange) -> Row:
         for kind, source in SOURCES.items()
     }
     staff = list_staff().order_by("user__display_name")
-    members = []
+    members: list[Row] = []
     for user_id, name, role, status in staff.values_list(
         "user_id", "user__display_name", "role", "status"
     ):

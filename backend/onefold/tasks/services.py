@@ -35,7 +35,7 @@ def build_open_task_condition() -> Exists:
 
 def update_deal_facts(deal_ids: Iterable[UUID | None]) -> None:
     """Recompute has_open_task. Call it after changing a task's `done`, `deal` or `deleted_at`."""
-    if not (ids := set(deal_ids) - {None}):
+    if not (ids := {deal_id for deal_id in deal_ids if deal_id}):
         return
     deals = Deal.including_deleted.filter(id__in=ids)
     # The lock comes first, so the second query sees a concurrent change to another task.
