@@ -7,7 +7,10 @@ test('a funnel stage opens the deals that reached it', async ({ page, owner }) =
   await owner.post('/deals', { title: 'Barn', value: '50', currency: 'EUR', status: 'won' });
   await openApp(page, owner, '/reports');
   await getButton(page, 'Qualified: 2 deals · €50 + $100').click();
-  await expect(getButton(page, /^(Plot|Loft|Barn)/)).toHaveText([/Barn/, /Loft/]);
+  await expect(page.getByRole('button', { name: /^(Plot|Loft|Barn)/ })).toHaveText([
+    /Barn/,
+    /Loft/,
+  ]);
 });
 
 test('a lost reason opens its deals, within the chosen dates', async ({ page, owner }) => {
@@ -16,7 +19,7 @@ test('a lost reason opens its deals, within the chosen dates', async ({ page, ow
   await openApp(page, owner, '/reports');
   await openTab(page, 'Won and lost');
   await getButton(page, /^Price: 1/).click();
-  await expect(getButton(page, /^(Plot|Loft)/)).toHaveText([/Loft/]);
+  await expect(page.getByRole('button', { name: /^(Plot|Loft)/ })).toHaveText([/Loft/]);
   await getButton(page, 'Back').click();
   await getButton(page, /^Dates/).click();
   await getButton(page, /^Last year/).click();
@@ -29,7 +32,7 @@ test('a source opens its contacts', async ({ page, owner }) => {
   await openApp(page, owner, '/reports');
   await openTab(page, 'Leads');
   await getButton(page, /^Referral: 1/).click();
-  await expect(getButton(page, /Ana|Tom/)).toHaveText([/Ana/]);
+  await expect(page.getByRole('button', { name: /Ana|Tom/ })).toHaveText([/Ana/]);
 });
 
 test('the activity of a member leads to each record', async ({ page, owner }) => {
