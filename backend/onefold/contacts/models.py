@@ -12,7 +12,13 @@ from django.utils.translation import gettext_lazy as _
 from onefold.contacts.normalization import get_digits, get_phone_key
 from onefold.contacts.scoring import compute_score
 from onefold.core.models import Record, RestorableRecord, TenantModel
-from onefold.core.search import PENDING_LIST_KILOBYTES, Folded, create_search_index
+from onefold.core.search import (
+    CJK_CHARACTER,
+    PENDING_LIST_KILOBYTES,
+    Characters,
+    Folded,
+    create_search_index,
+)
 from onefold.core.text import fold_text
 from onefold.custom_fields.models import CustomValuesModel, RecordType, create_values_index
 
@@ -25,6 +31,7 @@ SCORE_COLUMNS = ["score", "score_reasons", "score_expires_at", "score_source", "
 AI_SCORE_DELAY = timedelta(minutes=1)
 
 UNDELETED = models.Q(deleted_at=None)
+HAS_CJK_TEXT = models.Q(search_text__regex=CJK_CHARACTER)
 
 
 class ScoreSource(models.TextChoices):
@@ -121,6 +128,13 @@ class Contact(CustomValuesModel, RestorableRecord):
                 opclasses=["gin_trgm_ops"],
                 name="contact_search",
                 gin_pending_list_limit=PENDING_LIST_KILOBYTES,
+            ),
+            # Serves a term of two CJK characters, which has no trigram.
+            GinIndex(
+                Characters("search_text"),
+                condition=HAS_CJK_TEXT,
+                name="contact_cjk_search",
+                gin_pending_list_limit=64,
             ),
             # An import looks up thousands of keys, and each lookup would read the pending list.
             GinIndex(fields=["match_keys"], name="contact_match_keys", fastupdate=False),

@@ -2,13 +2,13 @@ import re
 
 from django.db.models import Q, QuerySet
 
-from onefold.contacts.models import Contact
+from onefold.contacts.models import HAS_CJK_TEXT, Contact
 from onefold.contacts.normalization import get_digits
+from onefold.core.search import CJK_WORD, MIN_SUBSTRING_LENGTH
 from onefold.core.text import fold_text
 
 PHONE_CHARACTERS = re.compile(r"[\d\s()+./-]+")
 MIN_PHONE_DIGIT_COUNT = 4
-MIN_SUBSTRING_LENGTH = 3
 
 
 def get_search_terms(query: str) -> list[str]:
@@ -25,5 +25,13 @@ def get_search_terms(query: str) -> list[str]:
     ]
 
 
+def match_term(term: str) -> Q:
+    condition = Q(search_text__contains=term)
+    # A single character can be so common that the ordered scan is faster than this index.
+    if len(term) == 2 and CJK_WORD.fullmatch(term):
+        condition &= HAS_CJK_TEXT & Q(search_text__characters__contains=list(term))
+    return condition
+
+
 def search_contacts(contacts: QuerySet[Contact], query: str) -> QuerySet[Contact]:
-    return contacts.filter(*(Q(search_text__contains=term) for term in get_search_terms(query)))
+    return contacts.filter(*map(match_term, get_search_terms(query)))

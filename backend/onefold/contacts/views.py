@@ -100,7 +100,7 @@ class TagViewSet(ListViewSet[Tag]):
             output_field=ArrayField(TextField()),
         )
         # The index returns every contact with a tag, so common tags are looked for in a sample.
-        sample = Contact.objects.order_by("-updated_at").values("id")[:TAG_SAMPLE_SIZE]
+        sample = Contact.objects.order_by("sort_name").values("id")[:TAG_SAMPLE_SIZE]
         common_names = Contact.objects.filter(id__in=sample).values(
             name=Func("tags", function="unnest", output_field=TextField())
         )

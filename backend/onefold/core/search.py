@@ -1,13 +1,20 @@
 """Search in a text column, ignoring case and accents, on a trigram index."""
 
+import re
 from typing import Any
 
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django_filters import rest_framework as filters
 
 # Every search reads a GIN index's whole pending list, whose default limit is 4,096 kB.
 PENDING_LIST_KILOBYTES = 512
+# A shorter term has no trigram.
+MIN_SUBSTRING_LENGTH = 3
+# Kana, Han and Hangul, in which a whole name can be that short.
+CJK_CHARACTER = r"[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]"
+CJK_WORD = re.compile(f"{CJK_CHARACTER}+")
 
 
 @models.CharField.register_lookup
@@ -18,6 +25,15 @@ class Folded(models.Transform):
     bilateral = True
     function = "fold_text"
     lookup_name = "folded"
+
+
+@models.TextField.register_lookup
+class Characters(models.Transform):
+    """The characters of a text, as an array."""
+
+    lookup_name = "characters"
+    output_field = ArrayField(models.TextField())
+    template = "string_to_array(%(expressions)s, NULL)"
 
 
 def create_search_index(column: str, name: str) -> GinIndex:
@@ -33,3 +49,9 @@ class SearchFilter(filters.CharFilter):
 
     def __init__(self, column: str, **options: Any) -> None:
         super().__init__(column, "folded__contains", max_length=200, **options)
+
+    def filter(self, rows: models.QuerySet[Any], text: str) -> models.QuerySet[Any]:
+        if len(text) < MIN_SUBSTRING_LENGTH and CJK_WORD.fullmatch(text):
+            # No index serves it, and the scan is ten times as fast without folding each row.
+            return rows.filter(**{f"{self.field_name}__contains": text})
+        return super().filter(rows, text)  # type: ignore[no-any-return]

@@ -80,6 +80,12 @@ class Deal(CustomValuesModel, RestorableRecord):
                 name="deal_totals",
             ),
             models.Index(
+                fields=["organization", "currency"],
+                include=["value", "close_date", "pipeline", "stage"],
+                condition=UNDELETED & models.Q(status=DealStatus.OPEN.value),
+                name="deal_open_totals",
+            ),
+            models.Index(
                 fields=["organization", "lost_reason"],
                 condition=UNDELETED & ~models.Q(lost_reason=""),
                 name="deal_lost_reason",

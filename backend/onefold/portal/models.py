@@ -23,6 +23,7 @@ class PortalFile(Record):
     class Meta:
         indexes = [
             models.Index(fields=["contact", "created_at", "id"], name="portal_file_contact"),
+            models.Index(fields=["organization", "created_at", "id"], name="portal_file_created"),
             create_search_index("name", "portal_file_search"),
         ]
 

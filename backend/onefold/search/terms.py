@@ -7,7 +7,8 @@ from typing import Any
 
 from django.db.models import Expression, Q, TextField
 
-from onefold.contacts.search import MIN_SUBSTRING_LENGTH, get_search_terms
+from onefold.contacts.search import get_search_terms
+from onefold.core.search import MIN_SUBSTRING_LENGTH
 from onefold.core.text import fold_text
 
 

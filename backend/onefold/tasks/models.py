@@ -60,6 +60,9 @@ class Task(RestorableRecord):
                 name="task_due",
             ),
             models.Index(
+                fields=["organization", "due_sort_key", "id"], condition=UNDELETED, name="task_list"
+            ),
+            models.Index(
                 fields=["assignee", "organization", "done", "due_sort_key", "id"],
                 name="task_assignee_due",
             ),

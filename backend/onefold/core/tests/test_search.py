@@ -6,9 +6,15 @@ from tests.support import get_results
 
 @pytest.mark.parametrize(
     ("query", "expected_titles"),
-    [("alva", ["Álvarez loft"]), ("LÓFT", ["Álvarez loft"]), ("%", ["50% deposit"])],
+    [
+        ("alva", ["Álvarez loft"]),
+        ("LÓFT", ["Álvarez loft"]),
+        ("%", ["50% deposit"]),
+        ("山田", ["山田様の家"]),
+    ],
 )
 def test_search_filter_matches_literal_text_in_any_case_or_accent(api, query, expected_titles):
     DealFactory(title="Álvarez loft")
     DealFactory(title="50% deposit")
+    DealFactory(title="山田様の家")
     assert get_results(api, "/deals", {"search": query}, "title") == expected_titles
