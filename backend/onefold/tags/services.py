@@ -12,6 +12,7 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import NotFound
 
+from onefold.bulk_actions.models import BulkAction, BulkActionStatus
 from onefold.campaigns.models import Campaign, CampaignStatus
 from onefold.contacts.models import Contact, Tag
 from onefold.contacts.saved_filters import replace_filter_tag
@@ -46,6 +47,9 @@ def list_unfinished_imports(name: str) -> QuerySet[ContactImport]:
 def lock_usage(actor: Actor, name: str) -> dict[str, TagUsage]:
     # An import's batches take this lock too, and lock many contacts in another order.
     lock_match_keys(actor, ["batch"])
+    if BulkAction.objects.filter(tag=name, status=BulkActionStatus.RUNNING).exists():
+        message = _("This tag is still being changed on many contacts. Try again in a moment.")
+        raise Conflict(message, "tag_in_use")
     usage = load_usage()
     if name not in usage:
         raise NotFound(_("This tag no longer exists."))

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from dev.demo import load_demo_data
 from onefold.accounts.models import Member
+from onefold.bulk_actions.tests.factories import BulkActionFactory
 from onefold.campaigns.models import CampaignRecipient
 from onefold.campaigns.tests.factories import CampaignFactory, RecipientFactory
 from onefold.commands.models import Command
@@ -107,6 +108,12 @@ def test_ids_outside_foreign_keys_are_replaced(actor, target, source, merge):
     merge()
     assert find_columns([source.id]) == set()
     assert columns <= find_columns([target.id])
+
+
+def test_bulk_selection_of_the_source_does_not_select_the_survivor(target, source, merge):
+    BulkActionFactory(status="running", contact_ids=[source.id])
+    merge()
+    assert "bulk_actions.BulkAction.contact_ids" not in find_columns([source.id, target.id])
 
 
 def test_deleted_deal_moves(target, source, merge):

@@ -1,6 +1,7 @@
 import pytest
 from django.utils import timezone
 
+from onefold.bulk_actions.tests.factories import BulkActionFactory
 from onefold.campaigns.tests.factories import CampaignFactory
 from onefold.contacts.models import Contact, SavedFilter
 from onefold.contacts.tests.factories import ContactFactory
@@ -133,6 +134,11 @@ def test_rename_leaves_another_organization(api, other_organization):
 @pytest.mark.parametrize("new_name", [" ", "x" * 61])
 def test_invalid_new_name_is_refused(api, new_name):
     assert list(rename_tag(api, new_name).json()["fields"]) == ["newName"]
+
+
+def test_rename_is_refused_during_a_bulk_action_on_the_tag(api):
+    BulkActionFactory(type="tag", tag="buyer", status="running")
+    assert rename_tag(api).json()["code"] == "tag_in_use"
 
 
 def test_unknown_tag_answers_404(api):
