@@ -8,7 +8,7 @@ test('duplicates', async ({ page }) => {
   await page.getByRole('button', { name: 'Compare' }).first().click();
   await expect(getText(page, 'Contact to keep')).toBeVisible();
   await captureScreen(page, 'merge');
-  await getText(page, /^Marketing emails stay off/).scrollIntoViewIfNeeded();
+  await getText(page, /^Marketing emails will be off/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'merge-effects');
   await getButton(page, 'Merge contacts').click();
   await captureScreen(page, 'merge-confirmation');

@@ -88,10 +88,11 @@ class AliasingViewSet(RestorableViewSet[Contact]):
         if conflicts:
             raise EditConflict(conflicts)
         fields = serializer.fields  # type: ignore[attr-defined]
+        body = serializer.initial_data
         base_values = {
             name: normalize_value(fields[name], value)
-            for name, value in (request.data.get("baseValues") or {}).items()
-            if name in SET_FIELD_NAMES and name in request.data
+            for name, value in (body.get("baseValues") or {}).items()
+            if name in SET_FIELD_NAMES and name in body
         }
         values = rebase_values(survivor, serializer.validated_data, base_values)
         self.update_record(survivor, values)
@@ -101,6 +102,7 @@ class AliasingViewSet(RestorableViewSet[Contact]):
     @action(detail=True, methods=["post"])
     def restore(self, request: Request, pk: Any) -> Response:
         try:
-            return super().restore(request, pk)
+            response: Response = super().restore(request, pk)
+            return response
         except Http404:
             return Response(self.read_row(self.get_survivor_id(pk)))

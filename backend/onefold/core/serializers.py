@@ -59,7 +59,7 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField[Any]):
         try:
             return super().to_internal_value(data)
         except serializers.ValidationError:
-            model = self.get_queryset().model
+            model = self.get_queryset().model  # type: ignore[union-attr]
             former_id = serializers.UUIDField().to_internal_value(data)
             if issubclass(model, TenantModel) and (current_id := model.find_current_id(former_id)):
                 return super().to_internal_value(current_id)

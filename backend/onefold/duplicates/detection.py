@@ -75,19 +75,19 @@ def find_matches(draft: Contact) -> list[tuple[UUID, MatchReason]]:
     return matches[:MAX_MATCH_COUNT]
 
 
-def list_groups(contacts: QuerySet[Contact], key: Any) -> QuerySet[Contact, Any]:
-    groups = contacts.values(key=key).annotate(size=Count("*"), ids=ArrayAgg("id"))
+def list_groups(key: Any) -> QuerySet[Any, Any]:
+    groups = Contact.objects.values(key=key).annotate(size=Count("*"), ids=ArrayAgg("id"))
     return groups.filter(size__gt=1)
 
 
 def iterate_groups() -> Iterator[tuple[MatchReason, list[list[UUID]]]]:
     """Yield each reason with the ids that share a value. A query runs only when it is reached."""
     match_key = Func("match_keys", function="unnest", output_field=TextField())
-    address_groups = list(list_groups(Contact.objects.all(), match_key))
+    address_groups = list(list_groups(match_key))
     yield MatchReason.EMAIL, [group["ids"] for group in address_groups if "@" in group["key"]]
     yield MatchReason.PHONE, [group["ids"] for group in address_groups if "@" not in group["key"]]
     # A more common name is no evidence.
-    name_groups = list_groups(Contact.objects.all(), F("sort_name"))
+    name_groups = list_groups(F("sort_name"))
     yield MatchReason.NAME, [group["ids"] for group in name_groups.filter(size__lte=MAX_GROUP_SIZE)]
 
 

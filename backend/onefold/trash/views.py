@@ -57,11 +57,11 @@ class TrashViewSet(ListViewSet[Any]):
         return F("deleted_at") + RETENTION_PERIOD
 
     def get_queryset(self) -> QuerySet[Any]:
+        model: Any = self.model
         deletions = Event.objects.filter(
-            record_id=OuterRef("id"), contact=None, type=f"{get_event_subject(self.model)}.deleted"
+            record_id=OuterRef("id"), contact=None, type=f"{get_event_subject(model)}.deleted"
         )
-        records: QuerySet[Any] = self.model.including_deleted.filter(deleted_at__isnull=False)
-        return records.annotate(
+        records: QuerySet[Any] = model.including_deleted.annotate(
             label=F(self.label_column),
             detail=F(self.detail_column),
             deleted_by_name=Subquery(
@@ -69,6 +69,7 @@ class TrashViewSet(ListViewSet[Any]):
             ),
             purge_at=self.build_purge_time(),
         )
+        return records.filter(deleted_at__isnull=False)
 
 
 class ContactTrashViewSet(TrashViewSet):

@@ -1,5 +1,5 @@
 import type { Contact } from '../../services/generated/api';
-import { formatPhone, joinDetails } from '../../utils/text';
+import { formatPhone } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 
@@ -9,13 +9,16 @@ interface ContactSummaryRowProps extends Omit<ListRowProps, 'title'> {
 
 /** Shows the details that tell two similar contacts apart. */
 export function ContactSummaryRow({ contact, ...props }: ContactSummaryRowProps) {
-  const { displayName, company, email, phone } = contact;
-  const details = [company, email, phone].filter((text) => text !== displayName);
+  const { displayName, company, email, phone, additionalEmails, additionalPhones } = contact;
+  const phones = [phone, ...additionalPhones].filter((text) => text && text !== displayName);
+  const details = [company, email, ...additionalEmails].filter(
+    (text) => text && text !== displayName,
+  );
   return (
     <ListRow
       title={displayName}
-      subtitle={joinDetails(...details.map((text) => (text === phone ? formatPhone(text) : text)))}
-      subtitleLines={2}
+      subtitle={[...details, ...phones.map(formatPhone)].join('\n')}
+      subtitleLines={5}
       leading={<Avatar name={displayName} />}
       {...props}
     />
