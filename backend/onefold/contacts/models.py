@@ -220,7 +220,9 @@ class Note(Record):
 
     class Meta:
         indexes = [
-            models.Index(fields=["organization", "created_at", "id"], name="note_created"),
+            models.Index(
+                fields=["organization", "created_at", "id"], include=["author"], name="note_created"
+            ),
             create_search_index("body", "note_search"),
         ]
 

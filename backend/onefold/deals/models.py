@@ -11,6 +11,7 @@ from onefold.core.search import create_search_index
 from onefold.custom_fields.models import CustomValuesModel, RecordType, create_values_index
 
 MAX_LOST_REASON_LENGTH = 100
+FIGURE_COLUMNS = ["pipeline", "stage", "status", "currency", "value"]
 
 
 class DealStatus(models.TextChoices):
@@ -84,6 +85,25 @@ class Deal(CustomValuesModel, RestorableRecord):
                 include=["value", "close_date", "pipeline", "stage"],
                 condition=UNDELETED & models.Q(status=DealStatus.OPEN.value),
                 name="deal_open_totals",
+            ),
+            # These three cover the funnel, forecast and outcome reports.
+            models.Index(
+                fields=["organization", "created_at", "id"],
+                include=[*FIGURE_COLUMNS, "closed_from_stage", "owner"],
+                condition=UNDELETED,
+                name="deal_created",
+            ),
+            models.Index(
+                fields=["organization", "close_date"],
+                include=[*FIGURE_COLUMNS, "created_at", "id"],
+                condition=UNDELETED & models.Q(status=DealStatus.OPEN.value),
+                name="deal_forecast",
+            ),
+            models.Index(
+                fields=["organization", "stage_entered_at", "id"],
+                include=[*FIGURE_COLUMNS, "lost_reason"],
+                condition=UNDELETED & ~models.Q(status=DealStatus.OPEN.value),
+                name="deal_outcome",
             ),
             models.Index(
                 fields=["organization", "lost_reason"],

@@ -107,7 +107,11 @@ class Meeting(Record):
         ]
         indexes = [
             # With end_at, an ordered scan skips past meetings without reading the table.
-            models.Index(fields=["organization", "start_at", "id", "end_at"], name="meeting_start"),
+            models.Index(
+                fields=["organization", "start_at", "id", "end_at"],
+                include=["host", "status"],
+                name="meeting_start",
+            ),
             models.Index(fields=["organization", "end_at"], name="meeting_end"),
             models.Index(fields=["host", "organization", "end_at"], name="meeting_host_end"),
             create_search_index("transcript", "meeting_transcript_search"),
