@@ -26,6 +26,12 @@ class EditConflict(Conflict):
         self.current_values = current_values
 
 
+class LengthRequired(exceptions.APIException):
+    status_code = 411
+    default_code = "length_required"
+    default_detail = _("Send the Content-Length header.")
+
+
 class RequestTooLarge(exceptions.APIException):
     status_code = 413
     default_code = "request_too_large"

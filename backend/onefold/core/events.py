@@ -148,11 +148,20 @@ def notify_subscribers(event: Event) -> None:
             logger.exception("Subscriber %s failed on event %s.", subscriber.__name__, event.id)
 
 
+def lock_pending_events() -> list[Event]:
+    """Lock the oldest batch, and the events that would otherwise wait behind a whole import."""
+    pending = Event.objects.filter(is_pending=True).select_for_update(skip_locked=True)
+    events = list(pending.order_by("created_at")[:DISPATCH_BATCH_SIZE])
+    if len(events) == DISPATCH_BATCH_SIZE and events[-1].source == "import":
+        later = pending.filter(created_at__gt=events[-1].created_at).exclude(source="import")
+        events += later.order_by("created_at")[:DISPATCH_BATCH_SIZE]
+    return events
+
+
 @shared_task
 def dispatch_events(organization_id: str) -> None:
     with organization_scope(organization_id), transaction.atomic():
-        pending = Event.objects.filter(is_pending=True).select_for_update(skip_locked=True)
-        events = list(pending.order_by("created_at")[:DISPATCH_BATCH_SIZE])
+        events = lock_pending_events()
         if not events:
             return
         organization = Organization.objects.get(id=organization_id)
@@ -160,5 +169,5 @@ def dispatch_events(organization_id: str) -> None:
             event.organization = organization
             notify_subscribers(event)
         Event.objects.filter(id__in=[event.id for event in events]).update(is_pending=False)
-        if len(events) == DISPATCH_BATCH_SIZE:
+        if len(events) >= DISPATCH_BATCH_SIZE:
             enqueue_on_commit(dispatch_events, organization_id)

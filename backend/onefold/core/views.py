@@ -17,7 +17,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from onefold.core.actors import Actor, Credentials, Role, activate_actor
-from onefold.core.errors import SubscriptionInactive
+from onefold.core.errors import LengthRequired, SubscriptionInactive
 from onefold.core.idempotency import run_once
 from onefold.core.regions import get_time_zone_names
 from onefold.core.serializers import Serializer
@@ -90,6 +90,9 @@ class TenantView(UserView):
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
         is_write = request.method not in SAFE_METHODS
+        if is_write and "HTTP_TRANSFER_ENCODING" in request.META:
+            # DRF reads a chunked body as empty, so an edit would succeed and change nothing.
+            raise LengthRequired
         self.actor = self.authorize_actor(is_write)
         self.request_context.enter_context(organization_scope(self.actor.organization.id))
         self.request_context.enter_context(activate_actor(self.actor))

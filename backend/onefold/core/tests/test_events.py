@@ -4,7 +4,9 @@ import orjson
 import pytest
 from kombu.exceptions import OperationalError
 
+from onefold.contacts.tests.factories import ContactFactory
 from onefold.core import events
+from onefold.core.actors import Actor
 from onefold.core.models import Event
 from onefold.core.tasks import sweep_pending_events
 from onefold.deals.tests.factories import DealFactory
@@ -47,6 +49,14 @@ def test_sweep_delivers_an_event_that_the_broker_lost(api, received_events, monk
     with run_as_new_process():
         sweep_pending_events()
     assert len(received_events) == 1
+
+
+def test_event_does_not_wait_behind_an_import(actor, received_events, monkeypatch):
+    monkeypatch.setattr(events, "DISPATCH_BATCH_SIZE", 2)
+    for source in ["import"] * 5 + ["api"]:
+        events.record_event(Actor(actor.organization, source=source), "created", ContactFactory())
+    events.dispatch_events(str(actor.organization.id))
+    assert [event.source for event in received_events[:3]] == ["import", "import", "api"]
 
 
 @pytest.mark.parametrize("event_type", ["pipeline.created", events.ALL_EVENTS])

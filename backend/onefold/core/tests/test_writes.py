@@ -89,3 +89,8 @@ def test_inactive_subscription_can_read(api, organization):
     organization.subscription_status = "inactive"
     organization.save()
     assert api.get("/contacts").status_code == 200
+
+
+def test_chunked_body_is_refused_instead_of_ignored(api):
+    response = api.generic("POST", "/contacts", headers={"Transfer-Encoding": "chunked"})
+    assert (response.status_code, response.json()["code"]) == (411, "length_required")
