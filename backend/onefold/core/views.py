@@ -10,7 +10,7 @@ from django.db import transaction
 from django.http import HttpRequest, HttpResponseBase
 from django.utils import timezone, translation
 from django.utils.translation import gettext as _
-from rest_framework.exceptions import ParseError, PermissionDenied, ValidationError
+from rest_framework.exceptions import PermissionDenied, ValidationError
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -32,7 +32,9 @@ class BaseView(APIView):
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
         if "\0" in request.path or "%00" in request.META.get("QUERY_STRING", ""):
-            raise ParseError(_("Text cannot contain a null character."))
+            names = [name for name, value in request.query_params.items() if "\0" in value]
+            message = _("Text cannot contain a null character.")
+            raise ValidationError({names[0]: message} if names and names[0].isalpha() else message)
 
     def get_serializer_context(self) -> dict[str, Any]:
         return {"request": self.request, "view": self}
