@@ -54,7 +54,8 @@ class Importer(ABC, Generic[ImportT]):
         """Set this kind's own options. `cells` is None if the mapping has not changed."""
 
     @abstractmethod
-    def parse_row(self, row: SourceRow) -> Any: ...
+    def parse_row(self, row: SourceRow) -> Any:
+        """Runs in a second thread, so it must not query the database."""
 
     @abstractmethod
     def preview_row(self, source_row: SourceRow) -> Row: ...

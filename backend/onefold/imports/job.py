@@ -1,5 +1,7 @@
 """Runs a started import in batches. Each batch commits with the import's counts."""
 
+from concurrent.futures import Future, ThreadPoolExecutor
+from contextvars import copy_context
 from datetime import timedelta
 from itertools import islice
 from typing import Any
@@ -90,9 +92,18 @@ def run_import(import_id: UUID | str) -> None:
         translation.override(job.language),
         open_file(job.file) as file,
         open_table(file, job.encoding, importer_class.is_known_column) as table,
+        ThreadPoolExecutor(max_workers=1) as executor,
     ):
         importer = importer_class(job, table)
         importer.skip_rows(islice(table.rows, job.processed_count))
         rows = map(importer.parse_row, table.rows)
-        while commit_batch(importer, list(islice(rows, BATCH_SIZE))):
-            pass
+
+        def start_parsing() -> Future[list[Any]]:
+            return executor.submit(copy_context().run, lambda: list(islice(rows, BATCH_SIZE)))
+
+        # The next batch is parsed while this thread waits for PostgreSQL.
+        parsing = start_parsing()
+        while True:
+            batch, parsing = parsing.result(), start_parsing()
+            if not commit_batch(importer, batch):
+                return

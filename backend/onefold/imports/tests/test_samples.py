@@ -1,5 +1,6 @@
 import pytest
 
+from onefold.accounts.models import User
 from onefold.imports.tests.support import (
     FIXTURE_DIRECTORY,
     import_sample,
@@ -88,3 +89,11 @@ def test_second_import_changes_nothing(api, name):
     import_sample(api, name, **options)
     result = import_sample(api, name, **options)
     assert (result["createdCount"], result["unchangedCount"]) == (0, result["updatedCount"])
+
+
+def test_row_errors_are_in_the_language_of_the_upload(api):
+    User.objects.update(language="es")
+
+    (error,) = import_sample(api, "hubspot.csv")["errors"]
+
+    assert "correo" in error["message"]
