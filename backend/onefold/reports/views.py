@@ -72,9 +72,6 @@ class ReportDealViewSet(ListViewSet[Deal]):
     queryset = Deal.objects.none()
     serializer_class = DealSerializer
 
-    def should_select_ids_first(self) -> bool:
-        return True
-
 
 @extend_schema(parameters=[queries.FunnelDealsQuerySerializer])
 class FunnelDealViewSet(ReportDealViewSet):
@@ -84,6 +81,9 @@ class FunnelDealViewSet(ReportDealViewSet):
 
 @extend_schema(parameters=[queries.ForecastDealsQuerySerializer])
 class ForecastDealViewSet(ReportDealViewSet):
+    def should_select_ids_first(self) -> bool:
+        return True
+
     def get_queryset(self) -> QuerySet[Deal]:
         query = self.validate_query(queries.ForecastDealsQuerySerializer)
         return forecast.list_forecast_deals(**query)
