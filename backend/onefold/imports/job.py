@@ -1,7 +1,6 @@
 """Runs a started import in batches. Each batch commits with the import's counts."""
 
-from concurrent.futures import Future, ThreadPoolExecutor
-from contextvars import copy_context
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from itertools import islice
 from typing import Any
@@ -12,6 +11,7 @@ from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from onefold.core.realtime import publish_change
+from onefold.core.tenancy import organization_scope
 from onefold.files.cleanup import release_files
 from onefold.files.services import open_file
 from onefold.imports.importer import Importer
@@ -82,6 +82,12 @@ def commit_batch(importer: Importer[Any], rows: list[Any]) -> bool:
     return True
 
 
+def parse_batch(importer: Importer[Any]) -> list[Any]:
+    job = importer.job
+    with translation.override(job.language), organization_scope(job.organization_id):
+        return list(map(importer.parse_row, islice(importer.table.rows, BATCH_SIZE)))
+
+
 def run_import(import_id: UUID | str) -> None:
     """Run the import if it is due. After an exception or a crash, its lease expires for a retry."""
     job = claim_import(import_id)
@@ -96,14 +102,9 @@ def run_import(import_id: UUID | str) -> None:
     ):
         importer = importer_class(job, table)
         importer.skip_rows(islice(table.rows, job.processed_count))
-        rows = map(importer.parse_row, table.rows)
-
-        def start_parsing() -> Future[list[Any]]:
-            return executor.submit(copy_context().run, lambda: list(islice(rows, BATCH_SIZE)))
-
         # The next batch is parsed while this thread waits for PostgreSQL.
-        parsing = start_parsing()
+        parsing = executor.submit(parse_batch, importer)
         while True:
-            batch, parsing = parsing.result(), start_parsing()
+            batch, parsing = parsing.result(), executor.submit(parse_batch, importer)
             if not commit_batch(importer, batch):
                 return
