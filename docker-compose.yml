@@ -54,7 +54,7 @@ services:
 
   sockets:
     <<: *server
-    command: uvicorn config.asgi:application --host 0.0.0.0 --port 8001 --no-proxy-headers --no-access-log
+    command: uvicorn config.asgi:application --host 0.0.0.0 --port 8001 --ws-max-size 4096 --no-proxy-headers --no-access-log
 
   worker:
     <<: *server

@@ -19798,8 +19798,6 @@ components:
           type: string
         videoUrl:
           type: string
-          format: uri
-          title: Video link
         files:
           type: array
           items:

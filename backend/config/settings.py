@@ -60,6 +60,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "onefold.core.logs.log_requests",
     "django.middleware.security.SecurityMiddleware",
+    "onefold.files.request_size.limit_anonymous_requests",
     "onefold.sites.middleware.route_custom_domains",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.locale.LocaleMiddleware",

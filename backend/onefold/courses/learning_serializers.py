@@ -55,6 +55,7 @@ class LessonCompletionSerializer(Serializer):
 
 
 class LearningLessonSerializer(ModelSerializer[Lesson]):
+    video_url = serializers.CharField(read_only=True)
     id = serializers.UUIDField(read_only=True)
     files = FileSerializer(many=True, read_only=True)
     questions = QuizPromptSerializer(many=True, read_only=True)
@@ -62,7 +63,7 @@ class LearningLessonSerializer(ModelSerializer[Lesson]):
     class Meta:
         model = Lesson
         fields = ("id", "title", "content", "video_url", "files", "questions", "pass_mark")
-        read_only_fields = ("title", "content", "video_url", "pass_mark")
+        read_only_fields = ("title", "content", "pass_mark")
 
 
 class QuizAttemptSerializer(Serializer):

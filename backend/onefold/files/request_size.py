@@ -1,10 +1,14 @@
-"""Django's ASGI handler writes a whole request body to disk before any view can refuse it."""
+"""Refuses a large body before it is written to disk.
 
-from collections.abc import Awaitable, Callable
+Django's ASGI handler stores a whole body before any middleware runs. Under WSGI, the CSRF check and
+public forms store every file of a multipart body.
+"""
+
+from collections.abc import Awaitable, Callable, Mapping
 from typing import Any
 
 from channels.db import database_sync_to_async
-from django.http import parse_cookie
+from django.http import HttpRequest, HttpResponse, parse_cookie
 
 from onefold.accounts.authentication import load_credentials
 from onefold.accounts.sessions import COOKIE_NAME
@@ -15,6 +19,7 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_REQUEST_BYTES = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
 MAX_ANONYMOUS_REQUEST_BYTES = 2 * 1024 * 1024
 
+Handler = Callable[[HttpRequest], HttpResponse]
 Message = dict[str, Any]
 Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
@@ -26,22 +31,38 @@ REQUEST_TOO_LARGE = (413, "request_too_large", "The request is larger than 2 MB.
 SESSION_ENDED = (401, "authentication_failed", "Your session has ended. Sign in again.")
 
 
+def encode_refusal(refusal: Refusal) -> bytes:
+    _status, code, message = refusal
+    return dump_json({"code": code, "message": message, "fields": {}})
+
+
 async def send_refusal(send: Send, refusal: Refusal) -> None:
-    status, code, message = refusal
     headers = [(b"content-type", b"application/json"), (b"connection", b"close")]
-    body = dump_json({"code": code, "message": message, "fields": {}})
-    await send({"type": "http.response.start", "status": status, "headers": headers})
-    await send({"type": "http.response.body", "body": body})
+    await send({"type": "http.response.start", "status": refusal[0], "headers": headers})
+    await send({"type": "http.response.body", "body": encode_refusal(refusal)})
 
 
-async def check_sender(headers: dict[bytes, bytes]) -> Refusal | None:
+def check_sender(headers: Mapping[str, str]) -> Refusal | None:
     """Refuse a large body unless its sender is signed in."""
-    cookies = parse_cookie(headers.get(b"cookie", b"").decode("latin-1"))
-    bearer_token = headers.get(b"authorization", b"").decode("latin-1").partition(" ")[2]
+    cookies = parse_cookie(headers.get("cookie", ""))
+    bearer_token = headers.get("authorization", "").partition(" ")[2]
     token = bearer_token or cookies.get(COOKIE_NAME)
     if not token:
         return REQUEST_TOO_LARGE
-    return None if await database_sync_to_async(load_credentials)(token, None) else SESSION_ENDED
+    return None if load_credentials(token, None) else SESSION_ENDED
+
+
+def limit_anonymous_requests(get_response: Handler) -> Handler:
+    """Django middleware. Under WSGI, Django reads no more than Content-Length."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        content_length = str(request.META.get("CONTENT_LENGTH", ""))
+        is_large = content_length.isdecimal() and int(content_length) > MAX_ANONYMOUS_REQUEST_BYTES
+        if is_large and (refusal := check_sender(request.headers)):
+            return HttpResponse(encode_refusal(refusal), "application/json", refusal[0])
+        return get_response(request)
+
+    return handle_request
 
 
 class RequestSizeLimit:
@@ -58,7 +79,9 @@ class RequestSizeLimit:
         if known_bytes > self.max_bytes:
             return FILE_TOO_LARGE
         if checked_bytes <= MAX_ANONYMOUS_REQUEST_BYTES < known_bytes:
-            return await check_sender(headers)
+            texts = {name.decode(): value.decode("latin-1") for name, value in headers.items()}
+            refusal: Refusal | None = await database_sync_to_async(check_sender)(texts)
+            return refusal
         return None
 
     async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:

@@ -1,6 +1,7 @@
 import pytest
 from asgiref.sync import async_to_sync
 from asgiref.testing import ApplicationCommunicator
+from django.core.files.uploadedfile import SimpleUploadedFile
 
 from onefold.files.request_size import MAX_ANONYMOUS_REQUEST_BYTES, RequestSizeLimit
 
@@ -37,3 +38,8 @@ def test_large_body_with_an_ended_session_asks_to_sign_in():
 )
 def test_large_body_with_a_session_is_accepted(api, name, prefix):
     assert post_large_body({name: prefix + api.token}) == 201
+
+
+def test_large_anonymous_form_post_is_refused_under_wsgi(visitor):
+    response = visitor.post("/sign-up", {"file": SimpleUploadedFile("large", BODY)}, "multipart")
+    assert response.status_code == 413

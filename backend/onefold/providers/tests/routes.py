@@ -1,6 +1,7 @@
 from itertools import count
 
 from onefold.core.actors import ADMIN_ROLES
+from onefold.providers.models import Provider
 from onefold.providers.tests.factories import ProviderFactory
 from tests.route_table import Route
 
@@ -9,6 +10,8 @@ kind_indexes = count()
 
 def create_list_row():
     # The query count test needs 50 rows, and an organization has one provider of each kind.
+    if not Provider.objects.exists():
+        return ProviderFactory()
     return ProviderFactory(kind=f"kind-{next(kind_indexes)}")
 
 
