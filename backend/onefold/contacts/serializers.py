@@ -1,6 +1,6 @@
+from collections.abc import Iterable
 from typing import Any
 
-from django.db.models import QuerySet
 from rest_framework import serializers
 
 from onefold.accounts.fields import StaffUserField
@@ -82,11 +82,11 @@ class ContactSerializer(RecordSerializer, ColumnSerializer[Contact]):
         )
 
     @classmethod
-    def read_keyed_rows(
-        cls, queryset: QuerySet[Contact], key_column: str, context: Row | None = None
+    def build_keyed_rows(
+        cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
     ) -> list[tuple[Any, Row]]:
         """Hide the AI's reasons from educators, who may not read the records behind them."""
-        keyed_rows = super().read_keyed_rows(queryset, key_column, context)
+        keyed_rows = super().build_keyed_rows(value_rows, key_column, context)
         actor = (context or {}).get("actor")
         if actor and actor.role == Role.EDUCATOR:
             for _key, row in keyed_rows:

@@ -13,7 +13,7 @@ from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 
 from onefold.core.json import check_storable, dump_json
-from onefold.core.serializers import ModelSerializer, Row
+from onefold.core.serializers import ColumnSerializer, ModelSerializer, Row
 
 DEFAULT_LIMIT = 50
 MAX_LIMIT = 200
@@ -56,15 +56,22 @@ def read_page(
     """Return {"results", "nextCursor"}. `order_by` names one non-null column, such as -score.
 
     With `selects_ids_first`, an index that covers the filter skips rows without reading the table.
+    It needs a ColumnSerializer that reads no annotation.
     """
     if cursor:
         queryset = filter_after_cursor(queryset, order_by, cursor)
     ordering = (order_by, "-id" if order_by.startswith("-") else "id")
     rows = queryset.order_by(*ordering)[: limit + 1]
-    if selects_ids_first:
-        rows = queryset.model.objects.filter(id__in=rows.values("id")).order_by(*ordering)
-    keyed_rows = serializer_class.read_keyed_rows(rows, order_by.removeprefix("-"), context)
-    return build_page(keyed_rows, order_by, limit)
+    key_column = order_by.removeprefix("-")
+    if not (selects_ids_first and issubclass(serializer_class, ColumnSerializer)):
+        keyed_rows = serializer_class.read_keyed_rows(rows, key_column, context)
+        return build_page(keyed_rows, order_by, limit)
+    keys = rows.values_list(key_column, "id")
+    page = build_page([(key, {"id": row_id}) for key, row_id in keys], order_by, limit)
+    ids = [row["id"] for row in page["results"]]
+    rows_by_id = serializer_class.read_rows_by_id(ids, context) if ids else {}
+    # A row that was deleted between the two queries is missing.
+    return {**page, "results": [rows_by_id[row_id] for row_id in ids if row_id in rows_by_id]}
 
 
 def build_page(keyed_rows: list[tuple[Any, Row]], order_by: str, limit: int) -> Row:

@@ -5,7 +5,7 @@ from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex, OpClass
-from django.db import models
+from django.db import connection, models
 from django_filters import rest_framework as filters
 
 # Every search reads a GIN index's whole pending list, whose default limit is 4,096 kB.
@@ -42,6 +42,19 @@ def create_search_index(column: str, name: str) -> GinIndex:
         name=name,
         gin_pending_list_limit=PENDING_LIST_KILOBYTES,
     )
+
+
+def flush_pending_lists() -> None:
+    """Merge each GIN index's pending list, as autovacuum does only after many more writes."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            """
+            SELECT gin_clean_pending_list(pg_class.oid)
+            FROM pg_class JOIN pg_am ON pg_am.oid = relam
+            WHERE amname = 'gin' AND relnamespace = current_schema()::regnamespace
+            AND pg_has_role(relowner, 'USAGE')
+            """
+        )
 
 
 class SearchFilter(filters.CharFilter):

@@ -1,6 +1,6 @@
 """Base serializers. Declare fields in snake_case: the API shows them in camelCase."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from copy import deepcopy
 from functools import cache
 from operator import itemgetter
@@ -13,7 +13,9 @@ from rest_framework.fields import Field, empty
 from onefold.core.actors import Actor
 from onefold.core.cursors import prepare_statements
 from onefold.core.instants import InstantField
+from onefold.core.lookups import AnyOf
 from onefold.core.models import TenantModel
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.text import to_camel_case
 
 ModelT = TypeVar("ModelT", bound=models.Model)
@@ -141,10 +143,32 @@ class ColumnSerializer(ModelSerializer[ModelT]):
     def read_keyed_rows(
         cls, queryset: models.QuerySet[ModelT], key_column: str, context: Row | None = None
     ) -> list[tuple[Any, Row]]:
-        names, lookups, get_values, converted_fields = cls.get_columns(key_column)
+        value_rows = queryset.values_list(*cls.get_columns(key_column).lookups)
+        return cls.build_keyed_rows(value_rows, key_column, context)
+
+    @classmethod
+    @reuse_queryset
+    def select_columns(cls) -> models.QuerySet[ModelT, tuple[Any, ...]]:
+        rows: models.QuerySet[ModelT] = cls.Meta.model.objects.all()  # type: ignore[attr-defined]
+        return rows.values_list(*cls.get_columns("id").lookups)
+
+    @classmethod
+    @prepare_statements()
+    def read_rows_by_id(cls, ids: list[Any], context: Row | None = None) -> dict[Any, Row]:
+        """Read through the model's manager, so no field's source may be an annotation."""
+        rows = cls.select_columns()
+        # PostgreSQL keeps no plan for an array that mostly has one element.
+        rows = rows.filter(id=ids[0]) if len(ids) == 1 else rows.filter(AnyOf(models.F("id"), ids))
+        return dict(cls.build_keyed_rows(rows, "id", context))
+
+    @classmethod
+    def build_keyed_rows(
+        cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
+    ) -> list[tuple[Any, Row]]:
+        names, _lookups, get_values, converted_fields = cls.get_columns(key_column)
         converters = [(name, field.get_converter()) for name, field in converted_fields.items()]
         keyed_rows = []
-        for values in map(get_values, queryset.values_list(*lookups)):
+        for values in map(get_values, value_rows):
             row = dict(zip(names, values, strict=False))
             for name, convert in converters:
                 row[name] = convert(row[name])

@@ -6,6 +6,7 @@ from django.utils import timezone
 from onefold.core.events import dispatch_events
 from onefold.core.jobs import periodic_task
 from onefold.core.models import Event, IdempotencyRecord, RateLimitCounter
+from onefold.core.search import flush_pending_lists
 from onefold.core.tenancy import list_organization_ids, organization_scope
 
 RETENTION_PERIOD = timedelta(days=30)
@@ -15,6 +16,11 @@ RETENTION_PERIOD = timedelta(days=30)
 def sweep_pending_events() -> None:
     for organization_id in list_organization_ids(Event, Q(is_pending=True)):
         dispatch_events.delay(str(organization_id))
+
+
+@periodic_task(timedelta(minutes=1))
+def flush_search_indexes() -> None:
+    flush_pending_lists()
 
 
 @periodic_task(timedelta(hours=1))

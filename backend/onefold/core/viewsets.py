@@ -21,7 +21,7 @@ from onefold.core.events import record_event
 from onefold.core.filters import FilterBackend
 from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.pagination import KeysetPagination, read_page
-from onefold.core.serializers import ModelSerializer, Row
+from onefold.core.serializers import ColumnSerializer, ModelSerializer, Row
 from onefold.core.views import TenantView
 
 TenantModelT = TypeVar("TenantModelT", bound=TenantModel)
@@ -75,9 +75,12 @@ class ReadOnlyViewSet(ListViewSet[TenantModelT]):
 
     @prepare_statements()
     def read_row(self, pk: Any) -> Row:
-        rows = self.serializer_class.read_rows(
-            self.get_queryset().filter(pk=pk), self.get_serializer_context()
-        )
+        serializer_class, context = self.serializer_class, self.get_serializer_context()
+        shows_every_row = type(self).get_queryset is ListViewSet.get_queryset
+        if shows_every_row and issubclass(serializer_class, ColumnSerializer):
+            rows = list(serializer_class.read_rows_by_id([pk], context).values())
+        else:
+            rows = serializer_class.read_rows(self.get_queryset().filter(pk=pk), context)
         if not rows:
             raise NotFound
         return rows[0]

@@ -1,6 +1,6 @@
+from collections.abc import Iterable
 from typing import Any
 
-from django.db.models import QuerySet
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -183,11 +183,11 @@ class MessageSerializer(ColumnSerializer[Message]):
         )
 
     @classmethod
-    def read_keyed_rows(
-        cls, queryset: QuerySet[Message], key_column: str, context: Row | None = None
+    def build_keyed_rows(
+        cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
     ) -> list[tuple[Any, Row]]:
         """Replace the file ids in `attachments` with the files."""
-        keyed_rows = super().read_keyed_rows(queryset, key_column, context)
+        keyed_rows = super().build_keyed_rows(value_rows, key_column, context)
         if file_ids := [file_id for _key, row in keyed_rows for file_id in row["attachments"]]:
             files = StoredFile.objects.filter(id__in=file_ids)
             files_by_id = dict(FileSerializer.read_keyed_rows(files, "id"))

@@ -5,10 +5,10 @@ from onefold.contacts.tests.factories import ContactFactory
 from onefold.tasks.tests.factories import TaskFactory
 
 
-def read_all_ids(api, path, ordering):
+def read_all_ids(api, path, ordering, **query):
     ids, cursor = [], ""
     while cursor is not None:
-        page = api.get(path, {"ordering": ordering, "limit": 3, "cursor": cursor}).json()
+        page = api.get(path, {"ordering": ordering, "limit": 3, "cursor": cursor, **query}).json()
         ids += [row["id"] for row in page["results"]]
         cursor = page["nextCursor"]
     return ids
@@ -18,6 +18,12 @@ def read_all_ids(api, path, ordering):
 def test_tied_rows_are_neither_repeated_nor_skipped(api, ordering):
     contacts = ContactFactory.create_batch(10, first_name="Ana", updated_at=timezone.now())
     assert sorted(read_all_ids(api, "/contacts", ordering)) == sorted(str(c.id) for c in contacts)
+
+
+def test_search_pages_keep_their_order(api):
+    contacts = [ContactFactory(first_name="Ana", last_name=name) for name in "GFEDCBA"]
+    expected_ids = [str(contact.id) for contact in reversed(contacts)]
+    assert read_all_ids(api, "/contacts", "name", search="ana") == expected_ids
 
 
 def test_rows_without_a_sort_value_come_last(api):
