@@ -32,7 +32,8 @@ class FilterBackend(filters.DjangoFilterBackend):
         names = filterset_class and filterset_class.base_filters.keys() & request.query_params
         if not names:
             return queryset
-        filterset_class = narrow_filterset(filterset_class, queryset.model, frozenset(names))
+        model: Any = queryset.model
+        filterset_class = narrow_filterset(filterset_class, model, frozenset(names))
         filterset = filterset_class(request.query_params, queryset, request=request)
         if not filterset.is_valid():
             raise translate_validation(filterset.errors)

@@ -105,7 +105,7 @@ class TenantModel(models.Model):
         abstract = True
 
     @prepare_statements()
-    def save(self, **options: Any) -> None:  # type: ignore[override]
+    def save(self, **options: Any) -> None:
         super().save(**options)
 
     @classmethod

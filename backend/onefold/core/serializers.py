@@ -92,7 +92,7 @@ class ModelSerializer(Serializer, serializers.ModelSerializer[ModelT]):
         cls, queryset: models.QuerySet[ModelT], key_column: str, context: Row | None = None
     ) -> list[tuple[Any, Row]]:
         """Return each row's `key_column` value with its representation."""
-        serializer = cls(context=context) if cls.reads_context else cls.get_shared_instance()
+        serializer = cls(context=context or {}) if cls.reads_context else cls.get_shared_instance()
         return [(getattr(row, key_column), serializer.to_representation(row)) for row in queryset]
 
     @classmethod

@@ -70,7 +70,7 @@ def reuse_queryset(build: Callable[Parameters, QuerySetT]) -> Callable[Parameter
             return build(*args, **kwargs)
 
     @wraps(build)
-    def copy_queryset(*args: Parameters.args, **kwargs: Parameters.kwargs) -> QuerySetT:
+    def copy_queryset(*args: Any, **kwargs: Any) -> QuerySetT:
         return build_in_scope(get_active_organization_id(), *args, **kwargs).all()
 
     return copy_queryset
