@@ -1,5 +1,15 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+
+// The props, and the properties of dialogs and options, that hold text for users.
+const TEXT_NAMES = [
+  '.*(label|Label|title|Title|text|Text|message|Message|hint|Hint)',
+  'description',
+  'placeholder',
+  'alt',
+  'error',
+];
 
 module.exports = defineConfig([
   { ignores: ['backend/.venv', '**/dist', '.cache', '**/generated', 'test-results'] },
@@ -34,6 +44,24 @@ module.exports = defineConfig([
     files: ['frontend/**'],
     ignores: ['**/__tests__/**', 'frontend/testing/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }] },
+  },
+  {
+    files: ['frontend/src/{screens,components}/**/*.tsx'],
+    ignores: ['**/__tests__/**'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'should-validate-template': true,
+          'jsx-attributes': { include: TEXT_NAMES },
+          'object-properties': { include: TEXT_NAMES },
+          callees: { exclude: ['.*'] },
+          words: { exclude: [/^(\P{Letter}|\\n)*$/u, 'Onefold'] },
+        },
+      ],
+    },
   },
   {
     // Playwright's fixtures receive a callback named `use`.

@@ -24,12 +24,11 @@ export function DeletionCard({ subject, name = '', dueAt, client }: DeletionCard
   const { t } = useTranslation();
   const { refreshAccount } = useSession();
   const { runAction, runConfirmed, isRunning } = useConfirmedAction();
-  const prefix = `settings.deletion.${subject}` as const;
 
   const requestDeletion = () =>
     runConfirmed(
       {
-        title: t(`${prefix}.question`, { name }),
+        title: t(`settings.deletion.${subject}.question`, { name }),
         message: t('settings.deletion.delay'),
         confirmLabel: t('settings.deletion.confirm'),
       },
@@ -44,20 +43,23 @@ export function DeletionCard({ subject, name = '', dueAt, client }: DeletionCard
   return (
     <Card variant="padded">
       <Text variant="heading" role="heading">
-        {t(`${prefix}.heading`)}
+        {t(`settings.deletion.${subject}.heading`)}
       </Text>
-      <Text color="secondary">{t(`${prefix}.description`)}</Text>
+      <Text color="secondary">{t(`settings.deletion.${subject}.description`)}</Text>
       {dueAt && (
         <Notice
           tone="warning"
           icon="calendar-clock"
-          message={t(`${prefix}.scheduled`, { name, date: moment(dueAt).format('LL') })}
+          message={t(`settings.deletion.${subject}.scheduled`, {
+            name,
+            date: moment(dueAt).format('LL'),
+          })}
         />
       )}
       <Button
         variant={dueAt ? 'filled' : 'outlined'}
         tone="error"
-        label={t(dueAt ? `${prefix}.cancel` : `${prefix}.request`)}
+        label={t(dueAt ? `settings.deletion.${subject}.cancel` : `${prefix}.request`)}
         isLoading={isRunning}
         onPress={() => void (dueAt ? cancelDeletion() : requestDeletion())}
       />
