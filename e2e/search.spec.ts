@@ -51,6 +51,19 @@ test('a filter is saved, renamed and deleted', async ({ page, owner }) => {
   await expect.poll(async () => (await owner.get('/saved-filters')).results).toEqual([]);
 });
 
+test('a condition on a custom field filters contacts', async ({ page, owner }) => {
+  const values = { recordType: 'contact', label: 'Approved', valueType: 'checkbox' };
+  const { key } = await owner.post('/custom-fields', values);
+  await owner.post('/contacts', { firstName: 'Dee', customValues: { [key]: true } });
+  await openPeople(page, owner);
+  await getButton(page, 'Filter contacts').click();
+  await getButton(page, 'Add condition').click();
+  await getText(page, 'Approved').click();
+  await getButton(page, 'Show 1 person').click();
+  await expect(getText(page, 'Ben')).toBeHidden();
+  await expect(getText(page, 'Dee')).toBeVisible();
+});
+
 test('cached contacts filter offline', async ({ page, context, owner }) => {
   await openPeople(page, owner);
   await expect(getButton(page, 'buyer')).toBeVisible();

@@ -174,6 +174,7 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # With Redis, a worker takes a task of priority 9 only when no other task is waiting.
 CELERY_TASK_ROUTES = {
+    "onefold.bulk_actions.job.continue_action": {"priority": 9},
     "onefold.campaigns.delivery.send_slice": {"priority": 9},
     "onefold.webhooks.delivery.deliver_due_webhooks": {"priority": 9},
 }

@@ -25,7 +25,8 @@ def start_action(actor: Actor, contacts: QuerySet[Contact], **values: Any) -> Bu
     if values["type"] == BulkActionType.DELETE:
         values["deletion_time"] = timezone.now()
     contact_ids = ArraySubquery(contacts.order_by("id").values("id"))
-    action = BulkAction.objects.create(user_id=actor.user_id, source=actor.source, **values)
+    values |= {"user_id": actor.user_id, "source": actor.source}
+    action = BulkAction.objects.create(**values)
     rows = BulkAction.objects.filter(id=action.id)
     rows.update(contact_ids=contact_ids)
     rows.update(total_count=F("contact_ids__len"))

@@ -37,7 +37,7 @@ class ContactFilterValuesSerializer(Serializer):
     scoreMin = serializers.IntegerField(min_value=0, max_value=100, required=False)
     scoreMax = serializers.IntegerField(min_value=0, max_value=100, required=False)
     custom = serializers.CharField(required=False)
-    source = serializers.CharField(max_length=100, required=False)
+    source = serializers.CharField(max_length=100, required=False)  # type: ignore[assignment]
     noSource = serializers.BooleanField(required=False)
     company = serializers.CharField(max_length=200, required=False)
     createdAfter = InstantField(required=False)

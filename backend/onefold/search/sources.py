@@ -89,11 +89,8 @@ def match_invoices(actor: Actor, shape: QueryShape) -> Iterator[Matches]:
     client_name = Coalesce(NullIf("client_name", BLANK), UNDELETED_CONTACT_NAME)
     yield Matches(invoices.filter(shape.match_folded_text("search_text")), "number", client_name)
     # A draft has no copy of its client's name yet.
-    drafts = invoices.filter(
-        shape.match_contact("contact__search_text"),
-        status=InvoiceStatus.DRAFT,
-        contact__deleted_at=None,
-    )
+    clients = Contact.objects.filter(shape.match_contact())
+    drafts = invoices.filter(status=InvoiceStatus.DRAFT, contact__in=clients)
     yield Matches(drafts, "number", CONTACT_NAME)
 
 

@@ -7,8 +7,9 @@ from typing import Any
 
 from django.db.models import Expression, Q, TextField
 
+from onefold.contacts.models import HAS_CJK_TEXT
 from onefold.contacts.search import get_search_terms
-from onefold.core.search import MIN_SUBSTRING_LENGTH
+from onefold.core.search import CJK_WORD, MIN_SUBSTRING_LENGTH, Characters
 from onefold.core.text import fold_text
 
 
@@ -19,15 +20,15 @@ class Parameter(Expression):
         super().__init__(TextField())
         self.name = name
 
-    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
-        return "%s", [self]
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
+        return "%s", (self,)
 
 
 class WordKind(Enum):
     SUBSTRING = auto()
     # Too short for a trigram. An index can still find it at the start of a word.
     WORD_START = auto()
-    # As short, in a script without case, such as 山田. No index serves it, so it skips folding.
+    # Punctuation, or a short word such as 山田. No index serves it, so its scan skips folding.
     CASELESS = auto()
 
 
@@ -35,16 +36,22 @@ class WordKind(Enum):
 class QueryShape:
     """All that a statement's SQL depends on. Its methods build conditions on Parameters."""
 
-    contact_term_count: int
+    # For each term of contact search, whether the index of CJK characters serves it.
+    cjk_term_flags: tuple[bool, ...]
     word_kinds: tuple[WordKind, ...]
 
     def match_name_start(self) -> Q:
         return Q(sort_name__startswith=Parameter("folded_query"))
 
-    def match_contact(self, column: str = "search_text") -> Q:
+    def match_contact(self) -> Q:
         """Match as search_contacts() does."""
-        names = (f"contact_term_{index}" for index in range(self.contact_term_count))
-        return Q(*((f"{column}__contains", Parameter(name)) for name in names))
+        condition = Q()
+        for index, is_cjk in enumerate(self.cjk_term_flags):
+            term = Parameter(f"contact_term_{index}")
+            condition &= Q(search_text__contains=term)
+            if is_cjk:
+                condition &= HAS_CJK_TEXT & Q(search_text__characters__contains=Characters(term))
+        return condition
 
     def match_text(self, column: str) -> Q:
         """Match every word in a column that has a create_search_index()."""
@@ -71,6 +78,8 @@ class QueryShape:
 
 def get_word_kind(word: str) -> WordKind:
     folded_word = fold_text(word)
+    if not any(character.isalnum() for character in word):
+        return WordKind.CASELESS
     if len(folded_word) >= MIN_SUBSTRING_LENGTH:
         return WordKind.SUBSTRING
     if folded_word.isascii():
@@ -89,4 +98,5 @@ def parse_query(query: str) -> tuple[QueryShape, dict[str, str]]:
         values[f"word_{index}"] = word
         values[f"folded_word_{index}"] = fold_text(word)
         values[f"pattern_{index}"] = f"(^| ){re.escape(fold_text(word))}"
-    return QueryShape(len(contact_terms), tuple(map(get_word_kind, words))), values
+    cjk_flags = (len(term) == 2 and bool(CJK_WORD.fullmatch(term)) for term in contact_terms)
+    return QueryShape(tuple(cjk_flags), tuple(map(get_word_kind, words))), values

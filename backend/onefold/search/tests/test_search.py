@@ -107,7 +107,8 @@ def test_digits_with_punctuation_match_text(api):
 
 def test_two_character_word_matches_inside_unspaced_text(api):
     TaskFactory(title="明日山田さんに電話")
-    assert list(search(api, "山田")) == ["tasks"]
+    ContactFactory(first_name="山田太郎")
+    assert list(search(api, "山田")) == ["contacts", "tasks"]
 
 
 @pytest.mark.parametrize("query", ["(", "\\", ".", "c+"])

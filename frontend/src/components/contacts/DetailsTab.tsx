@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ContactTabProps } from '../../features/types';
 import { useMembers } from '../../hooks/useMembers';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useAppNavigation } from '../../navigation/routes';
 import { formatDate } from '../../utils/dates';
 import { getCallUrl, getDirectionsUrl, getEmailUrl, getWebUrl } from '../../utils/links';
 import { formatPhone } from '../../utils/text';
@@ -16,6 +17,7 @@ import { CustomValuesCard } from '../customFields/CustomValuesCard';
 
 export default function DetailsTab({ contact, header }: ContactTabProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const { getName } = useMembers();
   const { address, website, source } = contact;
@@ -59,7 +61,15 @@ export default function DetailsTab({ contact, header }: ContactTabProps) {
         )}
         {renderDetail('directions', t('contacts.directions'), address, getDirectionsUrl(address))}
         {renderDetail('web', t('contacts.fields.website'), website, getWebUrl(website))}
-        {renderDetail('domain', t('contacts.fields.company'), contact.company)}
+        {contact.company !== '' && (
+          <DetailRow
+            icon="domain"
+            label={t('contacts.fields.company')}
+            value={contact.company}
+            hasChevron
+            onPress={() => navigation.navigate('Company', { name: contact.company })}
+          />
+        )}
         {renderDetail('briefcase-outline', t('contacts.fields.jobTitle'), contact.jobTitle)}
         {renderDetail('tag-outline', t('contacts.fields.tags'), contact.tags.join(', '))}
         {renderDetail('account-outline', t('contacts.fields.ownerId'), getName(contact.ownerId))}
