@@ -50,8 +50,9 @@ def isolated_network(monkeypatch):
 
 
 @pytest.fixture
-def application():
+def application(settings):
     """The WSGI application, without the signals that would close the test's connection."""
+    settings.DEBUG_PROPAGATE_EXCEPTIONS = True
     handler = WSGIHandler()
 
     def handle_request(environ, start_response):

@@ -17,11 +17,22 @@ from onefold.workflows.models import MAX_STEP_COUNT, RunStatus, StepStatus, Work
 from onefold.workflows.steps import get_step_label
 
 MAX_PARAMS_BYTES = 50_000
+# PostgreSQL returns 1e20 as an integer, which the JSON renderer rejects past 64 bits.
+STORABLE_NUMBER = serializers.FloatField(min_value=-(10**18), max_value=10**18)
+
+
+def check_numbers(value: Any) -> None:
+    if isinstance(value, float):
+        STORABLE_NUMBER.run_validation(value)
+    elif isinstance(value, dict | list):
+        for child in value.values() if isinstance(value, dict) else value:
+            check_numbers(child)
 
 
 class ParamsField(serializers.DictField):
     def to_internal_value(self, data: Any) -> Any:
         params = super().to_internal_value(data)
+        check_numbers(params)
         if len(dump_json(params)) > MAX_PARAMS_BYTES:
             raise serializers.ValidationError(_("Use at most %d bytes.") % MAX_PARAMS_BYTES)
         return params

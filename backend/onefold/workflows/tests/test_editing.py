@@ -77,3 +77,8 @@ def test_draft_with_an_unknown_step_is_an_invalid_provider_response(api, ai_stan
     item = {"type": "unknown", "params": [{"name": "a", "value": "b"}]}
     ai_standin.queue_reply({"name": "Draft", "trigger": item, "steps": [item]})
     assert api.post("/workflow-drafts", {"text": "Anything"}).status_code == 502
+
+
+def test_number_past_64_bits_is_refused(api):
+    values = {"name": "Test", "trigger": {**TRIGGER, "params": {"amounts": [1e20]}}}
+    assert list(api.post("/workflows", values).json()["fields"]) == ["trigger.params"]
