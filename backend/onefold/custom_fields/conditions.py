@@ -13,9 +13,7 @@ from django_filters import rest_framework as filters
 from rest_framework.exceptions import ParseError, ValidationError
 
 from onefold.core.json import check_storable
-from onefold.core.models import Organization
 from onefold.core.search import Folded
-from onefold.core.tenancy import get_active_organization_id
 from onefold.custom_fields.models import CustomField, ValueType, load_fields_by_key
 from onefold.custom_fields.values import TEXT, clean_value
 
@@ -66,7 +64,7 @@ def build_text_query(field: CustomField, operator: str, text: str) -> Q:
     return Q(lookup(Folded(KeyTextTransform(field.key, "custom_values")), text))
 
 
-def clean_operand(field: CustomField, operator: Any, value: Any, default_currency: str) -> Any:
+def clean_operand(field: CustomField, operator: Any, value: Any) -> Any:
     operators = OPERATORS_BY_TYPE[field.value_type]
     if operator not in operators:
         raise ValidationError(_("Use one of: %s.") % ", ".join(operators))
@@ -74,7 +72,8 @@ def clean_operand(field: CustomField, operator: Any, value: Any, default_currenc
         return None
     if field.value_type == ValueType.LINK:
         return TEXT.run_validation(value)
-    operand = clean_value(field, value, default_currency)
+    currency = field.organization.currency if field.value_type == ValueType.MONEY else ""
+    operand = clean_value(field, value, currency)
     if operand is None:
         raise ValidationError(_("This field is required."))
     return operand
@@ -106,13 +105,12 @@ def parse_conditions(record_type: str, text: str) -> Q:
     if not is_list or len(conditions) > MAX_CONDITION_COUNT:
         raise ValidationError(_("Send a JSON list of up to %d conditions.") % MAX_CONDITION_COUNT)
     fields_by_key = load_fields_by_key(record_type)
-    currency = Organization.objects.get(id=get_active_organization_id()).currency
     query = Q()
     for condition in conditions:
         key, operator = str(condition.get("key")), condition.get("operator")
         if key not in fields_by_key:
             raise ValidationError(_("There is no custom field “%s”.") % key)
-        operand = clean_operand(fields_by_key[key], operator, condition.get("value"), currency)
+        operand = clean_operand(fields_by_key[key], operator, condition.get("value"))
         query &= build_condition(fields_by_key[key], operator, operand)
     return query
 

@@ -37,7 +37,7 @@ def get_value_labels(field: CustomField) -> dict[str, str]:
 def find_field(name: Any) -> CustomField | None:
     """Find a deleted field too, so that an enabled workflow keeps running and reads it as empty."""
     record_type, _separator, key = str(name).partition(f".{CUSTOM_PREFIX}")
-    fields = CustomField.including_deleted.select_related("organization")
+    fields = CustomField.including_deleted
     return fields.filter(record_type=record_type, key=key).first() if key else None
 
 
@@ -50,7 +50,7 @@ def build_query(field: CustomField, params: Row) -> Q:
             raise ValidationError({"value": _("Choose one from the list.")})
         operator = "is_set" if value in (True, "true") else "is_empty"
     try:
-        operand = conditions.clean_operand(field, operator, value, field.organization.currency)
+        operand = conditions.clean_operand(field, operator, value)
     except ValidationError as error:
         raise ValidationError({"value": error.detail}) from error
     return conditions.build_condition(field, str(operator), operand)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useCustomFields } from '../../hooks/useCustomFields';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -18,7 +18,7 @@ import {
 import type { RecordType } from '../../utils/customValues';
 import { Button } from '../common/Button';
 import { OptionSheet } from '../common/OptionSheet';
-import { Text } from '../common/Text';
+import { Section } from '../common/Section';
 import { ConditionCard, findOperandError } from './ConditionCard';
 import { VALUE_TYPES } from './valueTypes';
 
@@ -70,10 +70,7 @@ export function CustomConditionsEditor(props: CustomConditionsEditorProps) {
 
   if (fields.length === 0 && drafts.length === 0) return null;
   return (
-    <View style={styles.editor}>
-      <Text variant="action" role="heading">
-        {t('customFields.title')}
-      </Text>
+    <Section title={t('customFields.title')}>
       {drafts.map(({ id, condition }) => (
         <ConditionCard
           key={id}
@@ -103,11 +100,10 @@ export function CustomConditionsEditor(props: CustomConditionsEditorProps) {
         }))}
         onSelect={(key) => fields.filter((field) => field.key === key).forEach(addCondition)}
       />
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: spacing.sm },
   addButton: { alignSelf: 'flex-start', marginStart: -spacing.sm },
 });

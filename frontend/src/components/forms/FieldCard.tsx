@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCustomFields } from '../../hooks/useCustomFields';
 import { CUSTOM_PREFIX } from '../../utils/customValues';
 import { joinDetails } from '../../utils/text';
 import { StepCard } from '../common/StepCard';
-import { SelectField } from '../form/SelectField';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { TextListField } from '../form/TextListField';
 import type { BuilderValues } from './builderSchema';
+import { ContactFieldSelect } from './ContactFieldSelect';
 import { CUSTOM_VALUE_TYPES, FIELD_TYPES, hasOptions } from './fieldTypes';
 
 interface FieldCardProps {
@@ -28,7 +28,6 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
   const fields = useWatch({ control, name: 'fields' });
   const hasError = Boolean(useFormState({ control }).errors.fields?.[index]);
   const customFields = useCustomFields('contact').items;
-  const optionsInput = useController({ control, name: `${name}.options` }).field;
   const field = fields[index];
   if (!field) return null;
   const { icon, tone, contactFields } = FIELD_TYPES[field.type];
@@ -36,16 +35,13 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
     ...contactFields.map((value) => ({ value, label: t(`forms.contactFields.${value}`) })),
     ...customFields
       .filter(({ valueType }) => CUSTOM_VALUE_TYPES[field.type].includes(valueType))
-      .map(({ key, label }) => ({ value: CUSTOM_PREFIX + key, label })),
+      .map(({ key, label, choices }) => ({
+        value: CUSTOM_PREFIX + key,
+        label,
+        choiceLabels: choices.filter((each) => !each.isArchived).map((each) => each.label),
+      })),
   ].filter(({ value }) => !fields.some((other) => other !== field && other.contactField === value));
   const filledName = contactOptions.find(({ value }) => value === field.contactField)?.label;
-
-  /** An answer fills a choice field only if it is one of its choices. */
-  function copyChoices(contactField: string): void {
-    const choices = customFields.find(({ key }) => CUSTOM_PREFIX + key === contactField)?.choices;
-    const labels = choices?.filter(({ isArchived }) => !isArchived).map(({ label }) => label);
-    if (labels?.length) optionsInput.onChange(labels);
-  }
 
   const settings = (
     <>
@@ -65,13 +61,7 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
         />
       )}
       {contactOptions.length > 0 && (
-        <SelectField
-          control={control}
-          name={`${name}.contactField`}
-          label={t('forms.contactField')}
-          options={[{ value: '', label: t('forms.noContactField') }, ...contactOptions]}
-          onSelect={copyChoices}
-        />
+        <ContactFieldSelect {...{ control, index }} options={contactOptions} />
       )}
       <SwitchField control={control} name={`${name}.required`} label={t('common.required')} />
     </>
