@@ -18,8 +18,10 @@ def insert_deals(actor: Actor, deals: Sequence[Deal]) -> None:
     """Insert complete, unsaved `deals`. It notifies nobody, and is no activity of a contact."""
     copy_rows(deals)
     save_events([build_deal_event(actor, "created", deal) for deal in deals])
-    contact_ids = {deal.contact_id for deal in deals if deal.status == DealStatus.OPEN}
-    stale_contacts = Contact.objects.filter(id__in=contact_ids - {None}, has_open_deal=False)
+    contact_ids = {
+        deal.contact_id for deal in deals if deal.contact_id and deal.status == DealStatus.OPEN
+    }
+    stale_contacts = Contact.objects.filter(id__in=contact_ids, has_open_deal=False)
     contacts = list(stale_contacts.select_for_update(no_key=True).order_by("id"))
     for contact in contacts:
         contact.assign_values({"has_open_deal": True})

@@ -34,7 +34,7 @@ HEADER = re.compile(
         for field, words in HEADER_PATTERNS.items()
     )
 )
-FIELDS_BY_CONTACT_FIELD = {
+FIELDS_BY_CONTACT_FIELD: dict[str | None, Field] = {
     ContactField.FULL_NAME: Field.CONTACT_NAME,
     ContactField.FIRST_NAME: Field.CONTACT_FIRST_NAME,
     ContactField.LAST_NAME: Field.CONTACT_LAST_NAME,
@@ -56,7 +56,7 @@ def find_field(column: str) -> str | None:
     if name and (match := HEADER.fullmatch(name)):
         return match.lastgroup
     contact_field = contact_columns.find_field(re.sub(r"(?i)^deal\W+", "", column))
-    field = FIELDS_BY_CONTACT_FIELD.get(contact_field)  # type: ignore[arg-type]
+    field = FIELDS_BY_CONTACT_FIELD.get(contact_field)
     return field.value if field else None
 
 

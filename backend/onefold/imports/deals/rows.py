@@ -37,6 +37,9 @@ from onefold.imports.values.formats import Formats
 Cells = dict[str, list[str]]
 
 MAX_TITLE_LENGTH = 200
+TOTAL_LABEL = re.compile(
+    r"(grand |sub-?)?totals?( general)?:?|sum|summe|gesamt|totale", re.IGNORECASE
+)
 # HubSpot writes "Ana Ruiz (ana@example.com)", and separates several with semicolons.
 EMAIL_IN_NAME = re.compile(r"[<(]?[^\s<>()]+@[^\s<>()]+[>)]?")
 
@@ -65,7 +68,7 @@ class DealRowParser:
         self.columns_by_field = {
             field: columns[index] for index, field in reversed(self.fields.items())
         }
-        stages = list(Stage.objects.filter(pipeline_id=job.pipeline_id))
+        stages = list(job.pipeline.stages.all()) if job.pipeline else []
         self.first_stages = {stage.kind: stage for stage in reversed(stages)}
         stages_by_id = {str(stage.id): stage for stage in stages}
         self.stages_by_value = {each["value"]: stages_by_id.get(each["id"]) for each in job.stages}
@@ -144,14 +147,17 @@ class DealRowParser:
 
     def get_past_instant(self, day: date | None) -> datetime | None:
         """Use noon, which falls on `day` in nearby time zones too."""
-        noon = day and datetime.combine(day, time(12), self.actor.organization.tzinfo)
-        return noon and min(noon, timezone.now())
+        if day is None:
+            return None
+        return min(datetime.combine(day, time(12), self.actor.organization.tzinfo), timezone.now())
 
     def parse_values(self, cells: Cells, contact: Contact | None) -> Row:
         """Return the attributes that the row states. A blank cell adds none."""
         title = get_first(cells, Field.TITLE) or (contact.display_name if contact else "")
         if not title:
             raise ValidationError(_("This row has neither a title nor a contact."))
+        if TOTAL_LABEL.fullmatch(title) and not (contact or Field.STAGE in cells):
+            raise ValidationError(_("This row is a total, not a deal."))
         with attribute_errors_to(self.columns_by_field.get(Field.TITLE, "")):
             check_length(title, MAX_TITLE_LENGTH)
         stage = self.parse_stage(cells)

@@ -109,6 +109,7 @@ def test_header_can_name_the_currency(api):
         ("A,€5,USD,", "Amount: “€5” does not match"),
         ("A,5,Doubloons,", "“Doubloons” is not a currency."),
         ("A,5,,soon", "Close date: “soon” is not a date."),
+        ("Total,5,,", "This row is a total, not a deal."),
         (",5,,", "This row has neither a title nor a contact."),
     ],
 )
