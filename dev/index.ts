@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createApp } from '../frontend/src/createApp';
 import { deviceServices } from '../frontend/src/services/deviceServices';
 import { serverUrl } from './addresses';
+import { createBrowserLayoutDirection } from './browserDirection';
 import { browserServices } from './browserServices';
 import { applyBrowserStyles } from './browserStyles';
 import { DemoUsers } from './DemoUsers';
@@ -13,7 +14,10 @@ if (Platform.OS === 'web') applyBrowserStyles();
 registerRootComponent(
   createApp({
     ...deviceServices,
-    ...(Platform.OS === 'web' && browserServices),
+    ...(Platform.OS === 'web' && {
+      ...browserServices,
+      layoutDirection: createBrowserLayoutDirection(),
+    }),
     defaultServerUrl: serverUrl,
     SignInFooter: DemoUsers,
   }),

@@ -62,8 +62,10 @@ export function createApp(services: Services): ComponentType {
       void getRuntime().then(setRuntime).finally(SplashScreen.hide);
     }, []);
     if (!runtime) return null;
+    // On iOS the root surface outlives a reload, and keeps the direction that it was created with.
+    const direction = services.layoutDirection.isRightToLeft ? 'rtl' : 'ltr';
     return (
-      <GestureHandlerRootView style={layout.fill}>
+      <GestureHandlerRootView style={[layout.fill, { direction }]}>
         <SafeAreaProvider>
           <KeyboardProvider>
             <ServicesProvider value={services}>

@@ -55,6 +55,7 @@ export async function createEnvironment({
     },
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     alerts: new FakeAlerts(),
+    layoutDirection: { isRightToLeft: false, setRightToLeft: jest.fn(), reloadApp: jest.fn() },
     httpAdapter: server.adapter,
     createSocket() {
       sockets.push(new FakeSocket(() => server.isReachable));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../contexts/ServicesContext';
 import type { Deal, Stage } from '../services/generated/api';
+import { mirrorOffset } from '../styles/direction';
 import { useMoveDeal } from './useMoveDeal';
 
 export const DROP_BAR_HEIGHT = 84;
@@ -26,6 +27,7 @@ export interface DragHandlers {
 
 interface BoardGeometry {
   stages: Stage[];
+  /** `x` is measured from the window's start edge. */
   getStageAt(x: number): Stage | undefined;
   scrollByColumns(columnCount: number): void;
 }
@@ -54,8 +56,9 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
   const isOverDropBar = ({ y }: Point) => y > height - insets.bottom - DROP_BAR_HEIGHT;
 
   function findTarget(point: Point): Stage | undefined {
-    if (!isOverDropBar(point)) return getStageAt(point.x);
-    return stages.find(({ kind }) => kind === (point.x < width / 2 ? 'lost' : 'won'));
+    const x = mirrorOffset(point.x, width);
+    if (!isOverDropBar(point)) return getStageAt(x);
+    return stages.find(({ kind }) => kind === (x < width / 2 ? 'lost' : 'won'));
   }
 
   const handlers: DragHandlers = {
@@ -67,7 +70,8 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
     onMove(point) {
       position.set(point);
       setTargetId(findTarget(point)?.id);
-      const direction = Number(point.x > width - EDGE_WIDTH) - Number(point.x < EDGE_WIDTH);
+      const x = mirrorOffset(point.x, width);
+      const direction = Number(x > width - EDGE_WIDTH) - Number(x < EDGE_WIDTH);
       setEdgeDirection(isOverDropBar(point) ? 0 : direction);
     },
     onDrop(deal, point) {

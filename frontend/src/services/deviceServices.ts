@@ -10,6 +10,7 @@ import { deviceAlerts } from './alerts';
 import { audioService } from './audio';
 import { deviceDocuments } from './deviceDocuments';
 import { deviceFiles } from './deviceFiles';
+import { deviceLayoutDirection } from './layoutDirection';
 import { createSubscriptionService } from './subscription';
 import { secureTokenStorage } from './tokenStorage';
 import type { Services } from './types';
@@ -34,6 +35,7 @@ export const deviceServices: Services = {
   audio: audioService,
   addressBook: deviceAddressBook,
   alerts: deviceAlerts,
+  layoutDirection: deviceLayoutDirection,
   createSocket: (url) => new WebSocket(url),
   createSubscriptionService,
   getRichTextEditor: () => require('../components/richText/WebViewEditor').default,

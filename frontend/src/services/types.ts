@@ -6,6 +6,7 @@ import type { AlertService } from './alerts';
 import type { AudioService } from './audio';
 import type { DocumentService } from './deviceDocuments';
 import type { FileService } from './deviceFiles';
+import type { LayoutDirectionService } from './layoutDirection';
 import type { RichTextEditorProps } from '../components/richText/types';
 import type { SubscriptionService } from './subscription';
 
@@ -39,6 +40,7 @@ export interface Services {
   audio: AudioService;
   addressBook: AddressBook;
   alerts: AlertService;
+  layoutDirection: LayoutDirectionService;
   /** Replaces axios's transport. */
   httpAdapter?: AxiosAdapter;
   createSocket(url: string): Socket;

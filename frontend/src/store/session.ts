@@ -15,6 +15,7 @@ import type {
 } from '../services/generated/api';
 import { createHttpClient } from '../services/httpClient';
 import type { Services } from '../services/types';
+import { applyLayoutDirection } from './layoutDirection';
 import { loadRecordings } from './pendingRecordings';
 import { listQueueKeys } from './queueStorage';
 import { getUserPrefix, SESSION_KEY } from './storageKeys';
@@ -82,14 +83,16 @@ export async function loadSession(services: Services) {
   });
   const { dispatch, getState, subscribe } = configureStore({ reducer: slice.reducer });
   applyLanguage(getState().language);
+  await applyLayoutDirection(services.layoutDirection, getState().language);
 
   async function saveChanges(changes: Partial<SessionState>): Promise<void> {
-    if (changes.language && changes.language !== getState().language) {
-      applyLanguage(changes.language);
-    }
+    const newLanguage = changes.language !== getState().language && changes.language;
+    if (newLanguage) applyLanguage(newLanguage);
     dispatch(slice.actions.changed(changes));
     if (changes.token !== undefined) await services.tokenStorage.setToken(changes.token);
     await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ ...getState(), token: undefined }));
+    // This can reload the app, so it follows the writes.
+    if (newLanguage) await applyLayoutDirection(services.layoutDirection, newLanguage);
   }
 
   function createClient(serverUrl = getState().serverUrl, token = getState().token) {

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { usePalette } from '../../styles/theme';
@@ -26,7 +26,11 @@ export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }
       .direction(direction)
       .runOnJS(true)
       .onStart(() => onShift(weekCount));
-  const gesture = Gesture.Race(createFling(Directions.LEFT, 1), createFling(Directions.RIGHT, -1));
+  const leftShift = I18nManager.isRTL ? -1 : 1;
+  const gesture = Gesture.Race(
+    createFling(Directions.LEFT, leftShift),
+    createFling(Directions.RIGHT, -leftShift),
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View style={[styles.strip, !selectedDate && styles.columnHeadings]}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
@@ -31,7 +32,7 @@ export function CommandInput({ value, isRead, onChange, onSubmit }: CommandInput
         autoCapitalize="none"
         maxLength={MAX_TEXT_LENGTH}
         returnKeyType="go"
-        style={[styles.input, { color: palette.text }]}
+        style={[styles.input, getInputAlignment(), { color: palette.text }]}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
       />

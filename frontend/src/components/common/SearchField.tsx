@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 import { Icon } from './Icon';
@@ -34,7 +35,7 @@ export function SearchField(props: SearchFieldProps) {
         autoFocus={autoFocus}
         maxLength={200}
         returnKeyType="search"
-        style={[styles.input, { color: palette.text }]}
+        style={[styles.input, getInputAlignment(), { color: palette.text }]}
         onChangeText={onChange}
       />
       {value !== '' && (

@@ -1,5 +1,11 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  I18nManager,
+  type LayoutRectangle,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 
 import { usePalette } from '../../styles/theme';
 import { spacing, TOUCH_TARGET } from '../../styles/tokens';
@@ -20,8 +26,11 @@ interface TabStripProps<Value> {
 export function TabStrip<Value extends string>({ options, value, onChange }: TabStripProps<Value>) {
   const palette = usePalette();
   const scrollView = useRef<ScrollView>(null);
-  const revealTab = (x: number) =>
-    scrollView.current?.scrollTo({ x: Math.max(0, x - LEADING_ROOM), animated: false });
+  const windowWidth = useWindowDimensions().width;
+  function revealTab({ x, width }: LayoutRectangle): void {
+    const offset = I18nManager.isRTL ? x + width + LEADING_ROOM - windowWidth : x - LEADING_ROOM;
+    scrollView.current?.scrollTo({ x: Math.max(0, offset), animated: false });
+  }
   return (
     <ScrollView
       ref={scrollView}
@@ -39,7 +48,7 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
             role="tab"
             aria-selected={isActive}
             style={[styles.tab, isActive && { borderBottomColor: palette.primary }]}
-            onLayout={({ nativeEvent }) => isActive && revealTab(nativeEvent.layout.x)}
+            onLayout={({ nativeEvent }) => isActive && revealTab(nativeEvent.layout)}
             onPress={() => onChange(option.value)}
           >
             <Text variant="action" color={isActive ? 'primary' : 'secondary'}>

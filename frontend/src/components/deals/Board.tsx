@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDealDrag } from '../../hooks/useDealDrag';
 import { useAppNavigation } from '../../navigation/routes';
 import type { BoardStage, Stage } from '../../services/generated/api';
+import { mirrorOffset } from '../../styles/direction';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { Fab } from '../common/Fab';
@@ -32,11 +33,16 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, windowWidth - PEEK_WIDTH);
   const columnStride = columnWidth + spacing.md;
   const scrollView = useRef<ScrollView>(null);
+  // In a right-to-left layout, both platforms still measure scroll offsets from the left edge.
+  const maxScrollOffset = (stages.length - 1) * columnStride;
+  /** The distance scrolled from the first column. */
   const scrollOffset = useRef(0);
   const [activeIndex, setActiveIndex] = useState(0);
 
   const scrollToColumn = (index: number) =>
-    scrollView.current?.scrollTo({ x: Math.max(0, index) * columnStride });
+    scrollView.current?.scrollTo({
+      x: mirrorOffset(Math.max(0, index) * columnStride, maxScrollOffset),
+    });
   const drag = useDealDrag({
     stages,
     getStageAt: (x) => stages[Math.floor((scrollOffset.current + x - spacing.lg) / columnStride)],
@@ -62,7 +68,7 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
           { paddingEnd: windowWidth - columnWidth - spacing.lg },
         ]}
         onScroll={({ nativeEvent }) => {
-          scrollOffset.current = nativeEvent.contentOffset.x;
+          scrollOffset.current = mirrorOffset(nativeEvent.contentOffset.x, maxScrollOffset);
           setActiveIndex(Math.round(scrollOffset.current / columnStride));
           drag.updateTarget();
         }}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DROP_BAR_HEIGHT, type Point } from '../../hooks/useDealDrag';
 import type { Deal, Stage } from '../../services/generated/api';
+import { mirrorOffset } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
@@ -30,9 +31,11 @@ export function DragLayer({ deal, grip, position, cardWidth, target }: DragLayer
   const { t } = useTranslation();
   const { surface, tones, floatingShadow: boxShadow } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  // The card is laid out at the start edge, and `position` is measured from the left edge.
+  const originX = mirrorOffset(0, useWindowDimensions().width - cardWidth);
   const cardStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: position.get().x - grip.x },
+      { translateX: position.get().x - grip.x - originX },
       { translateY: position.get().y - grip.y },
       { rotate: '2deg' },
     ],

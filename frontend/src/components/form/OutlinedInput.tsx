@@ -12,13 +12,15 @@ export interface OutlinedInputProps extends Omit<TextInputProps, 'label' | 'ref'
 
 export function OutlinedInput({ label, style, ...props }: OutlinedInputProps) {
   const backgroundColor = usePalette().surface;
+  // Phone numbers, addresses and amounts, which have their own keypads, read left to right.
+  const isLeftToRight = (props.inputMode ?? 'text') !== 'text';
   return (
     <TextInput
       mode="outlined"
       label={label}
       aria-label={label}
       outlineStyle={styles.outline}
-      contentStyle={props.multiline && styles.multiline}
+      contentStyle={[props.multiline && styles.multiline, isLeftToRight && styles.leftToRight]}
       style={[{ backgroundColor }, style]}
       {...props}
     />
@@ -28,4 +30,5 @@ export function OutlinedInput({ label, style, ...props }: OutlinedInputProps) {
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.field },
   multiline: { minHeight: 96 },
+  leftToRight: { writingDirection: 'ltr' },
 });

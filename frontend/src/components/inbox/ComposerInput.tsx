@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
 import { spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 
@@ -14,7 +15,7 @@ export function ComposerInput({ isNote, style, ...props }: ComposerInputProps) {
     <TextInput
       placeholderTextColor={palette.secondaryText}
       {...props}
-      style={[styles.input, { backgroundColor, color: palette.text }, style]}
+      style={[styles.input, getInputAlignment(), { backgroundColor, color: palette.text }, style]}
     />
   );
 }

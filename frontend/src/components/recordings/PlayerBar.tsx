@@ -40,7 +40,8 @@ export function PlayerBar({ playback, durationSeconds }: PlayerBarProps) {
     });
   const primary = { backgroundColor: palette.primary };
   return (
-    <View style={layout.fill}>
+    // Playback runs left to right in every language.
+    <View style={[layout.fill, { direction: 'ltr' }]}>
       {hasFailed && (
         <Text variant="secondary" color="error" role="alert" isCentered>
           {t('scheduling.recording.playbackFailed')}
@@ -63,9 +64,9 @@ export function PlayerBar({ playback, durationSeconds }: PlayerBarProps) {
         </View>
       </GestureDetector>
       <View style={layout.row}>
-        <Text variant="secondary" style={layout.fill}>
-          {formatElapsed(seconds)}
-        </Text>
+        <View style={styles.elapsed}>
+          <Text variant="secondary">{formatElapsed(seconds)}</Text>
+        </View>
         <IconButton
           icon="rewind-15"
           label={t('scheduling.recording.back')}
@@ -83,9 +84,9 @@ export function PlayerBar({ playback, durationSeconds }: PlayerBarProps) {
           label={t('scheduling.recording.forward')}
           onPress={() => playFrom(clampSeconds(seconds + SKIP_SECONDS))}
         />
-        <Text variant="secondary" style={styles.duration}>
-          {formatElapsed(duration)}
-        </Text>
+        <View style={styles.duration}>
+          <Text variant="secondary">{formatElapsed(duration)}</Text>
+        </View>
       </View>
     </View>
   );
@@ -107,5 +108,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  duration: { flex: 1, textAlign: 'right' },
+  elapsed: { flex: 1, alignItems: 'flex-start' },
+  duration: { flex: 1, alignItems: 'flex-end' },
 });

@@ -13,7 +13,8 @@ const OPENABLE_URL = /^(https?|mailto|tel):/i;
 function createTagStyles(palette: Palette): MixedStyleRecord {
   const block = { marginTop: spacing.xs, marginBottom: spacing.sm };
   return {
-    body: { ...typography.body, color: palette.text },
+    // React Native swaps left and right in a right-to-left layout; RenderHTML has no start or end.
+    body: { ...typography.body, color: palette.text, textAlign: 'left' },
     p: block,
     ul: block,
     ol: block,

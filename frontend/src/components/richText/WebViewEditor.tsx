@@ -19,7 +19,7 @@ import {
   useEditorBridge,
 } from '@10play/tentap-editor';
 import { useEffect, useImperativeHandle, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { I18nManager, useWindowDimensions } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
 import { type Palette, spacing, typography } from '../../styles/tokens';
@@ -49,11 +49,13 @@ function createStylesheet(palette: Palette, fontScale: number): string {
     body { background: ${palette.surface}; color: ${palette.text}; }
     .ProseMirror {
       box-sizing: border-box;
+      direction: ${I18nManager.isRTL ? 'rtl' : 'ltr'};
       padding: ${spacing.xs}px ${spacing.lg}px;
       font: ${typography.body.fontSize * fontScale}px/1.4 system-ui, sans-serif;
       caret-color: ${palette.primary};
     }
     p, ul, ol, h2 { margin: ${spacing.sm}px 0; }
+    p, h2 { unicode-bidi: plaintext; }
     li p { margin: 0; }
     h2 { font-size: 1.25em; font-weight: 500; }
     a { color: ${palette.primary}; }

@@ -1,0 +1,16 @@
+import { resolveTextDirection } from '../bidi';
+
+test.each(['+1 415 555 0100', '123@example.com', 'Call Ana.'])('%s stays left-to-right', (text) => {
+  expect(resolveTextDirection(text)).toEqual({ text, direction: 'ltr' });
+});
+
+test.each(['+1 415 555 0100', '(415) 555-0100', '123@example.com', 'https://example.com/', 'US$'])(
+  '%s is isolated in an Arabic sentence',
+  (token) => {
+    expect(resolveTextDirection(`إلى ${token} الآن`).text).toBe(`إلى \u2066${token}\u2069 الآن`);
+  },
+);
+
+test('an Arabic sentence that starts with a Latin name is right-to-left', () => {
+  expect(resolveTextDirection('Ana دفعت')).toEqual({ text: '\u200fAna دفعت', direction: 'rtl' });
+});

@@ -1,0 +1,27 @@
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_ISOLATE = '\u2069';
+/** Hebrew and Arabic letters, and the mark with which Intl starts an Arabic amount. */
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f]/;
+/** A URL, an email address, a phone number, or a currency symbol such as US$. */
+const LEFT_TO_RIGHT_TOKEN =
+  /https?:\/\/[!-~]+|[\w.%+-]{1,64}@[\w.-]*\w|[+(]\d[\d ()\u00a0-]{5,20}\d|[A-Z]{1,3}[$£¥]/g;
+
+export interface DirectedText {
+  text: string;
+  direction: 'ltr' | 'rtl';
+}
+
+/**
+ * Prepares `text` for display in a right-to-left layout. Without a right-to-left character it stays
+ * left-to-right. Otherwise it is right-to-left even if it starts with a Latin name, and each token
+ * that the Unicode bidirectional algorithm would reorder is isolated.
+ */
+export function resolveTextDirection(text: string): DirectedText {
+  const firstIndex = text.search(RIGHT_TO_LEFT_CHARACTER);
+  if (firstIndex < 0) return { text, direction: 'ltr' };
+  // Android ignores `writingDirection` and takes the direction of the first letter.
+  const mark = /[a-z]/i.test(text.slice(0, firstIndex)) ? RIGHT_TO_LEFT_MARK : '';
+  const isolated = text.replace(LEFT_TO_RIGHT_TOKEN, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`);
+  return { text: mark + isolated, direction: 'rtl' };
+}
