@@ -1,6 +1,5 @@
 /** react-native-web ignores I18nManager. This makes the preview lay out as a right-to-left phone. */
-import { type ComponentType, createElement, type PropsWithChildren } from 'react';
-import { AppRegistry, I18nManager, StyleSheet, Text, TextInput, View } from 'react-native';
+import { I18nManager, StyleSheet, Text, TextInput, View, type ViewStyle } from 'react-native';
 
 import type { LayoutDirectionService } from '../frontend/src/services/layoutDirection';
 
@@ -12,7 +11,7 @@ const OPPOSITE_SIDES: Record<string, string> = {
   Right: 'Left',
 };
 
-type Props = { style?: unknown };
+type Props = { style?: unknown; dir?: string };
 type ForwardRefComponent = { render(props: Props, ref: unknown): unknown };
 
 const swapSide = (name: string) => name.replace(/left|right/i, (side) => OPPOSITE_SIDES[side]!);
@@ -37,8 +36,11 @@ function swapComponentStyles(): void {
   for (const component of [View, Text, TextInput]) {
     const target = component as unknown as ForwardRefComponent;
     const { render } = target;
-    target.render = (props, ref) =>
-      render({ ...props, style: swapStyle(props.style, component !== TextInput) }, ref);
+    target.render = (props, ref) => {
+      // react-native-web resolves start and end from the nearest `dir`, and a phone from `direction`.
+      const dir = StyleSheet.flatten(props.style as ViewStyle)?.direction;
+      return render({ dir, ...props, style: swapStyle(props.style, component !== TextInput) }, ref);
+    };
   }
 }
 
@@ -66,11 +68,6 @@ function measureScrollFromLeft(): void {
   });
 }
 
-function RightToLeftRoot({ children }: PropsWithChildren) {
-  const WebView = View as unknown as ComponentType<Props & { dir: string }>;
-  return createElement(WebView, { dir: 'rtl', style: { flex: 1 } }, children);
-}
-
 /** Applies the stored direction to the page. Call it before the first render. */
 export function createBrowserLayoutDirection(): LayoutDirectionService {
   const isRTL = localStorage.getItem(DIRECTION_KEY) === 'rtl';
@@ -78,7 +75,6 @@ export function createBrowserLayoutDirection(): LayoutDirectionService {
   Object.assign(I18nManager, constants, { getConstants: () => constants });
   if (isRTL) {
     document.documentElement.dir = 'rtl';
-    AppRegistry.setWrapperComponentProvider(() => RightToLeftRoot);
     swapComponentStyles();
     measureScrollFromLeft();
   }
