@@ -59,7 +59,9 @@ export function DeletionCard({ subject, name = '', dueAt, client }: DeletionCard
       <Button
         variant={dueAt ? 'filled' : 'outlined'}
         tone="error"
-        label={t(dueAt ? `settings.deletion.${subject}.cancel` : `${prefix}.request`)}
+        label={t(
+          dueAt ? `settings.deletion.${subject}.cancel` : `settings.deletion.${subject}.request`,
+        )}
         isLoading={isRunning}
         onPress={() => void (dueAt ? cancelDeletion() : requestDeletion())}
       />
