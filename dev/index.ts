@@ -8,8 +8,12 @@ import { createBrowserLayoutDirection } from './browserDirection';
 import { browserServices } from './browserServices';
 import { applyBrowserStyles } from './browserStyles';
 import { DemoUsers } from './DemoUsers';
+import { previewControls } from './previewControls';
 
-if (Platform.OS === 'web') applyBrowserStyles();
+if (Platform.OS === 'web') {
+  applyBrowserStyles();
+  window.previewControls = previewControls;
+}
 
 registerRootComponent(
   createApp({

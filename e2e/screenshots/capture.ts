@@ -4,8 +4,14 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { rootDirectory } from '../../dev/scripts/environment';
 import { type Account, openApp, signIn } from '../support/accounts';
+import { applyVariant, type VariantName } from './variants';
 
-const SETTLE_MS = 500;
+const SETTLE_MS = 300;
+
+interface ProjectMetadata {
+  variants?: VariantName[];
+  outputDirectory?: string;
+}
 
 export async function openDemo(
   page: Page,
@@ -21,9 +27,13 @@ export async function openDemo(
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
   await page.waitForTimeout(SETTLE_MS);
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await page.evaluate(() => document.fonts.ready);
-  await page.waitForTimeout(SETTLE_MS);
-  const { project } = test.info();
-  const directory = project.metadata.outputDirectory ?? `screenshots/${project.name}`;
-  await page.screenshot({ path: path.join(rootDirectory, directory, `${name}.png`) });
+  const { variants, outputDirectory } = test.info().project.metadata as ProjectMetadata;
+  for (const variant of variants ?? [undefined]) {
+    if (variant) await applyVariant(page, variant);
+    await page.evaluate(() => document.fonts.ready);
+    await page.waitForTimeout(SETTLE_MS);
+    const directory = outputDirectory ?? `screenshots/${variant}`;
+    await page.screenshot({ path: path.join(rootDirectory, directory, `${name}.png`) });
+  }
+  if (variants) await applyVariant(page, 'light');
 }

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
-/** Each project but `readme` is one variant of every screen. Choose some with --project. */
+/** Each project but `readme` captures every screen in its variants. Choose one with --project. */
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
@@ -10,7 +10,7 @@ export default defineConfig({
   // Parallel runs would race for the demo users' sign-in links and data.
   workers: 1,
   fullyParallel: false,
-  timeout: 300_000,
+  timeout: 600_000,
   projects: [
     {
       name: 'readme',
@@ -18,8 +18,9 @@ export default defineConfig({
       metadata: { outputDirectory: 'docs/images' },
       use: { deviceScaleFactor: 1.5 },
     },
-    { name: 'light' },
-    { name: 'dark', use: { colorScheme: 'dark' } },
-    { name: 'narrow', use: { viewport: { width: 360, height: 640 } } },
+    { name: 'light', metadata: { variants: ['light'] } },
+    { name: 'dark', metadata: { variants: ['dark'] } },
+    { name: 'all', metadata: { variants: ['light', 'dark', 'german', 'japanese', 'large-text'] } },
+    { name: 'arabic', metadata: { variants: ['arabic'], isRightToLeft: true } },
   ],
 });

@@ -1,15 +1,25 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
+import { DIRECTION_RELOAD_KEY } from '../../frontend/src/store/storageKeys';
 import { type Account, createOrganization } from './accounts';
 
 export { expect };
+
+/** Lays the app out from right to left in any language, as if its one reload had had no effect. */
+async function forceRightToLeft(page: Page): Promise<void> {
+  await page.addInitScript((reloadKey) => {
+    localStorage.setItem('layout-direction', 'rtl');
+    localStorage.setItem(reloadKey, 'ltr');
+  }, DIRECTION_RELOAD_KEY);
+}
 
 export const test = base.extend<{ owner: Account }>({
   /** The owner of a new, empty organization. */
   // eslint-disable-next-line no-empty-pattern
   owner: async ({}, use) => use(await createOrganization()),
   /** Fails the test on an uncaught error in the app. */
-  page: async ({ page }, use) => {
+  page: async ({ page }, use, { project }) => {
+    if (project.metadata.isRightToLeft) await forceRightToLeft(page);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     await use(page);
