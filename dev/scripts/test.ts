@@ -25,6 +25,7 @@ const CHECKS: Record<string, { cwd: string; command: string }> = {
   jest: { cwd: rootDirectory, command: 'npm run --silent test:app -- --runInBand' },
   eslint: { cwd: rootDirectory, command: 'npm run --silent lint' },
   tsc: { cwd: rootDirectory, command: 'tsc' },
+  upgrade: { cwd: backendDirectory, command: 'pytest --quiet tests/system/upgrade' },
   mypy: { cwd: backendDirectory, command: 'mypy' },
   prettier: { cwd: rootDirectory, command: 'prettier --check .' },
   ruff: { cwd: backendDirectory, command: 'ruff check && ruff format --check' },

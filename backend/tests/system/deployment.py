@@ -104,6 +104,11 @@ class Deployment:
             self.start_process(name)
         self.wait_until_ready(*self.web_ports, self.socket_port)
 
+    def start_uvicorn(self):
+        """Start only the process that serves both HTTP and sockets."""
+        self.start_process("sockets")
+        self.wait_until_ready(self.socket_port)
+
     def read_log(self, name):
         return (self.directory / f"{name}.log").read_text()
 
