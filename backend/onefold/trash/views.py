@@ -10,6 +10,7 @@ from onefold.core.events import get_event_subject
 from onefold.core.models import Event
 from onefold.core.serializers import ColumnSerializer
 from onefold.core.tasks import RETENTION_PERIOD
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.text import fold_text
 from onefold.core.viewsets import ListViewSet
 from onefold.deals.models import Deal
@@ -53,21 +54,26 @@ class TrashViewSet(ListViewSet[Any]):
     detail_column: ClassVar[str] = "contact__display_name"
     search_lookup: ClassVar[str] = "title__folded__contains"
 
-    def build_purge_time(self) -> Any:
+    @classmethod
+    def build_purge_time(cls) -> Any:
         return F("deleted_at") + RETENTION_PERIOD
 
     def get_queryset(self) -> QuerySet[Any]:
-        model: Any = self.model
+        return self.list_entries(self.model)
+
+    @classmethod
+    @reuse_queryset
+    def list_entries(cls, model: Any) -> QuerySet[Any]:
         deletions = Event.objects.filter(
             record_id=OuterRef("id"), contact=None, type=f"{get_event_subject(model)}.deleted"
         )
         records: QuerySet[Any] = model.including_deleted.annotate(
-            label=F(self.label_column),
-            detail=F(self.detail_column),
+            label=F(cls.label_column),
+            detail=F(cls.detail_column),
             deleted_by_name=Subquery(
                 deletions.order_by("-created_at").values("actor__display_name")[:1]
             ),
-            purge_at=self.build_purge_time(),
+            purge_at=cls.build_purge_time(),
         )
         return records.filter(deleted_at__isnull=False)
 
@@ -78,7 +84,8 @@ class ContactTrashViewSet(TrashViewSet):
     detail_column = "email"
     search_lookup = "search_text__contains"
 
-    def build_purge_time(self) -> Any:
+    @classmethod
+    def build_purge_time(cls) -> Any:
         return Case(
             When(build_signed_condition(), then=None),
             default=super().build_purge_time(),

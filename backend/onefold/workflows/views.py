@@ -12,6 +12,7 @@ from rest_framework.response import Response
 
 from onefold.core.actors import TEAM_ROLES
 from onefold.core.serializers import Row
+from onefold.core.tenancy import reuse_queryset
 from onefold.core.views import TenantView
 from onefold.core.viewsets import ReadOnlyViewSet, RestorableViewSet
 from onefold.workflows import runs, serializers, services
@@ -35,6 +36,15 @@ def count_runs(queryset: QuerySet[WorkflowRun]) -> Subquery:
     return Subquery(queryset.values(count=count))
 
 
+@reuse_queryset
+def list_workflow_rows() -> QuerySet[Workflow]:
+    own_runs = WorkflowRun.objects.filter(workflow=OuterRef("id"))
+    return Workflow.objects.annotate(
+        last_run_at=Subquery(own_runs.order_by("-created_at").values("created_at")[:1]),
+        failed_run_count=count_runs(own_runs.filter(status=RunStatus.FAILED)),
+    )
+
+
 class WorkflowViewSet(RestorableViewSet[Workflow]):
     roles = TEAM_ROLES
     queryset = Workflow.objects.none()
@@ -43,13 +53,9 @@ class WorkflowViewSet(RestorableViewSet[Workflow]):
     orderings = {"createdAt": "created_at", "name": "name"}
 
     def get_queryset(self) -> QuerySet[Workflow]:
-        own_runs = WorkflowRun.objects.filter(workflow=OuterRef("id"))
         week_start = timezone.now() - timedelta(days=7)
-        return Workflow.objects.annotate(
-            last_run_at=Subquery(own_runs.order_by("-created_at").values("created_at")[:1]),
-            week_run_count=count_runs(own_runs.filter(created_at__gte=week_start)),
-            failed_run_count=count_runs(own_runs.filter(status=RunStatus.FAILED)),
-        )
+        week_runs = WorkflowRun.objects.filter(workflow=OuterRef("id"), created_at__gte=week_start)
+        return list_workflow_rows().annotate(week_run_count=count_runs(week_runs))
 
     def create_record(self, values: Row) -> Workflow:
         return services.create_workflow(self.actor, values)
