@@ -78,8 +78,10 @@ def find_row_id(field_name):
     name = camel_case_to_spaces(re.sub("Ids?$", "", field_name)).replace(" ", "-")
     if name in USER_FIELD_NAMES:
         return Member.objects.get(role=Role.OWNER).user_id
-    if name == "stage":
-        return Stage.objects.earliest("id").id
+    if name in {"pipeline", "stage"}:
+        # PipelineFactory creates no stages, which the API always does.
+        stage = Stage.objects.earliest("id")
+        return stage.id if name == "stage" else stage.pipeline_id
     route = ROUTES.get(f"GET /{'file' if name in FILE_FIELD_NAMES else name}s/{{}}")
     return getattr(route.create_target(), "pk", None) if route else None
 
