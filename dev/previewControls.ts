@@ -1,4 +1,6 @@
 /** Lets the screenshot script change the open screen's language and text size. */
+import { Dimensions } from 'react-native';
+
 import { applyLanguage, i18n, type Language } from '../frontend/src/i18n';
 
 interface Fiber {
@@ -6,7 +8,14 @@ interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 }
 
-const previousStyles = new Map<HTMLElement, string>();
+const previousStyles = new Map<HTMLElement, Pick<CSSStyleDeclaration, 'fontSize' | 'lineHeight'>>();
+
+const TEXT_SELECTOR = '[dir=auto], [dir=auto] span, input, textarea';
+
+let reportedFontScale = 1;
+
+// react-native-web always reports 1. This listener runs before those of the app's hooks.
+Dimensions.addEventListener('change', ({ window }) => (window.fontScale = reportedFontScale));
 
 /** react-native-web drops the props that limit scaling, so they are read from React's tree. */
 function getMaxFontScale(element: HTMLElement): number {
@@ -20,28 +29,38 @@ function getMaxFontScale(element: HTMLElement): number {
 }
 
 function scaleText(fontScale: number): void {
-  previousStyles.forEach((cssText, element) => (element.style.cssText = cssText));
+  previousStyles.forEach((style, element) => Object.assign(element.style, style));
   previousStyles.clear();
   if (fontScale === 1) return;
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')];
+  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
   const sizes = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
     const scale = Math.min(fontScale, getMaxFontScale(element));
-    previousStyles.set(element, element.style.cssText);
-    element.style.fontSize = `${fontSize * scale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+    const { style } = element;
+    previousStyles.set(element, { fontSize: style.fontSize, lineHeight: style.lineHeight });
+    style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) style.lineHeight = `${lineHeight * scale}px`;
   }
 }
 
+// Text can mount after a variant is applied, as when a language change refetches the screen's data.
+let textObserver: MutationObserver | undefined;
+
 export const previewControls = {
   async apply({ language, fontScale }: { language: string; fontScale: number }): Promise<void> {
+    textObserver?.disconnect();
     scaleText(1);
     if (language !== i18n.language) applyLanguage(language as Language);
+    reportedFontScale = fontScale;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
     await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     scaleText(fontScale);
+    if (fontScale === 1) return;
+    textObserver = new MutationObserver(() => scaleText(fontScale));
+    textObserver.observe(document.body, { childList: true, subtree: true });
   },
 };
 

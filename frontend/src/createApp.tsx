@@ -12,6 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { AlertsProvider } from './contexts/AlertsContext';
 import { FeedbackProvider } from './contexts/FeedbackContext';
+import { LargeTextProvider } from './contexts/LargeTextContext';
 import { ServicesProvider } from './contexts/ServicesContext';
 import { SessionProvider, useSessionState } from './contexts/SessionContext';
 import { SessionRoot } from './navigation/SessionRoot';
@@ -71,7 +72,9 @@ export function createApp(services: Services): ComponentType {
             <ServicesProvider value={services}>
               <SessionProvider value={runtime.session}>
                 <AlertsProvider value={runtime.alerts}>
-                  <ThemedRoot />
+                  <LargeTextProvider>
+                    <ThemedRoot />
+                  </LargeTextProvider>
                 </AlertsProvider>
               </SessionProvider>
             </ServicesProvider>

@@ -61,7 +61,7 @@ export const reportsFeature: Feature = {
       icon: 'chart-box',
       tone: 'warning',
       roles: TEAM_ROLES,
-      order: 5,
+      order: 90,
     },
   ],
 };

@@ -1,6 +1,12 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { chip: 8, field: 12, card: 16, sheet: 28, full: 999 } as const;
 export const TOUCH_TARGET = 48;
+/** The largest font scale of running text. */
+export const MAX_FONT_SCALE = 2;
+/** The largest font scale of titles and controls. Paper's text input has the same limit. */
+export const CONTROL_FONT_SCALE = 1.5;
+/** The largest font scale on the app bar, which stays on screen while the content scrolls. */
+export const APP_BAR_FONT_SCALE = 1.2;
 export const MOTION_DURATION_MS = 200;
 /** Bottom padding that keeps the last row of a list clear of the floating button. */
 export const FAB_CLEARANCE = 96;

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
-import { radius, spacing, TOUCH_TARGET } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing, TOUCH_TARGET } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -26,7 +26,12 @@ export function CommandBar() {
         onPress={sheet.open}
       >
         <Icon name="creation" color="primary" />
-        <Text color={text ? undefined : 'secondary'} numberOfLines={1} style={layout.fill}>
+        <Text
+          color={text ? undefined : 'secondary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={layout.fill}
+        >
           {text || t('commands.invitation')}
         </Text>
       </Touchable>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { APP_BAR_FONT_SCALE, spacing } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Text } from './Text';
@@ -37,6 +37,9 @@ export function AppBar(props: AppBarProps) {
           color={position === 'title' ? 'onAppBar' : 'onAppBarSecondary'}
           role={position === 'title' ? 'heading' : undefined}
           numberOfLines={1}
+          maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
+          adjustsFontSizeToFit={position === 'title'}
+          minimumFontScale={0.8}
           style={styles.text}
         >
           {text}

@@ -2,7 +2,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { resolveColor } from '../../styles/colors';
 import { usePalette } from '../../styles/theme';
-import { radius, spacing, type Tone, TOUCH_TARGET } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing, type Tone, TOUCH_TARGET } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -44,7 +44,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={color} size={18} />
       )}
-      <Text variant="action" color={color} isCentered style={styles.label}>
+      <Text
+        variant="action"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,7 +32,13 @@ export function Chip(props: ChipProps) {
       onPress={() => props.onPress()}
     >
       {icon && <Icon name={icon} color={color} size={16} />}
-      <Text variant="action" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="action"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={color} size={16} />}

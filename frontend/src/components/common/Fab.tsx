@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
@@ -15,8 +16,10 @@ export interface FabProps {
   onPress(): void;
 }
 
+/** In large text it shows only its icon, so that it does not cover the list. */
 export function Fab({ label, accessibilityLabel, icon = 'plus', onPress }: FabProps) {
   const { primary, floatingShadow } = usePalette();
+  const isIconOnly = useIsLargeText();
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -24,9 +27,11 @@ export function Fab({ label, accessibilityLabel, icon = 'plus', onPress }: FabPr
       onPress={() => onPress()}
     >
       <Icon name={icon} color="onPrimary" />
-      <Text variant="heading" color="onPrimary">
-        {label}
-      </Text>
+      {!isIconOnly && (
+        <Text variant="heading" color="onPrimary" style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -40,8 +45,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingStart: spacing.lg,
-    paddingEnd: 20,
+    paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
+  label: { paddingEnd: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import type { ContentColor } from '../../styles/colors';
 import { spacing } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
@@ -32,11 +33,11 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, titleColor, titleLines = 1, subtitle, subtitleLines = 1, icon, onPress } = props;
-  const content = (
+  const { title, titleColor, titleLines = 2, subtitle, subtitleLines = 1, icon, onPress } = props;
+  const isLargeText = useIsLargeText();
+  const details = (
     <>
-      {icon ? <Icon name={icon} color={titleColor} /> : props.leading}
-      <View style={styles.text}>
+      <View style={isLargeText ? styles.wideText : styles.text}>
         <Text
           color={titleColor}
           numberOfLines={titleLines || undefined}
@@ -53,6 +54,12 @@ export function ListRow(props: ListRowProps) {
           : subtitle}
       </View>
       {props.trailing}
+    </>
+  );
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={titleColor} /> : props.leading}
+      {isLargeText ? <View style={styles.wrapper}>{details}</View> : details}
       {props.isSelected && <Icon name="check" color="primary" />}
       {props.hasChevron && <Icon name="chevron-right" />}
     </>
@@ -99,5 +106,14 @@ const styles = StyleSheet.create({
   beforeControl: { paddingEnd: 0 },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   text: { flex: 1, gap: 1 },
+  // In large text, trailing content that is wider than an icon or a switch wraps under the text.
+  wrapper: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  wideText: { flexGrow: 1, flexBasis: '75%', gap: 1 },
   emphasized: { fontWeight: '700' },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
-import { radius, spacing, type Tone } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing, type Tone } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,12 +26,17 @@ export function Notice({ message, tone = 'info', icon, action, isBanner }: Notic
       style={[styles.notice, { backgroundColor }, !isBanner && styles.rounded]}
     >
       <Icon name={icon ?? defaultIcon} color={tone} size={20} />
-      <Text variant="action" color={tone} style={[layout.fill, styles.message]}>
+      <Text
+        variant="action"
+        color={tone}
+        style={[layout.fill, styles.message]}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+      >
         {message}
       </Text>
       {action && (
         <Touchable hitSlop={14} onPress={() => action.onPress()}>
-          <Text variant="action" color={tone}>
+          <Text variant="action" color={tone} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
             {action.label}
           </Text>
         </Touchable>

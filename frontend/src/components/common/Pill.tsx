@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
-import { radius, spacing, type Tone } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing, type Tone } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,7 +18,13 @@ export function Pill({ label, tone = 'neutral', icon, accessibilityLabel }: Pill
   return (
     <View aria-label={accessibilityLabel} style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} color={tone} size={14} />}
-      <Text variant="label" color={tone} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, spacing } from '../../styles/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,12 +15,17 @@ export function Section({ title, action, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <Text variant="heading" role="heading" style={styles.title}>
+        <Text
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action && (
           <Touchable hitSlop={14} onPress={() => action.onPress()}>
-            <Text variant="action" color="primary">
+            <Text variant="action" color="primary" maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
               {action.label}
             </Text>
           </Touchable>
@@ -33,6 +38,11 @@ export function Section({ title, action, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
   title: { flex: 1 },
 });

@@ -1,9 +1,10 @@
 import { I18nManager, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { type ContentColor, resolveColor } from '../../styles/colors';
 import { usePalette } from '../../styles/theme';
-import { typography } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, MAX_FONT_SCALE, typography } from '../../styles/tokens';
 import { resolveTextDirection } from '../../utils/bidi';
 
 interface TextProps extends NativeTextProps {
@@ -12,16 +13,21 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+/** In large text, `numberOfLines` doubles, unless `maxFontSizeMultiplier` is given. */
 export function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps) {
   const palette = usePalette();
   const textColor = resolveColor(palette, color ?? (variant === 'secondary' ? variant : 'text'));
+  const isTitle = variant === 'title' || variant === 'display';
+  const lineFactor = useIsLargeText() && !props.maxFontSizeMultiplier ? 2 : 1;
   const directed =
     I18nManager.isRTL && typeof props.children === 'string'
       ? resolveTextDirection(props.children)
       : undefined;
   return (
     <PaperText
+      maxFontSizeMultiplier={isTitle ? CONTROL_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
+      numberOfLines={props.numberOfLines && props.numberOfLines * lineFactor}
       style={[
         typography[variant],
         { color: textColor, writingDirection: directed?.direction ?? 'auto' },

@@ -5,7 +5,7 @@ import { useMembers } from '../../hooks/useMembers';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Contact } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
+import { APP_BAR_FONT_SCALE, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { HeaderAction } from '../common/HeaderAction';
@@ -27,7 +27,13 @@ export function ContactHeader({ contact }: { contact: Contact }) {
     ownerName && t('contacts.ownedBy', { name: ownerName }),
   );
   const subtitleText = (
-    <Text variant="secondary" color="onAppBarSecondary" numberOfLines={1} style={styles.subtitle}>
+    <Text
+      variant="secondary"
+      color="onAppBarSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
+      style={styles.subtitle}
+    >
       {subtitle || company}
     </Text>
   );
@@ -36,7 +42,13 @@ export function ContactHeader({ contact }: { contact: Contact }) {
       <View style={styles.identity}>
         <Avatar name={displayName} size={60} />
         <View style={layout.fill}>
-          <Text variant="title" color="onAppBar" role="heading" numberOfLines={2}>
+          <Text
+            variant="title"
+            color="onAppBar"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
+          >
             {displayName}
           </Text>
           {company ? (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { Slot } from '../../features/Slot';
 import type { Contact } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
@@ -29,10 +30,11 @@ export function ScoreCard({ contact }: { contact: Contact }) {
   const palette = usePalette();
   const { score, scoreReasons, scorePoints } = contact;
   const scoreSource = contact.scoreSource === 'ai' ? 'ai' : 'rules';
+  const isLargeText = useIsLargeText();
   const tone = getScoreTone(score);
   return (
     <Card variant="padded">
-      <View style={styles.score}>
+      <View style={isLargeText ? layout.stack : styles.score}>
         <View accessible aria-label={t('contacts.scoreLabel', { score })} style={styles.ring}>
           <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
             <Circle {...CIRCLE} stroke={palette.divider} />
@@ -46,7 +48,7 @@ export function ScoreCard({ contact }: { contact: Contact }) {
             {score}
           </Text>
         </View>
-        <View style={styles.reasons}>
+        <View style={[styles.reasons, !isLargeText && layout.fill]}>
           <Text>{t(`contacts.levels.${LEVELS[tone]}`)}</Text>
           {scoreReasons.length === 0 && scoreSource === 'rules' && (
             <Text variant="secondary">{t('contacts.noReasons')}</Text>
@@ -86,6 +88,6 @@ const styles = StyleSheet.create({
   score: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  reasons: { flex: 1, gap: 1 },
+  reasons: { gap: 1 },
   points: { fontSize: 13, lineHeight: 18 },
 });

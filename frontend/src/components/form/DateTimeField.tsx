@@ -3,8 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../styles/layout';
 import { DATE_FORMAT, TIME_FORMAT } from '../../utils/dates';
+import { Columns } from '../common/Columns';
 import { DateInput } from './DateInput';
 import { FieldMessage } from './FieldMessage';
 import { TimeInput } from './TimeInput';
@@ -29,7 +29,7 @@ export function DateTimeField<Values extends FieldValues>(props: DateTimeFieldPr
   };
   return (
     <View>
-      <View style={layout.columns}>
+      <Columns>
         <DateInput
           label={label}
           value={date}
@@ -43,7 +43,7 @@ export function DateTimeField<Values extends FieldValues>(props: DateTimeFieldPr
           style={styles.time}
           onChange={(value) => setInstant(date, value)}
         />
-      </View>
+      </Columns>
       <FieldMessage error={fieldState.error?.message} help={help} />
     </View>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -29,6 +30,7 @@ export function PickerInput(props: PickerInputProps) {
   const backgroundColor = palette.surface;
   const borderColor = error ? palette.tones.error.text : palette.outline;
   const labelColor = error ? 'error' : 'secondary';
+  const isLargeText = useIsLargeText();
   const isClearable = onClear && text !== '';
   return (
     <View style={style}>
@@ -38,7 +40,12 @@ export function PickerInput(props: PickerInputProps) {
           style={[styles.button, isClearable && styles.clearableButton]}
           onPress={() => onPress()}
         >
-          <Text color={text ? 'text' : labelColor} numberOfLines={1} style={styles.text}>
+          <Text
+            color={text ? 'text' : labelColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            style={styles.text}
+          >
             {text || label}
           </Text>
           {!isClearable && <Icon name={icon} />}
@@ -50,9 +57,10 @@ export function PickerInput(props: PickerInputProps) {
           <Text
             aria-hidden
             variant="label"
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
             color={labelColor}
             numberOfLines={1}
-            style={[styles.label, { backgroundColor }]}
+            style={[styles.label, isLargeText && styles.largeLabel, { backgroundColor }]}
           >
             {label}
           </Text>
@@ -91,4 +99,5 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
     fontWeight: '400',
   },
+  largeLabel: { top: -15 },
 });
