@@ -1,4 +1,4 @@
-import '@formatjs/intl-pluralrules/polyfill';
+import 'intl-pluralrules';
 
 import { getLocales } from 'expo-localization';
 import { createInstance, type ParseKeys } from 'i18next';

@@ -11,7 +11,7 @@ export interface LanguageDefinition {
   /** The amount that `common.largeAmountSuffix` stands for, where it is not a million. */
   largeAmountUnit?: number;
   isRightToLeft?: boolean;
-  /** Registers the plural rules and the moment locale, and returns the catalog. */
+  /** Registers the moment locale, and returns the catalog. */
   loadCatalog(): object;
 }
 
@@ -21,7 +21,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'en',
     momentLocale: 'en',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/en');
       require('moment/locale/en-gb');
       return require('./locales/en').default;
     },
@@ -31,7 +30,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'es',
     momentLocale: 'es',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/es');
       require('moment/locale/es');
       return require('./locales/es').default;
     },
@@ -41,7 +39,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'fr',
     momentLocale: 'fr',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/fr');
       require('moment/locale/fr');
       return require('./locales/fr.json');
     },
@@ -51,7 +48,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'de',
     momentLocale: 'de',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/de');
       require('moment/locale/de');
       return require('./locales/de.json');
     },
@@ -61,7 +57,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'pt',
     momentLocale: 'pt-br',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/pt');
       require('moment/locale/pt-br');
       return require('./locales/pt.json');
     },
@@ -71,7 +66,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'it',
     momentLocale: 'it',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/it');
       require('moment/locale/it');
       return require('./locales/it.json');
     },
@@ -81,7 +75,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     baseCode: 'nl',
     momentLocale: 'nl',
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/nl');
       require('moment/locale/nl');
       return require('./locales/nl.json');
     },
@@ -92,7 +85,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     momentLocale: 'ja',
     largeAmountUnit: 10_000,
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/ja');
       require('moment/locale/ja');
       return require('./locales/ja.json');
     },
@@ -103,7 +95,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     momentLocale: 'zh-cn',
     largeAmountUnit: 10_000,
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/zh');
       require('moment/locale/zh-cn');
       return require('./locales/zh-hans.json');
     },
@@ -114,7 +105,6 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     momentLocale: 'ar',
     isRightToLeft: true,
     loadCatalog() {
-      require('@formatjs/intl-pluralrules/locale-data/ar');
       require('moment/locale/ar');
       return require('./locales/ar.json');
     },

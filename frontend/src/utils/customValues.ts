@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../i18n';
 import type { CustomField, CustomValues, Money } from '../services/generated/api';
 import { formatDate } from './dates';
 import { getWebUrl } from './links';
 import { formatNumber, formatShortMoney } from './money';
-import { optionalText, optionalWebAddress } from './validation';
+import { anyValue, checkFields, optionalText, optionalWebAddress } from './validation';
 
 export type CustomValue = CustomValues[string];
 export type RecordType = CustomField['recordType'];
@@ -43,9 +43,9 @@ export function findValueError(field: CustomField, value: CustomValue): string |
   if (value === null) return undefined;
   switch (field.valueType) {
     case 'text':
-      return optionalText(MAX_TEXT_LENGTH).safeParse(value).error?.issues[0]?.message;
+      return v.safeParse(optionalText(MAX_TEXT_LENGTH), value).issues?.[0]?.message;
     case 'link':
-      return optionalWebAddress.safeParse(value).error?.issues[0]?.message;
+      return v.safeParse(optionalWebAddress, value).issues?.[0]?.message;
     case 'number': {
       const digitCount = String(value).replace(/\D/g, '').length;
       const isValid = typeof value === 'number' && digitCount <= MAX_NUMBER_DIGITS;
@@ -69,13 +69,13 @@ export function createCustomValuesSchema(fields: CustomField[]) {
     });
     return { ...values, ...Object.fromEntries(links) };
   };
-  return z
-    .custom<CustomValues>()
-    .superRefine((values, context) => {
-      for (const field of fields) {
-        const message = findValueError(field, values[field.key] ?? null);
-        if (message) context.addIssue({ code: 'custom', path: [field.key], message });
-      }
-    })
-    .overwrite(completeLinks);
+  return v.pipe(
+    anyValue<CustomValues>(),
+    checkFields((values) =>
+      Object.fromEntries(
+        fields.map((field) => [field.key, findValueError(field, values[field.key] ?? null)]),
+      ),
+    ),
+    v.transform(completeLinks),
+  );
 }

@@ -1,20 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useSession } from '../../contexts/SessionContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { i18n } from '../../i18n';
+import { createResolver } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { TextField } from '../form/TextField';
 import { AuthLayout } from './AuthLayout';
 import type { LinkRequest } from './EmailStep';
 
-const schema = z.object({
-  code: z.string().regex(/^\s*(\d\s*){6}$/, { error: () => i18n.t('auth.invalidCode') }),
+const schema = v.object({
+  code: v.pipe(
+    v.string(),
+    v.regex(/^\s*(\d\s*){6}$/, () => i18n.t('auth.invalidCode')),
+  ),
 });
 
 interface CodeStepProps {
@@ -25,7 +28,7 @@ interface CodeStepProps {
 export function CodeStep({ request: { email, serverUrl }, onBack }: CodeStepProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { code: '' } });
+  const form = useForm({ resolver: createResolver(schema), defaultValues: { code: '' } });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
   const { runAction, isRunning } = useOnlineAction();
   const signIn = () => submitForm(({ code }) => session.signIn(serverUrl, { email, code }));

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useSession, useSessionState } from '../../contexts/SessionContext';
@@ -11,16 +10,22 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSignInOptions } from '../../hooks/useSignInOptions';
 import { i18n } from '../../i18n';
 import { normalizeServerUrl } from '../../utils/links';
-import { requiredEmail } from '../../utils/validation';
+import { createResolver, requiredEmail } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { TextField } from '../form/TextField';
 import { AuthLayout } from './AuthLayout';
 import { GoogleSignInButton } from './GoogleSignInButton';
 
-const schema = z.object({
+const schema = v.object({
   email: requiredEmail,
-  server: z.string().refine(normalizeServerUrl, { error: () => i18n.t('auth.invalidServer') }),
+  server: v.pipe(
+    v.string(),
+    v.check(
+      (text) => Boolean(normalizeServerUrl(text)),
+      () => i18n.t('auth.invalidServer'),
+    ),
+  ),
 });
 
 export interface LinkRequest {
@@ -40,7 +45,7 @@ export function EmailStep({ previous, onSent }: EmailStepProps) {
   const state = useSessionState();
   const openUrl = useOpenUrl();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       email: previous?.email ?? state.user?.email ?? '',
       server: previous?.serverUrl ?? state.serverUrl,

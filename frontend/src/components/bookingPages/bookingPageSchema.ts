@@ -1,31 +1,32 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { optionalId, optionalText, requiredText } from '../../utils/validation';
 import { findRangeError } from '../../utils/weeklyHours';
 
-const rangesSchema = z
-  .array(z.object({ start: z.string(), end: z.string() }))
-  .superRefine((ranges, context) => {
-    const message = findRangeError(ranges);
-    if (message) context.addIssue(message);
-  });
+const rangesSchema = v.pipe(
+  v.array(v.object({ start: v.string(), end: v.string() })),
+  v.check(
+    (ranges) => !findRangeError(ranges),
+    ({ input }) => findRangeError(input) ?? '',
+  ),
+);
 
-export const bookingPageSchema = z.object({
+export const bookingPageSchema = v.object({
   title: requiredText(200),
   description: optionalText(2000),
   location: optionalText(500),
   ownerId: optionalId,
-  enabled: z.boolean(),
-  durationMin: z.number(),
-  bufferMin: z.number(),
-  minimumNoticeMin: z.number(),
-  horizonDays: z.number(),
-  timezone: z.string(),
-  weeklyHours: z.record(z.string(), rangesSchema),
-  daysOff: z.array(z.string()),
-  questions: z.array(
-    z.object({ key: z.string(), label: requiredText(200), required: z.boolean() }),
+  enabled: v.boolean(),
+  durationMin: v.number(),
+  bufferMin: v.number(),
+  minimumNoticeMin: v.number(),
+  horizonDays: v.number(),
+  timezone: v.string(),
+  weeklyHours: v.record(v.string(), rangesSchema),
+  daysOff: v.array(v.string()),
+  questions: v.array(
+    v.object({ key: v.string(), label: requiredText(200), required: v.boolean() }),
   ),
 });
 
-export type BookingPageValues = z.infer<typeof bookingPageSchema>;
+export type BookingPageValues = v.InferOutput<typeof bookingPageSchema>;

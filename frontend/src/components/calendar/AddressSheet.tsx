@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { optionalText, requiredText } from '../../utils/validation';
+import { createResolver, optionalText, requiredText } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Sheet, type SheetProps } from '../common/Sheet';
@@ -25,12 +24,12 @@ interface AddressSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'on
 function AddressForm(props: AddressSheetProps) {
   const { message, label, submitLabel, initialUrl, initialName, onSubmit, onClose } = props;
   const { t } = useTranslation();
-  const schema = z.object({
+  const schema = v.object({
     url: initialUrl ? optionalText(2000) : requiredText(2000),
-    name: initialName ? requiredText(120) : z.string(),
+    name: initialName ? requiredText(120) : v.string(),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { url: initialUrl ?? '', name: initialName ?? '' },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);

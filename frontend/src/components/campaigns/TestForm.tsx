@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { api, type Campaign } from '../../services/generated/api';
-import { requiredEmail, requiredText } from '../../utils/validation';
+import { createResolver, requiredEmail, requiredText } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { TextField } from '../form/TextField';
@@ -19,7 +18,7 @@ export function TestForm({ campaign, onDone }: { campaign: Campaign; onDone(): v
   const [sendTest] = api.endpoints.campaignsTestCreate.useMutation();
   const isEmail = campaign.channel === 'email';
   const form = useForm({
-    resolver: zodResolver(z.object({ to: isEmail ? requiredEmail : requiredText(60) })),
+    resolver: createResolver(v.object({ to: isEmail ? requiredEmail : requiredText(60) })),
     defaultValues: { to: isEmail ? user.email : '' },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import { integerText, optionalWebAddress, requiredText } from '../../utils/validation';
@@ -8,19 +8,22 @@ export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 6;
 export const NO_OPTION = -1;
 
-const questionSchema = z.object({
+const questionSchema = v.object({
   prompt: requiredText(500),
-  options: z.array(requiredText(200)),
-  correctIndex: z.number().min(0, { error: () => i18n.t('courses.chooseCorrectAnswer') }),
+  options: v.array(requiredText(200)),
+  correctIndex: v.pipe(
+    v.number(),
+    v.minValue(0, () => i18n.t('courses.chooseCorrectAnswer')),
+  ),
 });
 
-export const lessonSchema = z.object({
+export const lessonSchema = v.object({
   title: requiredText(200),
-  content: z.string(),
+  content: v.string(),
   videoUrl: optionalWebAddress,
-  fileIds: z.array(z.string()),
-  questions: z.array(questionSchema),
+  fileIds: v.array(v.string()),
+  questions: v.array(questionSchema),
   passMark: integerText(1, 100),
 });
 
-export type LessonValues = z.infer<typeof lessonSchema>;
+export type LessonValues = v.InferOutput<typeof lessonSchema>;

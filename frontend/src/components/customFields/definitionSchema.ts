@@ -1,22 +1,27 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import type { ValueType } from '../../utils/customValues';
-import { optionalText, requiredText } from '../../utils/validation';
+import { anyValue, optionalText, requiredText } from '../../utils/validation';
 
 const MAX_LABEL_LENGTH = 80;
 
-export const definitionSchema = z
-  .object({
+export const definitionSchema = v.pipe(
+  v.object({
     label: requiredText(MAX_LABEL_LENGTH),
-    valueType: z.custom<ValueType>(),
-    choices: z
-      .array(z.object({ key: z.string().optional(), label: optionalText(MAX_LABEL_LENGTH) }))
-      .overwrite((choices) => choices.filter(({ label }) => label)),
-  })
-  .refine(({ valueType, choices }) => valueType !== 'choice' || choices.length > 0, {
-    path: ['choices'],
-    error: () => i18n.t('customFields.choiceRequired'),
-  });
+    valueType: anyValue<ValueType>(),
+    choices: v.pipe(
+      v.array(v.object({ key: v.optional(v.string()), label: optionalText(MAX_LABEL_LENGTH) })),
+      v.transform((choices) => choices.filter(({ label }) => label)),
+    ),
+  }),
+  v.forward(
+    v.check(
+      ({ valueType, choices }) => valueType !== 'choice' || choices.length > 0,
+      () => i18n.t('customFields.choiceRequired'),
+    ),
+    ['choices'],
+  ),
+);
 
-export type DefinitionValues = z.infer<typeof definitionSchema>;
+export type DefinitionValues = v.InferOutput<typeof definitionSchema>;

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -12,6 +11,7 @@ import type { Line } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { computeLineAmount } from '../../utils/documentTotals';
 import { formatMoney } from '../../utils/money';
+import { createResolver } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
@@ -21,7 +21,7 @@ import { AmountLine } from './AmountLine';
 import { CatalogChips } from './CatalogChips';
 import { formatLineText, isDiscount, lineSchema, type LineText, parseLineText } from './lines';
 
-const schema = lineSchema.extend({ savesToCatalog: z.boolean() });
+const schema = v.object({ ...lineSchema.entries, savesToCatalog: v.boolean() });
 
 interface LineSheetProps {
   isVisible: boolean;
@@ -38,7 +38,7 @@ export function LineSheet({ isVisible, line, isNew, currency, onSubmit, onClose 
   const { confirm } = useFeedback();
   const saveCatalogItem = useSaveRecord(catalogItemsResource);
   const defaultValues = { ...formatLineText(line), savesToCatalog: false };
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const { control } = form;
   const { submitForm, isSubmitting, isDirty, errorMessage } = useFormSubmit(form);
   const isNegative = isDiscount(line);
@@ -53,7 +53,7 @@ export function LineSheet({ isVisible, line, isNew, currency, onSubmit, onClose 
       style: layout.fill,
     }) as const;
 
-  async function submitLine(values: z.infer<typeof schema>): Promise<void> {
+  async function submitLine(values: v.InferOutput<typeof schema>): Promise<void> {
     const edited = parseLineText(values, isNegative);
     const { desc, unitPrice, taxRate } = edited;
     if (values.savesToCatalog) await saveCatalogItem({ desc, unitPrice, taxRate });

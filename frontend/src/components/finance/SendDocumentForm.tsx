@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
@@ -14,7 +13,7 @@ import { toApiError } from '../../services/apiError';
 import type { SendDocumentRequest } from '../../services/generated/api';
 import { ADMIN_ROLES } from '../../utils/roles';
 import { formatPhone } from '../../utils/text';
-import { optionalText } from '../../utils/validation';
+import { createResolver, optionalText } from '../../utils/validation';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -26,9 +25,9 @@ import { type FinanceDocument, isInvoice } from './documents';
 import { DocumentSummary } from './DocumentSummary';
 import { useDocumentRequests } from './useDocumentRequests';
 
-const schema = z.object({
+const schema = v.object({
   /** Null until the user chooses one. */
-  channel: z.enum(['email', 'sms', 'link']).nullable(),
+  channel: v.nullable(v.picklist(['email', 'sms', 'link'])),
   message: optionalText(1000),
 });
 
@@ -49,7 +48,7 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
   const { assertSynced, storeDocument, markAsSent } = useDocumentRequests(document);
   const { email = '', phone = '' } = useRecord(contactsResource, document.contactId).data ?? {};
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { channel: null, message: '' },
   });
   const defaultChannel = email ? 'email' : phone ? 'sms' : 'link';
@@ -61,7 +60,7 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
     ['link', 'link-variant', t('finance.send.linkHelp')],
   ] as const;
 
-  async function sendDocument({ message }: z.infer<typeof schema>): Promise<void> {
+  async function sendDocument({ message }: v.InferOutput<typeof schema>): Promise<void> {
     if (channel === 'link') return shareLink((isDraft ? await markAsSent() : document).publicUrl);
     assertSynced();
     try {

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import type { FinanceSettings } from '../../services/generated/api';
@@ -12,33 +12,43 @@ const DEFAULT_DUE_DAYS = 14;
 
 export const REPEAT_INTERVALS = ['never', 'weekly', 'monthly', 'quarterly', 'yearly'] as const;
 
-export const invoiceSchema = z
-  .object({
+export const invoiceSchema = v.pipe(
+  v.object({
     contactId: optionalId,
     dealId: optionalId,
-    issueDate: z.string(),
-    dueDate: z.string(),
+    issueDate: v.string(),
+    dueDate: v.string(),
     lines: linesSchema,
-    currency: z.string(),
+    currency: v.string(),
     notes: optionalText(5000),
     terms: optionalText(5000),
     clientTaxId: optionalText(60),
-    repeatInterval: z.enum(REPEAT_INTERVALS),
-    repeatUntil: z.string().nullable(),
-    sendsRepeats: z.boolean(),
-    sendsReminders: z.boolean(),
-  })
-  .refine(({ issueDate, dueDate }) => dueDate >= issueDate, {
-    path: ['dueDate'],
-    error: () => i18n.t('finance.invoice.dueBeforeIssue'),
-  });
+    repeatInterval: v.picklist(REPEAT_INTERVALS),
+    repeatUntil: v.nullable(v.string()),
+    sendsRepeats: v.boolean(),
+    sendsReminders: v.boolean(),
+  }),
+  v.forward(
+    v.check(
+      ({ issueDate, dueDate }) => dueDate >= issueDate,
+      () => i18n.t('finance.invoice.dueBeforeIssue'),
+    ),
+    ['dueDate'],
+  ),
+);
 
-export const draftInvoiceSchema = invoiceSchema.refine(({ contactId }) => contactId !== null, {
-  path: ['contactId'],
-  error: () => i18n.t('common.required'),
-});
+export const draftInvoiceSchema = v.pipe(
+  invoiceSchema,
+  v.forward(
+    v.check(
+      ({ contactId }) => contactId !== null,
+      () => i18n.t('common.required'),
+    ),
+    ['contactId'],
+  ),
+);
 
-export type InvoiceValues = z.infer<typeof invoiceSchema>;
+export type InvoiceValues = v.InferOutput<typeof invoiceSchema>;
 
 export function createInvoiceValues(currency: string, settings?: FinanceSettings): InvoiceValues {
   const dueDays = settings?.defaultDueDays ?? DEFAULT_DUE_DAYS;

@@ -1,6 +1,6 @@
 /** Converts a line between the API's decimal strings and the text that a person types. */
 import Big from 'big.js';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import type { CatalogItem, Line } from '../../services/generated/api';
@@ -12,31 +12,31 @@ import {
   parseDecimalInput,
 } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { requiredText } from '../../utils/validation';
+import { anyValue, requiredText } from '../../utils/validation';
 
 export const MAX_LINE_COUNT = 200;
 
 function decimalText(pattern: RegExp, getError: () => string) {
-  return z
-    .string()
-    .refine((text) => pattern.test(parseDecimalInput(text) ?? ''), { error: getError });
+  return v.pipe(
+    v.string(),
+    v.check((text) => pattern.test(parseDecimalInput(text) ?? ''), getError),
+  );
 }
 
 export const priceText = decimalText(/^\d{1,12}(\.\d{1,4})?$/, () =>
   i18n.t('common.invalidAmount'),
 );
 
-export const percentText = z
-  .string()
-  .trim()
-  .refine(
+export const percentText = v.pipe(
+  v.string(),
+  v.trim(),
+  v.check(
     (text) => !text || /^(100(\.0+)?|\d{1,2}(\.\d{1,4})?)$/.test(parsePercentText(text) ?? ''),
-    {
-      error: () => i18n.t('common.outOfRange', { min: 0, max: 100 }),
-    },
-  );
+    () => i18n.t('common.outOfRange', { min: 0, max: 100 }),
+  ),
+);
 
-export const lineSchema = z.object({
+export const lineSchema = v.object({
   desc: requiredText(500),
   qty: decimalText(/^\d{1,9}(\.\d{1,4})?$/, () => i18n.t('finance.lines.invalidQuantity')),
   unitPrice: priceText,
@@ -44,7 +44,7 @@ export const lineSchema = z.object({
   discountRate: percentText,
 });
 
-export type LineText = z.infer<typeof lineSchema>;
+export type LineText = v.InferOutput<typeof lineSchema>;
 
 /** A percentage has no thousands, so 8.875 is a fraction in every language. */
 function parsePercentText(text: string): string | null {
@@ -112,19 +112,23 @@ export function describeLine(line: Line, currency: string): string {
   );
 }
 
-export const linesSchema = z.custom<Line[]>().refine(
-  (lines) => {
-    // The sign does not depend on the currency.
-    const { subtotal, tax } = computeTotals(lines, 'USD');
-    return Number(subtotal) >= 0 && Number(tax) >= 0;
-  },
-  { error: () => i18n.t('finance.lines.negativeTotal') },
+export const linesSchema = v.pipe(
+  anyValue<Line[]>(),
+  v.check(
+    (lines) => {
+      // The sign does not depend on the currency.
+      const { subtotal, tax } = computeTotals(lines, 'USD');
+      return Number(subtotal) >= 0 && Number(tax) >= 0;
+    },
+    () => i18n.t('finance.lines.negativeTotal'),
+  ),
 );
 
 /** A typed amount above zero. */
-export const positiveAmountText = priceText.refine(
-  (text) => Number(parseDecimalInput(text)) !== 0,
-  {
-    error: () => i18n.t('common.invalidAmount'),
-  },
+export const positiveAmountText = v.pipe(
+  priceText,
+  v.check(
+    (text) => Number(parseDecimalInput(text)) !== 0,
+    () => i18n.t('common.invalidAmount'),
+  ),
 );

@@ -1,40 +1,54 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import { getWebUrl } from '../../utils/links';
-import { optionalId, optionalText, optionalWebAddress, requiredText } from '../../utils/validation';
+import {
+  anyValue,
+  optionalId,
+  optionalText,
+  optionalWebAddress,
+  requiredText,
+} from '../../utils/validation';
 import { type FieldType, hasOptions } from './fieldTypes';
 
 const MAX_OPTION_COUNT = 30;
 
-const fieldSchema = z
-  .object({
-    key: z.string(),
-    type: z.custom<FieldType>(),
+const fieldSchema = v.pipe(
+  v.object({
+    key: v.string(),
+    type: anyValue<FieldType>(),
     label: requiredText(300),
-    required: z.boolean(),
-    options: z
-      .array(optionalText(120))
-      .max(MAX_OPTION_COUNT, {
-        error: () => i18n.t('forms.tooManyOptions', { maxCount: MAX_OPTION_COUNT }),
-      })
-      .overwrite((options) => options.filter(Boolean)),
-    contactField: z.string(),
-  })
-  .refine(({ type, options }) => !hasOptions(type) || options.length > 0, {
-    path: ['options'],
-    error: () => i18n.t('forms.optionRequired'),
-  });
+    required: v.boolean(),
+    options: v.pipe(
+      v.array(optionalText(120)),
+      v.maxLength(MAX_OPTION_COUNT, () =>
+        i18n.t('forms.tooManyOptions', { maxCount: MAX_OPTION_COUNT }),
+      ),
+      v.transform((options) => options.filter(Boolean)),
+    ),
+    contactField: v.string(),
+  }),
+  v.forward(
+    v.check(
+      ({ type, options }) => !hasOptions(type) || options.length > 0,
+      () => i18n.t('forms.optionRequired'),
+    ),
+    ['options'],
+  ),
+);
 
-export const builderSchema = z.object({
+export const builderSchema = v.object({
   name: requiredText(120),
   description: optionalText(1000),
-  fields: z.array(fieldSchema),
+  fields: v.array(fieldSchema),
   submitLabel: optionalText(40),
   successMessage: optionalText(1000),
-  redirectUrl: optionalWebAddress.overwrite((address) => address && getWebUrl(address)),
-  tags: z.array(z.string()),
+  redirectUrl: v.pipe(
+    optionalWebAddress,
+    v.transform((address) => address && getWebUrl(address)),
+  ),
+  tags: v.array(v.string()),
   ownerId: optionalId,
 });
 
-export type BuilderValues = z.infer<typeof builderSchema>;
+export type BuilderValues = v.InferOutput<typeof builderSchema>;

@@ -1,19 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { api, type Mailbox } from '../../services/generated/api';
-import { requiredEmail } from '../../utils/validation';
+import { createResolver, requiredEmail } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { TextField } from '../form/TextField';
 
-const schema = z.object({ address: requiredEmail });
+const schema = v.object({ address: requiredEmail });
 
 /** Opens the mail service's sign-in in the browser, which returns to the Mailbox screen. */
 export function OauthSignIn({ mailbox }: { mailbox: Mailbox }) {
@@ -21,7 +20,7 @@ export function OauthSignIn({ mailbox }: { mailbox: Mailbox }) {
   const openUrl = useOpenUrl();
   const [createAuthorization] = api.useMailboxAuthorizationCreateMutation();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { address: mailbox.emailAddress },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);

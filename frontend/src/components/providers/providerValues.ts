@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Provider, ProviderRequestWrite } from '../../services/generated/api';
 import { integerText } from '../../utils/validation';
@@ -14,10 +14,11 @@ const MAX_PORT = 65_535;
 const MAX_SENDS_PER_MINUTE = 1_000_000;
 
 /** The form needs a connection, so it checks only what it must convert. */
-export const providerSchema = z.object({
-  ...(Object.fromEntries(
-    Object.keys(BLANK_VALUES).map((name) => [name, z.string().trim()]),
-  ) as Record<keyof ProviderValues, z.ZodString>),
+export const providerSchema = v.object({
+  ...v.entriesFromList(
+    Object.keys(BLANK_VALUES) as (keyof ProviderValues)[],
+    v.pipe(v.string(), v.trim()),
+  ),
   smtpPort: integerText(1, MAX_PORT),
   imapPort: integerText(1, MAX_PORT),
   sendsPerMinute: integerText(1, MAX_SENDS_PER_MINUTE),

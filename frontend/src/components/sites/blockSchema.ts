@@ -1,10 +1,12 @@
 /** The block form's values. A button's link is edited as a destination and a typed address. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import type { Block, BlockItem } from '../../services/generated/api';
 import { getCallUrl, getWebUrl } from '../../utils/links';
 import {
+  anyValue,
+  checkFields,
   optionalEmail,
   optionalId,
   optionalPhone,
@@ -26,38 +28,42 @@ export function isTypedDestination(value: string): value is keyof typeof TYPED_D
   return value in TYPED_DESTINATIONS;
 }
 
-const itemSchema = z
-  .object({
+const itemSchema = v.pipe(
+  v.object({
     title: optionalText(160),
     text: optionalText(1000),
     detail: optionalText(80),
-    icon: z.custom<BlockItem['icon']>(),
-    highlighted: z.boolean(),
-  })
-  .refine(({ title, text }) => Boolean(title || text), {
-    path: ['title'],
-    error: () => i18n.t('common.required'),
-  });
+    icon: anyValue<BlockItem['icon']>(),
+    highlighted: v.boolean(),
+  }),
+  v.forward(
+    v.check(
+      ({ title, text }) => Boolean(title || text),
+      () => i18n.t('common.required'),
+    ),
+    ['title'],
+  ),
+);
 
-const valuesSchema = z.object({
-  type: z.custom<BlockType>(),
+const valuesSchema = v.object({
+  type: anyValue<BlockType>(),
   eyebrow: optionalText(60),
   heading: optionalText(160),
   text: optionalText(5000),
   imageId: optionalId,
-  imageUrl: z.string().nullable(),
+  imageUrl: v.nullable(v.string()),
   imageAlt: optionalText(200),
-  artwork: z.custom<Block['artwork']>(),
+  artwork: anyValue<Block['artwork']>(),
   buttonLabel: optionalText(40),
   /** '', an anchor such as '#form', a path such as '/about', or a key of TYPED_DESTINATIONS. */
-  destination: z.string(),
+  destination: v.string(),
   address: optionalText(2000),
   formId: optionalId,
   bookingPageId: optionalId,
-  items: z.array(itemSchema),
+  items: v.array(itemSchema),
 });
 
-export type BlockValues = z.infer<typeof valuesSchema>;
+export type BlockValues = v.InferOutput<typeof valuesSchema>;
 
 function listRequiredNames(values: BlockValues): (keyof BlockValues)[] {
   const { type, destination } = values;
@@ -74,17 +80,20 @@ function listRequiredNames(values: BlockValues): (keyof BlockValues)[] {
   return (Object.keys(isRequired) as (keyof BlockValues)[]).filter((name) => isRequired[name]);
 }
 
-export const blockSchema = valuesSchema.superRefine((values, context) => {
-  const addError = (name: string, message: string) =>
-    context.addIssue({ code: 'custom', path: [name], message });
-  for (const name of listRequiredNames(values)) {
-    if (!values[name]) addError(name, i18n.t('common.required'));
-  }
-  if (isTypedDestination(values.destination)) {
-    const { error } = TYPED_DESTINATIONS[values.destination].schema.safeParse(values.address);
-    error?.issues.forEach(({ message }) => addError('address', message));
-  }
-});
+export const blockSchema = v.pipe(
+  valuesSchema,
+  checkFields((values) => {
+    const missingNames = listRequiredNames(values).filter((name) => !values[name]);
+    const addressError = isTypedDestination(values.destination)
+      ? v.safeParse(TYPED_DESTINATIONS[values.destination].schema, values.address).issues?.[0]
+          .message
+      : undefined;
+    return {
+      address: addressError,
+      ...Object.fromEntries(missingNames.map((name) => [name, i18n.t('common.required')])),
+    };
+  }),
+);
 
 function splitLink(link: string): Pick<BlockValues, 'destination' | 'address'> {
   if (link.startsWith('mailto:'))

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
 import { integerText, optionalId, optionalText, requiredText } from '../../utils/validation';
@@ -6,21 +6,25 @@ import { integerText, optionalId, optionalText, requiredText } from '../../utils
 export const RECURRENCES = ['none', 'daily', 'weekly', 'monthly', 'yearly'] as const;
 const MAX_RECURRENCE_INTERVAL = 365;
 
-export const taskSchema = z
-  .object({
+export const taskSchema = v.pipe(
+  v.object({
     title: requiredText(200),
     description: optionalText(5000),
-    dueAt: z.string().nullable(),
-    done: z.boolean(),
+    dueAt: v.nullable(v.string()),
+    done: v.boolean(),
     contactId: optionalId,
     dealId: optionalId,
     assigneeId: optionalId,
-    recurrence: z.enum(RECURRENCES),
+    recurrence: v.picklist(RECURRENCES),
     recurrenceInterval: integerText(1, MAX_RECURRENCE_INTERVAL),
-  })
-  .refine(({ dueAt, recurrence }) => dueAt !== null || recurrence === 'none', {
-    path: ['recurrence'],
-    error: () => i18n.t('tasks.recurrenceNeedsDue'),
-  });
+  }),
+  v.forward(
+    v.check(
+      ({ dueAt, recurrence }) => dueAt !== null || recurrence === 'none',
+      () => i18n.t('tasks.recurrenceNeedsDue'),
+    ),
+    ['recurrence'],
+  ),
+);
 
-export type TaskValues = z.infer<typeof taskSchema>;
+export type TaskValues = v.InferOutput<typeof taskSchema>;

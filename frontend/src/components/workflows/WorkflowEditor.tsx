@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -11,7 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { workflowsResource } from '../../resources/workflows';
 import type { Workflow, WorkflowDraft } from '../../services/generated/api';
 import { joinDetails } from '../../utils/text';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
 import { FormScreen } from '../form/FormScreen';
@@ -24,12 +23,12 @@ import { TriggerCard } from './TriggerCard';
 import type { Catalog } from './useCatalog';
 import { useProblems } from './useProblems';
 
-const triggerSchema = z.object({ type: z.string(), params: z.record(z.string(), z.unknown()) });
-const schema = z.object({
+const triggerSchema = v.object({ type: v.string(), params: v.record(v.string(), v.unknown()) });
+const schema = v.object({
   name: requiredText(120),
-  enabled: z.boolean(),
+  enabled: v.boolean(),
   trigger: triggerSchema,
-  steps: z.array(triggerSchema.extend({ branch: z.enum(['', 'yes', 'no']) })),
+  steps: v.array(v.object({ ...triggerSchema.entries, branch: v.picklist(['', 'yes', 'no']) })),
 });
 
 interface WorkflowEditorProps {
@@ -45,8 +44,8 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
   const [describeSheet, dryRunSheet] = [useDisclosure(), useDisclosure()];
   const saveWorkflow = useSaveRecord(workflowsResource, record);
   const { deleteRecord } = useRecordActions(workflowsResource);
-  const form = useForm<z.infer<typeof schema>>({
-    resolver: zodResolver(schema),
+  const form = useForm<v.InferOutput<typeof schema>>({
+    resolver: createResolver(schema),
     defaultValues: record ?? { ...workflowsResource.defaults, name: t('workflows.new'), ...recipe },
   });
   const { control } = form;

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MissingProvider } from '../../components/assistant/MissingProvider';
 import { SharedDataSection } from '../../components/assistant/SharedDataSection';
@@ -14,18 +13,18 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { type AiSettings, useAiSettingsPartialUpdateMutation } from '../../services/generated/api';
-import { integerText } from '../../utils/validation';
+import { createResolver, integerText } from '../../utils/validation';
 
-const schema = z.object({ dailyCallLimit: integerText(0, 1_000_000), scoresLeads: z.boolean() });
+const schema = v.object({ dailyCallLimit: integerText(0, 1_000_000), scoresLeads: v.boolean() });
 
-type SettingsValues = z.infer<typeof schema>;
+type SettingsValues = v.InferOutput<typeof schema>;
 
 function SettingsForm({ settings }: { settings: AiSettings }) {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
   const [updateSettings] = useAiSettingsPartialUpdateMutation();
   const form = useForm<SettingsValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     values: { dailyCallLimit: String(settings.dailyCallLimit), scoresLeads: settings.scoresLeads },
     resetOptions: { keepDirtyValues: true },
   });

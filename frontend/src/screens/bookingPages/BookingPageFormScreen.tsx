@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +26,7 @@ import type { BookingPage } from '../../services/generated/api';
 import { getDeviceTimeZone } from '../../utils/dates';
 import { formatMinutes } from '../../utils/meetingTimes';
 import { TEAM_ROLES } from '../../utils/roles';
+import { createResolver } from '../../utils/validation';
 
 const CHOICES = {
   durationMin: [10, 15, 20, 30, 45, 60, 90, 120, 180, 240],
@@ -47,7 +47,7 @@ function BookingPageForm({ page, title }: { page?: BookingPage; title: string })
     timezone: getDeviceTimeZone() ?? organization.timeZone,
   };
   const form = useForm<BookingPageValues>({
-    resolver: zodResolver(bookingPageSchema),
+    resolver: createResolver(bookingPageSchema),
     defaultValues: initial,
   });
   const { control } = form;

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { CampaignTextDraft } from '../../components/assistant/CampaignTextDraft';
 import { AudienceSummary } from '../../components/campaigns/AudienceSummary';
@@ -28,25 +27,29 @@ import { campaignsResource } from '../../resources/campaigns';
 import type { Campaign, CampaignTemplate } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { MAX_SMS_LENGTH, measureSms } from '../../utils/smsLength';
-import { optionalText } from '../../utils/validation';
+import { createResolver, optionalText } from '../../utils/validation';
 
 const CHANNELS = ['email', 'sms'] as const;
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
-const schema = z
-  .object({
+const schema = v.pipe(
+  v.object({
     name: optionalText(120),
-    channel: z.enum(CHANNELS),
-    audienceTag: z.string(),
+    channel: v.picklist(CHANNELS),
+    audienceTag: v.string(),
     subject: optionalText(250),
     body: optionalText(100_000),
-  })
-  .refine(
-    ({ channel, body }) => channel !== 'sms' || measureSms(body).characterCount <= MAX_SMS_LENGTH,
-    { path: ['body'], error: () => i18n.t('campaigns.smsTooLong', { maxLength: MAX_SMS_LENGTH }) },
-  );
+  }),
+  v.forward(
+    v.check(
+      ({ channel, body }) => channel !== 'sms' || measureSms(body).characterCount <= MAX_SMS_LENGTH,
+      () => i18n.t('campaigns.smsTooLong', { maxLength: MAX_SMS_LENGTH }),
+    ),
+    ['body'],
+  ),
+);
 
-type CampaignValues = z.infer<typeof schema>;
+type CampaignValues = v.InferOutput<typeof schema>;
 
 function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string }) {
   const { t } = useTranslation();
@@ -54,7 +57,7 @@ function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string 
   const saveCampaign = useSaveRecord(campaignsResource, campaign);
   const mergeFields = useMergeFields();
   const form = useForm<CampaignValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: campaign ?? campaignsResource.defaults,
   });
   const { control } = form;

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
@@ -24,34 +23,45 @@ import { contactsResource } from '../../resources/contacts';
 import type { Contact, CustomField } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { createCustomValuesSchema } from '../../utils/customValues';
-import { optionalEmail, optionalId, optionalPhone, optionalText } from '../../utils/validation';
+import {
+  createResolver,
+  optionalEmail,
+  optionalId,
+  optionalPhone,
+  optionalText,
+} from '../../utils/validation';
 
 // Parsing drops the record's other fields, so the whole record can be the default values.
 const createSchema = (customFields: CustomField[]) =>
-  z
-    .object({
+  v.pipe(
+    v.object({
       firstName: optionalText(100),
       lastName: optionalText(100),
       company: optionalText(200),
       jobTitle: optionalText(200),
       email: optionalEmail,
       phone: optionalPhone,
-      additionalEmails: z.array(optionalEmail),
-      additionalPhones: z.array(optionalPhone),
+      additionalEmails: v.array(optionalEmail),
+      additionalPhones: v.array(optionalPhone),
       address: optionalText(500),
       website: optionalText(500),
-      tags: z.array(z.string()),
+      tags: v.array(v.string()),
       ownerId: optionalId,
-      emailSubscribed: z.boolean(),
-      smsSubscribed: z.boolean(),
+      emailSubscribed: v.boolean(),
+      smsSubscribed: v.boolean(),
       customValues: createCustomValuesSchema(customFields),
-    })
-    .refine((form) => form.firstName || form.lastName || form.company || form.email || form.phone, {
-      path: ['firstName'],
-      error: () => i18n.t('contacts.identityRequired'),
-    });
+    }),
+    v.forward(
+      v.check(
+        (form) =>
+          Boolean(form.firstName || form.lastName || form.company || form.email || form.phone),
+        () => i18n.t('contacts.identityRequired'),
+      ),
+      ['firstName'],
+    ),
+  );
 
-type ContactValues = z.infer<ReturnType<typeof createSchema>>;
+type ContactValues = v.InferOutput<ReturnType<typeof createSchema>>;
 
 function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
   const { t } = useTranslation();
@@ -60,7 +70,7 @@ function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
   const saveContact = useSaveRecord(contactsResource, contact);
   const customFields = useCustomFields('contact').items;
   const form = useForm<ContactValues>({
-    resolver: zodResolver(createSchema(customFields)),
+    resolver: createResolver(createSchema(customFields)),
     defaultValues: { ...contactsResource.defaults, ownerId: user.id, ...contact },
   });
   const bindField = (name: Exclude<keyof ContactValues, 'customValues'>) => ({

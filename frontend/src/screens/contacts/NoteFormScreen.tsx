@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -15,9 +14,9 @@ import { useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import { notesResource } from '../../resources/notes';
 import type { Note } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ body: requiredText(20_000) });
+const schema = v.object({ body: requiredText(20_000) });
 
 function NoteForm({ note, contactId }: { note?: Note; contactId: string }) {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ function NoteForm({ note, contactId }: { note?: Note; contactId: string }) {
   const saveNote = useSaveRecord(notesResource, note);
   const { deleteRecord } = useRecordActions(notesResource);
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { body: note?.body ?? '' },
   });
   return (

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { CourseOutlineSection } from '../../components/assistant/CourseOutlineSection';
 import { useCreateLessons } from '../../components/assistant/useCreateLessons';
@@ -16,16 +15,16 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { coursesResource } from '../../resources/courses';
 import type { Course, CourseOutlineDraft, OutlineLesson } from '../../services/generated/api';
-import { optionalId, optionalText, requiredText } from '../../utils/validation';
+import { createResolver, optionalId, optionalText, requiredText } from '../../utils/validation';
 
-const schema = z.object({
+const schema = v.object({
   title: requiredText(200),
   description: optionalText(2000),
   coverId: optionalId,
-  certifiesOnCompletion: z.boolean(),
+  certifiesOnCompletion: v.boolean(),
 });
 
-type CourseValues = z.infer<typeof schema>;
+type CourseValues = v.InferOutput<typeof schema>;
 
 function CourseForm({ course, title }: { course?: Course; title: string }) {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ function CourseForm({ course, title }: { course?: Course; title: string }) {
   const [lessons, setLessons] = useState<OutlineLesson[]>([]);
   const createLessons = useCreateLessons();
   const form = useForm<CourseValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: course ?? coursesResource.defaults,
   });
   const bindField = (name: keyof CourseValues) => ({

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
@@ -18,22 +17,21 @@ import { useRouteParams } from '../../navigation/routes';
 import { coursesResource } from '../../resources/courses';
 import { api } from '../../services/generated/api';
 import { joinDetails } from '../../utils/text';
-import { optionalId, requiredId } from '../../utils/validation';
+import { checkFields, createResolver, optionalId, requiredId } from '../../utils/validation';
 
-const schema = z
-  .object({
-    audience: z.enum(['contactId', 'tag']),
+const schema = v.pipe(
+  v.object({
+    audience: v.picklist(['contactId', 'tag']),
     courseId: requiredId,
     contactId: optionalId,
-    tag: z.string().nullable(),
-  })
-  .superRefine((values, context) => {
-    if (values[values.audience]) return;
-    const message = i18n.t('common.required');
-    context.addIssue({ code: 'custom', path: [values.audience], message });
-  });
+    tag: v.nullable(v.string()),
+  }),
+  checkFields((values) =>
+    values[values.audience] ? {} : { [values.audience]: i18n.t('common.required') },
+  ),
+);
 
-type EnrollmentValues = z.infer<typeof schema>;
+type EnrollmentValues = v.InferOutput<typeof schema>;
 
 export default function EnrollmentFormScreen() {
   const { t } = useTranslation();
@@ -43,7 +41,7 @@ export default function EnrollmentFormScreen() {
   const [createEnrollment] = api.endpoints.enrollmentsCreate.useMutation();
   const [enrollTag] = api.endpoints.coursesEnrollTagCreate.useMutation();
   const form = useForm<EnrollmentValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       audience: 'contactId',
       courseId: params?.courseId ?? null,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +21,7 @@ import type { LocalFile } from '../../services/deviceFiles';
 import type { Lesson } from '../../services/generated/api';
 import type { StoredFile } from '../../services/uploads';
 import { getWebUrl } from '../../utils/links';
+import { createResolver } from '../../utils/validation';
 
 function LessonForm({ lesson, title }: { lesson?: Lesson; title: string }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function LessonForm({ lesson, title }: { lesson?: Lesson; title: string }) {
   const { deleteRecord } = useRecordActions(lessonsResource);
   const initialValues = lesson ?? lessonsResource.defaults;
   const form = useForm<LessonValues>({
-    resolver: zodResolver(lessonSchema),
+    resolver: createResolver(lessonSchema),
     defaultValues: { ...initialValues, passMark: String(initialValues.passMark) },
   });
   const { control } = form;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +20,7 @@ import { useRouteParams } from '../../navigation/routes';
 import { customFieldsResource } from '../../resources/customFields';
 import { api, type CustomField } from '../../services/generated/api';
 import { CUSTOM_PREFIX, type RecordType, type ValueType } from '../../utils/customValues';
+import { createResolver } from '../../utils/validation';
 
 interface CustomFieldFormProps {
   field?: CustomField;
@@ -40,7 +40,7 @@ function CustomFieldForm({ field, recordType, title }: CustomFieldFormProps) {
   const [updateField] = api.useCustomFieldsPartialUpdateMutation();
   const [deleteField] = api.useCustomFieldsDestroyMutation();
   const form = useForm<DefinitionValues>({
-    resolver: zodResolver(definitionSchema),
+    resolver: createResolver(definitionSchema),
     defaultValues: field
       ? { ...field, choices: field.choices.filter(({ isArchived }) => !isArchived) }
       : { label: '', valueType: 'text', choices: [{ label: '' }, { label: '' }] },

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Big from 'big.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
@@ -30,23 +29,29 @@ import type { CustomField, Deal, Pipeline } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { createCustomValuesSchema } from '../../utils/customValues';
 import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
-import { optionalAmount, optionalId, optionalText, requiredText } from '../../utils/validation';
+import {
+  createResolver,
+  optionalAmount,
+  optionalId,
+  optionalText,
+  requiredText,
+} from '../../utils/validation';
 
 const createSchema = (customFields: CustomField[]) =>
-  z.object({
+  v.object({
     title: requiredText(200),
     contactId: optionalId,
     value: optionalAmount,
-    currency: z.string(),
-    pipelineId: z.string(),
-    stageId: z.string(),
+    currency: v.string(),
+    pipelineId: v.string(),
+    stageId: v.string(),
     lostReason: optionalText(MAX_LOST_REASON_LENGTH),
-    closeDate: z.string().nullable(),
+    closeDate: v.nullable(v.string()),
     ownerId: optionalId,
     customValues: createCustomValuesSchema(customFields),
   });
 
-type DealValues = z.infer<ReturnType<typeof createSchema>>;
+type DealValues = v.InferOutput<ReturnType<typeof createSchema>>;
 
 interface DealFormProps {
   deal?: Deal;
@@ -86,7 +91,7 @@ function DealForm(props: DealFormProps) {
   const saveDeal = useSaveRecord(dealsResource, deal);
   const customFields = useCustomFields('deal').items;
   const form = useForm({
-    resolver: zodResolver(createSchema(customFields)),
+    resolver: createResolver(createSchema(customFields)),
     defaultValues: useDefaultValues(props),
   });
   const { control } = form;

@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -22,14 +21,14 @@ import { pipelinesResource } from '../../resources/pipelines';
 import type { Pipeline, Stage } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { integerText, requiredText } from '../../utils/validation';
+import { createResolver, integerText, requiredText } from '../../utils/validation';
 
 const MAX_OPEN_STAGE_COUNT = 18;
 
-const schema = z.object({
+const schema = v.object({
   name: requiredText(100),
-  openStages: z.array(
-    z.object({ id: z.string(), name: requiredText(60), probability: integerText(0, 100) }),
+  openStages: v.array(
+    v.object({ id: v.string(), name: requiredText(60), probability: integerText(0, 100) }),
   ),
 });
 
@@ -49,7 +48,7 @@ function PipelineForm({ pipeline, title }: { pipeline?: Pipeline; title: string 
   const isDeletable = usePipelines().items.length > 1;
   const [initialStages] = useState(() => pipeline?.stages ?? createStages(t));
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       name: pipeline?.name ?? '',
       openStages: initialStages
@@ -64,7 +63,7 @@ function PipelineForm({ pipeline, title }: { pipeline?: Pipeline; title: string 
     keyName: 'key',
   });
 
-  async function submitPipeline({ name, openStages }: z.infer<typeof schema>): Promise<void> {
+  async function submitPipeline({ name, openStages }: v.InferOutput<typeof schema>): Promise<void> {
     const stages = [
       ...openStages.map((each) => ({
         ...each,

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
@@ -13,7 +12,7 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useRouteParams } from '../../navigation/routes';
 import { attachmentsResource } from '../../resources/attachments';
 import type { Attachment } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
 const MAX_NAME_LENGTH = 200;
 
@@ -23,7 +22,7 @@ function AttachmentForm({ attachment }: { attachment: Attachment }) {
   // The extension stays, because other apps choose how to open the file by it.
   const [stem, extension] = splitExtension(attachment.name);
   const form = useForm({
-    resolver: zodResolver(z.object({ name: requiredText(MAX_NAME_LENGTH - extension.length) })),
+    resolver: createResolver(v.object({ name: requiredText(MAX_NAME_LENGTH - extension.length) })),
     defaultValues: { name: stem },
   });
   return (

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import {
@@ -20,10 +19,11 @@ import { catalogItemsResource } from '../../resources/catalogItems';
 import type { CatalogItem } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { parseDecimalInput } from '../../utils/money';
+import { createResolver } from '../../utils/validation';
 
-const schema = lineSchema.pick({ desc: true, unitPrice: true, taxRate: true });
+const schema = v.pick(lineSchema, ['desc', 'unitPrice', 'taxRate']);
 
-type ItemValues = z.infer<typeof schema>;
+type ItemValues = v.InferOutput<typeof schema>;
 
 function CatalogItemForm({ item, title }: { item?: CatalogItem; title: string }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function CatalogItemForm({ item, title }: { item?: CatalogItem; title: string })
   const defaultValues: ItemValues = item
     ? formatLineText(createCatalogLine(item))
     : { desc: '', unitPrice: '', taxRate: '' };
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const bindField = (name: keyof ItemValues) => ({
     control: form.control,
     name,

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Big from 'big.js';
 import moment from 'moment';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -27,19 +26,19 @@ import type { Expense } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { DATE_FORMAT } from '../../utils/dates';
 import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
-import { optionalId, optionalText } from '../../utils/validation';
+import { createResolver, optionalId, optionalText } from '../../utils/validation';
 
-const schema = z.object({
+const schema = v.object({
   amount: positiveAmountText,
-  currency: z.string(),
-  category: z.enum(EXPENSE_CATEGORIES),
+  currency: v.string(),
+  category: v.picklist(EXPENSE_CATEGORIES),
   description: optionalText(200),
   vendor: optionalText(200),
-  date: z.string(),
+  date: v.string(),
   receiptId: optionalId,
 });
 
-type ExpenseValues = z.infer<typeof schema>;
+type ExpenseValues = v.InferOutput<typeof schema>;
 
 function ExpenseForm({ expense, title }: { expense?: Expense; title: string }) {
   const { t } = useTranslation();
@@ -52,7 +51,7 @@ function ExpenseForm({ expense, title }: { expense?: Expense; title: string }) {
   const defaultValues: ExpenseValues = expense
     ? { ...expense, amount: formatDecimalInput(expense.amount) }
     : { ...expensesResource.defaults, amount: '', currency, date: moment().format(DATE_FORMAT) };
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const { control } = form;
   const hasSavedReceipt = useWatch({ control, name: 'receiptId' }) === expense?.receiptId;
   const bindField = (name: keyof ExpenseValues) => ({

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
@@ -16,25 +15,25 @@ import {
   type FinanceSettings,
   useFinanceSettingsPartialUpdateMutation,
 } from '../../services/generated/api';
-import { integerText, optionalText } from '../../utils/validation';
+import { createResolver, integerText, optionalText } from '../../utils/validation';
 
-const schema = z.object({
+const schema = v.object({
   taxId: optionalText(60),
   bankInstructions: optionalText(1000),
   defaultTerms: optionalText(5000),
   defaultDueDays: integerText(0, 365),
   startingNumber: integerText(1, 99_999_999),
-  reminderDays: z.array(z.number()),
+  reminderDays: v.array(v.number()),
 });
 
-type SettingsValues = z.infer<typeof schema>;
+type SettingsValues = v.InferOutput<typeof schema>;
 
 function SettingsForm({ settings }: { settings: FinanceSettings }) {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
   const [updateSettings] = useFinanceSettingsPartialUpdateMutation();
   const form = useForm<SettingsValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     // A refetch replaces the cached values in the fields that the user has not changed.
     values: {
       ...settings,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,6 +30,7 @@ import { invoicesResource } from '../../resources/invoices';
 import { createApiError } from '../../services/apiError';
 import { api, type FinanceSettings, type Invoice } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
+import { createResolver } from '../../utils/validation';
 
 interface InvoiceFormProps {
   invoice?: Invoice;
@@ -51,7 +51,7 @@ function InvoiceForm({ invoice, settings, title }: InvoiceFormProps) {
     dealId: params?.dealId ?? null,
   };
   const form = useForm({
-    resolver: zodResolver(isDraft ? draftInvoiceSchema : invoiceSchema),
+    resolver: createResolver(isDraft ? draftInvoiceSchema : invoiceSchema),
     defaultValues,
   });
   const { control } = form;

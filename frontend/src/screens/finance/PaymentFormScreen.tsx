@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Big from 'big.js';
 import { randomUUID } from 'expo-crypto';
 import moment from 'moment';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
@@ -27,19 +26,19 @@ import { useAppDispatch } from '../../store/workspaceStore';
 import { DATE_FORMAT } from '../../utils/dates';
 import { getCurrencyDigits } from '../../utils/documentTotals';
 import { formatDecimalInput, formatMoney, parseDecimalInput } from '../../utils/money';
-import { optionalText } from '../../utils/validation';
+import { createResolver, optionalText } from '../../utils/validation';
 
 const METHODS = ['bank_transfer', 'card', 'cash', 'check', 'online', 'other'] as const;
 
-const schema = z.object({
+const schema = v.object({
   amount: positiveAmountText,
-  date: z.string(),
-  method: z.enum(METHODS),
+  date: v.string(),
+  method: v.picklist(METHODS),
   note: optionalText(500),
-  reopensBalance: z.boolean(),
+  reopensBalance: v.boolean(),
 });
 
-type PaymentValues = z.infer<typeof schema>;
+type PaymentValues = v.InferOutput<typeof schema>;
 
 interface PaymentFormProps {
   invoice: Invoice;
@@ -68,7 +67,7 @@ function PaymentForm({ invoice, kind, title }: PaymentFormProps) {
     note: '',
     reopensBalance: false,
   };
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createResolver(schema), defaultValues });
   const bindField = (name: keyof PaymentValues) => ({
     control: form.control,
     name,

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import moment from 'moment';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ProposalTextDraft } from '../../components/assistant/ProposalTextDraft';
 import { Card } from '../../components/common/Card';
@@ -26,21 +25,21 @@ import { dealsResource } from '../../resources/deals';
 import { proposalsResource } from '../../resources/proposals';
 import type { Proposal } from '../../services/generated/api';
 import { DATE_FORMAT } from '../../utils/dates';
-import { optionalId, requiredId, requiredText } from '../../utils/validation';
+import { createResolver, optionalId, requiredId, requiredText } from '../../utils/validation';
 
 const DEFAULT_VALID_DAY_COUNT = 30;
 
-const schema = z.object({
+const schema = v.object({
   contactId: requiredId,
   dealId: optionalId,
   title: requiredText(200),
-  body: z.string(),
+  body: v.string(),
   lines: linesSchema,
-  currency: z.string(),
-  validUntil: z.string().nullable(),
+  currency: v.string(),
+  validUntil: v.nullable(v.string()),
 });
 
-type ProposalValues = z.infer<typeof schema>;
+type ProposalValues = v.InferOutput<typeof schema>;
 
 function useNewValues(): ProposalValues {
   const { organization } = useWorkspace();
@@ -63,7 +62,7 @@ function ProposalForm({ proposal, title }: { proposal?: Proposal; title: string 
   const getExit = useDocumentExit('Proposal', !proposal);
   const newValues = useNewValues();
   const form = useForm<ProposalValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: proposal ?? newValues,
   });
   const { control } = form;

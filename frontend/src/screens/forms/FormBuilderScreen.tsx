@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +16,7 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { formsResource } from '../../resources/forms';
 import type { Form } from '../../services/generated/api';
+import { createResolver } from '../../utils/validation';
 
 function FormBuilder({ record, title }: { record?: Form; title: string }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ function FormBuilder({ record, title }: { record?: Form; title: string }) {
   const returnsOnSave = useRouteParams<'FormBuilder'>()?.returnsOnSave;
   const saveForm = useSaveRecord(formsResource, record);
   const form = useForm<BuilderValues>({
-    resolver: zodResolver(builderSchema),
+    resolver: createResolver(builderSchema),
     defaultValues: record ?? {
       ...formsResource.defaults,
       fields: createContactFields(t),

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
@@ -17,11 +16,11 @@ import { CALL_OUTCOMES, callsResource } from '../../resources/calls';
 import { contactsResource } from '../../resources/contacts';
 import type { Call } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
-import { integerText, optionalText } from '../../utils/validation';
+import { createResolver, integerText, optionalText } from '../../utils/validation';
 
-const schema = z.object({
-  outcome: z.enum(CALL_OUTCOMES),
-  durationMinutes: integerText(0, 24 * 60).or(z.literal('')),
+const schema = v.object({
+  outcome: v.picklist(CALL_OUTCOMES),
+  durationMinutes: v.union([v.literal(''), integerText(0, 24 * 60)]),
   notes: optionalText(20_000),
 });
 
@@ -31,7 +30,7 @@ function CallForm({ call, contactId }: { call?: Call; contactId: string }) {
   const { deleteRecord } = useRecordActions(callsResource);
   const { outcome, durationMinutes, notes } = call ?? callsResource.defaults;
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { outcome, notes, durationMinutes: String(durationMinutes ?? '') },
   });
   const { control } = form;

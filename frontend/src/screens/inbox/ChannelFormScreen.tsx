@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -11,9 +10,9 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { threadsResource } from '../../resources/threads';
 import { api, type Thread } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ subject: requiredText(80) });
+const schema = v.object({ subject: requiredText(80) });
 
 function ChannelForm({ thread }: { thread?: Thread }) {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ function ChannelForm({ thread }: { thread?: Thread }) {
   const saveThread = useSaveRecord(threadsResource, thread);
   const [createThread] = api.useThreadsCreateMutation();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { subject: thread?.subject ?? '' },
   });
   return (

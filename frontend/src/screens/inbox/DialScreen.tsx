@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -14,9 +13,9 @@ import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import { api } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ memberPhone: requiredText(60) });
+const schema = v.object({ memberPhone: requiredText(60) });
 
 export default function DialScreen() {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export default function DialScreen() {
   const name = useRecord(contactsResource, contactId).data?.displayName ?? '';
   const [dial] = api.useCallsDialCreateMutation();
   const storageKey = `${useWorkspace().storagePrefix}member-phone`;
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { memberPhone: '' } });
+  const form = useForm({ resolver: createResolver(schema), defaultValues: { memberPhone: '' } });
 
   useEffect(() => {
     void AsyncStorage.getItem(storageKey).then(

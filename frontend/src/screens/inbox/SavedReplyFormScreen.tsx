@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useMergeFields } from '../../components/campaigns/useMergeFields';
 import { Card } from '../../components/common/Card';
@@ -15,16 +14,16 @@ import { useRouteParams } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';
 import type { SavedReply } from '../../services/generated/api';
 import { appendText } from '../../utils/messages';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ title: requiredText(100), body: requiredText(20_000) });
+const schema = v.object({ title: requiredText(100), body: requiredText(20_000) });
 
 function SavedReplyForm({ reply }: { reply?: SavedReply }) {
   const { t } = useTranslation();
   const saveReply = useSaveRecord(savedRepliesResource, reply);
   const { deleteRecord } = useRecordActions(savedRepliesResource);
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { title: reply?.title ?? '', body: reply?.body ?? '' },
   });
   const mergeFields = useMergeFields();

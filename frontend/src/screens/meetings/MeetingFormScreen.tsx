@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import moment from 'moment';
 import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
@@ -28,29 +27,33 @@ import type { Contact, Meeting } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { formatMinutes, getDefaultStart } from '../../utils/meetingTimes';
 import { TEAM_ROLES } from '../../utils/roles';
-import { optionalId, optionalText, requiredText } from '../../utils/validation';
+import { createResolver, optionalId, optionalText, requiredText } from '../../utils/validation';
 
 const DURATION_CHOICES = [15, 30, 45, 60];
 const DEFAULT_DURATION_MINUTES = 30;
 
-const schema = z
-  .object({
+const schema = v.pipe(
+  v.object({
     title: requiredText(200),
-    startAt: z.string(),
-    endAt: z.string(),
+    startAt: v.string(),
+    endAt: v.string(),
     hostId: optionalId,
-    attendees: z.array(z.object({ id: z.string(), name: z.string() })),
-    sendsInvitations: z.boolean(),
+    attendees: v.array(v.object({ id: v.string(), name: v.string() })),
+    sendsInvitations: v.boolean(),
     location: optionalText(500),
     videoUrl: optionalText(2000),
     description: optionalText(5000),
-  })
-  .refine(({ startAt, endAt }) => moment(endAt).isAfter(startAt), {
-    path: ['endAt'],
-    error: () => i18n.t('scheduling.endBeforeStart'),
-  });
+  }),
+  v.forward(
+    v.check(
+      ({ startAt, endAt }) => moment(endAt).isAfter(startAt),
+      () => i18n.t('scheduling.endBeforeStart'),
+    ),
+    ['endAt'],
+  ),
+);
 
-type MeetingValues = z.infer<typeof schema>;
+type MeetingValues = v.InferOutput<typeof schema>;
 
 interface MeetingFormProps {
   title: string;
@@ -77,7 +80,7 @@ function MeetingForm({ title, meeting, contact }: MeetingFormProps) {
     attendeeNames: contact ? [contact.displayName] : [],
   };
   const form = useForm<MeetingValues>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       ...initial,
       attendees: initial.attendeeContactIds.map((id, index) => ({

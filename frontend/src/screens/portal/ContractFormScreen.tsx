@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -22,9 +21,9 @@ import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import { api } from '../../services/generated/api';
 import type { StoredFile } from '../../services/uploads';
-import { requiredId, requiredText } from '../../utils/validation';
+import { createResolver, requiredId, requiredText } from '../../utils/validation';
 
-const schema = z.object({ title: requiredText(200), fileId: requiredId });
+const schema = v.object({ title: requiredText(200), fileId: requiredId });
 
 export default function ContractFormScreen() {
   const { t } = useTranslation();
@@ -34,7 +33,7 @@ export default function ContractFormScreen() {
   const access = useCachedQuery(api.endpoints.contactsPortalInvitationRetrieve, { id: contactId });
   const [sendContract] = api.useContractsCreateMutation();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { title: '', fileId: null },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'fileId' });

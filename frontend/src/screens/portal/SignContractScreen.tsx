@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
@@ -11,16 +10,16 @@ import { TextField } from '../../components/form/TextField';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useRouteParams } from '../../navigation/routes';
 import { api } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ signedName: requiredText(200) });
+const schema = v.object({ signedName: requiredText(200) });
 
 export default function SignContractScreen() {
   const { t } = useTranslation();
   const { id } = useRouteParams<'SignContract'>();
   const query = useCachedQuery(api.endpoints.portalContractsRetrieve, { id });
   const [signContract] = api.usePortalContractsSignCreateMutation();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { signedName: '' } });
+  const form = useForm({ resolver: createResolver(schema), defaultValues: { signedName: '' } });
   return (
     <QueryScreen query={query} title={t('portal.sign')}>
       {(contract) => (

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -31,6 +30,7 @@ import {
   useProvidersCreateMutation,
   useProvidersPartialUpdateMutation,
 } from '../../services/generated/api';
+import { createResolver } from '../../utils/validation';
 
 function ProviderForm({ kind, provider }: { kind: ProviderKind; provider?: Provider }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ function ProviderForm({ kind, provider }: { kind: ProviderKind; provider?: Provi
   const [updateProvider] = useProvidersPartialUpdateMutation();
   const { startTest } = useProviderTest(id);
   const form = useForm<ProviderValues>({
-    resolver: zodResolver(providerSchema),
+    resolver: createResolver(providerSchema),
     defaultValues: toFormValues(provider),
   });
 

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -9,18 +8,18 @@ import { STAFF_ROLE_NAMES } from '../../components/settings/options';
 import { RoleField } from '../../components/settings/RoleField';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useMembersCreateMutation } from '../../services/generated/api';
-import { requiredEmail } from '../../utils/validation';
+import { createResolver, requiredEmail } from '../../utils/validation';
 
-const schema = z.object({ email: requiredEmail, role: z.enum(STAFF_ROLE_NAMES) });
+const schema = v.object({ email: requiredEmail, role: v.picklist(STAFF_ROLE_NAMES) });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 export default function InviteMemberScreen() {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
   const [createMember] = useMembersCreateMutation();
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { email: '', role: 'member' },
   });
 

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -11,11 +10,11 @@ import { RoleField } from '../../components/settings/RoleField';
 import { SecretScreen } from '../../components/settings/SecretScreen';
 import { useAppNavigation } from '../../navigation/routes';
 import { type NewApiKey, useApiKeysCreateMutation } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ name: requiredText(80), role: z.enum(STAFF_ROLE_NAMES) });
+const schema = v.object({ name: requiredText(80), role: v.picklist(STAFF_ROLE_NAMES) });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 export default function NewApiKeyScreen() {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export default function NewApiKeyScreen() {
   const [createKey] = useApiKeysCreateMutation();
   const [createdKey, setCreatedKey] = useState<NewApiKey>();
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { name: '', role: 'member' },
   });
 

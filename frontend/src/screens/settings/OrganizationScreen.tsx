@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Section } from '../../components/common/Section';
 import { ImageField } from '../../components/files/ImageField';
@@ -17,26 +16,27 @@ import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { i18n, type Language } from '../../i18n';
 import { api, useOrganizationPartialUpdateMutation } from '../../services/generated/api';
-import { optionalText, requiredText } from '../../utils/validation';
+import { anyValue, createResolver, optionalText, requiredText } from '../../utils/validation';
 
 /** Stands for the current logo, whose file id only its uploader may use. */
 const CURRENT_LOGO = 'current';
 
-const schema = z.object({
+const schema = v.object({
   name: requiredText(120),
   address: optionalText(500),
-  brandColor: z
-    .string()
-    .trim()
-    .regex(COLOR_PATTERN, { error: () => i18n.t('settings.organization.invalidColor') }),
-  logoId: z.string().nullable(),
-  country: z.string(),
-  currency: z.string(),
-  timeZone: z.string(),
-  locale: z.custom<Language>(),
+  brandColor: v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(COLOR_PATTERN, () => i18n.t('settings.organization.invalidColor')),
+  ),
+  logoId: v.nullable(v.string()),
+  country: v.string(),
+  currency: v.string(),
+  timeZone: v.string(),
+  locale: anyValue<Language>(),
 });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 export default function OrganizationScreen() {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export default function OrganizationScreen() {
   const { data: regions } = useCachedQuery(api.endpoints.regionsRetrieve, undefined);
   const { name, address, brandColor, country, currency, timeZone, locale } = organization;
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       name,
       address,

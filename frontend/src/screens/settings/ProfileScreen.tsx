@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
@@ -9,16 +8,16 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSession } from '../../contexts/SessionContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ displayName: requiredText(120) });
+const schema = v.object({ displayName: requiredText(120) });
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
   const session = useSession();
   const { user } = useWorkspace();
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { displayName: user.displayName },
   });
   return (

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +25,7 @@ import { bookingPagesResource } from '../../resources/bookingPages';
 import { formsResource } from '../../resources/forms';
 import { pagesResource } from '../../resources/pages';
 import type { Block, Page } from '../../services/generated/api';
+import { createResolver } from '../../utils/validation';
 
 const ARTWORKS: Block['artwork'][] = ['houses', 'shapes', 'chart', 'van', 'mountains', ''];
 
@@ -37,7 +37,7 @@ function BlockForm({ page }: { page: Page }) {
   const [block] = useState(() => existingBlock ?? createBlock(newType));
   const { type } = block;
   const form = useForm<BlockValues>({
-    resolver: zodResolver(blockSchema),
+    resolver: createResolver(blockSchema),
     defaultValues: toBlockValues(block),
   });
   const { control } = form;

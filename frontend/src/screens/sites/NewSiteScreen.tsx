@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
@@ -17,11 +16,11 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { sitesResource } from '../../resources/sites';
 import { api, type PageTemplate } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { anyValue, createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ name: requiredText(120), template: z.custom<PageTemplate['id'] | ''>() });
+const schema = v.object({ name: requiredText(120), template: anyValue<PageTemplate['id'] | ''>() });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 export default function NewSiteScreen() {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export default function NewSiteScreen() {
   const saveSite = useSaveRecord(sitesResource);
   const { data, error, refresh } = useCachedQuery(api.endpoints.pageTemplatesRetrieve, undefined);
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { name: organization.name, template: '' },
   });
   const { field } = useController({ control: form.control, name: 'template' });

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
@@ -27,9 +26,9 @@ import {
   type PageTemplateList,
   usePageDraftsCreateMutation,
 } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ prompt: requiredText(2000) });
+const schema = v.object({ prompt: requiredText(2000) });
 
 interface DraftSourceProps {
   templates: PageTemplateList;
@@ -41,9 +40,12 @@ function DraftSource({ templates, initialPrompt, onDraft }: DraftSourceProps) {
   const { t } = useTranslation();
   const { runAction } = useOnlineAction();
   const [createDraft] = usePageDraftsCreateMutation();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { prompt: initialPrompt } });
+  const form = useForm({
+    resolver: createResolver(schema),
+    defaultValues: { prompt: initialPrompt },
+  });
 
-  async function submitPrompt({ prompt }: z.infer<typeof schema>) {
+  async function submitPrompt({ prompt }: v.InferOutput<typeof schema>) {
     const draft = await createDraft({ pageDraftSourceRequest: { prompt } }).unwrap();
     return () => onDraft(draft, prompt);
   }

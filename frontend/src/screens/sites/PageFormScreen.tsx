@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
@@ -14,20 +13,20 @@ import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { pagesResource } from '../../resources/pages';
 import type { Page } from '../../services/generated/api';
-import { optionalId, optionalText, requiredText } from '../../utils/validation';
+import { createResolver, optionalId, optionalText, requiredText } from '../../utils/validation';
 
 const MAX_NAVIGATION_LABEL_LENGTH = 30;
 
-const schema = z.object({
+const schema = v.object({
   title: requiredText(120),
   path: optionalText(100),
-  isInNavigation: z.boolean(),
+  isInNavigation: v.boolean(),
   navigationLabel: optionalText(MAX_NAVIGATION_LABEL_LENGTH),
   description: optionalText(300),
   socialImageId: optionalId,
 });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 interface PageFormProps {
   page: Page | undefined;
@@ -40,7 +39,7 @@ function PageForm({ page, siteId, title }: PageFormProps) {
   const navigation = useAppNavigation();
   const savePage = useSaveRecord(pagesResource, page);
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       ...(page ?? pagesResource.defaults),
       isInNavigation: page?.navigationLabel !== '',

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -20,9 +19,9 @@ import {
   useSitesPartialUpdateMutation,
   useSitesVerifyDomainCreateMutation,
 } from '../../services/generated/api';
-import { optionalText } from '../../utils/validation';
+import { createResolver, optionalText } from '../../utils/validation';
 
-const schema = z.object({ customDomain: optionalText(300) });
+const schema = v.object({ customDomain: optionalText(300) });
 
 function DomainForm({ site }: { site: Site }) {
   const { t } = useTranslation();
@@ -30,9 +29,9 @@ function DomainForm({ site }: { site: Site }) {
   const [updateSite] = useSitesPartialUpdateMutation();
   const [verifyDomain] = useSitesVerifyDomainCreateMutation();
   const { id, customDomain, domainVerified } = site;
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { customDomain } });
+  const form = useForm({ resolver: createResolver(schema), defaultValues: { customDomain } });
 
-  async function submitDomain(values: z.infer<typeof schema>) {
+  async function submitDomain(values: v.InferOutput<typeof schema>) {
     const saved = await updateSite({ id, patchedSiteRequest: values }).unwrap();
     const hasNewRecords = saved.customDomain !== '' && saved.customDomain !== customDomain;
     // The new domain remounts this form, which then shows its DNS records.

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
@@ -17,33 +16,36 @@ import { i18n } from '../../i18n';
 import { useRouteParams } from '../../navigation/routes';
 import { sitesResource } from '../../resources/sites';
 import type { Site } from '../../services/generated/api';
-import { optionalId, optionalText, requiredText } from '../../utils/validation';
+import { createResolver, optionalId, optionalText, requiredText } from '../../utils/validation';
 
 const THEMES: Site['theme'][] = ['modern', 'editorial', 'bold', 'friendly'];
 const FONTS: Site['font'][] = ['theme', 'sans', 'serif', 'rounded'];
 
-const schema = z.object({
+const schema = v.object({
   name: requiredText(120),
   // It is empty until the server has named a site that was created offline.
-  slug: optionalText(60)
-    .toLowerCase()
-    .regex(/^([a-z\d]+(-[a-z\d]+)*)?$/, { error: () => i18n.t('sites.invalidSlug') }),
-  theme: z.enum(THEMES),
-  font: z.enum(FONTS),
-  color: z
-    .string()
-    .trim()
-    .regex(COLOR_PATTERN, { error: () => i18n.t('sites.invalidColor') }),
+  slug: v.pipe(
+    optionalText(60),
+    v.toLowerCase(),
+    v.regex(/^([a-z\d]+(-[a-z\d]+)*)?$/, () => i18n.t('sites.invalidSlug')),
+  ),
+  theme: v.picklist(THEMES),
+  font: v.picklist(FONTS),
+  color: v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(COLOR_PATTERN, () => i18n.t('sites.invalidColor')),
+  ),
   logoId: optionalId,
   footerText: optionalText(500),
 });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 function SiteForm({ site }: { site: Site }) {
   const { t } = useTranslation();
   const saveSite = useSaveRecord(sitesResource, site);
-  const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues: site });
+  const form = useForm<Values>({ resolver: createResolver(schema), defaultValues: site });
   const { control } = form;
   const [name, font, typedColor] = useWatch({ control, name: ['name', 'font', 'color'] });
   const { field: themeField } = useController({ control, name: 'theme' });

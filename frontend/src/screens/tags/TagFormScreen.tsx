@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
@@ -12,21 +11,21 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRouteParams } from '../../navigation/routes';
 import { useTagsListQuery } from '../../services/generated/api';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({ newName: requiredText(60) });
+const schema = v.object({ newName: requiredText(60) });
 
 export default function TagFormScreen() {
   const { t } = useTranslation();
   const { name } = useRouteParams<'TagForm'>();
   const { showMessage } = useFeedback();
   const { renameTag } = useTagActions();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { newName: name } });
+  const form = useForm({ resolver: createResolver(schema), defaultValues: { newName: name } });
   const newName = useWatch({ control: form.control, name: 'newName' }).trim();
   const { data } = useTagsListQuery({ search: useDebouncedValue(newName), limit: 200 });
   const isMerge = newName !== name && Boolean(data?.results.some((tag) => tag.name === newName));
 
-  async function submitName(values: z.infer<typeof schema>): Promise<void> {
+  async function submitName(values: v.InferOutput<typeof schema>): Promise<void> {
     await renameTag(name, values.newName);
     showMessage(t(isMerge ? 'tags.merged' : 'tags.renamed'));
   }

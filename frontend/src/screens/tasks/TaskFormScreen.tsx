@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +24,7 @@ import { dealsResource } from '../../resources/deals';
 import { tasksResource } from '../../resources/tasks';
 import type { Task } from '../../services/generated/api';
 import { TEAM_ROLES } from '../../utils/roles';
+import { createResolver } from '../../utils/validation';
 
 function TaskForm({ task, title }: { task?: Task; title: string }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ function TaskForm({ task, title }: { task?: Task; title: string }) {
     }),
   };
   const form = useForm<TaskValues>({
-    resolver: zodResolver(taskSchema),
+    resolver: createResolver(taskSchema),
     defaultValues: {
       ...initialValues,
       recurrenceInterval: String(initialValues.recurrenceInterval),

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -21,16 +20,16 @@ import {
   type WebhookWithSecret,
 } from '../../services/generated/api';
 import { getWebUrl } from '../../utils/links';
-import { requiredText } from '../../utils/validation';
+import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = z.object({
+const schema = v.object({
   name: requiredText(120),
   url: requiredText(2000),
-  hasAllEvents: z.boolean(),
-  eventTypes: z.array(z.string()),
+  hasAllEvents: v.boolean(),
+  eventTypes: v.array(v.string()),
 });
 
-type Values = z.infer<typeof schema>;
+type Values = v.InferOutput<typeof schema>;
 
 function WebhookForm({ webhook }: { webhook?: Webhook }) {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ function WebhookForm({ webhook }: { webhook?: Webhook }) {
   const [created, setCreated] = useState<WebhookWithSecret>();
   const storedTypes = webhook?.eventTypes ?? [];
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       name: webhook?.name ?? '',
       url: webhook?.url ?? '',

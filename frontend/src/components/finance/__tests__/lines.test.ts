@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { applyLanguage } from '../../../i18n';
 import { formatLineText, lineSchema, parseLineText } from '../lines';
 
@@ -22,6 +24,6 @@ it('keeps a discount through its form', () => {
 it.each([{ taxRate: '101' }, { qty: '-1' }, { unitPrice: '' }, { unitPrice: '1.23456' }])(
   'refuses %j',
   (values) => {
-    expect(lineSchema.safeParse({ ...TEXT, ...values }).success).toBe(false);
+    expect(v.safeParse(lineSchema, { ...TEXT, ...values }).success).toBe(false);
   },
 );

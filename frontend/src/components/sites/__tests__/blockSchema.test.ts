@@ -1,10 +1,12 @@
+import * as v from 'valibot';
+
 import { applyBlockValues, blockSchema, toBlockValues } from '../blockSchema';
 import { createBlock } from '../blockTypes';
 
 const hero = { ...createBlock('hero'), id: 'hero', heading: 'Hello', buttonLabel: 'Go' };
 
 function listErrorNames(values) {
-  return blockSchema.safeParse(values).error?.issues.map(({ path }) => path.join('.'));
+  return v.safeParse(blockSchema, values).issues?.map((issue) => v.getDotPath(issue));
 }
 
 it.each([
@@ -15,7 +17,7 @@ it.each([
   'tel:+12025550117',
 ])('keeps the link %s through an edit', (buttonLink) => {
   const block = { ...hero, buttonLink };
-  expect(applyBlockValues(block, blockSchema.parse(toBlockValues(block)))).toEqual(block);
+  expect(applyBlockValues(block, v.parse(blockSchema, toBlockValues(block)))).toEqual(block);
 });
 
 it('adds the scheme to a typed web address', () => {
