@@ -1,14 +1,10 @@
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { mergeRecords } from '../store/overlay';
+import { groupEdits, mergeRecords } from '../store/overlay';
 import { recordsReceived } from '../store/records';
 import type { BaseRecord, Resource } from '../store/resource';
-import {
-  selectEditsById,
-  selectTable,
-  useAppDispatch,
-  useAppSelector,
-} from '../store/workspaceStore';
+import { selectTable, useAppDispatch, useAppSelector } from '../store/workspaceStore';
 
 /**
  * Shows local edits over `records`, which a response requested at `requestedAt` held. Without
@@ -22,7 +18,10 @@ export function useMergedRecords<Item extends BaseRecord, Params extends object,
 ): Item[] {
   const dispatch = useAppDispatch();
   const table = useAppSelector((state) => selectTable<Item>(state, resource.name));
-  const editsById = useAppSelector(selectEditsById);
+  const edits = useAppSelector(
+    (state) => state.queue.filter((edit) => edit.resourceName === resource.name),
+    shallowEqual,
+  );
   const paramsText = JSON.stringify(params);
 
   useEffect(() => {
@@ -31,6 +30,7 @@ export function useMergedRecords<Item extends BaseRecord, Params extends object,
 
   return useMemo(() => {
     const serverRows = records && { records, requestedAt };
-    return mergeRecords(resource, JSON.parse(paramsText), serverRows, { table, editsById });
-  }, [resource, paramsText, records, requestedAt, table, editsById]);
+    const local = { table, editsById: groupEdits(edits) };
+    return mergeRecords(resource, JSON.parse(paramsText), serverRows, local);
+  }, [resource, paramsText, records, requestedAt, table, edits]);
 }

@@ -9,7 +9,9 @@ export type EditsById = ReadonlyMap<string, QueuedEdit[]>;
 export function groupEdits(queue: QueuedEdit[]): EditsById {
   const editsById = new Map<string, QueuedEdit[]>();
   for (const edit of queue) {
-    editsById.set(edit.record.id, [...(editsById.get(edit.record.id) ?? []), edit]);
+    const edits = editsById.get(edit.record.id);
+    if (edits) edits.push(edit);
+    else editsById.set(edit.record.id, [edit]);
   }
   return editsById;
 }

@@ -21,14 +21,15 @@ export interface QueuedEdit {
   error?: ApiError;
 }
 
-interface Confirmation {
+export interface Confirmation {
   edit: QueuedEdit;
   record: BaseRecord | null;
   confirmedAt: number;
 }
 
 function omitSequences(state: QueuedEdit[], sequences: number[]): QueuedEdit[] {
-  return (original(state) ?? []).filter((edit) => !sequences.includes(edit.sequence));
+  const omitted = new Set(sequences);
+  return (original(state) ?? []).filter((edit) => !omitted.has(edit.sequence));
 }
 
 export const queueSlice = createSlice({
@@ -43,22 +44,31 @@ export const queueSlice = createSlice({
     },
     editsDiscarded: (state, action: PayloadAction<number[]>) =>
       omitSequences(state, action.payload),
-    editConfirmed: (state, action: PayloadAction<Confirmation>) =>
-      omitSequences(state, [action.payload.edit.sequence]),
+    editsConfirmed: (state, action: PayloadAction<Confirmation[]>) =>
+      omitSequences(
+        state,
+        action.payload.map(({ edit }) => edit.sequence),
+      ),
   },
 });
 
-export const { editStored, editsDiscarded, editConfirmed } = queueSlice.actions;
+export const { editStored, editsDiscarded, editsConfirmed } = queueSlice.actions;
 
-/** Returns the first edit that neither has failed nor depends on one that has. */
-export function findSendableEdit(queue: QueuedEdit[]): QueuedEdit | undefined {
+function refersToAny({ body }: QueuedEdit, ids: string[]): boolean {
+  if (ids.length === 0) return false;
+  const text = JSON.stringify(body);
+  return ids.some((id) => text.includes(id));
+}
+
+/** Lists the edits that neither have failed nor depend on one that has, in order. */
+export function listSendableEdits(queue: QueuedEdit[]): QueuedEdit[] {
   const blockedIds = new Set<string>();
   const uncreatedIds: string[] = [];
-  for (const edit of queue) {
-    const needsUncreatedRecord = uncreatedIds.some((id) => JSON.stringify(edit.body).includes(id));
-    if (!edit.error && !blockedIds.has(edit.record.id) && !needsUncreatedRecord) return edit;
-    blockedIds.add(edit.record.id);
-    if (edit.action === 'create') uncreatedIds.push(edit.record.id);
-  }
-  return undefined;
+  return queue.filter((edit) => {
+    const { error, record, action } = edit;
+    if (!error && !blockedIds.has(record.id) && !refersToAny(edit, uncreatedIds)) return true;
+    blockedIds.add(record.id);
+    if (action === 'create') uncreatedIds.push(record.id);
+    return false;
+  });
 }

@@ -3,12 +3,24 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import { type ApiError, toApiError } from '../services/apiError';
 import { getBackoffDelay } from '../utils/timing';
-import { editConfirmed, editStored, findSendableEdit, type QueuedEdit } from './queue';
+import {
+  type Confirmation,
+  editsConfirmed,
+  editStored,
+  listSendableEdits,
+  type QueuedEdit,
+} from './queue';
 import type { QueueWriter } from './queueStorage';
 import type { BaseRecord } from './resource';
 import type { WorkspaceStore } from './workspaceStore';
 
 const MAX_SERVER_ERROR_COUNT = 5;
+/**
+ * A change to the queue costs time in proportion to its length, and renders the lists on screen.
+ * So a tenth of the sendable edits are confirmed in one change, which keeps a replay linear.
+ */
+const BATCH_FRACTION = 0.1;
+const MAX_BATCH_SIZE = 100;
 const OUTAGE_CODES = ['offline', 'database_unavailable'];
 
 function buildRequest(edit: QueuedEdit): AxiosRequestConfig {
@@ -27,19 +39,28 @@ export interface QueueRunner {
   /** Starts sending now, unless it already is. */
   run(): void;
   stop(): void;
+  /** Whether it is sending a backlog, which is more edits than it confirms one by one. */
+  isReplaying(): boolean;
+}
+
+interface QueueListeners {
+  onConfirmed(edits: QueuedEdit[]): void;
+  /** The runner has sent all that it can for now. */
+  onIdle(): void;
 }
 
 export function createQueueRunner(
   store: WorkspaceStore,
   client: AxiosInstance,
   writer: QueueWriter,
-  onConfirmed: (edit: QueuedEdit) => void,
+  { onConfirmed, onIdle }: QueueListeners,
 ): QueueRunner {
   let isRunning = false;
   let isStopped = false;
   /** Set when run() is called during a request, since the connection may just have returned. */
   let isRerunDue = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let batchSize = 0;
   let retryCount = 0;
   let serverErrorCount = 0;
 
@@ -62,18 +83,32 @@ export function createQueueRunner(
     }
   }
 
-  /** Returns false when the edit has to be sent again later. */
-  async function sendEdit(edit: QueuedEdit): Promise<boolean> {
-    try {
-      await writer.saveQueue(store.getState().queue);
-      const record = await requestEdit(edit);
-      store.dispatch(editConfirmed({ edit, record, confirmedAt: Date.now() }));
-      onConfirmed(edit);
-    } catch (cause) {
-      const error = toApiError(cause);
-      if (isRetryable(error)) return false;
-      store.dispatch(editStored({ edit: { ...edit, error } }));
+  /**
+   * Sends `edits` until one fails or the queue changes. Returns false when an edit has to be sent
+   * again later. If the app ends midway, the idempotency keys make resending the batch safe.
+   */
+  async function sendBatch(edits: QueuedEdit[]): Promise<boolean> {
+    const { queue } = store.getState();
+    const confirmations: Confirmation[] = [];
+    let failure: QueuedEdit | undefined;
+    for (const edit of edits) {
+      isRerunDue = false;
+      try {
+        if (edit === edits[0]) await writer.saveQueue(queue);
+        confirmations.push({ edit, record: await requestEdit(edit), confirmedAt: Date.now() });
+        retryCount = serverErrorCount = 0;
+      } catch (cause) {
+        failure = { ...edit, error: toApiError(cause) };
+      }
+      if (failure || isStopped || store.getState().queue !== queue) break;
     }
+    if (confirmations.length > 0) {
+      store.dispatch(editsConfirmed(confirmations));
+      onConfirmed(confirmations.map(({ edit }) => edit));
+    }
+    if (!failure?.error) return true;
+    if (isRetryable(failure.error)) return false;
+    store.dispatch(editStored({ edit: failure }));
     retryCount = serverErrorCount = 0;
     return true;
   }
@@ -81,14 +116,16 @@ export function createQueueRunner(
   async function drainQueue(): Promise<void> {
     isRunning = true;
     clearTimeout(retryTimer);
-    let edit: QueuedEdit | undefined;
-    while (!isStopped && (edit = findSendableEdit(store.getState().queue))) {
-      isRerunDue = false;
-      if ((await sendEdit(edit)) || isRerunDue) continue;
+    while (!isStopped) {
+      const edits = listSendableEdits(store.getState().queue);
+      batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil(edits.length * BATCH_FRACTION));
+      if (batchSize === 0) break;
+      if ((await sendBatch(edits.slice(0, batchSize))) || isRerunDue) continue;
       if (!isStopped) retryTimer = setTimeout(run, getBackoffDelay(retryCount++));
       break;
     }
     isRunning = false;
+    onIdle();
   }
 
   function run(): void {
@@ -101,5 +138,5 @@ export function createQueueRunner(
     clearTimeout(retryTimer);
   }
 
-  return { run, stop };
+  return { run, stop, isReplaying: () => isRunning && batchSize > 1 };
 }

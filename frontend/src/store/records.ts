@@ -2,7 +2,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 
-import { editConfirmed } from './queue';
+import { type Confirmation, editsConfirmed } from './queue';
 import type { BaseRecord } from './resource';
 
 const MAX_WRITE_COUNT = 500;
@@ -25,6 +25,22 @@ interface ReceivedRecords {
   requestedAt: number;
 }
 
+function applyConfirmations(stored: RecordTable, confirmations: Confirmation[]): RecordTable {
+  const byId = { ...stored.byId };
+  const writtenAt = new Map(Object.entries(stored.writtenAt));
+  for (const { edit, record, confirmedAt } of confirmations) {
+    // An edit to a merged record returns the survivor, which has another id.
+    if (record?.id !== edit.record.id) delete byId[edit.record.id];
+    if (record) byId[record.id] = record;
+    for (const id of [edit.record.id, record?.id ?? edit.record.id]) {
+      // Deleting first moves the id to the end, so the first key is always the oldest write.
+      writtenAt.delete(id);
+      writtenAt.set(id, confirmedAt);
+    }
+  }
+  return { byId, writtenAt: Object.fromEntries([...writtenAt].slice(-MAX_WRITE_COUNT)) };
+}
+
 export const recordsSlice = createSlice({
   name: 'records',
   initialState: {} as RecordsState,
@@ -44,18 +60,11 @@ export const recordsSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(editConfirmed, (state, { payload: { edit, record, confirmedAt } }) => {
-      const table = (state[edit.resourceName] ??= { byId: {}, writtenAt: {} });
-      // An edit to a merged record returns the survivor, which has another id.
-      if (record?.id !== edit.record.id) delete table.byId[edit.record.id];
-      if (record) table.byId[record.id] = record;
-      for (const id of [edit.record.id, record?.id ?? edit.record.id]) {
-        // Deleting first moves the id to the end, so the first key is always the oldest write.
-        delete table.writtenAt[id];
-        table.writtenAt[id] = confirmedAt;
+    builder.addCase(editsConfirmed, (state, { payload }) => {
+      for (const name of new Set(payload.map(({ edit }) => edit.resourceName))) {
+        const confirmations = payload.filter(({ edit }) => edit.resourceName === name);
+        state[name] = applyConfirmations(original(state)?.[name] ?? EMPTY_TABLE, confirmations);
       }
-      const writtenIds = Object.keys(table.writtenAt);
-      writtenIds.slice(0, -MAX_WRITE_COUNT).forEach((oldId) => delete table.writtenAt[oldId]);
     });
   },
 });

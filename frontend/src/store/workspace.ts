@@ -23,6 +23,8 @@ import { connectionChanged, createWorkspaceStore, type WorkspaceStore } from './
 
 const CACHE_SAVE_INTERVAL_MS = 1000;
 const REFETCH_INTERVAL_MS = 500;
+/** With a batch more, it stays below the number of writes that a record table remembers. */
+const MAX_UNFETCHED_WRITE_COUNT = 300;
 const PREFETCH_INTERVAL_MS = 10 * 60 * 1000;
 const ALL_TAGS: readonly string[] = [...addTagTypes, 'timeline'];
 
@@ -68,14 +70,22 @@ export async function openWorkspace(
   const store = createWorkspaceStore({ client }, { ...cache.loadedState, queue, connection });
   const subscription = services.createSubscriptionService(client);
   const writer = createQueueWriter(storagePrefix, queue);
-  const runner = createQueueRunner(store, client, writer, (edit) => refetch(edit.resourceName));
+  const runner = createQueueRunner(store, client, writer, {
+    onConfirmed(edits) {
+      unfetchedWriteCount += edits.length;
+      new Set(edits.map((edit) => edit.resourceName)).forEach(refetchResource);
+    },
+    onIdle: () => staleTags.size > 0 && refetch(),
+  });
   const eventListeners = new Set<(event: ServerEvent) => void>();
   const staleTags = new Set<string>();
   let prefetchedAt = 0;
+  let unfetchedWriteCount = 0;
 
   const refetchThrottle = createThrottle(() => {
     store.dispatch(baseApi.util.invalidateTags(ALL_TAGS.filter((tag) => staleTags.has(tag))));
     staleTags.clear();
+    unfetchedWriteCount = 0;
   }, REFETCH_INTERVAL_MS);
   const saveThrottle = createThrottle(
     () => ignoreFailure(cache.saveCache(store.getState())),
@@ -86,6 +96,12 @@ export async function openWorkspace(
     if (!isOpen) return;
     changeNames.flatMap(listDependentTags).forEach((tag) => staleTags.add(tag));
     refetchThrottle.schedule();
+  }
+
+  /** Each replayed edit changes a record, so a replay postpones these refetches. */
+  function refetchResource(name: string): void {
+    if (!runner.isReplaying() || unfetchedWriteCount >= MAX_UNFETCHED_WRITE_COUNT) refetch(name);
+    else listDependentTags(name).forEach((tag) => staleTags.add(tag));
   }
 
   async function refreshAccess(): Promise<void> {
@@ -126,7 +142,8 @@ export async function openWorkspace(
     onAccessEnded: () => ignoreFailure(session.refreshAccount()),
     onEvent(event) {
       const name = event.type === 'record.changed' ? String(event.resource) : event.type;
-      refetch(name);
+      if (event.type === 'record.changed') refetchResource(name);
+      else refetch(name);
       if (name === 'organization' || name === 'members') ignoreFailure(refreshAccess());
       eventListeners.forEach((listener) => listener(event));
     },

@@ -1,4 +1,4 @@
-import { editConfirmed, type QueuedEdit } from '../queue';
+import { editsConfirmed, type QueuedEdit } from '../queue';
 import { recordsSlice } from '../records';
 import type { BaseRecord } from '../resource';
 
@@ -7,7 +7,7 @@ it('replaces a merged record with the survivor that its edit returns', () => {
   const edit = { resourceName: 'contacts', record: source } as QueuedEdit;
   const state = recordsSlice.reducer(
     { contacts: { byId: { source }, writtenAt: {} } },
-    editConfirmed({ edit, record: survivor, confirmedAt: 1 }),
+    editsConfirmed([{ edit, record: survivor, confirmedAt: 1 }]),
   );
   expect(state.contacts?.byId).toEqual({ survivor });
 });
