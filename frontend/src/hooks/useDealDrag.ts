@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -61,7 +61,7 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
     return stages.find(({ kind }) => kind === (x < width / 2 ? 'lost' : 'won'));
   }
 
-  const handlers: DragHandlers = {
+  const currentHandlers: DragHandlers = {
     onLift(deal, point, grip) {
       position.set(point);
       setLifted({ deal, grip });
@@ -82,6 +82,19 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
       if (stage) moveDeal(deal, stage);
     },
   };
+  const latestHandlers = useRef(currentHandlers);
+  useEffect(() => {
+    latestHandlers.current = currentHandlers;
+  });
+  // Every card receives this object, and would render again if it changed.
+  const handlers = useMemo<DragHandlers>(
+    () => ({
+      onLift: (...args) => latestHandlers.current.onLift(...args),
+      onMove: (point) => latestHandlers.current.onMove(point),
+      onDrop: (...args) => latestHandlers.current.onDrop(...args),
+    }),
+    [],
+  );
 
   return {
     lifted,

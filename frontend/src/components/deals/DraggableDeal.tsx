@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -19,7 +20,7 @@ interface DraggableDealProps {
 }
 
 /** A card that opens on a tap and lifts on a long press. The deal's screen also moves it. */
-export function DraggableDeal({ deal, handlers }: DraggableDealProps) {
+export const DraggableDeal = memo(function DraggableDeal({ deal, handlers }: DraggableDealProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const borderColor = usePalette().chipOutline;
@@ -54,7 +55,7 @@ export function DraggableDeal({ deal, handlers }: DraggableDealProps) {
       </View>
     </GestureDetector>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   frame: { marginBottom: spacing.sm },

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,9 +21,12 @@ import { MessageFailure } from './MessageFailure';
 
 const FOLDED_LENGTH = 1200;
 
+/** The fields that a bubble shows. The thread's others change with every message. */
+type ThreadHeading = Pick<Thread, 'kind' | 'channel' | 'address' | 'subject'>;
+
 interface MessageBubbleProps {
   message: Message;
-  thread: Thread;
+  thread: ThreadHeading;
 }
 
 interface BubbleColors {
@@ -44,7 +48,7 @@ function getColors(palette: Palette, message: Message, isOwnSide: boolean): Bubb
 }
 
 /** Names the writer where the screen's title and the bubble's side do not. */
-function getSenderLabel(message: Message, thread: Thread, isOwn: boolean): string {
+function getSenderLabel(message: Message, thread: ThreadHeading, isOwn: boolean): string {
   if (message.direction === 'out') return isOwn ? '' : message.senderName;
   const isThirdParty = message.channel === 'email' && message.address !== thread.address;
   return isThirdParty && thread.channel === 'email'
@@ -52,7 +56,7 @@ function getSenderLabel(message: Message, thread: Thread, isOwn: boolean): strin
     : '';
 }
 
-export function MessageBubble({ message, thread }: MessageBubbleProps) {
+export const MessageBubble = memo(function MessageBubble({ message, thread }: MessageBubbleProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const palette = usePalette();
@@ -118,7 +122,7 @@ export function MessageBubble({ message, thread }: MessageBubbleProps) {
       </View>
     </Bubble>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: spacing.xs },

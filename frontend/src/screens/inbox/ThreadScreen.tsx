@@ -44,6 +44,12 @@ function ThreadDetail({ thread }: { thread: Thread }) {
     thread.channel === 'chat' ? t('inbox.modes.chat') : thread.subject || address,
     contact ? t('inbox.score', { score: contact.score }) : thread.subject && address,
   );
+  const heading = {
+    kind,
+    channel: thread.channel,
+    address: thread.address,
+    subject: thread.subject,
+  };
   useMarkRead(thread);
 
   return (
@@ -82,7 +88,7 @@ function ThreadDetail({ thread }: { thread: Thread }) {
       )}
       <MessageList
         list={list}
-        renderMessage={(message) => <MessageBubble message={message} thread={thread} />}
+        renderMessage={(message) => <MessageBubble message={message} thread={heading} />}
         empty={
           <EmptyState
             isCompact
