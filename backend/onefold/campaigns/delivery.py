@@ -23,6 +23,7 @@ from onefold.campaigns.models import (
     RecipientStatus,
 )
 from onefold.campaigns.stats import lock_campaign, refresh_stats
+from onefold.core.cursors import prepare_statements
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.tenancy import organization_scope
 from onefold.inbox.models import FailureCode, Message, MessageStatus
@@ -35,9 +36,11 @@ SWEEP_INTERVAL = timedelta(seconds=5)
 SLICE_SECONDS = 2
 MAX_DEFERRAL_COUNT = 5
 # Plain SQL, because building this statement with the ORM takes a fifth of an email's CPU time.
-ATTEMPT_STATEMENT = (
-    "UPDATE campaigns_campaignrecipient SET sent_at = %s WHERE id = %s AND claimed_at = %s"
-)
+# With `claimed_at = %s`, PostgreSQL would scan the batch's index instead of the primary key.
+ATTEMPT_STATEMENT = """
+    UPDATE campaigns_campaignrecipient SET sent_at = %s
+    WHERE id = %s AND claimed_at IS NOT DISTINCT FROM %s
+"""
 
 STATUSES_BY_FAILURE_CODE: dict[str, RecipientStatus] = {
     FailureCode.BOUNCED: RecipientStatus.BOUNCED,
@@ -74,6 +77,7 @@ def defer_recipient(recipient: CampaignRecipient, error: ProviderError) -> None:
     )
 
 
+@prepare_statements()
 def commit_attempt(recipient: CampaignRecipient) -> bool:
     """Return False when the claim has expired or the contact has been erased."""
     with connection.cursor() as cursor:
