@@ -70,7 +70,7 @@ export function createComparator<Item extends BaseRecord>(
   const direction = ordering.startsWith('-') ? -1 : 1;
   const getKey = resource.orderings[ordering.replace(/^-/, '')] ?? (() => 0);
   const compare = (first: SortKey, second: SortKey) =>
-    Number(first > second) - Number(first < second);
+    first > second ? 1 : first < second ? -1 : 0;
   return (first, second) =>
     direction * (compare(getKey(first), getKey(second)) || compare(first.id, second.id));
 }

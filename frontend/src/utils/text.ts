@@ -1,3 +1,4 @@
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -12,6 +13,7 @@ const BASE_LETTERS: Record<string, string> = {
 
 /** Removes case and accents, for search and sorting. The server's fold_text() is equivalent. */
 export function foldText(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
