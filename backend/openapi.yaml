@@ -9612,6 +9612,12 @@ paths:
       operationId: pipelines_board_retrieve
       description: Continue a stage with GET /deals?stageId=&ordering=-stageEnteredAt&cursor=.
       parameters:
+      - in: query
+        name: custom
+        schema:
+          type: string
+          maxLength: 4000
+        description: Conditions on custom fields, as in GET /deals.
       - in: path
         name: id
         schema:

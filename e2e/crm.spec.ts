@@ -83,7 +83,8 @@ test('a second user sees a deal move without refreshing', async ({ page, owner }
 test('a deal is created in a stage that was just added', async ({ page, owner }) => {
   await owner.post('/contacts', { firstName: 'Ana' });
   await openApp(page, owner, '/deals');
-  await getButton(page, 'Edit pipeline').click();
+  await getButton(page, /^Sales/).click();
+  await getButton(page, /Edit pipeline/).click();
   await getButton(page, 'Add stage').click();
   await getField(page, 'Stage 5').fill('Signing');
   await getButton(page, 'Save').click();

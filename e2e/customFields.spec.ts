@@ -92,3 +92,33 @@ test('an import asks how to read an ambiguous date', async ({ page, owner }) => 
   await expect(getText(page, 'Import finished')).toBeVisible();
   expect((await owner.get('/deals')).results[0].closeDate).toBe('2027-04-03');
 });
+
+test('a field moves up in the list', async ({ page, owner }) => {
+  await createField(owner, 'Budget', 'money');
+  await createField(owner, 'Area', 'text');
+  await openApp(page, owner, '/settings/custom-fields');
+  await getButton(page, 'Actions for Area').click();
+  await getText(page, 'Move up').click();
+  await expect
+    .poll(async () => {
+      const [area, budget] = await Promise.all(
+        ['Area', 'Budget'].map((label) => getText(page, label).boundingBox()),
+      );
+      return area!.y < budget!.y;
+    })
+    .toBe(true);
+});
+
+test('the board is filtered by a custom field', async ({ page, owner }) => {
+  await owner.post('/custom-fields', { recordType: 'deal', label: 'Area', valueType: 'text' });
+  await owner.post('/deals', { title: 'Loft', customValues: { area: 'Docks' } });
+  await owner.post('/deals', { title: 'Barn', customValues: { area: 'Hill' } });
+  await openApp(page, owner, '/deals');
+  await getButton(page, 'Filter').click();
+  await getButton(page, 'Add condition').click();
+  await getText(page.getByRole('dialog', { name: 'Add condition' }), 'Area').click();
+  await getField(page, 'Value').fill('dock');
+  await getButton(page, 'Done').click();
+  await expect(getText(page, 'Barn')).toBeHidden();
+  await expect(getText(page, 'Loft')).toBeVisible();
+});

@@ -92,3 +92,38 @@ test('a tag is renamed, then merged into another', async ({ page, owner }) => {
   await confirmDialog(page, 'Merge');
   await expect(getText(page, '2 people')).toBeVisible();
 });
+
+test('a merge with a picked contact keeps the chosen custom value', async ({ page, owner }) => {
+  await owner.post('/custom-fields', { recordType: 'contact', label: 'Area', valueType: 'text' });
+  const { id } = await owner.post('/contacts', { ...ROBERT, customValues: { area: 'Hill' } });
+  await owner.post('/contacts', { ...BOB, customValues: { area: 'Docks' } });
+  await openApp(page, owner, `/contacts/${id}`);
+  await getButton(page, 'More actions').click();
+  await getText(page, 'Merge with another contact').click();
+  await getText(page, 'Bob').click();
+  await getText(page.getByRole('radiogroup', { name: 'Area' }), 'Docks').click();
+  await getButton(page, 'Merge contacts').click();
+  await confirmDialog(page, 'Merge');
+  await expect(getText(page, 'Merged with a duplicate')).toBeVisible();
+  expect(await listValues(owner, '/contacts', 'customValues')).toEqual([{ area: 'Docks' }]);
+});
+
+test('a contact is erased from the trash', async ({ page, owner }) => {
+  const { id } = await owner.post('/contacts', ROBERT);
+  await owner.delete(`/contacts/${id}`);
+  await openApp(page, owner, '/trash');
+  await getText(page, 'Robert').click();
+  await getText(page, /^Erase/).click();
+  await confirmDialog(page, /^Erase/);
+  await expect(getText(page, 'No deleted contacts')).toBeVisible();
+});
+
+test('a deleted tag leaves its contacts', async ({ page, owner }) => {
+  await owner.post('/contacts', BOB);
+  await openApp(page, owner, '/tags');
+  await getText(page, 'lead').click();
+  await getText(page, 'Delete tag').click();
+  await confirmDialog(page, 'Delete');
+  await expect(getText(page, 'No tags yet')).toBeVisible();
+  expect(await listValues(owner, '/contacts', 'tags')).toEqual([[]]);
+});

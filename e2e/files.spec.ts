@@ -18,6 +18,19 @@ test('a failed upload is retried, and the attachment opens', async ({ page, cont
   await expect((await viewer).getByText('Two rooms')).toBeVisible();
 });
 
+test('a file opens from Search', async ({ page, context, owner }) => {
+  const { id } = await owner.post('/deals', { title: 'Loft' });
+  await openApp(page, owner, `/deals/${id}`);
+  await getText(page, 'Add a file').click();
+  await chooseFiles(page, NOTES);
+  await expect(getButton(page, 'Actions for Notas año.txt')).toBeVisible();
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('notas');
+  const viewer = context.waitForEvent('page');
+  await getButton(page, /Notas año\.txt/).click();
+  await expect((await viewer).getByText('Two rooms')).toBeVisible();
+});
+
 test('a photo on a deal is renamed and deleted', async ({ page, owner }) => {
   const { id } = await owner.post('/deals', { title: 'Loft' });
   await openApp(page, owner, `/deals/${id}`);

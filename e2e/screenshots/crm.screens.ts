@@ -1,7 +1,15 @@
 import { createEmail, createOrganization, openApp } from '../support/accounts';
 import { serverUrl } from '../support/addresses';
 import { liftDeal } from '../support/board';
-import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import {
+  chooseOption,
+  expect,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  test,
+} from '../support/fixtures';
 import { captureScreen, openDemo } from './capture';
 
 test('sign-in', async ({ page }) => {
@@ -20,6 +28,9 @@ test('sign-in', async ({ page }) => {
 test('home, contacts and tasks', async ({ page }) => {
   await openDemo(page);
   await captureScreen(page, 'home');
+  await getButton(page, /^Notifications/).click();
+  await captureScreen(page, 'notifications');
+  await getButton(page, 'Back').click();
   await openTab(page, 'More');
   await captureScreen(page, 'more');
   await getButton(page, 'Tasks').click();
@@ -35,6 +46,14 @@ test('home, contacts and tasks', async ({ page }) => {
   await captureScreen(page, 'contact');
   await openTab(page, 'Details');
   await captureScreen(page, 'contact-details');
+  await openTab(page, 'Notes');
+  await captureScreen(page, 'contact-notes');
+  await getButton(page, 'Note').click();
+  await captureScreen(page, 'note-form');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'contact-menu');
+  await getButton(page.getByRole('dialog'), 'Close').click();
   await getButton(page, 'Edit contact').click();
   await captureScreen(page, 'contact-form');
   await getField(page, 'Email').fill('ana@');
@@ -55,10 +74,18 @@ test('deals', async ({ page }) => {
   await captureScreen(page, 'deal');
   await getButton(page, 'Edit deal').click();
   await captureScreen(page, 'deal-form');
+  await chooseOption(page, 'Stage', 'Lost');
+  await getButton(page, 'Price').click();
+  await captureScreen(page, 'deal-form-lost');
   await getButton(page, /^Close date/).click();
   await captureScreen(page, 'date-picker');
   await page.goto('/deals');
-  await getButton(page, 'Edit pipeline').click();
+  await getButton(page, 'Filter').click();
+  await captureScreen(page, 'board-filter');
+  await getButton(page, 'Done').click();
+  await getButton(page, /^Buyers/).click();
+  await captureScreen(page, 'pipeline-menu');
+  await getButton(page, /Edit pipeline/).click();
   await captureScreen(page, 'pipeline-form');
 });
 
@@ -70,6 +97,11 @@ test('empty, loading and read-only', async ({ page, browser }) => {
   await page.route(`${serverUrl}/tasks?*`, () => undefined);
   await page.goto('/tasks');
   await captureScreen(page, 'tasks-loading', { isLoading: true });
+  await page.route(`${serverUrl}/duplicates*`, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.goto('/duplicates');
+  await captureScreen(page, 'list-error');
   const readOnlyPage = await browser.newPage();
   await openDemo(readOnlyPage, '/contacts', 'rita@oakline.example');
   await captureScreen(readOnlyPage, 'read-only');
@@ -77,17 +109,22 @@ test('empty, loading and read-only', async ({ page, browser }) => {
 
 test('offline and sync issues', async ({ page, context }) => {
   const owner = await createOrganization();
+  await owner.post('/custom-fields', { recordType: 'contact', label: 'Area', valueType: 'text' });
   const { id } = await owner.post('/contacts', { firstName: 'Kenji', company: 'Mori' });
   await openApp(page, owner, '/contacts');
   await getText(page, 'Kenji').click();
   await getButton(page, 'Edit contact').click();
+  await getField(page, 'Area').fill('Old town');
   await context.setOffline(true);
   await getField(page, 'Company').fill('Mori & Sons');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Edit contact')).toBeVisible();
   await getButton(page, 'Back').click();
   await captureScreen(page, 'offline');
-  await owner.patch(`/contacts/${id}`, { company: 'Mori Holdings' });
+  await owner.patch(`/contacts/${id}`, {
+    company: 'Mori Holdings',
+    customValues: { area: 'Docks' },
+  });
   await context.setOffline(false);
   await expect(getText(page, '1 change needs your attention')).toBeVisible();
   await getButton(page, 'View').click();

@@ -14,6 +14,14 @@ test('duplicates', async ({ page }) => {
   await captureScreen(page, 'merge-confirmation');
 });
 
+test('merge source', async ({ page }) => {
+  await openDemo(page, '/contacts');
+  await getText(page, 'Ana Álvarez').click();
+  await getButton(page, 'More actions').click();
+  await getText(page, 'Merge with another contact').click();
+  await captureScreen(page, 'merge-source');
+});
+
 test('duplicate warning', async ({ page }) => {
   await openDemo(page, '/contact-form');
   await getField(page, 'Email').fill('kenji@example.com');

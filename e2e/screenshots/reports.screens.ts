@@ -18,6 +18,10 @@ test('reports', async ({ page }) => {
   await getButton(page, /^Price/).click();
   await captureScreen(page, 'reports-deals');
   await getButton(page, 'Back').click();
+  await openTab(page, 'Leads');
+  await getButton(page, /^Added by hand/).click();
+  await captureScreen(page, 'contact-list');
+  await getButton(page, 'Back').click();
   await openTab(page, 'Activity');
   await getButton(page, /^Tasks done/).click();
   await captureScreen(page, 'reports-activity-records');
@@ -26,6 +30,8 @@ test('reports', async ({ page }) => {
   await captureScreen(page, 'reports-dates');
   await getButton(page, 'Custom dates').click();
   await captureScreen(page, 'reports-custom-dates');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'reports-custom-range');
 });
 
 test('empty reports', async ({ page }) => {

@@ -6,6 +6,7 @@ from django.db.models import Count, QuerySet, Sum
 
 from onefold.core.pagination import build_page
 from onefold.core.serializers import Row
+from onefold.custom_fields.conditions import CustomValuesFilter
 from onefold.deals.models import Deal, Pipeline
 from onefold.deals.serializers import DealSerializer
 
@@ -27,9 +28,10 @@ def read_first_cards(
     return cards_by_stage
 
 
-def read_board(pipeline: Pipeline, owner_id: UUID | None = None) -> Row:
+def read_board(pipeline: Pipeline, owner_id: UUID | None = None, custom: str = "") -> Row:
     """Return each stage with its count, its total per currency and its first page of deals."""
     deals = Deal.objects.filter(owner_id=owner_id) if owner_id else Deal.objects.all()
+    deals = CustomValuesFilter().filter(deals, custom)
     counts: defaultdict[UUID, int] = defaultdict(int)
     totals: defaultdict[UUID, list[Row]] = defaultdict(list)
     groups = deals.filter(pipeline=pipeline).values_list("stage_id", "currency")

@@ -11,6 +11,7 @@ from rest_framework.response import Response
 from onefold.core.actors import TEAM_ROLES
 from onefold.core.serializers import Row, Serializer
 from onefold.core.viewsets import RecordViewSet, RestorableViewSet
+from onefold.custom_fields.conditions import MAX_PARAMETER_LENGTH
 from onefold.deals import filters, pipelines, serializers, services
 from onefold.deals.board import read_board
 from onefold.deals.lost_reasons import list_lost_reasons
@@ -19,6 +20,12 @@ from onefold.deals.models import Deal, Pipeline
 
 class BoardQuerySerializer(Serializer):
     owner_id = rest_serializers.UUIDField(required=False)
+    custom = rest_serializers.CharField(
+        required=False,
+        allow_blank=True,
+        max_length=MAX_PARAMETER_LENGTH,
+        help_text="Conditions on custom fields, as in GET /deals.",
+    )
 
 
 class PipelineViewSet(RecordViewSet[Pipeline]):

@@ -83,6 +83,15 @@ def test_condition_selects_deals(api):
     ]
 
 
+def test_board_counts_only_matching_deals(api):
+    CustomFieldFactory(record_type="deal", key="referrer")
+    deal = DealFactory(custom_values={"referrer": "Ana"})
+    DealFactory()
+    query = build_query(("referrer", "is_set", None))
+    stage = api.get(f"/pipelines/{deal.pipeline_id}/board", query).json()["stages"][0]
+    assert (stage["count"], len(stage["deals"])) == (1, 1)
+
+
 @pytest.mark.parametrize(
     "query",
     [

@@ -90,7 +90,7 @@ export function AppBar(props: AppBarProps) {
 const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   rowWithoutBack: { paddingStart: spacing.lg },
-  line: { flexDirection: 'row', alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
   text: { flexShrink: 1 },
   headerContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

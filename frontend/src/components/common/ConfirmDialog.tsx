@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
@@ -29,10 +29,12 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   return (
     <Overlay isVisible={isVisible} motion="fade" onClose={() => onAnswer(false)}>
       <View role="alertdialog" aria-label={title} style={[styles.dialog, { backgroundColor }]}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        {message && <Text color="secondary">{message}</Text>}
+        <ScrollView contentContainerStyle={layout.stack}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {message && <Text color="secondary">{message}</Text>}
+        </ScrollView>
         <View style={[layout.wrap, styles.actions]}>
           <Button
             variant="text"
@@ -52,6 +54,6 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
+  dialog: { maxHeight: '90%', gap: spacing.md, padding: spacing.xl, borderRadius: radius.sheet },
   actions: { justifyContent: 'flex-end', marginTop: spacing.sm },
 });

@@ -68,9 +68,10 @@ export function ListRow(props: ListRowProps) {
     styles.content,
     Boolean(props.leadingControl) && styles.afterControl,
     Boolean(props.trailingControl) && styles.beforeControl,
+    isLargeText && ({ minWidth: props.leadingControl ? '62%' : '75%' } as const),
   ];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {props.leadingControl && <View style={styles.control}>{props.leadingControl}</View>}
       {onPress ? (
         <Touchable
@@ -93,6 +94,8 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // In large text, a trailing button that leaves too little room for the text wraps under it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   content: {
     flex: 1,
     minHeight: 56,
@@ -114,6 +117,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  wideText: { flexGrow: 1, flexBasis: '75%', gap: 1 },
+  wideText: { flexGrow: 1, flexBasis: '80%', gap: 1 },
   emphasized: { fontWeight: '700' },
 });

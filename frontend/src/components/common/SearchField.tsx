@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    paddingEnd: spacing.md,
     minHeight: TOUCH_TARGET,
     fontSize: typography.body.fontSize,
   },

@@ -9,6 +9,7 @@ import { mirrorOffset } from '../../styles/direction';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { Fab } from '../common/Fab';
+import type { BoardFilters } from './BoardFilterSheet';
 import { DragLayer } from './DragLayer';
 import { LostReasonSheet } from './LostReasonSheet';
 import { COLUMN_PADDING, StageColumn } from './StageColumn';
@@ -22,7 +23,7 @@ interface BoardProps {
   stages: Stage[];
   boardStages: BoardStage[] | undefined;
   requestedAt: number;
-  ownerId: string | undefined;
+  filters: BoardFilters;
   onRefresh(): Promise<unknown>;
 }
 
@@ -39,9 +40,10 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
   const scrollOffset = useRef(0);
   const [activeIndex, setActiveIndex] = useState(0);
 
-  const scrollToColumn = (index: number) =>
+  const scrollToColumn = (index: number, animated = true) =>
     scrollView.current?.scrollTo({
       x: mirrorOffset(Math.max(0, index) * columnStride, maxScrollOffset),
+      animated,
     });
   const drag = useDealDrag({
     stages,
@@ -67,6 +69,8 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
           styles.columns,
           { paddingEnd: windowWidth - columnWidth - spacing.lg },
         ]}
+        // A resized window changes the columns' width, and with it the active column's offset.
+        onContentSizeChange={() => activeIndex > 0 && scrollToColumn(activeIndex, false)}
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = mirrorOffset(nativeEvent.contentOffset.x, maxScrollOffset);
           setActiveIndex(Math.round(scrollOffset.current / columnStride));

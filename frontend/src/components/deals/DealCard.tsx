@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Deal } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, spacing } from '../../styles/tokens';
 import { formatDay, getDayOffset } from '../../utils/dates';
 import { formatShortMoney } from '../../utils/money';
 import { Card } from '../common/Card';
@@ -28,7 +28,9 @@ export function DealCard({ deal }: { deal: Deal }) {
       <Text numberOfLines={2}>{deal.title}</Text>
       <SyncStatus recordId={deal.id}>{deal.contactName}</SyncStatus>
       <View style={[layout.wrap, styles.footer]}>
-        <Text variant="heading">{formatShortMoney(deal.value, deal.currency)}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.amount}>
+          {formatShortMoney(deal.value, deal.currency)}
+        </Text>
         <CloseDatePill deal={deal} />
       </View>
       {deal.status === 'open' && (
@@ -47,6 +49,7 @@ export function DealCard({ deal }: { deal: Deal }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  amount: { flexShrink: 1 },
   detail: { marginTop: spacing.xs },
   footer: { alignItems: 'center', justifyContent: 'space-between', marginTop: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { DROP_BAR_HEIGHT, type Point } from '../../hooks/useDealDrag';
 import type { Deal, Stage } from '../../services/generated/api';
 import { mirrorOffset } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { DealCard } from './DealCard';
@@ -51,7 +51,7 @@ export function DragLayer({ deal, grip, position, cardWidth, target }: DragLayer
             return (
               <View key={kind} style={[styles.target, { backgroundColor: fill, borderColor }]}>
                 <Icon name={icon} color={tone} size={20} />
-                <Text variant="heading" color={tone}>
+                <Text variant="heading" color={tone} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
                   {t(`deals.statuses.${kind}`)}
                 </Text>
               </View>

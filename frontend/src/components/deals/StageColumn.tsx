@@ -11,11 +11,12 @@ import { dealsResource } from '../../resources/deals';
 import type { BoardStage, Stage } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
-import { FAB_CLEARANCE, radius, spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, FAB_CLEARANCE, radius, spacing } from '../../styles/tokens';
 import { adjustTotals } from '../../utils/dealTotals';
 import { formatNumber, formatTotals } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { Text } from '../common/Text';
+import type { BoardFilters } from './BoardFilterSheet';
 import { DraggableDeal } from './DraggableDeal';
 
 export const COLUMN_PADDING = 10;
@@ -25,7 +26,7 @@ interface StageColumnProps {
   /** The server's figures and first page. Without them, the column lists the cached deals. */
   boardStage: BoardStage | undefined;
   requestedAt: number;
-  ownerId: string | undefined;
+  filters: BoardFilters;
   width: number;
   isTarget: boolean;
   dragHandlers: DragHandlers;
@@ -33,11 +34,11 @@ interface StageColumnProps {
 }
 
 export function StageColumn(props: StageColumnProps) {
-  const { stage, boardStage, requestedAt, ownerId, width, isTarget, dragHandlers } = props;
+  const { stage, boardStage, requestedAt, filters, width, isTarget, dragHandlers } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const refreshControl = useRefreshControl(props.onRefresh);
-  const params = { stageId: stage.id, ownerId, ordering: '-stageEnteredAt' } as const;
+  const params = { ...filters, stageId: stage.id, ordering: '-stageEnteredAt' } as const;
   const firstPage = useMergedRecords(dealsResource, params, boardStage?.deals, requestedAt);
   // The board holds each column's first page. Scrolling past it switches to the paged list.
   const [isPaged, setIsPaged] = useState(false);
@@ -51,12 +52,27 @@ export function StageColumn(props: StageColumnProps) {
     : { backgroundColor: palette.sunkenSurface, borderColor: palette.sunkenSurface };
   return (
     <View role="group" aria-label={stage.name} style={[styles.column, colors, { width }]}>
-      <View style={[layout.row, styles.header]}>
-        <Text variant="heading" role="heading" numberOfLines={1} style={styles.shrink}>
-          {stage.name}
-        </Text>
-        <Text color="secondary">{formatNumber(count)}</Text>
-        <Text variant="secondary" numberOfLines={2} style={styles.totals}>
+      <View style={[layout.wrap, styles.header]}>
+        <View style={[layout.row, styles.shrink]}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            style={styles.shrink}
+          >
+            {stage.name}
+          </Text>
+          <Text color="secondary" maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+            {formatNumber(count)}
+          </Text>
+        </View>
+        <Text
+          variant="secondary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={styles.shrink}
+        >
           {joinDetails(formatTotals(totals), stage.kind === 'open' && `${stage.probability}%`)}
         </Text>
       </View>
@@ -86,8 +102,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  header: { gap: 6, padding: spacing.md, paddingHorizontal: 14 },
+  header: {
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: 0,
+    padding: spacing.md,
+    paddingHorizontal: 14,
+  },
   shrink: { flexShrink: 1 },
-  totals: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   cards: { paddingHorizontal: COLUMN_PADDING, paddingBottom: FAB_CLEARANCE },
 });

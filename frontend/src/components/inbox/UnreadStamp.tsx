@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
+import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { formatTimestamp } from '../../utils/dates';
@@ -15,8 +17,9 @@ interface UnreadStampProps {
 export function UnreadStamp({ time, isUnread }: UnreadStampProps) {
   const { t } = useTranslation();
   const backgroundColor = usePalette().primary;
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.stamp}>
+    <View style={isLargeText ? layout.row : styles.stamp}>
       <Text variant="secondary" color={isUnread ? 'primary' : 'secondary'}>
         {formatTimestamp(time)}
       </Text>

@@ -27,11 +27,11 @@ export function BarRow({ label, value, caption, fraction, onPress }: BarRowProps
       onPress={() => onPress()}
     >
       <View style={styles.content}>
-        <View style={layout.row}>
-          <Text numberOfLines={2} style={styles.label}>
+        <View style={[layout.wrap, styles.header]}>
+          <Text numberOfLines={2} style={styles.text}>
             {label}
           </Text>
-          <Text variant="heading" style={styles.value}>
+          <Text variant="heading" style={styles.text}>
             {value}
           </Text>
         </View>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
   },
   content: { flex: 1, gap: 6 },
-  label: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '60%' },
+  header: { justifyContent: 'space-between', rowGap: 0 },
+  text: { maxWidth: '100%' },
   bar: { height: 8, borderRadius: radius.full },
 });

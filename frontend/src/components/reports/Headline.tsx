@@ -6,6 +6,10 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
+/** Within these limits, an amount fits one line of a 360-point screen. */
+const MAX_DISPLAY_LENGTH = 13;
+const MAX_VALUE_SCALE = 1.2;
+
 interface HeadlineProps {
   label: string;
   value: string;
@@ -23,7 +27,12 @@ export function Headline({ label, value, caption, onPress }: HeadlineProps) {
     >
       <View style={layout.fill}>
         <Text variant="secondary">{label}</Text>
-        <Text variant="display">{value}</Text>
+        <Text
+          variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          maxFontSizeMultiplier={MAX_VALUE_SCALE}
+        >
+          {value}
+        </Text>
         {caption ? <Text variant="secondary">{caption}</Text> : null}
       </View>
       <Icon name="chevron-right" />

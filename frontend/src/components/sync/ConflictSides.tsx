@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
+import { Columns } from '../common/Columns';
 import { Text } from '../common/Text';
 
 interface ConflictSidesProps {
@@ -28,16 +28,15 @@ export function ConflictSides({ label, ...texts }: ConflictSidesProps) {
   return (
     <View style={styles.field}>
       <Text variant="action">{label}</Text>
-      <View style={[layout.row, styles.sides]}>
+      <Columns>
         {renderSide('theirs')}
         {renderSide('mine')}
-      </View>
+      </Columns>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  sides: { alignItems: 'stretch' },
-  side: { flex: 1, gap: 2, padding: spacing.md, borderRadius: radius.field },
+  side: { flex: 1, alignSelf: 'stretch', gap: 2, padding: spacing.md, borderRadius: radius.field },
 });

@@ -9,6 +9,7 @@ import type { AnyResource } from '../../store/resource';
 import { layout } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Columns } from '../common/Columns';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
 import { ConflictValues } from './ConflictValues';
@@ -49,7 +50,7 @@ export function SyncIssueCard({ edit, resource, label }: SyncIssueCardProps) {
       {isConflict ? (
         <>
           <ConflictValues edit={edit} fieldLabelsKey={resource.fieldLabelsKey} />
-          <View style={layout.row}>
+          <Columns>
             <Button
               variant="outlined"
               label={t('sync.keepTheirs')}
@@ -61,7 +62,7 @@ export function SyncIssueCard({ edit, resource, label }: SyncIssueCardProps) {
               style={layout.fill}
               onPress={() => editor.resolveConflict(edit, 'mine')}
             />
-          </View>
+          </Columns>
         </>
       ) : (
         <View style={[layout.wrap, styles.actions]}>

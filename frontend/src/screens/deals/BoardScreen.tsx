@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
-import { OptionSheet } from '../../components/common/OptionSheet';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { Board } from '../../components/deals/Board';
-import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { type BoardFilters, BoardFilterSheet } from '../../components/deals/BoardFilterSheet';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePipelines } from '../../hooks/usePipelines';
@@ -36,14 +35,13 @@ function summarizeStages(stages: BoardStage[], t: TFunction): string {
 export default function BoardScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { user } = useWorkspace();
   const pipelines = usePipelines();
   const [pipelineId, setPipelineId] = useState<string>();
-  const [ownerId, setOwnerId] = useState<string>();
+  const [filters, setFilters] = useState<BoardFilters>({});
   const pipelineSheet = useDisclosure();
-  const ownerSheet = useDisclosure();
+  const filterSheet = useDisclosure();
   const pipeline = pipelines.items.find(({ id }) => id === pipelineId) ?? pipelines.items[0];
-  const argument = pipeline ? { id: pipeline.id, ownerId } : skipToken;
+  const argument = pipeline ? { id: pipeline.id, ...filters } : skipToken;
   const board = useCachedQuery(api.endpoints.pipelinesBoardRetrieve, argument);
   const summary = board.data && summarizeStages(board.data.stages, t);
 
@@ -52,18 +50,22 @@ export default function BoardScreen() {
       {({ id, name, stages }) => (
         <Screen
           title={name}
-          subtitle={joinDetails(ownerId && t('deals.mine'), summary)}
+          subtitle={joinDetails(filters.ownerId && t('deals.mine'), summary)}
           titleMenu={{
             label: t('deals.pipelines'),
             arrowPosition: 'title',
             onPress: pipelineSheet.open,
           }}
           actions={[
-            { icon: 'filter-variant', label: t('common.filter'), onPress: ownerSheet.open },
             {
-              icon: 'tune-vertical-variant',
-              label: t('deals.editPipeline'),
-              onPress: () => navigation.navigate('PipelineForm', { id }),
+              icon: filters.ownerId || filters.custom ? 'filter' : 'filter-outline',
+              label: t('common.filter'),
+              onPress: filterSheet.open,
+            },
+            {
+              icon: 'chart-bar',
+              label: t('reports.title'),
+              onPress: () => navigation.navigate('Reports'),
             },
           ]}
         >
@@ -73,7 +75,7 @@ export default function BoardScreen() {
               stages={stages}
               boardStages={board.data?.stages}
               requestedAt={board.requestedAt}
-              ownerId={ownerId}
+              filters={filters}
               onRefresh={board.refresh}
             />
           ) : (
@@ -92,6 +94,12 @@ export default function BoardScreen() {
               />
             ))}
             <MenuRow
+              icon="pencil-outline"
+              title={t('deals.editPipeline')}
+              titleColor="primary"
+              onPress={() => navigation.navigate('PipelineForm', { id })}
+            />
+            <MenuRow
               icon="plus"
               title={t('deals.newPipeline')}
               titleColor="primary"
@@ -104,16 +112,7 @@ export default function BoardScreen() {
               onPress={() => navigation.navigate('DealImportSource')}
             />
           </MenuSheet>
-          <OptionSheet
-            {...ownerSheet.props}
-            title={t('common.filter')}
-            options={[
-              { value: undefined, label: t('deals.all'), icon: 'account-multiple-outline' },
-              { value: user.id, label: t('deals.mine'), icon: 'account-outline' },
-            ]}
-            value={ownerId}
-            onSelect={setOwnerId}
-          />
+          <BoardFilterSheet {...filterSheet.props} filters={filters} onApply={setFilters} />
         </Screen>
       )}
     </QueryScreen>

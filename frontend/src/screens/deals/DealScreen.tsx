@@ -30,6 +30,8 @@ import { layout } from '../../styles/layout';
 import { formatDate } from '../../utils/dates';
 import { formatShortMoney } from '../../utils/money';
 
+const MAX_AMOUNT_SCALE = 1.1;
+
 function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unknown> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -91,11 +93,14 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
               {deal.title}
             </Text>
             <SyncStatus recordId={deal.id}>
-              {t('deals.inStageSince', { date: formatDate(deal.stageEnteredAt) })}
+              {deal.status !== 'open' &&
+                t('deals.inStageSince', { date: formatDate(deal.stageEnteredAt) })}
             </SyncStatus>
           </View>
           <View style={[layout.wrap, styles.figures]}>
-            <Text variant="display">{formatShortMoney(deal.value, deal.currency)}</Text>
+            <Text variant="display" maxFontSizeMultiplier={MAX_AMOUNT_SCALE} style={styles.amount}>
+              {formatShortMoney(deal.value, deal.currency)}
+            </Text>
             <DealStatusPill deal={deal} />
           </View>
           {deal.status === 'open' && <DealProgress deal={deal} />}
@@ -120,7 +125,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
             <ListRow
               title={contactName}
               subtitle={t('deals.fields.contactId')}
-              leading={<Avatar name={contactName} size={28} />}
+              leading={<Avatar name={contactName} size={24} />}
               hasChevron
               onPress={() => navigation.navigate('Contact', { id: contactId })}
             />
@@ -162,5 +167,6 @@ export default function DealScreen() {
 }
 
 const styles = StyleSheet.create({
+  amount: { flexShrink: 1 },
   figures: { alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -2689,6 +2689,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/pipelines/${queryArg.id}/board`,
           params: {
+            custom: queryArg.custom,
             ownerId: queryArg.ownerId,
           },
         }),
@@ -5388,6 +5389,8 @@ export type PipelinesDestroyApiArg = {
 };
 export type PipelinesBoardRetrieveApiResponse = /** status 200  */ Board;
 export type PipelinesBoardRetrieveApiArg = {
+  /** Conditions on custom fields, as in GET /deals. */
+  custom?: string;
   id: string;
   ownerId?: string;
 };
