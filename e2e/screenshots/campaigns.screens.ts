@@ -8,9 +8,13 @@ test('campaign results', async ({ page }) => {
   await captureScreen(page, 'campaign-results');
   await getButton(page, 'All recipients').click();
   await captureScreen(page, 'campaign-recipients');
-  await page.goto('/campaigns');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await getText(page, 'Spring preview').click();
   await captureScreen(page, 'campaign-review');
+  await getButton(page, 'Send a test').click();
+  await captureScreen(page, 'campaign-test');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Send or schedule').click();
   await openTab(page, 'Later');
   await captureScreen(page, 'campaign-schedule');

@@ -9,12 +9,18 @@ test('finance lists and report', async ({ page }) => {
   await captureScreen(page, 'finance-expenses');
   await getText(page, 'Open house pastries').click();
   await captureScreen(page, 'finance-expense-form');
-  await page.goto('/finance/report');
-  await captureScreen(page, 'finance-report');
-  await page.goto('/finance/settings');
-  await captureScreen(page, 'finance-settings');
-  await page.goto('/catalog-items');
-  await captureScreen(page, 'finance-catalog');
+  for (const [title, name] of [
+    ['Report', 'finance-report'],
+    ['Invoice settings', 'finance-settings'],
+    ['Saved items', 'finance-catalog'],
+  ] as const) {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'More actions').click();
+    await getText(page, title).click();
+    await captureScreen(page, name);
+  }
+  await getButton(page, 'New saved item').click();
+  await captureScreen(page, 'finance-catalog-form');
   await page.goto('/');
   await getText(page, 'Atelier Martin').scrollIntoViewIfNeeded();
   await captureScreen(page, 'finance-home');

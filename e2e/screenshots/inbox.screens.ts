@@ -1,12 +1,9 @@
+import { openApp } from '../support/accounts';
 import { chooseOption, getButton, getField, getText, openTab, test } from '../support/fixtures';
 import { captureScreen, openDemo } from './capture';
 
 test('inbox and threads', async ({ page }) => {
   await openDemo(page);
-  await getButton(page, 'Notifications').click();
-  await captureScreen(page, 'notifications');
-  await getButton(page, 'Back').click();
-  await captureScreen(page, 'inbox-home');
   await openTab(page, 'Inbox');
   await captureScreen(page, 'inbox');
   await getText(page, 'Ana Álvarez').click();
@@ -39,12 +36,23 @@ test('inbox forms', async ({ page }) => {
   const account = await openDemo(page, '/inbox');
   await getButton(page, 'New message').click();
   await captureScreen(page, 'inbox-new');
+  await getText(page, 'New channel').click();
+  await captureScreen(page, 'channel-form');
+  await getButton(page, 'Back').click();
+  for (const [title, name] of [
+    ['Mailbox and SMS', 'mailbox'],
+    ['Saved replies', 'saved-replies'],
+  ] as const) {
+    await getButton(page, 'More actions').click();
+    await getText(page, title).click();
+    await captureScreen(page, name);
+    await getButton(page, 'Back').click();
+  }
   const [dana] = (await account.get('/contacts?search=Dana')).results;
   for (const [path, name] of [
     [`/new-message/${dana.id}`, 'new-message'],
     [`/calls?contactId=${dana.id}`, 'call-form'],
-    ['/mailbox', 'mailbox'],
-    ['/saved-replies', 'saved-replies'],
+    [`/dial/${dana.id}`, 'dial'],
     ['/saved-reply-form', 'saved-reply-form'],
     [`/contacts/${dana.id}`, 'contact-timeline-messages'],
   ] as const) {
@@ -53,4 +61,19 @@ test('inbox forms', async ({ page }) => {
   }
   await openTab(page, 'Messages');
   await captureScreen(page, 'contact-messages');
+});
+
+test('inbox states', async ({ page, context, owner }) => {
+  await openApp(page, owner, '/inbox');
+  await captureScreen(page, 'inbox-empty');
+  await page.getByRole('searchbox').fill('survey');
+  await getButton(page, 'Clear filters').waitFor();
+  await captureScreen(page, 'inbox-no-matches');
+  await openTab(page, 'More');
+  await context.setOffline(true);
+  await getButton(page, 'Finance').click();
+  await captureScreen(page, 'finance-offline');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Calendar').click();
+  await captureScreen(page, 'calendar-offline');
 });

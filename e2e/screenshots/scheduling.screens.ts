@@ -5,9 +5,11 @@ import { captureScreen, openDemo } from './capture';
 test('calendar, meetings and recordings', async ({ page }) => {
   await allowMicrophone(page);
   await openDemo(page);
-  await captureScreen(page, 'home-meetings');
   await getButton(page, 'Calendar').click();
   await captureScreen(page, 'calendar-day');
+  await getText(page, /^[A-Z][a-z]+ \d{4}$/).click();
+  await captureScreen(page, 'calendar-month');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Week').click();
   await captureScreen(page, 'calendar-week');
   await getText(page, 'Viewing, 88 Cedar Court').click();

@@ -148,7 +148,7 @@ export const financeFeature: Feature = {
       slot: 'homeSection',
       roles: TEAM_ROLES,
       order: 60,
-      getComponent: () => require('../components/finance/OverdueInvoicesSection').default,
+      getComponent: () => require('../components/finance/HomeInvoicesSection').default,
     },
     {
       slot: 'dealSection',

@@ -23,10 +23,18 @@ function getMonthDayFormat(): string {
   return moment.localeData().longDateFormat('ll').replace(YEAR_PATTERN, '');
 }
 
+export function isYearFirst(): boolean {
+  return moment.localeData().longDateFormat('ll').startsWith('YYYY');
+}
+
 /** Jan 2027, or 2027年1月 where the year comes first. */
 export function formatMonth(value: MomentInput): string {
-  const isYearFirst = moment.localeData().longDateFormat('ll').startsWith('YYYY');
-  return moment(value).format(isYearFirst ? 'YYYY年M月' : 'MMM YYYY');
+  return moment(value).format(isYearFirst() ? 'YYYY年M月' : 'MMM YYYY');
+}
+
+/** Jan 14, 2027, or 2027/01/14 where the year comes first. It fits a field of half a row. */
+export function formatFieldDate(value: MomentInput): string {
+  return moment(value).format(isYearFirst() ? 'L' : 'll');
 }
 
 /** Jan 14, with the year unless it is this one. */

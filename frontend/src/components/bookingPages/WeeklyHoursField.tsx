@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HoursRange } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
-import { spacing, TOUCH_TARGET } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, spacing, TOUCH_TARGET } from '../../styles/tokens';
 import {
   DEFAULT_RANGE,
   END_OF_DAY,
@@ -14,6 +14,7 @@ import {
   WEEKDAYS,
 } from '../../utils/weeklyHours';
 import { Card } from '../common/Card';
+import { Columns } from '../common/Columns';
 import { IconButton } from '../common/IconButton';
 import { Switch } from '../common/Switch';
 import { Text } from '../common/Text';
@@ -37,7 +38,11 @@ function DayHours({ name, ranges, onChange, onCopy }: DayHoursProps) {
   return (
     <View style={[styles.day, isOpen && styles.openDay]}>
       <View style={styles.heading}>
-        <Text color={isOpen ? 'text' : 'secondary'} style={layout.fill}>
+        <Text
+          color={isOpen ? 'text' : 'secondary'}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={layout.fill}
+        >
           {name}
         </Text>
         {isOpen && (
@@ -62,18 +67,22 @@ function DayHours({ name, ranges, onChange, onCopy }: DayHoursProps) {
       </View>
       {ranges.map((range, index) => (
         <View key={index} style={layout.row}>
-          <TimeInput
-            label={t('scheduling.page.from')}
-            value={range.start}
-            style={layout.fill}
-            onChange={(start) => updateRange(range, { start })}
-          />
-          <TimeInput
-            label={t('scheduling.page.until')}
-            value={range.end}
-            style={layout.fill}
-            onChange={(end) => updateRange(range, { end: end === '00:00' ? END_OF_DAY : end })}
-          />
+          <View style={layout.fill}>
+            <Columns>
+              <TimeInput
+                label={t('scheduling.page.from')}
+                value={range.start}
+                style={layout.fill}
+                onChange={(start) => updateRange(range, { start })}
+              />
+              <TimeInput
+                label={t('scheduling.page.until')}
+                value={range.end}
+                style={layout.fill}
+                onChange={(end) => updateRange(range, { end: end === '00:00' ? END_OF_DAY : end })}
+              />
+            </Columns>
+          </View>
           {ranges.length > 1 && (
             <View style={styles.remove}>
               <IconButton

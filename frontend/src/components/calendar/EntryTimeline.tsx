@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Timeline, type TimelineEventProps } from 'react-native-calendars';
 
 import type { CalendarEntry } from './useCalendarEntries';
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
 import { type Palette, radius, spacing } from '../../styles/tokens';
 import { formatTime } from '../../utils/dates';
@@ -13,6 +14,8 @@ import { Text } from '../common/Text';
 export const HOUR_COLUMN_WIDTH = 60;
 /** A shorter entry is drawn this long, so that it is large enough to read and to press. */
 const MIN_DRAWN_MINUTES = 30;
+/** An entry's size comes from its duration, so its text cannot scale as far as other text. */
+const MAX_FONT_SCALE = 1.2;
 const MORNING_HOUR = 9;
 const LOCAL_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
 
@@ -57,13 +60,19 @@ function EntryCard({ entry, isCompact }: { entry: CalendarEntry; isCompact: bool
         variant={isCompact ? 'label' : 'action'}
         color={entry.tone}
         numberOfLines={isCompact ? 3 : 1}
+        maxFontSizeMultiplier={isCompact ? 1 : MAX_FONT_SCALE}
         accessibilityLabel={joinDetails(entry.title, moment(entry.startAt).format('dddd'))}
         style={isCompact && styles.compactTitle}
       >
         {entry.title}
       </Text>
       {!isCompact && (
-        <Text variant="secondary" color={entry.tone} numberOfLines={1}>
+        <Text
+          variant="secondary"
+          color={entry.tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {details}
         </Text>
       )}
@@ -74,6 +83,8 @@ function EntryCard({ entry, isCompact }: { entry: CalendarEntry; isCompact: bool
 export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
   const palette = usePalette();
   const isWeek = dates.length > 1;
+  // Timeline has no limit for the font scale of its hour labels, which must fit their column.
+  const hourFontSize = useIsLargeText() ? 9 : 12;
   const events = entries.flatMap((entry) => buildEvents(entry, dates, palette));
   const divider = { backgroundColor: palette.divider };
   const nowIndicator = { backgroundColor: palette.tones.error.text };
@@ -84,13 +95,13 @@ export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
     verticalLine: isWeek ? divider : styles.hidden,
     nowIndicatorLine: { ...nowIndicator, height: 2 },
     nowIndicatorKnob: nowIndicator,
-    timeLabel: { ...styles.hourLabel, color: palette.secondaryText },
+    timeLabel: { ...styles.hourLabel, fontSize: hourFontSize, color: palette.secondaryText },
     event: { ...styles.event, borderColor: palette.background },
   };
   return (
     <Timeline
       // Timeline reads its theme and its scroll position only when it mounts.
-      key={`${dates.join()} ${palette.background}`}
+      key={`${dates.join()} ${palette.background} ${hourFontSize}`}
       date={dates}
       numberOfDays={dates.length}
       events={events}
@@ -111,7 +122,7 @@ export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
 const styles = StyleSheet.create({
   timeline: { marginTop: spacing.sm },
   hidden: { width: 0 },
-  hourLabel: { start: 0, paddingLeft: 0, fontFamily: undefined, fontSize: 12, fontWeight: '400' },
+  hourLabel: { start: 0, paddingLeft: 0, fontFamily: undefined, fontWeight: '400' },
   event: { paddingLeft: 0, paddingTop: 0, borderRadius: radius.chip },
   card: {
     flex: 1,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
 
 import { usePalette } from '../../styles/theme';
+import { isYearFirst } from '../../utils/dates';
 import { Icon } from '../common/Icon';
 import { Sheet, type SheetProps } from '../common/Sheet';
 
@@ -25,10 +26,14 @@ function applyCalendarLocale(language: string): void {
 
 export function MonthSheet({ selectedDates, minDate, onSelect, ...sheetProps }: MonthSheetProps) {
   const palette = usePalette();
-  applyCalendarLocale(useTranslation().i18n.language);
+  const { language } = useTranslation().i18n;
+  applyCalendarLocale(language);
   return (
     <Sheet {...sheetProps} variant="padded">
       <Calendar
+        // Calendar reads its theme and its names only when it mounts.
+        key={`${language} ${palette.surface}`}
+        monthFormat={isYearFirst() ? 'yyyy年M月' : 'MMMM yyyy'}
         current={minDate ?? selectedDates[0]}
         minDate={minDate}
         firstDay={moment.localeData().firstDayOfWeek()}

@@ -24,20 +24,20 @@ export function CampaignSummary({ campaign }: { campaign: Campaign }) {
   const { channel, audienceTag, status, stats, scheduledAt, startedAt } = campaign;
   return (
     <Card variant="padded">
-      <View style={layout.columns}>
-        <View style={layout.fill}>
-          <Text variant="title" role="heading">
+      <View>
+        <View style={layout.columns}>
+          <Text variant="title" role="heading" style={layout.fill}>
             {campaignsResource.getLabel(campaign)}
           </Text>
-          <SyncStatus recordId={campaign.id}>
-            {joinDetails(
-              t(`campaigns.channels.${channel}`),
-              audienceTag || t('campaigns.noAudience'),
-              startedAt && formatDateTime(startedAt),
-            )}
-          </SyncStatus>
+          <CampaignStatusPill status={status} />
         </View>
-        <CampaignStatusPill status={status} />
+        <SyncStatus recordId={campaign.id}>
+          {joinDetails(
+            t(`campaigns.channels.${channel}`),
+            audienceTag || t('campaigns.noAudience'),
+            startedAt && formatDateTime(startedAt),
+          )}
+        </SyncStatus>
       </View>
       {status === 'scheduled' && scheduledAt && (
         <Notice

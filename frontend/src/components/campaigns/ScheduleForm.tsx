@@ -10,6 +10,7 @@ import { api, type Campaign } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { formatNumber } from '../../utils/money';
 import { Button } from '../common/Button';
+import { Columns } from '../common/Columns';
 import { Notice } from '../common/Notice';
 import { TabStrip } from '../common/TabStrip';
 import { Text } from '../common/Text';
@@ -66,7 +67,7 @@ export function ScheduleForm({ campaign, onDone }: { campaign: Campaign; onDone(
       />
       {timing === 'later' && (
         <View>
-          <View style={layout.columns}>
+          <Columns>
             <DateInput
               label={t('campaigns.schedule.date')}
               value={date}
@@ -79,7 +80,7 @@ export function ScheduleForm({ campaign, onDone }: { campaign: Campaign; onDone(
               style={layout.fill}
               onChange={(value) => setTime(date, value)}
             />
-          </View>
+          </Columns>
           <FieldMessage
             error={timeError}
             help={t('campaigns.schedule.timeZone', { timeZone: formatTimeZone(timeZone) })}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CONTROL_FONT_SCALE } from '../../styles/tokens';
 import { MAX_SMS_LENGTH, measureSms } from '../../utils/smsLength';
 import { Text } from './Text';
 
@@ -11,7 +12,12 @@ export function SmsCounter({ text }: { text: string }) {
   const color = characterCount > MAX_SMS_LENGTH ? 'error' : 'secondary';
   const values = { characterCount, maxLength: MAX_SMS_LENGTH, count: segmentCount };
   return (
-    <Text variant="secondary" color={color} style={styles.counter}>
+    <Text
+      variant="secondary"
+      color={color}
+      maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+      style={styles.counter}
+    >
       {t('campaigns.smsCounter', values)}
     </Text>
   );

@@ -19,11 +19,14 @@ export function AmountLine({ label, value, isTotal }: AmountLineProps) {
       style={[layout.wrap, styles.line]}
     >
       <Text variant={variant}>{label}</Text>
-      <Text variant={variant}>{value}</Text>
+      <Text variant={variant} style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'space-between' },
+  line: { rowGap: 0 },
+  value: { marginStart: 'auto' },
 });

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { isUnpaid } from '../../resources/invoices';
+import { layout } from '../../styles/layout';
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
@@ -13,6 +15,7 @@ import { DocumentStatusPill } from './DocumentStatusPill';
 /** An invoice or a proposal. An unpaid invoice shows its balance. */
 export function DocumentRow({ document }: { document: FinanceDocument }) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const clientName = getClientName(document);
   const [route, title, details] = isInvoice(document)
     ? (['Invoice', clientName, joinDetails(document.number, describeTiming(document))] as const)
@@ -23,7 +26,7 @@ export function DocumentRow({ document }: { document: FinanceDocument }) {
       title={title}
       subtitle={<SyncStatus recordId={document.id}>{details}</SyncStatus>}
       trailing={
-        <View style={styles.figures}>
+        <View style={isLargeText ? [layout.wrap, styles.wrappedFigures] : styles.figures}>
           <Text variant="action">{formatMoney(amount, document.currency)}</Text>
           <DocumentStatusPill document={document} />
         </View>
@@ -37,4 +40,5 @@ export const renderDocumentRow = (document: FinanceDocument) => <DocumentRow doc
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end', gap: 2 },
+  wrappedFigures: { flexShrink: 1, alignItems: 'center' },
 });

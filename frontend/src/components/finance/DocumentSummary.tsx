@@ -11,6 +11,7 @@ import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
 import { describeTiming, type FinanceDocument, getClientName, isInvoice } from './documents';
 import { DocumentStatusPill } from './DocumentStatusPill';
+import { HeadlineAmount } from './HeadlineAmount';
 
 /** A document's name, its main amount and its status. */
 export function DocumentSummary({ document }: { document: FinanceDocument }) {
@@ -30,9 +31,9 @@ export function DocumentSummary({ document }: { document: FinanceDocument }) {
           {isInvoice(document) ? getClientName(document) : document.title}
         </Text>
         <View style={[layout.wrap, styles.figures]}>
-          <Text variant="display">
-            {formatMoney(isOwed ? document.balance : document.total, document.currency)}
-          </Text>
+          <HeadlineAmount
+            text={formatMoney(isOwed ? document.balance : document.total, document.currency)}
+          />
           <DocumentStatusPill document={document} />
         </View>
         <SyncStatus recordId={document.id}>{details}</SyncStatus>

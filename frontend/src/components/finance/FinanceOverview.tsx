@@ -28,6 +28,8 @@ export function FinanceOverview({
   const summaries = query.data?.currencies ?? [];
   const summary = findSummary(summaries, currency);
   if (!summary) {
+    // The offline banner already gives the cause.
+    if (query.error?.code === 'offline') return null;
     const action = { label: t('common.retry'), onPress: query.refresh };
     return query.error ? (
       <Notice tone="warning" message={query.error.message} action={action} />

@@ -11,6 +11,7 @@ import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
 import { Text } from '../common/Text';
+import { HeadlineAmount } from './HeadlineAmount';
 
 interface RevenueCardProps {
   label: string;
@@ -31,7 +32,7 @@ export function RevenueCard({ label, summary, summaries, onSelectCurrency }: Rev
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text variant="secondary">{label}</Text>
-          <Text variant="display">{formatShortMoney(summary.revenue, currency)}</Text>
+          <HeadlineAmount text={formatShortMoney(summary.revenue, currency)} />
         </View>
         {summaries.length > 1 && (
           <Chip

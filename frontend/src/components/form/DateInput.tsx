@@ -2,7 +2,7 @@ import moment from 'moment';
 import { DatePickerModal } from 'react-native-paper-dates';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { DATE_FORMAT } from '../../utils/dates';
+import { DATE_FORMAT, formatFieldDate } from '../../utils/dates';
 import { PickerInput, type PickerInputProps } from './PickerInput';
 import { usePickerLocale } from './usePickerLocale';
 
@@ -20,7 +20,7 @@ export function DateInput({ value, onChange, ...props }: DateInputProps) {
       <PickerInput
         {...props}
         icon="calendar-outline"
-        text={value ? moment(value).format('ll') : ''}
+        text={value ? formatFieldDate(value) : ''}
         onPress={picker.open}
       />
       {picker.props.isVisible && (

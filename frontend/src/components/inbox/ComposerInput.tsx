@@ -2,7 +2,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
-import { spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 
 interface ComposerInputProps extends TextInputProps {
   isNote?: boolean;
@@ -14,6 +14,7 @@ export function ComposerInput({ isNote, style, ...props }: ComposerInputProps) {
   return (
     <TextInput
       placeholderTextColor={palette.secondaryText}
+      maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       {...props}
       style={[styles.input, getInputAlignment(), { backgroundColor, color: palette.text }, style]}
     />

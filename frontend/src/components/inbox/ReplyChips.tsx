@@ -8,6 +8,8 @@ import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';
 import { api, type SavedReply } from '../../services/generated/api';
+import { labelMergeFields } from '../campaigns/labelMergeFields';
+import { useMergeFields } from '../campaigns/useMergeFields';
 import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
 
@@ -25,6 +27,7 @@ export function ReplyChips({ contactId, onInsert }: ReplyChipsProps) {
   const replySheet = useDisclosure();
   const pageSheet = useDisclosure();
   const replies = useRecordList(savedRepliesResource, { limit: 200 }).items;
+  const mergeFields = useMergeFields();
   const pageParams = { enabled: true, ownerId: useWorkspace().user.id };
   const pages = useCachedQuery(api.endpoints.bookingPagesList, pageParams).data?.results ?? [];
 
@@ -34,12 +37,12 @@ export function ReplyChips({ contactId, onInsert }: ReplyChipsProps) {
 
   return (
     <>
+      {pages.length > 0 && <Chip label={t('inbox.bookingLink')} onPress={pageSheet.open} />}
       <Chip
         icon="lightning-bolt-outline"
         label={t('inbox.savedReplies.title')}
         onPress={replySheet.open}
       />
-      {pages.length > 0 && <Chip label={t('inbox.bookingLink')} onPress={pageSheet.open} />}
       <OptionSheet
         {...replySheet.props}
         title={t('inbox.savedReplies.title')}
@@ -47,7 +50,7 @@ export function ReplyChips({ contactId, onInsert }: ReplyChipsProps) {
           ...replies.map((reply) => ({
             value: reply.id,
             label: reply.title,
-            description: reply.body,
+            description: labelMergeFields(reply.body, mergeFields),
           })),
           { value: '', label: t('inbox.savedReplies.add'), icon: 'plus' },
         ]}

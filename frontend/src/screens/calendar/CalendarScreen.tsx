@@ -45,6 +45,7 @@ export default function CalendarScreen() {
   const hasEntries = (day: string) =>
     entries.some((entry) => entry.kind !== 'busy' && clipToDay(entry, day));
   const dates = view === 'day' ? [date] : weekDates;
+  const isOffline = error?.code === 'offline';
   const monthName = formatMonth(date);
 
   function openDay(day: string): void {
@@ -105,8 +106,12 @@ export default function CalendarScreen() {
       {(error || !(isLoading || dates.some(hasEntries))) && (
         <View style={styles.notice}>
           <Notice
-            tone={error ? 'error' : 'neutral'}
-            message={error?.message ?? t(`scheduling.calendar.empty.${view}`)}
+            tone={error && !isOffline ? 'error' : 'neutral'}
+            message={
+              isOffline
+                ? t('common.notCached')
+                : (error?.message ?? t(`scheduling.calendar.empty.${view}`))
+            }
             action={error && { label: t('common.retry'), onPress: refresh }}
           />
         </View>
@@ -132,5 +137,5 @@ export default function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,8 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '../../components/common/Card';
+import { Columns } from '../../components/common/Columns';
 import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { ClientField } from '../../components/finance/ClientField';
@@ -105,10 +105,10 @@ function InvoiceForm({ invoice, settings, title }: InvoiceFormProps) {
         fallbackName={invoice?.contactName}
         onChange={() => form.setValue('dealId', null)}
       />
-      <View style={layout.columns}>
+      <Columns>
         <DateField {...bindField('issueDate')} style={layout.fill} />
         <DateField {...bindField('dueDate')} style={layout.fill} />
-      </View>
+      </Columns>
       <LinesField control={control} name="lines" currency={currency} />
       <Card variant="padded">
         <TextField {...bindField('notes')} multiline />

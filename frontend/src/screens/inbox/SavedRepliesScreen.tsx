@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { labelMergeFields } from '../../components/campaigns/labelMergeFields';
+import { useMergeFields } from '../../components/campaigns/useMergeFields';
 import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
@@ -11,10 +13,11 @@ import type { SavedReply } from '../../services/generated/api';
 
 function SavedReplyRow({ reply }: { reply: SavedReply }) {
   const navigation = useAppNavigation();
+  const preview = labelMergeFields(reply.body, useMergeFields());
   return (
     <ListRow
       title={reply.title}
-      subtitle={<SyncStatus recordId={reply.id}>{reply.body}</SyncStatus>}
+      subtitle={<SyncStatus recordId={reply.id}>{preview}</SyncStatus>}
       hasChevron
       onPress={() => navigation.navigate('SavedReplyForm', { id: reply.id })}
     />

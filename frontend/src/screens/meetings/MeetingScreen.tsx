@@ -196,9 +196,9 @@ function MeetingDetail({
     >
       <ScrollContent onRefresh={onRefresh}>
         <MeetingSummary meeting={meeting} />
+        <MeetingFacts meeting={meeting} />
         <RecordingsSection meeting={meeting} />
         <MeetingRecap meeting={meeting} />
-        <MeetingFacts meeting={meeting} />
       </ScrollContent>
       <MenuSheet {...menu.props} title={meeting.title}>
         {!isCancelled && (

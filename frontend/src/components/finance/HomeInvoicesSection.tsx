@@ -5,27 +5,36 @@ import { useMergedRecords } from '../../hooks/useMergedRecords';
 import { useAppNavigation } from '../../navigation/routes';
 import { invoicesResource } from '../../resources/invoices';
 import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { DocumentRow } from './DocumentRow';
 
 const PARAMS = { status: 'overdue', ordering: 'dueDate' } as const;
 
-export default function OverdueInvoicesSection({ home, requestedAt }: HomeSlotProps) {
+/** The overdue invoices, and a shortcut to a new invoice. */
+export default function HomeInvoicesSection({ home, requestedAt }: HomeSlotProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const rows = home.overdueInvoices ?? undefined;
   const invoices = useMergedRecords(invoicesResource, PARAMS, rows, requestedAt);
-  if (invoices.length === 0) return null;
-  const openFinance = () => navigation.navigate('Finance', { filter: 'overdue' });
+  const hasOverdue = invoices.length > 0;
+  const openFinance = () =>
+    navigation.navigate('Finance', hasOverdue ? { filter: 'overdue' } : undefined);
   return (
     <Section
-      title={t('finance.overdueInvoices')}
+      title={t(hasOverdue ? 'finance.overdueInvoices' : 'finance.tabs.invoices')}
       action={{ label: t('finance.seeAll'), onPress: openFinance }}
     >
       <Card>
         {invoices.map((invoice) => (
           <DocumentRow key={invoice.id} document={invoice} />
         ))}
+        <ListRow
+          icon="plus"
+          title={t('finance.invoice.new')}
+          titleColor="primary"
+          onPress={() => navigation.navigate('InvoiceForm')}
+        />
       </Card>
     </Section>
   );

@@ -1,0 +1,97 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import type { MailboxMessage } from '../../dev/mailbox';
+import { rootDirectory } from '../../dev/scripts/environment';
+import { createEmail, createOrganization } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { addProvider } from '../support/providers';
+
+const OUTPUT_DIRECTORY = path.join(rootDirectory, 'screenshots/public');
+const WIDTHS = [360, 1440];
+
+/** Each sample has the seller, the client, an address, a service and a currency. */
+const SAMPLES = {
+  en: ['Harbor Advisory', 'Ana Álvarez', '14 Alder Lane\nPortland', 'Strategy workshop', 'USD'],
+  de: ['Müller & Söhne GmbH', 'Jürgen Weiß', 'Hauptstraße 5\nKöln', 'Heizungswartung', 'EUR'],
+  ja: ['山田設備株式会社', '佐藤 花子', '東京都港区芝公園4-2-8', '空調設備の点検', 'JPY'],
+  ar: ['شركة النور للاستشارات', 'ليلى حداد', '12 شارع الملك فهد\nالرياض', 'ورشة عمل', 'SAR'],
+} as const;
+
+async function capturePage(page: Page, name: string): Promise<void> {
+  for (const width of WIDTHS) {
+    await page.setViewportSize({ width, height: 740 });
+    const file = path.join(OUTPUT_DIRECTORY, `${name}-${width}.png`);
+    await page.screenshot({ path: file, fullPage: true });
+    expect.soft(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
+  }
+}
+
+for (const [language, [seller, client, address, service, currency]] of Object.entries(SAMPLES)) {
+  test.describe(language, () => {
+    test.use({ locale: language });
+
+    test('public pages, emails and PDFs', async ({ page }) => {
+      const owner = await createOrganization(createEmail(), seller);
+      await owner.patch('/organization', { locale: language, address, currency });
+      await owner.patch('/finance/settings', {
+        taxId: '310-1234-56',
+        bankInstructions: 'IBAN DE89 3704 0044 0532 0130 00',
+      });
+      const mailbox = await addProvider(owner, 'email');
+      const contact = { firstName: client, email: 'client@example.com', tags: ['client'] };
+      const contactId = (await owner.post('/contacts', contact)).id;
+      const lines = [
+        { desc: service, qty: '2.5', unitPrice: '123456', taxRate: '0.19', discountRate: '0.1' },
+        { desc: 'Travel (return)', qty: '1', unitPrice: '80', taxRate: '0.19' },
+      ];
+      const body = `<p>${service}</p><ul><li>${seller}</li><li>${client}</li></ul>`;
+      const invoice = await owner.post('/invoices', { contactId, lines, notes: service });
+      const proposal = await owner.post('/proposals', { contactId, lines, body, title: service });
+      await owner.post(`/invoices/${invoice.id}/send`, { channel: 'email' });
+      await owner.post(`/proposals/${proposal.id}/send`, { channel: 'email' });
+      await owner.post('/payments', { invoiceId: invoice.id, amount: '1000' });
+
+      for (const [name, { id }] of Object.entries({ invoice, proposal })) {
+        const { publicUrl } = await owner.get(`/${name}s/${id}`);
+        await page.goto(publicUrl);
+        await capturePage(page, `${language}-${name}`);
+        const pdf = await (await page.request.get(`${publicUrl}/pdf`)).body();
+        await writeFile(path.join(OUTPUT_DIRECTORY, `${language}-${name}.pdf`), pdf);
+      }
+
+      const bookingPage = await owner.post('/booking-pages', { title: service, timezone: 'UTC' });
+      await page.goto(`${bookingPage.publicUrl}?timeZone=Europe/Berlin`);
+      await capturePage(page, `${language}-booking`);
+      await page.locator('.times a').first().click();
+      await page.locator('#name').fill(client);
+      await page.locator('#email').fill(contact.email);
+      await capturePage(page, `${language}-booking-form`);
+      await page.locator('[name=confirm]').click();
+      await page.waitForURL(/\/bookings\//);
+      await capturePage(page, `${language}-booking-confirmed`);
+
+      const campaign = { audienceTag: 'client', subject: service, body };
+      await owner.post(`/campaigns/${(await owner.post('/campaigns', campaign)).id}/schedule`);
+      const emailLinks = {
+        invoice: '/invoice/',
+        proposal: '/proposal/',
+        booking: '/bookings/',
+        campaign: '/unsubscribe/',
+      };
+      await expect.poll(mailbox.listReceived, { timeout: 60_000 }).toHaveLength(4);
+      const emails: MailboxMessage[] = await mailbox.listReceived();
+      // The public pages' Content-Security-Policy would block the emails' inline styles.
+      await page.goto('about:blank');
+      for (const [name, link] of Object.entries(emailLinks)) {
+        await page.setContent(emails.find(({ html }) => html.includes(link))?.html ?? '');
+        await capturePage(page, `${language}-${name}-email`);
+      }
+      await page.locator('a[href*="/unsubscribe/"]').click();
+      await page.waitForURL(/\/unsubscribe\//);
+      await capturePage(page, `${language}-unsubscribe`);
+    });
+  });
+}
