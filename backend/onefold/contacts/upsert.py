@@ -7,6 +7,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from onefold.contacts.locks import lock_batch_writes
 from onefold.contacts.matching import ContactIndex
 from onefold.contacts.models import MAX_ADDITIONAL_VALUE_COUNT, MAX_TAG_COUNT, Contact
 from onefold.contacts.normalization import remove_duplicates
@@ -17,7 +18,6 @@ from onefold.contacts.services import (
     prepare_contact,
     register_tags,
 )
-from onefold.contacts.visitors import lock_match_keys
 from onefold.core.actors import Actor
 from onefold.core.bulk import update_rows
 from onefold.core.events import save_events
@@ -63,8 +63,7 @@ def upsert_contacts(actor: Actor, rows: Sequence[Contact]) -> list[UpsertResult]
     A row also matches an earlier row of the batch. The results are in the order of `rows`.
     In a row's `custom_values`, None clears the key.
     """
-    # One batch at a time for each organization, so concurrent batches see each other's contacts.
-    lock_match_keys(actor, ["batch"])
+    lock_batch_writes(actor)
     apply_opt_outs(rows)
     index = ContactIndex(rows)
     results = []

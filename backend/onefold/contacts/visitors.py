@@ -2,8 +2,9 @@
 
 from typing import Any
 
-from django.db import connection, transaction
+from django.db import transaction
 
+from onefold.contacts.locks import lock_match_keys
 from onefold.contacts.models import MAX_TAG_COUNT, Contact
 from onefold.contacts.normalization import get_phone_key, remove_duplicates
 from onefold.contacts.services import create_contact, find_contact, update_contact
@@ -25,14 +26,6 @@ FILLABLE_FIELDS = (
 def split_full_name(name: str) -> dict[str, str]:
     first_name, _space, last_name = " ".join(name.split()).partition(" ")
     return {"first_name": first_name[:100], "last_name": last_name[:100]}
-
-
-def lock_match_keys(actor: Actor, match_keys: list[str]) -> None:
-    """Serialize transactions that share a key, so that they create one contact between them."""
-    with connection.cursor() as cursor:
-        for key in sorted(match_keys):
-            lock_name = f"contact:{actor.organization.id}:{key}"
-            cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [lock_name])
 
 
 def get_deleted_opt_outs(match_keys: list[str]) -> dict[str, bool]:

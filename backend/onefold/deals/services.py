@@ -54,7 +54,7 @@ def resolve_stage_values(values: dict[str, Any], deal: Deal | None = None) -> di
         return values
     # For a closed deal this is the time of the outcome, which a change of pipeline must keep.
     if not (deal and deal.status == stage.kind != DealStatus.OPEN):
-        values["stage_entered_at"] = timezone.now()
+        values.setdefault("stage_entered_at", timezone.now())
     return values | {
         "stage": stage,
         "pipeline_id": stage.pipeline_id,
@@ -63,14 +63,14 @@ def resolve_stage_values(values: dict[str, Any], deal: Deal | None = None) -> di
     }
 
 
-def update_contact_facts(contact_id: UUID | None) -> None:
+def update_contact_facts(contact_id: UUID | None, is_imported: bool = False) -> None:
     if contact_id is None:
         return
     # The lock comes first, so the second query sees a concurrent change to another deal.
     with prepare_statements():
         list(list_locked_contacts().filter(id=contact_id).values("id"))
     open_deals = Deal.objects.filter(contact_id=contact_id, status=DealStatus.OPEN)
-    record_activity(contact_id, has_open_deal=open_deals.exists())
+    record_activity(contact_id, is_imported, has_open_deal=open_deals.exists())
 
 
 def build_deal_event(actor: Actor, verb: str, deal: Deal) -> Event:
@@ -125,10 +125,11 @@ def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
     )
     if set(changed_names) - move_names:
         record_event(actor, "updated", deal)
+    is_imported = actor.source == "import"
     if {"status", "contact"} & set(changed_names):
         for contact_id in sorted({previous_contact_id, deal.contact_id}, key=str):
-            update_contact_facts(contact_id)
-    else:
+            update_contact_facts(contact_id, is_imported)
+    elif not is_imported:
         record_activity(deal.contact_id, organization=actor.organization)
 
 

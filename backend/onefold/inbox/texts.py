@@ -10,10 +10,11 @@ from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
 
 from onefold.accounts.authentication import parse_uuid
+from onefold.contacts.locks import lock_match_keys
 from onefold.contacts.models import Contact
 from onefold.contacts.normalization import normalize_phone
 from onefold.contacts.services import update_contact
-from onefold.contacts.visitors import lock_match_keys, upsert_visitor_contact
+from onefold.contacts.visitors import upsert_visitor_contact
 from onefold.core.actors import Actor
 from onefold.inbox import statuses, threads
 from onefold.inbox.consent import E164_NUMBER, suppress_address, unsuppress_address

@@ -14,9 +14,9 @@ from rest_framework.exceptions import NotFound
 
 from onefold.bulk_actions.models import BulkAction, BulkActionStatus
 from onefold.campaigns.models import Campaign, CampaignStatus
+from onefold.contacts.locks import lock_batch_writes
 from onefold.contacts.models import Contact, Tag
 from onefold.contacts.saved_filters import replace_filter_tag
-from onefold.contacts.visitors import lock_match_keys
 from onefold.core.actors import Actor
 from onefold.core.errors import Conflict
 from onefold.core.events import record_event
@@ -39,15 +39,17 @@ def update_tag_lists(name: str, tags: Any) -> None:
     forms.update(tags=tags, updated_at=timezone.now())
 
 
-def list_unfinished_imports(name: str) -> QuerySet[ContactImport]:
+def list_pending_imports(name: str) -> QuerySet[ContactImport]:
     imports = ContactImport.objects.filter(tag=name)
     return imports.exclude(status__in=[ImportStatus.READY, ImportStatus.FAILED])
 
 
 def lock_usage(actor: Actor, name: str) -> dict[str, TagUsage]:
-    # An import's batches take this lock too, and lock many contacts in another order.
-    lock_match_keys(actor, ["batch"])
-    if BulkAction.objects.filter(tag=name, status=BulkActionStatus.RUNNING).exists():
+    lock_batch_writes(actor)
+    running_actions = BulkAction.objects.filter(tag=name, status=BulkActionStatus.RUNNING)
+    # A running import has the tag in memory, and would write it to its remaining rows.
+    running_imports = ContactImport.objects.filter(tag=name, status=ImportStatus.RUNNING)
+    if running_actions.exists() or running_imports.exists():
         message = _("This tag is still being changed on many contacts. Try again in a moment.")
         raise Conflict(message, "tag_in_use")
     usage = load_usage()
@@ -75,7 +77,7 @@ def rename_tag(actor: Actor, name: str, new_name: str) -> None:
     replace_filter_tag(name, new_name)
     campaigns = Campaign.including_deleted.filter(audience_tag=name)
     campaigns.update(audience_tag=new_name, updated_at=timezone.now())
-    list_unfinished_imports(name).update(tag=new_name)
+    list_pending_imports(name).update(tag=new_name)
     has_both = When(tags__contains=[new_name], then=call_array_function("array_remove", name))
     update_tag_lists(
         name, Case(has_both, default=call_array_function("array_replace", name, new_name))
@@ -94,7 +96,7 @@ def delete_tag(actor: Actor, name: str) -> None:
         raise Conflict(_("“%s” depends on this tag. Change it first.") % blocker.name, "tag_in_use")
     drafts = Campaign.including_deleted.filter(audience_tag=name, status=CampaignStatus.DRAFT)
     drafts.update(audience_tag="", updated_at=timezone.now())
-    list_unfinished_imports(name).update(tag="")
+    list_pending_imports(name).update(tag="")
     update_tag_lists(name, call_array_function("array_remove", name))
     tag, _is_new = Tag.objects.get_or_create(name=name)
     record_event(actor, "deleted", tag, name=name)

@@ -9,9 +9,9 @@ from uuid import UUID
 from django.core.exceptions import ValidationError
 from rest_framework import exceptions
 
+from onefold.contacts.locks import lock_batch_writes
 from onefold.contacts.models import Contact
 from onefold.contacts.services import insert_contacts
-from onefold.contacts.visitors import lock_match_keys
 from onefold.core.bulk import copy_rows, update_rows
 from onefold.core.money import round_money
 from onefold.core.serializers import Row
@@ -20,11 +20,12 @@ from onefold.custom_fields.values import apply_changes
 from onefold.deals.bulk import insert_deals
 from onefold.deals.models import Deal, DealStatus
 from onefold.deals.services import update_deal
+from onefold.imports.contacts.rows import get_first
 from onefold.imports.deals import columns, options
 from onefold.imports.deals.contacts import ContactResolver
 from onefold.imports.deals.fields import DealField
 from onefold.imports.deals.identity import RowKeys, compute_digests
-from onefold.imports.deals.rows import DealRowParser, get_first
+from onefold.imports.deals.rows import DealRowParser
 from onefold.imports.importer import Importer
 from onefold.imports.models import DealImport, ImportedDeal
 from onefold.imports.tables.table import SourceRow, Table
@@ -146,9 +147,15 @@ class DealImporter(Importer[DealImport]):
         names = {name for name in digests if digests[name] != link.digests.get(name)}
         link.digests |= digests
         deal = Deal.including_deleted.select_for_update(no_key=True).get(id=link.deal_id)
+        if "value" in names:
+            # The deal's currency may have been edited since the last import.
+            names.add("currency")
         values = {name: row.values[name] for name in names & row.values.keys()}
-        if values.get("stage", deal.stage).kind != DealStatus.LOST:
+        status = values.get("stage", deal.stage).kind
+        if status != DealStatus.LOST:
             values.pop("lost_reason", None)
+        if status != deal.status and "stage_entered_at" in row.history:
+            values["stage_entered_at"] = row.history["stage_entered_at"]
         if contact:
             values["contact"] = contact
         changes = row.custom_changes.items()
@@ -174,8 +181,7 @@ class DealImporter(Importer[DealImport]):
         return contacts
 
     def write_batch(self, rows: Sequence[ParsedRow]) -> None:
-        # One batch at a time for each organization, so concurrent batches see each other's rows.
-        lock_match_keys(self.actor, ["batch"])
+        lock_batch_writes(self.actor)
         valid_rows = [row for row in rows if not row.error]
         links = load_links(valid_rows)
         digests = {

@@ -18,7 +18,7 @@ from onefold.core.money import round_money
 from onefold.core.serializers import Row
 from onefold.deals.models import MAX_LOST_REASON_LENGTH, DealStatus, Stage
 from onefold.imports.contacts import cells as parsers
-from onefold.imports.contacts.rows import check_limits
+from onefold.imports.contacts.rows import Cells, check_limits, get_first
 from onefold.imports.deals.columns import get_header_unit
 from onefold.imports.deals.fields import DealField as Field
 from onefold.imports.deals.options import (
@@ -34,18 +34,12 @@ from onefold.imports.values.custom_cells import attribute_errors_to, get_cell_te
 from onefold.imports.values.dates import parse_date
 from onefold.imports.values.formats import Formats
 
-Cells = dict[str, list[str]]
-
 MAX_TITLE_LENGTH = 200
 TOTAL_LABEL = re.compile(
     r"(grand |sub-?)?totals?( general)?:?|sum|summe|gesamt|totale", re.IGNORECASE
 )
 # HubSpot writes "Ana Ruiz (ana@example.com)", and separates several with semicolons.
 EMAIL_IN_NAME = re.compile(r"[<(]?[^\s<>()]+@[^\s<>()]+[>)]?")
-
-
-def get_first(cells: Cells, field: str) -> str:
-    return cells[field][0] if field in cells else ""
 
 
 def check_length(text: str, max_length: int) -> str:

@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from onefold.contacts.models import Contact
@@ -66,6 +68,27 @@ def test_later_export_changes_only_the_cells_that_changed(api):
     api.patch(f"/deals/{Deal.objects.get().id}", {"stageId": get_stage("Proposal").id})
     import_deals(api, "ID,Deal,Stage,Amount\n7,Loft,New,250")
     assert list(Deal.objects.values_list("stage__name", "value")) == [("Proposal", 250)]
+
+
+def test_later_export_closes_a_deal_on_its_won_date(api):
+    import_deals(api, "ID,Deal,Status,Won time\n7,Loft,Open,")
+    import_deals(api, "ID,Deal,Status,Won time\n7,Loft,Won,2024-03-14")
+    assert Deal.objects.get().stage_entered_at.date() == date(2024, 3, 14)
+
+
+def test_changed_amount_keeps_the_files_currency(api):
+    import_deals(api, "ID,Deal,Amount,Currency\n7,Loft,100,EUR")
+    api.patch(f"/deals/{Deal.objects.get().id}", {"value": "16000", "currency": "JPY"})
+    import_deals(api, "ID,Deal,Amount,Currency\n7,Loft,250,EUR")
+    assert list(Deal.objects.values_list("value", "currency")) == [(250, "EUR")]
+
+
+@pytest.mark.parametrize("row", ["7,Loft,Ana Ruiz,Open,250", "7,Loft,Ana Ruiz,Won,100"])
+def test_later_export_requests_no_ai_score(api, row):
+    header = "ID,Deal,Contact,Status,Amount\n"
+    import_deals(api, header + "7,Loft,Ana Ruiz,Open,100")
+    import_deals(api, header + row)
+    assert Contact.objects.get().ai_score_due_at is None
 
 
 def test_same_id_with_another_title_is_another_deal(api):

@@ -8,6 +8,7 @@ from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.models import Event
 from onefold.core.tenancy import organization_scope
 from onefold.forms.tests.factories import FormFactory
+from onefold.imports.tests.factories import ContactImportFactory
 from onefold.workflows.tests.factories import WorkflowFactory, WorkflowRunFactory
 from tests.support import get_results
 
@@ -139,6 +140,18 @@ def test_invalid_new_name_is_refused(api, new_name):
 def test_rename_is_refused_during_a_bulk_action_on_the_tag(api):
     BulkActionFactory(type="tag", tag="buyer", status="running")
     assert rename_tag(api).json()["code"] == "tag_in_use"
+
+
+def test_rename_is_refused_during_an_import_with_the_tag(api):
+    ContactImportFactory(tag="buyer", status="running")
+    assert rename_tag(api).json()["code"] == "tag_in_use"
+
+
+def test_rename_changes_the_tag_of_a_queued_import(api):
+    queued_import = ContactImportFactory(tag="buyer", status="queued")
+    rename_tag(api, "client")
+    queued_import.refresh_from_db()
+    assert queued_import.tag == "client"
 
 
 def test_unknown_tag_answers_404(api):
