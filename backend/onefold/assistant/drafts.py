@@ -10,8 +10,7 @@ from onefold.contacts.models import Contact
 from onefold.core.errors import Conflict
 from onefold.core.models import Organization
 from onefold.core.serializers import Row
-from onefold.core.sms_length import MAX_SMS_LENGTH
-from onefold.inbox.models import Channel, Message, Thread
+from onefold.inbox.models import MAX_SMS_LENGTH, Channel, Message, Thread
 from onefold.scheduling.models import Meeting
 
 SMS_INSTRUCTIONS = f"It is an SMS: aim for 160 characters, and never exceed {MAX_SMS_LENGTH}.\n"

@@ -30,8 +30,7 @@ from onefold.core.events import record_event
 from onefold.core.jobs import enqueue_on_commit
 from onefold.core.rate_limits import enforce_rate_limit
 from onefold.core.rich_text import clean_rich_text
-from onefold.core.sms_length import MAX_SMS_LENGTH
-from onefold.inbox.models import FailureCode, MessageStatus, Purpose
+from onefold.inbox.models import MAX_SMS_LENGTH, FailureCode, MessageStatus, Purpose
 from onefold.inbox.sending import build_message, check_consent
 from onefold.inbox.transports import open_transport
 from onefold.providers.errors import ProviderOutcomeUnknown, ProviderRejected

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import TYPE_CHECKING, Any
 
+from dateutil.relativedelta import relativedelta
 from django.db.models import QuerySet, Sum
 from django.utils import formats, timezone
 from django.utils.translation import gettext
@@ -18,7 +19,6 @@ from onefold.core.serializers import Row
 from onefold.deals.models import DealStatus
 from onefold.finance.formatting import format_date, format_money
 from onefold.finance.models import UNPAID, get_today
-from onefold.finance.recurrence import add_months
 from onefold.finance.summary import read_summary
 from onefold.scheduling.models import Meeting, MeetingStatus
 
@@ -49,8 +49,8 @@ def get_period(name: str, today: date) -> Period:
         return start, start + timedelta(days=7)
     month_count = 12 if unit == "year" else 1
     first_day = today.replace(day=1, month=1 if unit == "year" else today.month)
-    start = add_months(first_day, offset * month_count)
-    return start, add_months(start, month_count)
+    start = first_day + relativedelta(months=offset * month_count)
+    return start, start + relativedelta(months=month_count)
 
 
 def get_midnight(day: date) -> datetime:

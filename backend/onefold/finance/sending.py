@@ -12,14 +12,13 @@ from onefold.core.errors import Conflict
 from onefold.core.events import record_event
 from onefold.core.mail import EmailContent
 from onefold.core.pdf import PDF_CONTENT_TYPE
-from onefold.core.sms_length import MAX_SMS_LENGTH
 from onefold.files.services import store_file
 from onefold.finance.documents import render_document_pdf
 from onefold.finance.formatting import format_date, format_money
 from onefold.finance.invoices import issue_invoice
 from onefold.finance.models import Invoice, InvoiceStatus, Proposal, ProposalStatus, get_today
 from onefold.finance.proposals import change_proposal_status, check_sendable
-from onefold.inbox.models import Channel
+from onefold.inbox.models import MAX_SMS_LENGTH, Channel
 from onefold.inbox.sending import (
     MessageContent,
     build_message,

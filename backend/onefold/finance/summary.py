@@ -4,6 +4,7 @@ from collections import defaultdict
 from datetime import date, timedelta
 from decimal import Decimal
 
+from dateutil.relativedelta import relativedelta
 from django.db.models import Case, Count, F, Q, Sum, When
 from django.db.models.functions import TruncMonth
 
@@ -11,7 +12,6 @@ from onefold.core.models import Organization
 from onefold.core.money import MoneyField, round_money
 from onefold.core.serializers import Row
 from onefold.finance.models import UNPAID, Expense, Invoice, Payment, PaymentKind, get_today
-from onefold.finance.recurrence import add_months
 
 # The first and last day of lateness in each group.
 AGE_RANGES = [(1, 30), (31, 60), (61, 90), (91, None)]
@@ -22,7 +22,7 @@ SIGNED_AMOUNT = Case(
 
 def list_months(start: date, end: date) -> list[date]:
     month_count = (end.year - start.year) * 12 + end.month - start.month + 1
-    return [add_months(start.replace(day=1), index) for index in range(month_count)]
+    return [start + relativedelta(months=index, day=1) for index in range(month_count)]
 
 
 def read_receivables(today: date) -> list[Row]:

@@ -1,5 +1,6 @@
 from datetime import date
 
+from dateutil.relativedelta import relativedelta
 from django.http import FileResponse
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
@@ -14,7 +15,6 @@ from onefold.finance.accounting_csv import CSV_KINDS, build_accounting_csv
 from onefold.finance.fields import BoundedDateField
 from onefold.finance.models import ExpenseCategory, get_today
 from onefold.finance.numbering import get_finance_settings, update_finance_settings
-from onefold.finance.recurrence import add_months
 from onefold.finance.serializers import FinanceSettingsSerializer
 from onefold.finance.summary import read_summary
 
@@ -36,8 +36,8 @@ class DateRangeSerializer(Serializer):
 
     def validate(self, attrs: Row) -> Row:
         end: date = attrs.get("end") or get_today(self.actor.organization)
-        start = attrs.get("start") or add_months(end.replace(day=1), 1 - DEFAULT_MONTH_COUNT)
-        if not start <= end < add_months(start, 12 * MAX_YEAR_COUNT):
+        start = attrs.get("start") or end + relativedelta(months=1 - DEFAULT_MONTH_COUNT, day=1)
+        if not start <= end < start + relativedelta(years=MAX_YEAR_COUNT):
             message = _("Pick an end date within %d years after the start.") % MAX_YEAR_COUNT
             raise serializers.ValidationError({"to": message})
         return {**attrs, "start": start, "end": end}

@@ -7,11 +7,10 @@ from rest_framework.exceptions import PermissionDenied, ValidationError
 
 from onefold.core.actors import TEAM_ROLES, Actor
 from onefold.core.errors import Conflict
-from onefold.core.sms_length import MAX_SMS_LENGTH
 from onefold.core.tenancy import find_organization_id
 from onefold.inbox import chat, threads
 from onefold.inbox.consent import choose_address
-from onefold.inbox.models import Channel, Message, Thread, ThreadKind
+from onefold.inbox.models import MAX_SMS_LENGTH, Channel, Message, Thread, ThreadKind
 from onefold.inbox.routing import find_sms_thread
 from onefold.inbox.sending import MessageContent, send_message
 

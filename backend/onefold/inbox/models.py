@@ -12,6 +12,8 @@ from onefold.providers.models import Provider
 
 MAX_BODY_LENGTH = 20_000
 MAX_SUBJECT_LENGTH = 250
+# In Unicode code points.
+MAX_SMS_LENGTH = 480
 
 IN_THREAD = models.Q(thread__isnull=False)
 

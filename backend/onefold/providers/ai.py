@@ -66,11 +66,6 @@ def read_content(completion: dict[str, Any]) -> str:
     raise InvalidProviderResponse
 
 
-def complete_text(provider: Provider, prompt: Prompt) -> str:
-    reserve_call(provider.organization, prompt.is_background)
-    return read_content(request_completion(provider, prompt))
-
-
 def complete_json(
     provider: Provider, prompt: Prompt, schema_name: str, schema: dict[str, Any]
 ) -> dict[str, Any]:

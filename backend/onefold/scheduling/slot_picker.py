@@ -2,39 +2,38 @@
 
 from calendar import Calendar
 from collections import defaultdict
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time
 from functools import cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date, format_skeleton
+from dateutil.relativedelta import relativedelta
 
 from onefold.core.regions import get_active_locale, get_time_zone_names
 from onefold.scheduling.formatting import format_clock_time, format_day, format_zone
 from onefold.scheduling.models import BookingPage
 from onefold.scheduling.slots import Period, get_bookable_window, list_slots
 
+ONE_MONTH = relativedelta(months=1)
+
 
 @cache
 def list_zone_choices() -> list[tuple[str, str]]:
-    names = [name for name in get_time_zone_names() if name == "UTC" or is_place_name(name)]
+    names = [name for name in get_time_zone_names() if name == "UTC" or is_geographic_zone(name)]
     return [(name, format_zone(name)) for name in sorted(names)]
 
 
-def is_place_name(zone_name: str) -> bool:
+def is_geographic_zone(zone_name: str) -> bool:
     return "/" in zone_name and not zone_name.startswith("Etc/")
-
-
-def get_next_month(month: date) -> date:
-    return (month + timedelta(days=31)).replace(day=1)
 
 
 def group_month_slots(
     page: BookingPage, month: date, zone: ZoneInfo, ignored_meeting_id: UUID | None
 ) -> dict[date, list[datetime]]:
     """Map each of the visitor's days in `month` to the start times that it offers."""
-    bounds = (datetime.combine(day, time.min, zone) for day in (month, get_next_month(month)))
+    bounds = (datetime.combine(day, time.min, zone) for day in (month, month + ONE_MONTH))
     window = Period(*(bound.astimezone(UTC) for bound in bounds))
     starts_by_day = defaultdict(list)
     for slot in list_slots(page, window, ignored_meeting_id):
@@ -81,16 +80,16 @@ def build_picker(
     first_day, last_day = (bound.astimezone(zone).date() for bound in get_bookable_window(page))
     month = max(first_day, min(day or first_day, last_day)).replace(day=1)
     starts_by_day = group_month_slots(page, month, zone, ignored_meeting_id)
-    while day is None and not starts_by_day and get_next_month(month) <= last_day:
-        month = get_next_month(month)
+    while day is None and not starts_by_day and month + ONE_MONTH <= last_day:
+        month += ONE_MONTH
         starts_by_day = group_month_slots(page, month, zone, ignored_meeting_id)
     selected_day = day if day in starts_by_day else min(starts_by_day, default=None)
     weeks = build_weeks(month, set(starts_by_day), selected_day)
-    previous_month = (month - timedelta(days=1)).replace(day=1)
+    previous_month = month - ONE_MONTH
     return {
         "month_label": format_skeleton("yMMMM", month, locale=get_active_locale()),
         "previous_month": previous_month if month > first_day else None,
-        "next_month": get_next_month(month) if get_next_month(month) <= last_day else None,
+        "next_month": month + ONE_MONTH if month + ONE_MONTH <= last_day else None,
         "weekday_labels": [
             format_date(cell["date"], "EEE", get_active_locale()) for cell in weeks[0]
         ],

@@ -1,4 +1,4 @@
-/** The length and segment count of an SMS. The server's measure_sms() is equivalent. */
+/** The length and segment count of an SMS. */
 
 export const MAX_SMS_LENGTH = 480;
 

@@ -10,8 +10,7 @@ from onefold.campaigns.models import MAX_NAME_LENGTH, Campaign
 from onefold.contacts.models import MAX_TAG_LENGTH
 from onefold.core.actors import Actor
 from onefold.core.serializers import Row
-from onefold.core.sms_length import MAX_SMS_LENGTH
-from onefold.inbox.models import Channel, Purpose, Thread
+from onefold.inbox.models import MAX_SMS_LENGTH, Channel, Purpose, Thread
 from onefold.inbox.sending import MessageContent, send_message
 
 SUBJECT = Parameter("subject", Kind.TEXT, _("Subject"))

@@ -26,7 +26,7 @@ def test_json_completion_follows_the_schema(ai_standin):
 
 
 def test_content_is_sent_apart_from_the_instructions(ai_standin):
-    ai.complete_text(ai_standin.provider, PROMPT)
+    complete_score(ai_standin)
     assert ai_standin.received[0]["messages"] == [
         {"role": "system", "content": "Score the lead."},
         {"role": "user", "content": "Ana replied today."},
@@ -66,7 +66,9 @@ def test_silent_server_times_out(ai_standin):
     ai_standin.stall_seconds = 60
     ai_standin.fail_next("timeout")
     with pytest.raises(ProviderUnavailable):
-        ai.complete_text(ai_standin.provider, ai.Prompt("", "", timeout_seconds=0.2))
+        ai.complete_json(
+            ai_standin.provider, ai.Prompt("", "", timeout_seconds=0.2), "sample", SCHEMA
+        )
 
 
 def test_unknown_model_names_the_cause(ai_standin):

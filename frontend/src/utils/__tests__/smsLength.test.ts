@@ -1,7 +1,7 @@
-import vectors from '../../../../backend/onefold/core/tests/sms_vectors.json';
 import { measureSms } from '../smsLength';
+import vectors from './smsVectors.json';
 
-it.each(vectors)('measures $name as the server does', ({ runs, expected }) => {
+it.each(vectors)('measures $name', ({ runs, expected }) => {
   const text = runs.map((run) => run.text.repeat(run.count)).join('');
 
   expect(measureSms(text)).toEqual(expected);
