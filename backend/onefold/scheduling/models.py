@@ -219,7 +219,7 @@ class LinkedCalendar(Record):
     name = models.CharField(_("name"), max_length=120)
     # The address grants access to the calendar, so it is stored like a provider's key.
     url = EncryptedField()
-    # Places all-day events and times that name no zone.
+    # The zone of all-day events and of times that name none.
     time_zone = models.CharField()
     synced_at = models.DateTimeField(null=True)
     error = models.TextField(blank=True)

@@ -24,8 +24,7 @@ def transcribe_recordings(organization_id: str) -> None:
     process_due_rows(organization_id, transcribe_next_recording)
 
 
-# A recurrence rule that matches no date is searched until the year 9999.
-@shared_task(soft_time_limit=300)
+@shared_task
 def sync_linked_calendars(organization_id: str) -> None:
     process_due_rows(organization_id, sync_next_calendar)
 

@@ -84,6 +84,18 @@ def test_free_or_cancelled_event_is_not_busy(line):
     assert list_busy_times(f"{MORNING} {line}") == []
 
 
+def test_expansion_past_the_time_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("onefold.scheduling.busy_times.MAX_EXPANSION_CPU_SECONDS", -1)
+    with pytest.raises(CalendarTooLarge):
+        list_busy_times(WEEKLY)
+
+
+def test_event_with_many_rules_is_refused():
+    rules = " ".join(f"RRULE:FREQ=YEARLY;BYMONTH={month}" for month in range(1, 5))
+    with pytest.raises(CalendarTooLarge):
+        list_busy_times(f"{MORNING} {rules}")
+
+
 def test_event_that_repeats_every_second_is_refused():
     with pytest.raises(CalendarTooLarge):
         list_busy_times(f"{MORNING} RRULE:FREQ=SECONDLY")
