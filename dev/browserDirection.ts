@@ -46,8 +46,11 @@ function swapComponentStyles(): void {
 
 /** A browser measures right-to-left scroll offsets from the right edge, and a phone from the left. */
 function measureScrollFromLeft(): void {
-  const getOrigin = (element: Element) =>
-    getComputedStyle(element).direction === 'rtl' ? element.scrollWidth - element.clientWidth : 0;
+  const getOrigin = (element: Element) => {
+    const { direction, overflowX } = getComputedStyle(element);
+    const isMirrored = direction === 'rtl' && overflowX !== 'hidden';
+    return isMirrored ? element.scrollWidth - element.clientWidth : 0;
+  };
   const { get, set } = Object.getOwnPropertyDescriptor(Element.prototype, 'scrollLeft')!;
   Object.defineProperty(Element.prototype, 'scrollLeft', {
     get() {

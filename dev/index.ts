@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createApp } from '../frontend/src/createApp';
 import { deviceServices } from '../frontend/src/services/deviceServices';
 import { serverUrl } from './addresses';
+import { disableScreenReaderMode } from './browserAccessibility';
 import { createBrowserLayoutDirection } from './browserDirection';
 import { browserServices } from './browserServices';
 import { applyBrowserStyles } from './browserStyles';
@@ -12,6 +13,7 @@ import { previewControls } from './previewControls';
 
 if (Platform.OS === 'web') {
   applyBrowserStyles();
+  disableScreenReaderMode();
   window.previewControls = previewControls;
 }
 

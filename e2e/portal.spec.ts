@@ -1,19 +1,8 @@
 import { listMail } from '../dev/mailbox';
 import { type Account, createEmail, openApp, signIn } from './support/accounts';
-import { mailboxUrl, serverUrl } from './support/addresses';
-import { chooseFiles } from './support/files';
+import { mailboxUrl } from './support/addresses';
+import { chooseFiles, uploadFile } from './support/files';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
-
-async function uploadFile(account: Account, name: string): Promise<string> {
-  const body = new FormData();
-  body.set('file', new Blob([name], { type: 'text/plain' }), name);
-  const response = await fetch(`${serverUrl}/files`, {
-    method: 'POST',
-    headers: account.headers,
-    body,
-  });
-  return (await response.json()).id;
-}
 
 /** Invites a new contact, whose portal has one file and one contract. */
 async function createClient(owner: Account, firstName: string) {

@@ -15,13 +15,28 @@ const PACKAGES_TO_TRANSFORM = [
   'stringify-entities',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const shared = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
-  testMatch: ['**/__tests__/*.test.{ts,tsx}'],
+};
+
+module.exports = {
   testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'ios',
+      preset: 'jest-expo',
+      testMatch: ['**/__tests__/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/android.test'],
+    },
+    {
+      ...shared,
+      preset: 'jest-expo/android',
+      testMatch: ['**/__tests__/{routes,android}.test.tsx'],
+    },
+  ],
 };

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { Account } from './accounts';
+import { serverUrl } from './addresses';
 import { getButton } from './fixtures';
 
 export const SAMPLE_IMAGE = 'frontend/assets/icon.png';
@@ -18,4 +20,15 @@ export async function denyCamera(page: Page): Promise<void> {
   await page.addInitScript(() => {
     navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
   });
+}
+
+export async function uploadFile(account: Account, name: string): Promise<string> {
+  const body = new FormData();
+  body.set('file', new Blob([name], { type: 'text/plain' }), name);
+  const response = await fetch(`${serverUrl}/files`, {
+    method: 'POST',
+    headers: account.headers,
+    body,
+  });
+  return (await response.json()).id;
 }

@@ -52,7 +52,12 @@ export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   // The screens and the background refresh share one runtime, and either can start first.
   let loading: Promise<Runtime> | undefined;
-  const getRuntime = () => (loading ??= loadRuntime(services));
+  const getRuntime = () =>
+    (loading ??= loadRuntime(services).catch((error: unknown) => {
+      // Until the phone's first unlock, a background launch cannot read the token.
+      loading = undefined;
+      throw error;
+    }));
   services.alerts.defineBackgroundRefresh(async () => {
     await (await getRuntime()).alerts.refreshInBackground();
   });

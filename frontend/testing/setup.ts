@@ -17,7 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `onefold://${path.replace(/^\//, '')}`,
-  getInitialURL: async () => null,
+  getInitialURL: jest.fn(async () => null),
 }));
 // FlashList renders rows only after measuring them, which needs native layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,16 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 
 import { ConfirmDialog, type Confirmation } from '../components/common/ConfirmDialog';
+import { MessageBar } from '../components/common/MessageBar';
+import { useIsScreenReaderEnabled } from '../hooks/useIsScreenReaderEnabled';
 import { toApiError } from '../services/apiError';
-import { radius, spacing } from '../styles/tokens';
 import { createRequiredContext } from './createRequiredContext';
-
-const MESSAGE_DURATION_MS = 5000;
-/** Clears the tab bar or a form's buttons. */
-const SNACKBAR_OFFSET = 72;
 
 interface Message {
   id: number;
@@ -30,10 +24,10 @@ const [Provider, useFeedback] = createRequiredContext<Feedback>('feedback');
 export { useFeedback };
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const [message, setMessage] = useState<Message>();
   const [question, setQuestion] = useState<Confirmation & { resolve(answer: boolean): void }>();
   const [isAsking, setIsAsking] = useState(false);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   const feedback = useMemo<Feedback>(() => {
     const showMessage: Feedback['showMessage'] = (text, onUndo) =>
@@ -58,24 +52,15 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     <Provider value={feedback}>
       {children}
       {message && (
-        <Snackbar
+        <MessageBar
           key={message.id}
-          visible
-          duration={MESSAGE_DURATION_MS}
+          text={message.text}
+          isScreenReaderEnabled={isScreenReaderEnabled}
+          onUndo={message.onUndo}
           onDismiss={() => setMessage((current) => (current === message ? undefined : current))}
-          action={message.onUndo && { label: t('common.undo'), onPress: message.onUndo }}
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
-        >
-          {message.text}
-        </Snackbar>
+        />
       )}
       {question && <ConfirmDialog {...question} isVisible={isAsking} onAnswer={answerQuestion} />}
     </Provider>
   );
 }
-
-const styles = StyleSheet.create({
-  wrapper: { bottom: SNACKBAR_OFFSET },
-  snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.chip },
-});

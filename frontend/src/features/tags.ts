@@ -18,7 +18,7 @@ export const tagsFeature: Feature = {
     },
     {
       name: 'TagForm',
-      path: 'tag-form',
+      path: 'tag-form/:name',
       roles: TEAM_ROLES,
       getComponent: () => require('../screens/tags/TagFormScreen').default,
     },

@@ -5,6 +5,7 @@ import * as Linking from 'expo-linking';
 import { useMemo } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
 
+import { OverlayLayer } from '../components/common/OverlayLayer';
 import { useWorkspace } from '../contexts/WorkspaceContext';
 import { listContributions, screens } from '../features/registry';
 import { Slot } from '../features/Slot';
@@ -62,17 +63,19 @@ export function AppNavigator() {
     <NavigationContainer theme={theme.navigation} linking={linking}>
       {/* Sheets render in this host, so that they keep the store and the navigation. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {listScreens(role).map(({ name, getComponent }) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              getComponent={getComponent}
-              getId={({ params }) => (params as { id?: string } | undefined)?.id}
-            />
-          ))}
-        </Stack.Navigator>
+        <OverlayLayer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {listScreens(role).map(({ name, getComponent }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+                getId={({ params }) => (params as { id?: string } | undefined)?.id}
+              />
+            ))}
+          </Stack.Navigator>
+        </OverlayLayer>
         <Slot name="background" props={{}} />
       </Portal.Host>
     </NavigationContainer>

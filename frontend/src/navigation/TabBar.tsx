@@ -2,10 +2,11 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { createElement, useContext } from 'react';
+import { createElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BadgeLabelContext } from '../components/common/CountBadge';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
@@ -13,12 +14,44 @@ import type { TabDefinition } from '../features/types';
 import { usePalette } from '../styles/theme';
 import { radius, spacing } from '../styles/tokens';
 
+interface TabButtonProps {
+  tab: TabDefinition;
+  isActive: boolean;
+  onPress(): void;
+}
+
+function TabButton({ tab, isActive, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [badgeLabel, setBadgeLabel] = useState<string>();
+  const color = isActive ? 'info' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={t(tab.labelKey)}
+      accessibilityValue={{ text: badgeLabel }}
+      style={styles.tab}
+      onPress={onPress}
+    >
+      <View style={[styles.pill, isActive && { backgroundColor: palette.tones.info.fill }]}>
+        <Icon name={isActive ? tab.activeIcon : tab.icon} color={color} />
+        <BadgeLabelContext value={setBadgeLabel}>
+          {tab.getBadge && createElement(tab.getBadge())}
+        </BadgeLabelContext>
+      </View>
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {t(tab.labelKey)}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface TabBarProps extends BottomTabBarProps {
   tabs: TabDefinition[];
 }
 
 export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const setHeight = useContext(BottomTabBarHeightCallbackContext);
   const colors = { backgroundColor: palette.surface, borderTopColor: palette.divider };
@@ -28,28 +61,14 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
       style={[styles.bar, colors, { paddingBottom: insets.bottom }]}
       onLayout={({ nativeEvent }) => setHeight?.(nativeEvent.layout.height)}
     >
-      {tabs.map((tab, index) => {
-        const isActive = state.index === index;
-        const color = isActive ? 'info' : 'secondary';
-        return (
-          <Touchable
-            key={tab.name}
-            role="tab"
-            aria-selected={isActive}
-            aria-label={t(tab.labelKey)}
-            style={styles.tab}
-            onPress={() => navigation.navigate(tab.name)}
-          >
-            <View style={[styles.pill, isActive && { backgroundColor: palette.tones.info.fill }]}>
-              <Icon name={isActive ? tab.activeIcon : tab.icon} color={color} />
-              {tab.getBadge && createElement(tab.getBadge())}
-            </View>
-            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {t(tab.labelKey)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isActive={state.index === index}
+          onPress={() => navigation.navigate(tab.name)}
+        />
+      ))}
     </View>
   );
 }

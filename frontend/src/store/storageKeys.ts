@@ -2,6 +2,7 @@
 const ROOT = 'onefold:1:';
 
 export const SESSION_KEY = `${ROOT}session`;
+export const USED_LINK_KEY = `${ROOT}usedSignInLink`;
 export const DIRECTION_RELOAD_KEY = `${ROOT}directionReload`;
 
 export function getUserPrefix(serverUrl: string, userId: string): string {

@@ -5,7 +5,7 @@ export function mirrorOffset(offset: number, width: number): number {
   return I18nManager.isRTL ? width - offset : offset;
 }
 
-/** React Native swaps `textAlign` in a right-to-left Text, but not in a TextInput. */
+/** A TextInput's default alignment follows the system language, and `textAlign` is not swapped. */
 export function getInputAlignment(): TextStyle {
-  return { textAlign: I18nManager.isRTL ? 'right' : 'auto' };
+  return { textAlign: I18nManager.isRTL ? 'right' : 'left' };
 }

@@ -24,3 +24,17 @@ export function normalizeServerUrl(address: string): string {
   const origin = /^https?:\/\/([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(?=\/|$)/i;
   return origin.exec(getWebUrl(address.trim()))?.[0].toLowerCase() ?? '';
 }
+
+/** Loopback, private and carrier-grade NAT (VPN) ranges, and names that public DNS cannot resolve. */
+const LOCAL_HOSTS = [
+  /^(10|127)(\.\d+){3}$/,
+  /^(192\.168|169\.254|172\.(1[6-9]|2\d|3[01])|100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7]))(\.\d+){2}$/,
+  /^\[(::1|(f[cd]\w\w|fe80):.*)\]$/,
+  /^[a-z][\w-]*$|\.local$/,
+];
+
+/** Whether `serverUrl` would send the session token across the internet unencrypted. */
+export function isInsecureServerUrl(serverUrl: string): boolean {
+  const host = /^http:\/\/(.*?)(:\d+)?$/.exec(normalizeServerUrl(serverUrl))?.[1];
+  return host !== undefined && !LOCAL_HOSTS.some((pattern) => pattern.test(host));
+}

@@ -37,7 +37,10 @@ export function formatCompactMoney(amount: number | string, currency: string): s
   if (Math.abs(value) < 1e6) return formatWithDigits(value, currency, 0);
   const { largeAmountUnit = 1e6 } = getActiveLanguage();
   const text = formatWithDigits(value / largeAmountUnit, currency, 1);
-  return text.replace(/\d(?=\D*$)/, (digit) => digit + i18n.t('common.largeAmountSuffix'));
+  return text.replace(
+    /[\d٠-٩](?=[^\d٠-٩]*$)/,
+    (digit) => digit + i18n.t('common.largeAmountSuffix'),
+  );
 }
 
 /** Lists one amount per currency, since sums never mix currencies. */

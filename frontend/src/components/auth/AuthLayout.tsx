@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
+import { OverlayLayer } from '../common/OverlayLayer';
 import { Text } from '../common/Text';
 import { Logo } from './Logo';
 
@@ -26,33 +27,35 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps) {
   const panel = { backgroundColor: palette.background, paddingBottom: insets.bottom + spacing.xl };
   return (
     <View style={[styles.frame, { backgroundColor: palette.appBar, paddingTop: insets.top }]}>
-      <KeyboardAwareScrollView
-        bounces={false}
-        bottomOffset={BUTTON_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <View style={styles.brand}>
-          <Logo size={112} />
-          <Text variant="display" color="onAppBar">
-            {t('auth.productName')}
-          </Text>
-          <Text color="onAppBarSecondary" isCentered>
-            {t('auth.tagline')}
-          </Text>
-        </View>
-        <View style={[styles.panel, panel]}>
-          {title && (
-            <View style={styles.heading}>
-              <Text variant="title" role="heading">
-                {title}
-              </Text>
-              {message && <Text color="secondary">{message}</Text>}
-            </View>
-          )}
-          {children}
-        </View>
-      </KeyboardAwareScrollView>
+      <OverlayLayer>
+        <KeyboardAwareScrollView
+          bounces={false}
+          bottomOffset={BUTTON_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.brand}>
+            <Logo size={112} />
+            <Text variant="display" color="onAppBar">
+              {t('auth.productName')}
+            </Text>
+            <Text color="onAppBarSecondary" isCentered>
+              {t('auth.tagline')}
+            </Text>
+          </View>
+          <View style={[styles.panel, panel]}>
+            {title && (
+              <View style={styles.heading}>
+                <Text variant="title" role="heading">
+                  {title}
+                </Text>
+                {message && <Text color="secondary">{message}</Text>}
+              </View>
+            )}
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      </OverlayLayer>
     </View>
   );
 }

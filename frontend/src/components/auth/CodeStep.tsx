@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import * as v from 'valibot';
 
 import { useSession } from '../../contexts/SessionContext';
@@ -33,6 +35,14 @@ export function CodeStep({ request: { email, serverUrl }, onBack }: CodeStepProp
   const { runAction, isRunning } = useOnlineAction();
   const signIn = () => submitForm(({ code }) => session.signIn(serverUrl, { email, code }));
   const sendLink = () => session.createClient(serverUrl, null).post('/auth/magic', { email });
+  // No navigator is mounted yet, so Android's back button would close the app.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
   return (
     <AuthLayout title={t('auth.checkEmail')} message={t('auth.linkSent', { email })}>
       {errorMessage && <Notice tone="error" message={errorMessage} />}

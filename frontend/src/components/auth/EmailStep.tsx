@@ -9,7 +9,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useSignInOptions } from '../../hooks/useSignInOptions';
 import { i18n } from '../../i18n';
-import { normalizeServerUrl } from '../../utils/links';
+import { isInsecureServerUrl, normalizeServerUrl } from '../../utils/links';
 import { createResolver, requiredEmail } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -24,6 +24,10 @@ const schema = v.object({
     v.check(
       (text) => Boolean(normalizeServerUrl(text)),
       () => i18n.t('auth.invalidServer'),
+    ),
+    v.check(
+      (text) => !isInsecureServerUrl(text),
+      () => i18n.t('auth.insecureServer'),
     ),
   ),
 });
@@ -53,8 +57,11 @@ export function EmailStep({ previous, onSent }: EmailStepProps) {
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
   const serverUrl = normalizeServerUrl(useWatch({ control: form.control, name: 'server' }));
-  const [isEditingServer, setIsEditingServer] = useState(serverUrl === '');
-  const { googleClientIds, signUpUrl } = useSignInOptions(serverUrl) ?? {};
+  const [isEditingServer, setIsEditingServer] = useState(
+    serverUrl === '' || isInsecureServerUrl(serverUrl),
+  );
+  const { googleClientIds, signUpUrl } =
+    useSignInOptions(isInsecureServerUrl(serverUrl) ? '' : serverUrl) ?? {};
 
   const sendLink = () =>
     submitForm(async ({ email }) => {

@@ -96,7 +96,7 @@ export function BulkActionBar({ body, count, onDone }: BulkActionBarProps) {
   return (
     <View role="toolbar" style={styles.bar}>
       {isRunning ? (
-        <ActivityIndicator aria-label={t('common.loading')} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} />
       ) : (
         buttons.map((button) => <BarButton key={button.icon} disabled={disabled} {...button} />)
       )}

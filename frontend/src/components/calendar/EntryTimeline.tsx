@@ -122,7 +122,7 @@ export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
 const styles = StyleSheet.create({
   timeline: { marginTop: spacing.sm },
   hidden: { width: 0 },
-  hourLabel: { start: 0, paddingLeft: 0, fontFamily: undefined, fontWeight: '400' },
+  hourLabel: { paddingLeft: 0, fontFamily: undefined, fontWeight: '400' },
   event: { paddingLeft: 0, paddingTop: 0, borderRadius: radius.chip },
   card: {
     flex: 1,

@@ -45,7 +45,7 @@ export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }
             <Touchable
               key={date}
               aria-label={day.format('dddd, LL')}
-              aria-current={isSelected && 'date'}
+              aria-selected={isSelected}
               style={styles.day}
               onPress={() => onSelect(date)}
             >

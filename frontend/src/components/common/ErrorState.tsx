@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type ApiError, isGone } from '../../services/apiError';
 import { EmptyState } from './EmptyState';
 
@@ -11,6 +12,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, isCompact, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
+  useAnnouncement(error.message);
   if (isGone(error)) {
     const message = error.status === 403 ? error.message : t('common.goneMessage');
     const content = { title: t('common.goneTitle'), message, isCompact };

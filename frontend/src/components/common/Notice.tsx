@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { CONTROL_FONT_SCALE, radius, spacing, type Tone } from '../../styles/tokens';
@@ -19,10 +20,11 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', icon, action, isBanner }: NoticeProps) {
   const backgroundColor = usePalette().tones[tone].fill;
   const defaultIcon = tone === 'error' ? 'alert-circle-outline' : 'information-outline';
+  useAnnouncement(tone === 'error' && message);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      aria-live={tone === 'error' ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor }, !isBanner && styles.rounded]}
     >
       <Icon name={icon ?? defaultIcon} color={tone} size={20} />

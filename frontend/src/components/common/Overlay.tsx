@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { MOTION_DURATION_MS } from '../../styles/tokens';
+import { OverlayLayer } from './OverlayLayer';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -23,13 +24,26 @@ export function Overlay({ isVisible, motion, style, children, onClose }: Overlay
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
+  // The library's own backdrop is a control without a label.
+  const backdrop = (
+    <Pressable
+      accessible={false}
+      focusable={false}
+      style={[layout.fill, { backgroundColor: palette.scrim }]}
+      onPress={onClose}
+    />
+  );
   return (
     <Portal>
-      <View aria-modal={isVisible} pointerEvents={isVisible ? 'auto' : 'none'} style={layout.fill}>
+      <OverlayLayer
+        isOpen={isVisible}
+        pointerEvents={isVisible ? 'auto' : 'none'}
+        onAccessibilityEscape={onClose}
+      >
         <Modal
           isVisible={isVisible}
           coverScreen={false}
-          backdropColor={palette.scrim}
+          customBackdrop={backdrop}
           backdropOpacity={0.5}
           animationIn={motion === 'slide' ? 'slideInUp' : 'fadeIn'}
           animationOut={motion === 'slide' ? 'slideOutDown' : 'fadeOut'}
@@ -38,13 +52,12 @@ export function Overlay({ isVisible, motion, style, children, onClose }: Overlay
           backdropTransitionInTiming={duration}
           backdropTransitionOutTiming={duration}
           style={style}
-          onBackdropPress={onClose}
           onBackButtonPress={onClose}
           onModalHide={() => setIsMounted(false)}
         >
           {children}
         </Modal>
-      </View>
+      </OverlayLayer>
     </Portal>
   );
 }

@@ -16,7 +16,11 @@ interface PillProps {
 export function Pill({ label, tone = 'neutral', icon, accessibilityLabel }: PillProps) {
   const backgroundColor = usePalette().tones[tone].fill;
   return (
-    <View aria-label={accessibilityLabel} style={[styles.pill, { backgroundColor }]}>
+    <View
+      accessible={accessibilityLabel !== undefined}
+      aria-label={accessibilityLabel}
+      style={[styles.pill, { backgroundColor }]}
+    >
       {icon && <Icon name={icon} color={tone} size={14} />}
       <Text
         variant="label"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { radius, spacing, type Tone } from '../../styles/tokens';
 import { Card } from './Card';
+import { ErrorText } from './ErrorText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -37,9 +38,7 @@ export function StepCard(props: StepCardProps) {
         </Text>
         <Text numberOfLines={onPress && 2}>{title}</Text>
         {error ? (
-          <Text variant="secondary" color="error" role="alert">
-            {error}
-          </Text>
+          <ErrorText message={error} />
         ) : description ? (
           <Text variant="secondary" numberOfLines={onPress && 1}>
             {description}

@@ -13,7 +13,13 @@ interface SwitchProps {
 export function Switch({ label, value, disabled, onChange }: SwitchProps) {
   return (
     <View style={styles.frame}>
-      <PaperSwitch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
+      {/* React Native's Switch ignores aria-label. */}
+      <PaperSwitch
+        accessibilityLabel={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
     </View>
   );
 }

@@ -30,7 +30,8 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: T
       numberOfLines={props.numberOfLines && props.numberOfLines * lineFactor}
       style={[
         typography[variant],
-        { color: textColor, writingDirection: directed?.direction ?? 'auto' },
+        { color: textColor },
+        I18nManager.isRTL && { writingDirection: directed?.direction ?? 'auto' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -12,6 +12,7 @@ export function LessonMarker({ index, isComplete }: { index: number; isComplete?
   const backgroundColor = usePalette().tones[isComplete ? 'success' : 'info'].fill;
   return (
     <View
+      accessible={isComplete}
       role={isComplete ? 'img' : undefined}
       aria-label={isComplete ? t('courses.completed') : undefined}
       style={[styles.marker, { backgroundColor }]}

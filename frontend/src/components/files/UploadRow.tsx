@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { ErrorText } from '../common/ErrorText';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
-import { Text } from '../common/Text';
 import { getFileIcon } from './fileTypes';
 import type { Upload } from './useUploads';
 
@@ -17,9 +17,7 @@ export function UploadRow({ upload }: { upload: Upload }) {
   const { file, progress, error, retry, cancel } = upload;
   const { t } = useTranslation();
   const subtitle = error ? (
-    <Text variant="secondary" color="error" role="alert">
-      {error.fields.file?.[0] ?? error.message}
-    </Text>
+    <ErrorText message={error.fields.file?.[0] ?? error.message} />
   ) : (
     <View style={styles.progress}>
       <ProgressBar progress={progress} label={t('files.uploading', { name: file.name })} />

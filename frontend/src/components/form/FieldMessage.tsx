@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { ErrorText } from '../common/ErrorText';
 import { Text } from '../common/Text';
 
 interface FieldMessageProps {
@@ -9,15 +10,11 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, help }: FieldMessageProps) {
-  if (!error && !help) return null;
+  if (error) return <ErrorText message={error} style={styles.message} />;
+  if (!help) return null;
   return (
-    <Text
-      variant="secondary"
-      color={error ? 'error' : 'secondary'}
-      role={error ? 'alert' : undefined}
-      style={styles.message}
-    >
-      {error ?? help}
+    <Text variant="secondary" style={styles.message}>
+      {help}
     </Text>
   );
 }

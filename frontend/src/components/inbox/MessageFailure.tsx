@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { api, type Message } from '../../services/generated/api';
-import { Text } from '../common/Text';
+import { ErrorText } from '../common/ErrorText';
 import { BubbleAction } from './BubbleAction';
 
 export function MessageFailure({ message }: { message: Message }) {
@@ -11,10 +11,13 @@ export function MessageFailure({ message }: { message: Message }) {
   const [retryMessage] = api.useMessagesRetryCreateMutation();
   return (
     <>
-      <Text variant="secondary" color="error" role="alert">
-        {message.failureReason}
-        {message.failureDetail && ` (${message.failureDetail})`}
-      </Text>
+      <ErrorText
+        message={
+          message.failureDetail
+            ? `${message.failureReason} (${message.failureDetail})`
+            : message.failureReason
+        }
+      />
       <BubbleAction
         icon="refresh"
         label={t('common.retry')}

@@ -7,6 +7,7 @@ import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing, TOUCH_TARGET } from '../../styles/tokens';
 import { formatElapsed } from '../../utils/meetingTimes';
+import { ErrorText } from '../common/ErrorText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -42,11 +43,7 @@ export function PlayerBar({ playback, durationSeconds }: PlayerBarProps) {
   return (
     // Playback runs left to right in every language.
     <View style={[layout.fill, { direction: 'ltr' }]}>
-      {hasFailed && (
-        <Text variant="secondary" color="error" role="alert" isCentered>
-          {t('scheduling.recording.playbackFailed')}
-        </Text>
-      )}
+      {hasFailed && <ErrorText message={t('scheduling.recording.playbackFailed')} isCentered />}
       <GestureDetector gesture={drag}>
         <View
           aria-hidden

@@ -123,5 +123,5 @@ export default function WebViewEditor(props: RichTextEditorProps) {
   }));
 
   // The stylesheet applies the system's text size, so Android must not apply it again.
-  return <RichText editor={editor} aria-label={label} textZoom={100} />;
+  return <RichText editor={editor} accessibilityLabel={label} textZoom={100} />;
 }

@@ -31,6 +31,7 @@ export function LoadingScreen({ error, children, onRetry }: LoadingScreenProps) 
   }
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.splash, { backgroundColor }]}

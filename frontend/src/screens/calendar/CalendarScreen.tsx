@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EntryList } from '../../components/calendar/EntryList';
 import { EntryTimeline } from '../../components/calendar/EntryTimeline';
 import { MonthSheet } from '../../components/calendar/MonthSheet';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
@@ -14,6 +15,7 @@ import { SkeletonList } from '../../components/common/SkeletonList';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCalendarEntries } from '../../components/calendar/useCalendarEntries';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
@@ -27,6 +29,7 @@ const getToday = () => moment().format(DATE_FORMAT);
 
 export default function CalendarScreen() {
   const { t } = useTranslation();
+  const Entries = useIsScreenReaderEnabled() ? EntryList : EntryTimeline;
   const navigation = useAppNavigation();
   const { user, role } = useWorkspace();
   const linkedDay = moment(useRouteParams<'Calendar'>()?.date ?? '', DATE_FORMAT, true);
@@ -121,7 +124,7 @@ export default function CalendarScreen() {
           <SkeletonList rowCount={4} />
         </View>
       ) : (
-        <EntryTimeline dates={dates} entries={entries} />
+        <Entries dates={dates} entries={entries} />
       )}
       <MonthSheet
         {...monthSheet.props}

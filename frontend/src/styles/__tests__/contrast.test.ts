@@ -35,8 +35,22 @@ it.each([
     [palette.onAppBar, palette.appBar],
     [palette.onAppBarSecondary, palette.appBar],
     [palette.onPrimary, palette.primary],
+    // Rows, bubbles and columns on a tinted fill.
+    ...[palette.selected, ...tones.map(({ fill }) => fill)].flatMap((fill) =>
+      [palette.text, palette.secondaryText, palette.primary, palette.tones.error.text].map(
+        (text) => [text, fill],
+      ),
+    ),
     [palette.tones.info.text, palette.selected],
+    [palette.onSnackbar, palette.snackbar],
     [palette.snackbarAction, palette.snackbar],
   ];
   expect(pairs.filter((pair) => getContrast(pair) < 4.5)).toEqual([]);
+});
+
+it.each([
+  ['light', lightPalette],
+  ['dark', darkPalette],
+])('gives field outlines a contrast of 3 in the %s theme', (_name, palette) => {
+  expect(getContrast([palette.outline, palette.surface])).toBeGreaterThanOrEqual(3);
 });
