@@ -35,6 +35,7 @@ module.exports = {
     },
     {
       ...shared,
+      displayName: 'android',
       preset: 'jest-expo/android',
       testMatch: ['**/__tests__/{routes,android}.test.tsx'],
     },

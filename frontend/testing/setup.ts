@@ -17,6 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `onefold://${path.replace(/^\//, '')}`,
+  parse: (url) => ({ queryParams: Object.fromEntries(new URL(url).searchParams) }),
   getInitialURL: jest.fn(async () => null),
 }));
 // FlashList renders rows only after measuring them, which needs native layout.

@@ -6,9 +6,10 @@
   <title>Onefold API</title>
   <link rel="icon" href="{% static 'core/icon.svg' %}">
   <link rel="stylesheet" href="{% static 'drf_spectacular_sidecar/swagger-ui-dist/swagger-ui.css' %}">
+  <link rel="stylesheet" href="{% static 'administration/api-docs.css' %}">
 </head>
 <body>
-  <main id="reference"></main>
+  <div id="reference"></div>
   <script src="{% static 'drf_spectacular_sidecar/swagger-ui-dist/swagger-ui-bundle.js' %}"></script>
   <script src="{% static 'administration/api-docs.js' %}"></script>
 </body>
