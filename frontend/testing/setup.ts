@@ -28,4 +28,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// Hermes has only these parts of Intl, so code that needs another must fail here too.
+const HERMES_INTL = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!HERMES_INTL.includes(name)) delete Intl[name];
+}
+
 beforeEach(() => AsyncStorage.clear());
