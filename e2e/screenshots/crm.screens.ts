@@ -94,6 +94,8 @@ test('empty, loading and read-only', async ({ page, browser }) => {
   await captureScreen(page, 'home-empty');
   await openTab(page, 'Contacts');
   await captureScreen(page, 'contacts-empty');
+  await openTab(page, 'Deals');
+  await captureScreen(page, 'board-empty');
   await page.route(`${serverUrl}/tasks?*`, () => undefined);
   await page.goto('/tasks');
   await captureScreen(page, 'tasks-loading', { isLoading: true });

@@ -7,6 +7,8 @@ export const MAX_FONT_SCALE = 2;
 export const CONTROL_FONT_SCALE = 1.5;
 /** The largest font scale on the app bar, which stays on screen while the content scrolls. */
 export const APP_BAR_FONT_SCALE = 1.2;
+/** The largest font scale of a field's label, which must fit the notch of its outline. */
+export const FIELD_LABEL_FONT_SCALE = 1.2;
 export const MOTION_DURATION_MS = 200;
 /** Bottom padding that keeps the last row of a list clear of the floating button. */
 export const FAB_CLEARANCE = 96;

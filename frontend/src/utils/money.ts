@@ -36,7 +36,8 @@ export function formatCompactMoney(amount: number | string, currency: string): s
   const value = Number(amount);
   if (Math.abs(value) < 1e6) return formatWithDigits(value, currency, 0);
   const { largeAmountUnit = 1e6 } = getActiveLanguage();
-  const text = formatWithDigits(value / largeAmountUnit, currency, 1);
+  const unitCount = value / largeAmountUnit;
+  const text = formatWithDigits(unitCount, currency, Math.abs(unitCount) < 1000 ? 1 : 0);
   return text.replace(
     /[\d٠-٩](?=[^\d٠-٩]*$)/,
     (digit) => digit + i18n.t('common.largeAmountSuffix'),

@@ -16,6 +16,7 @@ export function CopyRow({ text, ...rowProps }: CopyRowProps) {
   const { showMessage, showError } = useFeedback();
   return (
     <ListRow
+      subtitleLines={2}
       {...rowProps}
       trailing={<Icon name="content-copy" />}
       onPress={() => copyText(text).then(() => showMessage(t('common.copied')), showError)}

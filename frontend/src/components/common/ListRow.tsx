@@ -67,7 +67,7 @@ export function ListRow(props: ListRowProps) {
   const style = [
     styles.content,
     Boolean(props.leadingControl) && styles.afterControl,
-    Boolean(props.trailingControl) && styles.beforeControl,
+    Boolean(props.trailingControl) && { paddingEnd: isLargeText ? spacing.sm : 0 },
     isLargeText && ({ minWidth: props.leadingControl ? '62%' : '75%' } as const),
   ];
   return (
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   afterControl: { paddingStart: 0 },
-  beforeControl: { paddingEnd: 0 },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   text: { flex: 1, gap: 1 },
   // In large text, trailing content that is wider than an icon or a switch wraps under the text.
@@ -117,6 +116,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  wideText: { flexGrow: 1, flexBasis: '80%', gap: 1 },
+  wideText: { flexGrow: 1, flexBasis: '78%', gap: 1 },
   emphasized: { fontWeight: '700' },
 });

@@ -50,11 +50,14 @@ export function Notice({ message, tone = 'info', icon, action, isBanner }: Notic
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    // An action that would squeeze the message wraps under it.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   rounded: { borderRadius: radius.field },
-  message: { fontWeight: '400' },
+  message: { minWidth: '50%', fontWeight: '400' },
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
-import Modal from 'react-native-modal';
+import { Pressable, type StyleProp, useWindowDimensions, type ViewStyle } from 'react-native';
+import Modal, { type ModalProps } from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -15,6 +15,12 @@ interface OverlayProps {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
   onClose(): void;
+}
+
+/** Modal measures its backdrop once, so a resized window would leave a gap. */
+function WindowModal(props: Partial<ModalProps> & { children: ReactNode }) {
+  const { width, height } = useWindowDimensions();
+  return <Modal {...props} deviceWidth={width} deviceHeight={height} />;
 }
 
 /** A modal in a portal. It opens no native window, since iOS cannot open one as another closes. */
@@ -40,7 +46,7 @@ export function Overlay({ isVisible, motion, style, children, onClose }: Overlay
         pointerEvents={isVisible ? 'auto' : 'none'}
         onAccessibilityEscape={onClose}
       >
-        <Modal
+        <WindowModal
           isVisible={isVisible}
           coverScreen={false}
           customBackdrop={backdrop}
@@ -56,7 +62,7 @@ export function Overlay({ isVisible, motion, style, children, onClose }: Overlay
           onModalHide={() => setIsMounted(false)}
         >
           {children}
-        </Modal>
+        </WindowModal>
       </OverlayLayer>
     </Portal>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
-import { CONTROL_FONT_SCALE, radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { APP_BAR_FONT_SCALE, radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -34,7 +34,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCorrect={false}
         autoFocus={autoFocus}
         maxLength={200}
-        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
         returnKeyType="search"
         style={[styles.input, getInputAlignment(), { color: palette.text }]}
         onChangeText={onChange}

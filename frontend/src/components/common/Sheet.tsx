@@ -36,7 +36,7 @@ function SheetContent({ title, variant = 'rows', children, onClose }: SheetProps
       aria-label={title}
       style={[styles.sheet, frame, variant === 'list' && layout.fill]}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, variant === 'rows' && styles.rowsHeader]}>
         <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
@@ -78,8 +78,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.sm,
     paddingTop: spacing.md,
-    paddingStart: spacing.xl,
+    paddingStart: spacing.lg,
   },
+  rowsHeader: { paddingStart: spacing.xl },
   title: { flex: 1, fontSize: 20 },
   rows: { paddingHorizontal: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { spacing } from '../../styles/tokens';
 import { Fab } from '../common/Fab';
 import type { BoardFilters } from './BoardFilterSheet';
 import { DragLayer } from './DragLayer';
+import { EmptyBoard } from './EmptyBoard';
 import { LostReasonSheet } from './LostReasonSheet';
 import { COLUMN_PADDING, StageColumn } from './StageColumn';
 import { StageProgress } from './StageProgress';
@@ -24,10 +25,11 @@ interface BoardProps {
   boardStages: BoardStage[] | undefined;
   requestedAt: number;
   filters: BoardFilters;
+  onClearFilters: (() => void) | false;
   onRefresh(): Promise<unknown>;
 }
 
-export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
+export function Board({ stages, boardStages, onClearFilters, ...columnProps }: BoardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const windowWidth = useWindowDimensions().width;
@@ -50,6 +52,7 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
     getStageAt: (x) => stages[Math.floor((scrollOffset.current + x - spacing.lg) / columnStride)],
     scrollByColumns: (columnCount) => scrollToColumn(activeIndex + columnCount),
   });
+  const isEmpty = boardStages?.every(({ count }) => count === 0);
   const activeStage = stages[activeIndex];
   const stageId = (activeStage?.kind === 'open' ? activeStage : stages[0])?.id;
 
@@ -77,13 +80,16 @@ export function Board({ stages, boardStages, ...columnProps }: BoardProps) {
           drag.updateTarget();
         }}
       >
-        {stages.map((stage) => (
+        {stages.map((stage, index) => (
           <StageColumn
             key={stage.id}
             {...columnProps}
             stage={stage}
             boardStage={boardStages?.find(({ id }) => id === stage.id)}
             width={columnWidth}
+            emptyContent={
+              isEmpty && index === 0 ? <EmptyBoard onClearFilters={onClearFilters} /> : undefined
+            }
             isTarget={stage === drag.target && stage.id !== drag.lifted?.deal.stageId}
             dragHandlers={drag.handlers}
           />

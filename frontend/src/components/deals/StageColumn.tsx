@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +29,8 @@ interface StageColumnProps {
   filters: BoardFilters;
   width: number;
   isTarget: boolean;
+  /** Replaces the hint of an empty column. */
+  emptyContent?: ReactElement;
   dragHandlers: DragHandlers;
   onRefresh(): Promise<unknown>;
 }
@@ -81,9 +83,11 @@ export function StageColumn(props: StageColumnProps) {
         keyExtractor={(deal) => deal.id}
         renderItem={({ item }) => <DraggableDeal deal={item} handlers={dragHandlers} />}
         ListEmptyComponent={
-          <Text variant="secondary" isCentered style={layout.padded}>
-            {t('deals.emptyStage')}
-          </Text>
+          props.emptyContent ?? (
+            <Text variant="secondary" isCentered style={layout.padded}>
+              {t('deals.emptyStage')}
+            </Text>
+          )
         }
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}

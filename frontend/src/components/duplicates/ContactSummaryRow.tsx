@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import type { Contact } from '../../services/generated/api';
 import { formatPhone } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
@@ -14,12 +15,14 @@ export function ContactSummaryRow({ contact, ...props }: ContactSummaryRowProps)
   const details = [company, email, ...additionalEmails].filter(
     (text) => text && text !== displayName,
   );
+  // In large text, an email address needs the avatar's room to fit one line.
+  const hasAvatar = !useIsLargeText();
   return (
     <ListRow
       title={displayName}
       subtitle={[...details, ...phones.map(formatPhone)].join('\n')}
       subtitleLines={5}
-      leading={<Avatar name={displayName} />}
+      leading={hasAvatar && <Avatar name={displayName} />}
       {...props}
     />
   );

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
-import { CONTROL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, FIELD_LABEL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -30,7 +29,6 @@ export function PickerInput(props: PickerInputProps) {
   const backgroundColor = palette.surface;
   const borderColor = error ? palette.tones.error.text : palette.outline;
   const labelColor = error ? 'error' : 'secondary';
-  const isLargeText = useIsLargeText();
   const isClearable = onClear && text !== '';
   return (
     <View style={style}>
@@ -57,10 +55,10 @@ export function PickerInput(props: PickerInputProps) {
           <Text
             aria-hidden
             variant="label"
-            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+            maxFontSizeMultiplier={FIELD_LABEL_FONT_SCALE}
             color={labelColor}
             numberOfLines={1}
-            style={[styles.label, isLargeText && styles.largeLabel, { backgroundColor }]}
+            style={[styles.label, { backgroundColor }]}
           >
             {label}
           </Text>
@@ -99,5 +97,4 @@ const styles = StyleSheet.create({
     borderRadius: spacing.xs,
     fontWeight: '400',
   },
-  largeLabel: { top: -15 },
 });

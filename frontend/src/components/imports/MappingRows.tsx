@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -19,6 +20,7 @@ interface MappingRowsProps {
 /** A file's columns, stages or owners, each with what it is imported as. */
 export function MappingRows({ rows, options, defaultTarget = null, onChange }: MappingRowsProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const sheet = useDisclosure();
   const [openName, setOpenName] = useState('');
   const getLabel = (target: string | null) =>
@@ -33,7 +35,7 @@ export function MappingRows({ rows, options, defaultTarget = null, onChange }: M
             titleLines={2}
             subtitle={subtitle}
             trailing={
-              <View style={styles.target}>
+              <View style={isLargeText ? styles.wideTarget : styles.target}>
                 <Pill tone={target ? 'info' : 'neutral'} label={getLabel(target)} />
               </View>
             }
@@ -57,5 +59,6 @@ export function MappingRows({ rows, options, defaultTarget = null, onChange }: M
 }
 
 const styles = StyleSheet.create({
+  wideTarget: { maxWidth: '100%' },
   target: { maxWidth: '45%' },
 });

@@ -64,8 +64,10 @@ export function FunnelStage({ step, fraction, onOpen }: FunnelStageProps) {
               {t('reports.funnel.movedOn', { rate: formatRate(conversionRate) })}
             </Text>
           </View>
-          {renderStoppedChip('open')}
-          {renderStoppedChip('lost')}
+          <View style={[layout.wrap, styles.chips]}>
+            {renderStoppedChip('open')}
+            {renderStoppedChip('lost')}
+          </View>
         </View>
       )}
     </View>
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   track: { alignItems: 'center', borderRadius: radius.chip },
   bar: { height: 24, borderRadius: radius.chip },
   conversion: { alignItems: 'center' },
+  chips: { maxWidth: '100%' },
   rate: { flexGrow: 1, gap: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -30,6 +31,8 @@ export function ResultRow({ query, leading, title, detail, time, onPress }: Resu
         part.text
       ),
     );
+  const isLargeText = useIsLargeText();
+  const timeText = time ? <Text variant="secondary">{time}</Text> : null;
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
       {leading}
@@ -40,8 +43,9 @@ export function ResultRow({ query, leading, title, detail, time, onPress }: Resu
             {renderParts(detail)}
           </Text>
         ) : null}
+        {isLargeText && timeText}
       </View>
-      {time ? <Text variant="secondary">{time}</Text> : null}
+      {!isLargeText && timeText}
     </Touchable>
   );
 }

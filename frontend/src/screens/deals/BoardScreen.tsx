@@ -43,6 +43,7 @@ export default function BoardScreen() {
   const pipeline = pipelines.items.find(({ id }) => id === pipelineId) ?? pipelines.items[0];
   const argument = pipeline ? { id: pipeline.id, ...filters } : skipToken;
   const board = useCachedQuery(api.endpoints.pipelinesBoardRetrieve, argument);
+  const isFiltered = Boolean(filters.ownerId || filters.custom);
   const summary = board.data && summarizeStages(board.data.stages, t);
 
   return (
@@ -58,7 +59,7 @@ export default function BoardScreen() {
           }}
           actions={[
             {
-              icon: filters.ownerId || filters.custom ? 'filter' : 'filter-outline',
+              icon: isFiltered ? 'filter' : 'filter-outline',
               label: t('common.filter'),
               onPress: filterSheet.open,
             },
@@ -76,6 +77,7 @@ export default function BoardScreen() {
               boardStages={board.data?.stages}
               requestedAt={board.requestedAt}
               filters={filters}
+              onClearFilters={isFiltered && (() => setFilters({}))}
               onRefresh={board.refresh}
             />
           ) : (

@@ -43,6 +43,8 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
   const stages = pipeline?.stages ?? [];
   const { contactId, contactName } = deal;
 
+  const openForm = () => navigation.navigate('DealForm', { id: deal.id });
+
   function moveTo(isMatch: (stage: (typeof stages)[number]) => boolean): void {
     const stage = stages.find(isMatch);
     if (stage) moveDeal(deal, stage);
@@ -80,7 +82,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
         {
           icon: 'pencil-outline',
           label: t('deals.edit'),
-          onPress: () => navigation.navigate('DealForm', { id: deal.id }),
+          onPress: openForm,
         },
         { icon: 'delete-outline', label: t('deals.delete'), onPress: deleteDeal },
       ]}
@@ -134,11 +136,13 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
             icon="calendar-outline"
             label={t('deals.fields.closeDate')}
             value={deal.closeDate ? formatDate(deal.closeDate) : t('common.notSet')}
+            onPress={openForm}
           />
           <DetailRow
             icon="account-outline"
             label={t('deals.fields.ownerId')}
             value={ownerName || t('common.notSet')}
+            onPress={openForm}
           />
         </Card>
         <CustomValuesCard recordType="deal" record={deal} />

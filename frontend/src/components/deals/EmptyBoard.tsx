@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../navigation/routes';
+import { EmptyState } from '../common/EmptyState';
+
+/** Fills the first column of a board that has no deals, or none that match its filters. */
+export function EmptyBoard({ onClearFilters }: { onClearFilters: (() => void) | false }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return onClearFilters ? (
+    <EmptyState
+      isCompact
+      icon="magnify"
+      title={t('common.noMatches')}
+      action={{ label: t('common.clearFilters'), onPress: onClearFilters }}
+    />
+  ) : (
+    <EmptyState
+      isCompact
+      icon="view-column-outline"
+      title={t('deals.none')}
+      action={{
+        icon: 'tray-arrow-down',
+        label: t('imports.deals.title'),
+        onPress: () => navigation.navigate('DealImportSource'),
+      }}
+    />
+  );
+}
