@@ -18,7 +18,8 @@ test('AI drafts', async ({ page }) => {
   await getButton(page, 'Use draft').click();
   await captureScreen(page, 'ai-reply-used');
 
-  const meetings: { id: string; transcriptStatus: string }[] = (await get('/meetings')).results;
+  const meetings: { id: string; transcriptStatus: string }[] = (await get('/meetings?search=Cedar'))
+    .results;
   await page.goto(`/meetings/${meetings.find((each) => each.transcriptStatus === 'ready')?.id}`);
   await getButton(page, 'Summary and action items').click();
   await getButton(page, 'Add task').click();

@@ -3,8 +3,15 @@ import { captureScreen, openDemo } from './capture';
 
 test('educator', async ({ page }) => {
   await openDemo(page, '/courses', 'ines@harbor.example');
+  await captureScreen(page, 'courses');
   await getText(page, 'Buying your first home').click();
   await captureScreen(page, 'course');
+  await getButton(page, 'Edit course').click();
+  await captureScreen(page, 'course-form');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Enrol').click();
+  await captureScreen(page, 'enrollment-form');
+  await getButton(page, 'Back').click();
   await getText(page, 'From offer to keys').click();
   await getText(page, 'Add an image or a file').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'lesson-form');
@@ -14,6 +21,10 @@ test('educator', async ({ page }) => {
   await captureScreen(page, 'learners');
   await getText(page, 'Priya Raman').click();
   await captureScreen(page, 'learner');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Courses');
+  await getButton(page, 'Certificates').click();
+  await captureScreen(page, 'certificates');
 });
 
 test('learner', async ({ page }) => {
@@ -26,8 +37,13 @@ test('learner', async ({ page }) => {
   await captureScreen(page, 'lesson');
   await getButton(page, 'Back').click();
   await getText(page, 'Buying your first home').click();
+  await captureScreen(page, 'learning-course');
   await getText(page, 'From offer to keys').click();
   await getButton(page, 'Take the quiz').click();
   await page.getByRole('radio', { name: 'A mortgage pre-approval' }).click();
   await captureScreen(page, 'quiz');
+  await page.getByRole('radio', { name: 'Skip the deposit' }).click();
+  await getButton(page, 'Submit answers').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'quiz-failed');
 });

@@ -12,6 +12,9 @@ test('sites', async ({ page }) => {
   await getText(page, 'Design and details').click();
   await captureScreen(page, 'site-design');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Add page').click();
+  await captureScreen(page, 'page-form');
+  await getButton(page, 'Back').click();
   await getText(page, 'Custom domain').click();
   await getField(page, 'Domain').fill(`www.harbor-${test.info().project.name}.example`);
   await getButton(page, 'Save').click();
@@ -20,6 +23,10 @@ test('sites', async ({ page }) => {
   await getButton(page, 'Back').click();
   await getText(page, 'Harbor Realty').click();
   await captureScreen(page, 'page-editor');
+  await getButton(page, 'Insert a block at position 2').click();
+  await captureScreen(page, 'block-types');
+  await getButton(page, 'Close').click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await getText(page, 'Hero').click();
   await captureScreen(page, 'block-form');
   await getButton(page, 'Back').click();
@@ -32,7 +39,7 @@ test('sites', async ({ page }) => {
 });
 
 test('forms', async ({ page }) => {
-  const account = await openDemo(page, '/forms');
+  await openDemo(page, '/forms');
   await captureScreen(page, 'forms');
   await getText(page, 'Buyer enquiry').click();
   await captureScreen(page, 'form');
@@ -44,6 +51,4 @@ test('forms', async ({ page }) => {
   await getText(page, 'Budget').click();
   await getButton(page, 'Add option').scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-builder-field');
-  await page.goto((await account.get('/forms')).results[0].publicUrl);
-  await captureScreen(page, 'web-form');
 });

@@ -4,6 +4,9 @@ import { captureScreen, openDemo } from './capture';
 test('workflows', async ({ page }) => {
   await openDemo(page, '/workflows');
   await captureScreen(page, 'workflows');
+  await getButton(page, 'Add workflow').click();
+  await captureScreen(page, 'workflow-recipes');
+  await getButton(page, 'Back').click();
   await getText(page, 'Meeting reminder').click();
   await captureScreen(page, 'workflow-branch');
   await getButton(page, 'Back').click();
@@ -16,6 +19,4 @@ test('workflows', async ({ page }) => {
   await captureScreen(page, 'workflow-runs');
   await page.getByRole('button', { name: /\w.*Waiting/ }).click();
   await captureScreen(page, 'workflow-run');
-  await openDemo(page, '/workflow-recipes');
-  await captureScreen(page, 'workflow-recipes');
 });
