@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createEmail, openApp, signIn } from './support/accounts';
-import { chooseOption, expect, getButton, getField, getText, test } from './support/fixtures';
+import { expect, getButton, getField, getText, test } from './support/fixtures';
 
 async function addLesson(page: Page, title: string): Promise<void> {
   await getButton(page, /Add lesson/).click();
@@ -19,7 +19,6 @@ test('a course is created, taken and certified, and its certificate verifies', a
   browser,
 }) => {
   const email = createEmail();
-  await owner.post('/contacts', { firstName: 'Ana', lastName: 'Ruiz', email });
   await openApp(page, owner, '/courses');
   await getButton(page, 'Add course').click();
   await getField(page, 'Title').fill('Buying a home');
@@ -35,7 +34,12 @@ test('a course is created, taken and certified, and its certificate verifies', a
   await getButton(page, 'Save').click();
   await getButton(page, 'Publish').click();
   await getButton(page, 'Enrol').click();
-  await chooseOption(page, 'Contact', 'Ana Ruiz');
+  await getButton(page, 'Contact').click();
+  await page.getByRole('dialog').getByPlaceholder('Search').fill('Ana Ruiz');
+  await getButton(page, /New contact/).click();
+  await getField(page, 'Email').fill(email);
+  await getButton(page, 'Add contact').click();
+  await expect(getButton(page, 'Contact: Ana Ruiz')).toBeVisible();
   await getButton(page, 'Enrol').click();
   await expect(getText(page, '1 learner')).toBeVisible();
 

@@ -1,14 +1,27 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useWorkspace } from '../../contexts/WorkspaceContext';
+import { useRecord } from '../../hooks/useRecord';
 import { useRecordList } from '../../hooks/useRecordList';
+import type { TranslationKey } from '../../i18n';
 import type { BaseRecord, Resource } from '../../store/resource';
+import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import type { Role } from '../../utils/roles';
+import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { PagedList } from './PagedList';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
+
+export interface CreationFormProps {
+  /** The sheet's search text, to prefill the form. */
+  search: string;
+  onSelectId(id: string): void;
+  onCancel(): void;
+}
 
 export interface RecordSheetProps<Item extends BaseRecord, Params, Body> extends Pick<
   SheetProps,
@@ -17,16 +30,49 @@ export interface RecordSheetProps<Item extends BaseRecord, Params, Body> extends
   resource: Resource<Item, Params, Body>;
   params: NoInfer<Params>;
   describeRecord?(record: Item): { subtitle?: string; leading?: ReactNode };
+  /** Lets members in `roles` add a record without leaving the sheet. */
+  creation?: {
+    labelKey: TranslationKey;
+    roles: readonly Role[];
+    Form: ComponentType<CreationFormProps>;
+  };
   onSelect(record: Item): void;
 }
 
 function RecordChoices<Item extends BaseRecord, Params extends object, Body>(
   props: RecordSheetProps<Item, Params, Body>,
 ) {
-  const { resource, params, describeRecord, onSelect, onClose } = props;
+  const { resource, params, describeRecord, creation, onSelect, onClose } = props;
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const list = useRecordList(resource, { ...params, search: search.trim() });
+  const { role } = useWorkspace();
+  const [isCreating, setIsCreating] = useState(false);
+  const [formRecordId, setFormRecordId] = useState<string>();
+  const formRecord = useRecord(resource, formRecordId).data;
+  const isFormRecordLoaded = formRecord !== undefined;
+
+  function selectRecord(record: Item): void {
+    onClose();
+    onSelect(record);
+  }
+
+  const selectFormRecord = useEffectEvent(() => formRecord && selectRecord(formRecord));
+  useEffect(() => {
+    if (isFormRecordLoaded) selectFormRecord();
+  }, [isFormRecordLoaded]);
+
+  if (creation && isCreating) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
+        <creation.Form
+          search={search.trim()}
+          onSelectId={setFormRecordId}
+          onCancel={() => setIsCreating(false)}
+        />
+      </ScrollView>
+    );
+  }
   return (
     <>
       <View style={styles.search}>
@@ -36,6 +82,14 @@ function RecordChoices<Item extends BaseRecord, Params extends object, Body>(
           placeholder={t('common.search')}
           onChange={setSearch}
         />
+        {creation?.roles.includes(role) && (
+          <ListRow
+            title={t(creation.labelKey)}
+            titleColor="primary"
+            leading={<IconTile icon="plus" />}
+            onPress={() => setIsCreating(true)}
+          />
+        )}
       </View>
       <PagedList
         list={list}
@@ -43,10 +97,7 @@ function RecordChoices<Item extends BaseRecord, Params extends object, Body>(
           <ListRow
             title={resource.getLabel(record)}
             {...describeRecord?.(record)}
-            onPress={() => {
-              onClose();
-              onSelect(record);
-            }}
+            onPress={() => selectRecord(record)}
           />
         )}
         empty={{ icon: 'magnify', title: t('common.nothingToChoose'), isCompact: true }}

@@ -2,9 +2,11 @@ import type { FieldValues } from 'react-hook-form';
 
 import { contactsResource } from '../../resources/contacts';
 import type { Contact, ContactRequest, ContactsListApiArg } from '../../services/generated/api';
+import { TEAM_ROLES } from '../../utils/roles';
 import { Avatar } from '../common/Avatar';
 import { RecordField, type RecordFieldProps } from '../form/RecordField';
 import { describeContact } from './ContactRow';
+import { QuickContactForm } from './QuickContactForm';
 
 /** The props that make a RecordField or a RecordSheet choose a contact. */
 export const CONTACT_CHOICE = {
@@ -14,6 +16,7 @@ export const CONTACT_CHOICE = {
     subtitle: describeContact(contact),
     leading: <Avatar name={contact.displayName} />,
   }),
+  creation: { labelKey: 'contacts.new', roles: TEAM_ROLES, Form: QuickContactForm } as const,
 };
 
 type ContactFieldProps<Values extends FieldValues> = Omit<

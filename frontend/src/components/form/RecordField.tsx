@@ -10,7 +10,10 @@ import type { FieldProps } from './types';
 export interface RecordFieldProps<Values extends FieldValues, Item extends BaseRecord, Params, Body>
   extends
     FieldProps<Values>,
-    Pick<RecordSheetProps<Item, Params, Body>, 'resource' | 'params' | 'describeRecord'> {
+    Pick<
+      RecordSheetProps<Item, Params, Body>,
+      'resource' | 'params' | 'describeRecord' | 'creation'
+    > {
   /** Shown for a value whose record is not on the phone. */
   fallbackText?: string | null;
   isClearable?: boolean;
@@ -24,7 +27,7 @@ export function RecordField<
   Params extends object,
   Body,
 >(props: RecordFieldProps<Values, Item, Params, Body>) {
-  const { control, name, label, help, resource, params, describeRecord } = props;
+  const { control, name, label, help, resource, params, describeRecord, creation } = props;
   const { field, fieldState } = useController({ control, name });
   const { data: record } = useRecord(resource, field.value);
   const sheet = useDisclosure();
@@ -40,7 +43,7 @@ export function RecordField<
       />
       <RecordSheet
         {...sheet.props}
-        {...{ resource, params, describeRecord }}
+        {...{ resource, params, describeRecord, creation }}
         title={label}
         onSelect={(selected) => {
           field.onChange(selected.id);

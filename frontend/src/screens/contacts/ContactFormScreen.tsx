@@ -5,6 +5,11 @@ import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
+import {
+  getIdentityError,
+  hasIdentity,
+  identityEntries,
+} from '../../components/contacts/contactSchema';
 import { TagsField } from '../../components/contacts/TagsField';
 import { CustomValuesSection } from '../../components/customFields/CustomValuesSection';
 import { DuplicateWarning } from '../../components/duplicates/DuplicateWarning';
@@ -17,7 +22,6 @@ import { TextListField } from '../../components/form/TextListField';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCustomFields } from '../../hooks/useCustomFields';
 import { useSaveRecord } from '../../hooks/useRecordActions';
-import { i18n } from '../../i18n';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import type { Contact, CustomField } from '../../services/generated/api';
@@ -35,12 +39,8 @@ import {
 const createSchema = (customFields: CustomField[]) =>
   v.pipe(
     v.object({
-      firstName: optionalText(100),
-      lastName: optionalText(100),
-      company: optionalText(200),
+      ...identityEntries,
       jobTitle: optionalText(200),
-      email: optionalEmail,
-      phone: optionalPhone,
       additionalEmails: v.array(optionalEmail),
       additionalPhones: v.array(optionalPhone),
       address: optionalText(500),
@@ -52,11 +52,7 @@ const createSchema = (customFields: CustomField[]) =>
       customValues: createCustomValuesSchema(customFields),
     }),
     v.forward(
-      v.check(
-        (form) =>
-          Boolean(form.firstName || form.lastName || form.company || form.email || form.phone),
-        () => i18n.t('contacts.identityRequired'),
-      ),
+      v.check((form) => hasIdentity(form), getIdentityError),
       ['firstName'],
     ),
   );

@@ -7,13 +7,13 @@ import { RecordSheet } from '../../components/common/RecordSheet';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { TabStrip } from '../../components/common/TabStrip';
+import { CONTACT_CHOICE } from '../../components/contacts/ContactField';
 import { ContractRow } from '../../components/portal/ContractRow';
 import { PortalClientRow } from '../../components/portal/PortalClientRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
-import { contactsResource } from '../../resources/contacts';
 import type { Contract, PortalClient } from '../../services/generated/api';
 
 type HubView = 'clients' | 'contracts';
@@ -87,9 +87,8 @@ export default function ClientHubScreen() {
       )}
       <RecordSheet
         {...contactSheet.props}
+        {...CONTACT_CHOICE}
         title={addLabel}
-        resource={contactsResource}
-        params={{}}
         describeRecord={(contact) => ({
           subtitle: contact.email,
           leading: <Avatar name={contact.displayName} />,
