@@ -14,7 +14,7 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import type { Insertion } from '../richText/types';
 import { ParameterForm } from './ParameterForm';
-import { getRecordKind } from './params';
+import { getRecordKind, labelMergeFields } from './params';
 import { RecordOptions } from './RecordOptions';
 
 const ICONS: Record<ActionParameter['kind'], IconName> = {
@@ -75,9 +75,16 @@ export function ParameterRow(props: ParameterRowProps) {
   );
   const option = knownOption ?? lookup.data?.results[0];
 
+  function getInsertionLabel(name: string): string | undefined {
+    return insertions?.find(({ text }) => text.split(/[{}|]/).includes(name))?.label;
+  }
+
   function getTitle(): string {
     if (!value) return t(parameter.required ? 'common.required' : 'common.notSet');
-    if (!kind) return formatValue(parameter, value, currency);
+    if (!kind) {
+      const text = formatValue(parameter, value, currency);
+      return insertions ? labelMergeFields(text, getInsertionLabel) : text;
+    }
     return option?.label ?? t(lookup.data || lookup.error ? 'common.goneTitle' : 'common.loading');
   }
 

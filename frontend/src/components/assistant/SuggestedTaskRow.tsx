@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { tasksResource } from '../../resources/tasks';
 import { layout } from '../../styles/layout';
-import { TOUCH_TARGET } from '../../styles/tokens';
+import { spacing, TOUCH_TARGET } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -21,6 +22,7 @@ interface SuggestedTaskRowProps {
 export function SuggestedTaskRow({ title, contact, isAdded, onAdded }: SuggestedTaskRowProps) {
   const { t } = useTranslation();
   const { user } = useWorkspace();
+  const isLargeText = useIsLargeText();
   const saveTask = useSaveRecord(tasksResource);
   const { isRunning, runAction } = useOnlineAction();
 
@@ -31,8 +33,12 @@ export function SuggestedTaskRow({ title, contact, isAdded, onAdded }: Suggested
   }
 
   return (
-    <View role="group" aria-label={title} style={[layout.row, styles.row]}>
-      <Text style={layout.fill}>{title}</Text>
+    <View
+      role="group"
+      aria-label={title}
+      style={isLargeText ? styles.stack : [layout.row, styles.row]}
+    >
+      <Text style={!isLargeText && layout.fill}>{title}</Text>
       {isAdded ? (
         <View>
           <Pill tone="success" icon="check" label={t('assistant.taskAdded')} />
@@ -50,4 +56,7 @@ export function SuggestedTaskRow({ title, contact, isAdded, onAdded }: Suggested
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET },
+  stack: { alignItems: 'flex-start', gap: spacing.sm },
+});

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,11 +6,11 @@ import { useWorkspace } from '../../contexts/WorkspaceContext';
 import type { Certificate } from '../../services/generated/api';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { formatDate } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+
+const MAX_DISPLAY_NAME_LENGTH = 24;
 
 export function CertificateCard({ certificate }: { certificate: Certificate }) {
   const { t } = useTranslation();
@@ -17,14 +18,17 @@ export function CertificateCard({ certificate }: { certificate: Certificate }) {
   const palette = usePalette();
   const color = certificate.revokedAt ? 'secondary' : 'primary';
   const borderColor = certificate.revokedAt ? palette.outline : palette.primary;
+  const isLongName = certificate.learnerName.length > MAX_DISPLAY_NAME_LENGTH;
   return (
     <Card variant="padded">
       <View style={[styles.frame, { borderColor }]}>
-        <Icon name="seal" color={color} size={64} />
+        <View style={styles.seal}>
+          <Icon name="seal" color={color} size={64} />
+        </View>
         <Text variant="action" color={color} isCentered>
           {t('courses.certificateOfCompletion')}
         </Text>
-        <Text variant="display" isCentered>
+        <Text variant={isLongName ? 'title' : 'display'} isCentered>
           {certificate.learnerName}
         </Text>
         <Text variant="secondary" color="secondary" isCentered>
@@ -35,7 +39,10 @@ export function CertificateCard({ certificate }: { certificate: Certificate }) {
         </Text>
         <View style={styles.footer}>
           <Text variant="action" isCentered>
-            {joinDetails(organization.name, formatDate(certificate.createdAt))}
+            {organization.name}
+          </Text>
+          <Text variant="secondary" isCentered>
+            {moment(certificate.createdAt).format('LL')}
           </Text>
           <Text variant="secondary" color="secondary" isCentered selectable>
             {certificate.code}
@@ -48,12 +55,12 @@ export function CertificateCard({ certificate }: { certificate: Certificate }) {
 
 const styles = StyleSheet.create({
   frame: {
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
     borderWidth: 2,
     borderRadius: radius.chip,
   },
+  seal: { alignSelf: 'center' },
   footer: { marginTop: spacing.lg, gap: spacing.xs },
 });

@@ -48,7 +48,9 @@ export function AccessCard({ contact, access, isInviting, onInvite }: AccessCard
       <Card>
         <ListRow
           title={email}
+          titleLines={0}
           subtitle={t('portal.access.address')}
+          subtitleLines={2}
           leading={<Avatar name={contact.displayName} />}
           trailing={<AccessPill status={status} />}
         />

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Contract } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
@@ -10,6 +13,7 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { Text } from '../common/Text';
 import { FileRow } from '../files/FileRow';
 import { useFileActions } from '../files/useFileActions';
 import { CONTRACT_TONES, ContractStatusPill } from './ContractStatusPill';
@@ -40,9 +44,15 @@ export function ContractDetails({ contract, loadContract, children }: ContractDe
           title={contract.title}
           titleLines={0}
           isEmphasized
-          subtitle={t('portal.sentOn', { date: formatDate(contract.createdAt) })}
+          subtitle={
+            <View style={[layout.wrap, styles.status]}>
+              <ContractStatusPill status={contract.status} />
+              <Text variant="secondary">
+                {t('portal.sentOn', { date: formatDate(contract.createdAt) })}
+              </Text>
+            </View>
+          }
           leading={<IconTile icon="file-sign" tone={CONTRACT_TONES[contract.status]} />}
-          trailing={<ContractStatusPill status={contract.status} />}
         />
         {children}
       </Card>
@@ -97,3 +107,5 @@ export function ContractDetails({ contract, loadContract, children }: ContractDe
     </>
   );
 }
+
+const styles = StyleSheet.create({ status: { alignItems: 'center', marginTop: spacing.xs } });

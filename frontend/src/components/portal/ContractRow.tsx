@@ -24,6 +24,7 @@ export function ContractRow({ contract, showsContact }: ContractRowProps) {
     <ListRow
       title={contract.title}
       subtitle={joinDetails(showsContact && contract.contactName, dateText)}
+      subtitleLines={2}
       leading={<IconTile icon="file-sign" tone={CONTRACT_TONES[status]} />}
       trailing={<ContractStatusPill status={status} />}
       onPress={openContract}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
 import type { PortalClient } from '../../services/generated/api';
-import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { AccessPill } from './AccessPill';
@@ -14,7 +13,7 @@ export function PortalClientRow({ client }: { client: PortalClient }) {
   return (
     <ListRow
       title={client.name}
-      subtitle={joinDetails(count > 0 && t('portal.toSignCount', { count }), client.email)}
+      subtitle={count > 0 ? t('portal.toSignCount', { count }) : client.email}
       leading={<Avatar name={client.name} />}
       trailing={<AccessPill status={client.status} />}
       onPress={() => navigation.navigate('ContactPortal', { id: client.contactId })}

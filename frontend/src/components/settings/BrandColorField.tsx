@@ -28,6 +28,7 @@ export function BrandColorField<Values extends FieldValues>(props: FieldProps<Va
           <Touchable
             key={name}
             role="radio"
+            hitSlop={spacing.xs}
             aria-label={t(`settings.colors.${name}`)}
             aria-checked={color === value}
             style={[styles.ring, color === value && { borderColor: palette.text }]}
@@ -43,10 +44,12 @@ export function BrandColorField<Values extends FieldValues>(props: FieldProps<Va
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  swatches: { flexDirection: 'row', justifyContent: 'space-between' },
   ring: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
+    // Seven swatches share one row on the narrowest phone.
+    flex: 1,
+    maxWidth: TOUCH_TARGET,
+    aspectRatio: 1,
     padding: spacing.xs,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -43,6 +43,7 @@ export function MemberRow({ member }: MemberRowProps) {
     <>
       <ListRow
         title={isInvited ? member.email : name}
+        titleLines={isInvited ? 1 : 2}
         subtitle={isInvited ? roleName : member.email}
         leading={<Avatar name={member.displayName} />}
         trailing={

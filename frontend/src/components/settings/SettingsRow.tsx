@@ -10,6 +10,11 @@ interface SettingsRowProps extends ListRowProps {
 
 export function SettingsRow({ icon, tone, ...props }: SettingsRowProps) {
   return (
-    <ListRow hasChevron titleLines={2} leading={<IconTile icon={icon} tone={tone} />} {...props} />
+    <ListRow
+      hasChevron
+      subtitleLines={2}
+      leading={<IconTile icon={icon} tone={tone} />}
+      {...props}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import type { Choice } from '../common/ChipRow';
@@ -21,13 +22,14 @@ interface LookGridProps<Value> {
 /** Two columns of thumbnails, for choosing a theme or a template. */
 export function LookGrid<Value extends string>({ looks, value, onSelect }: LookGridProps<Value>) {
   const { surface, primary, divider, cardShadow } = usePalette();
+  const isSingleColumn = useIsLargeText() && looks.some((look) => look.description);
   return (
     <View role="radiogroup" style={styles.grid}>
       {looks.map((look) => {
         const isSelected = look.value === value;
         const borderColor = isSelected ? primary : surface;
         return (
-          <View key={look.value} style={styles.cell}>
+          <View key={look.value} style={[styles.cell, isSingleColumn && styles.wideCell]}>
             <Touchable
               role="radio"
               aria-label={look.label}
@@ -58,6 +60,7 @@ export function LookGrid<Value extends string>({ looks, value, onSelect }: LookG
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '50%', padding: spacing.xs },
+  wideCell: { width: '100%' },
   tile: { flexGrow: 1, padding: 6, borderWidth: 2, borderRadius: radius.card },
   preview: { borderWidth: 1, borderRadius: radius.chip + 1 },
   caption: { padding: spacing.xs, paddingTop: spacing.sm },

@@ -5,7 +5,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { Site } from '../../services/generated/api';
 import { ON_SITE_COLOR } from '../../styles/siteThemes';
 import { radius } from '../../styles/tokens';
-import { joinDetails } from '../../utils/text';
 import { ListRow } from '../common/ListRow';
 import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
@@ -20,10 +19,9 @@ export function SiteRow({ site }: { site: Site }) {
       title={site.name}
       subtitle={
         <SyncStatus recordId={site.id}>
-          {joinDetails(
-            t('sites.pageCount', { count: site.pageCount }),
-            site.viewCount > 0 && describeCounts(site, t),
-          )}
+          {site.viewCount > 0
+            ? describeCounts(site, t)
+            : t('sites.pageCount', { count: site.pageCount })}
         </SyncStatus>
       }
       leading={

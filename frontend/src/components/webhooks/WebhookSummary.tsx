@@ -7,13 +7,13 @@ import { DetailRow } from '../common/DetailRow';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Switch } from '../common/Switch';
-import { summarizeEvents } from './eventNames';
+import { getEventName, summarizeEvents } from './eventNames';
 
 export function WebhookSummary({ webhook }: { webhook: Webhook }) {
   const { t } = useTranslation();
   const [updateWebhook] = useWebhooksPartialUpdateMutation();
   const { runAction, isRunning } = useOnlineAction();
-  const { id, disabledReason } = webhook;
+  const { id, disabledReason, eventTypes } = webhook;
   const setEnabled = (isEnabled: boolean) =>
     void runAction(() => updateWebhook({ id, patchedWebhookRequest: { isEnabled } }).unwrap());
   return (
@@ -43,7 +43,12 @@ export function WebhookSummary({ webhook }: { webhook: Webhook }) {
         <DetailRow
           icon="lightning-bolt-outline"
           label={t('webhooks.events')}
-          value={summarizeEvents(webhook.eventTypes, t)}
+          value={
+            eventTypes.length > 1
+              ? eventTypes.map(getEventName).join('\n')
+              : summarizeEvents(eventTypes, t)
+          }
+          titleLines={6}
         />
       </Card>
     </>

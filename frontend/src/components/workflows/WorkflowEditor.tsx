@@ -72,6 +72,11 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
     showMessage(t('workflows.describe.done'), () => setDraft({ ...definition, name }));
   }
 
+  async function submitWorkflow(values: v.InferOutput<typeof schema>): Promise<void> {
+    await saveWorkflow(values, { problems });
+    if (!record && !values.enabled) showMessage(t('workflows.savedOff'));
+  }
+
   return (
     <FormScreen
       form={form}
@@ -97,7 +102,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
         label: t('workflows.describe.title'),
         onPress: describeSheet.open,
       }}
-      onSubmit={async (values) => void (await saveWorkflow(values, { problems }))}
+      onSubmit={submitWorkflow}
       onDelete={record && (() => deleteRecord(record, t('workflows.deleted')))}
     >
       <View>

@@ -4,12 +4,11 @@ import type { WorkflowStep, WorkflowTrigger } from '../../services/generated/api
 import type { Tone } from '../../styles/tokens';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { type ActionParams, getParam } from '../actions/params';
+import { type ActionParams, getParam, labelMergeFields } from '../actions/params';
 import type { IconName } from '../common/Icon';
 import { formatOption, listOptions } from './options';
 import type { Catalog } from './useCatalog';
 
-const MERGE_FIELD = /\{\{\s*([\w.]+)[^{}]*\}\}/g;
 const STEP_TONES: Partial<Record<string, Tone>> = {
   condition: 'warning',
   branch: 'warning',
@@ -59,15 +58,14 @@ function describeAction(catalog: Catalog, step: WorkflowStep, t: TFunction): str
   const texts = parameters
     .filter(({ kind }) => kind === 'text' || kind === 'longText')
     .map(({ name }) => getParam(step.params, name));
-  return joinDetails(...texts).replace(MERGE_FIELD, (_match, name: string) => {
+  return labelMergeFields(joinDetails(...texts), (name) => {
     const labels: Partial<Record<string, string>> = t('workflows.contactFields', {
       returnObjects: true,
     });
     const field =
       catalog.mergeFields.find((each) => each.name === name) ??
       catalog.conditionFields.find((each) => each.name === `contact.${name}`);
-    const label = labels[name] ?? field?.label;
-    return `{${label?.toLowerCase() ?? name}}`;
+    return labels[name] ?? field?.label;
   });
 }
 

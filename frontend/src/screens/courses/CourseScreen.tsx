@@ -83,18 +83,16 @@ function CourseDetail({ course, onRefresh }: { course: Course; onRefresh(): Prom
         },
         { icon: 'delete-outline', label: t('common.delete'), onPress: deleteCourse },
       ]}
-      footer={footer}
+      footer={(published || lessons.items.length > 0) && footer}
     >
       <ScrollContent onRefresh={() => Promise.all([onRefresh(), lessons.refresh()])}>
         <Card variant="plain">
           <CourseCover course={course} variant="banner" />
           <View style={[layout.padded, layout.stack]}>
             <View style={layout.row}>
-              <Text variant="title" style={layout.fill}>
-                {course.title}
-              </Text>
               <CourseStatusPill published={published} />
             </View>
+            <Text variant="title">{course.title}</Text>
             {description !== '' && <Text color="secondary">{description}</Text>}
           </View>
         </Card>

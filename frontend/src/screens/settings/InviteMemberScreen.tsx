@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { STAFF_ROLE_NAMES } from '../../components/settings/options';
@@ -35,14 +36,16 @@ export default function InviteMemberScreen() {
       form={form}
       onSubmit={inviteMember}
     >
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        autoFocus
-        label={t('settings.members.email')}
-        help={t('settings.members.emailHelp')}
-      />
+      <Card variant="padded">
+        <TextField
+          control={form.control}
+          name="email"
+          kind="email"
+          autoFocus
+          label={t('settings.members.email')}
+          help={t('settings.members.emailHelp')}
+        />
+      </Card>
       <RoleField control={form.control} name="role" label={t('settings.members.role')} />
     </FormScreen>
   );

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { STAFF_ROLE_NAMES } from '../../components/settings/options';
@@ -51,13 +52,15 @@ export default function NewApiKeyScreen() {
       form={form}
       onSubmit={saveKey}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        autoFocus
-        label={t('settings.apiKeys.name')}
-        help={t('settings.apiKeys.nameHelp')}
-      />
+      <Card variant="padded">
+        <TextField
+          control={form.control}
+          name="name"
+          autoFocus
+          label={t('settings.apiKeys.name')}
+          help={t('settings.apiKeys.nameHelp')}
+        />
+      </Card>
       <RoleField control={form.control} name="role" label={t('settings.members.role')} />
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
 import { ImageField } from '../../components/files/ImageField';
 import { CurrencyField } from '../../components/form/CurrencyField';
@@ -74,59 +75,65 @@ export default function OrganizationScreen() {
   const countries = regions?.countries ?? [{ code: country, name: country }];
   return (
     <FormScreen title={t('settings.organization.title')} form={form} onSubmit={saveOrganization}>
-      <TextField
-        control={control}
-        name="name"
-        kind="name"
-        label={t('settings.organization.name')}
-      />
-      <TextField
-        control={control}
-        name="address"
-        multiline
-        label={t('settings.organization.address')}
-        help={t('settings.organization.addressHelp')}
-      />
+      <Card variant="padded">
+        <TextField
+          control={control}
+          name="name"
+          kind="name"
+          label={t('settings.organization.name')}
+        />
+        <TextField
+          control={control}
+          name="address"
+          multiline
+          label={t('settings.organization.address')}
+          help={t('settings.organization.addressHelp')}
+        />
+      </Card>
       <Section title={t('settings.organization.brand')}>
-        <ImageField
-          control={control}
-          name="logoId"
-          imageUrl={organization.logoUrl}
-          label={t('settings.organization.logo')}
-          help={t('settings.organization.logoHelp')}
-        />
-        <BrandColorField
-          control={control}
-          name="brandColor"
-          label={t('settings.organization.color')}
-          help={t('settings.organization.colorHelp')}
-        />
+        <Card variant="padded">
+          <ImageField
+            control={control}
+            name="logoId"
+            imageUrl={organization.logoUrl}
+            label={t('settings.organization.logo')}
+            help={t('settings.organization.logoHelp')}
+          />
+          <BrandColorField
+            control={control}
+            name="brandColor"
+            label={t('settings.organization.color')}
+            help={t('settings.organization.colorHelp')}
+          />
+        </Card>
       </Section>
       <Section title={t('settings.organization.region')}>
-        <SelectField
-          control={control}
-          name="country"
-          label={t('settings.organization.country')}
-          options={countries.map((each) => ({ value: each.code, label: each.name }))}
-        />
-        <CurrencyField
-          control={control}
-          name="currency"
-          label={t('settings.organization.currency')}
-          help={t('settings.organization.currencyHelp')}
-        />
-        <TimeZoneField
-          control={control}
-          name="timeZone"
-          label={t('settings.organization.timeZone')}
-        />
-        <SelectField
-          control={control}
-          name="locale"
-          label={t('settings.language')}
-          help={t('settings.organization.languageHelp')}
-          options={LANGUAGE_OPTIONS}
-        />
+        <Card variant="padded">
+          <SelectField
+            control={control}
+            name="country"
+            label={t('settings.organization.country')}
+            options={countries.map((each) => ({ value: each.code, label: each.name }))}
+          />
+          <CurrencyField
+            control={control}
+            name="currency"
+            label={t('settings.organization.currency')}
+            help={t('settings.organization.currencyHelp')}
+          />
+          <TimeZoneField
+            control={control}
+            name="timeZone"
+            label={t('settings.organization.timeZone')}
+          />
+          <SelectField
+            control={control}
+            name="locale"
+            label={t('settings.language')}
+            help={t('settings.organization.languageHelp')}
+            options={LANGUAGE_OPTIONS}
+          />
+        </Card>
       </Section>
     </FormScreen>
   );

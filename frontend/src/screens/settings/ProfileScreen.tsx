@@ -22,14 +22,16 @@ export default function ProfileScreen() {
   });
   return (
     <FormScreen title={t('settings.profile.title')} form={form} onSubmit={session.updateUser}>
-      <TextField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        autoComplete="name"
-        label={t('settings.profile.name')}
-        help={t('settings.profile.nameHelp')}
-      />
+      <Card variant="padded">
+        <TextField
+          control={form.control}
+          name="displayName"
+          kind="name"
+          autoComplete="name"
+          label={t('settings.profile.name')}
+          help={t('settings.profile.nameHelp')}
+        />
+      </Card>
       <Card>
         <DetailRow icon="email-outline" label={t('settings.profile.email')} value={user.email} />
       </Card>

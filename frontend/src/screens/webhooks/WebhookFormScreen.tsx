@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
@@ -72,29 +73,33 @@ function WebhookForm({ webhook }: { webhook?: Webhook }) {
       form={form}
       onSubmit={saveWebhook}
     >
-      <TextField
-        control={control}
-        name="name"
-        autoFocus={!webhook}
-        label={t('webhooks.name')}
-        help={t('webhooks.nameHelp')}
-      />
-      <TextField
-        control={control}
-        name="url"
-        kind="url"
-        label={t('webhooks.url')}
-        help={t('webhooks.urlHelp')}
-      />
-      <SwitchField control={control} name="hasAllEvents" label={t('webhooks.sendAllEvents')} />
-      {!hasAllEvents && (
-        <EventTypesField
+      <Card variant="padded">
+        <TextField
           control={control}
-          name="eventTypes"
-          label={t('webhooks.events')}
-          help={t('webhooks.eventsHelp')}
+          name="name"
+          autoFocus={!webhook}
+          label={t('webhooks.name')}
+          help={t('webhooks.nameHelp')}
         />
-      )}
+        <TextField
+          control={control}
+          name="url"
+          kind="url"
+          label={t('webhooks.url')}
+          help={t('webhooks.urlHelp')}
+        />
+      </Card>
+      <Card variant="padded">
+        <SwitchField control={control} name="hasAllEvents" label={t('webhooks.sendAllEvents')} />
+        {!hasAllEvents && (
+          <EventTypesField
+            control={control}
+            name="eventTypes"
+            label={t('webhooks.events')}
+            help={t('webhooks.eventsHelp')}
+          />
+        )}
+      </Card>
     </FormScreen>
   );
 }
