@@ -17,7 +17,7 @@ LISTINGS = [
 def load_data(demo: Demo) -> None:
     values = {"name": "Harbor Realty", "theme": Theme.EDITORIAL, "color": "#1F5C4D"}
     site = create_site(demo.owner, values)
-    home = build_template_draft("real_estate", Form.objects.get(name="Free valuation"))
+    home = build_template_draft(demo.owner, "real_estate", Form.objects.get(name="Free valuation"))
     home["blocks"] = [block | {"is_sample": False} for block in home["blocks"]]
     listing_blocks = [
         {

@@ -3,6 +3,7 @@
 from typing import Any
 
 import orjson
+from django.utils import translation
 from django.utils.translation import gettext as _
 
 from onefold.core.actors import Actor
@@ -85,15 +86,20 @@ def find_newest_form() -> Form | None:
 
 def create_template_form(actor: Actor, template_id: str) -> Form:
     template = PAGE_TEMPLATES[template_id]
-    question = build_field("message", str(template.question), FieldType.LONG_TEXT)
-    name = _("%s enquiry") % template.name
-    return create_form(actor, {"name": name, "fields": [*build_contact_fields(), question]})
+    with translation.override(actor.organization.locale):
+        question = build_field("message", str(template.question), FieldType.LONG_TEXT)
+        fields = [*build_contact_fields(), question]
+        name = _("%s enquiry") % template.name
+    return create_form(actor, {"name": name, "fields": fields})
 
 
-def build_template_draft(template_id: str, form: Form | None) -> Row:
+def build_template_draft(actor: Actor, template_id: str, form: Form | None) -> Row:
+    """Build the blocks in the organization's language, which public pages are rendered in."""
     template = PAGE_TEMPLATES[template_id]
     # The round trip resolves the template's lazy translations.
-    blocks = link_blocks(parse_blocks(orjson.loads(dump_json(template.blocks))), form)
+    with translation.override(actor.organization.locale):
+        raw_blocks = orjson.loads(dump_json(template.blocks))
+    blocks = link_blocks(parse_blocks(raw_blocks), form)
     return {"title": "", "description": blocks[0]["text"], "blocks": blocks}
 
 

@@ -103,7 +103,7 @@ def create_page(actor: Actor, values: Row) -> Page:
     values = dict(values)
     site, is_published = values.pop("site"), values.pop("published", False)
     if template_id := values.pop("template", ""):
-        draft = build_template_draft(template_id, create_template_form(actor, template_id))
+        draft = build_template_draft(actor, template_id, create_template_form(actor, template_id))
         values = {"description": draft["description"], "blocks": draft["blocks"], **values}
     prepare_images(actor, values, [])
     page = insert_page(actor, site, values)

@@ -151,7 +151,9 @@ class PageDraftView(TenantView):
         if "prompt" in source:
             draft = drafts.generate_ai_draft(self.actor, source["prompt"])
         else:
-            draft = drafts.build_template_draft(source["template"], drafts.find_newest_form())
+            draft = drafts.build_template_draft(
+                self.actor, source["template"], drafts.find_newest_form()
+            )
         return Response(serializers.PageDraftSerializer(draft).data)
 
 

@@ -13,10 +13,17 @@ MAX_PAGE_BYTES = 50_000
 @pytest.mark.parametrize("template_id", PAGE_TEMPLATES)
 def test_template_publishes_whole_and_under_50_kb(api, visitor, template_id, language):
     BookingPageFactory()
-    api.post("/sites", {"name": "A", "template": template_id}, HTTP_ACCEPT_LANGUAGE=language)
+    api.patch("/organization", {"locale": language})
+    api.post("/sites", {"name": "A", "template": template_id})
     page = api.post(f"/pages/{Page.objects.get().id}/publish").json()
     assert len(page["blocks"]) == len(PAGE_TEMPLATES[template_id].blocks)
     assert len(visitor.get(page["publicUrl"]).content) < MAX_PAGE_BYTES
+
+
+def test_template_uses_the_organization_language(api):
+    api.patch("/organization", {"locale": "de"})
+    api.post("/sites", {"name": "A", "template": "agency"}, HTTP_ACCEPT_LANGUAGE="en")
+    assert Page.objects.get().blocks[0]["heading"].startswith("Wir schaffen Marken")
 
 
 def test_template_without_a_booking_page_leads_to_its_form(api):

@@ -30,6 +30,11 @@ h3 {
   margin: 0 0 8px;
   font-weight: 500;
   line-height: 1.25;
+  text-wrap: balance;
+}
+
+:is(h1, h2):is(:lang(de), :lang(nl)) {
+  hyphens: auto;
 }
 
 h1 {
@@ -57,6 +62,9 @@ a {
   padding: 32px 16px 24px;
   font-size: 20px;
   font-weight: 500;
+  line-height: 1.25;
+  text-align: center;
+  overflow-wrap: anywhere;
 }
 
 .logo {
@@ -81,6 +89,10 @@ a {
   border-radius: 16px;
   background: var(--surface);
   box-shadow: 0 1px 2px rgb(23 32 42 / 10%);
+}
+
+.card > p:first-child {
+  margin-top: 0;
 }
 
 .card > :last-child {
@@ -117,6 +129,18 @@ a {
   font: inherit;
 }
 
+.field select:not([multiple], [size]) {
+  --arrow-side: right;
+  padding-inline-end: 40px;
+  background: var(--surface) no-repeat var(--arrow-side) 16px center
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='10' height='5'%3E%3Cpath d='m0 0 5 5 5-5z' fill='%235a6572'/%3E%3C/svg%3E");
+  appearance: none;
+}
+
+[dir='rtl'] .field select:not([multiple], [size]) {
+  --arrow-side: left;
+}
+
 .field [aria-invalid='true'] {
   outline: 1px solid var(--error);
 }
@@ -139,6 +163,7 @@ a {
   color: #fff;
   font: inherit;
   font-weight: 500;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

@@ -4,12 +4,14 @@
 {% block style %}
 @page { size: A4 landscape; margin: 10mm; @bottom-left { content: none; } @bottom-right { content: none; } }
 .frame { position: relative; box-sizing: border-box; height: 189mm; padding: 2mm; border: 2.5mm solid var(--brand); }
-.sheet { box-sizing: border-box; height: 180mm; padding: 13mm 20mm 0; border: 0.3mm solid var(--brand); text-align: center; }
-.logo { display: block; max-width: 50mm; height: 14mm; margin: 0 auto 2mm; object-fit: contain; }
+.sheet { box-sizing: border-box; height: 180mm; padding: {{ logo_url|yesno:'13,26' }}mm 20mm 0; border: 0.3mm solid var(--brand); text-align: center; }
+/* WeasyPrint misplaces auto margins in a right-to-left page, so no rule centers with them. */
+.logo { width: 50mm; height: 14mm; margin-bottom: 2mm; object-fit: contain; }
 .issuer { margin: 0 0 9mm; font-size: 14pt; font-weight: 600; }
 h1 { margin-bottom: 9mm; color: var(--brand); font-size: 25pt; font-weight: 600; letter-spacing: 3pt; text-transform: uppercase; }
+h1:lang(ar) { letter-spacing: 0; }
 p { margin: 0; font-size: 12pt; }
-.learner { width: 190mm; margin: 2mm auto 5mm; padding-bottom: 3mm; border-bottom: 0.3mm solid var(--brand); font: 38pt/1.2 "Noto Serif", "Noto Sans", serif; }
+.learner { margin: 2mm 19mm 5mm; padding-bottom: 3mm; border-bottom: 0.3mm solid var(--brand); font: 38pt/1.2 "Noto Serif", "Noto Sans", serif; }
 .course { margin-top: 2mm; font-size: 21pt; font-weight: 600; line-height: 1.25; }
 .long { font-size: 15pt; }
 .seal { position: absolute; bottom: 12mm; left: 122mm; width: 28mm; }
@@ -34,6 +36,6 @@ p { margin: 0; font-size: 12pt; }
     <circle cx="50" cy="46" r="36" fill="none" stroke="#fff" stroke-width="1.5"/>
     <path d="m32 47 12 12 24-25" fill="none" stroke="#fff" stroke-width="7" stroke-linecap="round" stroke-linejoin="round"/>
   </svg>
-  <p class="verification">{{ certificate.code }}<a class="caption" href="{{ certificate.public_url }}">{{ certificate.public_url }}</a></p>
+  <p class="verification" dir="ltr">{{ certificate.code }}<a class="caption" href="{{ certificate.public_url }}">{{ certificate.public_url }}</a></p>
 </div></div>
 {% endblock %}

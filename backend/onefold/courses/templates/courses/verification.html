@@ -9,11 +9,11 @@
   <p class="notice success" role="status">{% translate "This certificate is valid." %}</p>
   {% endif %}
   <p class="secondary">{% translate "Certificate of completion" %}</p>
-  <h1>{{ certificate.learner_name }}</h1>
-  <h2>{{ certificate.course_title }}</h2>
+  <h1 dir="auto">{{ certificate.learner_name }}</h1>
+  <h2 dir="auto">{{ certificate.course_title }}</h2>
   <p class="secondary">
     {% blocktranslate with name=organization.name date=certificate.created_at|date:"DATE_FORMAT" %}Issued by {{ name }} on {{ date }}{% endblocktranslate %}<br>
-    {{ certificate.code }}
+    <bdi dir="ltr">{{ certificate.code }}</bdi>
   </p>
   {% if not certificate.revoked_at %}
   <a class="button full" href="/certificate/{{ certificate.code }}/pdf">{% translate "Download PDF" %}</a>

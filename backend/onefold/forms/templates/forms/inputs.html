@@ -2,7 +2,7 @@
 {% for field in state.answers %}
 {% if field.use_fieldset %}
 <fieldset class="field"{% if field.errors %} aria-describedby="{{ field.auto_id }}_error"{% endif %}>
-  <legend>{{ field.label }}{% if not field.field.required %} <span class="optional">{% translate "(optional)" %}</span>{% endif %}</legend>
+  <legend><bdi>{{ field.label }}</bdi>{% if not field.field.required %} <span class="optional">{% translate "(optional)" %}</span>{% endif %}</legend>
   <div class="options">{% for option in field %}<label class="option">{{ option.tag }}<span>{{ option.choice_label }}</span></label>{% endfor %}</div>
   {% if field.errors %}<p class="field-error" id="{{ field.auto_id }}_error">{{ field.errors.0 }}</p>{% endif %}
 </fieldset>
@@ -11,7 +11,7 @@
   {% if field.widget_type == "checkbox" %}
   <label class="consent">{{ field }}<span>{{ field.label }}</span></label>
   {% else %}
-  <label for="{{ field.id_for_label }}">{{ field.label }}{% if not field.field.required %} <span class="optional">{% translate "(optional)" %}</span>{% endif %}</label>
+  <label for="{{ field.id_for_label }}"><bdi>{{ field.label }}</bdi>{% if not field.field.required %} <span class="optional">{% translate "(optional)" %}</span>{% endif %}</label>
   {{ field }}
   {% endif %}
   {% if field.errors %}<p class="field-error" id="{{ field.auto_id }}_error">{{ field.errors.0 }}</p>{% endif %}

@@ -18,6 +18,7 @@
   align-items: center;
   justify-content: center;
   min-height: 44px;
+  padding: 0 6px;
   border-radius: 24px;
   color: var(--secondary-text);
   font-weight: 500;
@@ -40,7 +41,8 @@
 
 .row {
   display: flex;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 4px 12px;
   align-items: center;
   justify-content: space-between;
   padding: 12px 0;
@@ -104,6 +106,10 @@
 
 .bubble:not(.own) small {
   color: var(--secondary-text);
+}
+
+#conversation + form .field {
+  margin-top: 24px;
 }
 
 .pager {

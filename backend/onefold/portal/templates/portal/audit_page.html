@@ -7,8 +7,8 @@ header { margin-bottom: 18pt; padding-bottom: 10pt; border-bottom: 2pt solid var
 .signature div { font-size: 24pt; }
 table { width: 100%; margin-bottom: 14pt; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 7pt 0; border-bottom: 0.5pt solid var(--divider); text-align: start; vertical-align: top; }
-th { width: 24%; color: var(--secondary-text); font-weight: 400; }
-.digest { font: 8.5pt monospace; }
+th { width: 27%; color: var(--secondary-text); font-weight: 400; }
+.digest { font: 8pt monospace; }
 {% endblock %}
 {% block content %}
 <header>{{ organization.name }}</header>
@@ -20,12 +20,12 @@ th { width: 24%; color: var(--secondary-text); font-weight: 400; }
 </section>
 <table>
   <tr><th>{% translate "Signed" %}</th><td>{{ signed_time }}</td></tr>
-  <tr><th>{% translate "Email" %}</th><td>{{ contract.signer_email }}</td></tr>
-  <tr><th>{% translate "IP address" %}</th><td>{{ contract.signer_ip_address }}</td></tr>
+  <tr><th>{% translate "Email" %}</th><td><bdi dir="ltr">{{ contract.signer_email }}</bdi></td></tr>
+  <tr><th>{% translate "IP address" %}</th><td><bdi dir="ltr">{{ contract.signer_ip_address }}</bdi></td></tr>
   <tr><th>{% translate "Sent for signature" %}</th><td>{{ sent_time }}{% if contract.sender %} · {{ contract.sender.display_name }}{% endif %}</td></tr>
   <tr><th>{% translate "Original file" %}</th><td>{{ contract.file.name }}</td></tr>
   <tr><th>SHA-256</th><td class="digest">{{ contract.file_sha256 }}</td></tr>
-  <tr><th>{% translate "Reference" %}</th><td class="digest">{{ contract.id }}</td></tr>
+  <tr><th>ID</th><td class="digest"><bdi dir="ltr">{{ contract.id }}</bdi></td></tr>
 </table>
 <p class="secondary">{% translate "The signer was signed in with the email address above. The SHA-256 value identifies the original file: any change to that file gives another value." %}</p>
 {% if is_embedded %}<p class="secondary">{% translate "The original file is attached to this PDF." %}</p>{% endif %}

@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n %}
+{% load i18n portal_dates %}
 {% block title %}{{ contract.title }}{% endblock %}
 {% block page %}
 <section class="card">
@@ -9,7 +9,7 @@
 </section>
 {% if contract.signed_at %}
 <section class="card" id="signature"{% if not signed_file_path %} data-refresh{% endif %}>
-  <p class="notice success">{% blocktranslate with name=contract.signed_name time=contract.signed_at|date:"DATETIME_FORMAT" zone=contract.signed_at|date:"T" %}Signed by {{ name }} on {{ time }} {{ zone }}{% endblocktranslate %}</p>
+  <p class="notice success">{% blocktranslate with name=contract.signed_name time=contract.signed_at|format_date_time zone=contract.signed_at|date:"T" %}Signed by {{ name }} on {{ time }} {{ zone }}{% endblocktranslate %}</p>
   {% if signed_file_path %}<a class="button" href="{{ signed_file_path }}">{% translate "Download the signed copy" %}</a>
   {% else %}<p class="secondary">{% translate "Your signed copy is being prepared." %}</p>{% endif %}
 </section>

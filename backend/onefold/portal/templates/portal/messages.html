@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n %}
+{% load i18n portal_dates %}
 {% block title %}{% translate "Messages" %}{% endblock %}
 {% block page %}
 <section class="card">
@@ -8,8 +8,8 @@
     {% for message, attachments in rows %}
     <article class="bubble{% if message.direction == 'in' %} own{% endif %}">
       <p dir="auto">{{ message.body }}</p>
-      {% for file, file_path in attachments %}<p><a href="{{ file_path }}">{{ file.name }}</a></p>{% endfor %}
-      <small>{% if message.author %}{{ message.author.display_name }} · {% endif %}{{ message.sent_at|date:"SHORT_DATETIME_FORMAT" }}</small>
+      {% for file, file_path in attachments %}<p><a href="{{ file_path }}" dir="auto">{{ file.name }}</a></p>{% endfor %}
+      <small>{% if message.author %}<bdi>{{ message.author.display_name }}</bdi> · {% endif %}{{ message.sent_at|format_date_time }}</small>
     </article>
     {% empty %}
     <p class="secondary">{% translate "No messages yet. Write to the team below." %}</p>

@@ -100,13 +100,19 @@ a {
 }
 .identity {
   display: flex;
-  flex: 1;
+  /* A long name moves the button to the next row before it breaks inside a word. */
+  flex: 1 1 min-content;
   gap: 10px;
   align-items: center;
   min-height: 44px;
   font-size: 19px;
   line-height: 1.2;
+  overflow-wrap: break-word;
 }
+.identity > span {
+  min-width: 0;
+}
+
 .identity img {
   width: auto;
   max-width: 120px;
@@ -230,6 +236,33 @@ nav [aria-current] {
   color: var(--secondary-text);
   font-size: 15px;
 }
+/* The themes' tight headings suit Latin letters only. `html` outranks the themes' selectors. */
+html:is(:lang(ar), :lang(ja), :lang(zh)) :is(h1, h2, .headline) {
+  letter-spacing: 0;
+  line-height: 1.3;
+}
+
+html:is(:lang(ja), :lang(zh)) :is(h1, .headline) {
+  font-size: clamp(32px, 4.4vw, 56px);
+  word-break: auto-phrase;
+}
+
+/* Letter spacing disconnects Arabic letters, and the script has no italic. */
+html:lang(ar) :is(.eyebrow, .button, .identity, .item-title, blockquote) {
+  font-style: normal;
+  letter-spacing: 0;
+}
+
+html:lang(ar) .eyebrow {
+  font-family: inherit;
+}
+
+@media (max-width: 799px) {
+  html:is(:lang(de), :lang(nl)) :is(h1, h2, .headline, .item-title) {
+    hyphens: auto;
+  }
+}
+
 @media (min-width: 800px) {
   nav {
     order: 0;
