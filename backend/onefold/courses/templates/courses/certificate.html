@@ -13,6 +13,7 @@ h1:lang(ar) { letter-spacing: 0; }
 p { margin: 0; font-size: 12pt; }
 .learner { margin: 2mm 19mm 5mm; padding-bottom: 3mm; border-bottom: 0.3mm solid var(--brand); font: 38pt/1.2 "Noto Serif", "Noto Sans", serif; }
 .course { margin-top: 2mm; font-size: 21pt; font-weight: 600; line-height: 1.25; }
+.medium { font-size: 22pt; }
 .long { font-size: 15pt; }
 .seal { position: absolute; bottom: 12mm; left: 122mm; width: 28mm; }
 .date, .verification { position: absolute; bottom: 16mm; width: 100mm; font-size: 11pt; }
@@ -26,9 +27,9 @@ p { margin: 0; font-size: 12pt; }
   <p class="issuer">{{ organization.name }}</p>
   <h1>{% translate "Certificate of completion" %}</h1>
   <p class="secondary">{% translate "This certifies that" %}</p>
-  <p class="learner{% if certificate.learner_name|length > 40 %} long{% endif %}">{{ certificate.learner_name }}</p>
+  <p class="learner{% if certificate.learner_name|length > 50 %} long{% elif certificate.learner_name|length > 24 %} medium{% endif %}">{{ certificate.learner_name }}</p>
   <p class="secondary">{% translate "has completed the course" %}</p>
-  <p class="course{% if certificate.course_title|length > 60 %} long{% endif %}">{{ certificate.course_title }}</p>
+  <p class="course{% if certificate.course_title|length > 50 %} long{% endif %}">{{ certificate.course_title }}</p>
   <p class="date">{{ certificate.created_at|date:"DATE_FORMAT" }}<span class="caption">{% translate "Date of issue" %}</span></p>
   <svg class="seal" viewBox="0 0 100 120" xmlns="http://www.w3.org/2000/svg">
     <path d="M30 76 18 116l18-7 11 11 7-36zM70 76l12 40-18-7-11 11-7-36z" fill="{{ brand_color }}" opacity="0.55"/>
