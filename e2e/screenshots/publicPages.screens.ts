@@ -1,16 +1,8 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import type { Page } from '@playwright/test';
-
 import type { MailboxMessage } from '../../dev/mailbox';
-import { rootDirectory } from '../../dev/scripts/environment';
 import { createEmail, createOrganization } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { addProvider } from '../support/providers';
-
-const OUTPUT_DIRECTORY = path.join(rootDirectory, 'screenshots/public');
-const WIDTHS = [360, 1440];
+import { capturePage, capturePdf } from './capturePublic';
 
 /** Each sample has the seller, the client, an address, a service and a currency. */
 const SAMPLES = {
@@ -19,15 +11,6 @@ const SAMPLES = {
   ja: ['山田設備株式会社', '佐藤 花子', '東京都港区芝公園4-2-8', '空調設備の点検', 'JPY'],
   ar: ['شركة النور للاستشارات', 'ليلى حداد', '12 شارع الملك فهد\nالرياض', 'ورشة عمل', 'SAR'],
 } as const;
-
-async function capturePage(page: Page, name: string): Promise<void> {
-  for (const width of WIDTHS) {
-    await page.setViewportSize({ width, height: 740 });
-    const file = path.join(OUTPUT_DIRECTORY, `${name}-${width}.png`);
-    await page.screenshot({ path: file, fullPage: true });
-    expect.soft(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
-  }
-}
 
 for (const [language, [seller, client, address, service, currency]] of Object.entries(SAMPLES)) {
   test.describe(language, () => {
@@ -58,8 +41,7 @@ for (const [language, [seller, client, address, service, currency]] of Object.en
         const { publicUrl } = await owner.get(`/${name}s/${id}`);
         await page.goto(publicUrl);
         await capturePage(page, `${language}-${name}`);
-        const pdf = await (await page.request.get(`${publicUrl}/pdf`)).body();
-        await writeFile(path.join(OUTPUT_DIRECTORY, `${language}-${name}.pdf`), pdf);
+        await capturePdf(page, `${publicUrl}/pdf`, `${language}-${name}`);
       }
 
       const bookingPage = await owner.post('/booking-pages', { title: service, timezone: 'UTC' });

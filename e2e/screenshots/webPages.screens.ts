@@ -1,30 +1,8 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import type { Page } from '@playwright/test';
-
-import { rootDirectory } from '../../dev/scripts/environment';
 import { createEmail, createOrganization, signIn } from '../support/accounts';
 import { serverUrl } from '../support/addresses';
 import { uploadFile } from '../support/files';
-import { expect, test } from '../support/fixtures';
-
-const OUTPUT_DIRECTORY = path.join(rootDirectory, 'screenshots/public');
-const WIDTHS = [360, 1440];
-
-async function capturePage(page: Page, name: string): Promise<void> {
-  for (const width of WIDTHS) {
-    await page.setViewportSize({ width, height: 740 });
-    const file = path.join(OUTPUT_DIRECTORY, `${name}-${width}.png`);
-    await page.screenshot({ path: file, fullPage: true });
-    expect.soft(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
-  }
-}
-
-async function capturePdf(page: Page, url: string, name: string): Promise<void> {
-  const content = await (await page.request.get(url)).body();
-  await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.pdf`), content);
-}
+import { test } from '../support/fixtures';
+import { capturePage, capturePdf } from './capturePublic';
 
 /** Each sample has the organization, its client, a title and a site template. */
 const SAMPLES = {
