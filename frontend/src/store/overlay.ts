@@ -16,6 +16,18 @@ export function groupEdits(queue: QueuedEdit[]): EditsById {
   return editsById;
 }
 
+/** Each edit's last input and output. Lists apply the whole queue again on every change. */
+const appliedEdits = new WeakMap<QueuedEdit, { base: BaseRecord; edited: BaseRecord }>();
+
+function applyEdit(resource: AnyResource, base: BaseRecord, edit: QueuedEdit): BaseRecord {
+  const applied = appliedEdits.get(edit);
+  if (applied?.base === base) return applied.edited;
+  const merged = { ...mergeValues(base, edit.body), ...edit.preview };
+  const edited = { ...merged, ...resource.deriveValues?.(merged) };
+  appliedEdits.set(edit, { base, edited });
+  return edited;
+}
+
 /** Returns `record` with `edits` applied, or undefined if it is deleted or unknown. */
 export function applyEdits<Item extends BaseRecord>(
   resource: AnyResource,
@@ -24,8 +36,7 @@ export function applyEdits<Item extends BaseRecord>(
 ): Item | undefined {
   return edits.reduce<Item | undefined>((current, edit) => {
     if (edit.action === 'delete') return undefined;
-    const edited = { ...mergeValues(current ?? edit.record, edit.body), ...edit.preview } as Item;
-    return { ...edited, ...resource.deriveValues?.(edited) };
+    return applyEdit(resource, current ?? edit.record, edit) as Item;
   }, record);
 }
 

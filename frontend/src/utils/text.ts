@@ -14,9 +14,9 @@ const BASE_LETTERS: Record<string, string> = {
 /** Removes case and accents, for search and sorting. The server's fold_text() is equivalent. */
 export function foldText(text: string): string {
   if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+  const unaccented = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+  if (PRINTABLE_ASCII.test(unaccented)) return unaccented.toLowerCase();
+  return unaccented
     .normalize('NFC')
     .toLowerCase()
     .replace(/[ßæœøłđıς’]/g, (letter) => BASE_LETTERS[letter] ?? letter);

@@ -92,6 +92,8 @@ export function buildTimedAlerts(
 
 /** Whether `edit` gives a future time to a task or a meeting of `userId`. */
 export function setsReminderTime({ resourceName, record, body }: QueuedEdit, userId: string) {
+  // This runs for every queued edit on every store action.
+  if (!body.dueAt && !body.startAt) return false;
   const { assigneeId, hostId } = { ...record, ...body } as Partial<Task & Meeting>;
   const isFuture = (time: unknown) => Date.parse(String(time)) > Date.now();
   return (
