@@ -8,6 +8,7 @@ from onefold.campaigns.stats import STAT_NAMES
 from onefold.contacts.fields import EmailField, PhoneField
 from onefold.contacts.merge_fields import validate_merge_fields
 from onefold.contacts.models import MAX_TAG_LENGTH
+from onefold.core.instants import InstantField
 from onefold.core.rich_text import MAX_RICH_TEXT_LENGTH
 from onefold.core.serializers import (
     RECORD_FIELDS,
@@ -36,7 +37,7 @@ class ReasonMessageField(ConvertedField):
         return str(REASON_LABELS.get(value, ""))
 
 
-class OrganizationTimeField(serializers.DateTimeField):
+class OrganizationTimeField(InstantField):
     """Reads a time without an offset in the organization's time zone, not the caller's."""
 
     def default_timezone(self) -> tzinfo:

@@ -1,9 +1,10 @@
-"""Instants from a request, limited to what PostgreSQL and date arithmetic handle."""
+"""Instants in the API, limited to what PostgreSQL and date arithmetic handle."""
 
 from datetime import UTC, datetime
 from typing import Any
 
 from django.core.exceptions import ValidationError as DjangoValidationError
+from django.utils import timezone
 from django.utils.translation import gettext as _
 from django_filters import fields, filters
 from rest_framework import serializers
@@ -27,6 +28,11 @@ class InstantField(serializers.DateTimeField):
             years = {"first": MIN_YEAR, "last": MAX_YEAR}
             raise serializers.ValidationError(_("Pick a year from %(first)d to %(last)d.") % years)
         return instant.astimezone(UTC)
+
+    def to_representation(self, value: datetime) -> str:
+        """Write UTC, where DRF would write the request's time zone."""
+        with timezone.override(UTC):
+            return super().to_representation(value)
 
 
 class UtcFormField(fields.IsoDateTimeField):

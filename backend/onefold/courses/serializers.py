@@ -7,6 +7,7 @@ from django.utils.translation import gettext as _
 from rest_framework import serializers
 
 from onefold.contacts.models import MAX_TAG_LENGTH, Contact
+from onefold.core.instants import InstantField
 from onefold.core.json_lists import JsonListField
 from onefold.core.rich_text import RichTextField
 from onefold.core.serializers import (
@@ -128,7 +129,7 @@ class ProgressSerializer(Serializer):
     lesson_count = serializers.IntegerField(read_only=True)
     progress = serializers.IntegerField(read_only=True, help_text="From 0 to 100, rounded down.")
     certificate_id = serializers.UUIDField(read_only=True, allow_null=True)
-    certificate_issued_at = serializers.DateTimeField(read_only=True, allow_null=True)
+    certificate_issued_at = InstantField(read_only=True, allow_null=True)
 
 
 PROGRESS_FIELDS = (*ProgressSerializer._declared_fields, "completed_at")

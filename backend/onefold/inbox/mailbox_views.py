@@ -14,6 +14,7 @@ from rest_framework.response import Response
 
 from onefold.contacts.fields import EmailField
 from onefold.core.actors import ADMIN_ROLES, TEAM_ROLES
+from onefold.core.instants import InstantField
 from onefold.core.serializers import Row, Serializer
 from onefold.core.views import TenantView
 from onefold.inbox.mail import connecting, polling
@@ -32,7 +33,7 @@ class MailboxSerializer(Serializer):
     sms_number = serializers.CharField(help_text="Blank without an SMS provider.")
     is_polled = serializers.BooleanField()
     is_backfilling = serializers.BooleanField()
-    synced_at = serializers.DateTimeField(allow_null=True)
+    synced_at = InstantField(allow_null=True)
     error = serializers.CharField()
     oauth_server_names = serializers.ListField(child=serializers.CharField())
 

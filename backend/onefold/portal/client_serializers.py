@@ -5,6 +5,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from onefold.core.instants import InstantField
 from onefold.core.serializers import ModelSerializer, Serializer
 from onefold.files.fields import FileSerializer
 from onefold.finance.models import Invoice, Proposal
@@ -30,7 +31,7 @@ class ClientMessageSerializer(ModelSerializer[Message]):
     sender_name = serializers.SerializerMethodField()
     attachments = serializers.SerializerMethodField()
     body = serializers.CharField()
-    sent_at = serializers.DateTimeField()
+    sent_at = InstantField()
 
     class Meta:
         model = Message

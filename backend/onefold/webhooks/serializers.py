@@ -3,6 +3,7 @@ from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
 
 from onefold.core.events import ALL_EVENTS
+from onefold.core.instants import InstantField
 from onefold.core.outgoing_http import validate_url
 from onefold.core.serializers import ColumnSerializer, Serializer
 from onefold.webhooks.event_types import EVENT_TYPES
@@ -57,7 +58,7 @@ class WebhookEventTypesSerializer(Serializer):
 class WebhookDeliverySerializer(ColumnSerializer[WebhookDelivery]):
     id = serializers.UUIDField(help_text="The value of the webhook-id header.")
     webhook_id = serializers.UUIDField()
-    next_attempt_at = serializers.DateTimeField(source="due_at", allow_null=True)
+    next_attempt_at = InstantField(source="due_at", allow_null=True)
 
     class Meta:
         model = WebhookDelivery

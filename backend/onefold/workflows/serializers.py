@@ -4,6 +4,7 @@ from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from onefold.core.instants import InstantField
 from onefold.core.json import dump_json
 from onefold.core.json_lists import JsonListField
 from onefold.core.serializers import (
@@ -66,7 +67,7 @@ class WorkflowSerializer(RecordSerializer, ModelSerializer[Workflow]):
     problems = WorkflowProblemSerializer(many=True, read_only=True)
     author_id = serializers.UUIDField(read_only=True, allow_null=True)
     webhook_url = serializers.CharField(read_only=True)
-    last_run_at = serializers.DateTimeField(read_only=True, allow_null=True)
+    last_run_at = InstantField(read_only=True, allow_null=True)
     week_run_count = serializers.IntegerField(read_only=True)
     failed_run_count = serializers.IntegerField(read_only=True)
 
@@ -112,7 +113,7 @@ class WorkflowDraftSerializer(WorkflowDefinitionSerializer):
 class WorkflowRunStepSerializer(WorkflowStepSerializer):
     status = serializers.ChoiceField([*StepStatus.values, "pending"])
     message = serializers.CharField()
-    at = serializers.DateTimeField(allow_null=True, help_text="When the step reached its status.")
+    at = InstantField(allow_null=True, help_text="When the step reached its status.")
 
 
 def list_run_steps(run: WorkflowRun) -> list[Row]:
@@ -141,7 +142,7 @@ class WorkflowRunSerializer(WorkflowDryRunSerializer, ModelSerializer[WorkflowRu
     workflow_name = serializers.CharField(source="workflow.name")
     contact_id = serializers.UUIDField(allow_null=True)
     contact_name = serializers.CharField(source="contact.display_name", allow_null=True)
-    started_at = serializers.DateTimeField(source="created_at")
+    started_at = InstantField(source="created_at")
     log = serializers.SerializerMethodField()
 
     class Meta:

@@ -94,3 +94,8 @@ def test_inactive_subscription_can_read(api, organization):
 def test_chunked_body_is_refused_instead_of_ignored(api):
     response = api.generic("POST", "/contacts", headers={"Transfer-Encoding": "chunked"})
     assert (response.status_code, response.json()["code"]) == (411, "length_required")
+
+
+def test_response_instants_are_in_utc_whatever_the_time_zone(api):
+    response = api.post("/pipelines", {"name": "Rentals"}, headers={"X-Time-Zone": "Asia/Tokyo"})
+    assert response.json()["createdAt"].endswith("Z")
