@@ -4,15 +4,12 @@ const PACKAGES_TO_TRANSFORM = [
   '@react-navigation',
   '@?expo',
   '@10play',
-  '@native-html',
   '@reduxjs',
   '@shopify',
-  'character-entities',
   'color',
   'immer',
   'react-redux',
   'standard-navigation',
-  'stringify-entities',
 ];
 
 const shared = {
