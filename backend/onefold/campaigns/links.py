@@ -7,6 +7,7 @@ from django.core.signing import BadSignature, Signer
 from django.http import Http404
 
 from onefold.campaigns.models import CampaignRecipient
+from onefold.contacts.opt_outs import compute_digest
 
 
 def get_signer(action: str) -> Signer:
@@ -35,5 +36,9 @@ def get_click_url(recipient: CampaignRecipient, target_url: str) -> str:
 
 def get_unsubscribe_url(recipient: CampaignRecipient | None) -> str:
     """Without `recipient`, return the link for a test, which unsubscribes nobody."""
-    ids = (recipient.organization_id, recipient.id, recipient.contact_id) if recipient else ()
-    return build_signed_url("unsubscribe", *(each.hex for each in ids))
+    if recipient is None:
+        return build_signed_url("unsubscribe")
+    ids = (recipient.organization_id, recipient.id, recipient.contact_id)
+    # The digest lets the address opt out after its contact has been erased.
+    digest = compute_digest(recipient.contact.email)
+    return build_signed_url("unsubscribe", *(each.hex for each in ids), digest)

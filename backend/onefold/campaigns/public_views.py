@@ -54,12 +54,13 @@ def handle_unsubscribe(request: HttpRequest, token: str) -> HttpResponse:
     if not ids:
         message = _("In the real campaign, this link lets the recipient unsubscribe.")
         return render_message(request, _("This was a test email"), message)
-    organization_id, recipient_id, contact_id = ids
+    # A link that version 0.1.0 sent has no digest.
+    organization_id, recipient_id, contact_id, *digests = ids
     organization = get_object_or_404(Organization, id=organization_id)
     with organization_scope(organization.id):
         recipient = CampaignRecipient.objects.filter(id=recipient_id).first()
         if request.method == "POST":
-            tracking.unsubscribe_contact(organization, contact_id, recipient)
+            tracking.unsubscribe_contact(organization, contact_id, recipient, digests)
             message = _("You will get no more marketing email from us.")
             return render_message(request, _("You are unsubscribed"), message, organization)
         if recipient:

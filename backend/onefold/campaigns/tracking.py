@@ -15,7 +15,7 @@ from django.utils import timezone
 
 from onefold.campaigns.models import CampaignRecipient
 from onefold.campaigns.stats import change_recipients
-from onefold.contacts.models import Contact
+from onefold.contacts.models import Contact, OptOut
 from onefold.contacts.services import update_contact
 from onefold.core.actors import Actor
 from onefold.core.models import Organization
@@ -60,7 +60,10 @@ def record_unsubscribe(recipient: CampaignRecipient) -> None:
 
 @transaction.atomic
 def unsubscribe_contact(
-    organization: Organization, contact_id: str, recipient: CampaignRecipient | None
+    organization: Organization,
+    contact_id: str,
+    recipient: CampaignRecipient | None,
+    address_digests: list[str],
 ) -> None:
     """Opt the contact out of marketing email, whatever the subscription's status."""
     if recipient:
@@ -72,3 +75,6 @@ def unsubscribe_contact(
     if contact:
         actor = Actor(organization, source="unsubscribe")
         update_contact(actor, contact, {"email_subscribed": False})
+    else:
+        opt_outs = [OptOut(digest=digest) for digest in address_digests]
+        OptOut.objects.bulk_create(opt_outs, ignore_conflicts=True)

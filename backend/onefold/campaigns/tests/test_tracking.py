@@ -147,6 +147,14 @@ def test_links_work_after_the_campaign_is_purged(visitor, links):
     assert visitor.get(links.click)["Location"] == TARGET_URL
 
 
+def test_unsubscribe_after_erasure_applies_to_a_new_contact(api, visitor, links):
+    api.post(f"/contacts/{Contact.objects.get().id}/erase")
+
+    visitor.post(links.unsubscribe)
+
+    assert not api.post("/contacts", {"email": "ana@example.com"}).json()["emailSubscribed"]
+
+
 def test_unsubscribed_address_stays_excluded_on_a_new_contact(api, visitor, links):
     visitor.post(links.unsubscribe)
     api.delete(f"/contacts/{Contact.objects.get().id}")
