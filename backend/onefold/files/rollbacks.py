@@ -46,5 +46,10 @@ def remove_unrecorded_object(
 def discard_uncommitted_writes(**_signal: Any) -> None:
     """Runs after each request and task."""
     writes = uncommitted_writes.task_arguments_by_key
-    while writes and not connection.in_atomic_block:
-        enqueue_on_commit(remove_unrecorded_object, *writes.popitem()[1])
+    if not writes or connection.in_atomic_block:
+        return
+    # An eager task calls this function again, and must find nothing left to enqueue.
+    task_arguments = list(writes.values())
+    writes.clear()
+    for arguments in task_arguments:
+        enqueue_on_commit(remove_unrecorded_object, *arguments)
