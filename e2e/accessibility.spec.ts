@@ -23,18 +23,21 @@ const FIELD_TYPES = [
 ];
 const LINES = [{ desc: 'Staging', unitPrice: '50', taxRate: '0.1' }];
 
+async function listViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
 async function expectNoViolations(page: Page, direction: string): Promise<void> {
   await expect.soft(page.locator('html'), page.url()).toHaveAttribute('dir', direction);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(found, page.url()).toEqual([]);
+  expect.soft(await listViolations(page), page.url()).toEqual([]);
   const overflow = await page.evaluate(() => document.documentElement.scrollWidth - innerWidth);
   expect.soft(overflow, page.url()).toBeLessThanOrEqual(0);
 }
 
 /** Submits the page's last form without the browser's validation, so that the server's shows. */
 async function submitForm(page: Page): Promise<void> {
-  const form = page.locator('main form').last();
+  const form = page.locator('main form:visible').last();
   await form.evaluate((element: HTMLFormElement) => (element.noValidate = true));
   await Promise.all([page.waitForEvent('load'), form.locator('button').first().click()]);
 }
@@ -173,6 +176,5 @@ for (const [locale, direction] of [
 test('the API reference', async ({ page }) => {
   await page.goto(`${serverUrl}/docs`);
   await expect(page.getByRole('heading', { name: 'Onefold API' })).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(violations.flatMap(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
+  expect(await listViolations(page)).toEqual([]);
 });

@@ -9,6 +9,22 @@ function addOperationsHeading(Operations, { React }) {
     );
 }
 
+/** Only the operations are in a landmark of Swagger UI's own. */
+function wrapInLandmark(label) {
+  return (Content, { React }) =>
+    (props) =>
+      React.createElement('section', { 'aria-label': label }, React.createElement(Content, props));
+}
+
+const wrapComponents = {
+  operations: addOperationsHeading,
+  InfoContainer: wrapInLandmark('Introduction'),
+  ServersContainer: wrapInLandmark('Servers'),
+  AuthorizeBtnContainer: wrapInLandmark('Authorization'),
+  FilterContainer: wrapInLandmark('Filter'),
+  Models: wrapInLandmark('Schemas'),
+};
+
 window.SwaggerUIBundle({
   url: '/openapi.yaml',
   dom_id: '#reference',
@@ -16,5 +32,5 @@ window.SwaggerUIBundle({
   docExpansion: 'none',
   filter: true,
   validatorUrl: null,
-  plugins: [() => ({ wrapComponents: { operations: addOperationsHeading } })],
+  plugins: [() => ({ wrapComponents })],
 });
