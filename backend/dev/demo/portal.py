@@ -7,6 +7,7 @@ from onefold.core.pdf import convert_html_to_pdf
 from onefold.files.services import store_file
 from onefold.guests.services import invite_guest
 from onefold.inbox.chat import get_or_create_portal_thread, post_chat_message
+from onefold.inbox.threads import set_read_state
 from onefold.portal.contracts import send_contract, sign_contract
 from onefold.portal.models import Contract
 from onefold.portal.sharing import share_file
@@ -48,3 +49,4 @@ def load_data(demo: Demo) -> None:
     post_chat_message(client, thread, "I have uploaded the bank's approval. What comes next?")
     post_chat_message(demo.owner, thread, "Her limit leaves room for a counteroffer.", is_note=True)
     post_chat_message(demo.owner, thread, "Thank you! The offer is ready to sign under Contracts.")
+    set_read_state(demo.owner, thread, is_read=True)

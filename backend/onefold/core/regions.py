@@ -1,7 +1,7 @@
 from functools import cache
 from zoneinfo import available_timezones
 
-from babel import Locale
+from babel import Locale, UnknownLocaleError
 from babel.numbers import get_territory_currencies
 from django.core.exceptions import ValidationError
 from django.utils import translation
@@ -25,6 +25,16 @@ def validate_time_zone(name: str) -> None:
 
 def get_country_currency(country: str) -> str:
     return next(iter(get_territory_currencies(country)), "USD")
+
+
+@cache
+def get_first_weekday(country: str) -> int:
+    """Return the day that starts a week in `country`, where Monday is 0."""
+    try:
+        return Locale.parse(f"und_{country}").first_week_day
+    except UnknownLocaleError:
+        # Babel has no locale for a few territories, such as Ascension Island.
+        return 0
 
 
 def get_active_locale() -> Locale:

@@ -75,7 +75,8 @@ def deliver_content(
         check_consent(build_message(actor, document.contact, MessageContent(Channel.EMAIL, "")))
         pdf, file_name = render_document_pdf(document)
         attachment = store_file(actor, file_name, pdf, PDF_CONTENT_TYPE)
-        message_content = render_email(actor.organization, content, [attachment])
+        with translation.override(actor.organization.locale):
+            message_content = render_email(actor.organization, content, [attachment])
     send_message(actor, document.contact, message_content)
 
 

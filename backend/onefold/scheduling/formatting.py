@@ -20,10 +20,15 @@ def format_zone(zone_name: str) -> str:
     return zone_name.replace("_", " ")
 
 
+def format_day_and_time(instant: datetime, zone: ZoneInfo) -> str:
+    pattern = str(dates.get_datetime_format("short", get_active_locale()))
+    return pattern.format(
+        format_clock_time(instant, zone), format_day(instant.astimezone(zone).date())
+    )
+
+
 def format_period(start_at: datetime, end_at: datetime, zone: ZoneInfo) -> str:
-    start_day, end_day = start_at.astimezone(zone).date(), end_at.astimezone(zone).date()
-    start = f"{format_day(start_day)}, {format_clock_time(start_at, zone)}"
-    end = format_clock_time(end_at, zone)
-    if end_day != start_day:
-        end = f"{format_day(end_day)}, {end}"
+    is_same_day = start_at.astimezone(zone).date() == end_at.astimezone(zone).date()
+    start = format_day_and_time(start_at, zone)
+    end = format_clock_time(end_at, zone) if is_same_day else format_day_and_time(end_at, zone)
     return f"{start} – {end} ({format_zone(zone.key)})"

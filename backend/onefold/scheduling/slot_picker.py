@@ -11,7 +11,7 @@ from zoneinfo import ZoneInfo
 from babel.dates import format_date, format_skeleton
 from dateutil.relativedelta import relativedelta
 
-from onefold.core.regions import get_active_locale, get_time_zone_names
+from onefold.core.regions import get_active_locale, get_first_weekday, get_time_zone_names
 from onefold.scheduling.formatting import format_clock_time, format_day, format_zone
 from onefold.scheduling.models import BookingPage
 from onefold.scheduling.slots import Period, get_bookable_window, list_slots
@@ -41,7 +41,9 @@ def group_month_slots(
     return dict(starts_by_day)
 
 
-def build_weeks(month: date, open_days: set[date], selected_day: date | None) -> list[list[Any]]:
+def build_weeks(
+    month: date, first_weekday: int, open_days: set[date], selected_day: date | None
+) -> list[list[Any]]:
     return [
         [
             {
@@ -53,9 +55,7 @@ def build_weeks(month: date, open_days: set[date], selected_day: date | None) ->
             }
             for day in week
         ]
-        for week in Calendar(get_active_locale().first_week_day).monthdatescalendar(
-            month.year, month.month
-        )
+        for week in Calendar(first_weekday).monthdatescalendar(month.year, month.month)
     ]
 
 
@@ -84,14 +84,15 @@ def build_picker(
         month += ONE_MONTH
         starts_by_day = group_month_slots(page, month, zone, ignored_meeting_id)
     selected_day = day if day in starts_by_day else min(starts_by_day, default=None)
-    weeks = build_weeks(month, set(starts_by_day), selected_day)
+    first_weekday = get_first_weekday(page.organization.country)
+    weeks = build_weeks(month, first_weekday, set(starts_by_day), selected_day)
     previous_month = month - ONE_MONTH
     return {
         "month_label": format_skeleton("yMMMM", month, locale=get_active_locale()),
         "previous_month": previous_month if month > first_day else None,
         "next_month": month + ONE_MONTH if month + ONE_MONTH <= last_day else None,
         "weekday_labels": [
-            format_date(cell["date"], "EEE", get_active_locale()) for cell in weeks[0]
+            format_date(cell["date"], "EEEEEE", get_active_locale()) for cell in weeks[0]
         ],
         "weeks": weeks,
         "selected_day": selected_day,

@@ -75,6 +75,13 @@ def test_page_escapes_a_lines_text(organization, visitor):
     assert "&lt;b&gt;x" in visitor.get(invoice.public_url).text
 
 
+def test_arabic_page_keeps_the_order_of_digit_groups(api, organization, visitor):
+    update_organization(organization, locale="ar")
+    api.patch("/finance/settings", {"bankInstructions": "1234 5678"})
+    html = visitor.get(InvoiceFactory(status="sent").public_url).text
+    assert '<bdi dir="ltr">1234 5678</bdi>' in html
+
+
 def test_page_uses_the_organizations_language(organization, visitor):
     update_organization(organization, locale="es")
     page = visitor.get(InvoiceFactory(status="sent", currency="EUR").public_url).text

@@ -1,5 +1,8 @@
+import re
+
 import pytest
 
+from onefold.core.models import Organization
 from onefold.scheduling.models import Booking, Meeting
 from onefold.scheduling.tests.factories import BookingPageFactory
 from onefold.scheduling.tests.support import book_slot, create_meeting_at, get_time
@@ -25,6 +28,20 @@ def test_picker_shows_times_in_the_visitors_time_zone(visitor, page):
 
 def test_picker_uses_the_visitors_language(visitor, page):
     assert "Agosto de 2031" in visitor.get(f"/book/{page.id}", HTTP_ACCEPT_LANGUAGE="es").text
+
+
+@pytest.mark.parametrize(
+    ("country", "expected"), [("US", "Su"), ("DE", "Mo"), ("EG", "Sa"), ("AC", "Mo")]
+)
+def test_week_starts_on_the_first_weekday_of_the_country(visitor, page, country, expected):
+    Organization.objects.filter(id=page.organization_id).update(country=country)
+    html = visitor.get(f"/book/{page.id}").text
+    assert re.search(r'<th scope="col">(\w+)', html)[1] == expected
+
+
+def test_date_and_time_are_joined_in_the_visitors_language(visitor, booking):
+    html = visitor.get(booking.path, HTTP_ACCEPT_LANGUAGE="ja").text
+    assert "2031年8月4日月曜日 11:00" in html
 
 
 def test_picker_opens_on_the_first_month_with_a_free_slot(visitor, owner):

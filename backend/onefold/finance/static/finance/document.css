@@ -164,6 +164,20 @@ table tr .number.number {
   }
 
   .compact-detail {
-    display: block;
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 12px;
+  }
+
+  .amount {
+    font-size: 30px;
+  }
+
+  .totals {
+    font-size: 14px;
+  }
+
+  .total :is(th, td) {
+    font-size: 17px;
   }
 }

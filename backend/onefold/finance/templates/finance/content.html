@@ -1,4 +1,4 @@
-{% load i18n %}{% include "finance/parties.html" %}
+{% load bidi i18n %}{% include "finance/parties.html" %}
 {% if proposal.body %}<div class="rich-text" dir="auto">{{ proposal.body|safe }}</div>{% endif %}
 {% if lines or invoice %}
 <table class="lines">
@@ -15,8 +15,8 @@
     {% for line in lines %}
     <tr>
       <td class="description">
-        <bdi>{{ line.description|linebreaksbr }}</bdi>
-        <div class="secondary compact-detail">{{ line.quantity }} × {{ line.unit_price }}{% if has_tax %} · {% translate "Tax" %} {{ line.tax_rate }}{% endif %}</div>
+        {{ line.description|isolate_lines }}
+        <div class="secondary compact-detail"><span>{{ line.quantity }} × {{ line.unit_price }}</span>{% if has_tax %}<span>{% translate "Tax" %} {{ line.tax_rate }}</span>{% endif %}</div>
         {% if line.discount_rate %}<div class="secondary">{% blocktranslate with rate=line.discount_rate %}{{ rate }} discount{% endblocktranslate %}</div>{% endif %}
       </td>
       <td class="number detail">{{ line.quantity }}</td>
@@ -37,6 +37,6 @@
   {% if payments %}<tr class="total"><th scope="row">{% translate "Balance due" %}</th><td class="number">{{ balance }}</td></tr>{% endif %}
 </table>
 {% endif %}
-{% if bank_instructions %}<div class="remark"><h2 class="caption">{% translate "Pay by bank transfer" %}</h2><p dir="auto">{{ bank_instructions|linebreaksbr }}<br>{% translate "Reference" %}: {{ invoice.number }}</p></div>{% endif %}
-{% if invoice.notes %}<div class="remark"><h2 class="caption">{% translate "Note" %}</h2><p dir="auto">{{ invoice.notes|linebreaksbr }}</p></div>{% endif %}
-{% if invoice.terms %}<div class="remark"><h2 class="caption">{% translate "Terms" %}</h2><p dir="auto">{{ invoice.terms|linebreaksbr }}</p></div>{% endif %}
+{% if bank_instructions %}<div class="remark"><h2 class="caption">{% translate "Pay by bank transfer" %}</h2><p>{{ bank_instructions|isolate_lines }}<br>{% translate "Reference" %}: {{ invoice.number }}</p></div>{% endif %}
+{% if invoice.notes %}<div class="remark"><h2 class="caption">{% translate "Note" %}</h2><p>{{ invoice.notes|isolate_lines }}</p></div>{% endif %}
+{% if invoice.terms %}<div class="remark"><h2 class="caption">{% translate "Terms" %}</h2><p>{{ invoice.terms|isolate_lines }}</p></div>{% endif %}

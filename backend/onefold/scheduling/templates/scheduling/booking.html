@@ -17,11 +17,11 @@
     {% endif %}
   </header>
   <div class="receipt">
-    <h2 dir="auto">{{ meeting.title }}</h2>
+    <h2><bdi>{{ meeting.title }}</bdi></h2>
     <ul class="facts">
       <li class="date">{{ period_label|capfirst }}</li>
-      {% if meeting.host %}<li class="person" dir="auto">{{ meeting.host.display_name }}</li>{% endif %}
-      {% if meeting.location %}<li class="location" dir="auto">{{ meeting.location }}</li>{% endif %}
+      {% if meeting.host %}<li class="person"><bdi>{{ meeting.host.display_name }}</bdi></li>{% endif %}
+      {% if meeting.location %}<li class="location"><bdi>{{ meeting.location }}</bdi></li>{% endif %}
       {% if join_url and not meeting.is_cancelled %}<li class="video"><a href="{{ join_url }}" rel="noreferrer">{% translate "Join the video call" %}</a></li>{% endif %}
     </ul>
   </div>

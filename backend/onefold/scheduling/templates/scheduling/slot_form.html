@@ -6,7 +6,7 @@
   {% if not booking %}
   {% for field in fields %}
   <div class="field">
-    <label for="{{ field.name }}" dir="auto">{{ field.label }}{% if not field.required %} <span class="secondary">{% translate "(optional)" %}</span>{% endif %}</label>
+    <label for="{{ field.name }}"><bdi>{{ field.label }}</bdi>{% if not field.required %} <span class="secondary">{% translate "(optional)" %}</span>{% endif %}</label>
     {% if field.type %}
     <input id="{{ field.name }}" name="{{ field.name }}" type="{{ field.type }}" autocomplete="{{ field.autocomplete }}" value="{{ field.value }}"{% include "scheduling/field_state.html" %}>
     {% else %}
