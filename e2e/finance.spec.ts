@@ -117,6 +117,12 @@ test('an invoice drafted offline gets its number on reconnecting', async ({
   await expect(page.getByRole('heading', { name: /^INV-\d{4}-0001$/ })).toBeVisible();
 });
 
+test('a missing mailbox is reported before an invoice is sent', async ({ page, owner }) => {
+  await openSentInvoice(page, owner);
+  await getButton(page, 'Send again').click();
+  await expect(getText(page, /^No mailbox is connected yet/)).toBeVisible();
+});
+
 test('a part payment lowers the balance', async ({ page, owner }) => {
   await openSentInvoice(page, owner);
   await getButton(page, 'Mark paid').click();

@@ -148,6 +148,16 @@ test('a team note stays inside, and a closed thread leaves the list', async ({ p
   expect(await carrier.listReceived()).toEqual([]);
 });
 
+test("an invoice started in a thread is for the thread's contact", async ({ page, owner }) => {
+  await owner.post('/contacts', { ...ANA, company: 'Loft Ltd' });
+  await (await addProvider(owner, 'sms')).deliverSms(ANA.phone, 'What do I owe?');
+  await openApp(page, owner, '/inbox');
+  await getText(page, 'What do I owe?').click();
+  await getButton(page, 'More actions').click();
+  await getText(page, 'New invoice').click();
+  await expect(getButton(page, /Ana.*Loft Ltd/)).toBeVisible();
+});
+
 test('a call through the provider ends on the timeline', async ({ page, owner }) => {
   const carrier = await addProvider(owner, 'sms');
   const contact = await owner.post('/contacts', ANA);

@@ -7,8 +7,9 @@ export function getThreadTitle(thread: Thread): string {
   if (thread.kind === 'team') return thread.subject;
   if (thread.kind === 'direct')
     return thread.participantNames.join(', ') || i18n.t('inbox.formerMember');
+  // A contact without a name has its phone number as its display name.
   return (
-    thread.contactName ||
+    formatPhone(thread.contactName ?? '') ||
     thread.addressName ||
     formatPhone(thread.address) ||
     i18n.t('inbox.unknownSender')

@@ -23,5 +23,6 @@ export function resolveTextDirection(text: string): DirectedText {
   // Android ignores `writingDirection` and takes the direction of the first letter.
   const mark = /[a-z]/i.test(text.slice(0, firstIndex)) ? RIGHT_TO_LEFT_MARK : '';
   const isolated = text.replace(LEFT_TO_RIGHT_TOKEN, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`);
-  return { text: mark + isolated, direction: 'rtl' };
+  // Without a mark at each separator, a number would join the Latin detail before it.
+  return { text: mark + isolated.replaceAll(' · ', `${RIGHT_TO_LEFT_MARK} · `), direction: 'rtl' };
 }

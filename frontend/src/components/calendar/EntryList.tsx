@@ -21,7 +21,7 @@ function renderEntry({ id, kind, title, startAt, endAt, details, onPress }: Cale
   return <ListRow key={id} title={title} subtitle={subtitle} onPress={onPress} />;
 }
 
-/** Replaces EntryTimeline for screen readers, which cannot tell a time from a position. */
+/** Replaces EntryTimeline for screen readers and for large text, which its grid cannot serve. */
 export function EntryList({ dates, entries }: EntryListProps) {
   const { t } = useTranslation();
   const sorted = [...entries].sort((first, second) => moment(first.startAt).diff(second.startAt));

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Timeline, type TimelineEventProps } from 'react-native-calendars';
 
 import type { CalendarEntry } from './useCalendarEntries';
-import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
 import { type Palette, radius, spacing } from '../../styles/tokens';
 import { formatTime } from '../../utils/dates';
@@ -83,25 +82,24 @@ function EntryCard({ entry, isCompact }: { entry: CalendarEntry; isCompact: bool
 export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
   const palette = usePalette();
   const isWeek = dates.length > 1;
-  // Timeline has no limit for the font scale of its hour labels, which must fit their column.
-  const hourFontSize = useIsLargeText() ? 9 : 12;
   const events = entries.flatMap((entry) => buildEvents(entry, dates, palette));
   const divider = { backgroundColor: palette.divider };
   const nowIndicator = { backgroundColor: palette.tones.error.text };
   const theme = {
     calendarBackground: palette.background,
     timelineContainer: styles.timeline,
+    contentStyle: styles.content,
     line: divider,
     verticalLine: isWeek ? divider : styles.hidden,
     nowIndicatorLine: { ...nowIndicator, height: 2 },
     nowIndicatorKnob: nowIndicator,
-    timeLabel: { ...styles.hourLabel, fontSize: hourFontSize, color: palette.secondaryText },
+    timeLabel: { ...styles.hourLabel, color: palette.secondaryText },
     event: { ...styles.event, borderColor: palette.background },
   };
   return (
     <Timeline
       // Timeline reads its theme and its scroll position only when it mounts.
-      key={`${dates.join()} ${palette.background} ${hourFontSize}`}
+      key={`${dates.join()} ${palette.background}`}
       date={dates}
       numberOfDays={dates.length}
       events={events}
@@ -121,8 +119,10 @@ export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
 
 const styles = StyleSheet.create({
   timeline: { marginTop: spacing.sm },
+  // The hour lines are wider than the screen, and would let a right-to-left layout scroll sideways.
+  content: { overflow: 'hidden' },
   hidden: { width: 0 },
-  hourLabel: { paddingLeft: 0, fontFamily: undefined, fontWeight: '400' },
+  hourLabel: { paddingLeft: 0, fontFamily: undefined, fontSize: 12, fontWeight: '400' },
   event: { paddingLeft: 0, paddingTop: 0, borderRadius: radius.chip },
   card: {
     flex: 1,

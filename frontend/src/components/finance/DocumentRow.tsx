@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../contexts/LargeTextContext';
@@ -14,6 +15,8 @@ import { DocumentStatusPill } from './DocumentStatusPill';
 
 /** An invoice or a proposal. An unpaid invoice shows its balance. */
 export function DocumentRow({ document }: { document: FinanceDocument }) {
+  // The formatters read the active language, so the row must render again when it changes.
+  useTranslation();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const clientName = getClientName(document);

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useAppNavigation } from '../../navigation/routes';
 import { CATEGORY_ICONS, expensesResource } from '../../resources/expenses';
 import type { Expense } from '../../services/generated/api';
@@ -11,6 +13,8 @@ import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
 
 export function ExpenseRow({ expense }: { expense: Expense }) {
+  // The formatters read the active language, so the row must render again when it changes.
+  useTranslation();
   const navigation = useAppNavigation();
   const details = joinDetails(formatDate(expense.date), expense.description && expense.vendor);
   return (

@@ -5,6 +5,8 @@ import { useMergedRecords } from '../../hooks/useMergedRecords';
 import { useAppNavigation } from '../../navigation/routes';
 import { invoicesResource } from '../../resources/invoices';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { DocumentRow } from './DocumentRow';
@@ -30,9 +32,9 @@ export default function HomeInvoicesSection({ home, requestedAt }: HomeSlotProps
           <DocumentRow key={invoice.id} document={invoice} />
         ))}
         <ListRow
-          icon="plus"
           title={t('finance.invoice.new')}
-          titleColor="primary"
+          leading={<IconTile icon="receipt-text" tone="success" />}
+          trailing={<Icon name="plus" color="primary" />}
           onPress={() => navigation.navigate('InvoiceForm')}
         />
       </Card>

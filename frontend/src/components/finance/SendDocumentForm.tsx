@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -9,7 +8,6 @@ import { useLinkActions } from '../../hooks/useLinkActions';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
-import { toApiError } from '../../services/apiError';
 import type { SendDocumentRequest } from '../../services/generated/api';
 import { ADMIN_ROLES } from '../../utils/roles';
 import { formatPhone } from '../../utils/text';
@@ -20,6 +18,7 @@ import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
+import { useMailbox } from '../inbox/useMailbox';
 import { DocumentLines } from './DocumentLines';
 import { type FinanceDocument, isInvoice } from './documents';
 import { DocumentSummary } from './DocumentSummary';
@@ -43,7 +42,7 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
   const { showMessage } = useFeedback();
   const navigation = useAppNavigation();
   const { role } = useWorkspace();
-  const [unconfiguredChannel, setUnconfiguredChannel] = useState<string>();
+  const mailbox = useMailbox().data;
   const { shareLink } = useLinkActions();
   const { assertSynced, storeDocument, markAsSent } = useDocumentRequests(document);
   const { email = '', phone = '' } = useRecord(contactsResource, document.contactId).data ?? {};
@@ -63,12 +62,7 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
   async function sendDocument({ message }: v.InferOutput<typeof schema>): Promise<void> {
     if (channel === 'link') return shareLink((isDraft ? await markAsSent() : document).publicUrl);
     assertSynced();
-    try {
-      storeDocument(await onSend({ channel, message }));
-    } catch (error) {
-      if (toApiError(error).code === 'provider_not_configured') setUnconfiguredChannel(channel);
-      throw error;
-    }
+    storeDocument(await onSend({ channel, message }));
     showMessage(
       t('finance.send.sent', { address: channel === 'sms' ? formatPhone(phone) : email }),
     );
@@ -83,19 +77,22 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
       onSubmit={sendDocument}
     >
       <DocumentSummary document={document} />
-      {channel !== 'link' && channel === unconfiguredChannel && (
-        <Notice
-          message={t('finance.send.noProvider')}
-          action={
-            ADMIN_ROLES.includes(role)
-              ? {
-                  label: t('finance.send.setUp'),
-                  onPress: () => navigation.navigate('ProviderForm', { kind: channel }),
-                }
-              : undefined
-          }
-        />
-      )}
+      {channel !== 'link' &&
+        mailbox &&
+        !(channel === 'email' ? mailbox.emailAddress : mailbox.smsNumber) && (
+          <Notice
+            tone="warning"
+            message={`${t(`inbox.noProvider.${channel}`)} ${t('finance.send.noProvider')}`}
+            action={
+              ADMIN_ROLES.includes(role)
+                ? {
+                    label: t('finance.send.setUp'),
+                    onPress: () => navigation.navigate('ProviderForm', { kind: channel }),
+                  }
+                : undefined
+            }
+          />
+        )}
       <Section title={t('finance.send.channel')}>
         <Card>
           {options.map(([value, icon, address]) => (

@@ -56,6 +56,20 @@ export function ThreadMenu({ thread, ...sheetProps }: ThreadMenuProps) {
             onPress={() => navigation.navigate('Contact', { id: contactId })}
           />
         )}
+        {contactId && TEAM_ROLES.includes(role) && (
+          <>
+            <MenuRow
+              icon="calendar-plus"
+              title={t('scheduling.meeting.schedule')}
+              onPress={() => navigation.navigate('MeetingForm', { contactId })}
+            />
+            <MenuRow
+              icon="receipt-text-outline"
+              title={t('finance.invoice.new')}
+              onPress={() => navigation.navigate('InvoiceForm', { contactId })}
+            />
+          </>
+        )}
         {thread.kind === 'external' && (
           <>
             <MenuRow

@@ -14,6 +14,7 @@ import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCalendarEntries } from '../../components/calendar/useCalendarEntries';
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -29,7 +30,8 @@ const getToday = () => moment().format(DATE_FORMAT);
 
 export default function CalendarScreen() {
   const { t } = useTranslation();
-  const Entries = useIsScreenReaderEnabled() ? EntryList : EntryTimeline;
+  const isLargeText = useIsLargeText();
+  const Entries = useIsScreenReaderEnabled() || isLargeText ? EntryList : EntryTimeline;
   const navigation = useAppNavigation();
   const { user, role } = useWorkspace();
   const linkedDay = moment(useRouteParams<'Calendar'>()?.date ?? '', DATE_FORMAT, true);

@@ -40,8 +40,11 @@ function ThreadDetail({ thread }: { thread: Thread }) {
   const { startCall, callSheet } = useCallContact(contact);
   const menu = useDisclosure();
   const address = thread.channel === 'sms' ? formatPhone(thread.address) : thread.address;
+  const title = getThreadTitle(thread);
   const subtitle = joinDetails(
-    thread.channel === 'chat' ? t('inbox.modes.chat') : thread.subject || address,
+    thread.channel === 'chat'
+      ? t('inbox.modes.chat')
+      : thread.subject || (address !== title && address),
     contact ? t('inbox.score', { score: contact.score }) : thread.subject && address,
   );
   const heading = {
@@ -54,7 +57,7 @@ function ThreadDetail({ thread }: { thread: Thread }) {
 
   return (
     <Screen
-      title={(kind === 'team' ? '# ' : '') + getThreadTitle(thread)}
+      title={(kind === 'team' ? '# ' : '') + title}
       subtitle={kind === 'external' ? subtitle : t(`inbox.kinds.${kind}`)}
       actions={[
         Boolean(contact?.phone) && {

@@ -14,3 +14,7 @@ test.each(['+1 415 555 0100', '(415) 555-0100', '123@example.com', 'https://exam
 test('an Arabic sentence that starts with a Latin name is right-to-left', () => {
   expect(resolveTextDirection('Ana دفعت')).toEqual({ text: '\u200fAna دفعت', direction: 'rtl' });
 });
+
+test('an Arabic date is separated from the Latin detail before it', () => {
+  expect(resolveTextDirection('buyer · 29 ديسمبر').text).toBe('\u200fbuyer\u200f · 29 ديسمبر');
+});
