@@ -67,5 +67,5 @@ it.each(routes.map((route) => [route.name, route]))(
 it('renders the calendar as a timeline without a screen reader', async () => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
   await renderRoute(routes.find(({ name }) => name === 'Calendar'));
-  expect(screen.getByText('10 AM')).toBeTruthy();
+  expect(screen.getByText('10:00')).toBeTruthy();
 });
