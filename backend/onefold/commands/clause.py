@@ -2,8 +2,17 @@ import re
 from dataclasses import dataclass, field
 from datetime import datetime
 
-from onefold.commands.language import Language, fold_characters
+from onefold.commands.folding import fold_command, list_source_indexes
+from onefold.commands.language import Language
 from onefold.core.actors import Actor
+
+WORD_BOUNDARIES = (r"(?<![\w/:#-])", r"(?![\w/:'-])")
+# Without spaces, a match may start and end anywhere but inside a Latin word or a number.
+UNSPACED_BOUNDARIES = (
+    r"(?!(?<=[a-z0-9/#.-])[a-z0-9]|(?<=\d:)\d)",
+    r"(?!(?<=[a-z0-9])(?:[a-z0-9/-]|:\d))",
+)
+SPACE_AND_COMMAS = " ,\u3001\uff0c\u060c"
 
 
 @dataclass(frozen=True)
@@ -23,21 +32,29 @@ class Intent:
 
 
 class Clause:
-    """Text from which extractors remove what they have read."""
+    """Text from which extractors remove what they have read. Matches index `folded_text`."""
 
-    def __init__(self, text: str) -> None:
+    def __init__(self, text: str, language: Language) -> None:
+        self.has_spaces = language.has_spaces
         self.set_text(text)
 
     def set_text(self, text: str) -> None:
-        self.text = " ".join(text.split()).strip(" ,")
-        self.folded_text = fold_characters(self.text)
+        self.text = " ".join(text.split()).strip(SPACE_AND_COMMAS)
+        self.folded_text = fold_command(self.text)
+        self.source_indexes = list_source_indexes(self.text)
+
+    def get_text(self, start: int = 0, end: int = -1) -> str:
+        """Return the text as it was typed, between two indexes of `folded_text`."""
+        return self.text[self.source_indexes[start] : self.source_indexes[end]]
 
     def find_matches(self, pattern: str) -> list[re.Match[str]]:
         """Match `pattern` against whole words of the folded text."""
-        return list(re.finditer(rf"(?<![\w/:#-])(?:{pattern})(?![\w/:'-])", self.folded_text))
+        start, end = WORD_BOUNDARIES if self.has_spaces else UNSPACED_BOUNDARIES
+        return list(re.finditer(f"{start}(?:{pattern}){end}", self.folded_text))
 
     def remove_match(self, match: re.Match[str]) -> None:
-        self.set_text(f"{self.text[: match.start()]} {self.text[match.end() :]}")
+        separator = " " if self.has_spaces else ""
+        self.set_text(self.get_text(0, match.start()) + separator + self.get_text(match.end()))
 
     def take_match(self, pattern: str) -> re.Match[str] | None:
         """Remove and return the last match of `pattern`."""
@@ -47,6 +64,7 @@ class Clause:
         self.remove_match(matches[-1])
         return matches[-1]
 
-    def is_before_capital(self, match: re.Match[str]) -> bool:
-        """Whether a capitalized word follows, as after the number in "14 Alder Lane"."""
-        return self.text[match.end() :].lstrip()[:1].isupper()
+    def is_part_of_name(self, match: re.Match[str]) -> bool:
+        """Whether a capitalized or attached word follows, as in "14 Alder Lane" or "3号楼"."""
+        following_text = self.get_text(match.end())
+        return following_text[:1].isalpha() or following_text.lstrip()[:1].isupper()

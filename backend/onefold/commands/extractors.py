@@ -7,41 +7,61 @@ from decimal import Decimal
 from babel.numbers import get_currency_symbol
 
 from onefold.commands.clause import Clause, Context
-from onefold.commands.dates import take_instant
+from onefold.commands.dates import read_count, take_instant
 from onefold.commands.language import find_choice
 
 Values = dict[str, str]
 
 GROUPED_NUMBER = re.compile(r"[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*")
-NUMBER_PATTERN = r"(?:[1-9]\d{0,2}(?:[.,]\d{3})+|\d{1,12})(?:[.,]\d\d?)?"
 
 
 def parse_number(text: str) -> Decimal:
     """Read 1,250.50 or 1.250,50. A separator before exactly three digits groups thousands."""
+    text = re.sub("[ ']", "", text)
     if GROUPED_NUMBER.fullmatch(text) or text.isdigit():
         return Decimal(re.sub(r"\D", "", text))
     *groups, fraction = re.split(r"[.,]", text)
     return Decimal(f"{''.join(groups)}.{fraction}")
 
 
+def read_amount(match: re.Match[str], multipliers: dict[str, str]) -> Decimal:
+    """Read 12k, or a compound such as 1万5千, 1万5000 or 1万5, each of which is 15,000."""
+    multiplier, remainder_multiplier = (
+        int(find_choice(multipliers, match[name] or "") or 1)
+        for name in ("multiplier", "remainder_multiplier")
+    )
+    if multiplier == 1:
+        return parse_number(match["number"])
+    remainder = match["remainder"] or "0"
+    if len(remainder) == 1 and remainder_multiplier == 1:
+        remainder_multiplier = multiplier // 10
+    amount = parse_number(match["number"]) * multiplier + int(remainder) * remainder_multiplier
+    return amount.normalize()
+
+
 def extract_amount(clause: Clause, context: Context) -> Values:
     amounts = context.language.data["amounts"]
     units, multipliers = ("|".join(amounts[key].values()) for key in ("currencies", "multipliers"))
+    grouping = amounts.get("grouping", "[.,]")
     matches = clause.find_matches(
         rf"(?P<preposition>{amounts['preposition']})(?:(?P<prefix>{units}) ?)?"
-        rf"(?P<number>{NUMBER_PATTERN})(?: ?(?P<multiplier>{multipliers}))?"
-        rf"(?: ?(?P<suffix>{units}))?"
+        rf"(?P<number>(?:[1-9]\d{{0,2}}(?:{grouping}\d{{3}})+|\d{{1,12}})(?:[.,]\d\d?)?)"
+        rf"(?: ?(?P<multiplier>{multipliers})"
+        rf"(?:(?P<remainder>\d{{1,4}})(?P<remainder_multiplier>{multipliers})?)?)?"
+        rf"(?: ?(?P<suffix>{units}))?(?P<postposition>{amounts.get('postposition', '')})"
     )
-    marked = [each for each in matches if each["prefix"] or each["suffix"] or each["multiplier"]]
-    unmarked = [each for each in matches if not clause.is_before_capital(each)]
+    marked = [
+        each
+        for each in matches
+        if any(each.group("prefix", "suffix", "multiplier", "postposition"))
+    ]
+    unmarked = [each for each in matches if not clause.is_part_of_name(each)]
     matches = marked or [each for each in unmarked if each["preposition"]] or unmarked
     if not matches:
         return {}
     match = matches[-1]
     clause.remove_match(match)
-    multiplier = int(find_choice(amounts["multipliers"], match["multiplier"] or "") or 1)
-    amount = parse_number(match["number"]) * multiplier
-    values = {"amount": f"{amount.normalize() if multiplier > 1 else amount:f}"}
+    values = {"amount": f"{read_amount(match, amounts['multipliers']):f}"}
     currency = find_choice(amounts["currencies"], match["prefix"] or match["suffix"] or "")
     if currency == "$":
         own_symbol = get_currency_symbol(context.actor.organization.currency, "en")
@@ -59,12 +79,12 @@ def extract_duration(clause: Clause, context: Context) -> Values:
     match = clause.take_match(context.language.data["dates"]["duration"])
     if match is None:
         return {}
-    count = int(match["count"]) if match["count"].isdigit() else 1
+    count = read_count(match["count"], context)
     return {"durationMin": str(count * 60 if match["hours"] else count)}
 
 
 def extract_email(clause: Clause, _context: Context) -> Values:
-    match = clause.take_match(r"[\w.+'-]+@[\w.-]+\.\w+")
+    match = clause.take_match(r"(?a:[\w.+'-]+@[\w.-]+\.\w+)")
     return {"email": match[0]} if match else {}
 
 

@@ -7,7 +7,9 @@ from django.db.models import Q, QuerySet
 
 from onefold.actions.parameters import Kind
 from onefold.actions.records import RECORD_SOURCES, list_visible_records
-from onefold.commands.clause import Context
+from onefold.commands.clause import Clause, Context
+from onefold.commands.folding import ARABIC_MARKS
+from onefold.commands.spellings import match_word
 from onefold.core.text import fold_text
 from onefold.deals.models import DealStatus
 from onefold.finance.models import UNPAID, InvoiceStatus
@@ -31,17 +33,14 @@ PREFERRED_RECORDS = {
 
 
 def list_name_words(name: str, context: Context) -> list[str]:
-    words = WORD.findall(fold_text(name))
-    return [word for word in words if not context.language.is_word("stop_words", word)]
+    language, text = context.language, fold_text(name).translate(ARABIC_MARKS)
+    if not language.has_spaces:
+        text = re.sub(language.data["stop_words"], " ", text)
+    return [word for word in WORD.findall(text) if not language.is_word("stop_words", word)]
 
 
 def match_words(column: str, words: list[str], indexed_column: str = "") -> Q:
-    """Require each of `words` as a whole word. The `contains` lookup lets an index serve it."""
-    condition = Q()
-    for word in words:
-        condition &= Q(**{f"{indexed_column or column}__contains": word})
-        condition &= Q(**{f"{column}__regex": rf"(^|[^[:alnum:]]){word}($|[^[:alnum:]])"})
-    return condition
+    return Q(*(match_word(column, word, indexed_column) for word in words))
 
 
 def list_conditions(kind: Kind, name: str, context: Context) -> list[Q]:
@@ -75,23 +74,46 @@ def find_candidates(
     return []
 
 
+def is_contact_name(words: list[str], context: Context) -> bool:
+    contacts = list_visible_records(context.actor, Kind.CONTACT).order_by()
+    return bool(words) and contacts.filter(match_words("sort_name", words, "search_text")).exists()
+
+
 def count_name_words(words: list[str], context: Context) -> int:
     """Return how many of the first `words` together are in one contact's name."""
-    contacts = list_visible_records(context.actor, Kind.CONTACT).order_by()
     name_words: list[str] = []
+    word_count = 0
     for index, word in enumerate(words[:MAX_NAME_WORD_COUNT]):
         new_words = list_name_words(word, context)
+        # A stop word can be inside a name, as in "Jan de Vries".
+        if name_words and not new_words and word.isalpha():
+            continue
         if not new_words or set(new_words) & set(name_words):
-            return index
+            break
         name_words += new_words
-        if not contacts.filter(match_words("sort_name", name_words, "search_text")).exists():
-            return index
+        if not is_contact_name(name_words, context):
+            break
+        word_count = index + 1
         if not word[-1].isalnum():
-            return index + 1
-    return min(len(words), MAX_NAME_WORD_COUNT)
+            break
+    return word_count
 
 
 def find_mention(title: str, context: Context) -> str | None:
+    """Return the first contact name in `title`, by the language's `mentions` or else by words."""
+    clause = Clause(title, context.language)
+    names = [
+        clause.get_text(*match.span("name"))
+        for pattern in context.language.data.get("mentions", [])
+        for match in re.finditer(pattern, clause.folded_text)
+    ]
+    for name in names[:MAX_MENTION_LOOKUP_COUNT]:
+        if is_contact_name(list_name_words(name, context), context):
+            return name
+    return find_word_mention(title, context) if context.language.has_spaces else None
+
+
+def find_word_mention(title: str, context: Context) -> str | None:
     """Return the first contact name in `title` that is capitalized or follows a cue word."""
     words = title.split()
     indexes = [

@@ -2,6 +2,8 @@
 
 import re
 import unicodedata
+from copy import copy
+from dataclasses import replace
 
 from django.utils.text import capfirst
 
@@ -9,7 +11,7 @@ from onefold.actions.catalog import ACTIONS
 from onefold.actions.parameters import VALUES_PREFIX, Kind
 from onefold.commands.clause import Clause, Context, Intent
 from onefold.commands.extractors import EXTRACTORS, Values
-from onefold.commands.language import Rule, find_choice, fold_characters
+from onefold.commands.language import Rule, find_choice, iterate_other_languages
 from onefold.commands.names import count_name_words, find_candidates, find_mention
 from onefold.contacts.visitors import split_full_name
 from onefold.core.text import to_camel_case
@@ -21,6 +23,8 @@ MESSAGE_TYPES = {"send_email", "send_sms", "create_note", "notify_member"}
 # "Remind me to call Ana and email her the offer" is one task, and sends nothing.
 TYPES_AFTER_TASK = {"create_task", "create_meeting", "add_tag", "create_deal", "move_deal"}
 TYPES_WITH_MENTIONS = {"create_task", "create_meeting"}
+SEND_AND_DELETE_PREFIXES = ("send_", "delete_")
+QUOTED_TEXT = re.compile('["“„«「『](.+)["”“»」』]')
 GENERIC_NAMES = {Kind.DATE: "date", Kind.DATE_TIME: "date", Kind.MONEY: "amount"}
 
 
@@ -35,7 +39,7 @@ def read_groups(match: re.Match[str], clause: Clause, context: Context) -> Value
     choices = context.language.data["choices"]
     values: Values = {}
     for name in (name for name, text in match.groupdict().items() if text):
-        text = clause.text[slice(*match.span(name))]
+        text = clause.get_text(*match.span(name)).strip()
         if name.startswith(QUESTION_GROUP_PREFIX):
             values["question"] = name.removeprefix(QUESTION_GROUP_PREFIX)
         elif name.startswith("contactId_"):
@@ -46,8 +50,8 @@ def read_groups(match: re.Match[str], clause: Clause, context: Context) -> Value
         elif name in choices:
             values[name] = find_choice(choices[name], text) or ""
         else:
-            is_quoted = text[0] in '"“«' and text[-1] in '"”»'
-            values[name] = text[1:-1] if is_quoted else text
+            quoted = QUOTED_TEXT.fullmatch(text)
+            values[name] = quoted[1].strip() if quoted else text
     if "field" in values:
         values[values.pop("field")] = values.pop("field_value")
     return values
@@ -71,16 +75,23 @@ def build_intent(action_type: str, values: Values, context: Context) -> Intent:
     return intent
 
 
-def apply_rule(rule: Rule, text: str, context: Context) -> Intent | None:
-    clause = Clause(text)
+def extract_values(
+    names: tuple[str, ...], clause: Clause, context: Context
+) -> tuple[Clause, Values]:
+    """Return what the extractors in `names` leave of `clause`, and the values that they read."""
+    remainder = copy(clause)
     values: Values = {}
-    for name in rule.extract:
-        values |= EXTRACTORS[name](clause, context)
+    for name in names:
+        values |= EXTRACTORS[name](remainder, context)
+    return remainder, values
+
+
+def apply_rule(rule: Rule, clause: Clause, values: Values, context: Context) -> Intent | None:
     if rule.requires and rule.requires not in values:
         return None
     for pattern in rule.patterns:
         if match := pattern.fullmatch(clause.folded_text):
-            values |= read_groups(match, clause, context)
+            values = values | read_groups(match, clause, context)
             if rule.requires_match and not find_candidates(
                 Kind.CONTACT, values["contactId"], context
             ):
@@ -89,18 +100,27 @@ def apply_rule(rule: Rule, text: str, context: Context) -> Intent | None:
     return None
 
 
-def remove_match(pattern: str, text: str) -> str:
-    match = re.search(pattern, fold_characters(text))
-    return text[: match.start()] + text[match.end() :] if match else text
+def remove_match(pattern: str, clause: Clause) -> Clause:
+    remainder = copy(clause)
+    if match := re.search(pattern, clause.folded_text):
+        remainder.remove_match(match)
+    return remainder
 
 
 def parse_clause(text: str, context: Context) -> Intent | None:
-    data = context.language.data
-    text = remove_match(rf"^[¿¡ ]*(?:{data['prefix']},? )*", text)
-    bare_text = remove_match(rf"(?:,? {data['suffix']})?[.!? ]*$", text)
-    for rule in context.language.rules:
+    language = context.language
+    prefix, suffix = language.data["prefix"], language.data["suffix"]
+    space = " " if language.has_spaces else " ?"
+    clause = remove_match(rf"^[¿¡ ]*(?:{prefix},?{space})*", Clause(text, language))
+    bare_clause = remove_match(rf"(?:,?{space}{suffix})?[.!? ]*$", clause)
+    extractions: dict[tuple[str, ...], tuple[Clause, Values]] = {}
+    for rule in language.rules:
+        if rule.extract not in extractions:
+            extractions[rule.extract] = extract_values(rule.extract, bare_clause, context)
+        remainder, values = extractions[rule.extract]
         # A message keeps its final punctuation and its "thanks".
-        if intent := apply_rule(rule, text if rule.type in MESSAGE_TYPES else bare_text, context):
+        rule_clause = clause if rule.type in MESSAGE_TYPES else remainder
+        if intent := apply_rule(rule, rule_clause, values, context):
             return intent
     return None
 
@@ -113,19 +133,51 @@ def can_follow(previous: Intent | None, intent: Intent | None) -> bool:
 
 def parse_command(text: str, context: Context) -> list[Intent]:
     """Return one intent for each clause, or none if any clause matches no rule."""
-    text = " ".join(unicodedata.normalize("NFC", text).split())
-    conjunction = context.language.data["conjunction"]
-    separators = list(re.finditer(rf"[,;]? {conjunction} |; ", fold_characters(text)))
+    if not context.language.has_script(text):
+        return []
+    command = Clause(unicodedata.normalize("NFC", text), context.language)
+    separators = list(re.finditer(context.language.data["separator"], command.folded_text))
     separators = separators[: 2 * MAX_ACTION_COUNT]
-    segment_ends = [*(separator.start() for separator in separators[1:]), len(text)]
+    segment_ends = [*(separator.start() for separator in separators[1:]), -1]
     intents: list[Intent] = []
     start = 0
     for separator, segment_end in zip(separators, segment_ends, strict=False):
-        intent = parse_clause(text[start : separator.start()], context)
+        intent = parse_clause(command.get_text(start, separator.start()), context)
         if intent and can_follow(
-            intent, parse_clause(text[separator.end() : segment_end], context)
+            intent, parse_clause(command.get_text(separator.end(), segment_end), context)
         ):
             intents.append(intent)
             start = separator.end()
-    last_intent = parse_clause(text[start:], context)
+    last_intent = parse_clause(command.get_text(start), context)
     return [*intents, last_intent] if last_intent and len(intents) < MAX_ACTION_COUNT else []
+
+
+def has_send_or_deletion(intents: list[Intent]) -> bool:
+    return any(intent.type.startswith(SEND_AND_DELETE_PREFIXES) for intent in intents)
+
+
+def count_value_characters(intents: list[Intent]) -> int:
+    return sum(len(value) for intent in intents for value in intent.values.values())
+
+
+def parse_in_any_language(text: str, context: Context) -> tuple[list[Intent], Context]:
+    """Read `text` in `context.language`, or else in another. Return the context that read it.
+
+    Languages share words: English "mail Dana later" is also a Dutch email that says "later". So
+    another language's send or deletion needs one of its `explicit_verbs`, and is the last resort.
+    """
+    if intents := parse_command(text, context):
+        return intents, context
+    last_resorts = []
+    for language in iterate_other_languages(context.language):
+        other_context = replace(context, language=language)
+        if not (intents := parse_command(text, other_context)):
+            continue
+        if not has_send_or_deletion(intents):
+            return intents, other_context
+        if Clause(text, language).find_matches(language.data["explicit_verbs"]):
+            last_resorts.append((intents, other_context))
+    # The language that recognizes the most keywords leaves the fewest characters in the values.
+    return min(
+        last_resorts, key=lambda each: count_value_characters(each[0]), default=([], context)
+    )

@@ -1,6 +1,5 @@
 """Reads a command and stores its preview. Nothing here writes a business record."""
 
-from dataclasses import replace
 from datetime import timedelta
 from difflib import get_close_matches
 
@@ -10,10 +9,10 @@ from rest_framework.exceptions import PermissionDenied
 
 from onefold.actions.catalog import ACTIONS
 from onefold.commands.clause import Context, Intent
-from onefold.commands.language import list_languages
+from onefold.commands.language import get_language
 from onefold.commands.model_parser import request_intents
 from onefold.commands.models import Command
-from onefold.commands.parser import parse_command
+from onefold.commands.parser import parse_in_any_language
 from onefold.commands.questions import QUESTIONS, answer_question, find_records
 from onefold.commands.resolution import resolve_intents
 from onefold.core.actors import Actor
@@ -25,14 +24,6 @@ from onefold.providers.services import find_provider
 
 MODEL_CALLS_PER_MINUTE = 30
 SUGGESTION_COUNT = 4
-
-
-def parse_in_any_language(text: str, context: Context) -> tuple[list[Intent], Context]:
-    for language in list_languages(context.language.code):
-        language_context = replace(context, language=language)
-        if intents := parse_command(text, language_context):
-            return intents, language_context
-    return [], context
 
 
 def ask_model(text: str, context: Context) -> tuple[list[Intent], str]:
@@ -72,11 +63,11 @@ def build_preview(intents: list[Intent], context: Context) -> Row:
 
 
 def list_examples() -> list[str]:
-    return list(list_languages(translation.get_language())[0].data["examples"])
+    return get_language(translation.get_language()).examples
 
 
 def preview_command(actor: Actor, text: str) -> Row:
-    context = Context(actor, list_languages(translation.get_language())[0], timezone.localtime())
+    context = Context(actor, get_language(translation.get_language()), timezone.localtime())
     intents, notice = ask_model(text, context)
     source = "ai" if intents else "rules"
     if not intents:
