@@ -1,6 +1,6 @@
 /** Runs under both the iOS and the Android preset. */
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { listAccessibilityProblems } from '../../testing/accessibility';
 import { createEnvironment, createMembership } from '../../testing/environment';
@@ -66,6 +66,8 @@ it.each(routes.map((route) => [route.name, route]))(
 
 it('renders the calendar as a timeline without a screen reader', async () => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+  // The presets report a font scale of 2, at which the calendar is also a list.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   await renderRoute(routes.find(({ name }) => name === 'Calendar'));
   expect(screen.getByText('10:00')).toBeTruthy();
 });
