@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
-import { radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
@@ -31,6 +31,7 @@ export function CommandInput({ value, isRead, onChange, onSubmit }: CommandInput
         placeholderTextColor={palette.secondaryText}
         autoCapitalize="none"
         maxLength={MAX_TEXT_LENGTH}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         returnKeyType="go"
         style={[styles.input, getInputAlignment(), { color: palette.text }]}
         onChangeText={onChange}
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    paddingEnd: spacing.sm,
     minHeight: TOUCH_TARGET,
     fontSize: typography.body.fontSize,
     outlineWidth: 0,

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 
 import { mirrorOffset } from '../../styles/direction';
@@ -41,6 +41,9 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
     scrollView.current?.scrollTo({ x, animated });
   }
 
+  const centerActiveTab = useEffectEvent(() => centerTab(value, false));
+  useEffect(() => centerActiveTab(), [contentWidth, stripWidth]);
+
   function scrollByPage(): void {
     const nextOffset = Math.min(maxOffset, scrollOffset.current + viewportWidth * PAGE_FRACTION);
     scrollView.current?.scrollTo({ x: mirrorOffset(isAtEnd ? 0 : nextOffset, maxOffset) });
@@ -59,7 +62,7 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
         scrollEventThrottle={64}
         contentContainerStyle={styles.content}
         onContentSizeChange={setContentWidth}
-        // The arrow's appearance narrows the viewport, which fires this once the widths are known.
+        // The arrow's appearance narrows the viewport after that effect has run.
         onLayout={() => centerTab(value, false)}
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = mirrorOffset(nativeEvent.contentOffset.x, maxOffset);

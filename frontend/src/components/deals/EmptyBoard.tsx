@@ -12,7 +12,7 @@ export function EmptyBoard({ onClearFilters }: { onClearFilters: (() => void) | 
       isCompact
       icon="magnify"
       title={t('common.noMatches')}
-      action={{ label: t('common.clearFilters'), onPress: onClearFilters }}
+      action={{ variant: 'outlined', label: t('common.clearFilters'), onPress: onClearFilters }}
     />
   ) : (
     <EmptyState
@@ -20,6 +20,7 @@ export function EmptyBoard({ onClearFilters }: { onClearFilters: (() => void) | 
       icon="view-column-outline"
       title={t('deals.none')}
       action={{
+        variant: 'outlined',
         icon: 'tray-arrow-down',
         label: t('imports.deals.title'),
         onPress: () => navigation.navigate('DealImportSource'),
