@@ -1,4 +1,5 @@
-import { getButton, getText, openTab, test } from '../support/fixtures';
+import { openApp } from '../support/accounts';
+import { getButton, getField, getText, openTab, test } from '../support/fixtures';
 import { captureScreen, openDemo } from './capture';
 
 test('client hub', async ({ page }) => {
@@ -29,4 +30,20 @@ test('client portal', async ({ page }) => {
   await getButton(page, /Purchase offer/).click();
   await getButton(page, 'Sign').click();
   await captureScreen(page, 'portal-sign');
+});
+
+test('the first client', async ({ page, owner }) => {
+  await owner.post('/contacts', { firstName: 'Ben', email: 'ben@example.com' });
+  await openApp(page, owner, '/client-hub');
+  await captureScreen(page, 'client-hub-empty');
+  await getButton(page, 'Add a client').click();
+  await captureScreen(page, 'contact-picker');
+  await getButton(page, /New contact/).click();
+  await getField(page, 'Email').fill('ben@example.com');
+  await getButton(page, 'Choose').waitFor();
+  await captureScreen(page, 'contact-picker-form');
+  await getField(page, 'Email').fill('ana@example.com');
+  await getButton(page, 'Add contact').click();
+  await getButton(page, 'Invite to the portal').waitFor();
+  await captureScreen(page, 'contact-portal-uninvited');
 });

@@ -23,9 +23,10 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       }
       const owner = await createOrganization(createEmail(), name);
       await owner.patch('/organization', { locale: language });
-      await owner.patch('/me', { language });
       await captureUrl(`${serverUrl}/sign-up`, 'sign-up');
-      await captureUrl((await owner.get('/organization/account-link')).url, 'account');
+      const headers = { ...owner.headers, 'Accept-Language': language };
+      const response = await fetch(`${serverUrl}/organization/account-link`, { headers });
+      await captureUrl((await response.json()).url, 'account');
 
       const template = (await owner.get('/page-templates')).results[templateIndex].id;
       await owner.post('/booking-pages', { title });

@@ -1,3 +1,5 @@
+import { openApp } from '../support/accounts';
+import { serverUrl } from '../support/addresses';
 import { getButton, getText, test } from '../support/fixtures';
 import { captureScreen, openDemo } from './capture';
 
@@ -19,4 +21,18 @@ test('workflows', async ({ page }) => {
   await captureScreen(page, 'workflow-runs');
   await page.getByRole('button', { name: /\w.*Waiting/ }).click();
   await captureScreen(page, 'workflow-run');
+});
+
+test('workflow states', async ({ page, owner }) => {
+  await page.route(`${serverUrl}/workflow-catalog*`, () => undefined);
+  await openApp(page, owner, '/workflows');
+  await captureScreen(page, 'workflows-empty');
+  await getButton(page, 'Add workflow').click();
+  await captureScreen(page, 'workflow-recipes-loading', { isLoading: true });
+  await page.route(`${serverUrl}/workflow-catalog*`, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.reload();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'workflow-recipes-error');
 });

@@ -94,7 +94,7 @@ a {
 .site-header .container {
   display: flex;
   flex-wrap: wrap;
-  gap: 4px 16px;
+  gap: 8px 16px;
   align-items: center;
   padding-block: 14px;
 }
@@ -240,11 +240,11 @@ nav [aria-current] {
 html:is(:lang(ar), :lang(ja), :lang(zh)) :is(h1, h2, .headline) {
   letter-spacing: 0;
   line-height: 1.3;
+  word-break: auto-phrase;
 }
 
 html:is(:lang(ja), :lang(zh)) :is(h1, .headline) {
   font-size: clamp(32px, 4.4vw, 56px);
-  word-break: auto-phrase;
 }
 
 /* Letter spacing disconnects Arabic letters, and the script has no italic. */
