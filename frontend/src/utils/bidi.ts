@@ -12,6 +12,12 @@ export interface DirectedText {
   direction: 'ltr' | 'rtl';
 }
 
+/** Keeps the leading number of a Latin `detail`, such as "42 KB", on the left of its words. */
+function isolateLatinDetail(detail: string): string {
+  const isAffected = /^\d.*[a-z]/i.test(detail) && !RIGHT_TO_LEFT_CHARACTER.test(detail);
+  return isAffected ? LEFT_TO_RIGHT_ISOLATE + detail + POP_ISOLATE : detail;
+}
+
 /**
  * Prepares `text` for display in a right-to-left layout. Without a right-to-left character it stays
  * left-to-right. Otherwise it is right-to-left even if it starts with a Latin name, and each token
@@ -23,6 +29,7 @@ export function resolveTextDirection(text: string): DirectedText {
   // Android ignores `writingDirection` and takes the direction of the first letter.
   const mark = /[a-z]/i.test(text.slice(0, firstIndex)) ? RIGHT_TO_LEFT_MARK : '';
   const isolated = text.replace(LEFT_TO_RIGHT_TOKEN, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`);
+  const details = isolated.split(' · ').map(isolateLatinDetail);
   // Without a mark at each separator, a number would join the Latin detail before it.
-  return { text: mark + isolated.replaceAll(' · ', `${RIGHT_TO_LEFT_MARK} · `), direction: 'rtl' };
+  return { text: mark + details.join(`${RIGHT_TO_LEFT_MARK} · `), direction: 'rtl' };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
@@ -20,16 +20,19 @@ export function PayloadSection({ title, text }: PayloadSectionProps) {
   return (
     <Section title={title} action={{ label: t('webhooks.copy'), onPress: copyPayload }}>
       <Card variant="padded">
-        <ScrollView horizontal>
-          <Text selectable variant="secondary" color="text" style={styles.code}>
-            {text}
-          </Text>
-        </ScrollView>
+        <View style={styles.leftToRight}>
+          <ScrollView horizontal>
+            <Text selectable variant="secondary" color="text" style={styles.code}>
+              {text}
+            </Text>
+          </ScrollView>
+        </View>
       </Card>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+  leftToRight: { direction: 'ltr' },
+  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', textAlign: 'left' },
 });

@@ -18,3 +18,7 @@ test('an Arabic sentence that starts with a Latin name is right-to-left', () => 
 test('an Arabic date is separated from the Latin detail before it', () => {
   expect(resolveTextDirection('buyer · 29 ديسمبر').text).toBe('\u200fbuyer\u200f · 29 ديسمبر');
 });
+
+test('a Latin detail that starts with a number is isolated', () => {
+  expect(resolveTextDirection('اليوم · 42 KB').text).toBe('اليوم\u200f · \u206642 KB\u2069');
+});

@@ -1,5 +1,5 @@
 {% extends "core/pdf.html" %}
-{% load i18n %}
+{% load bidi i18n %}
 {% block title %}{{ contract.title }}{% endblock %}
 {% block style %}
 header { margin-bottom: 18pt; padding-bottom: 10pt; border-bottom: 2pt solid var(--brand); color: var(--brand); font-size: 13pt; font-weight: 600; }
@@ -13,17 +13,17 @@ th { width: 27%; color: var(--secondary-text); font-weight: 400; }
 {% block content %}
 <header>{{ organization.name }}</header>
 <h1>{% translate "Signature record" %}</h1>
-<p class="secondary" dir="auto">{{ contract.title }}</p>
+<p class="secondary">{{ contract.title|isolate_lines }}</p>
 <section class="signature">
   <span class="secondary">{% translate "Signed by typed name" %}</span>
-  <div dir="auto">{{ contract.signed_name }}</div>
+  <div>{{ contract.signed_name|isolate_lines }}</div>
 </section>
 <table>
   <tr><th>{% translate "Signed" %}</th><td>{{ signed_time }}</td></tr>
   <tr><th>{% translate "Email" %}</th><td><bdi dir="ltr">{{ contract.signer_email }}</bdi></td></tr>
   <tr><th>{% translate "IP address" %}</th><td><bdi dir="ltr">{{ contract.signer_ip_address }}</bdi></td></tr>
   <tr><th>{% translate "Sent for signature" %}</th><td>{{ sent_time }}{% if contract.sender %} · {{ contract.sender.display_name }}{% endif %}</td></tr>
-  <tr><th>{% translate "Original file" %}</th><td>{{ contract.file.name }}</td></tr>
+  <tr><th>{% translate "Original file" %}</th><td>{{ contract.file.name|isolate_lines }}</td></tr>
   <tr><th>SHA-256</th><td class="digest">{{ contract.file_sha256 }}</td></tr>
   <tr><th>ID</th><td class="digest"><bdi dir="ltr">{{ contract.id }}</bdi></td></tr>
 </table>
