@@ -35,7 +35,7 @@ it('evaluates no screen but Home and those of sign-in', () => {
 });
 
 it("evaluates only the user's catalog", () => {
-  const languages = listEvaluatedModules('i18n/locales').map((file) => file.split(path.sep)[0]);
+  const languages = listEvaluatedModules('i18n/locales').map((file) => path.parse(file).name);
   expect(new Set(languages)).toEqual(new Set(['en']));
 });
 

@@ -6,7 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { applyDateLocale } from './dateLocale';
 import { type Language, LANGUAGES } from './languages';
-import type en from './locales/en';
+import type en from './locales/en.json';
 
 export type { Language };
 export type TranslationKey = ParseKeys;

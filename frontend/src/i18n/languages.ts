@@ -22,7 +22,7 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     momentLocale: 'en',
     loadCatalog() {
       require('moment/locale/en-gb');
-      return require('./locales/en').default;
+      return require('./locales/en.json');
     },
   },
   es: {
@@ -31,7 +31,7 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     momentLocale: 'es',
     loadCatalog() {
       require('moment/locale/es');
-      return require('./locales/es').default;
+      return require('./locales/es.json');
     },
   },
   fr: {
