@@ -34,5 +34,5 @@ export function PayloadSection({ title, text }: PayloadSectionProps) {
 
 const styles = StyleSheet.create({
   leftToRight: { direction: 'ltr' },
-  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', textAlign: 'left' },
+  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', textAlign: 'auto' },
 });
