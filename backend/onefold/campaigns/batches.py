@@ -24,14 +24,15 @@ from onefold.campaigns.stats import STAT_CONDITIONS, lock_campaign
 from onefold.core.bulk import copy_rows, update_rows
 from onefold.core.events import build_event
 from onefold.inbox.consent import list_refusals
-from onefold.inbox.models import FailureCode, Message, MessageStatus
-from onefold.inbox.sending import build_message, store_batch
+from onefold.inbox.models import FailureCode, Message, MessageStatus, Purpose
+from onefold.inbox.sending import MessageContent, build_message, set_content, store_batch
 from onefold.inbox.statuses import save_batch_outcomes
 from onefold.inbox.transports import set_failure
 
 MAX_BATCH_SIZE = 100
-# Each open batch holds a worker and a provider connection.
-MAX_OPEN_BATCH_COUNT = 2
+# Each open batch holds a worker thread and a provider connection. A further one opens only while
+# the provider's rate allows more than the open ones send.
+MAX_OPEN_BATCH_COUNT = 4
 # Longer than any single send, with its connection and reply timeouts.
 CLAIM_TIMEOUT = timedelta(minutes=3)
 NOT_ATTEMPTED = [RecipientStatus.PENDING, RecipientStatus.SKIPPED]
@@ -89,11 +90,9 @@ def claim_recipients(campaign: Campaign, limit: int) -> Batch:
     pending = CampaignRecipient.objects.filter(campaign=campaign, status=RecipientStatus.PENDING)
     locked = pending.select_for_update(no_key=True).prefetch_related("contact")
     recipients = list(locked.order_by(*SENDING_ORDER)[:limit])
-    actor, renderer = lifecycle.get_worker_actor(campaign), CampaignRenderer(campaign)
-    messages = [
-        build_message(actor, each.contact, renderer.render_content(each.contact, each))
-        for each in recipients
-    ]
+    actor = lifecycle.get_worker_actor(campaign)
+    blank_content = MessageContent(campaign.channel, "", purpose=Purpose.MARKETING)
+    messages = [build_message(actor, each.contact, blank_content) for each in recipients]
     ids = [recipient.id for recipient in recipients]
     batch = Batch(campaign, timezone.now(), ids, [], is_full=len(ids) == MAX_BATCH_SIZE)
     reasons = list_skip_reasons(campaign, messages)
@@ -102,10 +101,8 @@ def claim_recipients(campaign: Campaign, limit: int) -> Batch:
             recipient.status, recipient.reason = RecipientStatus.SKIPPED, reason
         else:
             recipient.status, recipient.claimed_at = RecipientStatus.CLAIMED, batch.claimed_at
-            recipient.message = message
             batch.deliveries.append((recipient, message))
         recipient.address = message.address
-    store_batch([message for _recipient, message in batch.deliveries])
     update_rows(recipients)
     return batch
 
@@ -130,6 +127,25 @@ def claim_batch(channel: str, send_interval: timedelta) -> Batch | None:
     throttling.reserve_sends(throttle, send_interval, len(batch.deliveries))
     throttle.save()
     return batch
+
+
+@transaction.atomic
+def store_messages(batch: Batch) -> None:
+    """Render and store the messages of a claimed batch, without the locks that claims share."""
+    locked_rows = batch.rows.select_for_update(no_key=True)
+    # Since the claim, an erasure can have deleted a row, or a merge moved it to another contact.
+    current_keys = set(locked_rows.values_list("id", "contact_id"))
+    batch.deliveries[:] = [
+        (recipient, message)
+        for recipient, message in batch.deliveries
+        if (recipient.id, recipient.contact_id) in current_keys
+    ]
+    renderer = CampaignRenderer(batch.campaign)
+    for recipient, message in batch.deliveries:
+        set_content(message, renderer.render_content(recipient.contact, recipient))
+        recipient.message = message
+    store_batch([message for _recipient, message in batch.deliveries])
+    update_rows([recipient for recipient, _message in batch.deliveries])
 
 
 def get_accepted_status(channel: str) -> RecipientStatus:

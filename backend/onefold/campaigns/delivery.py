@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from time import monotonic, time
+from time import monotonic, sleep, time
 
 from celery import shared_task
 from django.db import connection, transaction
@@ -14,7 +14,9 @@ from onefold.campaigns.batches import (
     Batch,
     claim_batch,
     close_batch,
+    count_open_batches,
     get_accepted_status,
+    store_messages,
 )
 from onefold.campaigns.models import (
     Campaign,
@@ -34,6 +36,7 @@ from onefold.providers.services import find_provider
 
 SWEEP_INTERVAL = timedelta(seconds=5)
 SLICE_SECONDS = 2
+OPEN_BATCH_POLL_SECONDS = 0.2
 MAX_DEFERRAL_COUNT = 5
 # Plain SQL, because building this statement with the ORM takes a fifth of an email's CPU time.
 # With `claimed_at = %s`, PostgreSQL would scan the batch's index instead of the primary key.
@@ -150,7 +153,7 @@ def pause_for_missing_provider(channel: str) -> None:
 
 
 def send_batches(channel: str) -> bool:
-    """Send over one connection for SLICE_SECONDS. Return whether the time ran out."""
+    """Claim batches for SLICE_SECONDS, over one connection. Return whether work remains."""
     provider = find_provider(ProviderKind(channel))
     if provider is None:
         pause_for_missing_provider(channel)
@@ -159,13 +162,19 @@ def send_batches(channel: str) -> bool:
     deadline = monotonic() + SLICE_SECONDS
     with open_transport(channel) as transport:
         while batch := claim_batch(channel, send_interval):
-            result = send_batch(transport, batch, deadline)
+            store_messages(batch)
+            # Each batch has its own deadline, since its unsent messages are rendered again.
+            result = send_batch(transport, batch, monotonic() + SLICE_SECONDS)
             save_batch_result(batch, result, send_interval)
             if monotonic() >= deadline:
                 return result.error is None
             if result.error or not batch.is_full:
-                break
-    return False
+                return False
+    # The previous sweep's slices can still hold every batch, and they queue no successor.
+    is_waiting = count_open_batches(channel) >= MAX_OPEN_BATCH_COUNT
+    if is_waiting:
+        sleep(OPEN_BATCH_POLL_SECONDS)
+    return is_waiting
 
 
 @shared_task(expires=60)

@@ -76,11 +76,16 @@ def render_email(
     )
 
 
+def set_content(message: Message, content: MessageContent) -> None:
+    message.subject = " ".join(content.subject.split()) if content.channel == Channel.EMAIL else ""
+    message.body, message.html, message.calendar = content.body, content.html, content.calendar
+    message.headers = dict(content.headers)
+
+
 def build_message(
     actor: Actor, contact: Contact | None, content: MessageContent, address: str = ""
 ) -> Message:
     """Build an unsaved outbound message, to `address` if `contact` has it."""
-    is_email = content.channel == Channel.EMAIL
     message = Message(
         contact=contact,
         author_id=actor.user_id,
@@ -89,13 +94,9 @@ def build_message(
         purpose=content.purpose,
         is_automated=actor.user_id is None or actor.source == "workflow",
         address=choose_address(contact, content.channel, address),
-        subject=" ".join(content.subject.split()) if is_email else "",
-        body=content.body,
-        html=content.html,
-        calendar=content.calendar,
-        headers=dict(content.headers),
     )
-    if is_email:
+    set_content(message, content)
+    if content.channel == Channel.EMAIL:
         message.provider_id = f"<{uuid4().hex}@{settings.PUBLIC_HOST}>"
     return message
 

@@ -6,7 +6,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
-from onefold.campaigns.batches import MAX_BATCH_SIZE, claim_batch
+from onefold.campaigns.batches import MAX_BATCH_SIZE, claim_batch, store_messages
 from onefold.campaigns.models import CampaignRecipient
 from onefold.campaigns.tests.factories import BuyerFactory, RecipientFactory
 from onefold.campaigns.tests.support import (
@@ -82,6 +82,18 @@ def test_claim_query_count_does_not_depend_on_the_batch_size(campaign):
         query_counts.append(len(queries))
 
     assert query_counts[0] == query_counts[1]
+
+
+def test_contact_erased_after_the_claim_gets_no_message(campaign):
+    campaign.status = "sending"
+    campaign.save()
+    erased, kept = RecipientFactory.create_batch(2, campaign=campaign)
+    batch = claim_batch("email", timedelta(microseconds=1))
+    erased.contact.delete()
+
+    store_messages(batch)
+
+    assert list(Message.objects.values_list("contact_id", flat=True)) == [kept.contact_id]
 
 
 def test_sending_keeps_to_the_providers_rate(api, campaign, email_standin):
