@@ -19,7 +19,7 @@ const withDevSettings = '--settings dev.settings';
 // The longest checks come first, so that the short ones fill the end.
 const CHECKS: Record<string, { cwd: string; command: string }> = {
   playwright: { cwd: rootDirectory, command: 'npm run --silent test:e2e' },
-  pytest: { cwd: backendDirectory, command: 'pytest --quiet --durations 5' },
+  pytest: { cwd: backendDirectory, command: 'pytest --quiet --numprocesses 2 --durations 5' },
   bundles: { cwd: rootDirectory, command: 'tsx dev/scripts/checkBundles.ts' },
   production: { cwd: backendDirectory, command: 'pytest --quiet tests/system/production' },
   jest: { cwd: rootDirectory, command: 'npm run --silent test:app -- --runInBand' },

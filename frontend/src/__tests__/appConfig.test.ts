@@ -2,7 +2,7 @@ import { expo } from '../../app.json';
 import { LANGUAGES } from '../i18n/languages';
 
 const getPluginOptions = (name) => expo.plugins.find((plugin) => plugin[0] === name)[1];
-const loadPermissionTexts = (locale) => require(`../../${expo.locales[locale]}`).ios;
+const loadPermissionTexts = (locale) => jest.requireActual(`../../${expo.locales[locale]}`).ios;
 
 it('declares every language to the system', () => {
   const { supportedLocales } = getPluginOptions('expo-localization');

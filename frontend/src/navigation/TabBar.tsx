@@ -12,7 +12,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import type { TabDefinition } from '../features/types';
 import { usePalette } from '../styles/theme';
-import { radius, spacing } from '../styles/tokens';
+import { APP_BAR_FONT_SCALE, radius, spacing } from '../styles/tokens';
 
 interface TabButtonProps {
   tab: TabDefinition;
@@ -40,7 +40,12 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps) {
           {tab.getBadge && createElement(tab.getBadge())}
         </BadgeLabelContext>
       </View>
-      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
+      >
         {t(tab.labelKey)}
       </Text>
     </Touchable>
@@ -75,7 +80,13 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: 2,
+  },
   pill: {
     width: 60,
     height: 32,

@@ -1,19 +1,25 @@
 /** Swagger UI goes from its h1 straight to an h3 for each tag, so this adds the missing level. */
 function addOperationsHeading(Operations, { React }) {
-  return (props) =>
-    React.createElement(
+  return function OperationsWithHeading(props) {
+    return React.createElement(
       React.Fragment,
       null,
       React.createElement('h2', null, 'Endpoints'),
       React.createElement(Operations, props),
     );
+  };
 }
 
 /** Only the operations are in a landmark of Swagger UI's own. */
 function wrapInLandmark(label) {
   return (Content, { React }) =>
-    (props) =>
-      React.createElement('section', { 'aria-label': label }, React.createElement(Content, props));
+    function Landmark(props) {
+      return React.createElement(
+        'section',
+        { 'aria-label': label },
+        React.createElement(Content, props),
+      );
+    };
 }
 
 const wrapComponents = {
