@@ -1,3 +1,5 @@
+import gc
+
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path
@@ -16,3 +18,6 @@ application = ProtocolTypeRouter(
         "websocket": deny_custom_domain_sockets(socket_router),
     }
 )
+
+# A full collection of the imported modules' objects would pause every socket.
+gc.freeze()
