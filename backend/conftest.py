@@ -6,6 +6,7 @@ from hypothesis import settings
 
 from onefold.core.actors import Actor, Role
 from onefold.core.tenancy import organization_scope
+from onefold.files.rollbacks import uncommitted_writes
 from tests.support import ApiClient, create_member, create_test_organization, sign_in
 
 pytest_plugins = ["tests.standin_fixtures"]
@@ -22,6 +23,8 @@ def isolate_process_state(settings, tmp_path, monkeypatch):
     settings.MEDIA_ROOT = tmp_path / "media"
     yield
     translation.deactivate()
+    # A test's transaction is rolled back outside any request, so nothing else discards these.
+    uncommitted_writes.task_arguments_by_key.clear()
 
 
 @pytest.fixture
