@@ -112,7 +112,9 @@ def claim_batch(channel: str, send_interval: timedelta) -> Batch | None:
     """Claim the recipients that the provider's rate allows now, from one sending campaign."""
     throttle = throttling.lock_throttle(channel)
     limit = min(MAX_BATCH_SIZE, throttling.count_allowed_sends(throttle, send_interval))
-    if limit == 0 or count_open_batches(channel) >= MAX_OPEN_BATCH_COUNT:
+    # Each connection to a failing provider can end with an unknown outcome, so only one probes it.
+    max_open_count = 1 if throttle.consecutive_failure_count else MAX_OPEN_BATCH_COUNT
+    if limit == 0 or count_open_batches(channel) >= max_open_count:
         return None
     sending = Campaign.objects.filter(lifecycle.IS_SENDING, channel=channel)
     locked = sending.select_related("organization").select_for_update(of=["self"], no_key=True)

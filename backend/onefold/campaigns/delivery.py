@@ -58,6 +58,7 @@ class BatchResult:
     attempt_count: int = 0
     accepted_count: int = 0
     rejected_count: int = 0
+    unknown_count: int = 0
     error: ProviderError | None = None
 
 
@@ -114,6 +115,7 @@ def send_batch(transport: Transport, batch: Batch, deadline: float) -> BatchResu
         result.attempt_count += 1
         result.accepted_count += message.status == MessageStatus.SENT
         result.rejected_count += message.failure_code == FailureCode.REJECTED
+        result.unknown_count += message.failure_code == FailureCode.OUTCOME_UNKNOWN
         if monotonic() >= deadline:
             break
     return result
@@ -127,6 +129,8 @@ def save_batch_result(batch: Batch, result: BatchResult, send_interval: timedelt
     throttle.next_send_at -= (len(batch.deliveries) - result.attempt_count) * send_interval
     if result.accepted_count:
         throttle.consecutive_failure_count = 0
+    if result.unknown_count:
+        throttle.consecutive_failure_count = max(1, throttle.consecutive_failure_count)
     pause_reason = ""
     if isinstance(result.error, ProviderRefused):
         pause_reason = FailureCode.PROVIDER_REFUSED

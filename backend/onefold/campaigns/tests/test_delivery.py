@@ -7,7 +7,7 @@ from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from onefold.campaigns.batches import MAX_BATCH_SIZE, claim_batch, store_messages
-from onefold.campaigns.models import CampaignRecipient
+from onefold.campaigns.models import CampaignRecipient, SendingThrottle
 from onefold.campaigns.tests.factories import BuyerFactory, RecipientFactory
 from onefold.campaigns.tests.support import (
     list_received_addresses,
@@ -94,6 +94,17 @@ def test_contact_erased_after_the_claim_gets_no_message(campaign):
     store_messages(batch)
 
     assert list(Message.objects.values_list("contact_id", flat=True)) == [kept.contact_id]
+
+
+def test_failing_provider_gets_one_open_batch(campaign, monkeypatch):
+    monkeypatch.setattr("onefold.campaigns.batches.MAX_BATCH_SIZE", 1)
+    campaign.status = "sending"
+    campaign.save()
+    RecipientFactory.create_batch(2, campaign=campaign)
+    claim_batch("email", timedelta(microseconds=1))
+    SendingThrottle.objects.update(consecutive_failure_count=1)
+
+    assert claim_batch("email", timedelta(microseconds=1)) is None
 
 
 def test_sending_keeps_to_the_providers_rate(api, campaign, email_standin):
