@@ -7,16 +7,21 @@ from django.conf import settings
 from redis.asyncio import Redis, RedisError
 
 POLL_TIMEOUT_SECONDS = 2
+RESPONSE_TIMEOUT_SECONDS = 10
 
 monitor_task: asyncio.Task[None] | None = None
 
 
 async def hold_connection() -> None:
     """Block on a list that stays empty, until the connection fails."""
-    with suppress(RedisError):
-        async with Redis.from_url(settings.REDIS_URL, socket_timeout=10) as redis:
+    key = f"{settings.REDIS_KEY_PREFIX}monitor"
+    with suppress(RedisError, TimeoutError):
+        # redis-py applies socket_timeout with asyncio.wait_for, which on Python 3.11 can discard
+        # a cancellation. This task would then keep its event loop from closing.
+        async with Redis.from_url(settings.REDIS_URL, socket_timeout=None) as redis:
             while True:
-                await redis.blpop([f"{settings.REDIS_KEY_PREFIX}monitor"], POLL_TIMEOUT_SECONDS)
+                async with asyncio.timeout(RESPONSE_TIMEOUT_SECONDS):
+                    await redis.blpop([key], POLL_TIMEOUT_SECONDS)
 
 
 async def wait_for_redis_failure() -> None:
