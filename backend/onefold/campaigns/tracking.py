@@ -16,6 +16,7 @@ from django.utils import timezone
 from onefold.campaigns.models import CampaignRecipient
 from onefold.campaigns.stats import change_recipients
 from onefold.contacts.models import Contact, OptOut
+from onefold.contacts.opt_outs import compute_digest, find_subscribed_contact_ids
 from onefold.contacts.services import update_contact
 from onefold.core.actors import Actor
 from onefold.core.models import Organization
@@ -72,9 +73,13 @@ def unsubscribe_contact(
     # A merge moves the recipient row to the surviving contact.
     current_id = recipient.contact_id if recipient else Contact.find_current_id(UUID(contact_id))
     contact = contacts.filter(id=current_id or contact_id).first()
+    actor = Actor(organization, source="unsubscribe")
     if contact:
-        actor = Actor(organization, source="unsubscribe")
         update_contact(actor, contact, {"email_subscribed": False})
-    else:
-        opt_outs = [OptOut(digest=digest) for digest in address_digests]
-        OptOut.objects.bulk_create(opt_outs, ignore_conflicts=True)
+    # The mailed address may since have left the contact, through an erasure or an edit.
+    for digest in set(address_digests) - set(
+        map(compute_digest, contact.emails if contact else ())
+    ):
+        if OptOut.objects.get_or_create(digest=digest)[1]:
+            for holder in contacts.filter(id__in=find_subscribed_contact_ids(digest)):
+                update_contact(actor, holder, {"email_subscribed": False})

@@ -2,6 +2,7 @@
 
 import hmac
 from collections.abc import Collection, Iterable, Sequence
+from uuid import UUID
 
 from django.db.models import QuerySet
 
@@ -26,6 +27,17 @@ def find_opted_out_keys(match_keys: Iterable[str], **conditions: bool) -> set[st
     keys_by_digest = {compute_digest(key): key for key in match_keys}
     opt_outs = OptOut.objects.filter(digest__in=keys_by_digest, **conditions)
     return {keys_by_digest[digest] for digest in opt_outs.values_list("digest", flat=True)}
+
+
+def find_subscribed_contact_ids(digest: str) -> list[UUID]:
+    """Find the holders of the email with `digest`. This hashes every subscribed address."""
+    contacts = Contact.including_deleted.filter(email_subscribed=True)
+    rows = contacts.values_list("id", "email", "additional_emails")
+    return [
+        contact_id
+        for contact_id, email, other_emails in rows.iterator()
+        if digest in map(compute_digest, (email, *other_emails))
+    ]
 
 
 def store_opt_outs(match_keys: Collection[str], is_stop_reply: bool = False) -> None:

@@ -155,6 +155,24 @@ def test_unsubscribe_after_erasure_applies_to_a_new_contact(api, visitor, links)
     assert not api.post("/contacts", {"email": "ana@example.com"}).json()["emailSubscribed"]
 
 
+def test_unsubscribe_reaches_a_contact_created_since_the_erasure(api, visitor, links):
+    api.post(f"/contacts/{Contact.objects.get().id}/erase")
+    api.post("/contacts", {"email": "ana@example.com"})
+
+    visitor.post(links.unsubscribe)
+
+    assert not Contact.objects.get().email_subscribed
+
+
+def test_unsubscribe_follows_an_address_that_moved_to_another_contact(api, visitor, links):
+    api.patch(f"/contacts/{Contact.objects.get().id}", {"email": "other@example.com"})
+    api.post("/contacts", {"email": "ana@example.com"})
+
+    visitor.post(links.unsubscribe)
+
+    assert not Contact.objects.get(email="ana@example.com").email_subscribed
+
+
 def test_unsubscribed_address_stays_excluded_on_a_new_contact(api, visitor, links):
     visitor.post(links.unsubscribe)
     api.delete(f"/contacts/{Contact.objects.get().id}")
