@@ -16,9 +16,10 @@ from onefold.finance.invoices import lock_invoice
 from onefold.finance.models import Checkout, CheckoutStatus, Invoice, PaymentMethod
 from onefold.finance.payments import store_payment
 from onefold.notifications.services import notify_member
-from onefold.providers.models import ProviderKind
+from onefold.providers.errors import NOT_CONFIGURED_MESSAGES, ProviderNotConfigured
+from onefold.providers.models import Provider, ProviderKind
 from onefold.providers.payments import CheckoutEvent, CheckoutRequest, create_checkout
-from onefold.providers.services import get_provider
+from onefold.providers.services import find_provider
 
 logger = logging.getLogger(__name__)
 
@@ -27,9 +28,17 @@ REUSE_PERIOD = timedelta(hours=23)
 CLOSING_EVENT_TYPES = {"checkout.session.expired", "checkout.session.async_payment_failed"}
 
 
+def find_checkout_provider() -> Provider | None:
+    """Without a webhook secret, a client could pay and the invoice would stay unpaid."""
+    provider = find_provider(ProviderKind.PAYMENTS)
+    return provider if provider and provider.webhook_secret else None
+
+
 def start_checkout(invoice: Invoice) -> str:
     """Return the URL of a session for the balance. Call it outside a transaction."""
-    provider = get_provider(ProviderKind.PAYMENTS)
+    provider = find_checkout_provider()
+    if provider is None:
+        raise ProviderNotConfigured(NOT_CONFIGURED_MESSAGES[ProviderKind.PAYMENTS])
     reusable = Checkout.objects.filter(
         invoice=invoice,
         status=CheckoutStatus.OPEN,

@@ -26,14 +26,14 @@ from onefold.core.pdf import build_pdf_response
 from onefold.core.rate_limits import RateLimited, enforce_rate_limit
 from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import PublicView
-from onefold.finance.checkouts import handle_checkout_event, start_checkout
+from onefold.finance.checkouts import find_checkout_provider, handle_checkout_event, start_checkout
 from onefold.finance.documents import describe_invoice, describe_proposal, render_document_pdf
 from onefold.finance.models import UNPAID_STATUSES, Invoice, Proposal, ProposalStatus
 from onefold.finance.proposals import change_proposal_status, is_expired
 from onefold.providers.errors import ProviderError
 from onefold.providers.models import ProviderKind
 from onefold.providers.payments import verify_webhook
-from onefold.providers.services import enter_webhook_scope, find_provider
+from onefold.providers.services import enter_webhook_scope
 
 DocumentT = TypeVar("DocumentT", Invoice, Proposal)
 
@@ -81,7 +81,7 @@ def render_invoice(request: HttpRequest, invoice: Invoice, error: str = "") -> H
     is_confirming = is_unpaid and 0 < refresh_count <= MAX_CONFIRMATION_COUNT
     context = describe_invoice(invoice) | {
         "path": f"/invoice/{invoice.public_token}",
-        "can_pay": is_unpaid and find_provider(ProviderKind.PAYMENTS) is not None,
+        "can_pay": is_unpaid and find_checkout_provider() is not None,
         "is_confirming": is_confirming,
         "error": error,
     }

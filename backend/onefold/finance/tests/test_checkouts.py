@@ -6,6 +6,7 @@ from onefold.finance.models import Payment
 from onefold.finance.tests.factories import InvoiceFactory, PaymentFactory
 from onefold.finance.tests.support import get_fields, post_payment, update_organization
 from onefold.notifications.models import Notification
+from onefold.providers.models import Provider
 from onefold.providers.services import get_webhook_url
 
 
@@ -26,6 +27,17 @@ def click_pay(visitor, invoice):
 
 def test_page_has_no_pay_button_without_a_provider(visitor, invoice):
     assert "/pay" not in visitor.get(invoice.public_url).text
+
+
+def test_page_has_no_pay_button_without_a_webhook_secret(visitor, invoice, payments_standin):
+    Provider.objects.update(webhook_secret="")
+    assert "/pay" not in visitor.get(invoice.public_url).text
+
+
+def test_no_checkout_starts_without_a_webhook_secret(visitor, invoice, payments_standin):
+    Provider.objects.update(webhook_secret="")
+    assert click_pay(visitor, invoice).status_code == 409
+    assert not payments_standin.received
 
 
 def test_opening_the_page_creates_no_checkout(visitor, invoice, payments_standin):
