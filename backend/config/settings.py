@@ -59,6 +59,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "onefold.core.logs.log_requests",
+    "onefold.core.refusal_logs.log_refusals",
     "django.middleware.security.SecurityMiddleware",
     "onefold.files.request_size.limit_anonymous_requests",
     "onefold.sites.middleware.route_custom_domains",

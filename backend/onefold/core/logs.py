@@ -25,7 +25,10 @@ logger = logging.getLogger(__name__)
 active_request_id: ContextVar[str | None] = ContextVar("active_request_id", default=None)
 
 UNMATCHED_ROUTE = "<unmatched>"
-EXTRA_FIELD_NAMES = ("method", "route", "status_code", "task", "state", "duration_ms")
+EXTRA_FIELD_NAMES = (
+    *("method", "route", "status_code", "task", "state", "duration_ms"),
+    *("event", "code", "client_address", "user_id", "organization_id"),
+)
 # Any other exception's message can quote user input, as "Failing row contains (…)" does.
 ERRORS_WITH_SAFE_MESSAGES = (
     OSError,
@@ -101,6 +104,12 @@ class JsonFormatter(logging.Formatter):
         return orjson.dumps(line, default=str).decode()
 
 
+def get_request_fields(request: HttpRequest, response: HttpResponse) -> dict[str, Any]:
+    match = request.resolver_match
+    route = f"/{match.route}" if match else UNMATCHED_ROUTE
+    return {"method": request.method, "route": route, "status_code": response.status_code}
+
+
 def log_requests(get_response: Handler) -> Handler:
     """Django middleware. It gives each request an id, and logs the request at the INFO level."""
 
@@ -110,13 +119,8 @@ def log_requests(get_response: Handler) -> Handler:
         response = get_response(request)
         response["X-Request-Id"] = request_id
         if logger.isEnabledFor(logging.INFO):
-            match = request.resolver_match
-            fields = {
-                "method": request.method,
-                "route": f"/{match.route}" if match else UNMATCHED_ROUTE,
-                "status_code": response.status_code,
-                "duration_ms": round((perf_counter() - start_time) * 1000, 1),
-            }
+            duration_ms = round((perf_counter() - start_time) * 1000, 1)
+            fields = get_request_fields(request, response) | {"duration_ms": duration_ms}
             logger.info("Request finished.", extra=fields)
         return response
 

@@ -6,8 +6,10 @@ import pytest
 from celery import shared_task
 from django.db import IntegrityError, transaction
 
+from onefold.core.actors import Role
 from onefold.core.logs import JsonFormatter
 from onefold.inbox.models import Message
+from tests.support import create_member, sign_in
 
 SECRET = "s3cr3t-value"
 logger = logging.getLogger("onefold.sample")
@@ -88,3 +90,32 @@ def test_task_failure_is_logged_without_arguments_or_message(log_output):
     shared_task(name="sample_failure")(raise_error).apply([SECRET], throw=False)
     assert parse_lines(log_output)[0]["task"] == "sample_failure"
     assert SECRET not in log_output.getvalue()
+
+
+def list_refusals(log_output):
+    return [line for line in parse_lines(log_output) if line["logger"] == "onefold.security"]
+
+
+def test_denied_request_names_its_caller(organization, log_output):
+    member = create_member(Role.MEMBER)
+    sign_in(member).get("/audit-log")
+    [line] = list_refusals(log_output)
+    assert (line["level"], line["event"]) == ("WARNING", "access_denied")
+    assert (line["user_id"], line["organization_id"]) == (str(member.user_id), str(organization.id))
+
+
+def test_rate_limited_request_names_its_client_address(visitor, settings, log_output):
+    settings.SIGN_IN_LINKS_PER_CLIENT = 0
+    visitor.post("/auth/magic", {"email": "ana@example.com"})
+    [line] = list_refusals(log_output)
+    assert (line["event"], line["client_address"]) == ("rate_limited", "127.0.0.1")
+
+
+def test_wrong_sign_in_code_is_a_failed_authentication(visitor, log_output):
+    visitor.post("/auth/magic/verify", {"email": "ana@example.com", "code": "123456"})
+    assert [line["event"] for line in list_refusals(log_output)] == ["authentication_failed"]
+
+
+def test_validation_error_is_no_refusal(api, log_output):
+    api.post("/contacts", {"email": "invalid"})
+    assert list_refusals(log_output) == []
