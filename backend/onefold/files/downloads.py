@@ -6,6 +6,7 @@ from collections.abc import AsyncIterator, Iterator
 from asgiref.sync import sync_to_async
 from django.core.handlers.asgi import ASGIRequest
 from django.db import connection
+from django.dispatch import Signal
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, StreamingHttpResponse
 from django.utils.cache import get_conditional_response
 from django.utils.http import content_disposition_header
@@ -14,18 +15,17 @@ from django.views.decorators.http import require_safe
 
 from onefold.core.pages import render_error
 from onefold.core.tenancy import find_organization_id, organization_scope
+from onefold.files.content_types import UNKNOWN_CONTENT_TYPE, is_inline_type
 from onefold.files.links import read_token
 from onefold.files.models import StoredFile
-from onefold.files.services import UNKNOWN_CONTENT_TYPE
 from onefold.providers.errors import ProviderError
 from onefold.providers.storage import read_object
 
-# Types that a browser displays without running script. Every other type is a download.
-INLINE_TYPE_PATTERN = re.compile(
-    r"image/(avif|gif|heic|jpeg|png|webp)|(audio|video)/[a-z0-9.-]+|application/pdf|text/plain"
-)
 RANGE_PATTERN = re.compile(r"bytes=([0-9]{0,18})-([0-9]{0,18})")
 PUBLIC_CACHE_SECONDS = 24 * 3600
+
+# Sent with `stored_file` and `grant`, in the organization's scope, before an archive is streamed.
+export_download_started = Signal()
 
 
 def parse_range(header: str, size_bytes: int) -> range | None:
@@ -73,7 +73,7 @@ def build_file_response(request: HttpRequest, stored_file: StoredFile) -> HttpRe
     if partial_offsets:
         response.status_code = 206
         response["Content-Range"] = f"bytes {offsets[0]}-{offsets[-1]}/{size_bytes}"
-    is_inline = bool(INLINE_TYPE_PATTERN.fullmatch(stored_file.content_type))
+    is_inline = is_inline_type(stored_file.content_type)
     disposition = content_disposition_header(not is_inline, stored_file.name)
     response["Content-Type"] = stored_file.content_type if is_inline else UNKNOWN_CONTENT_TYPE
     response["Content-Disposition"] = str(disposition)
@@ -94,6 +94,8 @@ def download_file(request: HttpRequest, token: str) -> HttpResponseBase:
         return render_error(request, 404, "not_found", _("This link has expired"), message)
     with organization_scope(organization_id):
         stored_file = StoredFile.objects.select_related("bucket").get(id=grant.file_id)
+        if stored_file.is_export and request.method == "GET":
+            export_download_started.send(StoredFile, stored_file=stored_file, grant=grant)
         try:
             response = build_file_response(request, stored_file)
         except ProviderError as error:

@@ -11,6 +11,7 @@ from django.utils import timezone
 
 from onefold.accounts.sessions import list_memberships
 from onefold.core.actors import STAFF_ROLES, Actor, request_actor
+from onefold.core.models import Organization
 
 DEFAULT_LIFETIME = timedelta(minutes=30)
 # Expiry times are rounded up, so that a URL stays the same for long enough to be cached.
@@ -28,6 +29,11 @@ class Grant:
     # The membership that the URL was issued to, if it was issued to one.
     user_id: str = ""
     role: str = ""
+
+    def build_actor(self, organization: Organization) -> Actor:
+        """Return the caller that the URL was issued to."""
+        source = "api_key" if self.role == ANY_STAFF_ROLE else "api"
+        return Actor(organization, UUID(self.user_id) if self.user_id else None, source=source)
 
     def is_revoked(self, organization_id: UUID) -> bool:
         if not self.user_id:

@@ -32,6 +32,8 @@ class StoredFile(TenantModel):
     # Only an image that files.images has re-encoded has dimensions.
     width = models.PositiveIntegerField(null=True)
     height = models.PositiveIntegerField(null=True)
+    # An export archive, whose downloads are audited and which counts toward no quota.
+    is_export = models.BooleanField(db_default=False, default=False)
     # Null for a file under MEDIA_ROOT.
     bucket = models.ForeignKey(Bucket, models.DO_NOTHING, null=True, related_name="files")
     key = models.CharField()

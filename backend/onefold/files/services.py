@@ -1,4 +1,3 @@
-import mimetypes
 import re
 import unicodedata
 from collections.abc import Iterator
@@ -12,13 +11,12 @@ from django.core.files.base import ContentFile, File
 from django.db.models import QuerySet
 
 from onefold.core.actors import ADMIN_ROLES, Actor
+from onefold.files.content_types import HEADER_BYTES, choose_content_type
 from onefold.files.models import MAX_NAME_LENGTH, StoredFile
 from onefold.files.rollbacks import track_write
 from onefold.providers.models import Bucket
 from onefold.providers.storage import read_object, save_object
 
-UNKNOWN_CONTENT_TYPE = "application/octet-stream"
-CONTENT_TYPE_PATTERN = re.compile(r"[a-z0-9.+-]{1,60}/[a-z0-9.+-]{1,120}")
 # Control characters, and the direction overrides that disguise an extension.
 HIDDEN_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 
@@ -28,13 +26,6 @@ def clean_file_name(name: str) -> str:
     path = PurePosixPath(name.replace("\\", "/").rpartition("/")[2].strip(" .") or "file")
     extension = path.suffix[:20]
     return path.stem[: MAX_NAME_LENGTH - len(extension)] + extension
-
-
-def choose_content_type(name: str, declared_type: str) -> str:
-    declared_type = declared_type.partition(";")[0].strip().lower()
-    if declared_type != UNKNOWN_CONTENT_TYPE and CONTENT_TYPE_PATTERN.fullmatch(declared_type):
-        return declared_type
-    return mimetypes.guess_type(name)[0] or UNKNOWN_CONTENT_TYPE
 
 
 def get_current_bucket(organization_id: UUID) -> Bucket | None:
@@ -58,10 +49,12 @@ def store_file(
 ) -> StoredFile:
     """Store bytes or a seekable binary file. Raises ProviderError if the bucket fails."""
     name = clean_file_name(name)
-    stored_file = StoredFile(
-        name=name, content_type=choose_content_type(name, content_type), uploader_id=actor.user_id
-    )
-    write_content(stored_file, content)
+    source = ContentFile(content) if isinstance(content, bytes) else content
+    source.seek(0)
+    content_type = choose_content_type(name, content_type, source.read(HEADER_BYTES))
+    source.seek(0)
+    stored_file = StoredFile(name=name, content_type=content_type, uploader_id=actor.user_id)
+    write_content(stored_file, source)
     stored_file.save()
     return stored_file
 

@@ -1,7 +1,5 @@
-from datetime import timedelta
 from uuid import UUID
 
-from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
 from rest_framework.generics import get_object_or_404
@@ -9,18 +7,14 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from onefold.core.actors import ALL_ROLES, STAFF_ROLES
-from onefold.core.errors import RequestTooLarge
-from onefold.core.rate_limits import enforce_rate_limit
+from onefold.core.actors import ALL_ROLES
 from onefold.core.serializers import Serializer
 from onefold.core.views import TenantView
 from onefold.files import images
 from onefold.files.fields import FileSerializer
-from onefold.files.models import MAX_FILE_BYTES
 from onefold.files.request_size import MULTIPART_OVERHEAD_BYTES
-from onefold.files.services import list_accessible_files, store_file
-
-GUEST_UPLOADS_PER_HOUR = 30
+from onefold.files.services import list_accessible_files
+from onefold.files.uploads import check_upload_size, limit_guest_uploads, store_upload
 
 
 class UploadSerializer(Serializer):
@@ -31,11 +25,6 @@ class UploadSerializer(Serializer):
     )
 
 
-def check_upload_size(size_bytes: int) -> None:
-    if size_bytes > MAX_FILE_BYTES:
-        raise RequestTooLarge(_("Choose a file smaller than 200 MB."))
-
-
 class UploadView(TenantView):
     roles = ALL_ROLES
     parser_classes = (MultiPartParser,)
@@ -44,9 +33,7 @@ class UploadView(TenantView):
     @extend_schema(request=UploadSerializer, responses={201: FileSerializer})
     def post(self, request: Request) -> Response:
         """Store a file of up to 200 MB. A file that no record links is deleted after 30 days."""
-        if self.actor.role not in STAFF_ROLES:
-            key = f"guest-upload:{self.actor.user_id}"
-            enforce_rate_limit(key, GUEST_UPLOADS_PER_HOUR, timedelta(hours=1))
+        limit_guest_uploads(self.actor)
         content_length = request.headers.get("Content-Length", "")
         if content_length.isdecimal():
             check_upload_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)
@@ -59,7 +46,7 @@ class UploadView(TenantView):
             image = images.encode_image(upload, images.DEFAULT_MAX_SIDE)
             stored_file = images.store_image(self.actor, name, image)
         else:
-            stored_file = store_file(self.actor, name, upload, upload.content_type)
+            stored_file = store_upload(self.actor, name, upload)
         return Response(FileSerializer(stored_file).data, status.HTTP_201_CREATED)
 
 

@@ -1,11 +1,11 @@
 """The client's web pages, which call the same services as the API."""
 
 from collections.abc import Callable
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from django import forms
+from django.core.exceptions import NON_FIELD_ERRORS
 from django.core.paginator import Page, Paginator
 from django.db import transaction
 from django.db.models import QuerySet
@@ -17,10 +17,9 @@ from rest_framework.exceptions import APIException
 from onefold.core.actors import Actor
 from onefold.core.errors import SubscriptionInactive
 from onefold.core.pages import render_page
-from onefold.core.rate_limits import enforce_rate_limit, get_client_address
+from onefold.core.rate_limits import RateLimited, get_client_address
 from onefold.files.links import get_file_path
-from onefold.files.services import store_file
-from onefold.files.views import GUEST_UPLOADS_PER_HOUR, check_upload_size
+from onefold.files.uploads import check_upload_size, limit_guest_uploads, store_upload
 from onefold.portal import client_records, contracts, sharing
 from onefold.portal.models import MAX_SIGNED_NAME_LENGTH, ContractStatus
 from onefold.portal.notices import get_portal_path
@@ -62,8 +61,14 @@ def submit_form(actor: Actor, form: forms.Form, write: Callable[..., object]) ->
             raise SubscriptionInactive
         write(**form.cleaned_data)
     except APIException as error:
-        form.add_error(None, str(error.detail))
+        form.add_error(None, forms.ValidationError(str(error.detail), error.default_code))
     return not form.errors
+
+
+def get_form_status(form: forms.Form) -> int:
+    if form.has_error(NON_FIELD_ERRORS, RateLimited.default_code):
+        return RateLimited.status_code
+    return 400 if form.errors else 200
 
 
 def get_page(request: HttpRequest, rows: QuerySet[Any]) -> Page[Any]:
@@ -80,7 +85,7 @@ def render_portal(
         "unsigned_count": unsigned_contracts.count(),
         "unread_count": client_records.count_unread_messages(actor),
     }
-    status = 400 if "form" in context and context["form"].errors else 200
+    status = get_form_status(context["form"]) if "form" in context else 200
     return render_page(request, f"portal/{template_name}", context, actor.organization, status)
 
 
@@ -97,10 +102,9 @@ def open_portal(request: HttpRequest, actor: Actor) -> HttpResponse:
 @require_client
 def show_files(request: HttpRequest, actor: Actor) -> HttpResponse:
     def upload_file(file: Any) -> None:
-        key = f"guest-upload:{actor.user_id}"
-        enforce_rate_limit(key, GUEST_UPLOADS_PER_HOUR, timedelta(hours=1))
+        limit_guest_uploads(actor)
         check_upload_size(file.size)
-        stored_file = store_file(actor, file.name, file, file.content_type)
+        stored_file = store_upload(actor, file.name, file)
         sharing.share_file(actor, client_records.get_contact(actor), stored_file)
 
     form = bind_form(request, UploadForm)

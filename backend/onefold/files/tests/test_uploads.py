@@ -26,19 +26,39 @@ def test_name_field_replaces_the_parts_name(api):
 
 
 def test_upload_past_the_limit_is_refused(api, monkeypatch):
-    monkeypatch.setattr("onefold.files.views.MAX_FILE_BYTES", 4)
+    monkeypatch.setattr("onefold.files.uploads.MAX_FILE_BYTES", 4)
     response = upload_file(api)
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
 def test_guest_uploads_are_rate_limited(organization, monkeypatch):
-    monkeypatch.setattr("onefold.files.views.GUEST_UPLOADS_PER_HOUR", 1)
+    monkeypatch.setattr("onefold.files.uploads.GUEST_UPLOADS_PER_HOUR", 1)
     client = sign_in(create_member(Role.CLIENT))
     assert [upload_file(client).status_code for _ in range(2)] == [201, 429]
 
 
 def test_empty_upload_is_refused(api):
     assert list(upload_file(api, content=b"").json()["fields"]) == ["file"]
+
+
+@pytest.mark.parametrize(
+    ("declared_type", "content", "expected_type"),
+    [
+        ("image/png", b"<html></html>", "application/octet-stream"),
+        ("application/pdf", b"<html></html>", "application/octet-stream"),
+        ("audio/mpeg", b"<html></html>", "application/octet-stream"),
+        ("image/png", build_image(), "image/jpeg"),
+        ("text/plain", build_image(), "image/jpeg"),
+        ("application/pdf", b"%PDF-1.7", "application/pdf"),
+        ("audio/mp4", b"\0\0\0\x14ftypisom\0\0\0\0isom", "audio/mp4"),
+        ("text/plain", b"BMW lease", "text/plain"),
+        ("text/plain", "Año".encode("utf-16"), "text/plain"),
+    ],
+    ids=lambda value: value if isinstance(value, str) else "",
+)
+def test_served_type_agrees_with_the_content(api, visitor, declared_type, content, expected_type):
+    uploaded = upload_file(api, "file", content, declared_type).json()
+    assert visitor.head(uploaded["url"])["Content-Type"] == expected_type
 
 
 def test_image_upload_is_scaled_down(api):
