@@ -5657,8 +5657,8 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: exports_create
-      description: Start an export of everything. If one is queued or running, that
-        one is returned.
+      description: Start an export, without other members' direct messages, or return
+        an unfinished one.
       tags:
       - exports
       security:

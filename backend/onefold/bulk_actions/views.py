@@ -52,4 +52,4 @@ class BulkActionViewSet(ReadOnlyViewSet[BulkAction]):
     def csv(self, request: Request, pk: Any) -> FileResponse:
         """Download the contacts of an `export` action."""
         exports = self.get_queryset().filter(type=BulkActionType.EXPORT)
-        return build_contacts_csv(get_object_or_404(exports, pk=pk))
+        return build_contacts_csv(self.actor, get_object_or_404(exports, pk=pk))

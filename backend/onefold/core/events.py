@@ -136,6 +136,24 @@ def record_event(
     save_events([build_event(actor, verb, record, contact_id, **data)])
 
 
+def record_download(actor: Actor, record: TenantModel) -> None:
+    """Audit a download of personal data. No record changes, so no socket is told."""
+    save_events([build_event(actor, "downloaded", record)], publishes_change=False)
+
+
+def build_organization_event(actor: Actor, event_type: str, resource: str, **data: Any) -> Event:
+    """Build an unsaved event that concerns the organization, and no single record."""
+    return Event(
+        type=event_type,
+        resource=resource,
+        record_id=actor.organization.id,
+        actor_id=actor.user_id,
+        source=actor.source,
+        data=data,
+        is_pending=bool(list_subscribers(actor.organization, event_type)),
+    )
+
+
 def notify_subscribers(event: Event) -> None:
     for subscriber in list_subscribers(event.organization, event.type):
         try:

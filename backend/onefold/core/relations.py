@@ -1,5 +1,6 @@
 """Enumerates modules, models and foreign keys, for work that spans every module."""
 
+from collections.abc import Callable
 from importlib import import_module
 from importlib.util import find_spec
 from types import ModuleType
@@ -20,6 +21,12 @@ def import_submodules(name: str) -> list[ModuleType]:
     """Import the file `name` of every module that has one."""
     paths = [f"{module}.{name}" for module in settings.ONEFOLD_MODULES]
     return [import_module(path) for path in paths if find_spec(path)]
+
+
+def list_hooks(submodule_name: str, function_name: str) -> list[Callable[..., Any]]:
+    """List the function `function_name` of every module whose file `submodule_name` defines it."""
+    modules = import_submodules(submodule_name)
+    return [getattr(each, function_name) for each in modules if hasattr(each, function_name)]
 
 
 def list_foreign_keys(model: AnyModel) -> list[ForeignKey]:

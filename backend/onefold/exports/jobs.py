@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from functools import partial
 from tempfile import TemporaryFile
 
 from django.db import transaction
@@ -14,6 +15,7 @@ from onefold.core.actors import ADMIN_ROLES
 from onefold.core.realtime import publish_change, publish_event
 from onefold.exports.models import ExportJob, ExportStatus
 from onefold.exports.progress import report_progress
+from onefold.exports.selection import select_readable_rows
 from onefold.exports.writer import write_archive
 from onefold.files.models import StoredFile
 from onefold.files.services import clean_file_name, write_content
@@ -49,9 +51,9 @@ def claim_job() -> ExportJob | None:
 
 def create_archive(job: ExportJob) -> None:
     name = f"{slugify(job.organization.name) or 'onefold'}-{timezone.localdate()}.zip"
-    archive = StoredFile(name=clean_file_name(name), content_type="application/zip")
+    archive = StoredFile(name=clean_file_name(name), content_type="application/zip", is_export=True)
     with TemporaryFile() as output, report_progress(job) as progress:
-        manifest = write_archive(output, progress)
+        manifest = write_archive(output, partial(select_readable_rows, job.recipient_id), progress)
         output.seek(0)
         write_content(archive, output)
     with transaction.atomic():
@@ -64,7 +66,11 @@ def create_archive(job: ExportJob) -> None:
             missing_file_count=len(manifest["missingFileIds"]),
             expires_at=timezone.now() + RETENTION_PERIOD,
         )
-        publish_event({"type": "export.ready", "id": job.id}, ADMIN_ROLES)
+        payload = {"type": "export.ready", "id": job.id}
+        if job.recipient_id:
+            publish_event(payload, roles=(), user_ids=[job.recipient_id])
+        else:
+            publish_event(payload, ADMIN_ROLES)
 
 
 def fail_job(job: ExportJob, message: str = "") -> None:

@@ -23,6 +23,11 @@ class ExportJob(Record):
     requester = models.ForeignKey(
         settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
     )
+    # The only user who can download the archive, which holds their direct messages. Null for an
+    # API key's export, which holds nobody's.
+    recipient = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.CASCADE, null=True, related_name="+"
+    )
     status = models.CharField(choices=ExportStatus, default=ExportStatus.QUEUED)
     progress = models.PositiveSmallIntegerField(default=0, help_text="From 0 to 100.")
     attempt_count = models.PositiveSmallIntegerField(default=0)
@@ -34,6 +39,9 @@ class ExportJob(Record):
     class Meta:
         constraints = [
             models.UniqueConstraint(
-                fields=["organization"], condition=UNFINISHED, name="export_unfinished_unique"
+                fields=["organization", "recipient"],
+                condition=UNFINISHED,
+                nulls_distinct=False,
+                name="export_unfinished_unique",
             )
         ]

@@ -16,7 +16,7 @@ from onefold.accounts.models import Member, MemberStatus, User
 from onefold.accounts.sessions import get_or_create_user
 from onefold.core.actors import Role
 from onefold.core.models import Hosting, Organization
-from onefold.core.relations import AnyModel, import_submodules
+from onefold.core.relations import AnyModel, list_hooks
 from onefold.core.tenancy import organization_scope
 from onefold.exports import archive_format, rules
 from onefold.exports.archive_format import InvalidArchive, get_data_path
@@ -128,9 +128,8 @@ def restore_contents(archive: ZipFile, hosting: str, written_keys: list[str]) ->
             raise InvalidArchive("The organization's logo_id refers to a row outside the archive.")
         connection.check_constraints()
         restore_files(archive, written_keys)
-        for module in import_submodules("export_rules"):
-            if hasattr(module, "finish_restore"):
-                module.finish_restore()
+        for finish_restore in list_hooks("export_rules", "finish_restore"):
+            finish_restore()
     return organization
 
 

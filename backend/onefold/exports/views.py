@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
@@ -52,15 +53,20 @@ class ExportViewSet(ReadOnlyViewSet[ExportJob]):
     serializer_class = ExportJobSerializer
     filterset_class = ExportFilters
 
+    def get_queryset(self) -> QuerySet[ExportJob]:
+        return ExportJob.objects.filter(Q(recipient=None) | Q(recipient=self.actor.reader_id))
+
     @extend_schema(request=None)
     def create(self, request: Request) -> Response:
-        """Start an export of everything. If one is queued or running, that one is returned."""
+        """Start an export, without other members' direct messages, or return an unfinished one."""
         organization_id = self.actor.organization.id
         # The counter's row lock also serializes concurrent requests.
         enforce_rate_limit(f"exports:{organization_id}", EXPORTS_PER_HOUR, timedelta(hours=1))
-        job = ExportJob.objects.filter(UNFINISHED).first()
+        job = ExportJob.objects.filter(UNFINISHED, recipient=self.actor.reader_id).first()
         if job is None:
-            job = ExportJob.objects.create(requester_id=self.actor.user_id)
+            job = ExportJob.objects.create(
+                requester_id=self.actor.user_id, recipient_id=self.actor.reader_id
+            )
             record_event(self.actor, "requested", job)
             enqueue_on_commit(run_export, str(organization_id))
         return Response(self.read_row(job.id), status.HTTP_201_CREATED)

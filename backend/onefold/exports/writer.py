@@ -1,10 +1,9 @@
 """Writes the active organization to a ZIP file, holding one batch of rows in memory."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from io import BufferedWriter
 from typing import IO, Any
-from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
 import orjson
@@ -13,15 +12,12 @@ from django.db.models import QuerySet, Sum
 from django.utils import timezone
 from django.utils.text import slugify
 
-from onefold.accounts.models import User
 from onefold.core.csv_files import write_csv
-from onefold.core.models import Organization
-from onefold.core.relations import AnyModel, list_organization_rows, list_references
-from onefold.core.tenancy import get_active_organization_id
+from onefold.core.relations import AnyModel
 from onefold.custom_fields.csv_rows import read_csv_rows
 from onefold.exports import archive_format, rules
-from onefold.exports.models import ExportJob
 from onefold.exports.progress import Progress
+from onefold.exports.selection import RowsByModel
 from onefold.files.models import StoredFile
 from onefold.files.services import clean_file_name, iterate_content
 
@@ -39,27 +35,6 @@ def open_snapshot() -> Iterator[None]:
             with connection.cursor() as cursor:
                 cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
         yield
-
-
-def list_referenced_users() -> QuerySet[User]:
-    exported_models = rules.list_exported_models()
-    user_ids: set[UUID] = set()
-    for field in list_references(User):
-        if field.model in exported_models:
-            rows = list_organization_rows(field.model).exclude(**{field.name: None}).order_by()
-            user_ids.update(rows.values_list(field.attname, flat=True).distinct())
-    return User.objects.filter(id__in=user_ids)
-
-
-def list_exported_rows(model: AnyModel) -> QuerySet[Any]:
-    if model is Organization:
-        return Organization.objects.filter(id=get_active_organization_id())
-    if model is User:
-        return list_referenced_users()
-    if model is StoredFile:
-        archive_ids = ExportJob.objects.exclude(archive=None).values("archive")
-        return StoredFile.objects.exclude(id__in=archive_ids)
-    return list_organization_rows(model)
 
 
 class ArchiveWriter:
@@ -108,8 +83,7 @@ class ArchiveWriter:
                     self.progress.done_count += len(chunk) // BYTES_PER_PROGRESS_UNIT
         return missing_ids
 
-    def write_organization(self) -> dict[str, Any]:
-        rows_by_model = {model: list_exported_rows(model) for model in rules.list_exported_models()}
+    def write_organization(self, rows_by_model: RowsByModel) -> dict[str, Any]:
         row_counts = {model: rows.count() for model, rows in rows_by_model.items()}
         csv_files = rules.collect_rules("CSV_FILES")
         file_bytes = rows_by_model[StoredFile].aggregate(total=Sum("size_bytes", default=0))
@@ -134,7 +108,9 @@ class ArchiveWriter:
         return manifest
 
 
-def write_archive(output: IO[bytes], progress: Progress | None = None) -> dict[str, Any]:
-    """Write the active organization to `output`, and return the manifest."""
+def write_archive(
+    output: IO[bytes], select_rows: Callable[[], RowsByModel], progress: Progress | None = None
+) -> dict[str, Any]:
+    """Write the rows that `select_rows` finds in one snapshot, and return the manifest."""
     with open_snapshot(), ZipFile(output, "w") as archive:
-        return ArchiveWriter(archive, progress or Progress()).write_organization()
+        return ArchiveWriter(archive, progress or Progress()).write_organization(select_rows())

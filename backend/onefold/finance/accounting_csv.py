@@ -6,7 +6,9 @@ from django.db.models import QuerySet
 from django.http import FileResponse
 from django.utils.translation import gettext as _
 
+from onefold.core.actors import Actor
 from onefold.core.csv_files import build_csv_response
+from onefold.core.events import build_organization_event, save_events
 from onefold.finance.models import Expense, Invoice, Payment
 from onefold.finance.summary import SIGNED_AMOUNT
 
@@ -62,8 +64,11 @@ def build_expense_table(start: date, end: date) -> Table:
     }
 
 
-def build_accounting_csv(kind: str, start: date, end: date) -> FileResponse:
+def build_accounting_csv(actor: Actor, kind: str, start: date, end: date) -> FileResponse:
     builders = (build_invoice_table, build_payment_table, build_expense_table)
     queryset, columns = builders[CSV_KINDS.index(kind)](start, end)
     rows = queryset.values_list(*columns.values()).iterator()
-    return build_csv_response(f"{kind}-{start}-{end}.csv", list(columns), rows)
+    file_name = f"{kind}-{start}-{end}.csv"
+    event = build_organization_event(actor, "accounting_csv.downloaded", "finance", name=file_name)
+    save_events([event], publishes_change=False)
+    return build_csv_response(file_name, list(columns), rows)

@@ -97,7 +97,7 @@ class AccountingCsvView(TenantView):
 
     @extend_schema(parameters=[AccountingCsvQuerySerializer], responses={(200, "text/csv"): bytes})
     def get(self, request: Request) -> FileResponse:
-        return build_accounting_csv(**self.validate_query(AccountingCsvQuerySerializer))
+        return build_accounting_csv(self.actor, **self.validate_query(AccountingCsvQuerySerializer))
 
 
 class FinanceSettingsView(TenantView):

@@ -43,13 +43,14 @@ class FormViewSet(RestorableViewSet[Form]):
     @action(detail=True)
     def csv(self, request: Request, pk: Any) -> FileResponse:
         """Download every submission of the form."""
-        return build_submissions_csv(get_object_or_404(Form.objects.all(), pk=pk))
+        return build_submissions_csv(self.actor, get_object_or_404(Form.objects.all(), pk=pk))
 
     @extend_schema(responses=serializers.CsvLinkSerializer)
     @action(detail=True, url_path="csv-link")
     def csv_link(self, request: Request, pk: Any) -> Response:
         """Return a link that downloads the CSV without a session, for 5 minutes."""
-        return Response({"url": build_csv_url(get_object_or_404(Form.objects.all(), pk=pk))})
+        form = get_object_or_404(Form.objects.all(), pk=pk)
+        return Response({"url": build_csv_url(self.actor, form)})
 
 
 class SubmissionViewSet(ReadOnlyViewSet[Submission]):

@@ -1,3 +1,8 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Model, QuerySet
+
 from onefold.inbox import models
 
 EXPORTED_MODELS = [
@@ -24,3 +29,17 @@ def finish_restore() -> None:
         due_at=None,
         is_sending=False,
     )
+
+
+def list_private_rows(reader_id: UUID | None) -> dict[type[Model], QuerySet[Any]]:
+    """List the rows of the direct threads in which the user `reader_id` takes no part."""
+    joined_ids = models.ThreadParticipant.objects.filter(user=reader_id).values("thread_id")
+    threads = models.Thread.objects.filter(kind=models.ThreadKind.DIRECT).exclude(id__in=joined_ids)
+    return {
+        models.Thread: threads,
+        models.ThreadParticipant: models.ThreadParticipant.objects.filter(thread__in=threads),
+        models.Message: models.Message.objects.filter(thread__in=threads),
+        models.MessageAttachment: models.MessageAttachment.objects.filter(
+            message__thread__in=threads
+        ),
+    }

@@ -8,7 +8,7 @@ VERBS_BY_SUBJECT = {
     "task": f"{EDITS} restored completed reopened",
     "note": EDITS,
     "saved_filter": EDITS,
-    "bulk_action": "requested",
+    "bulk_action": "requested downloaded",
     "call": "logged deleted",
     "attachment": EDITS,
     "pipeline": EDITS,
@@ -26,7 +26,8 @@ VERBS_BY_SUBJECT = {
     "expense": f"{EDITS} restored",
     "catalog_item": EDITS,
     "finance_settings": "updated",
-    "form": f"{EDITS} restored submitted",
+    "accounting_csv": "downloaded",
+    "form": f"{EDITS} restored submitted downloaded",
     "submission": "deleted",
     "site": EDITS,
     "page": f"{EDITS} published unpublished",
@@ -46,7 +47,7 @@ VERBS_BY_SUBJECT = {
     "provider": EDITS,
     "api_key": "created revoked",
     "webhook": EDITS,
-    "export_job": "requested",
+    "export_job": "requested downloaded",
 }
 EVENT_TYPES = [
     f"{subject}.{verb}" for subject, verbs in VERBS_BY_SUBJECT.items() for verb in verbs.split()

@@ -3,6 +3,7 @@ from zipfile import ZipFile
 
 import orjson
 
+from onefold.exports.selection import select_all_rows
 from onefold.exports.writer import write_archive
 
 
@@ -14,7 +15,7 @@ def read_entries(content):
 def export_entries():
     """Export the active organization, and return each entry's content by its path."""
     output = BytesIO()
-    write_archive(output)
+    write_archive(output, select_all_rows)
     return read_entries(output.getvalue())
 
 

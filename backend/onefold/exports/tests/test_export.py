@@ -39,14 +39,14 @@ def test_job_ends_with_a_downloadable_archive(api, visitor):
     assert orjson.loads(entries["data/contacts.contact.jsonl"])["first_name"] == "Ana"
 
 
-def test_admins_are_told_when_it_is_ready(api, published_events):
+def test_requester_is_told_when_it_is_ready(api, owner, published_events):
     run_export(api)
     [message] = [each for each in published_events if "export.ready" in each["text"]]
-    assert sorted(message["audience"]) == ["admin", "owner"]
+    assert message["audience"] == [str(owner.user_id)]
 
 
-def test_second_request_returns_the_unfinished_job(api):
-    job = ExportJob.objects.create()
+def test_second_request_returns_the_unfinished_job(api, owner):
+    job = ExportJob.objects.create(recipient=owner.user)
     assert api.post("/exports").json()["id"] == str(job.id)
 
 
