@@ -4,6 +4,7 @@ import pytest
 from cryptography.fernet import Fernet
 from django.core.management import CommandError, call_command
 
+from onefold.accounts.tests.helpers import add_authenticator, generate_totp, sign_in_with_link
 from onefold.campaigns.links import get_unsubscribe_url
 from onefold.campaigns.tests.factories import RecipientFactory
 from onefold.files.links import get_file_url
@@ -50,6 +51,24 @@ def test_reencryption_reports_and_keeps_a_secret_that_no_key_decrypts(settings, 
         reencrypt_secrets()
     settings.ENCRYPTION_KEY = original_key
     assert Provider.objects.get().secret == sms_standin.provider.secret
+
+
+def test_reencrypted_authenticator_needs_no_fallback_key(settings, owner, visitor):
+    code = generate_totp(add_authenticator(owner.user).key)
+    rotate_encryption_key(settings)
+    reencrypt_secrets()
+    settings.ENCRYPTION_KEY_FALLBACKS = []
+    assert sign_in_with_link(visitor, owner.user, twoStepCode=code).status_code == 200
+
+
+def test_only_a_recovery_code_works_after_both_keys_are_lost(settings, owner, visitor):
+    key, recovery_codes = add_authenticator(owner.user)
+    settings.ENCRYPTION_KEY, settings.SECRET_KEY = Fernet.generate_key().decode(), NEW_SECRET_KEY
+    responses = [
+        sign_in_with_link(visitor, owner.user, twoStepCode=code)
+        for code in (generate_totp(key), recovery_codes[0])
+    ]
+    assert [response.status_code for response in responses] == [400, 200]
 
 
 def test_unsubscribe_link_survives_rotation(settings, organization, visitor):

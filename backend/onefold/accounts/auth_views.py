@@ -1,4 +1,4 @@
-from datetime import timedelta
+from typing import Any
 from urllib.parse import urlencode
 
 from django.conf import settings
@@ -11,9 +11,11 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from onefold.accounts import magic_links, serializers, sessions
+from onefold.accounts import magic_links, reauthentication, serializers, sessions
+from onefold.accounts.codes import RATE_LIMIT_WINDOW
 from onefold.accounts.google import get_google_client_ids, redeem_id_token
 from onefold.accounts.models import User
+from onefold.accounts.sign_in import Device, complete_sign_in
 from onefold.accounts.views import AccountView
 from onefold.core.pages import render_message, render_page
 from onefold.core.rate_limits import enforce_rate_limit, get_client_address
@@ -25,6 +27,10 @@ GOOGLE_SIGN_INS_PER_CLIENT = 60
 
 def build_session_response(token: str, user: User) -> Response:
     return Response(serializers.SessionTokenSerializer({"token": token, "user": user}).data)
+
+
+def read_device(request: Request, proof: dict[str, Any]) -> Device:
+    return Device(proof["device_name"], proof["device_id"], get_client_address(request))
 
 
 class SignInOptionsView(PublicView):
@@ -48,11 +54,14 @@ class MagicLinkVerifyView(PublicView):
     )
     def post(self, request: Request) -> Response:
         proof = self.validate_body(serializers.MagicLinkProofSerializer)
-        if "token" in proof:
-            user = magic_links.redeem_token(proof["token"])
+        is_by_link = "token" in proof
+        if is_by_link:
+            link = magic_links.get_link_by_token(proof["token"])
         else:
-            user = magic_links.redeem_code(proof["email"].lower(), "".join(proof["code"].split()))
-        return build_session_response(sessions.start_session(user, proof["device_name"]), user)
+            link = magic_links.get_link_by_code(proof["email"].lower(), proof["code"])
+        user, device = sessions.get_or_create_user(link.email), read_device(request, proof)
+        token = complete_sign_in(user, device, proof["two_step_code"], link, is_by_link)
+        return build_session_response(token, user)
 
 
 class GoogleSignInView(PublicView):
@@ -62,17 +71,34 @@ class GoogleSignInView(PublicView):
     def post(self, request: Request) -> Response:
         proof = self.validate_body(serializers.GoogleProofSerializer)
         key = f"sign-in:google:{get_client_address(request)}"
-        enforce_rate_limit(key, GOOGLE_SIGN_INS_PER_CLIENT, timedelta(minutes=15))
+        enforce_rate_limit(key, GOOGLE_SIGN_INS_PER_CLIENT, RATE_LIMIT_WINDOW)
         user = redeem_id_token(proof["id_token"])
-        return build_session_response(sessions.start_session(user, proof["device_name"]), user)
+        token = complete_sign_in(user, read_device(request, proof), proof["two_step_code"])
+        return build_session_response(token, user)
+
+
+class ReauthenticationView(AccountView):
+    @extend_schema(request=None, responses=serializers.ReauthenticationSerializer)
+    def post(self, request: Request) -> Response:
+        """Name the kind of code that this session needs, and send it if it is an emailed one."""
+        return Response({"method": reauthentication.start_reauthentication(self.get_session())})
+
+
+class ReauthenticationVerifyView(AccountView):
+    @extend_schema(request=serializers.CodeSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Allow this session's sensitive actions for another 12 hours."""
+        code = self.validate_body(serializers.CodeSerializer)["code"]
+        reauthentication.complete_reauthentication(self.get_session(), code)
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class RenewView(AccountView):
     @extend_schema(request=None, responses=serializers.SessionTokenSerializer)
     def post(self, request: Request) -> Response:
         """Return a token for the same session that is valid for another 30 days."""
-        user = User.objects.get(id=self.credentials.user_id)
-        return build_session_response(sessions.renew_session(self.get_session_id()), user)
+        session = self.get_session()
+        return build_session_response(sessions.renew_session(session.id), session.user)
 
 
 class LogoutView(AccountView):
@@ -87,9 +113,10 @@ class LogoutView(AccountView):
 def render_sign_in_page(request: HttpRequest) -> HttpResponse:
     """Hand the token to the app. Opening the page consumes nothing, since scanners open links."""
     token = request.GET.get("token", "")
-    if not magic_links.is_token_usable(token):
-        message = _("This link has expired or was already used. Ask for a new one.")
-        return render_message(request, _("Sign in to Onefold"), message, status=410)
+    try:
+        magic_links.get_link_by_token(token)
+    except magic_links.InvalidSignIn as error:
+        return render_message(request, _("Sign in to Onefold"), str(error.detail), status=410)
     query = urlencode({"token": token, "server": settings.PUBLIC_URL})
     context = {"app_link": f"{settings.APP_URL}sign-in?{query}"}
     return render_page(request, "accounts/sign_in.html", context)

@@ -15,6 +15,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from onefold.accounts.api_keys import KEY_PREFIX, get_key_digest
 from onefold.accounts.models import ApiKey, MemberStatus, Session
+from onefold.accounts.roles import needs_two_step
 from onefold.core.actors import STAFF_ROLES, Actor, Credentials, Role
 from onefold.core.cursors import prepare_statements
 from onefold.core.models import Organization
@@ -29,7 +30,8 @@ ORGANIZATION_COLUMNS = ", ".join(
 )
 # Every request runs this query, and the ORM takes longer to build it than PostgreSQL to answer.
 MEMBERSHIP_QUERY = f"""
-    SELECT member.user_id, member.role, member.contact_id, account.language, {ORGANIZATION_COLUMNS}
+    SELECT member.user_id, member.role, member.contact_id, account.language, account.has_two_step,
+        {ORGANIZATION_COLUMNS}
     FROM accounts_session AS session
     JOIN accounts_user AS account ON account.id = session.user_id
     JOIN accounts_member AS member ON member.user_id = session.user_id
@@ -89,10 +91,14 @@ def load_member_credentials(session_id: UUID, organization_id: UUID) -> Credenti
         rows = cursor.fetchall()
     if not rows:
         return None
-    user_id, _role, _contact_id, language, *values = rows[0]
+    user_id, _role, _contact_id, language, has_two_step, *values = rows[0]
     organization = Organization.from_db(connection.alias, ORGANIZATION_NAMES, values)
-    actors = tuple(Actor(organization, user_id, Role(row[1]), row[2]) for row in rows)
-    return Credentials(user_id, session_id, language, actors)
+    actors = tuple(
+        Actor(organization, user_id, Role(role), contact_id)
+        for _user_id, role, contact_id, *_others in rows
+        if not needs_two_step(organization, role, has_two_step)
+    )
+    return Credentials(user_id, session_id, language, actors, len(actors) < len(rows))
 
 
 @prepare_statements()

@@ -2,11 +2,13 @@ from typing import ClassVar, Self
 
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from onefold.core.actors import STAFF_ROLES, Role
+from onefold.core.encryption import EncryptedField
 from onefold.core.models import Organization, Record, generate_id
 
 
@@ -23,6 +25,11 @@ class User(AbstractBaseUser):
     google_subject = models.CharField(null=True, unique=True)  # noqa: DJ001
     created_at = models.DateTimeField(default=timezone.now)
     deletion_due_at = models.DateTimeField(null=True, editable=False)
+    # True once the user has confirmed their Authenticator. Every request's access check reads it.
+    has_two_step = models.BooleanField(db_default=False, default=False, editable=False)
+    known_device_digests = ArrayField(
+        models.CharField(), db_default=[], default=list, blank=True, editable=False
+    )
 
     objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
@@ -80,6 +87,10 @@ class Session(models.Model):
     device_name = models.CharField(max_length=120, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
     renewed_at = models.DateTimeField(default=timezone.now)
+    reauthenticated_at = models.DateTimeField(null=True)
+    # The emailed code with which this session can reauthenticate.
+    code_digest = models.CharField(db_default="", default="")
+    code_expires_at = models.DateTimeField(null=True)
 
 
 class MagicLink(models.Model):
@@ -89,3 +100,35 @@ class MagicLink(models.Model):
     code_digest = models.CharField()
     failed_attempt_count = models.PositiveSmallIntegerField(default=0)
     expires_at = models.DateTimeField()
+
+
+class Authenticator(models.Model):
+    """The key that a user's authenticator app shares, and their unused recovery codes."""
+
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    user = models.OneToOneField(User, models.CASCADE, related_name="+")
+    key = EncryptedField()
+    # The time step of the last accepted code. No code up to it is accepted again.
+    last_time_step = models.BigIntegerField(default=0)
+    recovery_digests = ArrayField(models.CharField(), default=list)
+
+
+class NoticeKind(models.TextChoices):
+    NEW_DEVICE = "new_device"
+    TWO_STEP_ENABLED = "two_step_enabled"
+    TWO_STEP_DISABLED = "two_step_disabled"
+    TWO_STEP_RESET = "two_step_reset"
+    RECOVERY_CODES_REPLACED = "recovery_codes_replaced"
+    RECOVERY_CODE_USED = "recovery_code_used"
+
+
+class SecurityNotice(models.Model):
+    """An email that is due. Sending it deletes the row."""
+
+    id = models.UUIDField(primary_key=True, default=generate_id)
+    user = models.ForeignKey(User, models.CASCADE, related_name="+")
+    kind = models.CharField(choices=NoticeKind)
+    device_name = models.CharField(max_length=120, blank=True)
+    client_address = models.CharField(blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+    due_at = models.DateTimeField(default=timezone.now)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone, translation
 from django_scopes import scopes_disabled
 from rest_framework_simplejwt.tokens import AccessToken
@@ -58,4 +58,9 @@ def renew_session(session_id: UUID) -> str:
 
 def end_session(user_id: UUID, session_id: UUID) -> None:
     Session.objects.filter(id=session_id, user_id=user_id).delete()
+    reauthorize_sockets(user_id)
+
+
+def end_other_sessions(user_id: UUID, kept_session_id: UUID | None) -> None:
+    Session.objects.filter(~Q(id=kept_session_id), user_id=user_id).delete()
     reauthorize_sockets(user_id)

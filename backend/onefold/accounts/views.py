@@ -3,12 +3,13 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.exceptions import NotFound, PermissionDenied
+from rest_framework.exceptions import AuthenticationFailed, NotFound, PermissionDenied
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.accounts import serializers, sessions
 from onefold.accounts.models import Session, User
+from onefold.accounts.reauthentication import check_recent_authentication
 from onefold.core.actors import STAFF_ROLES
 from onefold.core.views import UserView
 
@@ -21,8 +22,20 @@ class AccountView(UserView):
             raise PermissionDenied(_("An API key cannot do this. Sign in instead."))
         return self.credentials.session_id
 
+    def get_session(self) -> Session:
+        session = Session.objects.select_related("user").filter(id=self.get_session_id()).first()
+        if session is None:
+            # A concurrent request has ended it.
+            raise AuthenticationFailed(_("Your session has ended. Sign in again."))
+        return session
+
     def get_session_user(self) -> User:
-        return User.objects.get(sessions=self.get_session_id())
+        return self.get_session().user
+
+    def get_reauthenticated_user(self) -> User:
+        """Return the user of a session that has recently proved their identity."""
+        check_recent_authentication(self.credentials)
+        return self.get_session_user()
 
 
 class MeView(AccountView):
@@ -51,14 +64,15 @@ class MembershipsView(UserView):
     @extend_schema(responses=serializers.MembershipListSerializer)
     def get(self, request: Request) -> Response:
         memberships = sessions.list_memberships(self.credentials.user_id)
-        memberships = memberships.select_related("organization").order_by("organization__name")
+        memberships = memberships.select_related("organization", "user")
+        memberships = memberships.order_by("organization__name")
         if self.credentials.session_id:
             # An invitation that arrives during a session needs no second sign-in.
             sessions.accept_invitations(self.credentials.user_id)
             results = serializers.MembershipSerializer.read_rows(memberships)
         else:
             results = [
-                {**row, "role": actor.role}
+                {**row, "role": actor.role, "needsTwoStep": False}
                 for actor in self.credentials.actors
                 for row in serializers.MembershipSerializer.read_rows(
                     memberships.filter(organization=actor.organization, role__in=STAFF_ROLES)

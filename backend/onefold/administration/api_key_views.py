@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from onefold.accounts import api_keys
 from onefold.accounts.models import ApiKey
+from onefold.accounts.reauthentication import check_recent_authentication
 from onefold.accounts.roles import STAFF_ROLE_CHOICES
 from onefold.core.actors import ADMIN_ROLES, Role
 from onefold.core.serializers import ColumnSerializer
@@ -60,6 +61,7 @@ class ApiKeyViewSet(ReadOnlyViewSet[ApiKey]):
     @extend_schema(responses={201: NewApiKeySerializer})
     def create(self, request: Request) -> Response:
         """Create a key. Only this response holds the key itself."""
+        check_recent_authentication(self.credentials)
         api_key, key = api_keys.create_api_key(self.actor, **self.validate_body(ApiKeySerializer))
         return Response({**self.read_row(api_key.id), "key": key}, status.HTTP_201_CREATED)
 

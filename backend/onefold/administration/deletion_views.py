@@ -19,7 +19,7 @@ class AccountDeletionView(AccountView):
     @extend_schema(request=None, responses={202: UserSerializer})
     def post(self, request: Request) -> Response:
         """Schedule the caller's account for deletion at deletionDueAt."""
-        user = self.get_session_user()
+        user = self.get_reauthenticated_user()
         account_deletion.request_account_deletion(user)
         return Response(UserSerializer(user).data, status.HTTP_202_ACCEPTED)
 
@@ -37,7 +37,7 @@ class OrganizationDeletionView(TenantView, AccountView):
     @extend_schema(request=None, responses={202: OrganizationSerializer})
     def post(self, request: Request) -> Response:
         """Schedule the organization, with all its records and files, for deletion."""
-        self.get_session_id()
+        self.get_reauthenticated_user()
         organization = organization_deletion.request_organization_deletion(self.actor)
         return Response(OrganizationSerializer(organization).data, status.HTTP_202_ACCEPTED)
 

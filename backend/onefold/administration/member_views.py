@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -10,14 +11,21 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.accounts.fields import StaffUserField
-from onefold.accounts.models import Member
+from onefold.accounts.models import Member, MemberStatus
+from onefold.accounts.reauthentication import check_recent_authentication
 from onefold.accounts.roles import STAFF_ROLE_CHOICES
 from onefold.accounts.views import AccountView
 from onefold.administration import members
-from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES, Role
+from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES, Role, request_actor
 from onefold.core.conflicts import find_conflicts
 from onefold.core.errors import EditConflict
-from onefold.core.serializers import RECORD_FIELDS, ColumnSerializer, RecordSerializer, Serializer
+from onefold.core.serializers import (
+    RECORD_FIELDS,
+    ColumnSerializer,
+    RecordSerializer,
+    Row,
+    Serializer,
+)
 from onefold.core.views import TenantView
 from onefold.core.viewsets import ReadOnlyViewSet
 
@@ -26,10 +34,36 @@ class MemberSerializer(RecordSerializer, ColumnSerializer[Member]):
     user_id = serializers.UUIDField(read_only=True)
     email = serializers.EmailField(source="user.email", read_only=True)
     display_name = serializers.CharField(source="user.display_name", read_only=True)
+    has_two_step = serializers.BooleanField(
+        source="user.has_two_step",
+        read_only=True,
+        allow_null=True,
+        help_text="Null unless the caller is an owner or admin and the member has joined.",
+    )
 
     class Meta:
         model = Member
-        fields = (*RECORD_FIELDS, "user_id", "email", "display_name", "role", "status")
+        fields = (
+            *RECORD_FIELDS,
+            "user_id",
+            "email",
+            "display_name",
+            "role",
+            "status",
+            "has_two_step",
+        )
+
+    @classmethod
+    def build_keyed_rows(
+        cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
+    ) -> list[tuple[Any, Row]]:
+        keyed_rows = super().build_keyed_rows(value_rows, key_column, context)
+        actor = request_actor.get()
+        is_admin = actor is not None and actor.role in ADMIN_ROLES
+        for _key, row in keyed_rows:
+            if not is_admin or row["status"] != MemberStatus.ACTIVE:
+                row["hasTwoStep"] = None
+        return keyed_rows
 
 
 class MemberInvitationSerializer(Serializer):
@@ -69,10 +103,17 @@ class MemberViewSet(ReadOnlyViewSet[Member]):
     def get_locked_object(self) -> Member:
         return members.lock_member(self.actor, id=self.kwargs["pk"])
 
+    def check_new_role(self, role: str) -> None:
+        """Adding an owner gives away as much as a transfer of ownership does."""
+        if role == Role.OWNER:
+            check_recent_authentication(self.credentials)
+
     @extend_schema(request=MemberInvitationSerializer)
     def create(self, request: Request) -> Response:
         """Invite a person by email. They join when they sign in with that address."""
-        member = members.invite_member(self.actor, **self.validate_body(MemberInvitationSerializer))
+        values = self.validate_body(MemberInvitationSerializer)
+        self.check_new_role(values["role"])
+        member = members.invite_member(self.actor, **values)
         return Response(self.read_row(member.id), status.HTTP_201_CREATED)
 
     @extend_schema(request=MemberRoleSerializer())
@@ -82,6 +123,7 @@ class MemberViewSet(ReadOnlyViewSet[Member]):
         serializer.is_valid(raise_exception=True)
         if conflicts := find_conflicts(serializer, {"role": member.role}):
             raise EditConflict(conflicts)
+        self.check_new_role(serializer.validated_data["role"])
         members.change_role(self.actor, member, serializer.validated_data["role"])
         return Response(self.read_row(pk))
 
@@ -109,7 +151,7 @@ class OwnershipView(TenantView, AccountView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request, id: UUID) -> Response:
         """Make this member an owner, and the caller an admin."""
-        self.get_session_id()
+        self.get_reauthenticated_user()
         members.transfer_ownership(self.actor, members.lock_member(self.actor, id=id))
         return Response(status=status.HTTP_204_NO_CONTENT)
 

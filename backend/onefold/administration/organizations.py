@@ -10,7 +10,7 @@ from onefold.contacts.normalization import normalize_email
 from onefold.core.actors import ALL_ROLES, STAFF_ROLES, Actor, Role
 from onefold.core.events import list_subscribers, save_events
 from onefold.core.models import Event, Organization
-from onefold.core.realtime import publish_event
+from onefold.core.realtime import publish_event, reauthorize_sockets
 from onefold.core.regions import get_country_currency
 from onefold.core.tenancy import organization_scope
 from onefold.core.text import to_camel_case
@@ -61,6 +61,10 @@ def update_organization(actor: Actor, values: dict[str, Any]) -> None:
         organization.save(update_fields=changed_names)
         if previous_logo_id and "logo" in changed_names:
             release_files([previous_logo_id])
+        if "requires_two_step" in changed_names:
+            staff = Member.objects.filter(role__in=STAFF_ROLES, user__has_two_step=False)
+            for user_id in staff.values_list("user_id", flat=True):
+                reauthorize_sockets(user_id)
         record_organization_event(actor, "updated", fields=list(map(to_camel_case, changed_names)))
 
 

@@ -50,6 +50,8 @@ class Credentials:
     session_id: UUID | None
     language: str
     actors: tuple[Actor, ...] = ()
+    # Whether `actors` omits a staff role, for which the organization requires a second factor.
+    needs_two_step: bool = False
 
     # DRF's IsAuthenticated permission reads this attribute.
     is_authenticated = True

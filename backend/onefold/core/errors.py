@@ -10,6 +10,11 @@ class SubscriptionInactive(exceptions.APIException):
     default_detail = _("Subscription inactive")
 
 
+class TwoStepSetupRequired(exceptions.PermissionDenied):
+    default_code = "two_step_setup_required"
+    default_detail = _("This organisation requires two-step verification. Turn it on to continue.")
+
+
 class Conflict(exceptions.APIException):
     """The request is valid but the record's state refuses it. Pass a message and a code."""
 

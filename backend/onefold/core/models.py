@@ -59,6 +59,7 @@ class Organization(models.Model):
     requested_events = models.JSONField(default=dict, blank=True, editable=False)
     # True from sign-up until Home's first-run checklist is complete or dismissed.
     shows_setup_checklist = models.BooleanField(db_default=False, default=False, editable=False)
+    requires_two_step = models.BooleanField(db_default=False, default=False)
 
     @property
     def is_active(self) -> bool:

@@ -17,7 +17,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from onefold.core.actors import Actor, Credentials, Role, activate_actor
-from onefold.core.errors import LengthRequired, SubscriptionInactive
+from onefold.core.errors import LengthRequired, SubscriptionInactive, TwoStepSetupRequired
 from onefold.core.idempotency import run_once
 from onefold.core.regions import get_time_zone_names
 from onefold.core.serializers import Serializer
@@ -105,14 +105,16 @@ class TenantView(UserView):
 
     def authorize_actor(self, is_write: bool) -> Actor:
         actors = self.credentials.actors
-        if not actors:
-            if "X-Organization-Id" not in self.request.headers:
-                raise ValidationError(_("Send the X-Organization-Id header."))
-            raise PermissionDenied(_("You are not a member of this organisation."), "not_a_member")
         roles = self.write_roles if is_write and self.write_roles is not None else self.roles
         actor = next((actor for actor in actors if actor.role in roles), None)
         if actor is None:
-            raise PermissionDenied(_("Your role does not allow this."))
+            if self.credentials.needs_two_step:
+                raise TwoStepSetupRequired
+            if actors:
+                raise PermissionDenied(_("Your role does not allow this."))
+            if "X-Organization-Id" not in self.request.headers:
+                raise ValidationError(_("Send the X-Organization-Id header."))
+            raise PermissionDenied(_("You are not a member of this organisation."), "not_a_member")
         if is_write and self.requires_active_subscription and not actor.organization.is_active:
             raise SubscriptionInactive
         return actor

@@ -1,6 +1,5 @@
 """Sign-in for the web pages. A cookie holds the same kind of session token as the app's."""
 
-import logging
 from collections.abc import Callable
 from functools import wraps
 from typing import Any
@@ -19,9 +18,12 @@ from rest_framework.exceptions import APIException
 
 from onefold.accounts import magic_links, sessions
 from onefold.accounts.authentication import load_credentials
+from onefold.accounts.codes import normalize_code
 from onefold.accounts.sessions import COOKIE_NAME
+from onefold.accounts.sign_in import Device, complete_sign_in
+from onefold.accounts.two_step import TwoStepRequired
 from onefold.core.actors import Actor, Credentials, Role
-from onefold.core.mail import EmailContent, build_email
+from onefold.core.mail import EmailContent
 from onefold.core.models import Organization
 from onefold.core.pages import render_page
 from onefold.core.rate_limits import get_client_address
@@ -29,14 +31,22 @@ from onefold.core.tenancy import organization_scope
 from onefold.guests.services import list_guests
 from onefold.portal.notices import get_portal_path, get_portal_url
 
-logger = logging.getLogger(__name__)
-
 COOKIE_LIFETIME_SECONDS = 30 * 24 * 3600
 
 
 class EmailForm(forms.Form):
     email = forms.EmailField(
         label=_("Email"), max_length=254, widget=forms.EmailInput({"autocomplete": "email"})
+    )
+
+
+class TwoStepForm(forms.Form):
+    code = forms.CharField(
+        label=_("Code"),
+        max_length=40,
+        widget=forms.TextInput(
+            {"autocomplete": "one-time-code", "autocapitalize": "none", "dir": "ltr"}
+        ),
     )
 
 
@@ -77,15 +87,9 @@ def send_sign_in_link(organization: Organization, email: str, client_address: st
         paragraphs=[str(_("Use this link to open your files, contracts and messages."))],
         action_label=str(_("Sign in")),
         action_url=get_portal_url(organization.id, f"verify?token={token}"),
-        footnote=str(
-            _("It works once, for 15 minutes. If you did not ask for it, ignore this email.")
-        ),
+        footnote=str(magic_links.EXPIRY_FOOTNOTE),
     )
-    try:
-        build_email(email, content, organization).send()
-    except OSError as error:
-        logger.exception("Sending a portal sign-in link through EMAIL_URL failed.")
-        raise magic_links.MailUnavailable from error
+    magic_links.send_sign_in_email(email, content, organization)
 
 
 def render_sign_in(
@@ -124,17 +128,25 @@ def request_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
 @require_http_methods(["GET", "HEAD", "POST"])
 def verify_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
     """Only a POST consumes the token, since mail scanners open links."""
-    token = request.GET.get("token", "")
-    if request.method != "POST" and magic_links.is_token_usable(token):
-        return render_sign_in(request, organization_id, has_token=True)
     try:
-        user = magic_links.redeem_token(token)
+        link = magic_links.get_link_by_token(request.GET.get("token", ""))
+        if request.method != "POST":
+            return render_sign_in(request, organization_id, has_token=True)
+        user = sessions.get_or_create_user(link.email)
+        device = Device(str(_("Web browser")), None, get_client_address(request))
+        code = normalize_code(request.POST.get("code", ""))
+        session_token = complete_sign_in(user, device, code, link, is_by_link=True)
     except magic_links.InvalidSignIn as error:
         return render_sign_in(request, organization_id, 410, error=error.detail)
+    except TwoStepRequired:
+        return render_sign_in(request, organization_id, form=TwoStepForm(), needs_code=True)
+    except APIException as error:
+        context = {"form": TwoStepForm(), "needs_code": True, "error": error.detail}
+        return render_sign_in(request, organization_id, error.status_code, **context)
     response = redirect_to_page(organization_id)
     response.set_cookie(
         COOKIE_NAME,
-        sessions.start_session(user, str(_("Web browser"))),
+        session_token,
         max_age=COOKIE_LIFETIME_SECONDS,
         path=get_portal_path(organization_id),
         secure=settings.CSRF_COOKIE_SECURE,

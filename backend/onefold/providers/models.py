@@ -4,8 +4,8 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.utils.translation import gettext_lazy as _
 
+from onefold.core.encryption import EncryptedField
 from onefold.core.models import Record, TenantModel
-from onefold.providers.encryption import EncryptedField
 
 PORT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(65535)]
 

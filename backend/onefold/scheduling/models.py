@@ -9,11 +9,11 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
 from onefold.contacts.models import Contact
+from onefold.core.encryption import EncryptedField
 from onefold.core.models import Record, TenantModel
 from onefold.core.regions import validate_time_zone
 from onefold.core.search import create_search_index
 from onefold.files.models import StoredFile
-from onefold.providers.encryption import EncryptedField
 
 WEEKDAYS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 MAX_HORIZON_DAYS = 365

@@ -6,8 +6,8 @@ from django.db import models
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 
+from onefold.core.encryption import EncryptedField
 from onefold.core.models import Record, TenantModel
-from onefold.providers.encryption import EncryptedField
 
 TEST_EVENT_TYPE = "webhook.test"
 

@@ -9,6 +9,9 @@ import pytest
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import rsa
 
+from onefold.accounts.sessions import get_or_create_user, start_session
+from onefold.accounts.tests.helpers import add_authenticator, generate_totp
+
 PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 PUBLIC_KEY = PRIVATE_KEY.public_key().public_bytes(
     serialization.Encoding.PEM, serialization.PublicFormat.SubjectPublicKeyInfo
@@ -22,7 +25,7 @@ def serve_certificates(settings, monkeypatch):
     monkeypatch.setattr("onefold.accounts.google.Request", lambda: lambda *_, **__: response)
 
 
-def sign_in_with_google(visitor, **overrides):
+def sign_in_with_google(visitor, two_step_code="", **overrides):
     claims = {
         "iss": "https://accounts.google.com",
         "aud": "ios-client",
@@ -34,7 +37,7 @@ def sign_in_with_google(visitor, **overrides):
         **overrides,
     }
     token = jwt.encode(claims, PRIVATE_KEY, "RS256", {"kid": "key"})
-    return visitor.post("/auth/google", {"idToken": token})
+    return visitor.post("/auth/google", {"idToken": token, "twoStepCode": two_step_code})
 
 
 def test_valid_token_signs_in(visitor):
@@ -70,3 +73,15 @@ def test_attempts_from_one_client_are_rate_limited(visitor, monkeypatch):
     monkeypatch.setattr("onefold.accounts.auth_views.GOOGLE_SIGN_INS_PER_CLIENT", 1)
     responses = [visitor.post("/auth/google", {"idToken": "forged"}) for _index in range(2)]
     assert [response.status_code for response in responses] == [400, 429]
+
+
+def test_sign_in_needs_the_second_factor(visitor):
+    key = add_authenticator(get_or_create_user("maya@gmail.com")).key
+    assert sign_in_with_google(visitor).json()["code"] == "two_step_required"
+    assert sign_in_with_google(visitor, generate_totp(key)).status_code == 200
+
+
+def test_sign_in_on_a_new_device_sends_a_notice(visitor, mailoutbox):
+    start_session(get_or_create_user("maya@gmail.com"))
+    sign_in_with_google(visitor)
+    assert [message.subject for message in mailoutbox] == ["New sign-in to your account"]

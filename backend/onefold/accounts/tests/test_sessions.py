@@ -3,7 +3,8 @@ from datetime import timedelta
 import time_machine
 from django.utils import timezone
 
-from onefold.accounts.models import MemberStatus
+from onefold.accounts.models import MemberStatus, User
+from onefold.accounts.serializers import UserSerializer
 from onefold.core.actors import Role
 from onefold.core.tenancy import organization_scope
 from tests.support import create_member, get_results, sign_in
@@ -26,6 +27,10 @@ def test_sign_out_keeps_other_devices_signed_in(api, owner):
 
 def test_token_expires_after_30_days(api, visitor):
     assert get_status_after(visitor, api.token, 31) == 401
+
+
+def test_token_expires_after_its_signature_was_cached(api, visitor):
+    assert [get_status_after(visitor, api.token, count) for count in (0, 31)] == [200, 401]
 
 
 def test_renewed_token_outlives_the_first(api, visitor):
@@ -52,3 +57,9 @@ def test_last_organization_is_saved(api, organization):
 
 def test_last_organization_must_be_a_membership(api, other_organization):
     assert api.patch("/me", {"lastOrgId": str(other_organization.id)}).status_code == 400
+
+
+def test_profile_update_keeps_a_concurrent_change_to_another_column(owner):
+    User.objects.update(has_two_step=True)
+    UserSerializer().update(owner.user, {"display_name": "Maya"})
+    assert User.objects.values_list("display_name", "has_two_step").get() == ("Maya", True)

@@ -1,5 +1,6 @@
 import pytest
 
+from onefold.accounts.tests.helpers import add_authenticator
 from onefold.core.actors import Role
 from onefold.core.realtime import publish_event
 from onefold.core.tenancy import organization_scope
@@ -40,3 +41,14 @@ def test_non_member_is_closed(api, other_organization):
 
 def test_sign_out_closes_the_socket(api, organization):
     assert receive_frames(api.token, organization.id, lambda: api.post("/auth/logout")) == [4401]
+
+
+def test_requiring_two_step_closes_the_socket_of_a_member_without_it(api, owner, organization):
+    add_authenticator(owner.user)
+    colleague = sign_in(create_member(Role.MEMBER))
+    frames = receive_frames(
+        colleague.token,
+        organization.id,
+        lambda: api.patch("/organization", {"requiresTwoStep": True}),
+    )
+    assert frames[-1] == 4403

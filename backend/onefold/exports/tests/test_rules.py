@@ -4,10 +4,10 @@ from django.apps import apps
 from django.db.models import CharField, TextField
 
 from onefold.accounts.models import User
+from onefold.core.encryption import EncryptedField
 from onefold.core.models import Organization
 from onefold.core.relations import get_organization_path, list_foreign_keys
 from onefold.exports import rules
-from onefold.providers.encryption import EncryptedField
 
 EXPORTED_MODELS = rules.list_exported_models()
 TENANT_MODELS = [model for model in EXPORTED_MODELS if model not in {Organization, User}]

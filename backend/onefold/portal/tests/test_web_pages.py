@@ -4,6 +4,7 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from onefold.accounts.models import MagicLink
+from onefold.accounts.tests.helpers import add_authenticator, generate_totp
 from onefold.core.models import Organization
 from onefold.portal.models import PortalFile
 from onefold.portal.notices import get_portal_path
@@ -45,6 +46,20 @@ def test_an_unknown_address_gets_the_same_page_and_no_email(visitor, root, mailo
 def test_a_link_survives_a_scanner_and_works_once(visitor, link):
     visitor.get(link)
     assert [submit_form(visitor, link).status_code for _ in range(2)] == [303, 410]
+
+
+@pytest.mark.parametrize("code", ["", "wrong"])
+def test_a_link_alone_gives_no_session_with_two_step_verification(visitor, link, guest, code):
+    add_authenticator(guest.user)
+    assert "Two-step verification" in submit_form(visitor, link, code=code).text
+    assert not guest.user.sessions.exists()
+
+
+def test_a_link_and_an_authenticator_code_sign_in(visitor, link, guest, root):
+    key = add_authenticator(guest.user).key
+    submit_form(visitor, link)
+    submit_form(visitor, link, code=generate_totp(key))
+    assert visitor.get(f"{root}/files").status_code == 200
 
 
 def test_a_form_needs_a_csrf_token(browser, root):

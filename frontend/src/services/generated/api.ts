@@ -371,6 +371,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/options` }),
         providesTags: ["auth"],
       }),
+      authReauthenticationCreate: build.mutation<
+        AuthReauthenticationCreateApiResponse,
+        AuthReauthenticationCreateApiArg
+      >({
+        query: () => ({ url: `/auth/reauthentication`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      authReauthenticationVerifyCreate: build.mutation<
+        AuthReauthenticationVerifyCreateApiResponse,
+        AuthReauthenticationVerifyCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reauthentication/verify`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       authRenewCreate: build.mutation<
         AuthRenewCreateApiResponse,
         AuthRenewCreateApiArg
@@ -2155,6 +2173,45 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me/memberships` }),
         providesTags: ["me"],
+      }),
+      meTwoStepRetrieve: build.query<
+        MeTwoStepRetrieveApiResponse,
+        MeTwoStepRetrieveApiArg
+      >({
+        query: () => ({ url: `/me/two-step` }),
+        providesTags: ["me"],
+      }),
+      meTwoStepCreate: build.mutation<
+        MeTwoStepCreateApiResponse,
+        MeTwoStepCreateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/two-step`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      meTwoStepDestroy: build.mutation<
+        MeTwoStepDestroyApiResponse,
+        MeTwoStepDestroyApiArg
+      >({
+        query: () => ({ url: `/me/two-step`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      meTwoStepAuthenticatorCreate: build.mutation<
+        MeTwoStepAuthenticatorCreateApiResponse,
+        MeTwoStepAuthenticatorCreateApiArg
+      >({
+        query: () => ({ url: `/me/two-step/authenticator`, method: "POST" }),
+        invalidatesTags: ["me"],
+      }),
+      meTwoStepRecoveryCodesCreate: build.mutation<
+        MeTwoStepRecoveryCodesCreateApiResponse,
+        MeTwoStepRecoveryCodesCreateApiArg
+      >({
+        query: () => ({ url: `/me/two-step/recovery-codes`, method: "POST" }),
+        invalidatesTags: ["me"],
       }),
       meetingsList: build.query<MeetingsListApiResponse, MeetingsListApiArg>({
         query: (queryArg) => ({
@@ -4221,6 +4278,13 @@ export type AuthMagicVerifyCreateApiArg = {
 };
 export type AuthOptionsRetrieveApiResponse = /** status 200  */ SignInOptions;
 export type AuthOptionsRetrieveApiArg = void;
+export type AuthReauthenticationCreateApiResponse =
+  /** status 200  */ Reauthentication;
+export type AuthReauthenticationCreateApiArg = void;
+export type AuthReauthenticationVerifyCreateApiResponse = unknown;
+export type AuthReauthenticationVerifyCreateApiArg = {
+  codeRequest: CodeRequest;
+};
 export type AuthRenewCreateApiResponse = /** status 200  */ SessionToken;
 export type AuthRenewCreateApiArg = void;
 export type BookingPagesListApiResponse =
@@ -5142,6 +5206,20 @@ export type MeDevicesDestroyApiArg = {
 export type MeMembershipsRetrieveApiResponse =
   /** status 200  */ MembershipList;
 export type MeMembershipsRetrieveApiArg = void;
+export type MeTwoStepRetrieveApiResponse = /** status 200  */ TwoStep;
+export type MeTwoStepRetrieveApiArg = void;
+export type MeTwoStepCreateApiResponse = /** status 200  */ RecoveryCodes;
+export type MeTwoStepCreateApiArg = {
+  codeRequest: CodeRequest;
+};
+export type MeTwoStepDestroyApiResponse = unknown;
+export type MeTwoStepDestroyApiArg = void;
+export type MeTwoStepAuthenticatorCreateApiResponse =
+  /** status 201  */ Authenticator;
+export type MeTwoStepAuthenticatorCreateApiArg = void;
+export type MeTwoStepRecoveryCodesCreateApiResponse =
+  /** status 200  */ RecoveryCodes;
+export type MeTwoStepRecoveryCodesCreateApiArg = void;
 export type MeetingsListApiResponse = /** status 200  */ PaginatedMeetingList;
 export type MeetingsListApiArg = {
   contactId?: string;
@@ -6352,6 +6430,10 @@ export type SessionToken = {
 };
 export type GoogleProofRequest = {
   deviceName?: string;
+  /** A random value that the device keeps. Without it, deviceName identifies it. */
+  deviceId?: string;
+  /** An authenticator or recovery code, after 403 two_step_required. */
+  twoStepCode?: string;
   idToken: string;
 };
 export type MagicLinkRequest = {
@@ -6359,6 +6441,10 @@ export type MagicLinkRequest = {
 };
 export type MagicLinkProofRequest = {
   deviceName?: string;
+  /** A random value that the device keeps. Without it, deviceName identifies it. */
+  deviceId?: string;
+  /** An authenticator or recovery code, after 403 two_step_required. */
+  twoStepCode?: string;
   token?: string;
   email?: string;
   code?: string;
@@ -6371,6 +6457,12 @@ export type GoogleClientIds = {
 export type SignInOptions = {
   googleClientIds: GoogleClientIds;
   signUpUrl: string | null;
+};
+export type Reauthentication = {
+  method: "email" | "authenticator";
+};
+export type CodeRequest = {
+  code: string;
 };
 export type HoursRange = {
   start: string;
@@ -8051,6 +8143,7 @@ export type Organization = {
   brandColor: string;
   logoUrl: string | null;
   address: string;
+  requiresTwoStep: boolean;
   deletionDueAt: string | null;
   createdAt: string;
 };
@@ -8058,10 +8151,26 @@ export type Membership = {
   id: string;
   organization: Organization;
   role: "owner" | "admin" | "member" | "educator" | "client" | "learner";
+  /** The organization refuses this role until the user has two-step verification. */
+  needsTwoStep: boolean;
 };
 export type MembershipList = {
   results: Membership[];
   nextCursor: string | null;
+};
+export type TwoStep = {
+  isEnabled: boolean;
+  /** How many are unused. */
+  recoveryCodeCount: number;
+};
+export type RecoveryCodes = {
+  recoveryCodes: string[];
+};
+export type Authenticator = {
+  /** Base32. */
+  key: string;
+  /** An otpauth:// link that holds the key. */
+  uri: string;
 };
 export type PaginatedMeetingList = {
   results: Meeting[];
@@ -8132,6 +8241,8 @@ export type Member = {
   displayName: string;
   role: "owner" | "admin" | "member" | "educator" | "client" | "learner";
   status: "invited" | "active" | "removed";
+  /** Null unless the caller is an owner or admin and the member has joined. */
+  hasTwoStep: boolean | null;
 };
 export type PaginatedMemberList = {
   results: Member[];
@@ -8279,6 +8390,7 @@ export type PatchedOrganizationUpdateRequest = {
   timeZone?: string;
   brandColor?: string;
   address?: string;
+  requiresTwoStep?: boolean;
   logoId?: string | null;
 };
 export type AccountLink = {
@@ -9706,6 +9818,8 @@ export const {
   useAuthMagicCreateMutation,
   useAuthMagicVerifyCreateMutation,
   useAuthOptionsRetrieveQuery,
+  useAuthReauthenticationCreateMutation,
+  useAuthReauthenticationVerifyCreateMutation,
   useAuthRenewCreateMutation,
   useBookingPagesListQuery,
   useBookingPagesCreateMutation,
@@ -9878,6 +9992,11 @@ export const {
   useMeDevicesListQuery,
   useMeDevicesDestroyMutation,
   useMeMembershipsRetrieveQuery,
+  useMeTwoStepRetrieveQuery,
+  useMeTwoStepCreateMutation,
+  useMeTwoStepDestroyMutation,
+  useMeTwoStepAuthenticatorCreateMutation,
+  useMeTwoStepRecoveryCodesCreateMutation,
   useMeetingsListQuery,
   useMeetingsCreateMutation,
   useMeetingsRetrieveQuery,

@@ -5,8 +5,16 @@
 <section class="card">
   {% if sent_email %}
   <h1>{% translate "Check your email" %}</h1>
-  <p class="secondary">{% blocktranslate %}If {{ sent_email }} has been invited, a sign-in link is on its way. It works for 15 minutes.{% endblocktranslate %}</p>
+  <p class="secondary">{% blocktranslate %}If {{ sent_email }} has been invited, a sign-in link is on its way. It works for 10 minutes.{% endblocktranslate %}</p>
   <p><a href="{{ portal_path }}/sign-in">{% translate "Use another address" %}</a></p>
+  {% elif needs_code %}
+  <h1>{% translate "Two-step verification" %}</h1>
+  <p class="secondary">{% translate "Enter the code from your authenticator app, or one of your recovery codes." %}</p>
+  {% if error %}<p class="notice error" role="alert">{{ error }}</p>{% endif %}
+  <form method="post">
+    {% include "portal/fields.html" %}
+    <button class="button full">{% translate "Open your portal" %}</button>
+  </form>
   {% elif has_token %}
   <h1>{% translate "Client portal" %}</h1>
   <p class="secondary">{% translate "Your files, contracts and messages, in one place." %}</p>

@@ -6,7 +6,7 @@ from django.core.management.base import BaseCommand, CommandError
 from django.db import models, transaction
 from django.db.models.functions import Cast
 
-from onefold.providers.encryption import EncryptedField, get_cipher
+from onefold.core.encryption import EncryptedField, get_cipher
 
 
 @transaction.atomic
