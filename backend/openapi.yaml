@@ -1001,6 +1001,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /auth/reauthentication:
+    post:
+      operationId: auth_reauthentication_create
+      description: Name the kind of code that this session needs, and send it if it
+        is an emailed one.
+      tags:
+      - auth
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reauthentication'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/reauthentication/verify:
+    post:
+      operationId: auth_reauthentication_verify_create
+      description: Allow this session's sensitive actions for another 12 hours.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/renew:
     post:
       operationId: auth_renew_create
@@ -7663,6 +7720,142 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MembershipList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/two-step:
+    get:
+      operationId: me_two_step_retrieve
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TwoStep'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: me_two_step_create
+      description: Turn it on with a code of the new authenticator. The user's other
+        sessions end.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: me_two_step_destroy
+      description: Turn it off.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/two-step/authenticator:
+    post:
+      operationId: me_two_step_authenticator_create
+      description: Create a key for an authenticator app. Only this response holds
+        it.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Authenticator'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/two-step/recovery-codes:
+    post:
+      operationId: me_two_step_recovery_codes_create
+      description: Replace every recovery code. Only this response holds the new ones.
+      tags:
+      - me
+      security:
+      - bearer: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
           description: ''
         4XX:
           description: The request was refused.
@@ -15148,6 +15341,18 @@ components:
       - role
       - source
       - type
+    Authenticator:
+      type: object
+      properties:
+        key:
+          type: string
+          description: Base32.
+        uri:
+          type: string
+          description: An otpauth:// link that holds the key.
+      required:
+      - key
+      - uri
     Block:
       type: object
       properties:
@@ -16609,6 +16814,15 @@ components:
       - status
       - title
       - total
+    CodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
     CommandActionPreview:
       type: object
       properties:
@@ -19259,6 +19473,17 @@ components:
           type: string
           default: ''
           maxLength: 120
+        deviceId:
+          type: string
+          default: ''
+          description: A random value that the device keeps. Without it, deviceName
+            identifies it.
+          maxLength: 120
+        twoStepCode:
+          type: string
+          default: ''
+          description: An authenticator or recovery code, after 403 two_step_required.
+          maxLength: 40
         idToken:
           type: string
           minLength: 1
@@ -20101,6 +20326,17 @@ components:
           type: string
           default: ''
           maxLength: 120
+        deviceId:
+          type: string
+          default: ''
+          description: A random value that the device keeps. Without it, deviceName
+            identifies it.
+          maxLength: 120
+        twoStepCode:
+          type: string
+          default: ''
+          description: An authenticator or recovery code, after 403 two_step_required.
+          maxLength: 40
         token:
           type: string
           minLength: 1
@@ -20113,7 +20349,7 @@ components:
         code:
           type: string
           minLength: 1
-          maxLength: 20
+          maxLength: 40
     MagicLinkRequest:
       type: object
       properties:
@@ -20518,10 +20754,16 @@ components:
           - removed
           type: string
           x-spec-enum-id: c6276b47b99047c9
+        hasTwoStep:
+          type: boolean
+          nullable: true
+          description: Null unless the caller is an owner or admin and the member
+            has joined.
       required:
       - createdAt
       - displayName
       - email
+      - hasTwoStep
       - id
       - orgId
       - role
@@ -20581,8 +20823,13 @@ components:
           - learner
           type: string
           x-spec-enum-id: 6d6a7fba59e5c752
+        needsTwoStep:
+          type: boolean
+          description: The organization refuses this role until the user has two-step
+            verification.
       required:
       - id
+      - needsTwoStep
       - organization
       - role
     MembershipList:
@@ -21128,6 +21375,8 @@ components:
         address:
           type: string
           maxLength: 500
+        requiresTwoStep:
+          type: boolean
         deletionDueAt:
           type: string
           format: date-time
@@ -21148,6 +21397,7 @@ components:
       - logoUrl
       - name
       - plan
+      - requiresTwoStep
       - subscriptionStatus
       - timeZone
     OutcomePeriod:
@@ -22941,6 +23191,8 @@ components:
         address:
           type: string
           maxLength: 500
+        requiresTwoStep:
+          type: boolean
         logoId:
           type: string
           format: uuid
@@ -24265,6 +24517,17 @@ components:
       - correctCount
       - passed
       - score
+    Reauthentication:
+      type: object
+      properties:
+        method:
+          enum:
+          - email
+          - authenticator
+          type: string
+          x-spec-enum-id: 49022756d6a27477
+      required:
+      - method
     Recording:
       type: object
       description: 'The fields of every record. List it first: `class X(RecordSerializer,
@@ -24339,6 +24602,15 @@ components:
       required:
       - fileId
       - meetingId
+    RecoveryCodes:
+      type: object
+      properties:
+        recoveryCodes:
+          type: array
+          items:
+            type: string
+      required:
+      - recoveryCodes
     Regions:
       type: object
       properties:
@@ -25462,6 +25734,17 @@ components:
       - id
       - label
       - purgeAt
+    TwoStep:
+      type: object
+      properties:
+        isEnabled:
+          type: boolean
+        recoveryCodeCount:
+          type: integer
+          description: How many are unused.
+      required:
+      - isEnabled
+      - recoveryCodeCount
     UploadRequest:
       type: object
       properties:
