@@ -1,7 +1,16 @@
-/** Lets the screenshot script change the open screen's language and text size. */
+/** Lets the screenshot script list the routes, and change the language and text size. */
 import { Dimensions } from 'react-native';
 
+import { listContributions, screens } from '../frontend/src/features/registry';
 import { applyLanguage, i18n, type Language } from '../frontend/src/i18n';
+import type { Role } from '../frontend/src/utils/roles';
+
+export interface PreviewRoute {
+  name: string;
+  path: string;
+  roles: readonly Role[];
+  resourceName?: string;
+}
 
 interface Fiber {
   return: Fiber | null;
@@ -50,6 +59,12 @@ function scaleText(fontScale: number): void {
 let textObserver: MutationObserver | undefined;
 
 export const previewControls = {
+  listRoutes(role: Role): PreviewRoute[] {
+    const routes: PreviewRoute[] = [...listContributions('tabs', role), ...screens];
+    return routes
+      .filter(({ roles }) => roles.includes(role))
+      .map(({ name, path, roles, resourceName }) => ({ name, path, roles, resourceName }));
+  },
   async apply({ language, fontScale }: { language: string; fontScale: number }): Promise<void> {
     textObserver?.disconnect();
     scaleText(1);

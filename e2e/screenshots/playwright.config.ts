@@ -20,6 +20,11 @@ export default defineConfig({
     },
     { name: 'light', metadata: { variants: ['light'] } },
     { name: 'dark', metadata: { variants: ['dark'] } },
+    { name: 'large-text', metadata: { variants: ['large-text'] } },
+    {
+      name: 'languages',
+      metadata: { variants: ['spanish', 'french', 'portuguese', 'italian', 'dutch', 'chinese'] },
+    },
     { name: 'all', metadata: { variants: ['light', 'dark', 'german', 'japanese', 'large-text'] } },
     { name: 'arabic', metadata: { variants: ['arabic'], isRightToLeft: true } },
   ],

@@ -35,6 +35,11 @@ test('attachments', async ({ page }) => {
   await getText(page, 'Floor plan.png').click();
   await captureScreen(page, 'file-preview');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Actions for Floor plan.png').click();
+  await captureScreen(page, 'file-menu');
+  await getText(page, 'Rename').click();
+  await captureScreen(page, 'file-rename');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Add a file').click();
   await getText(page, 'Take a photo').click();
   await captureScreen(page, 'camera-denied');

@@ -15,6 +15,12 @@ export const VARIANTS = {
   german: { width: 360, height: 740, language: 'de' },
   japanese: { width: 360, height: 740, language: 'ja', colorScheme: 'dark' },
   'large-text': { width: 360, height: 740, fontScale: 2 },
+  spanish: { width: 360, height: 740, language: 'es' },
+  french: { width: 360, height: 740, language: 'fr' },
+  portuguese: { width: 360, height: 740, language: 'pt' },
+  italian: { width: 360, height: 740, language: 'it' },
+  dutch: { width: 360, height: 740, language: 'nl' },
+  chinese: { width: 360, height: 740, language: 'zh-hans' },
   arabic: { width: 390, height: 844, language: 'ar' },
 } satisfies Record<string, Variant>;
 

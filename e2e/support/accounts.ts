@@ -73,7 +73,7 @@ export async function createOrganization(email = createEmail(), name = 'Acme'): 
 /** Opens the app at `path`, as it is on a phone where `account` has signed in before. */
 export async function openApp(page: Page, account: Account, path = '/'): Promise<void> {
   const { token, user, memberships } = account;
-  const activeMembershipId = memberships[0]?.id ?? null;
+  const activeMembershipId = memberships?.[0]?.id ?? null;
   const session = { serverUrl, user, memberships, activeMembershipId, tokenIssuedAt: Date.now() };
   await page.addInitScript(
     ([origin, key, sessionText, tokenText]) => {

@@ -22,10 +22,14 @@ export async function denyCamera(page: Page): Promise<void> {
   });
 }
 
-export async function uploadFile(account: Account, name: string): Promise<string> {
+export async function uploadFile(
+  account: Account,
+  name: string,
+  { path = '/files', text = name } = {},
+): Promise<string> {
   const body = new FormData();
-  body.set('file', new Blob([name], { type: 'text/plain' }), name);
-  const response = await fetch(`${serverUrl}/files`, {
+  body.set('file', new Blob([text], { type: 'text/plain' }), name);
+  const response = await fetch(serverUrl + path, {
     method: 'POST',
     headers: account.headers,
     body,
