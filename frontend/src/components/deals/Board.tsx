@@ -16,7 +16,7 @@ import { LostReasonSheet } from './LostReasonSheet';
 import { COLUMN_PADDING, StageColumn } from './StageColumn';
 import { StageProgress } from './StageProgress';
 
-/** The room beside a column, in which the next one shows. */
+/** The width beside a column in which the next one shows. */
 const PEEK_WIDTH = 92;
 const MAX_COLUMN_WIDTH = 340;
 
@@ -27,6 +27,15 @@ interface BoardProps {
   filters: BoardFilters;
   onClearFilters: (() => void) | false;
   onRefresh(): Promise<unknown>;
+}
+
+/** Returns the index of the first open stage that has deals, or 0. */
+function findInitialIndex(stages: Stage[], boardStages: BoardStage[] = []): number {
+  const initialStage = boardStages.find(({ kind, count }) => kind === 'open' && count > 0);
+  return Math.max(
+    0,
+    stages.findIndex(({ id }) => id === initialStage?.id),
+  );
 }
 
 export function Board({ stages, boardStages, onClearFilters, ...columnProps }: BoardProps) {
@@ -40,7 +49,7 @@ export function Board({ stages, boardStages, onClearFilters, ...columnProps }: B
   const maxScrollOffset = (stages.length - 1) * columnStride;
   /** The distance scrolled from the first column. */
   const scrollOffset = useRef(0);
-  const [activeIndex, setActiveIndex] = useState(0);
+  const [activeIndex, setActiveIndex] = useState(() => findInitialIndex(stages, boardStages));
 
   const scrollToColumn = (index: number, animated = true) =>
     scrollView.current?.scrollTo({
@@ -72,7 +81,7 @@ export function Board({ stages, boardStages, onClearFilters, ...columnProps }: B
           styles.columns,
           { paddingEnd: windowWidth - columnWidth - spacing.lg },
         ]}
-        // A resized window changes the columns' width, and with it the active column's offset.
+        // This runs after the first layout, and when a resized window changes the columns' width.
         onContentSizeChange={() => activeIndex > 0 && scrollToColumn(activeIndex, false)}
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = mirrorOffset(nativeEvent.contentOffset.x, maxScrollOffset);

@@ -11,6 +11,7 @@ export function EmptyBoard({ onClearFilters }: { onClearFilters: (() => void) | 
     <EmptyState
       isCompact
       icon="magnify"
+      tone="neutral"
       title={t('common.noMatches')}
       action={{ variant: 'outlined', label: t('common.clearFilters'), onPress: onClearFilters }}
     />
