@@ -1,4 +1,5 @@
 /** Runs under both the iOS and the Android preset. */
+import { SkeletonForm } from '../components/common/SkeletonForm';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 
@@ -56,7 +57,7 @@ it.each(routes.map((route) => [route.name, route]))(
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
     await renderRoute(route);
     const content = screen.UNSAFE_getByType(route.getComponent());
-    const placeholders = [ErrorState, SkeletonList].filter(
+    const placeholders = [ErrorState, SkeletonForm, SkeletonList].filter(
       (type) => content.findAllByType(type).length > 0,
     );
     expect(placeholders).toEqual([]);

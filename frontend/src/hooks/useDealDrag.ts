@@ -18,8 +18,8 @@ export interface Point {
 }
 
 export interface DragHandlers {
-  /** `grip` is the finger's offset within the card, and `point` its position in the window. */
-  onLift(deal: Deal, point: Point, grip: Point): void;
+  /** `point` is the touch's position in the window, and `touchOffset` its position in the card. */
+  onLift(deal: Deal, point: Point, touchOffset: Point): void;
   onMove(point: Point): void;
   /** Without `point`, the gesture was cancelled. */
   onDrop(deal: Deal, point?: Point): void;
@@ -38,7 +38,7 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
   const { moveDeal, lostReasonSheet } = useMoveDeal();
-  const [lifted, setLifted] = useState<{ deal: Deal; grip: Point }>();
+  const [lifted, setLifted] = useState<{ deal: Deal; touchOffset: Point }>();
   const [targetId, setTargetId] = useState<string>();
   const [edgeDirection, setEdgeDirection] = useState(0);
   const position = useSharedValue<Point>({ x: 0, y: 0 });
@@ -62,9 +62,9 @@ export function useDealDrag({ stages, getStageAt, scrollByColumns }: BoardGeomet
   }
 
   const currentHandlers: DragHandlers = {
-    onLift(deal, point, grip) {
+    onLift(deal, point, touchOffset) {
       position.set(point);
-      setLifted({ deal, grip });
+      setLifted({ deal, touchOffset });
       haptics.playImpact();
     },
     onMove(point) {

@@ -61,7 +61,6 @@ export function CourseOutlineSection(props: CourseOutlineSectionProps) {
               <ListRow
                 key={index}
                 title={`${index + 1}. ${lesson.title}`}
-                titleLines={2}
                 trailingControl={
                   <IconButton
                     icon="close"

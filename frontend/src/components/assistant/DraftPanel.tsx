@@ -61,7 +61,8 @@ export function DraftPanel<Draft>(props: DraftPanelProps<Draft>) {
           <OutlinedInput
             multiline={requestField.isRequired && !draft}
             label={requestField.label}
-            value={request}
+            // Props cross the sheet's portal one render late, so `value` would move the cursor.
+            defaultValue={request}
             maxLength={MAX_REQUEST_LENGTH}
             onChangeText={state.setRequest}
           />

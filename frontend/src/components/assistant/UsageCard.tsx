@@ -1,3 +1,4 @@
+import { formatNumber } from '../../utils/money';
 import { useTranslation } from 'react-i18next';
 
 import type { AiSettings } from '../../services/generated/api';
@@ -9,7 +10,10 @@ import { Text } from '../common/Text';
 export function UsageCard({ settings }: { settings: AiSettings }) {
   const { t } = useTranslation();
   const { todayCallCount, periodCallCount, dailyCallLimit } = settings;
-  const label = t('assistant.settings.usage', { used: todayCallCount, limit: dailyCallLimit });
+  const label = t('assistant.settings.usage', {
+    used: formatNumber(todayCallCount),
+    limit: formatNumber(dailyCallLimit),
+  });
   return (
     <Card variant="padded">
       <Text variant="title">{label}</Text>

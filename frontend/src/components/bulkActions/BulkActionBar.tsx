@@ -1,3 +1,7 @@
+import { toMemberOption } from '../form/MemberField';
+import { getCountOptions } from '../../utils/plurals';
+import { Sheet } from '../common/Sheet';
+import { TagPicker } from '../tags/TagPicker';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -9,12 +13,10 @@ import { useMembers } from '../../hooks/useMembers';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useTagNames } from '../../hooks/useTagNames';
 import { api, type BulkActionInputRequest } from '../../services/generated/api';
-import { formatNumber } from '../../utils/money';
 import { Avatar } from '../common/Avatar';
 import { type Option, OptionSheet } from '../common/OptionSheet';
 import { BarButton } from './BarButton';
 import type { SelectionBody } from './selection';
-import { TagSheet } from './TagSheet';
 import { useBulkResult } from './useBulkResult';
 
 interface BulkActionBarProps {
@@ -36,16 +38,11 @@ export function BulkActionBar({ body, count, onDone }: BulkActionBarProps) {
   const ownerSheet = useDisclosure();
   const tagOptions = useTagNames().map((tag) => ({ value: tag, label: tag }));
   const ownerOptions: Option<string | null>[] = [
-    ...useMembers().members.map(({ userId, displayName, email }) => ({
-      value: userId,
-      label: displayName,
-      description: email,
-      leading: <Avatar name={displayName} />,
-    })),
+    ...useMembers().members.map(toMemberOption),
     { value: null, label: t('contacts.filters.noOwner'), leading: <Avatar name="" /> },
   ];
   const disabled = count === 0;
-  const counts = { count, number: formatNumber(count) };
+  const counts = getCountOptions(count);
 
   function startAction(values: BulkActionInputRequest): Promise<boolean> {
     return runAction(async () => {
@@ -100,11 +97,14 @@ export function BulkActionBar({ body, count, onDone }: BulkActionBarProps) {
       ) : (
         buttons.map((button) => <BarButton key={button.icon} disabled={disabled} {...button} />)
       )}
-      <TagSheet
-        {...tagSheet.props}
-        title={t('contacts.bulk.tagTitle', counts)}
-        onSelect={(tag) => startAction({ type: 'tag', tag })}
-      />
+      <Sheet {...tagSheet.props} title={t('contacts.bulk.tagTitle', counts)} variant="padded">
+        <TagPicker
+          onSelect={(tag) => {
+            tagSheet.props.onClose();
+            void startAction({ type: 'tag', tag });
+          }}
+        />
+      </Sheet>
       <OptionSheet
         {...untagSheet.props}
         title={t('contacts.bulk.untagTitle', counts)}

@@ -1,9 +1,9 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { api, type BulkAction } from '../../services/generated/api';
 import { useAppDispatch } from '../../store/workspaceStore';
-import { formatNumber } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
 interface BulkResult {
@@ -28,9 +28,8 @@ export function useBulkResult(): BulkResult {
     dispatch(api.util.invalidateTags(['contacts', 'tags']));
     const message = joinDetails(
       status === 'failed' && t('contacts.bulk.failed'),
-      t(`contacts.bulk.results.${type}`, { count, number: formatNumber(count) }),
-      skippedCount > 0 &&
-        t('contacts.bulk.skipped', { count: skippedCount, number: formatNumber(skippedCount) }),
+      t(`contacts.bulk.results.${type}`, getCountOptions(count)),
+      skippedCount > 0 && t('contacts.bulk.skipped', getCountOptions(skippedCount)),
     );
     showMessage(message, type === 'delete' ? () => void undoDeletion(action) : undefined);
   }

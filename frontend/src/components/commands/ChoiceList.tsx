@@ -1,10 +1,9 @@
+import { RadioRow } from '../common/RadioRow';
 import { useTranslation } from 'react-i18next';
 
 import type { CommandChoice } from '../../services/generated/api';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 
 interface ChoiceListProps {
@@ -18,26 +17,25 @@ interface ChoiceListProps {
 /** Asks which record a name means. */
 export function ChoiceList({ choice, isPerson, value, onSelect }: ChoiceListProps) {
   const { t } = useTranslation();
-  const renderMark = (id: string) =>
-    id === value ? <Icon name="radiobox-marked" color="primary" /> : <Icon name="radiobox-blank" />;
+
   return (
     <Section title={t('commands.which', { name: choice.query })}>
       <Card isOutlined>
         {choice.options.map(({ id, label, detail }) => (
-          <ListRow
+          <RadioRow
             key={id}
             title={label}
             subtitle={detail}
             leading={isPerson && <Avatar name={label} />}
-            trailing={renderMark(id)}
+
             isChecked={id === value}
             onPress={() => onSelect(id)}
           />
         ))}
-        <ListRow
+        <RadioRow
           title={t('commands.noneOfThese')}
           titleColor="secondary"
-          trailing={renderMark('')}
+
           isChecked={value === ''}
           onPress={() => onSelect('')}
         />

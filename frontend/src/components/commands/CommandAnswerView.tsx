@@ -12,9 +12,9 @@ import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 
 const RESOURCE_ICONS: Record<string, IconName> = {
-  deals: 'briefcase-outline',
+  deals: 'view-column-outline',
   tasks: 'check-circle-outline',
-  invoices: 'file-document-outline',
+  invoices: 'receipt-text-outline',
   meetings: 'calendar-outline',
   courses: 'school-outline',
 };

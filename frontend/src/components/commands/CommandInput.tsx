@@ -11,13 +11,13 @@ const MAX_TEXT_LENGTH = 600;
 
 interface CommandInputProps {
   value: string;
-  /** Whether the current text has been read, which turns the submit button into a clear button. */
-  isRead: boolean;
+  /** Whether `value` has a preview, which turns the submit button into a clear button. */
+  hasPreview: boolean;
   onChange(value: string): void;
   onSubmit(): void;
 }
 
-export function CommandInput({ value, isRead, onChange, onSubmit }: CommandInputProps) {
+export function CommandInput({ value, hasPreview, onChange, onSubmit }: CommandInputProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -38,7 +38,7 @@ export function CommandInput({ value, isRead, onChange, onSubmit }: CommandInput
         onSubmitEditing={onSubmit}
       />
       {value.trim() !== '' &&
-        (isRead ? (
+        (hasPreview ? (
           <IconButton icon="close" label={t('commands.clear')} onPress={() => onChange('')} />
         ) : (
           <IconButton icon="arrow-right" label={t('commands.preview')} onPress={onSubmit} />

@@ -16,13 +16,7 @@ export function CommandList({ title, icon, texts, onSelect }: CommandListProps) 
     <Section title={title}>
       <Card isOutlined>
         {texts.map((text) => (
-          <ListRow
-            key={text}
-            icon={icon}
-            title={text}
-            titleLines={2}
-            onPress={() => onSelect(text)}
-          />
+          <ListRow key={text} icon={icon} title={text} onPress={() => onSelect(text)} />
         ))}
       </Card>
     </Section>

@@ -70,7 +70,7 @@ export function CommandPanel({ initialText, onChangeText, onFinish }: CommandPan
   const input = (
     <CommandInput
       value={text}
-      isRead={preview !== undefined}
+      hasPreview={preview !== undefined}
       onChange={changeText}
       onSubmit={() => void submitText(text)}
     />

@@ -37,7 +37,7 @@ export function CommandReview({ preview, definitions, onFinish }: CommandReviewP
   const findDefinition = (type: string) => definitions.find((each) => each.type === type);
   const isDestructive = ({ type }: { type: string }) => findDefinition(type)?.isDestructive;
 
-  async function askAboutDeletions(): Promise<boolean> {
+  async function confirmDeletions(): Promise<boolean> {
     for (const draft of drafts.filter(isDestructive)) {
       const name = getTargetLabel(draft);
       const isConfirmed = await confirm({
@@ -51,7 +51,7 @@ export function CommandReview({ preview, definitions, onFinish }: CommandReviewP
   }
 
   async function runActions(): Promise<void> {
-    if (!(await askAboutDeletions())) return;
+    if (!(await confirmDeletions())) return;
     try {
       const actions = drafts.map(({ type, params }) => ({ type, params }));
       const { results } = await confirmCommand({

@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRecordList } from '../../hooks/useRecordList';
 import { contactsResource } from '../../resources/contacts';
 import { api, type Contact } from '../../services/generated/api';
-import { formatNumber } from '../../utils/money';
 import { BulkActionBar } from '../bulkActions/BulkActionBar';
 import { BulkProgress } from '../bulkActions/BulkProgress';
 import { SelectableContactRow, SelectionProvider } from '../bulkActions/SelectableContactRow';
@@ -86,10 +86,7 @@ export function ContactBrowser(props: ContactBrowserProps) {
 
   const modeProps: ScreenProps = selection
     ? {
-        title: t('contacts.bulk.selected', {
-          count: selectedCount,
-          number: formatNumber(selectedCount),
-        }),
+        title: t('contacts.bulk.selected', getCountOptions(selectedCount)),
         actions: [{ icon: 'close', label: t('contacts.bulk.stop'), onPress: endSelection }],
         footer: (
           <BulkActionBar
@@ -110,13 +107,14 @@ export function ContactBrowser(props: ContactBrowserProps) {
             onPress: menu.open,
           },
         ],
-        fab: hasControls && props.fab,
+        // A contact can be added while the list is unavailable.
+        fab: (hasControls || list.error !== undefined) && props.fab,
       };
 
   return (
     <Screen
       {...modeProps}
-      subtitle={count ? t('contacts.count', { count, number: formatNumber(count) }) : undefined}
+      subtitle={count ? t('contacts.count', getCountOptions(count)) : undefined}
       headerContent={
         hasControls && (
           <SearchField value={search} placeholder={t('contacts.search')} onChange={changeSearch} />

@@ -1,3 +1,4 @@
+import { formatSource } from './sources';
 import { useTranslation } from 'react-i18next';
 
 import type { ContactTabProps } from '../../features/types';
@@ -42,7 +43,6 @@ export default function DetailsTab({ contact, header }: ContactTabProps) {
       }
     />
   );
-  const sources: Record<string, string> = t('contacts.sources', { returnObjects: true });
 
   return (
     <ScrollContent>
@@ -73,7 +73,7 @@ export default function DetailsTab({ contact, header }: ContactTabProps) {
         {renderDetail('briefcase-outline', t('contacts.fields.jobTitle'), contact.jobTitle)}
         {renderDetail('tag-outline', t('contacts.fields.tags'), contact.tags.join(', '))}
         {renderDetail('account-outline', t('contacts.fields.ownerId'), getName(contact.ownerId))}
-        {renderDetail('source-branch', t('contacts.fields.source'), sources[source] ?? source)}
+        {renderDetail('source-branch', t('contacts.fields.source'), formatSource(source))}
         {renderDetail('calendar-outline', t('contacts.added'), formatDate(contact.createdAt))}
       </Card>
       <CustomValuesCard recordType="contact" record={contact} />

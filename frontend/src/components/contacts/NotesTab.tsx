@@ -1,3 +1,4 @@
+import { ContactRecordList } from './ContactRecordList';
 import { useTranslation } from 'react-i18next';
 
 import type { ContactTabProps } from '../../features/types';
@@ -8,9 +9,7 @@ import { notesResource } from '../../resources/notes';
 import type { Note } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { Fab } from '../common/Fab';
 import { ListRow } from '../common/ListRow';
-import { PagedList } from '../common/PagedList';
 import { SyncStatus } from '../common/SyncStatus';
 
 function NoteRow({ note }: { note: Note }) {
@@ -32,18 +31,12 @@ export default function NotesTab({ contact, header }: ContactTabProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const list = useRecordList(notesResource, { contactId: contact.id });
-  const label = t('contacts.addNote');
   const onPress = () => navigation.navigate('NoteForm', { contactId: contact.id });
-  const action = { label, icon: 'plus', onPress } as const;
   return (
-    <>
-      <PagedList
-        {...{ header, list, renderRow }}
-        empty={{ icon: 'note-text-outline', title: t('contacts.noNotes'), action }}
-      />
-      {list.items.length > 0 && (
-        <Fab label={t('contacts.note')} accessibilityLabel={label} onPress={onPress} />
-      )}
-    </>
+    <ContactRecordList
+      {...{ header, list, renderRow }}
+      empty={{ icon: 'note-text-outline', title: t('contacts.noNotes') }}
+      fab={{ label: t('contacts.note'), accessibilityLabel: t('contacts.addNote'), onPress }}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,6 @@ import type { Deal } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { getDayOffset } from '../../utils/dates';
-import { formatNumber } from '../../utils/money';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
@@ -19,9 +19,7 @@ export function DealProgress({ deal }: { deal: Deal }) {
   return (
     <View style={[layout.wrap, styles.progress]}>
       <Text variant="secondary">
-        {count === 0
-          ? t('deals.enteredToday')
-          : t('deals.daysInStage', { count, number: formatNumber(count) })}
+        {count === 0 ? t('deals.enteredToday') : t('deals.daysInStage', getCountOptions(count))}
       </Text>
       {lacksNextTask && (
         <View style={styles.mark}>

@@ -20,14 +20,14 @@ const OUTCOMES = [
 
 interface DragLayerProps {
   deal: Deal;
-  grip: Point;
+  touchOffset: Point;
   position: SharedValue<Point>;
   cardWidth: number;
   target?: Stage;
 }
 
 /** The lifted card, and the Lost and Won targets that cover the tab bar during a drag. */
-export function DragLayer({ deal, grip, position, cardWidth, target }: DragLayerProps) {
+export function DragLayer({ deal, touchOffset, position, cardWidth, target }: DragLayerProps) {
   const { t } = useTranslation();
   const { surface, tones, floatingShadow: boxShadow } = usePalette();
   const { bottom } = useSafeAreaInsets();
@@ -35,8 +35,8 @@ export function DragLayer({ deal, grip, position, cardWidth, target }: DragLayer
   const originX = mirrorOffset(0, useWindowDimensions().width - cardWidth);
   const cardStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: position.get().x - grip.x - originX },
-      { translateY: position.get().y - grip.y },
+      { translateX: position.get().x - touchOffset.x - originX },
+      { translateY: position.get().y - touchOffset.y },
       { rotate: '2deg' },
     ],
   }));

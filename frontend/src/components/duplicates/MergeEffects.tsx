@@ -17,7 +17,7 @@ export function MergeEffects({ preview }: MergeEffectsProps) {
   const { t } = useTranslation();
   return (
     <Section title={t('duplicates.movesSection', { name: preview.sourceContact.displayName })}>
-      <Card variant="rows">
+      <Card>
         {preview.movedRecords.map(({ kind, count }) => (
           <ListRow
             key={kind}

@@ -1,10 +1,9 @@
+import { RadioRow } from '../common/RadioRow';
 import { StyleSheet, View } from 'react-native';
 
 import type { Contact } from '../../services/generated/api';
 import { spacing } from '../../styles/tokens';
-import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
-import { RadioIcon } from './RadioIcon';
 import { useMergeFields } from './useMergeFields';
 
 interface ValueChoiceProps {
@@ -23,11 +22,11 @@ export function ValueChoice({ field, contacts, chosenId, onChoose }: ValueChoice
         {getLabel(field)}
       </Text>
       {contacts.map((contact) => (
-        <ListRow
+        <RadioRow
           key={contact.id}
           title={formatValue(contact, field)}
           titleLines={0}
-          trailing={<RadioIcon isChecked={contact.id === chosenId} />}
+
           isChecked={contact.id === chosenId}
           onPress={() => onChoose(contact.id)}
         />

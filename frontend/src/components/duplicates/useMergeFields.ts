@@ -1,3 +1,4 @@
+import { formatSource } from '../contacts/sources';
 import { useTranslation } from 'react-i18next';
 
 import { useCustomFields } from '../../hooks/useCustomFields';
@@ -25,7 +26,7 @@ export function useMergeFields() {
     formatValue(contact: Contact, field: string): string {
       if (field === 'phone') return formatPhone(contact.phone);
       if (field === 'ownerId') return getName(contact.ownerId);
-      if (field === 'source') return translateTerm('contacts.sources', contact.source);
+      if (field === 'source') return formatSource(contact.source);
       const customField = findCustomField(field);
       return customField
         ? formatCustomValue(customField, getCustomValue(contact, customField.key))

@@ -1,3 +1,4 @@
+import { ContactRecordList } from '../contacts/ContactRecordList';
 import { useTranslation } from 'react-i18next';
 
 import type { ContactTabProps } from '../../features/types';
@@ -6,8 +7,6 @@ import { useRecordList } from '../../hooks/useRecordList';
 import { attachmentsResource } from '../../resources/attachments';
 import type { Attachment } from '../../services/generated/api';
 import { Card } from '../common/Card';
-import { Fab } from '../common/Fab';
-import { PagedList } from '../common/PagedList';
 import { AttachmentRow } from './AttachmentRow';
 import { FileSourceSheet } from './FileSourceSheet';
 import { UploadRow } from './UploadRow';
@@ -20,7 +19,7 @@ export default function ContactFilesTab({ contact, header }: ContactTabProps) {
   const list = useRecordList(attachmentsResource, { contactId: contact.id });
   const { uploads, addFiles } = useAttachmentUploads({ contactId: contact.id });
   const sourceSheet = useDisclosure();
-  const label = t('files.add');
+
   const listHeader = (
     <>
       {header}
@@ -35,19 +34,16 @@ export default function ContactFilesTab({ contact, header }: ContactTabProps) {
   );
   return (
     <>
-      <PagedList
+      <ContactRecordList
         {...{ list, renderRow }}
         header={listHeader}
-        empty={{
-          icon: 'paperclip',
-          title: t('files.emptyTitle'),
-          message: t('files.teamOnly'),
-          action: { label, icon: 'plus', onPress: sourceSheet.open },
+        empty={{ icon: 'paperclip', title: t('files.emptyTitle'), message: t('files.teamOnly') }}
+        fab={{
+          label: t('files.file'),
+          accessibilityLabel: t('files.add'),
+          onPress: sourceSheet.open,
         }}
       />
-      {list.items.length > 0 && (
-        <Fab label={t('files.file')} accessibilityLabel={label} onPress={sourceSheet.open} />
-      )}
       <FileSourceSheet {...sourceSheet.props} isMultiple onPick={addFiles} />
     </>
   );

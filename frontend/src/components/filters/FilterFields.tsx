@@ -1,3 +1,4 @@
+import { listBuiltInSources, formatSource } from '../contacts/sources';
 import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +27,7 @@ export function FilterFields({ values, onChange }: FilterFieldsProps) {
   const selectedTags = values.tags ?? [];
   const tags = [...new Set([...useTagNames(), ...selectedTags])];
   const sources = useCachedQuery(api.endpoints.contactsSourcesRetrieve, undefined).data?.sources;
-  const sourceLabels: Record<string, string> = t('contacts.sources', { returnObjects: true });
+
   const applyChanges = (changes: ContactFilterValues) =>
     onChange(mergeFilterValues(values, changes));
 
@@ -68,10 +69,7 @@ export function FilterFields({ values, onChange }: FilterFieldsProps) {
   );
   const sourceOptions = listExclusiveOptions(
     ['source'],
-    (sources ?? Object.keys(sourceLabels)).map((source) => [
-      Object.hasOwn(sourceLabels, source) ? String(sourceLabels[source]) : source,
-      { source },
-    ]),
+    (sources ?? listBuiltInSources()).map((source) => [formatSource(source), { source }]),
   );
   const activityOptions = listExclusiveOptions(
     ['activeWithinDays', 'inactiveForDays'],

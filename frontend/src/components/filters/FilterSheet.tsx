@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { type Disclosure, useDisclosure } from '../../hooks/useDisclosure';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
-import { formatNumber } from '../../utils/money';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { FilterFields } from './FilterFields';
@@ -30,7 +30,7 @@ function FilterForm({ values, onApply }: FilterFormProps) {
   const applyLabel =
     count === undefined
       ? t('contacts.filters.apply')
-      : t('contacts.filters.applyCount', { count, number: formatNumber(count) });
+      : t('contacts.filters.applyCount', getCountOptions(count));
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>

@@ -21,7 +21,7 @@ export function RecordFormLoader<Item extends BaseRecord, Params, Body>(
   if (!record && query.data) setRecord(query.data);
   if (!props.id) return props.children(undefined);
   return (
-    <QueryScreen query={{ ...query, data: record }} title={props.title}>
+    <QueryScreen isForm query={{ ...query, data: record }} title={props.title}>
       {props.children}
     </QueryScreen>
   );

@@ -1,8 +1,9 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';
-import { describeCount, type ImportStepProps, isDealImport, type Mapping } from './importData';
+import { type ImportStepProps, isDealImport, type Mapping } from './importData';
 import { MappingRows } from './MappingRows';
 import { useFieldOptions } from './useFieldOptions';
 
@@ -31,7 +32,7 @@ export function ColumnMapping({ job, mapping, onChange }: ColumnMappingProps) {
       {hiddenCount > 0 && (
         <Button
           variant="text"
-          label={t('imports.showEmptyColumns', describeCount(hiddenCount))}
+          label={t('imports.showEmptyColumns', getCountOptions(hiddenCount))}
           onPress={() => setShowsEmptyColumns(true)}
         />
       )}

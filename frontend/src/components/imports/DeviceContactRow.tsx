@@ -1,13 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { CheckboxRow } from '../common/CheckboxRow';
 
 import type { DeviceContact } from '../../services/addressBook';
-import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
-import { Touchable } from '../common/Touchable';
 import { getDeviceContactName } from './vcard';
 
 interface DeviceContactRowProps {
@@ -20,24 +15,12 @@ export function DeviceContactRow({ contact, isSelected, onToggle }: DeviceContac
   const name = getDeviceContactName(contact);
   const details = [contact.phones[0], contact.emails[0]].filter((text) => text !== name);
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      aria-label={name}
-      style={styles.row}
-      onPress={() => onToggle(contact.id)}
-    >
-      <View style={layout.fill}>
-        <ListRow leading={<Avatar name={name} />} title={name} subtitle={joinDetails(...details)} />
-      </View>
-      <Icon
-        name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        color={isSelected ? 'primary' : 'secondary'}
-      />
-    </Touchable>
+    <CheckboxRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={joinDetails(...details)}
+      isChecked={isSelected}
+      onToggle={() => onToggle(contact.id)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.lg },
-});

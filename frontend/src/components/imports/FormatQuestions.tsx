@@ -1,8 +1,7 @@
+import { RadioRow } from '../common/RadioRow';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import type { ImportJob, ImportOptions, ImportStepProps } from './importData';
 
@@ -25,18 +24,7 @@ export function hasOpenQuestion(job: ImportJob, options: ImportOptions): boolean
 export function FormatQuestions({ job, options, onChange }: FormatQuestionsProps) {
   const { t } = useTranslation();
   const renderAnswer = (title: string, isChecked: boolean, changes: ImportOptions) => (
-    <ListRow
-      key={title}
-      {...{ title, isChecked }}
-      titleLines={2}
-      leading={
-        <Icon
-          name={isChecked ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isChecked ? 'primary' : 'secondary'}
-        />
-      }
-      onPress={() => onChange(changes)}
-    />
+    <RadioRow key={title} {...{ title, isChecked }} onPress={() => onChange(changes)} />
   );
   return (
     <>

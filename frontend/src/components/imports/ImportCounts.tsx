@@ -28,7 +28,6 @@ export function ImportCounts({ job }: ImportStepProps) {
             key={name}
             leading={<IconTile icon={icon} tone={tone} />}
             title={t(`imports.counts.${name}`)}
-            titleLines={2}
             trailing={
               <Text variant="heading" testID={`${name}-count`}>
                 {formatNumber(count)}

@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
@@ -7,7 +8,7 @@ import { joinDetails } from '../../utils/text';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { describeCount, getImportRoute } from './importData';
+import { getImportRoute } from './importData';
 
 export function ImportRow({ summary }: { summary: ContactImportSummary }) {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function ImportRow({ summary }: { summary: ContactImportSummary }) {
       title={fileName}
       subtitle={joinDetails(
         formatDay(createdAt),
-        t('imports.addedCount', describeCount(createdCount)),
+        t('imports.addedCount', getCountOptions(createdCount)),
       )}
       trailing={<Pill tone={tone} label={t(`imports.states.${state}`)} />}
       onPress={() => navigation.navigate(getImportRoute(summary), { id })}

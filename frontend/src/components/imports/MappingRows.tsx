@@ -32,7 +32,6 @@ export function MappingRows({ rows, options, defaultTarget = null, onChange }: M
           <ListRow
             key={name}
             title={name}
-            titleLines={2}
             subtitle={subtitle}
             trailing={
               <View style={isLargeText ? styles.wideTarget : styles.target}>

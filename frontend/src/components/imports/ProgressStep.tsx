@@ -1,7 +1,6 @@
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { api } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { formatNumber } from '../../utils/money';
@@ -21,23 +20,21 @@ const POLLING_INTERVAL_MS = 2000;
 export function ProgressStep({ job }: ImportStepProps) {
   const { t } = useTranslation();
   const { id, fileName, status, rowCount, processedCount } = job;
-  const { confirm } = useFeedback();
-  const { isRunning, runAction } = useOnlineAction();
+  const { isRunning, runConfirmed } = useConfirmedAction();
   const { stopImport } = useImportRequests(job);
   const isDeals = isDealImport(job);
   const pollingInterval = POLLING_INTERVAL_MS;
   api.useContactImportsRetrieveQuery({ id }, { pollingInterval, skip: isDeals });
   api.useDealImportsRetrieveQuery({ id }, { pollingInterval, skip: !isDeals });
 
-  async function confirmStop(): Promise<void> {
-    const isConfirmed = await confirm({
+  function confirmStop(): void {
+    const question = {
       title: t('imports.stopTitle'),
       message: t(isDeals ? 'imports.deals.stopMessage' : 'imports.stopMessage'),
       confirmLabel: t('imports.stop'),
       cancelLabel: t('imports.keepImporting'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(stopImport);
+    };
+    void runConfirmed(question, stopImport);
   }
 
   return (
@@ -50,7 +47,7 @@ export function ProgressStep({ job }: ImportStepProps) {
           label={t('imports.stop')}
           isLoading={isRunning}
           style={layout.fill}
-          onPress={() => void confirmStop()}
+          onPress={confirmStop}
         />
       }
     >

@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
@@ -11,12 +12,7 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { ImportCounts } from './ImportCounts';
-import {
-  createCompleteList,
-  describeCount,
-  type ImportStepProps,
-  isDealImport,
-} from './importData';
+import { createCompleteList, type ImportStepProps, isDealImport } from './importData';
 import { RowError } from './RowError';
 
 const renderError = (error: ImportRowError & { id: string }) => <RowError {...error} />;
@@ -45,7 +41,7 @@ export function ResultStep({ job, title, onRefresh }: ResultStepProps) {
   );
   const rows = errors.map((error) => ({ ...error, id: String(error.line) }));
   const isTruncated = rows.length < skippedCount;
-  const truncationText = t('imports.errorsTruncated', describeCount(rows.length));
+  const truncationText = t('imports.errorsTruncated', getCountOptions(rows.length));
   const isDeals = isDealImport(job);
   const helpText = t(isDeals ? 'imports.deals.errorsHelp' : 'imports.errorsHelp');
   return (

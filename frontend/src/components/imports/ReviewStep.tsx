@@ -1,3 +1,5 @@
+import { getCountOptions } from '../../utils/plurals';
+import { MAX_TAG_LENGTH } from '../tags/TagPicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,16 +20,9 @@ import { DealAssignments } from './DealAssignments';
 import { DealPreviewRow } from './DealPreviewRow';
 import { EncodingStep } from './EncodingStep';
 import { FormatQuestions, hasOpenQuestion } from './FormatQuestions';
-import {
-  describeCount,
-  type ImportOptions,
-  type ImportStepProps,
-  isDealImport,
-} from './importData';
+import { type ImportOptions, type ImportStepProps, isDealImport } from './importData';
 import { PreviewRow } from './PreviewRow';
 import { useImportRequests } from './useImportRequests';
-
-const MAX_TAG_LENGTH = 60;
 
 type Tab = 'preview' | 'columns' | 'stages';
 
@@ -57,7 +52,7 @@ export function ReviewStep({ job }: ImportStepProps) {
     previewImport(changes).catch(showError);
   }
 
-  async function startOrAsk(): Promise<void> {
+  async function submitImport(): Promise<void> {
     if (hasOpenQuestion(job, options)) {
       setTab('preview');
       showMessage(t('imports.answerFirst'));
@@ -89,11 +84,11 @@ export function ReviewStep({ job }: ImportStepProps) {
       ]}
       footer={
         <Button
-          label={t('imports.start', describeCount(job.rowCount))}
+          label={t('imports.start', getCountOptions(job.rowCount))}
           disabled={!hasFields}
           isLoading={isRunning || hasStarted}
           style={layout.fill}
-          onPress={() => void startOrAsk()}
+          onPress={() => void submitImport()}
         />
       }
     >
@@ -121,9 +116,9 @@ export function ReviewStep({ job }: ImportStepProps) {
         <ScrollContent>
           <FormatQuestions {...{ job, options }} onChange={changeOptions} />
           {unmatchedCount > 0 &&
-            renderNotice(t('imports.deals.unmatched', describeCount(unmatchedCount)), 'stages')}
+            renderNotice(t('imports.deals.unmatched', getCountOptions(unmatchedCount)), 'stages')}
           {unusedCount > 0 &&
-            renderNotice(t('imports.unusedColumns', describeCount(unusedCount)), 'columns')}
+            renderNotice(t('imports.unusedColumns', getCountOptions(unusedCount)), 'columns')}
           {!isDeals && (
             <OutlinedInput
               label={t('imports.tag')}

@@ -5,7 +5,6 @@ import type {
   DealImportOptionsRequest,
   ImportOptionsRequest,
 } from '../../services/generated/api';
-import { formatNumber } from '../../utils/money';
 
 export type Mapping = ContactImport['mapping'];
 export type ImportJob = ContactImport | DealImport;
@@ -21,11 +20,6 @@ export function isDealImport(job: ImportJob): job is DealImport {
 
 export function getImportRoute({ recordType }: Pick<ImportJob, 'recordType'>) {
   return recordType === 'deal' ? 'DealImport' : 'ContactImport';
-}
-
-/** The options of a plural text that shows `count` with digit grouping. */
-export function describeCount(count: number): { count: number; number: string } {
-  return { count, number: formatNumber(count) };
 }
 
 /** Presents rows that are all in memory to a PagedList. */

@@ -7,16 +7,18 @@ import { UnreadStamp } from '../inbox/UnreadStamp';
 import { getKindTile } from './kinds';
 
 export function NotificationRow({ notification }: { notification: Notification }) {
-  const { id, kind, resource, recordId } = notification;
+  const { id, kind, resource, recordId, title, actorName } = notification;
   const getOpenHandler = useOpenRecord();
   const [markRead] = api.useNotificationsReadCreateMutation();
   const isUnread = notification.readAt === null;
   return (
     <ListRow
-      title={notification.title}
-      titleLines={2}
+      title={title}
       isEmphasized={isUnread}
-      subtitle={joinDetails(notification.actorName, notification.body)}
+      subtitle={joinDetails(
+        actorName && !title.includes(actorName) && actorName,
+        notification.body,
+      )}
       subtitleLines={3}
       leading={<IconTile {...getKindTile(kind)} />}
       trailing={<UnreadStamp time={notification.createdAt} isUnread={isUnread} />}

@@ -6,7 +6,7 @@ import { TextField } from '../form/TextField';
 import type { ProviderField, ProviderValues } from './providerKinds';
 
 const SECURITY_OPTIONS = ['tls', 'starttls', 'none'] as const;
-const USUAL_PORTS = {
+const DEFAULT_PORTS = {
   smtpPort: { tls: '465', starttls: '587', none: '25' },
   imapPort: { tls: '993', starttls: '143', none: '143' },
 };
@@ -28,10 +28,10 @@ export function ProviderInput({ form, field, hasStoredSecret }: ProviderInputPro
   };
 
   /** A port that the user chose stays. */
-  function applyUsualPort(security: (typeof SECURITY_OPTIONS)[number]): void {
+  function applyDefaultPort(security: (typeof SECURITY_OPTIONS)[number]): void {
     const portName = name === 'smtpSecurity' ? 'smtpPort' : 'imapPort';
-    if (Object.values(USUAL_PORTS[portName]).includes(form.getValues(portName))) {
-      form.setValue(portName, USUAL_PORTS[portName][security], { shouldDirty: true });
+    if (Object.values(DEFAULT_PORTS[portName]).includes(form.getValues(portName))) {
+      form.setValue(portName, DEFAULT_PORTS[portName][security], { shouldDirty: true });
     }
   }
 
@@ -40,7 +40,7 @@ export function ProviderInput({ form, field, hasStoredSecret }: ProviderInputPro
       value,
       label: t(`providers.security.${value}`),
     }));
-    return <SelectField {...props} options={options} onSelect={applyUsualPort} />;
+    return <SelectField {...props} options={options} onSelect={applyDefaultPort} />;
   }
   if (input === 'code') return <TextField {...props} autoCapitalize="none" autoCorrect={false} />;
   return <TextField {...props} kind={input} />;

@@ -6,7 +6,7 @@ import type { IconName } from '../common/Icon';
 
 export type ProviderKind = Provider['kind'];
 
-export const BLANK_VALUES = {
+export const DEFAULT_VALUES = {
   baseUrl: '',
   username: '',
   secret: '',
@@ -26,7 +26,7 @@ export const BLANK_VALUES = {
   sendsPerMinute: '60',
 };
 
-export type ProviderValues = typeof BLANK_VALUES;
+export type ProviderValues = typeof DEFAULT_VALUES;
 
 export interface ProviderField {
   name: keyof ProviderValues;

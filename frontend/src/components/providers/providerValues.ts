@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Provider, ProviderRequestWrite } from '../../services/generated/api';
 import { integerText } from '../../utils/validation';
 import {
-  BLANK_VALUES,
+  DEFAULT_VALUES,
   listFields,
   type ProviderField,
   type ProviderKind,
@@ -16,7 +16,7 @@ const MAX_SENDS_PER_MINUTE = 1_000_000;
 /** The form needs a connection, so it checks only what it must convert. */
 export const providerSchema = v.object({
   ...v.entriesFromList(
-    Object.keys(BLANK_VALUES) as (keyof ProviderValues)[],
+    Object.keys(DEFAULT_VALUES) as (keyof ProviderValues)[],
     v.pipe(v.string(), v.trim()),
   ),
   smtpPort: integerText(1, MAX_PORT),
@@ -35,9 +35,9 @@ export function hasStoredSecret(provider: Provider | undefined, { name }: Provid
 /** The secrets are blank, since the server never returns them. */
 export function toFormValues(provider?: Provider): ProviderValues {
   const stored: Partial<Record<string, unknown>> = provider ?? {};
-  const entries = Object.entries(BLANK_VALUES).map(([name, blank]) => [
+  const entries = Object.entries(DEFAULT_VALUES).map(([name, defaultValue]) => [
     name,
-    String(stored[name] ?? blank),
+    String(stored[name] ?? defaultValue),
   ]);
   return Object.fromEntries(entries);
 }

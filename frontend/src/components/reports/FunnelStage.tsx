@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +29,7 @@ export function FunnelStage({ step, fraction, onOpen }: FunnelStageProps) {
 
   function renderStoppedChip(status: 'open' | 'lost') {
     const count = step[`${status}Count`];
-    const label = t(`reports.funnel.${status}Count`, { count, number: formatNumber(count) });
+    const label = t(`reports.funnel.${status}Count`, getCountOptions(count));
     const title = t(`reports.funnel.${status}Title`, { stage: name });
     return (
       count > 0 && (

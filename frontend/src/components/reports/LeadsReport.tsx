@@ -1,3 +1,4 @@
+import { formatSource } from '../contacts/sources';
 import { useTranslation } from 'react-i18next';
 
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -16,7 +17,6 @@ export function LeadsReport({ range }: ReportProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useCachedQuery(api.endpoints.reportsLeadsRetrieve, range);
-  const sourceLabels = new Map(Object.entries(t('contacts.sources', { returnObjects: true })));
 
   function openContacts(report: LeadReport, title: string, source?: string): void {
     const { createdAfter, createdBefore } = report;
@@ -47,7 +47,7 @@ export function LeadsReport({ range }: ReportProps) {
           <Section title={t('reports.leads.bySource')}>
             <Card>
               {report.sources.map(({ source, count }) => {
-                const label = sourceLabels.get(source) ?? (source || t('reports.leads.noSource'));
+                const label = formatSource(source) || t('reports.leads.noSource');
                 return (
                   <BarRow
                     key={source}

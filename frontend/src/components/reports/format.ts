@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import moment from 'moment';
 
 import { i18n } from '../../i18n';
@@ -14,7 +15,7 @@ export function formatRate(rate: number): string {
 }
 
 export function formatDealCount(count: number): string {
-  return i18n.t('reports.dealCount', { count, number: formatNumber(count) });
+  return i18n.t('reports.dealCount', getCountOptions(count));
 }
 
 /** 3 deals · $1,200 + €300. */

@@ -1,3 +1,4 @@
+import { toMemberOption } from '../form/MemberField';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../contexts/WorkspaceContext';
@@ -33,12 +34,7 @@ export function MemberRow({ member }: MemberRowProps) {
   const roleName = t(`common.roles.${member.role}`);
   const successors = members
     .filter(({ id, status }) => id !== member.id && status === 'active')
-    .map((each) => ({
-      value: each.userId,
-      label: each.displayName,
-      description: each.email,
-      leading: <Avatar name={each.displayName} />,
-    }));
+    .map(toMemberOption);
   return (
     <>
       <ListRow

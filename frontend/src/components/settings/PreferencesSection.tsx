@@ -1,3 +1,4 @@
+import { LanguageSheet } from './LanguageSheet';
 import { useTranslation } from 'react-i18next';
 
 import { useSession, useSessionState } from '../../contexts/SessionContext';
@@ -53,13 +54,7 @@ export function PreferencesSection() {
           onPress={() => navigation.navigate('Devices')}
         />
       </Card>
-      <OptionSheet
-        {...languageSheet.props}
-        title={t('settings.language')}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onSelect={(value) => void session.setLanguage(value)}
-      />
+      <LanguageSheet {...languageSheet.props} />
       <OptionSheet
         {...themeSheet.props}
         title={t('settings.theme')}

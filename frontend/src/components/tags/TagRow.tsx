@@ -1,7 +1,7 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useTranslation } from 'react-i18next';
 
 import type { TagUsage } from '../../services/generated/api';
-import { formatNumber } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -22,10 +22,7 @@ export function TagRow({ tag, onPress }: TagRowProps) {
   return (
     <ListRow
       title={tag.name}
-      subtitle={joinDetails(
-        t('contacts.count', { count, number: formatNumber(count) }),
-        ...details,
-      )}
+      subtitle={joinDetails(t('contacts.count', getCountOptions(count)), ...details)}
       subtitleLines={2}
       leading={<IconTile icon="tag" tone={count > 0 ? 'info' : 'neutral'} />}
       trailing={<Icon name="dots-vertical" />}

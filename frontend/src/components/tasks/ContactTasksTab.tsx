@@ -1,10 +1,10 @@
+import { ContactRecordList } from '../contacts/ContactRecordList';
 import { useTranslation } from 'react-i18next';
 
 import type { ContactTabProps } from '../../features/types';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { tasksResource } from '../../resources/tasks';
-import { PagedList } from '../common/PagedList';
 import { renderTaskRow } from './TaskRow';
 
 export default function ContactTasksTab({ contact, header }: ContactTabProps) {
@@ -14,15 +14,12 @@ export default function ContactTasksTab({ contact, header }: ContactTabProps) {
   const items = [...list.items].sort((first, second) => Number(first.done) - Number(second.done));
   const addTask = () => navigation.navigate('TaskForm', { contactId: contact.id });
   return (
-    <PagedList
+    <ContactRecordList
       header={header}
       list={{ ...list, items }}
       renderRow={renderTaskRow}
-      empty={{
-        icon: 'check-circle-outline',
-        title: t('tasks.none'),
-        action: { label: t('tasks.add'), icon: 'plus', onPress: addTask },
-      }}
+      empty={{ icon: 'check-circle-outline', title: t('tasks.none') }}
+      fab={{ label: t('tasks.task'), accessibilityLabel: t('tasks.add'), onPress: addTask }}
     />
   );
 }

@@ -16,7 +16,6 @@ export function DeliveryRow({ delivery }: { delivery: WebhookDelivery }) {
   return (
     <ListRow
       title={getEventName(delivery.eventType)}
-      titleLines={2}
       subtitle={formatDateTime(delivery.createdAt)}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={<Pill label={label} tone={tone} />}

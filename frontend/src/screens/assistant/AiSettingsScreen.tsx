@@ -62,7 +62,7 @@ function SettingsForm({ settings }: { settings: AiSettings }) {
 export default function AiSettingsScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen query={useAiSettings()} title={t('assistant.settings.title')}>
+    <QueryScreen isForm query={useAiSettings()} title={t('assistant.settings.title')}>
       {(settings) => <SettingsForm settings={settings} />}
     </QueryScreen>
   );

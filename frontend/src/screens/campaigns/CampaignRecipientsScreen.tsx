@@ -52,7 +52,7 @@ export default function CampaignRecipientsScreen() {
         />
       }
     >
-      <ChipRow options={filterOptions} value={filter} onChange={setFilter} />
+      {campaign && <ChipRow options={filterOptions} value={filter} onChange={setFilter} />}
       <PagedList
         key={filter}
         list={list}

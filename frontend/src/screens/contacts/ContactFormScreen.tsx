@@ -1,6 +1,6 @@
+import { Columns } from '../../components/common/Columns';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
@@ -92,7 +92,7 @@ function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
       banner={!contact && <DuplicateWarning control={form.control} />}
     >
       <Card variant="padded">
-        <View style={layout.columns}>
+        <Columns>
           <TextField
             {...bindField('firstName')}
             kind="name"
@@ -100,7 +100,7 @@ function ContactForm({ contact, title }: { contact?: Contact; title: string }) {
             style={layout.fill}
           />
           <TextField {...bindField('lastName')} kind="name" style={layout.fill} />
-        </View>
+        </Columns>
         <TextField {...bindField('company')} kind="name" />
         <TextField {...bindField('jobTitle')} kind="name" />
       </Card>

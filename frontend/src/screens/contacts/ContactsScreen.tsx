@@ -29,7 +29,7 @@ export default function ContactsScreen() {
         title={t('contacts.title')}
         filters={values}
         filterAction={{
-          icon: isFiltered ? 'filter' : 'filter-outline',
+          icon: isFiltered ? 'filter-check' : 'filter-variant',
           label: t('contacts.filters.title'),
           onPress: filterSheet.open,
         }}

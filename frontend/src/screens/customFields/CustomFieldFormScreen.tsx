@@ -1,3 +1,4 @@
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +15,6 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useRouteParams } from '../../navigation/routes';
 import { customFieldsResource } from '../../resources/customFields';
 import { api, type CustomField } from '../../services/generated/api';
@@ -34,8 +33,7 @@ function getMergeField({ recordType, key }: CustomField): string {
 
 function CustomFieldForm({ field, recordType, title }: CustomFieldFormProps) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+  const { runConfirmed } = useConfirmedAction();
   const [createField] = api.useCustomFieldsCreateMutation();
   const [updateField] = api.useCustomFieldsPartialUpdateMutation();
   const [deleteField] = api.useCustomFieldsDestroyMutation();
@@ -59,14 +57,13 @@ function CustomFieldForm({ field, recordType, title }: CustomFieldFormProps) {
     else await createField({ customFieldRequest: { ...values, recordType } }).unwrap();
   }
 
-  async function confirmDeletion({ id, label }: CustomField): Promise<boolean> {
-    const isConfirmed = await confirm({
+  function confirmDeletion({ id, label }: CustomField): Promise<boolean> {
+    const question = {
       title: t('common.deleteTitle', { name: label }),
       message: t(`customFields.deleteMessages.${recordType}`),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    return isConfirmed && runAction(() => deleteField({ id }).unwrap(), t('customFields.deleted'));
+    };
+    return runConfirmed(question, () => deleteField({ id }).unwrap(), t('customFields.deleted'));
   }
 
   return (

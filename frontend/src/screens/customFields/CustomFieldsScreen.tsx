@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Fab } from '../../components/common/Fab';
 import { IconTile } from '../../components/common/IconTile';
 import { ItemMenuButton } from '../../components/common/ItemMenuButton';
 import { ListRow } from '../../components/common/ListRow';
@@ -25,10 +24,9 @@ export default function CustomFieldsScreen() {
   const list = useCustomFields(recordType);
   const [reorderFields] = api.useCustomFieldsReorderCreateMutation();
   const { runAction } = useOnlineAction();
-  const createAction = {
-    label: t('customFields.add'),
-    onPress: () => navigation.navigate('CustomFieldForm', { recordType }),
-  };
+  const label = t('customFields.add');
+  const onPress = () => navigation.navigate('CustomFieldForm', { recordType });
+  const fab = { label: t('customFields.field'), accessibilityLabel: label, onPress };
 
   function moveField(fromIndex: number, toIndex: number): void {
     const fieldIds = list.items.map(({ id }) => id);
@@ -45,7 +43,7 @@ export default function CustomFieldsScreen() {
         title={field.label}
         subtitle={joinDetails(
           t(`customFields.types.${field.valueType}`),
-          choices.map(({ label }) => label).join(', '),
+          choices.map((choice) => choice.label).join(', '),
         )}
         trailingControl={
           <ItemMenuButton
@@ -61,7 +59,7 @@ export default function CustomFieldsScreen() {
   }
 
   return (
-    <Screen title={t('customFields.title')}>
+    <Screen title={t('customFields.title')} fab={list.items.length > 0 && fab}>
       <TabStrip
         options={RECORD_TYPES.map((value) => ({
           value,
@@ -78,16 +76,9 @@ export default function CustomFieldsScreen() {
           icon: 'form-textbox',
           title: t('customFields.emptyTitle'),
           message: t(`customFields.emptyMessages.${recordType}`),
-          action: createAction,
+          action: { icon: 'plus', label, onPress },
         }}
       />
-      {list.items.length > 0 && (
-        <Fab
-          {...createAction}
-          label={t('customFields.field')}
-          accessibilityLabel={createAction.label}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { getCountOptions } from '../../utils/plurals';
+import { ErrorState } from '../../components/common/ErrorState';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
@@ -16,7 +18,7 @@ import { usePipelines } from '../../hooks/usePipelines';
 import { useAppNavigation } from '../../navigation/routes';
 import { api, type BoardStage } from '../../services/generated/api';
 import { scaleAmounts, sumByCurrency } from '../../utils/dealTotals';
-import { formatCompactMoney, formatNumber, formatTotals } from '../../utils/money';
+import { formatCompactMoney, formatTotals } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
 function summarizeStages(stages: BoardStage[], t: TFunction): string {
@@ -27,7 +29,7 @@ function summarizeStages(stages: BoardStage[], t: TFunction): string {
   );
   const amount = formatTotals(sumByCurrency(weighted), formatCompactMoney);
   return joinDetails(
-    t('deals.openCount', { count, number: formatNumber(count) }),
+    t('deals.openCount', getCountOptions(count)),
     amount && t('deals.weighted', { amount }),
   );
 }
@@ -59,7 +61,7 @@ export default function BoardScreen() {
           }}
           actions={[
             {
-              icon: isFiltered ? 'filter' : 'filter-outline',
+              icon: isFiltered ? 'filter-check' : 'filter-variant',
               label: t('common.filter'),
               onPress: filterSheet.open,
             },
@@ -70,9 +72,10 @@ export default function BoardScreen() {
             },
           ]}
         >
-          {board.data || board.error ? (
+          {/* Offline, the columns list the cached deals. */}
+          {board.data || board.error?.code === 'offline' ? (
             <Board
-              key={id}
+              key={JSON.stringify([id, filters])}
               stages={stages}
               boardStages={board.data?.stages}
               requestedAt={board.requestedAt}
@@ -82,7 +85,11 @@ export default function BoardScreen() {
             />
           ) : (
             <ScrollContent>
-              <SkeletonList rowCount={5} />
+              {board.error ? (
+                <ErrorState error={board.error} onRetry={board.refresh} />
+              ) : (
+                <SkeletonList rowCount={5} />
+              )}
             </ScrollContent>
           )}
           <MenuSheet {...pipelineSheet.props} title={t('deals.pipelines')}>

@@ -172,6 +172,7 @@ export default function DealFormScreen() {
   const list = usePipelines();
   return (
     <QueryScreen
+      isForm
       query={{ ...list, data: list.items.length > 0 ? list.items : undefined }}
       title={title}
     >

@@ -45,7 +45,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
 
   const openForm = () => navigation.navigate('DealForm', { id: deal.id });
 
-  function moveTo(isMatch: (stage: (typeof stages)[number]) => boolean): void {
+  function moveToStage(isMatch: (stage: (typeof stages)[number]) => boolean): void {
     const stage = stages.find(isMatch);
     if (stage) moveDeal(deal, stage);
   }
@@ -62,7 +62,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
         icon="close"
         label={t('deals.statuses.lost')}
         style={layout.fill}
-        onPress={() => moveTo(({ kind }) => kind === 'lost')}
+        onPress={() => moveToStage(({ kind }) => kind === 'lost')}
       />
       <Button
         variant="tonal"
@@ -70,7 +70,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
         icon="trophy-outline"
         label={t('deals.statuses.won')}
         style={layout.fill}
-        onPress={() => moveTo(({ kind }) => kind === 'won')}
+        onPress={() => moveToStage(({ kind }) => kind === 'won')}
       />
     </>
   );
@@ -153,7 +153,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
         title={t('deals.move')}
         options={stages.map(({ id, name }) => ({ value: id, label: name }))}
         value={deal.stageId}
-        onSelect={(stageId) => moveTo(({ id }) => id === stageId)}
+        onSelect={(stageId) => moveToStage(({ id }) => id === stageId)}
       />
       <LostReasonSheet {...lostReasonSheet} />
     </Screen>

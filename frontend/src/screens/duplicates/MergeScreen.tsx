@@ -1,3 +1,4 @@
+import { RadioIcon } from '../../components/common/RadioRow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { ContactSummaryRow } from '../../components/duplicates/ContactSummaryRow';
 import { MergeEffects } from '../../components/duplicates/MergeEffects';
-import { RadioIcon } from '../../components/duplicates/RadioIcon';
+
 import { ValueChoice } from '../../components/duplicates/ValueChoice';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -82,7 +83,7 @@ function MergeReview({ preview, isRefreshing, onChooseTarget }: MergeReviewProps
     >
       <ScrollContent>
         <Section title={t('duplicates.keepSection')}>
-          <Card variant="rows">
+          <Card>
             {contacts.map((contact) => (
               <ContactSummaryRow
                 key={contact.id}
@@ -104,7 +105,7 @@ function MergeReview({ preview, isRefreshing, onChooseTarget }: MergeReviewProps
         ))}
         {conflictingFields.length > 0 && (
           <Section title={t('duplicates.valuesSection')}>
-            <Card variant="rows">
+            <Card>
               {conflictingFields.map((field) => (
                 <ValueChoice
                   key={field}

@@ -45,7 +45,7 @@ export default function AttachmentFormScreen() {
   const { t } = useTranslation();
   const query = useRecord(attachmentsResource, useRouteParams<'AttachmentForm'>().id);
   return (
-    <QueryScreen query={query} title={t('files.rename')}>
+    <QueryScreen isForm query={query} title={t('files.rename')}>
       {(attachment) => <AttachmentForm attachment={attachment} />}
     </QueryScreen>
   );

@@ -99,7 +99,7 @@ export default function FinanceSettingsScreen() {
   const { t } = useTranslation();
   const query = useCachedQuery(api.endpoints.financeSettingsRetrieve, undefined);
   return (
-    <QueryScreen query={query} title={t('finance.settings.title')}>
+    <QueryScreen isForm query={query} title={t('finance.settings.title')}>
       {(settings) => <SettingsForm settings={settings} />}
     </QueryScreen>
   );

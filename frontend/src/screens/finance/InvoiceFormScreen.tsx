@@ -129,7 +129,7 @@ export default function InvoiceFormScreen() {
   // The settings only supply defaults, so the form opens without them when they cannot load.
   const isReady = Boolean(id || query.data || query.error) || undefined;
   return (
-    <QueryScreen query={{ ...query, data: isReady }} title={title}>
+    <QueryScreen isForm query={{ ...query, data: isReady }} title={title}>
       {() => (
         <RecordFormLoader resource={invoicesResource} id={id} title={title}>
           {(invoice) => <InvoiceForm invoice={invoice} settings={query.data} title={title} />}

@@ -1,3 +1,4 @@
+import { getCountOptions } from '../../utils/plurals';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { SearchField } from '../../components/common/SearchField';
 import { UploadSheet } from '../../components/files/UploadSheet';
 import { DeviceContactRow } from '../../components/imports/DeviceContactRow';
-import { createCompleteList, describeCount } from '../../components/imports/importData';
+import { createCompleteList } from '../../components/imports/importData';
 import { useDeviceContacts } from '../../components/imports/useDeviceContacts';
 import { useImportUpload } from '../../components/imports/useImportUpload';
 import { formatVcards, getDeviceContactName } from '../../components/imports/vcard';
@@ -40,7 +41,7 @@ export default function AddressBookScreen() {
   );
   const rows = matches.map((contact) => ({ ...contact, isSelected: selectedIds.has(contact.id) }));
   const selectedContacts = contacts?.filter((contact) => selectedIds.has(contact.id)) ?? [];
-  const isAllSelected = rows.every((row) => row.isSelected);
+  const isAllSelected = rows.length > 0 && rows.every((row) => row.isSelected);
   const hasContacts = Boolean(contacts?.length);
 
   const setSelected = useCallback((ids: string[], isSelected: boolean) => {
@@ -67,7 +68,7 @@ export default function AddressBookScreen() {
     <Screen
       title={t('imports.addressBook')}
       subtitle={
-        hasContacts ? t('imports.selected', describeCount(selectedContacts.length)) : undefined
+        hasContacts ? t('imports.selected', getCountOptions(selectedContacts.length)) : undefined
       }
       headerContent={
         hasContacts && (

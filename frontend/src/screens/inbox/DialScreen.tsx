@@ -1,3 +1,4 @@
+import { QueryScreen } from '../../components/common/QueryScreen';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,17 +13,16 @@ import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
-import { api } from '../../services/generated/api';
+import { type Contact, api } from '../../services/generated/api';
 import { createResolver, requiredText } from '../../utils/validation';
 
 const schema = v.object({ memberPhone: requiredText(60) });
 
-export default function DialScreen() {
+function DialForm({ contact: { id: contactId, displayName: name } }: { contact: Contact }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showMessage } = useFeedback();
-  const { contactId } = useRouteParams<'Dial'>();
-  const name = useRecord(contactsResource, contactId).data?.displayName ?? '';
+
   const [dial] = api.useCallsDialCreateMutation();
   const storageKey = `${useWorkspace().storagePrefix}member-phone`;
   const form = useForm({ resolver: createResolver(schema), defaultValues: { memberPhone: '' } });
@@ -56,5 +56,15 @@ export default function DialScreen() {
         />
       </Card>
     </FormScreen>
+  );
+}
+
+export default function DialScreen() {
+  const { t } = useTranslation();
+  const query = useRecord(contactsResource, useRouteParams<'Dial'>().contactId);
+  return (
+    <QueryScreen isForm query={query} title={t('contacts.call')}>
+      {(contact) => <DialForm contact={contact} />}
+    </QueryScreen>
   );
 }

@@ -32,7 +32,7 @@ export default function NotificationSettingsScreen() {
               ))}
             </Card>
           ) : error ? (
-            <ErrorState error={error} onRetry={refresh} />
+            <ErrorState isCompact error={error} onRetry={refresh} />
           ) : (
             <SkeletonList rowCount={6} />
           )}

@@ -21,7 +21,7 @@ export default function SignContractScreen() {
   const [signContract] = api.usePortalContractsSignCreateMutation();
   const form = useForm({ resolver: createResolver(schema), defaultValues: { signedName: '' } });
   return (
-    <QueryScreen query={query} title={t('portal.sign')}>
+    <QueryScreen isForm query={query} title={t('portal.sign')}>
       {(contract) => (
         <FormScreen
           title={t('portal.sign')}

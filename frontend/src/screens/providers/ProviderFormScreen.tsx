@@ -90,7 +90,7 @@ export default function ProviderFormScreen() {
   const kind = Object.hasOwn(PROVIDER_KINDS, linkedKind) ? linkedKind : 'email';
   const query = useCachedQuery(api.endpoints.providersList, {});
   return (
-    <QueryScreen query={query} title={t(`providers.kinds.${kind}.title`)}>
+    <QueryScreen isForm query={query} title={t(`providers.kinds.${kind}.title`)}>
       {({ results }) => {
         const provider = results.find((each) => each.kind === kind);
         return <ProviderForm kind={kind} provider={provider} />;

@@ -1,3 +1,4 @@
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
@@ -14,9 +15,7 @@ import { ProviderSettings } from '../../components/providers/ProviderSettings';
 import { ProviderStatusPill } from '../../components/providers/ProviderStatusPill';
 import { useProviderTest } from '../../components/providers/useProviderTest';
 import { WebhookSection } from '../../components/providers/WebhookSection';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { api, type Provider, useProvidersDestroyMutation } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
@@ -31,22 +30,20 @@ function ProviderDetail({ provider, onRefresh }: ProviderDetailProps) {
   const { id, kind, status, checkedAt } = provider;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+  const { runConfirmed } = useConfirmedAction();
   const [deleteProvider] = useProvidersDestroyMutation();
   const test = useProviderTest(id);
   const { icon, tone } = PROVIDER_KINDS[kind];
   const openForm = () => navigation.navigate('ProviderForm', { kind });
 
   async function removeProvider(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('providers.removeTitle'),
       message: t(`providers.kinds.${kind}.removal`),
       confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    const remove = () => deleteProvider({ id }).unwrap();
-    if (isConfirmed && (await runAction(remove, t('providers.removed')))) navigation.goBack();
+    };
+    const sendDeletion = () => deleteProvider({ id }).unwrap();
+    if (await runConfirmed(question, sendDeletion, t('providers.removed'))) navigation.goBack();
   }
 
   function renderOutcome() {

@@ -1,3 +1,4 @@
+import { formatPhone } from '../../utils/text';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/common/Card';
@@ -43,7 +44,10 @@ function ProviderRow({ kind, provider }: { kind: ProviderKind; provider?: Provid
     <ListRow
       {...rowProps}
       subtitle={
-        provider.fromAddress || provider.chatModel || provider.bucketName || provider.provider
+        formatPhone(provider.fromAddress ?? '') ||
+        provider.chatModel ||
+        provider.bucketName ||
+        provider.provider
       }
       trailing={<ProviderStatusPill status={provider.status} />}
       onPress={() => navigation.navigate('Provider', { id: provider.id })}

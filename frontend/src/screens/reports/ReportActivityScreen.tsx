@@ -14,7 +14,7 @@ export default function ReportActivityScreen() {
   const { title, ...query } = useRouteParams<'ReportActivity'>();
   const list = usePagedList<ActivityRecord>('/reports/activity/records', query);
   return (
-    <Screen title={title} subtitle={formatRange(query)}>
+    <Screen title={title} subtitle={query.from && formatRange(query)}>
       <PagedList
         list={list}
         renderRow={renderActivityRow}

@@ -13,9 +13,10 @@ export default function ReportDealsScreen() {
   const { t } = useTranslation();
   const { title, report, ...query } = useRouteParams<'ReportDeals'>();
   const list = usePagedList<Deal>(`/reports/${report}/deals`, query);
-  const isOutsideRange = 'closing' in query;
+  // A deep link can omit the dates, and `closing` selects deals outside them.
+  const hasRange = Boolean(query.from) && !('closing' in query);
   return (
-    <Screen title={title} subtitle={isOutsideRange ? undefined : formatRange(query)}>
+    <Screen title={title} subtitle={hasRange ? formatRange(query) : undefined}>
       <PagedList
         list={list}
         renderRow={renderDealRow}

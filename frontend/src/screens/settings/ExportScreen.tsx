@@ -57,7 +57,7 @@ export default function ExportScreen() {
                 </>
               ) : (
                 <Button
-                  icon="tray-arrow-down"
+                  icon="tray-arrow-up"
                   label={title}
                   isLoading={isRunning}
                   onPress={() => void runAction(() => createExport().unwrap())}

@@ -1,3 +1,4 @@
+import { QueryScreen } from '../../components/common/QueryScreen';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -16,7 +17,11 @@ import { useSession } from '../../contexts/SessionContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { i18n, type Language } from '../../i18n';
-import { api, useOrganizationPartialUpdateMutation } from '../../services/generated/api';
+import {
+  type Regions,
+  api,
+  useOrganizationPartialUpdateMutation,
+} from '../../services/generated/api';
 import { anyValue, createResolver, optionalText, requiredText } from '../../utils/validation';
 
 /** Stands for the current logo, whose file id only its uploader may use. */
@@ -39,12 +44,12 @@ const schema = v.object({
 
 type Values = v.InferOutput<typeof schema>;
 
-export default function OrganizationScreen() {
+function OrganizationForm({ countries }: Pick<Regions, 'countries'>) {
   const { t } = useTranslation();
   const session = useSession();
   const { organization } = useWorkspace();
   const [updateOrganization] = useOrganizationPartialUpdateMutation();
-  const { data: regions } = useCachedQuery(api.endpoints.regionsRetrieve, undefined);
+
   const { name, address, brandColor, country, currency, timeZone, locale } = organization;
   const form = useForm<Values>({
     resolver: createResolver(schema),
@@ -72,7 +77,6 @@ export default function OrganizationScreen() {
     await session.refreshAccount();
   }
 
-  const countries = regions?.countries ?? [{ code: country, name: country }];
   return (
     <FormScreen title={t('settings.organization.title')} form={form} onSubmit={saveOrganization}>
       <Card variant="padded">
@@ -136,5 +140,15 @@ export default function OrganizationScreen() {
         </Card>
       </Section>
     </FormScreen>
+  );
+}
+
+export default function OrganizationScreen() {
+  const { t } = useTranslation();
+  const query = useCachedQuery(api.endpoints.regionsRetrieve, undefined);
+  return (
+    <QueryScreen isForm query={query} title={t('settings.organization.title')}>
+      {({ countries }) => <OrganizationForm countries={countries} />}
+    </QueryScreen>
   );
 }

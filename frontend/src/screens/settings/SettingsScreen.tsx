@@ -38,7 +38,15 @@ export default function SettingsScreen() {
           <Card>
             {TEAM_ROLES.includes(role) && (
               <SettingsRow
-                icon="briefcase-upload"
+                icon="account-arrow-down"
+                tone="teal"
+                title={t('imports.title')}
+                onPress={() => navigation.navigate('ImportSource')}
+              />
+            )}
+            {TEAM_ROLES.includes(role) && (
+              <SettingsRow
+                icon="tray-arrow-down"
                 tone="teal"
                 title={t('imports.deals.title')}
                 onPress={() => navigation.navigate('DealImportSource')}
@@ -46,7 +54,7 @@ export default function SettingsScreen() {
             )}
             {isAdmin && (
               <SettingsRow
-                icon="tray-arrow-down"
+                icon="tray-arrow-up"
                 tone="teal"
                 title={t('settings.export.title')}
                 onPress={() => navigation.navigate('Export')}

@@ -85,7 +85,7 @@ export default function SiteDomainScreen() {
   const { t } = useTranslation();
   const query = useRecord(sitesResource, useRouteParams<'SiteDomain'>().id);
   return (
-    <QueryScreen query={query} title={t('sites.fields.customDomain')}>
+    <QueryScreen isForm query={query} title={t('sites.fields.customDomain')}>
       {(site) => <DomainForm key={site.customDomain} site={site} />}
     </QueryScreen>
   );

@@ -1,3 +1,4 @@
+import { MAX_TAG_LENGTH } from '../../components/tags/TagPicker';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -13,7 +14,7 @@ import { useRouteParams } from '../../navigation/routes';
 import { useTagsListQuery } from '../../services/generated/api';
 import { createResolver, requiredText } from '../../utils/validation';
 
-const schema = v.object({ newName: requiredText(60) });
+const schema = v.object({ newName: requiredText(MAX_TAG_LENGTH) });
 
 export default function TagFormScreen() {
   const { t } = useTranslation();

@@ -54,6 +54,10 @@ export default function TagsScreen() {
           icon: 'tag-multiple-outline',
           title: t('tags.empty'),
           message: t('tags.emptyMessage'),
+          action: {
+            label: t('imports.viewContacts'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Contacts' }),
+          },
         }}
         onClearFilters={search !== '' && (() => setSearch(''))}
       />

@@ -44,7 +44,7 @@ export default function TasksScreen() {
           : undefined
       }
       fab={
-        list.items.length > 0 && {
+        (list.items.length > 0 || list.error !== undefined) && {
           label: t('tasks.task'),
           accessibilityLabel: t('tasks.add'),
           onPress: addTask,

@@ -108,7 +108,7 @@ function StoredWebhookForm({ id }: { id: string }) {
   const { t } = useTranslation();
   const query = useCachedQuery(api.endpoints.webhooksRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('webhooks.edit')}>
+    <QueryScreen isForm query={query} title={t('webhooks.edit')}>
       {(webhook) => <WebhookForm webhook={webhook} />}
     </QueryScreen>
   );
