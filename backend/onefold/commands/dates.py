@@ -117,6 +117,8 @@ def read_clock_time(match: re.Match[str], part_hour: int, context: Context) -> t
     groups, dates = match.groupdict(), context.language.data["dates"]
     hour = read_count(match["hour"], context)
     minute = 30 if groups.get("half") else int(groups.get("minute") or 0)
+    if groups.get("quarter"):
+        minute = 15
     if groups.get("half_before"):
         hour, minute = hour - 1 or NOON_HOUR, 30
     if not 0 <= hour < 24:
@@ -127,7 +129,7 @@ def read_clock_time(match: re.Match[str], part_hour: int, context: Context) -> t
         hour %= 12
     elif groups.get("pm") or part_hour > NOON_HOUR or (is_early and part_hour == NOON_HOUR):
         hour = hour % 12 + 12
-    return time(hour, minute)
+    return time((hour - 1) % 24, 45) if groups.get("quarter_before") else time(hour, minute)
 
 
 def take_clock_time(clause: Clause, part_hour: int, context: Context) -> time | None:

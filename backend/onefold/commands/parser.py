@@ -11,7 +11,7 @@ from onefold.actions.catalog import ACTIONS
 from onefold.actions.parameters import VALUES_PREFIX, Kind
 from onefold.commands.clause import Clause, Context, Intent
 from onefold.commands.extractors import EXTRACTORS, Values
-from onefold.commands.language import Rule, find_choice, iterate_other_languages
+from onefold.commands.language import Language, Rule, find_choice, iterate_other_languages
 from onefold.commands.names import count_name_words, find_candidates, find_mention
 from onefold.contacts.visitors import split_full_name
 from onefold.core.text import to_camel_case
@@ -23,6 +23,8 @@ MESSAGE_TYPES = {"send_email", "send_sms", "create_note", "notify_member"}
 # "Remind me to call Ana and email her the offer" is one task, and sends nothing.
 TYPES_AFTER_TASK = {"create_task", "create_meeting", "add_tag", "create_deal", "move_deal"}
 TYPES_WITH_MENTIONS = {"create_task", "create_meeting"}
+# Their rules read statements such as "Kenji paid", and "Kenji paid?" must not write.
+STATEMENT_TYPES = {"win_deal", "lose_deal", "record_payment", "complete_task"}
 SEND_AND_DELETE_PREFIXES = ("send_", "delete_")
 QUOTED_TEXT = re.compile('["“„«「『](.+)["”“»」』]')
 GENERIC_NAMES = {Kind.DATE: "date", Kind.DATE_TIME: "date", Kind.MONEY: "amount"}
@@ -111,10 +113,15 @@ def parse_clause(text: str, context: Context) -> Intent | None:
     language = context.language
     prefix, suffix = language.data["prefix"], language.data["suffix"]
     space = " " if language.has_spaces else " ?"
-    clause = remove_match(rf"^[¿¡ ]*(?:{prefix},?{space})*", Clause(text, language))
+    whole_clause = Clause(text, language)
+    is_request = re.match(rf"[¿¡ ]*{prefix}", whole_clause.folded_text)
+    is_question = whole_clause.folded_text.endswith("?") and not is_request
+    clause = remove_match(rf"^[¿¡ ]*(?:{prefix},?{space})*", whole_clause)
     bare_clause = remove_match(rf"(?:,?{space}{suffix})?[.!? ]*$", clause)
     extractions: dict[tuple[str, ...], tuple[Clause, Values]] = {}
     for rule in language.rules:
+        if is_question and rule.type in STATEMENT_TYPES:
+            continue
         if rule.extract not in extractions:
             extractions[rule.extract] = extract_values(rule.extract, bare_clause, context)
         remainder, values = extractions[rule.extract]
@@ -160,7 +167,7 @@ def count_value_characters(intents: list[Intent]) -> int:
     return sum(len(value) for intent in intents for value in intent.values.values())
 
 
-def parse_in_any_language(text: str, context: Context) -> tuple[list[Intent], Context]:
+def select_reading(text: str, context: Context) -> tuple[list[Intent], Context]:
     """Read `text` in `context.language`, or else in another. Return the context that read it.
 
     Languages share words: English "mail Dana later" is also a Dutch email that says "later". So
@@ -181,3 +188,28 @@ def parse_in_any_language(text: str, context: Context) -> tuple[list[Intent], Co
     return min(
         last_resorts, key=lambda each: count_value_characters(each[0]), default=([], context)
     )
+
+
+def is_misread(intent: Intent, context: Context, language: Language) -> bool:
+    """Whether the values of `intent` have words of `language` that contradict its action."""
+
+    def has_word(key: str, text: str) -> bool:
+        return bool(Clause(text, language).find_matches(language.data[key]))
+
+    if intent.type == "create_meeting":
+        return has_word("cancellation_words", intent.values["title"])
+    # In "mark Roof as not won", the rules take "Roof as not" for the name of a deal.
+    return intent.type in ACTIONS and any(
+        has_word("refusal_words", name) and not find_candidates(parameter.kind, name, context)
+        for parameter in ACTIONS[intent.type].parameters
+        if parameter.is_record and (name := intent.values.get(parameter.name))
+    )
+
+
+def parse_in_any_language(text: str, context: Context) -> tuple[list[Intent], Context]:
+    """Return the intents of `text`, or none, and the context of the language that read it."""
+    intents, reading_context = select_reading(text, context)
+    languages = (context.language, reading_context.language)
+    if any(is_misread(intent, reading_context, each) for intent in intents for each in languages):
+        return [], context
+    return intents, reading_context

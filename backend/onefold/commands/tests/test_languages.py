@@ -128,3 +128,60 @@ def test_explicit_verb_sends_in_another_language(actor, records):
     context = Context(actor, load_language("ja"), MONDAY)
     expected = [("send_sms", {"contactId": "Dana Whitfield", "body": "late"})]
     assert describe_preview("send a text to Dana: late", context) == expected
+
+
+@pytest.mark.parametrize(
+    ("code", "text"),
+    [
+        ("en", "mark Cedar Court as not won"),
+        ("en", "Kenji hasn't paid"),
+        ("en", "Kenji paid?"),
+        ("en", "move my meeting with Dana to Friday"),
+        ("en", "meeting with Dana tomorrow is cancelled"),
+        ("es", "¿ganamos Cedar Court?"),
+        ("es", "mueve la reunión con Dana a mañana"),
+        ("es", "reunión con Dana mañana cancelada"),
+        ("de", "Cedar Court ist noch nicht gewonnen"),
+        ("de", "verschiebe den Termin mit Dana auf Freitag"),
+        ("de", "Termin mit Dana morgen abgesagt"),
+        ("fr", "l'affaire Cedar Court est gagnée ?"),
+        ("fr", "affaire Cedar Court pas gagnée"),
+        ("fr", "rdv avec Dana demain annulé"),
+    ],
+)
+def test_negation_question_or_change_to_a_meeting_is_refused(actor, records, code, text):
+    assert describe_preview(text, Context(actor, load_language(code), MONDAY)) == []
+
+
+def test_record_name_may_contain_a_refusal_word(actor):
+    TaskFactory(title="Prepare the meeting")
+    context = Context(actor, load_language("en"), MONDAY)
+    expected = [("complete_task", {"taskId": "Prepare the meeting"})]
+    assert describe_preview("complete task prepare the meeting", context) == expected
+
+
+def test_request_may_end_in_a_question_mark(actor, records):
+    context = Context(actor, load_language("en"), MONDAY)
+    expected = [("win_deal", {"dealId": "Cedar Court"})]
+    assert describe_preview("can you mark Cedar Court as won?", context) == expected
+
+
+@pytest.mark.parametrize(
+    ("code", "text", "expected_time"),
+    [
+        ("en", "task X tomorrow at half past 3", "15:30"),
+        ("en", "task X tomorrow at quarter past 9", "09:15"),
+        ("en", "task X tomorrow at a quarter to 1", "12:45"),
+        ("en", "task X tomorrow at quarter to 8", "07:45"),
+        ("en", "task X tomorrow at quarter to 12am", "23:45"),
+        ("es", "tarea X mañana a las 4 y cuarto", "16:15"),
+        ("es", "tarea X mañana a las 10 menos cuarto", "09:45"),
+        ("de", "Aufgabe X morgen um Viertel nach drei", "15:15"),
+        ("de", "Aufgabe X morgen um Viertel vor 10", "09:45"),
+        ("fr", "tâche X demain à midi et demi", "12:30"),
+        ("fr", "tâche X demain à 10h moins le quart", "09:45"),
+    ],
+)
+def test_fraction_of_an_hour_is_read(actor, code, text, expected_time):
+    expected = [("create_task", {"title": "X", "dueAt": f"01-12 {expected_time}"})]
+    assert describe_preview(text, Context(actor, load_language(code), MONDAY)) == expected
