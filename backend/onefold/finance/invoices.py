@@ -100,7 +100,11 @@ def update_invoice(actor: Actor, invoice: Invoice, values: dict[str, Any]) -> No
         message = _("A sent invoice cannot change. Void and duplicate it instead.")
         raise Conflict(message, "invoice_frozen")
     if changed_names & {"repeat_interval", "repeat_until"}:
-        invoice.next_repeat_date = get_next_repeat_date(invoice, get_today(actor.organization))
+        after = get_today(actor.organization)
+        if invoice.next_repeat_date and "repeat_interval" not in changed_names:
+            # A repeat that is due, and that the periodic task has not created yet, stays due.
+            after = min(after, invoice.next_repeat_date - timedelta(days=1))
+        invoice.next_repeat_date = get_next_repeat_date(invoice, after)
     record_event(actor, "updated", invoice)
     save_with_status(actor, invoice)
 

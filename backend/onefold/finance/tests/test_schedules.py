@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from onefold.finance import tasks
+from onefold.finance.invoices import update_invoice
 from onefold.finance.models import Invoice
 from onefold.finance.sending import send_document
 from onefold.finance.tests.factories import InvoiceFactory, PaymentFactory
@@ -141,3 +142,11 @@ def test_repeats_wait_for_an_active_subscription(organization, run_tasks_at):
         run_tasks_at("2027-03-05T12:00Z")
         counts.append(Invoice.objects.count())
     assert counts == [1, 2]
+
+
+def test_new_end_date_keeps_the_repeat_that_is_due(actor, run_tasks_at, time_machine):
+    invoice = InvoiceFactory(status="sent", repeat_interval="weekly")
+    time_machine.move_to("2027-02-07T08:00Z")
+    update_invoice(actor, invoice, {"repeat_until": date(2027, 12, 31)})
+    run_tasks_at("2027-02-07T12:00Z")
+    assert list_issue_dates() == ["2027-01-31", "2027-02-07"]
