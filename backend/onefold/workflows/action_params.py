@@ -109,7 +109,12 @@ def build_params(run: WorkflowRun, organization: Organization, action: Action, p
             set_param(params, name, str(owner_id or run.author_id))
         elif is_template(kind, value):
             merge_values = merge_values or load_merge_values(run, organization)
-            set_param(params, name, render_merge_fields(value, merge_values))
+            text = render_merge_fields(value, merge_values)
+            if name.startswith(VALUES_PREFIX) and not text.strip():
+                # A missing merge value must not erase the record's own.
+                del params["values"][name.removeprefix(VALUES_PREFIX)]
+            else:
+                set_param(params, name, text)
         elif date := resolve_relative_date(kind, value):
             set_param(params, name, date)
     return params

@@ -26,6 +26,7 @@ from onefold.workflows.engine import (
 from onefold.workflows.models import RECORD_MODELS, RunStatus, Workflow, WorkflowRun
 from onefold.workflows.triggers import TRIGGERS
 
+MAX_CHAIN_DEPTH = 5
 MAX_DATA_KEY_COUNT = 100
 MAX_DATA_TEXT_LENGTH = 2000
 
@@ -41,10 +42,20 @@ def build_run(workflow: Workflow, trigger_key: str, **values: Any) -> WorkflowRu
     )
 
 
+def stop_chain(run: WorkflowRun) -> None:
+    with use_organization_locale(run.organization):
+        message = _("Stopped: %d workflows in a row had already started one another.")
+    run.status, run.due_at, run.stop_reason = RunStatus.STOPPED, None, message % MAX_CHAIN_DEPTH
+    publish_change(Workflow.resource_name)
+
+
 def queue_runs(runs: Sequence[WorkflowRun]) -> None:
     """Store those of `runs` whose trigger_key is new to their workflow, and wake a worker."""
     if not runs:
         return
+    for run in runs:
+        if len(run.cause_ids) >= MAX_CHAIN_DEPTH:
+            stop_chain(run)
     WorkflowRun.objects.bulk_create(runs, batch_size=1000, ignore_conflicts=True)
     if len(runs) == 1:
         wake_worker(runs[0].organization_id)

@@ -101,7 +101,10 @@ def perform_action(
     run: WorkflowRun, actor: Actor, step_type: str, params: Row, is_dry_run: bool = False
 ) -> StepOutcome:
     action = ACTIONS[step_type]
+    has_values = bool(params.get("values"))
     params = build_params(run, actor.organization, action, params)
+    if has_values and not params["values"]:
+        return StepOutcome(StepStatus.SKIPPED, gettext("The merge fields had no values."))
     texts = [
         get_param(params, parameter.name)
         for parameter in action.parameters

@@ -1,19 +1,15 @@
 from django.utils import timezone
-from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
 from onefold.core.events import get_cause_ids, subscribe_on_request
 from onefold.core.models import Event, SubscriptionStatus
-from onefold.core.realtime import publish_change
 from onefold.core.serializers import Row
 from onefold.forms.models import Submission
-from onefold.workflows.engine import use_organization_locale, wake_worker
-from onefold.workflows.models import RECORD_MODELS, RunStatus, Workflow, WorkflowRun
+from onefold.workflows.engine import wake_worker
+from onefold.workflows.models import RECORD_MODELS, Workflow, WorkflowRun
 from onefold.workflows.options import parse_options
 from onefold.workflows.runs import build_run, convert_to_data, find_record_ids, queue_runs
 from onefold.workflows.triggers import TRIGGERS
-
-MAX_CHAIN_DEPTH = 5
 
 
 def is_triggered(workflow: Workflow, event: Event) -> bool:
@@ -60,13 +56,6 @@ def get_trigger_key(event: Event) -> str:
     return str(event.id)
 
 
-def stop_chain(run: WorkflowRun) -> None:
-    with use_organization_locale(run.organization):
-        message = _("Stopped: %d workflows in a row had already started one another.")
-    run.status, run.due_at, run.stop_reason = RunStatus.STOPPED, None, message % MAX_CHAIN_DEPTH
-    publish_change(Workflow.resource_name)
-
-
 def start_triggered_runs(event: Event) -> None:
     candidates = Workflow.objects.filter(
         enabled=True,
@@ -79,10 +68,7 @@ def start_triggered_runs(event: Event) -> None:
     if values is None:
         return
     for workflow in workflows:
-        run = build_run(workflow, get_trigger_key(event), **values)
-        if len(run.cause_ids) >= MAX_CHAIN_DEPTH:
-            stop_chain(run)
-        queue_runs([run])
+        queue_runs([build_run(workflow, get_trigger_key(event), **values)])
 
 
 def wake_runs_awaiting_reply(event: Event) -> None:

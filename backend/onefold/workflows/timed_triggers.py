@@ -5,12 +5,15 @@ from collections.abc import Iterator
 from datetime import date, datetime, timedelta
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from onefold.campaigns.models import CampaignRecipient
 from onefold.campaigns.tracking import SCANNER_WINDOW
 from onefold.contacts.models import Contact, Tag
+from onefold.core.events import get_cause_ids
+from onefold.core.models import Event
 from onefold.core.serializers import Row
 from onefold.core.text import fold_text
 from onefold.scheduling.models import Meeting, MeetingStatus
@@ -87,6 +90,21 @@ RUN_BUILDERS = {
 }
 
 
+def inherit_cause_ids(runs: list[WorkflowRun]) -> None:
+    """Give each run the chain of workflows that created its task or meeting."""
+    record_ids = [record_id for run in runs if (record_id := run.task_id or run.meeting_id)]
+    # The condition on the contact selects the indexes event_timeline and event_record.
+    events = Event.objects.filter(
+        Q(contact__in={run.contact_id for run in runs}) | Q(contact=None),
+        type__in=["task.created", "meeting.created"],
+        record_id__in=record_ids,
+    )
+    cause_ids = {event.record_id: get_cause_ids(event) for event in events}
+    for run in runs:
+        if record_id := run.task_id or run.meeting_id:
+            run.cause_ids = cause_ids.get(record_id, [])
+
+
 @transaction.atomic
 def scan_timed_triggers() -> None:
     workflows = Workflow.objects.filter(enabled=True, trigger__type__in=list(RUN_BUILDERS))
@@ -98,6 +116,8 @@ def scan_timed_triggers() -> None:
         except ValidationError:
             # The campaign that the trigger names has been deleted.
             continue
-        queue_runs(list(RUN_BUILDERS[trigger.type](workflow, values, start, end)))
+        runs = list(RUN_BUILDERS[trigger.type](workflow, values, start, end))
+        inherit_cause_ids(runs)
+        queue_runs([run for run in runs if str(workflow.id) not in run.cause_ids])
         workflow.listens_since = end
         workflow.save(update_fields=["listens_since"])

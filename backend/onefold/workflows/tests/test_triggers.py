@@ -124,6 +124,16 @@ def test_overdue_task_starts_one_run(api):
     assert len(list_runs(api, workflow)) == 1
 
 
+def test_overdue_task_does_not_restart_the_workflow_that_created_it(api):
+    workflow = enable_workflow(
+        api, "task.overdue", build_step("create_task", title="Escalate", dueAt="+1h")
+    )
+    TaskFactory(due_at=timezone.now() + timedelta(minutes=30))
+    for minute_count in (31, 92):
+        scan_after(minutes=minute_count)
+    assert len(list_runs(api, workflow)) == 1
+
+
 def test_meeting_trigger_fires_at_its_lead_time(api):
     workflow = enable_workflow(api, "meeting.starting", CREATE_TASK, minutesBefore=60)
     post_record(api, "/meetings", title="Viewing", startAt=timezone.now() + timedelta(hours=2))
@@ -180,3 +190,18 @@ def test_replaced_webhook_url_stops_working(api, visitor):
     workflow = enable_workflow(api, "webhook", CREATE_TASK)
     api.post(f"/workflows/{workflow['id']}/replace-url")
     assert visitor.post(get_hook_path(workflow), {}).status_code == 404
+
+
+def test_missing_merge_value_keeps_the_contacts_field(api, visitor):
+    contact = ContactFactory(email="ana@example.com", company="Acme")
+    step = build_step("update_contact", values={"company": "{{data.firm}}", "jobTitle": "Buyer"})
+    visitor.post(get_hook_path(enable_workflow(api, "webhook", step)), {"email": contact.email})
+    contact.refresh_from_db()
+    assert (contact.company, contact.job_title) == ("Acme", "Buyer")
+
+
+def test_update_with_only_missing_merge_values_is_skipped(api, visitor):
+    step = build_step("update_contact", values={"company": "{{data.firm}}"})
+    workflow = enable_workflow(api, "webhook", step)
+    visitor.post(get_hook_path(workflow), {"email": "ana@example.com"})
+    assert list_runs(api, workflow)[0]["steps"][0]["status"] == "skipped"
