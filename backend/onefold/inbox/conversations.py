@@ -6,8 +6,6 @@ from django.utils.translation import gettext as _
 from rest_framework.exceptions import PermissionDenied, ValidationError
 
 from onefold.core.actors import TEAM_ROLES, Actor
-from onefold.core.errors import Conflict
-from onefold.core.tenancy import find_organization_id
 from onefold.inbox import chat, threads
 from onefold.inbox.consent import choose_address
 from onefold.inbox.models import MAX_SMS_LENGTH, Channel, Message, Thread, ThreadKind
@@ -49,15 +47,9 @@ def start_thread(actor: Actor, values: dict[str, Any]) -> Thread:
 
 
 def find_stored_message(actor: Actor, values: dict[str, Any]) -> Message | None:
-    """Return the message that an earlier request with the same client id created."""
-    if "id" not in values or find_organization_id(Message, id=values["id"]) is None:
-        return None
-    own_messages = Message.objects.filter(
-        author=actor.user_id, thread__in=threads.list_visible_threads(actor)
-    )
-    if message := own_messages.filter(id=values["id"]).first():
-        return message
-    raise Conflict(_("This id is already in use."), "id_conflict")
+    visible_threads = threads.list_visible_threads(actor)
+    own_messages = Message.objects.filter(author=actor.user_id, thread__in=visible_threads)
+    return threads.find_replayed_message(own_messages, values.get("id"))
 
 
 def check_message(thread: Thread, channel: str, values: dict[str, Any]) -> None:

@@ -8,13 +8,15 @@ from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django.utils.text import Truncator
+from django.utils.translation import gettext as _
 
 from onefold.accounts.models import Member, MemberStatus
 from onefold.core.actors import STAFF_ROLES, TEAM_ROLES, Actor, Role
+from onefold.core.errors import Conflict
 from onefold.core.events import record_event
 from onefold.core.models import Event
 from onefold.core.realtime import publish_event
-from onefold.core.tenancy import reuse_queryset
+from onefold.core.tenancy import find_organization_id, reuse_queryset
 from onefold.core.text import fold_text
 from onefold.files.models import StoredFile
 from onefold.inbox.models import (
@@ -101,6 +103,20 @@ def build_search_text(message: Message) -> str:
     # The leading space lets a short search term match the start of the first word.
     words = f"{message.subject} {message.body[:SEARCHED_LENGTH]}".split()
     return " " + fold_text(" ".join(words))
+
+
+def find_replayed_message(
+    own_messages: QuerySet[Message], message_id: UUID | None
+) -> Message | None:
+    """Return the message that an earlier request created with the client's `message_id`.
+
+    Raises Conflict if a message outside `own_messages` has that id.
+    """
+    if message_id is None or find_organization_id(Message, id=message_id) is None:
+        return None
+    if message := own_messages.filter(id=message_id).first():
+        return message
+    raise Conflict(_("This id is already in use."), "id_conflict")
 
 
 def add_message(thread: Thread, message: Message, files: Sequence[StoredFile] = ()) -> None:

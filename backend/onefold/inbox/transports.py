@@ -2,9 +2,11 @@
 
 import smtplib
 from collections.abc import Sequence
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 from datetime import timedelta
 from typing import Self
+
+from django.core.mail import get_connection
 
 from onefold.files.links import get_file_url
 from onefold.files.models import StoredFile
@@ -106,12 +108,19 @@ class ServerMailTransport(Transport):
 
     def transmit(self, message: Message, files: Sequence[StoredFile]) -> None:
         email = compose_email(message, None, files)
+        connection, is_open = get_connection(), False
         try:
-            email.send()
+            connection.open()
+            is_open = True
+            connection.send_messages([email])
         except (smtplib.SMTPRecipientsRefused, ValueError) as error:
             raise ProviderRejected(message.address) from error
         except OSError as error:
-            raise ProviderUnavailable from error
+            is_unanswered = is_open and not isinstance(error, smtplib.SMTPResponseException)
+            raise (ProviderOutcomeUnknown if is_unanswered else ProviderUnavailable) from error
+        finally:
+            with suppress(OSError):
+                connection.close()
 
 
 def open_transport(channel: str) -> Transport:

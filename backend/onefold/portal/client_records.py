@@ -13,6 +13,7 @@ from onefold.core.rate_limits import enforce_rate_limit
 from onefold.finance.models import UNPAID, Invoice, Proposal, ProposalStatus
 from onefold.inbox import chat
 from onefold.inbox.models import Channel, Direction, Message
+from onefold.inbox.threads import find_replayed_message
 from onefold.portal.models import Contract, ContractStatus, PortalFile, PortalReadMark
 from onefold.scheduling.models import Meeting, MeetingStatus
 
@@ -92,7 +93,7 @@ def post_message(actor: Actor, body: str, message_id: UUID | None = None) -> Mes
     enforce_rate_limit(f"portal-message:{actor.user_id}", MESSAGES_PER_MINUTE, timedelta(minutes=1))
     # The lock keeps two concurrent first messages from starting two threads.
     contact = Contact.objects.select_for_update(no_key=True).get(id=get_contact_id(actor))
-    if message_id and (message := list_messages(actor).filter(id=message_id).first()):
+    if message := find_replayed_message(list_messages(actor), message_id):
         return message
     thread = chat.get_or_create_portal_thread(contact)
     return chat.post_chat_message(actor, thread, body, message_id=message_id)

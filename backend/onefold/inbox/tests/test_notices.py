@@ -1,3 +1,6 @@
+import pytest
+
+from dev.standins._base import LOOPBACK_HOST
 from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.mail import EmailContent
 from onefold.core.tenancy import organization_scope
@@ -43,3 +46,28 @@ def test_notice_reaches_a_contact_who_opted_out_of_marketing(actor, mailoutbox):
 def test_notice_skips_a_suppressed_address(actor, mailoutbox):
     suppress_address("email", "ana@example.com")
     assert send_booking_notice(actor, ContactFactory(email="ana@example.com")) is None
+
+
+@pytest.fixture
+def server_mail(settings, email_standin):
+    """Route the server's own mail to the SMTP stand-in, and remove the organization's provider."""
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST, settings.EMAIL_PORT = LOOPBACK_HOST, email_standin.smtp_port
+    settings.EMAIL_HOST_USER = settings.EMAIL_HOST_PASSWORD = "server"
+    email_standin.provider.delete()
+    return email_standin
+
+
+@pytest.mark.parametrize(
+    ("failure", "expected"),
+    [
+        ("timeout", ("failed", "outcome_unknown")),
+        ("rate-limited", ("queued", "")),
+        ("refused", ("queued", "")),
+    ],
+)
+def test_servers_mail_is_retried_only_if_nothing_was_sent(actor, server_mail, failure, expected):
+    server_mail.fail_next(failure)
+    message = send_booking_notice(actor, ContactFactory(email="ana@example.com"))
+    message.refresh_from_db()
+    assert (message.status, message.failure_code) == expected

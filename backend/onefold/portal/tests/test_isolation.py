@@ -92,3 +92,9 @@ def test_a_socket_event_names_only_the_portals_contact(api, guest, other_guest, 
 def test_a_learner_with_the_same_contact_has_no_portal(guest):
     learner = create_member(Role.LEARNER, contact=guest.contact)
     assert sign_in(learner).get("/portal/files").status_code == 403
+
+
+def test_a_message_with_another_messages_id_is_refused(actor, guest_api, other_guest):
+    message = post_chat_message(actor, get_or_create_portal_thread(other_guest.contact), "Hello")
+    response = guest_api.post("/portal/messages", {"id": message.id, "body": "Hi"})
+    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")

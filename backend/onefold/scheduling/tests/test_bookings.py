@@ -76,7 +76,7 @@ def test_database_refuses_a_double_booking_that_the_check_missed(visitor, page, 
 
 @pytest.mark.django_db(transaction=True)
 def test_20_simultaneous_requests_book_one_slot_once(page):
-    pages, barrier = [page, BookingPageFactory()], Barrier(20)
+    pages, barrier = [page, BookingPageFactory()], Barrier(20, timeout=60)
 
     def send_request(index):
         barrier.wait()
