@@ -1,5 +1,6 @@
 from typing import Any
 
+from babel.core import get_global
 from django import forms
 from django.conf import settings
 from django.db import transaction
@@ -25,6 +26,20 @@ class SignUpForm(forms.Form):
     time_zone = forms.ChoiceField(label=_("Time zone"), choices=list_time_zones, initial="UTC")
 
 
+def build_blank_form(time_zone: str | None) -> SignUpForm:
+    """Preselect `time_zone` and its country. With None, the page's script detects the zone."""
+    form = SignUpForm()
+    if time_zone is None:
+        form.fields["time_zone"].widget.attrs["data-detect"] = True
+    elif time_zone in dict(list_time_zones()):
+        cldr_name = get_global("zone_aliases").get(time_zone, time_zone)
+        country = get_global("zone_territories").get(cldr_name)
+        form.initial["time_zone"] = time_zone
+        if country in dict(list_countries()):
+            form.initial["country"] = country
+    return form
+
+
 @transaction.atomic
 def sign_up(request: HttpRequest, values: dict[str, Any]) -> None:
     create_organization(locale=translation.get_language(), **values)
@@ -35,7 +50,9 @@ def sign_up(request: HttpRequest, values: dict[str, Any]) -> None:
 def render_sign_up_page(request: HttpRequest) -> HttpResponse:
     if not settings.ALLOW_SIGN_UP:
         raise Http404
-    form = SignUpForm(request.POST or None)
+    form = (
+        SignUpForm(request.POST) if request.POST else build_blank_form(request.GET.get("timeZone"))
+    )
     status = 400 if form.errors else 200
     if form.is_valid():
         try:

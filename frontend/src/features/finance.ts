@@ -139,6 +139,12 @@ export const financeFeature: Feature = {
   ],
   slots: [
     {
+      slot: 'contactMenu',
+      roles: TEAM_ROLES,
+      order: 17,
+      getComponent: () => require('../components/finance/FinanceMenuRows').default,
+    },
+    {
       slot: 'homeKpi',
       roles: TEAM_ROLES,
       order: 30,

@@ -99,6 +99,12 @@ export const settingsFeature: Feature = {
   ],
   slots: [
     {
+      slot: 'homeSection',
+      roles: STAFF_ROLES,
+      order: 1,
+      getComponent: () => require('../components/settings/NamePrompt').default,
+    },
+    {
       slot: 'contactMenu',
       roles: ADMIN_ROLES,
       order: 90,

@@ -1,3 +1,4 @@
+import re
 from io import StringIO
 
 import pytest
@@ -54,6 +55,26 @@ def test_sign_up_is_off_unless_the_operator_allows_it(visitor, settings):
 def test_sign_up_creates_the_organization_and_emails_its_owner(visitor):
     visitor.post("/sign-up", SIGN_UP_VALUES, format="multipart")
     assert (Organization.objects.get().currency, mail.outbox[0].to) == ("EUR", ["ines@example.com"])
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "expected"),
+    [
+        ("Europe/Madrid", ["ES", "Europe/Madrid"]),
+        ("Asia/Kolkata", ["IN", "Asia/Kolkata"]),
+        ("Asia/Calcutta", ["IN", "Asia/Calcutta"]),
+        ("UTC", ["US", "UTC"]),
+        ("Mars/Olympus", ["US", "UTC"]),
+    ],
+)
+def test_sign_up_preselects_the_detected_time_zone_and_its_country(visitor, time_zone, expected):
+    html = visitor.get("/sign-up", {"timeZone": time_zone}).text
+    assert re.findall(r'value="([^"]+)" selected', html) == expected
+
+
+def test_sign_up_detects_the_time_zone_only_once(visitor):
+    assert "data-detect" in visitor.get("/sign-up").text
+    assert "data-detect" not in visitor.get("/sign-up?timeZone=Mars/Olympus").text
 
 
 def test_sign_up_keeps_escaped_input_after_an_error(visitor):

@@ -14,6 +14,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
 import { AudienceSummary } from './AudienceSummary';
+import { CampaignPrerequisites } from './CampaignPrerequisites';
 import { CampaignStatusPill } from './CampaignStatusPill';
 import { formatInTimeZone, formatProgress, formatTimeZone } from './formatting';
 
@@ -50,6 +51,7 @@ export function CampaignSummary({ campaign }: { campaign: Campaign }) {
         />
       )}
       {!startedAt && <AudienceSummary {...{ channel, audienceTag }} />}
+      {status === 'draft' && <CampaignPrerequisites channel={channel} />}
       {(status === 'sending' || status === 'paused') && (
         <>
           <ProgressBar

@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { timelineRows } from '../../features/registry';
 import type { ContactTabProps } from '../../features/types';
+import { useMergedRecords } from '../../hooks/useMergedRecords';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { usePagedList } from '../../hooks/usePagedList';
+import { notesResource } from '../../resources/notes';
 import type { TimelineEntry } from '../../services/generated/api';
-import { selectEditsById, useAppSelector } from '../../store/workspaceStore';
+import { selectEditsById, useAppSelector, type WorkspaceState } from '../../store/workspaceStore';
 import { formatTimestamp } from '../../utils/dates';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -30,21 +34,45 @@ function TimelineEntryRow({ entry }: { entry: TimelineEntry }) {
   );
 }
 
+function selectIsUnsent(state: WorkspaceState, recordId: string): boolean {
+  return selectEditsById(state).get(recordId)?.[0]?.action === 'create';
+}
+
 const renderRow = (entry: TimelineEntry) => <TimelineEntryRow entry={entry} />;
+
+/** Timeline entries for the contact's notes whose creation is still queued. */
+function useUnsentNoteEntries(contactId: string): TimelineEntry[] {
+  const { user } = useWorkspace();
+  const notes = useMergedRecords(notesResource, { contactId }, undefined, 0);
+  const unsentNotes = useAppSelector(
+    (state) => notes.filter(({ id }) => selectIsUnsent(state, id)),
+    shallowEqual,
+  );
+  return unsentNotes.map(({ id, body, createdAt }) => ({
+    id,
+    type: 'note.created',
+    resource: notesResource.name,
+    recordId: id,
+    actorName: user.displayName,
+    data: { excerpt: body },
+    createdAt,
+  }));
+}
 
 export default function TimelineTab({ contact, header }: ContactTabProps) {
   const { t } = useTranslation();
-  const isUnsent = useAppSelector(
-    (state) => selectEditsById(state).get(contact.id)?.[0]?.action === 'create',
-  );
+  const isUnsent = useAppSelector((state) => selectIsUnsent(state, contact.id));
+  const unsentEntries = useUnsentNoteEntries(contact.id);
   const options = { tag: 'timeline', skip: isUnsent };
   const list = usePagedList<TimelineEntry>(`/contacts/${contact.id}/timeline`, {}, options);
   // A newer server can record events that this version cannot describe.
   const items = list.items.filter((entry) => entry.type in timelineRows);
+  // The server's event can arrive before the response that confirms the note.
+  const newEntries = unsentEntries.filter(({ id }) => !items.some((each) => each.recordId === id));
   return (
     <PagedList
       header={header}
-      list={{ ...list, items }}
+      list={{ ...list, items: [...newEntries, ...items] }}
       renderRow={renderRow}
       empty={{ icon: 'history', title: t('contacts.noActivity') }}
     />

@@ -6,7 +6,6 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useLinkActions } from '../../hooks/useLinkActions';
 import { useRecord } from '../../hooks/useRecord';
-import { useAppNavigation } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import type { SendDocumentRequest } from '../../services/generated/api';
 import { ADMIN_ROLES } from '../../utils/roles';
@@ -18,10 +17,11 @@ import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { FormScreen } from '../form/FormScreen';
 import { TextField } from '../form/TextField';
-import { useMailbox } from '../inbox/useMailbox';
+import { MissingProviderNotice } from '../inbox/MissingProviderNotice';
 import { DocumentLines } from './DocumentLines';
 import { type FinanceDocument, isInvoice } from './documents';
 import { DocumentSummary } from './DocumentSummary';
+import { PaymentMethodNotice } from './PaymentMethodNotice';
 import { useDocumentRequests } from './useDocumentRequests';
 
 const schema = v.object({
@@ -40,9 +40,7 @@ interface SendDocumentFormProps {
 export function SendDocumentForm({ document, title, onSend }: SendDocumentFormProps) {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
-  const navigation = useAppNavigation();
   const { role } = useWorkspace();
-  const mailbox = useMailbox().data;
   const { shareLink } = useLinkActions();
   const { assertSynced, storeDocument, markAsSent } = useDocumentRequests(document);
   const { email = '', phone = '' } = useRecord(contactsResource, document.contactId).data ?? {};
@@ -77,22 +75,10 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
       onSubmit={sendDocument}
     >
       <DocumentSummary document={document} />
-      {channel !== 'link' &&
-        mailbox &&
-        !(channel === 'email' ? mailbox.emailAddress : mailbox.smsNumber) && (
-          <Notice
-            tone="warning"
-            message={`${t(`inbox.noProvider.${channel}`)} ${t('finance.send.noProvider')}`}
-            action={
-              ADMIN_ROLES.includes(role)
-                ? {
-                    label: t('finance.send.setUp'),
-                    onPress: () => navigation.navigate('ProviderForm', { kind: channel }),
-                  }
-                : undefined
-            }
-          />
-        )}
+      {channel !== 'link' && (
+        <MissingProviderNotice channel={channel} hint={t('finance.send.noProvider')} />
+      )}
+      {isInvoice(document) && ADMIN_ROLES.includes(role) && <PaymentMethodNotice />}
       <Section title={t('finance.send.channel')}>
         <Card>
           {options.map(([value, icon, address]) => (

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { api, type Mailbox } from '../../services/generated/api';
@@ -17,11 +18,12 @@ const schema = v.object({ address: requiredEmail });
 /** Opens the mail service's sign-in in the browser, which returns to the Mailbox screen. */
 export function OauthSignIn({ mailbox }: { mailbox: Mailbox }) {
   const { t } = useTranslation();
+  const { user } = useWorkspace();
   const openUrl = useOpenUrl();
   const [createAuthorization] = api.useMailboxAuthorizationCreateMutation();
   const form = useForm({
     resolver: createResolver(schema),
-    defaultValues: { address: mailbox.emailAddress },
+    defaultValues: { address: mailbox.emailAddress || user.email },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
 

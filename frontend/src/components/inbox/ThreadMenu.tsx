@@ -13,6 +13,7 @@ import { Avatar } from '../common/Avatar';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
 import { type Option, OptionSheet } from '../common/OptionSheet';
 import type { SheetProps } from '../common/Sheet';
+import FinanceMenuRows from '../finance/FinanceMenuRows';
 
 interface ThreadMenuProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   thread: Thread;
@@ -63,11 +64,7 @@ export function ThreadMenu({ thread, ...sheetProps }: ThreadMenuProps) {
               title={t('scheduling.meeting.schedule')}
               onPress={() => navigation.navigate('MeetingForm', { contactId })}
             />
-            <MenuRow
-              icon="receipt-text-outline"
-              title={t('finance.invoice.new')}
-              onPress={() => navigation.navigate('InvoiceForm', { contactId })}
-            />
+            <FinanceMenuRows contact={{ id: contactId }} />
           </>
         )}
         {thread.kind === 'external' && (

@@ -9,6 +9,7 @@ import { DaysOffField } from '../../components/bookingPages/DaysOffField';
 import { QuestionsField } from '../../components/bookingPages/QuestionsField';
 import { WeeklyHoursField } from '../../components/bookingPages/WeeklyHoursField';
 import { Card } from '../../components/common/Card';
+import { LinkRow } from '../../components/common/LinkRow';
 import { Section } from '../../components/common/Section';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MemberField } from '../../components/form/MemberField';
@@ -17,9 +18,9 @@ import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { TimeZoneField } from '../../components/form/TimeZoneField';
+import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
-import { useLinkActions } from '../../hooks/useLinkActions';
 import { useRouteParams } from '../../navigation/routes';
 import { bookingPagesResource } from '../../resources/bookingPages';
 import type { BookingPage } from '../../services/generated/api';
@@ -40,7 +41,7 @@ function BookingPageForm({ page, title }: { page?: BookingPage; title: string })
   const { user, role, organization } = useWorkspace();
   const savePage = useSaveRecord(bookingPagesResource, page);
   const { deleteRecord } = useRecordActions(bookingPagesResource);
-  const { shareLink } = useLinkActions();
+  const { showMessage } = useFeedback();
   const initial = page ?? {
     ...bookingPagesResource.defaults,
     ownerId: user.id,
@@ -71,20 +72,23 @@ function BookingPageForm({ page, title }: { page?: BookingPage; title: string })
     return { ...bindField(name), options };
   }
 
+  async function submitPage(values: BookingPageValues): Promise<void> {
+    await savePage(values);
+    if (!page) showMessage(t('scheduling.page.created'));
+  }
+
   return (
     <FormScreen
       title={title}
       form={form}
-      actions={[
-        Boolean(page?.publicUrl) && {
-          icon: 'share-variant-outline',
-          label: t('scheduling.page.share'),
-          onPress: () => shareLink(initial.publicUrl),
-        },
-      ]}
-      onSubmit={async (values) => void (await savePage(values))}
+      onSubmit={submitPage}
       onDelete={page && (() => deleteRecord(page, t('scheduling.page.deleted')))}
     >
+      {initial.publicUrl !== '' && (
+        <Card>
+          <LinkRow title={t('forms.publicLink')} url={initial.publicUrl} />
+        </Card>
+      )}
       <Card variant="padded">
         <TextField {...bindField('title')} autoFocus={!page} />
         <SelectField {...bindChoice('durationMin')} />

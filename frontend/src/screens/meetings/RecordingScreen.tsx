@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
 import type { EmptyStateProps } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { PagedList } from '../../components/common/PagedList';
@@ -10,12 +11,14 @@ import { SearchField } from '../../components/common/SearchField';
 import { PlayerBar } from '../../components/recordings/PlayerBar';
 import { TranscriptParagraph } from '../../components/recordings/TranscriptParagraph';
 import { usePlayer } from '../../components/recordings/usePlayer';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { meetingsResource } from '../../resources/meetings';
 import { api, type Recording } from '../../services/generated/api';
+import { ADMIN_ROLES } from '../../utils/roles';
 import { includesText } from '../../utils/text';
 import { splitParagraphs } from '../../utils/transcripts';
 
@@ -28,6 +31,7 @@ function RecordingDetail({ recording, onRefresh }: RecordingDetailProps) {
   const { id, segments, transcriptStatus, error } = recording;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { role } = useWorkspace();
   const { runAction, runConfirmed, isRunning } = useConfirmedAction();
   const [retryTranscript] = api.useRecordingsRetryCreateMutation();
   const [deleteRecording] = api.useRecordingsDestroyMutation();
@@ -62,6 +66,13 @@ function RecordingDetail({ recording, onRefresh }: RecordingDetailProps) {
       title,
       message: error,
       action: { ...retry, isLoading: isRunning },
+      children: ADMIN_ROLES.includes(role) && (
+        <Button
+          variant="text"
+          label={t('scheduling.recording.setUpProvider')}
+          onPress={() => navigation.navigate('ProviderForm', { kind: 'ai' })}
+        />
+      ),
     },
   };
   const hasText = paragraphs.length > 0;

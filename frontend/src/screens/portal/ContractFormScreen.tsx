@@ -6,7 +6,6 @@ import * as v from 'valibot';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { Notice } from '../../components/common/Notice';
 import { FileRow } from '../../components/files/FileRow';
 import { FileSourceSheet } from '../../components/files/FileSourceSheet';
 import { UploadSheet } from '../../components/files/UploadSheet';
@@ -14,7 +13,7 @@ import { useUploads } from '../../components/files/useUploads';
 import { FieldMessage } from '../../components/form/FieldMessage';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { MissingAccessNotice } from '../../components/portal/MissingAccessNotice';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -30,7 +29,6 @@ export default function ContractFormScreen() {
   const navigation = useAppNavigation();
   const { contactId } = useRouteParams<'ContractForm'>();
   const contact = useRecord(contactsResource, contactId).data;
-  const access = useCachedQuery(api.endpoints.contactsPortalInvitationRetrieve, { id: contactId });
   const [sendContract] = api.useContractsCreateMutation();
   const form = useForm({
     resolver: createResolver(schema),
@@ -60,9 +58,7 @@ export default function ContractFormScreen() {
         return () => navigation.replace('Contract', { id });
       }}
     >
-      {access.data?.status === 'none' && (
-        <Notice tone="warning" icon="account-key-outline" message={t('portal.hub.notInvited')} />
-      )}
+      {contact && <MissingAccessNotice contact={contact} />}
       {file && (
         <Card>
           <FileRow file={file} />

@@ -7,9 +7,12 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { ContractDetails } from '../../components/portal/ContractDetails';
+import { MissingAccessNotice } from '../../components/portal/MissingAccessNotice';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { contactsResource } from '../../resources/contacts';
 import { api } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { formatDate } from '../../utils/dates';
@@ -19,6 +22,7 @@ export default function ContractScreen() {
   const navigation = useAppNavigation();
   const { id } = useRouteParams<'Contract'>();
   const query = useCachedQuery(api.endpoints.contractsRetrieve, { id });
+  const contact = useRecord(contactsResource, query.data?.contactId).data;
   const [fetchContract] = api.useLazyContractsRetrieveQuery();
   const [remindSigner, reminder] = api.useContractsRemindCreateMutation();
   const [withdrawContract] = api.useContractsWithdrawCreateMutation();
@@ -52,6 +56,7 @@ export default function ContractScreen() {
       {(contract) => (
         <Screen title={t('portal.contract')} footer={contract.status === 'sent' && footer}>
           <ScrollContent onRefresh={query.refresh}>
+            {contact && contract.status === 'sent' && <MissingAccessNotice contact={contact} />}
             <ContractDetails
               contract={contract}
               loadContract={() => fetchContract({ id }).unwrap()}

@@ -38,6 +38,7 @@ function SiteDetail({ site, onRefresh }: { site: Site; onRefresh(): Promise<unkn
   const pages = list.items;
   const publishedPages = site.published ? pages.filter((page) => page.published) : [];
   const entryPage = publishedPages.find(({ path }) => path === '/') ?? publishedPages[0];
+  const homePage = pages.find(({ path }) => path === '/') ?? pages[0];
   const addPage = {
     label: t('sites.addPage'),
     onPress: () => navigation.navigate('PageForm', { siteId: id }),
@@ -72,6 +73,15 @@ function SiteDetail({ site, onRefresh }: { site: Site; onRefresh(): Promise<unkn
             tone="warning"
             message={t('sites.offlineNotice')}
             action={{ label: t('sites.putOnline'), onPress: () => setPublished(true) }}
+          />
+        )}
+        {site.published && homePage && !entryPage && (
+          <Notice
+            message={t('sites.draftNotice')}
+            action={{
+              label: t('sites.openEditor'),
+              onPress: () => navigation.navigate('PageEditor', { id: homePage.id }),
+            }}
           />
         )}
         <View style={layout.wrap}>

@@ -1,6 +1,7 @@
 {% extends "core/base.html" %}
-{% load i18n %}
+{% load i18n static %}
 {% block title %}{% translate "Create your organisation" %}{% endblock %}
+{% block head %}<script src="{% static 'core/time_zone.js' %}" defer></script>{% endblock %}
 {% block content %}
 <form class="card" method="post">
   <h1>{% translate "Create your organisation" %}</h1>

@@ -1,6 +1,6 @@
 {% extends "scheduling/base.html" %}
 {% load i18n static %}
-{% block head %}{{ block.super }}<script src="{% static 'scheduling/time_zone.js' %}" defer></script>{% endblock %}
+{% block head %}{{ block.super }}<script src="{% static 'core/time_zone.js' %}" defer></script>{% endblock %}
 {% block width %}wide{% endblock %}
 {% block content %}
 <section class="card">

@@ -1,5 +1,5 @@
-// Reloads the picker in the browser's time zone, unless the address already names one.
-const select = document.querySelector('#time-zone[data-detect]');
+// Reloads the page in the browser's time zone, unless the URL already names one.
+const select = document.querySelector('select[data-detect]');
 const browserZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 if (select && browserZone && browserZone !== select.value) {
