@@ -31,6 +31,9 @@ DNS_RESOLVER: str = env.str("DNS_RESOLVER", "")
 PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname or ""
 ALLOWED_HOSTS = [PUBLIC_HOST]
 USES_HTTPS = PUBLIC_URL.startswith("https://")
+# A browser accepts a __Host- cookie only over HTTPS, and never from a sibling subdomain.
+COOKIE_PREFIX = "__Host-" if USES_HTTPS else ""
+CSRF_COOKIE_NAME = f"{COOKIE_PREFIX}csrftoken"
 CSRF_COOKIE_SECURE = USES_HTTPS
 CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
 SECURE_HSTS_SECONDS = 365 * 24 * 3600 if USES_HTTPS else 0
@@ -95,6 +98,8 @@ WHITENOISE_USE_FINDERS = True
 
 AUTH_USER_MODEL = "accounts.User"
 ALLOW_SIGN_UP: bool = env.bool("ALLOW_SIGN_UP", False)
+# 0 is no quota. Where anyone can sign up, a stranger must not be able to fill the disk.
+STORAGE_QUOTA_GB: int = env.int("STORAGE_QUOTA_GB", 20 if ALLOW_SIGN_UP else 0)
 GOOGLE_IOS_CLIENT_ID: str = env.str("GOOGLE_IOS_CLIENT_ID", "")
 GOOGLE_ANDROID_CLIENT_ID: str = env.str("GOOGLE_ANDROID_CLIENT_ID", "")
 GOOGLE_WEB_CLIENT_ID: str = env.str("GOOGLE_WEB_CLIENT_ID", "")

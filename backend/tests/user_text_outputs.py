@@ -2,6 +2,7 @@
 
 from functools import partial
 
+from onefold.accounts.sessions import get_cookie_name
 from onefold.campaigns.tests.factories import BuyerFactory, CampaignFactory
 from onefold.campaigns.tests.support import run_action
 from onefold.contacts.tests.factories import ContactFactory
@@ -96,7 +97,7 @@ def render_portal_page(name, api):
     guest_api.post("/portal/messages", {"body": TEXT})
     PortalFileFactory(contact=guest.contact, name=TEXT)
     contract = ContractFactory(contact=guest.contact, title=TEXT)
-    browser.cookies["portal_session"] = guest_api.token
+    browser.cookies[get_cookie_name(guest.organization_id)] = guest_api.token
     return fetch(get_portal_path(guest.organization_id, name.format(contract.id)), browser)
 
 

@@ -10,8 +10,10 @@ from rest_framework_simplejwt.tokens import AccessToken
 from onefold.accounts.models import Member, MemberStatus, Session, User
 from onefold.core.realtime import reauthorize_sockets
 
-# Holds the session token of a client on the portal's web pages.
-COOKIE_NAME = "portal_session"
+
+def get_cookie_name(organization_id: UUID | str = "") -> str:
+    """Name the cookie of one organization's portal, or return what all such names start with."""
+    return f"{settings.COOKIE_PREFIX}portal_session_{organization_id}"
 
 
 def get_or_create_user(email: str, display_name: str = "") -> User:

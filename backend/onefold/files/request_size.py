@@ -11,7 +11,7 @@ from channels.db import database_sync_to_async
 from django.http import HttpRequest, HttpResponse, parse_cookie
 
 from onefold.accounts.authentication import load_credentials
-from onefold.accounts.sessions import COOKIE_NAME
+from onefold.accounts.sessions import get_cookie_name
 from onefold.core.json import dump_json
 from onefold.files.models import MAX_FILE_BYTES
 
@@ -46,10 +46,11 @@ def check_sender(headers: Mapping[str, str]) -> Refusal | None:
     """Refuse a large body unless its sender is signed in."""
     cookies = parse_cookie(headers.get("cookie", ""))
     bearer_token = headers.get("authorization", "").partition(" ")[2]
-    token = bearer_token or cookies.get(COOKIE_NAME)
-    if not token:
+    cookie_tokens = [value for name, value in cookies.items() if name.startswith(get_cookie_name())]
+    tokens = [bearer_token] if bearer_token else cookie_tokens
+    if not tokens:
         return REQUEST_TOO_LARGE
-    return None if load_credentials(token, None) else SESSION_ENDED
+    return None if any(load_credentials(token, None) for token in tokens) else SESSION_ENDED
 
 
 def limit_anonymous_requests(get_response: Handler) -> Handler:

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from onefold.core.jobs import enqueue_on_commit, periodic_task
 from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.portal import sign_in_links  # noqa: F401  # Registers its task with the worker.
 from onefold.portal.models import Contract
 from onefold.portal.signed_files import email_signed_file, store_signed_file
 

@@ -19,17 +19,16 @@ from rest_framework.exceptions import APIException
 from onefold.accounts import magic_links, sessions
 from onefold.accounts.authentication import load_credentials
 from onefold.accounts.codes import normalize_code
-from onefold.accounts.sessions import COOKIE_NAME
+from onefold.accounts.sessions import get_cookie_name
 from onefold.accounts.sign_in import Device, complete_sign_in
 from onefold.accounts.two_step import TwoStepRequired
 from onefold.core.actors import Actor, Credentials, Role
-from onefold.core.mail import EmailContent
 from onefold.core.models import Organization
 from onefold.core.pages import render_page
 from onefold.core.rate_limits import get_client_address
 from onefold.core.tenancy import organization_scope
-from onefold.guests.services import list_guests
-from onefold.portal.notices import get_portal_path, get_portal_url
+from onefold.portal.notices import get_portal_path
+from onefold.portal.sign_in_links import request_sign_in_link
 
 COOKIE_LIFETIME_SECONDS = 30 * 24 * 3600
 
@@ -55,7 +54,8 @@ def redirect_to_page(organization_id: UUID, page: str = "") -> HttpResponse:
 
 
 def load_cookie_credentials(request: HttpRequest, organization_id: UUID) -> Credentials | None:
-    return load_credentials(request.COOKIES.get(COOKIE_NAME, ""), organization_id)
+    token = request.COOKIES.get(get_cookie_name(organization_id), "")
+    return load_credentials(token, organization_id)
 
 
 def require_client(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
@@ -74,22 +74,6 @@ def require_client(view: Callable[..., HttpResponse]) -> Callable[..., HttpRespo
             return view(request, actor, **kwargs)
 
     return run_view
-
-
-def send_sign_in_link(organization: Organization, email: str, client_address: str) -> None:
-    """Email a link if `email` is a client's. The caller cannot tell whether it is."""
-    token = magic_links.create_magic_link(email, client_address)
-    with organization_scope(organization.id):
-        if not list_guests(Role.CLIENT).filter(user__email=email, contact__deleted_at=None):
-            return
-    content = EmailContent(
-        subject=_("Sign in to your portal at %s") % organization.name,
-        paragraphs=[str(_("Use this link to open your files, contracts and messages."))],
-        action_label=str(_("Sign in")),
-        action_url=get_portal_url(organization.id, f"verify?token={token}"),
-        footnote=str(magic_links.EXPIRY_FOOTNOTE),
-    )
-    magic_links.send_sign_in_email(email, content, organization)
 
 
 def render_sign_in(
@@ -116,7 +100,7 @@ def request_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
     email = form.cleaned_data["email"].lower()
     organization = get_object_or_404(Organization, id=organization_id)
     try:
-        send_sign_in_link(organization, email, get_client_address(request))
+        request_sign_in_link(organization, email, get_client_address(request))
     except APIException as error:
         return render_sign_in(
             request, organization_id, error.status_code, form=form, error=error.detail
@@ -145,10 +129,9 @@ def verify_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
         return render_sign_in(request, organization_id, error.status_code, **context)
     response = redirect_to_page(organization_id)
     response.set_cookie(
-        COOKIE_NAME,
+        get_cookie_name(organization_id),
         session_token,
         max_age=COOKIE_LIFETIME_SECONDS,
-        path=get_portal_path(organization_id),
         secure=settings.CSRF_COOKIE_SECURE,
         httponly=True,
         samesite="Lax",
@@ -162,5 +145,5 @@ def sign_out(request: HttpRequest, organization_id: UUID) -> HttpResponse:
     if credentials and credentials.session_id:
         sessions.end_session(credentials.user_id, credentials.session_id)
     response = redirect_to_page(organization_id, "sign-in")
-    response.delete_cookie(COOKIE_NAME, get_portal_path(organization_id))
+    response.delete_cookie(get_cookie_name(organization_id))
     return response

@@ -34,7 +34,7 @@ def test_large_body_with_an_ended_session_asks_to_sign_in():
 
 
 @pytest.mark.parametrize(
-    ("name", "prefix"), [("authorization", "Bearer "), ("cookie", "portal_session=")]
+    ("name", "prefix"), [("authorization", "Bearer "), ("cookie", "portal_session_1=")]
 )
 def test_large_body_with_a_session_is_accepted(api, name, prefix):
     assert post_large_body({name: prefix + api.token}) == 201

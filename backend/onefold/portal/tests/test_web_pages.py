@@ -1,15 +1,23 @@
 import re
+from unittest.mock import Mock
 
 import pytest
+from django.core import mail
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+from kombu.exceptions import OperationalError
 
 from onefold.accounts.models import MagicLink
 from onefold.accounts.tests.helpers import add_authenticator, generate_totp
+from onefold.core.actors import Role
 from onefold.core.models import Organization
+from onefold.core.tenancy import organization_scope
 from onefold.portal.models import PortalFile
 from onefold.portal.notices import get_portal_path
+from onefold.portal.sign_in_links import email_sign_in_link
 from onefold.portal.tests.factories import ContractFactory, PortalFileFactory
-from tests.support import ApiClient, get_results
+from tests.support import ApiClient, create_member, get_results
 
 
 @pytest.fixture
@@ -121,3 +129,39 @@ def test_download_link_ends_with_the_clients_access(browser, root, guest, visito
     assert visitor.get(path).status_code == 200
     guest.contact.set_deleted(True)
     assert visitor.get(path).status_code == 404
+
+
+def test_session_cookie_meets_the_rules_of_the_host_prefix(visitor, link, organization, settings):
+    settings.COOKIE_PREFIX, settings.CSRF_COOKIE_SECURE = "__Host-", True
+    cookie = submit_form(visitor, link).cookies[f"__Host-portal_session_{organization.id}"]
+    assert (cookie["secure"], cookie["path"], cookie["domain"]) == (True, "/", "")
+
+
+def test_session_cookie_opens_no_other_organizations_portal(browser, guest, other_organization):
+    with organization_scope(other_organization.id):
+        create_member(Role.CLIENT, user=guest.user)
+    assert browser.get(get_portal_path(other_organization.id, "files")).status_code == 303
+
+
+def test_sign_in_request_does_the_same_work_for_any_address(visitor, root, guest, monkeypatch):
+    task_calls, query_counts = [], []
+    monkeypatch.setattr(
+        email_sign_in_link, "apply_async", lambda arguments, retry: task_calls.append(arguments)
+    )
+    # The first request also creates the client address's rate limit counter.
+    for email in ("first@example.com", guest.user.email, "nobody@example.com"):
+        with CaptureQueriesContext(connection) as queries:
+            submit_form(visitor, f"{root}/sign-in", email=email)
+        query_counts.append(len(queries))
+    assert (query_counts[1], len(task_calls), mail.outbox) == (query_counts[2], 3, [])
+
+
+def test_sign_in_page_reports_a_broker_outage(visitor, root, monkeypatch):
+    monkeypatch.setattr(email_sign_in_link, "apply_async", Mock(side_effect=OperationalError))
+    assert submit_form(visitor, f"{root}/sign-in", email="ana@example.com").status_code == 503
+
+
+def test_rate_limited_upload_answers_429(browser, root, monkeypatch):
+    monkeypatch.setattr("onefold.files.uploads.GUEST_UPLOADS_PER_HOUR", 0)
+    upload = SimpleUploadedFile("Scan.txt", b"Scan")
+    assert submit_form(browser, f"{root}/files", file=upload).status_code == 429
