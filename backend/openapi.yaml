@@ -5844,6 +5844,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /files/usage:
+    get:
+      operationId: files_usage_retrieve
+      tags:
+      - files
+      security:
+      - bearer: []
+        organization: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StorageUsage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: A provider or the server failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /finance/csv:
     get:
       operationId: finance_csv_retrieve
@@ -15166,9 +15193,15 @@ components:
           type: string
           format: date-time
           nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for a key that never expires.
       required:
       - createdAt
       - creatorName
+      - expiresAt
       - id
       - lastUsedAt
       - name
@@ -15195,6 +15228,11 @@ components:
           type: string
           x-spec-enum-id: 8cbfc0476f02aa52
           default: member
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for a key that never expires.
       required:
       - name
     Attachment:
@@ -21148,11 +21186,17 @@ components:
           type: string
           format: date-time
           nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null for a key that never expires.
         key:
           type: string
       required:
       - createdAt
       - creatorName
+      - expiresAt
       - id
       - key
       - lastUsedAt
@@ -21284,8 +21328,9 @@ components:
           - workflow
           - message_failed
           - campaign_stopped
+          - api_key
           type: string
-          x-spec-enum-id: e7ada03013feb039
+          x-spec-enum-id: cd97c35e1e4043bf
         inApp:
           type: boolean
         email:
@@ -23143,8 +23188,9 @@ components:
           - workflow
           - message_failed
           - campaign_stopped
+          - api_key
           type: string
-          x-spec-enum-id: e7ada03013feb039
+          x-spec-enum-id: cd97c35e1e4043bf
         inApp:
           type: boolean
         email:
@@ -25125,6 +25171,18 @@ components:
           x-spec-enum-id: cff6b92b8ff4f9a6
       required:
       - name
+    StorageUsage:
+      type: object
+      properties:
+        usedBytes:
+          type: integer
+          description: Every file except export archives.
+        quotaBytes:
+          type: integer
+          nullable: true
+      required:
+      - quotaBytes
+      - usedBytes
     Submission:
       type: object
       description: |-

@@ -10,6 +10,7 @@ test('settings and administration', async ({ page }) => {
   }
   await getButton(page, 'Create key').click();
   await getField(page, 'Name').fill('Accounting sync');
+  await captureScreen(page, 'settings-api-key-form');
   await getButton(page, 'Create key').click();
   await expect(getButton(page, 'Copy key')).toBeVisible();
   await captureScreen(page, 'settings-new-api-key');

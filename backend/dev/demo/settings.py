@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
 from dev.demo._organizations import Demo
 from onefold.accounts.api_keys import create_api_key
 from onefold.accounts.models import Member, MemberStatus, User
@@ -24,4 +28,6 @@ def load_data(demo: Demo) -> None:
     # The invitation is history: no email goes out for it.
     Event.objects.filter(record_id=member.id).update(is_pending=False)
     create_member_with_two_step()
-    create_api_key(demo.owner, "Listings website", Role.MEMBER)
+    create_api_key(
+        demo.owner, "Listings website", Role.MEMBER, timezone.now() + timedelta(days=200)
+    )

@@ -1,4 +1,5 @@
 import secrets
+from datetime import datetime, timedelta
 from hashlib import sha256
 
 from django.db import transaction
@@ -11,6 +12,7 @@ from onefold.core.realtime import reauthorize_sockets
 
 KEY_PREFIX = "onefold_"
 VISIBLE_LENGTH = len(KEY_PREFIX) + 4
+EXPIRY_NOTICE_PERIOD = timedelta(days=14)
 
 
 def get_key_digest(key: str) -> str:
@@ -19,7 +21,9 @@ def get_key_digest(key: str) -> str:
 
 
 @transaction.atomic
-def create_api_key(actor: Actor, name: str, role: str) -> tuple[ApiKey, str]:
+def create_api_key(
+    actor: Actor, name: str, role: str, expires_at: datetime | None = None
+) -> tuple[ApiKey, str]:
     """Return the new row and its key, which is stored only as a digest."""
     check_grantable(actor, role)
     key = KEY_PREFIX + secrets.token_hex(32)
@@ -29,6 +33,8 @@ def create_api_key(actor: Actor, name: str, role: str) -> tuple[ApiKey, str]:
         creator_id=actor.user_id,  # type: ignore[misc]
         prefix=key[:VISIBLE_LENGTH],
         digest=get_key_digest(key),
+        expires_at=expires_at,
+        expiry_check_at=expires_at - EXPIRY_NOTICE_PERIOD if expires_at else None,
     )
     record_event(actor, "created", api_key, name=name, role=role)
     return api_key, key

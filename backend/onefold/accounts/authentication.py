@@ -3,7 +3,7 @@ from functools import lru_cache
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import F, JSONField
+from django.db.models import F, JSONField, Q
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from django_scopes import scopes_disabled
@@ -69,6 +69,7 @@ def load_key_credentials(key: str, organization_id: UUID | None) -> Credentials 
     """Check an API key. Without `organization_id`, the key's own organization applies."""
     with scopes_disabled():
         keys = ApiKey.objects.filter(
+            Q(expires_at=None) | Q(expires_at__gt=timezone.now()),
             digest=get_key_digest(key),
             creator__memberships__organization=F("organization"),
             creator__memberships__role__in=STAFF_ROLES,

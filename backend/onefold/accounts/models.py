@@ -77,6 +77,9 @@ class ApiKey(Record):
     prefix = models.CharField(editable=False)
     digest = models.CharField(unique=True, editable=False)
     last_used_at = models.DateTimeField(null=True, editable=False)
+    expires_at = models.DateTimeField(null=True, help_text="Null for a key that never expires.")
+    # When the creator is warned of the expiry, and then when the key's sockets are closed.
+    expiry_check_at = models.DateTimeField(null=True, editable=False)
 
 
 class Session(models.Model):

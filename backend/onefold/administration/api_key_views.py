@@ -1,5 +1,7 @@
 from typing import Any
 
+from django.utils import timezone
+from django.utils.translation import gettext as _
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
@@ -31,7 +33,13 @@ class ApiKeySerializer(ColumnSerializer[ApiKey]):
             "creator_name",
             "created_at",
             "last_used_at",
+            "expires_at",
         )
+
+    def validate(self, values: dict[str, Any]) -> dict[str, Any]:
+        if values.get("expires_at") and values["expires_at"] <= timezone.now():
+            raise serializers.ValidationError({"expiresAt": _("Pick a time in the future.")})
+        return values
 
 
 class NewApiKeySerializer(ApiKeySerializer):

@@ -19,9 +19,7 @@ from onefold.core.actors import Actor
 from onefold.core.events import record_event
 from onefold.core.models import Event, IdempotencyRecord
 from onefold.core.realtime import publish_change
-from onefold.core.relations import (
-    import_submodules,
-)
+from onefold.core.relations import list_hooks
 
 
 class LoadingCollector(Collector):
@@ -43,8 +41,8 @@ def clear_stored_responses(contact: Contact) -> None:
 @transaction.atomic
 def erase_contact(actor: Actor, contact: Contact) -> None:
     """Erase `contact`, which the caller loaded with select_for_update()."""
-    for module in import_submodules("erasure_rules"):
-        module.prepare_contact_erasure(actor, contact)
+    for prepare_erasure in list_hooks("erasure_rules", "prepare_contact_erasure"):
+        prepare_erasure(actor, contact)
     preserve_opt_outs([contact])
     guest_ids = list(Member.objects.filter(contact=contact).values_list("user_id", flat=True))
     collector = LoadingCollector(DEFAULT_DB_ALIAS)

@@ -8,10 +8,11 @@ from onefold.accounts.models import Member
 from onefold.accounts.sessions import get_or_create_user
 from onefold.contacts.normalization import normalize_email
 from onefold.core.actors import ALL_ROLES, STAFF_ROLES, Actor, Role
-from onefold.core.events import list_subscribers, save_events
-from onefold.core.models import Event, Organization
+from onefold.core.events import build_organization_event, save_events
+from onefold.core.models import Organization, SubscriptionStatus
 from onefold.core.realtime import publish_event, reauthorize_sockets
 from onefold.core.regions import get_country_currency
+from onefold.core.relations import list_hooks
 from onefold.core.tenancy import organization_scope
 from onefold.core.text import to_camel_case
 from onefold.deals.pipelines import create_pipeline
@@ -34,19 +35,9 @@ def create_organization(owner_email: str, owner_name: str = "", **values: Any) -
 
 
 def record_organization_event(actor: Actor, verb: str, **data: Any) -> None:
-    organization_id = actor.organization.id
-    event = Event(
-        type=f"organization.{verb}",
-        resource="organization",
-        record_id=organization_id,
-        actor_id=actor.user_id,
-        source=actor.source,
-        data=data,
-    )
-    event.is_pending = bool(list_subscribers(actor.organization, event.type))
-    save_events([event])
+    save_events([build_organization_event(actor, f"organization.{verb}", "organization", **data)])
     # Guests also show the organization's name and subscription status.
-    change = {"type": "record.changed", "resource": "organization", "id": organization_id}
+    change = {"type": "record.changed", "resource": "organization", "id": actor.organization.id}
     publish_event(change, ALL_ROLES - STAFF_ROLES)
 
 
@@ -69,9 +60,20 @@ def update_organization(actor: Actor, values: dict[str, Any]) -> None:
 
 
 @transaction.atomic
+def skip_overdue_work(organization: Organization) -> None:
+    """Skip what fell due since an export or a backup was made: the original may have done it."""
+    with organization_scope(organization.id), translation.override(organization.locale):
+        for skip_module_work in list_hooks("export_rules", "skip_overdue_work"):
+            skip_module_work(Actor(organization, source="system"))
+
+
+@transaction.atomic
 def set_subscription_status(organization: Organization, status: str) -> None:
+    if organization.awaits_activation and status == SubscriptionStatus.ACTIVE:
+        skip_overdue_work(organization)
+        organization.awaits_activation = False
     organization.subscription_status = status
-    organization.save(update_fields=["subscription_status"])
+    organization.save(update_fields=["subscription_status", "awaits_activation"])
     with organization_scope(organization.id):
         actor = Actor(organization, source="system")
         record_organization_event(actor, "subscription_changed", status=status)

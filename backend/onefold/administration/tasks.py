@@ -3,11 +3,13 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from onefold.accounts.models import User
+from onefold.accounts.models import ApiKey, User
+from onefold.administration import api_key_expiry
 from onefold.administration.account_deletion import delete_account_if_due
 from onefold.administration.organization_deletion import delete_organization_if_due
 from onefold.core.jobs import periodic_task
 from onefold.core.models import Organization
+from onefold.core.tenancy import list_organization_ids, organization_scope
 
 logger = logging.getLogger(__name__)
 
@@ -23,3 +25,10 @@ def run_due_deletions() -> None:
                 delete_if_due(row_id)
             except Exception:
                 logger.exception("Deleting %s %s failed.", model.__name__, row_id)
+
+
+@periodic_task(timedelta(minutes=5))
+def check_api_key_expiry() -> None:
+    for organization_id in list_organization_ids(ApiKey, api_key_expiry.build_due_condition()):
+        with organization_scope(organization_id):
+            api_key_expiry.check_expiring_keys()

@@ -22,13 +22,12 @@ from onefold.campaigns.stats import update_stats
 from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
 from onefold.core.events import record_event
-from onefold.core.models import SubscriptionStatus
+from onefold.core.models import HAS_ACTIVE_SUBSCRIPTION
 from onefold.inbox.models import FailureCode
 from onefold.notifications.services import notify_member
 
 INSERT_BATCH_SIZE = 1000
 
-HAS_ACTIVE_SUBSCRIPTION = Q(organization__subscription_status=SubscriptionStatus.ACTIVE)
 IS_SENDING = Q(status=CampaignStatus.SENDING) & HAS_ACTIVE_SUBSCRIPTION
 
 

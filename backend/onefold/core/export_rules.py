@@ -7,7 +7,15 @@ EXCLUDED_MODELS = {
 }
 EXCLUDED_FIELDS = {
     # The server that hosts an organization decides these, and derives requested_events.
-    Organization: ["plan", "subscription_status", "hosting", "deletion_due_at", "requested_events"],
+    Organization: [
+        "plan",
+        "subscription_status",
+        "hosting",
+        "deletion_due_at",
+        "requested_events",
+        "awaits_activation",
+        "storage_quota_gb",
+    ],
     # A restored event must not run its subscribers a second time.
     Event: ["is_pending"],
 }

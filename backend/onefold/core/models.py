@@ -26,6 +26,10 @@ class SubscriptionStatus(models.TextChoices):
     INACTIVE = "inactive"
 
 
+# Matches the rows of an organization whose scheduled work may run.
+HAS_ACTIVE_SUBSCRIPTION = models.Q(organization__subscription_status=SubscriptionStatus.ACTIVE)
+
+
 class Hosting(models.TextChoices):
     CLOUD = "cloud"
     SELF = "self"
@@ -59,6 +63,10 @@ class Organization(models.Model):
     requested_events = models.JSONField(default=dict, blank=True, editable=False)
     # True from sign-up until Home's first-run checklist is complete or dismissed.
     shows_setup_checklist = models.BooleanField(db_default=False, default=False, editable=False)
+    # True from the restore of an export until the operator first sets the status to active.
+    awaits_activation = models.BooleanField(db_default=False, default=False, editable=False)
+    # Null for the server's STORAGE_QUOTA_GB, and 0 for no quota.
+    storage_quota_gb = models.PositiveIntegerField(null=True, blank=True, editable=False)
     requires_two_step = models.BooleanField(db_default=False, default=False)
 
     @property

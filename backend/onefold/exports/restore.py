@@ -15,7 +15,7 @@ from django.utils import translation
 from onefold.accounts.models import Member, MemberStatus, User
 from onefold.accounts.sessions import get_or_create_user
 from onefold.core.actors import Role
-from onefold.core.models import Hosting, Organization
+from onefold.core.models import Hosting, Organization, SubscriptionStatus
 from onefold.core.relations import AnyModel, list_hooks
 from onefold.core.tenancy import organization_scope
 from onefold.exports import archive_format, rules
@@ -61,7 +61,13 @@ def restore_organization_row(archive: ZipFile, hosting: str) -> Organization:
     values = next(read_rows(archive, Organization), {})
     if Organization.objects.filter(id=values["id"]).exists():
         raise InvalidArchive(f"Organization {values['id']} already exists on this server.")
-    organization = Organization(**values, hosting=hosting)
+    organization = Organization(
+        **values,
+        hosting=hosting,
+        # The original may still be running, and an inactive organization sends nothing.
+        subscription_status=SubscriptionStatus.INACTIVE,
+        awaits_activation=True,
+    )
     # The logo's row follows later.
     organization.full_clean(exclude=["logo"])
     organization.save(force_insert=True)

@@ -7,11 +7,12 @@ from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from onefold.core.actors import ALL_ROLES
+from onefold.core.actors import ADMIN_ROLES, ALL_ROLES
 from onefold.core.serializers import Serializer
 from onefold.core.views import TenantView
 from onefold.files import images
 from onefold.files.fields import FileSerializer
+from onefold.files.quotas import check_quota, get_quota_bytes, get_used_bytes
 from onefold.files.request_size import MULTIPART_OVERHEAD_BYTES
 from onefold.files.services import list_accessible_files
 from onefold.files.uploads import check_upload_size, limit_guest_uploads, store_upload
@@ -37,6 +38,7 @@ class UploadView(TenantView):
         content_length = request.headers.get("Content-Length", "")
         if content_length.isdecimal():
             check_upload_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)
+            check_quota(self.actor.organization, int(content_length))
         values = self.validate_body(UploadSerializer)
         upload = values["file"]
         name = values.get("name", upload.name)
@@ -58,3 +60,18 @@ class FileView(TenantView):
         """Return a new download URL, to the file's uploader or to an admin."""
         stored_file = get_object_or_404(list_accessible_files(self.actor), pk=pk)
         return Response(FileSerializer(stored_file).data)
+
+
+class StorageUsageSerializer(Serializer):
+    used_bytes = serializers.IntegerField(help_text="Every file except export archives.")
+    quota_bytes = serializers.IntegerField(allow_null=True)
+
+
+class StorageUsageView(TenantView):
+    roles = ADMIN_ROLES
+
+    @extend_schema(responses=StorageUsageSerializer)
+    def get(self, request: Request) -> Response:
+        quota_bytes = get_quota_bytes(self.actor.organization)
+        usage = {"used_bytes": get_used_bytes(), "quota_bytes": quota_bytes}
+        return Response(StorageUsageSerializer(usage).data)

@@ -1,4 +1,6 @@
+from onefold.core.actors import Actor
 from onefold.finance import models
+from onefold.finance.tasks import HAS_CONTACT, SENDS_REMINDERS, repeat_invoice
 
 EXPORTED_MODELS = [
     models.CatalogItem,
@@ -43,3 +45,13 @@ CSV_FILES = {
         "Amount": "amount",
     },
 }
+
+
+def skip_overdue_work(actor: Actor) -> None:
+    """Count due reminders as sent. A due repeat becomes a draft, so that no charge is lost."""
+    today = models.get_today(actor.organization)
+    models.Invoice.objects.filter(SENDS_REMINDERS).update(last_message_date=today)
+    while invoice := models.Invoice.objects.filter(
+        HAS_CONTACT, next_repeat_date__lte=today
+    ).first():
+        repeat_invoice(actor, invoice, may_send=False)

@@ -14,7 +14,7 @@ from rest_framework.exceptions import APIException
 
 from onefold.core.actors import Actor
 from onefold.core.jobs import periodic_task
-from onefold.core.models import Organization, SubscriptionStatus
+from onefold.core.models import HAS_ACTIVE_SUBSCRIPTION, Organization
 from onefold.core.tenancy import list_organization_ids, organization_scope
 from onefold.finance.checkout_expiry import expire_stale_checkouts
 from onefold.finance.invoices import copy_invoice, record_invoice_event, save_with_status
@@ -38,7 +38,6 @@ logger = logging.getLogger(__name__)
 
 # Clients get automatic messages only during these hours of the organization's day.
 MESSAGE_HOURS = range(9, 20)
-IS_ACTIVE = Q(organization__subscription_status=SubscriptionStatus.ACTIVE)
 HAS_CONTACT = Q(contact__isnull=False, contact__deleted_at=None)
 SENDS_REMINDERS = UNPAID & Q(sends_reminders=True) & ~Q(sent_channel="")
 
@@ -108,7 +107,7 @@ def remind_client(actor: Actor, invoice: Invoice) -> None:
 
 @periodic_task(timedelta(minutes=15))
 def send_invoice_reminders() -> None:
-    candidates = SENDS_REMINDERS & IS_ACTIVE & HAS_CONTACT
+    candidates = SENDS_REMINDERS & HAS_ACTIVE_SUBSCRIPTION & HAS_CONTACT
     process_invoices(candidates, build_reminder_condition, remind_client)
 
 
@@ -117,12 +116,12 @@ def build_repeat_condition(organization: Organization) -> Q | None:
     return is_due if is_message_hour(organization) else None
 
 
-def repeat_invoice(actor: Actor, invoice: Invoice) -> None:
+def repeat_invoice(actor: Actor, invoice: Invoice, may_send: bool = True) -> None:
     draft = copy_invoice(actor, invoice)
     due_date = invoice.next_repeat_date or get_today(actor.organization)
     invoice.next_repeat_date = get_next_repeat_date(invoice, due_date)
     invoice.save(update_fields=["next_repeat_date"])
-    if invoice.sends_repeats and invoice.sent_channel:
+    if may_send and invoice.sends_repeats and invoice.sent_channel:
         try:
             with transaction.atomic():
                 send_document(actor, draft, invoice.sent_channel)
@@ -135,7 +134,9 @@ def repeat_invoice(actor: Actor, invoice: Invoice) -> None:
 @periodic_task(timedelta(minutes=15))
 def create_recurring_invoices() -> None:
     is_near = Q(next_repeat_date__lte=timezone.now().date() + timedelta(days=1))
-    process_invoices(is_near & IS_ACTIVE & HAS_CONTACT, build_repeat_condition, repeat_invoice)
+    process_invoices(
+        is_near & HAS_ACTIVE_SUBSCRIPTION & HAS_CONTACT, build_repeat_condition, repeat_invoice
+    )
 
 
 @periodic_task(timedelta(minutes=5))

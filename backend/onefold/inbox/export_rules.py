@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db.models import Model, QuerySet
 
+from onefold.core.actors import Actor
 from onefold.inbox import models
 
 EXPORTED_MODELS = [
@@ -29,6 +30,10 @@ def finish_restore() -> None:
         due_at=None,
         is_sending=False,
     )
+
+
+def skip_overdue_work(actor: Actor) -> None:
+    finish_restore()
 
 
 def list_private_rows(reader_id: UUID | None) -> dict[type[Model], QuerySet[Any]]:

@@ -12,6 +12,7 @@ NotificationKind = Literal[
     "workflow",
     "message_failed",
     "campaign_stopped",
+    "api_key",
 ]
 
 NOTIFICATION_KINDS: tuple[NotificationKind, ...] = get_args(NotificationKind)

@@ -19,6 +19,7 @@ from onefold.core.errors import SubscriptionInactive
 from onefold.core.pages import render_page
 from onefold.core.rate_limits import RateLimited, get_client_address
 from onefold.files.links import get_file_path
+from onefold.files.quotas import check_quota
 from onefold.files.uploads import check_upload_size, limit_guest_uploads, store_upload
 from onefold.portal import client_records, contracts, sharing
 from onefold.portal.models import MAX_SIGNED_NAME_LENGTH, ContractStatus
@@ -104,6 +105,7 @@ def show_files(request: HttpRequest, actor: Actor) -> HttpResponse:
     def upload_file(file: Any) -> None:
         limit_guest_uploads(actor)
         check_upload_size(file.size)
+        check_quota(actor.organization, file.size)
         stored_file = store_upload(actor, file.name, file)
         sharing.share_file(actor, client_records.get_contact(actor), stored_file)
 

@@ -1,4 +1,8 @@
+from django.utils import timezone
+
+from onefold.core.actors import Actor
 from onefold.scheduling import models
+from onefold.scheduling.reminders import get_reminder_time
 
 EXPORTED_MODELS = [
     models.BookingPage,
@@ -25,3 +29,10 @@ CSV_FILES = {
         "Notes": "description",
     }
 }
+
+
+def skip_overdue_work(actor: Actor) -> None:
+    due_bookings = models.Booking.objects.filter(reminder_due_at__lte=timezone.now())
+    for booking in due_bookings.select_related("meeting"):
+        booking.reminder_due_at = get_reminder_time(booking.meeting.start_at)
+        booking.save(update_fields=["reminder_due_at"])

@@ -6,6 +6,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
+from onefold.core.models import HAS_ACTIVE_SUBSCRIPTION
 from onefold.core.tenancy import list_organization_ids, organization_scope
 from onefold.scheduling.linked_calendars import sync_next_calendar
 from onefold.scheduling.models import Booking, LinkedCalendar, Recording
@@ -38,7 +39,7 @@ def send_booking_reminders(organization_id: str) -> None:
 def enqueue_due_calendar_work() -> None:
     now = timezone.now()
     for model, is_due, task in [
-        (Booking, Q(reminder_due_at__lte=now), send_booking_reminders),
+        (Booking, Q(reminder_due_at__lte=now) & HAS_ACTIVE_SUBSCRIPTION, send_booking_reminders),
         (Recording, Q(transcription_due_at__lte=now), transcribe_recordings),
         (LinkedCalendar, Q(sync_due_at__lte=now), sync_linked_calendars),
     ]:

@@ -5,19 +5,18 @@ from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
-from onefold.core.models import SubscriptionStatus
+from onefold.core.models import HAS_ACTIVE_SUBSCRIPTION
 from onefold.core.tenancy import list_organization_ids, organization_scope
 from onefold.workflows.engine import advance_runs
 from onefold.workflows.models import Workflow, WorkflowRun
 from onefold.workflows.timed_triggers import RUN_BUILDERS, scan_timed_triggers
 
 RUN_RETENTION_PERIOD = timedelta(days=90)
-IS_ACTIVE = Q(organization__subscription_status=SubscriptionStatus.ACTIVE)
 
 
 @periodic_task(timedelta(seconds=10))
 def sweep_due_runs() -> None:
-    is_due = IS_ACTIVE & Q(due_at__lte=timezone.now())
+    is_due = HAS_ACTIVE_SUBSCRIPTION & Q(due_at__lte=timezone.now())
     for organization_id in list_organization_ids(WorkflowRun, is_due):
         advance_runs.delay(str(organization_id))
 
@@ -30,7 +29,7 @@ def scan_organization(organization_id: str) -> None:
 
 @periodic_task(timedelta(minutes=1))
 def sweep_timed_triggers() -> None:
-    is_timed = IS_ACTIVE & Q(enabled=True, trigger__type__in=list(RUN_BUILDERS))
+    is_timed = HAS_ACTIVE_SUBSCRIPTION & Q(enabled=True, trigger__type__in=list(RUN_BUILDERS))
     for organization_id in list_organization_ids(Workflow, is_timed):
         scan_organization.delay(str(organization_id))
 

@@ -5,7 +5,6 @@ from django.db import connection
 
 from dev.demo import load_demo_data
 from onefold.accounts.models import Member, User
-from onefold.administration import erasure
 from onefold.attachments.models import Attachment
 from onefold.contacts.models import Contact, Note
 from onefold.contacts.tests.factories import ContactFactory, NoteFactory
@@ -78,7 +77,7 @@ def test_module_can_refuse_an_erasure(api, contact, monkeypatch):
         raise Conflict("Void the invoice first.", "open_invoice")
 
     module = SimpleNamespace(prepare_contact_erasure=refuse_erasure)
-    monkeypatch.setattr(erasure, "import_submodules", lambda name: [module])
+    monkeypatch.setattr("onefold.core.relations.import_submodules", lambda name: [module])
     assert erase(api, contact).json()["code"] == "open_invoice"
 
 

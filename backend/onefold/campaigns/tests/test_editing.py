@@ -1,6 +1,6 @@
 import pytest
 
-from onefold.campaigns.export_rules import finish_restore
+from onefold.campaigns.export_rules import skip_overdue_work
 from onefold.campaigns.tests.factories import BuyerFactory, CampaignFactory, SmsCampaignFactory
 from onefold.campaigns.tests.support import read_campaign, run_action
 from onefold.inbox.consent import suppress_address
@@ -129,9 +129,9 @@ def test_test_reports_a_refused_key(api, campaign, email_standin):
     assert api.post(f"/campaigns/{campaign.id}/test").json()["code"] == "provider_refused"
 
 
-def test_restore_stops_campaigns_that_could_send_again(api):
+def test_restore_stops_campaigns_that_could_send_again(api, actor):
     campaigns = [CampaignFactory(status="scheduled"), SmsCampaignFactory(status="sending")]
 
-    finish_restore()
+    skip_overdue_work(actor)
 
     assert [read_campaign(api, each)["status"] for each in campaigns] == ["draft", "paused"]

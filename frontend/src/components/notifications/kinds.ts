@@ -8,6 +8,7 @@ interface Tile {
 }
 
 const TILES_BY_KIND: Record<string, Tile> = {
+  api_key: { icon: 'key', tone: 'warning' },
   assignment: { icon: 'account-arrow-left', tone: 'info' },
   booking: { icon: 'calendar-check', tone: 'info' },
   campaign_stopped: { icon: 'bullhorn', tone: 'error' },

@@ -1,8 +1,9 @@
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { type ApiKey, useApiKeysDestroyMutation } from '../../services/generated/api';
-import { formatDateTime } from '../../utils/dates';
+import { formatDate, formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
@@ -16,7 +17,7 @@ export function ApiKeyRow({ apiKey }: ApiKeyRowProps) {
   const { t } = useTranslation();
   const [destroyKey] = useApiKeysDestroyMutation();
   const { runConfirmed, isRunning } = useConfirmedAction();
-  const { id, name, prefix, role, creatorName, lastUsedAt } = apiKey;
+  const { id, name, prefix, role, creatorName, lastUsedAt, expiresAt } = apiKey;
 
   const revokeKey = () =>
     runConfirmed(
@@ -32,12 +33,25 @@ export function ApiKeyRow({ apiKey }: ApiKeyRowProps) {
   const usage = lastUsedAt
     ? t('settings.apiKeys.lastUsed', { time: formatDateTime(lastUsedAt) })
     : t('settings.apiKeys.neverUsed');
+  const hasExpired = expiresAt !== null && moment(expiresAt).isBefore();
+  const expiry = expiresAt
+    ? t(hasExpired ? 'settings.apiKeys.expired' : 'settings.apiKeys.expires', {
+        date: formatDate(expiresAt),
+      })
+    : t('settings.apiKeys.neverExpires');
+  const lines = [
+    joinDetails(`${prefix}…`, t(`common.roles.${role}`)),
+    joinDetails(creatorName, usage),
+    expiry,
+  ];
   return (
     <ListRow
       title={name}
-      subtitle={`${joinDetails(`${prefix}…`, t(`common.roles.${role}`))}\n${joinDetails(creatorName, usage)}`}
+      subtitle={lines.join('\n')}
       subtitleLines={0}
-      leading={<IconTile icon="key" tone="teal" />}
+      leading={
+        <IconTile icon={hasExpired ? 'key-remove' : 'key'} tone={hasExpired ? 'error' : 'teal'} />
+      }
       trailingControl={
         <IconButton
           icon="delete-outline"

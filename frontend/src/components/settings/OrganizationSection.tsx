@@ -12,6 +12,7 @@ import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
 import { SettingsRow } from './SettingsRow';
+import { StorageRow } from './StorageRow';
 
 export function OrganizationSection() {
   const { t } = useTranslation();
@@ -69,6 +70,7 @@ export function OrganizationSection() {
             onPress={() => navigation.navigate('AiSettings')}
           />
         )}
+        {isAdmin && <StorageRow />}
         <SettingsRow
           icon="credit-card"
           tone="violet"

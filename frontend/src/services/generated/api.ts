@@ -1672,6 +1672,13 @@ const injectedRtkApi = api
           providesTags: ["files"],
         },
       ),
+      filesUsageRetrieve: build.query<
+        FilesUsageRetrieveApiResponse,
+        FilesUsageRetrieveApiArg
+      >({
+        query: () => ({ url: `/files/usage` }),
+        providesTags: ["files"],
+      }),
       financeCsvRetrieve: build.query<
         FinanceCsvRetrieveApiResponse,
         FinanceCsvRetrieveApiArg
@@ -4964,6 +4971,8 @@ export type FilesRetrieveApiResponse = /** status 200  */ File;
 export type FilesRetrieveApiArg = {
   id: string;
 };
+export type FilesUsageRetrieveApiResponse = /** status 200  */ StorageUsage;
+export type FilesUsageRetrieveApiArg = void;
 export type FinanceCsvRetrieveApiResponse = /** status 200  */ Blob;
 export type FinanceCsvRetrieveApiArg = {
   from?: string;
@@ -6343,6 +6352,8 @@ export type ApiKey = {
   creatorName: string;
   createdAt: string;
   lastUsedAt: string | null;
+  /** Null for a key that never expires. */
+  expiresAt: string | null;
 };
 export type PaginatedApiKeyList = {
   results: ApiKey[];
@@ -6356,11 +6367,15 @@ export type NewApiKey = {
   creatorName: string;
   createdAt: string;
   lastUsedAt: string | null;
+  /** Null for a key that never expires. */
+  expiresAt: string | null;
   key: string;
 };
 export type ApiKeyRequest = {
   name: string;
   role?: "owner" | "admin" | "member" | "educator";
+  /** Null for a key that never expires. */
+  expiresAt?: string | null;
 };
 export type Attachment = {
   id: string;
@@ -7599,6 +7614,11 @@ export type UploadRequest = {
   /** Scale the image down and remove its metadata. */
   isImage?: boolean;
 };
+export type StorageUsage = {
+  /** Every file except export archives. */
+  usedBytes: number;
+  quotaBytes: number | null;
+};
 export type FinanceSettings = {
   taxId: string;
   bankInstructions: string;
@@ -8338,7 +8358,8 @@ export type NotificationPreference = {
     | "portal"
     | "workflow"
     | "message_failed"
-    | "campaign_stopped";
+    | "campaign_stopped"
+    | "api_key";
   inApp: boolean;
   email: boolean;
   phone: boolean;
@@ -8358,7 +8379,8 @@ export type PatchedNotificationPreferenceChangeRequest = {
     | "portal"
     | "workflow"
     | "message_failed"
-    | "campaign_stopped";
+    | "campaign_stopped"
+    | "api_key";
   inApp?: boolean;
   email?: boolean;
   phone?: boolean;
@@ -9940,6 +9962,7 @@ export const {
   useExportsRetrieveQuery,
   useFilesCreateMutation,
   useFilesRetrieveQuery,
+  useFilesUsageRetrieveQuery,
   useFinanceCsvRetrieveQuery,
   useFinanceSettingsRetrieveQuery,
   useFinanceSettingsPartialUpdateMutation,

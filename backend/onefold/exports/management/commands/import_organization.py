@@ -9,7 +9,7 @@ from onefold.exports.restore import restore_archive
 
 
 class Command(BaseCommand):
-    help = "Restore an export archive as a new organization, and print its id."
+    help = "Restore an export archive as a new, inactive organization, and print its id."
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("archive", type=Path)
@@ -21,3 +21,8 @@ class Command(BaseCommand):
         except (InvalidArchive, OSError) as error:
             raise CommandError(f"Nothing was restored. {error}") from error
         self.stdout.write(str(organization.id))
+        self.stderr.write(
+            "The organization is read-only and sends nothing. Stop the original, then run:\n"
+            f"manage.py set_subscription_status --organization {organization.id} --status active",
+            self.style.WARNING,
+        )
