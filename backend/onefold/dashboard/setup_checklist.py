@@ -9,6 +9,9 @@ from onefold.core.models import Organization
 from onefold.providers.models import Provider, ProviderKind, ProviderStatus
 from onefold.scheduling.models import BookingPage
 
+# Contacts with these sources are created by visitors, so they are no sign of an import.
+VISITOR_SOURCES = ("booking", "email", "form", "sms")
+
 
 def read_step_states(actor: Actor) -> dict[str, bool]:
     """Return whether each step is complete, with one query."""
@@ -17,7 +20,7 @@ def read_step_states(actor: Actor) -> dict[str, bool]:
     )
     staff = Member.objects.filter(role__in=STAFF_ROLES).exclude(status=MemberStatus.REMOVED)
     states = Organization.objects.values(
-        has_contacts=Exists(Contact.objects.all()),
+        has_contacts=Exists(Contact.objects.exclude(source__in=VISITOR_SOURCES)),
         has_email=Exists(email_providers),
         has_booking_page=Exists(BookingPage.objects.filter(enabled=True)),
         has_team=Exists(staff.exclude(user=actor.user_id)),

@@ -48,7 +48,8 @@ describe('a draft campaign', () => {
 it.each([
   ['', [], 1],
   ['IBAN 123', [], 0],
-  ['', [{ kind: 'payments' }], 0],
+  ['', [{ kind: 'payments', hasWebhookSecret: false }], 1],
+  ['', [{ kind: 'payments', hasWebhookSecret: true }], 0],
 ])(
   'with bank instructions "%s" and providers %j, an invoice has %d payment warnings',
   async (bankInstructions, results, expectedCount) => {
@@ -59,6 +60,27 @@ it.each([
     expect(screen.queryAllByText(/how to pay/)).toHaveLength(expectedCount);
   },
 );
+
+it.each(['proposal', 'invoice'])("starts a deal's %s with its value and currency", async (kind) => {
+  const deals = { id: 'audit', title: 'Audit', value: '8000.00', currency: 'EUR' };
+  await openScreen('deals/audit', { records: { deals } });
+  await openLink(`${kind}-form?contactId=ana&dealId=audit`);
+  expect(screen.getByText('1 × €8,000.00')).toBeTruthy();
+});
+
+it('keeps an empty proposal in its form instead of opening the review', async () => {
+  await openScreen('proposal-form?contactId=ana');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Audit');
+  await pressText('Review and send');
+  expect(screen.getByText('Write the proposal or add an item')).toBeTruthy();
+});
+
+it("opens the contact's form from a channel without an address", async () => {
+  const invoices = { id: 'first', contactId: 'ana', currency: 'USD' };
+  await openScreen('invoices/first/send', { records: { invoices } });
+  await pressText('Text message');
+  expect(screen.getByLabelText('Phone')).toBeTruthy();
+});
 
 it('invites the signer from a contract that they cannot open yet', async () => {
   const file = { id: 'file', name: 'Terms.pdf', contentType: 'application/pdf', sizeBytes: 1 };

@@ -54,6 +54,11 @@ def test_step_is_complete_once_its_data_exists(api, name):
     assert list_complete_steps(api) == [name]
 
 
+def test_contact_created_by_a_visitor_completes_no_step(api):
+    ContactFactory(source="booking")
+    assert list_complete_steps(api) == []
+
+
 def test_unusable_data_completes_no_step(api):
     Provider.objects.create(kind="email", status="refused")
     BookingPage.objects.create(title="Intro call", enabled=False)

@@ -7,7 +7,7 @@ import { api } from '../../services/generated/api';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
 import { Notice } from '../common/Notice';
 
-/** Warns an admin when the organization has neither bank instructions nor a payments provider. */
+/** Warns an admin when the organization offers neither bank instructions nor online payment. */
 export function PaymentMethodNotice() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -15,7 +15,8 @@ export function PaymentMethodNotice() {
   const settings = useCachedQuery(api.endpoints.financeSettingsRetrieve, undefined).data;
   const providers = useCachedQuery(api.endpoints.providersList, {}).data?.results;
   if (!settings || !providers) return null;
-  if (settings.bankInstructions || providers.some(({ kind }) => kind === 'payments')) return null;
+  const acceptsCards = providers.some((each) => each.kind === 'payments' && each.hasWebhookSecret);
+  if (settings.bankInstructions || acceptsCards) return null;
   return (
     <>
       <Notice

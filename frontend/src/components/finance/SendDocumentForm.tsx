@@ -6,6 +6,7 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useLinkActions } from '../../hooks/useLinkActions';
 import { useRecord } from '../../hooks/useRecord';
+import { useAppNavigation } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import type { SendDocumentRequest } from '../../services/generated/api';
 import { ADMIN_ROLES } from '../../utils/roles';
@@ -40,6 +41,7 @@ interface SendDocumentFormProps {
 export function SendDocumentForm({ document, title, onSend }: SendDocumentFormProps) {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
+  const navigation = useAppNavigation();
   const { role } = useWorkspace();
   const { shareLink } = useLinkActions();
   const { assertSynced, storeDocument, markAsSent } = useDocumentRequests(document);
@@ -56,6 +58,11 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
     ['sms', 'message-text-outline', formatPhone(phone)],
     ['link', 'link-variant', t('finance.send.linkHelp')],
   ] as const;
+
+  const { contactId } = document;
+  const editContact = contactId
+    ? () => navigation.navigate('ContactForm', { id: contactId })
+    : undefined;
 
   async function sendDocument({ message }: v.InferOutput<typeof schema>): Promise<void> {
     if (channel === 'link') return shareLink((isDraft ? await markAsSent() : document).publicUrl);
@@ -89,7 +96,8 @@ export function SendDocumentForm({ document, title, onSend }: SendDocumentFormPr
               titleColor={address ? undefined : 'secondary'}
               subtitle={address || t('finance.send.noAddress')}
               isSelected={value === channel}
-              onPress={address ? () => form.setValue('channel', value) : undefined}
+              onPress={address ? () => form.setValue('channel', value) : editContact}
+              hasChevron={!address && editContact !== undefined}
             />
           ))}
         </Card>

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import * as v from 'valibot';
 
 import { i18n } from '../../i18n';
-import type { CatalogItem, Line } from '../../services/generated/api';
+import type { CatalogItem, Deal, Line } from '../../services/generated/api';
 import { computeTotals, getCurrencyDigits } from '../../utils/documentTotals';
 import {
   formatDecimalInput,
@@ -94,6 +94,12 @@ export function parseLineText(text: LineText, isNegative: boolean): Line {
 
 export function createCatalogLine({ desc, unitPrice, taxRate }: CatalogItem): Line {
   return { desc, unitPrice, taxRate, qty: '1', discountRate: '0' };
+}
+
+/** The initial lines of a document for `deal`: one for its value, or none when that is zero. */
+export function createDealLines(deal: Deal | undefined): Line[] {
+  if (!deal || Big(deal.value).eq(0)) return [];
+  return [{ desc: deal.title, unitPrice: deal.value, qty: '1', taxRate: '0', discountRate: '0' }];
 }
 
 /** Keeps the decimals that a unit price has beyond the currency's own. */

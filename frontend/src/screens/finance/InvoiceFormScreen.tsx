@@ -12,6 +12,7 @@ import {
   invoiceSchema,
   type InvoiceValues,
 } from '../../components/finance/invoiceValues';
+import { createDealLines } from '../../components/finance/lines';
 import { LinesField } from '../../components/finance/LinesField';
 import { ScheduleFields } from '../../components/finance/ScheduleFields';
 import { useDocumentExit } from '../../components/finance/useDocumentExit';
@@ -26,6 +27,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
+import { dealsResource } from '../../resources/deals';
 import { invoicesResource } from '../../resources/invoices';
 import { createApiError } from '../../services/apiError';
 import { api, type FinanceSettings, type Invoice } from '../../services/generated/api';
@@ -42,11 +44,13 @@ function InvoiceForm({ invoice, settings, title }: InvoiceFormProps) {
   const { t } = useTranslation();
   const { organization } = useWorkspace();
   const params = useRouteParams<'InvoiceForm'>();
+  const deal = useRecord(dealsResource, params?.dealId).data;
   const saveInvoice = useSaveRecord(invoicesResource, invoice);
   const getExit = useDocumentExit('Invoice', !invoice);
   const isDraft = !invoice || invoice.status === 'draft';
   const defaultValues: InvoiceValues = invoice ?? {
-    ...createInvoiceValues(organization.currency, settings),
+    ...createInvoiceValues(deal?.currency ?? organization.currency, settings),
+    lines: createDealLines(deal),
     contactId: params?.contactId ?? null,
     dealId: params?.dealId ?? null,
   };

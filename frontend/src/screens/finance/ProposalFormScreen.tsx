@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { ProposalTextDraft } from '../../components/assistant/ProposalTextDraft';
 import { Card } from '../../components/common/Card';
 import { ClientField } from '../../components/finance/ClientField';
-import { linesSchema } from '../../components/finance/lines';
+import { createDealLines, linesSchema } from '../../components/finance/lines';
 import { LinesField } from '../../components/finance/LinesField';
 import { useDocumentExit } from '../../components/finance/useDocumentExit';
 import { CurrencyField } from '../../components/form/CurrencyField';
@@ -23,6 +23,7 @@ import { useRouteParams } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
 import { dealsResource } from '../../resources/deals';
 import { proposalsResource } from '../../resources/proposals';
+import { createApiError } from '../../services/apiError';
 import type { Proposal } from '../../services/generated/api';
 import { DATE_FORMAT } from '../../utils/dates';
 import { createResolver, optionalId, requiredId, requiredText } from '../../utils/validation';
@@ -50,7 +51,7 @@ function useNewValues(): ProposalValues {
     dealId: params?.dealId ?? null,
     title: deal?.title ?? '',
     body: '',
-    lines: [],
+    lines: createDealLines(deal),
     currency: deal?.currency ?? organization.currency,
     validUntil: moment().add(DEFAULT_VALID_DAY_COUNT, 'days').format(DATE_FORMAT),
   };
@@ -79,6 +80,10 @@ function ProposalForm({ proposal, title }: { proposal?: Proposal; title: string 
   });
 
   async function submitProposal(values: ProposalValues, isSending = false) {
+    if (isSending && !values.body && values.lines.length === 0) {
+      const message = t('finance.proposal.contentRequired');
+      throw { ...createApiError('validation_error', message), fields: { body: [message] } };
+    }
     const preview = {
       ...(contact && { contactName: contact.displayName, contactCompany: contact.company }),
       dealTitle: dealId && (deal?.title ?? proposal?.dealTitle ?? null),
