@@ -56,8 +56,9 @@ def create_archive(job: ExportJob) -> None:
         manifest = write_archive(output, partial(select_readable_rows, job.recipient_id), progress)
         output.seek(0)
         write_content(archive, output)
+    # If the job was deleted meanwhile, this row lets files.cleanup find the bytes.
+    archive.save()
     with transaction.atomic():
-        archive.save()
         save_job(
             job,
             status=ExportStatus.READY,

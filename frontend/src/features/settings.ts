@@ -64,6 +64,7 @@ export const settingsFeature: Feature = {
     {
       name: 'ApiKeys',
       path: 'settings/api-keys',
+      resourceName: 'api-keys',
       roles: ADMIN_ROLES,
       getComponent: () => require('../screens/settings/ApiKeysScreen').default,
     },
