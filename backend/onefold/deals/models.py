@@ -11,6 +11,7 @@ from onefold.core.search import create_search_index
 from onefold.custom_fields.models import CustomValuesModel, RecordType, create_values_index
 
 MAX_LOST_REASON_LENGTH = 100
+MAX_OPEN_STAGE_COUNT = 18
 FIGURE_COLUMNS = ["pipeline", "stage", "status", "currency", "value"]
 
 

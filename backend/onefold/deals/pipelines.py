@@ -8,7 +8,7 @@ from rest_framework.exceptions import ValidationError
 from onefold.core.actors import Actor
 from onefold.core.errors import Conflict
 from onefold.core.events import record_event
-from onefold.deals.models import Deal, DealStatus, Pipeline, Stage
+from onefold.deals.models import MAX_OPEN_STAGE_COUNT, Deal, DealStatus, Pipeline, Stage
 
 StageValues = dict[str, Any]
 
@@ -30,7 +30,11 @@ def build_stages(pipeline: Pipeline, stage_values: list[StageValues]) -> list[St
     closed_stages = {
         DealStatus.WON: Stage(pipeline=pipeline, name=_("Won"), kind=DealStatus.WON),
         DealStatus.LOST: Stage(pipeline=pipeline, name=_("Lost"), kind=DealStatus.LOST),
-    } | {DealStatus(stage.kind): stage for stage in existing.values() if stage.kind != "open"}
+    } | {
+        DealStatus(stage.kind): stage
+        for stage in existing.values()
+        if stage.kind != DealStatus.OPEN
+    }
     # A new stage named like a closed one is that stage, so a listed "Won" wins deals.
     kinds_by_name = {
         name.casefold(): kind
@@ -54,6 +58,9 @@ def build_stages(pipeline: Pipeline, stage_values: list[StageValues]) -> list[St
     closed_stages[DealStatus.LOST].probability = 0
     if not open_stages or not all(stage.name for stage in open_stages):
         raise ValidationError({"stages": _("Add at least one open stage, and name each one.")})
+    if len(open_stages) > MAX_OPEN_STAGE_COUNT:
+        message = _("A pipeline can have up to %d open stages.") % MAX_OPEN_STAGE_COUNT
+        raise ValidationError({"stages": message})
     return [*open_stages, *closed_stages.values()]
 
 

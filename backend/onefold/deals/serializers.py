@@ -13,9 +13,10 @@ from onefold.core.serializers import (
 )
 from onefold.custom_fields.fields import CustomValuesField
 from onefold.custom_fields.models import RecordType
-from onefold.deals.models import Deal, Pipeline, Stage
+from onefold.deals.models import MAX_OPEN_STAGE_COUNT, Deal, Pipeline, Stage
 
-MAX_STAGE_COUNT = 20
+# A request may also list the won and the lost stage.
+MAX_STAGE_COUNT = MAX_OPEN_STAGE_COUNT + 2
 
 
 class StageSerializer(ModelSerializer[Stage]):

@@ -24,6 +24,11 @@ def test_pipeline_ends_with_one_won_and_one_lost_stage(api, names):
     assert get_names(api.post("/pipelines", body)) == ["Lead", "Won", "Lost"]
 
 
+def test_pipeline_has_at_most_18_open_stages(api, pipeline):
+    stages = [{"name": f"Step {number}"} for number in range(19)]
+    assert list(save_stages(api, pipeline, stages).json()["fields"]) == ["stages"]
+
+
 def test_stages_can_be_renamed_reordered_added_and_removed(api, pipeline):
     first, second, *_others = pipeline["stages"]
     stages = [second, {"name": "Viewing"}, {**first, "name": "Enquiry"}]
