@@ -2,7 +2,6 @@
 
 from typing import Any
 
-import orjson
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
@@ -10,7 +9,7 @@ from onefold.accounts.fields import StaffUserField
 from onefold.contacts.filters import MAX_DAY_COUNT, apply_filter_values
 from onefold.contacts.models import MAX_TAG_COUNT, MAX_TAG_LENGTH, Contact, SavedFilter
 from onefold.core.instants import InstantField
-from onefold.core.json import dump_json
+from onefold.core.json import to_json_value
 from onefold.core.serializers import (
     RECORD_FIELDS,
     ModelSerializer,
@@ -52,7 +51,7 @@ class ContactFilterValuesSerializer(Serializer):
         # Ignoring a misspelled name would select more contacts than the caller meant.
         if unknown_names := sorted(data.keys() - self.fields.keys()):
             raise serializers.ValidationError({unknown_names[0]: _("There is no such filter.")})
-        json_values: Row = orjson.loads(dump_json(values))
+        json_values: Row = to_json_value(values)
         apply_filter_values(Contact.objects.none(), json_values)
         return json_values
 

@@ -7,6 +7,7 @@ from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 from rest_framework.serializers import BaseSerializer, Field
 
+from onefold.core.json import to_json_value
 from onefold.core.serializers import AnyField, Row
 
 
@@ -34,7 +35,8 @@ def find_conflicts(serializer: BaseSerializer[Any], current_row: dict[str, Any])
     fields = serializer.fields  # type: ignore[attr-defined]
     conflicts = {}
     for name in base_values.keys() & changes.keys() & current_row.keys():
-        current_value = current_row[name]
+        # A related id has to equal its base value as JSON, since a deleted row fails validation.
+        current_value = to_json_value(current_row[name])
         if fields[name].read_only or current_value == base_values[name]:
             continue
         if isinstance(fields[name], KeyedField):

@@ -27,6 +27,11 @@ def dump_json(data: Any) -> bytes:
     return orjson.dumps(data, default=encode_value, option=orjson.OPT_UTC_Z)
 
 
+def to_json_value(data: Any) -> Any:
+    """Return `data` as a client reads it, with ids, instants and decimals as strings."""
+    return orjson.loads(dump_json(data))
+
+
 def check_storable(value: Any, depth: int = 0) -> None:
     """Reject nesting past MAX_DEPTH, and the NUL character that PostgreSQL cannot store."""
     if depth > MAX_DEPTH:

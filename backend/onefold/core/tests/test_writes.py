@@ -3,10 +3,12 @@
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from onefold.contacts.models import Contact
 from onefold.contacts.tests.factories import ContactFactory
 from onefold.core.actors import Role
+from onefold.deals.tests.factories import DealFactory
 from tests.support import create_member, sign_in
 
 KEY = {"Idempotency-Key": "key-1"}
@@ -74,6 +76,12 @@ def test_edit_of_a_field_that_someone_else_changed_conflicts(api):
 def test_edit_does_not_conflict(api, body):
     contact = ContactFactory(company="Theirs", phone="+12025550117")
     assert api.patch(f"/contacts/{contact.id}", body).status_code == 200
+
+
+def test_replacing_a_link_to_a_deleted_record_does_not_conflict(api):
+    deal = DealFactory(contact=ContactFactory(deleted_at=timezone.now()))
+    body = {"contactId": None, "baseValues": {"contactId": str(deal.contact_id)}}
+    assert api.patch(f"/deals/{deal.id}", body).status_code == 200
 
 
 @pytest.mark.parametrize("status", ["past_due", "inactive"])
