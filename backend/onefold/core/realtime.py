@@ -62,9 +62,9 @@ def publish_event(
     transaction.on_commit(partial(send_in_background, group, message))
 
 
-def publish_change(resource: str, record_id: UUID | None = None) -> None:
-    """Tell staff that one record of `resource`, or several, changed."""
-    publish_event({"type": "record.changed", "resource": resource, "id": record_id})
+def publish_change(resource: str, record_id: UUID | None = None, **audience: Any) -> None:
+    """Announce a change to one record of `resource`, or several. See publish_event()."""
+    publish_event({"type": "record.changed", "resource": resource, "id": record_id}, **audience)
 
 
 def reauthorize_sockets(user_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from onefold.core.realtime import publish_event
+from onefold.core.realtime import publish_change
 from onefold.notifications.kinds import NOTIFICATION_KINDS, NotificationKind
 from onefold.notifications.models import NotificationPreference
 
@@ -22,5 +22,4 @@ def list_preferences(user_id: UUID) -> list[NotificationPreference]:
 
 def update_preference(user_id: UUID, kind: NotificationKind, **channels: bool) -> None:
     NotificationPreference.objects.update_or_create(user_id=user_id, kind=kind, defaults=channels)
-    payload = {"type": "record.changed", "resource": "notification-preferences", "id": None}
-    publish_event(payload, roles=(), user_ids=[user_id])
+    publish_change("notification-preferences", roles=(), user_ids=[user_id])

@@ -9,7 +9,7 @@ from django.utils.text import Truncator
 from onefold.accounts.models import Member, MemberStatus
 from onefold.core.actors import STAFF_ROLES, Actor
 from onefold.core.models import TenantModel
-from onefold.core.realtime import publish_event
+from onefold.core.realtime import publish_change
 from onefold.notifications.kinds import NotificationKind
 from onefold.notifications.models import Notification
 from onefold.notifications.preferences import get_preference
@@ -21,6 +21,10 @@ EMAIL_DELAY = timedelta(minutes=15)
 MAX_TEXT_LENGTH = 500
 MAX_ALERT_AGE = timedelta(days=3)
 MAX_ALERT_COUNT = 10
+
+
+def list_active_memberships(user_id: UUID) -> QuerySet[Member]:
+    return Member.objects.filter(user_id=user_id, role__in=STAFF_ROLES, status=MemberStatus.ACTIVE)
 
 
 def notify_member(
@@ -39,10 +43,7 @@ def notify_member(
     """
     if user_id is None or user_id == actor.user_id:
         return None
-    members = Member.objects.filter(
-        user_id=user_id, role__in=STAFF_ROLES, status=MemberStatus.ACTIVE
-    )
-    language = members.values_list("user__language", flat=True).first()
+    language = list_active_memberships(user_id).values_list("user__language", flat=True).first()
     if language is None:
         return None
     preference = get_preference(user_id, kind)
@@ -80,11 +81,10 @@ def list_phone_alerts(user_id: UUID | None) -> QuerySet[Notification]:
 
 def mark_notifications_read(actor: Actor, **lookup: Any) -> None:
     """Mark the actor's notifications that match `lookup` as read, which cancels their email."""
-    unread = list_unread_notifications(actor.user_id).filter(**lookup)
+    unread = list_unread_notifications(actor.reader_id).filter(**lookup)
     if actor.user_id and unread.update(read_at=timezone.now(), email_due_at=None):
         publish_notifications(actor.user_id)
 
 
 def publish_notifications(user_id: UUID) -> None:
-    payload = {"type": "record.changed", "resource": Notification.resource_name, "id": None}
-    publish_event(payload, roles=(), user_ids=[user_id])
+    publish_change(Notification.resource_name, roles=(), user_ids=[user_id])

@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from django.conf import settings
@@ -9,12 +10,12 @@ from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
-from onefold.accounts.models import Member, MemberStatus
-from onefold.core.actors import STAFF_ROLES
+from onefold.accounts.models import Member
 from onefold.core.jobs import periodic_task
 from onefold.core.mail import EmailContent, build_email
 from onefold.core.tenancy import list_organization_ids, organization_scope
 from onefold.notifications.models import Notification
+from onefold.notifications.services import list_active_memberships
 
 logger = logging.getLogger(__name__)
 
@@ -47,11 +48,15 @@ def email_pending_notifications(user_id: UUID) -> None:
     pending = Notification.objects.filter(recipient_id=user_id, email_due_at__isnull=False)
     pending = pending.select_for_update(of=["self"], skip_locked=True).select_related("actor")
     notifications = list(pending.order_by("-created_at"))
-    member = Member.objects.filter(
-        user_id=user_id, role__in=STAFF_ROLES, status=MemberStatus.ACTIVE
-    ).first()
+    member = list_active_memberships(user_id).first()
     if notifications and member:
-        send_digest(member, notifications)
+        try:
+            send_digest(member, notifications)
+        except SMTPRecipientsRefused as error:
+            # A 4xx reply is temporary, so the next run sends the email again.
+            if any(code < 500 for code, _text in error.recipients.values()):
+                raise
+            logger.warning("The SMTP server refused the address of user %s.", user_id)
     Notification.objects.filter(id__in=[each.id for each in notifications]).update(
         email_due_at=None
     )

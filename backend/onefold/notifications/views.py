@@ -42,7 +42,7 @@ class NotificationViewSet(ReadOnlyViewSet[Notification]):
     @extend_schema(responses=CountSerializer)
     @action(detail=False, url_path="unread-count")
     def unread_count(self, request: Request) -> Response:
-        unread = services.list_unread_notifications(self.actor.user_id)
+        unread = services.list_unread_notifications(self.actor.reader_id)
         return Response({"count": unread.filter(is_listed=True).count()})
 
     @extend_schema(responses=PhoneAlertListSerializer)

@@ -1,11 +1,14 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
 
 import pytest
 import time_machine
 from django.utils import timezone
 
 from onefold.accounts.models import MemberStatus
-from onefold.core.actors import Role
+from onefold.administration.tests.test_api_keys import create_key_client
+from onefold.core.actors import Actor, Role
 from onefold.notifications.services import notify_member
 from onefold.notifications.tasks import email_unread_notifications
 from tests.support import create_member, get_results, run_as_new_process, sign_in
@@ -62,3 +65,26 @@ def test_read_notification_is_not_emailed(actor, colleague, mailoutbox):
     sign_in(colleague).post(f"/notifications/{notification.id}/read")
     run_email_task_after(16)
     assert mailoutbox == []
+
+
+@pytest.mark.parametrize(("smtp_code", "expected_count"), [(450, 1), (550, 0)])
+def test_email_is_retried_unless_its_address_is_refused_permanently(
+    actor, colleague, mailoutbox, smtp_code, expected_count
+):
+    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+    error = SMTPRecipientsRefused({colleague.user.email: (smtp_code, b"Refused")})
+    with patch("django.core.mail.EmailMessage.send", side_effect=error):
+        run_email_task_after(16)
+    run_email_task_after(17)
+    assert len(mailoutbox) == expected_count
+
+
+def test_api_key_cannot_mark_its_creators_notifications_as_read(api, organization, owner):
+    notify_member(Actor(organization), owner.user_id, "mention", "Mentioned you")
+    create_key_client(api).post("/notifications/read-all")
+    assert api.get("/notifications/unread-count").json() == {"count": 1}
+
+
+def test_api_key_cannot_count_its_creators_notifications(api, organization, owner):
+    notify_member(Actor(organization), owner.user_id, "mention", "Mentioned you")
+    assert create_key_client(api).get("/notifications/unread-count").json() == {"count": 0}
