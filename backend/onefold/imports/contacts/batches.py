@@ -76,7 +76,9 @@ class ContactImporter(Importer[ContactImport]):
         }
 
     def write_batch(self, rows: Sequence[ParsedRow]) -> None:
-        results = upsert_contacts(self.actor, [row.contact for row in rows if row.contact])
+        contacts = [row.contact for row in rows if row.contact]
+        self.custom_parser.remove_deleted_fields(contact.custom_values for contact in contacts)
+        results = upsert_contacts(self.actor, contacts)
         bodies = [row.note for row in rows if row.contact]
         notes = add_missing_notes(
             self.actor,

@@ -181,6 +181,7 @@ class DealImporter(Importer[DealImport]):
         return contacts
 
     def write_batch(self, rows: Sequence[ParsedRow]) -> None:
+        self.custom_parser.remove_deleted_fields(row.custom_changes for row in rows)
         lock_batch_writes(self.actor)
         valid_rows = [row for row in rows if not row.error]
         links = load_links(valid_rows)

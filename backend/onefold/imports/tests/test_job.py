@@ -6,11 +6,13 @@ from django.utils import timezone
 
 from onefold.contacts.models import Contact
 from onefold.core.actors import Role
+from onefold.custom_fields.tests.factories import CustomFieldFactory
+from onefold.deals.models import Deal
 from onefold.files.models import StoredFile
 from onefold.imports import job, tasks
 from onefold.imports.contacts.batches import ContactImporter
 from onefold.imports.models import ContactImport
-from onefold.imports.tests.support import import_file, list_contacts, upload_file
+from onefold.imports.tests.support import import_deals, import_file, list_contacts, upload_file
 from tests.support import create_member, run_as_new_process, sign_in
 
 FIVE_ROWS = "Name\nAna\nBen\nCy\nDee\nEli"
@@ -80,6 +82,22 @@ def test_stopping_keeps_the_committed_batches_only(api, queued_import, monkeypat
     monkeypatch.setattr(job, "commit_batch", commit_then_stop)
     job.run_import(queued_import.id)
     assert (ContactImport.objects.get().status, Contact.objects.count()) == ("failed", 2)
+
+
+@pytest.mark.parametrize(("model", "run_import"), [(Contact, import_file), (Deal, import_deals)])
+def test_field_that_is_deleted_between_batches_keeps_no_values(api, monkeypatch, model, run_import):
+    field = CustomFieldFactory(key="area", label="Area", record_type=model.custom_record_type)
+    commit_batch = job.commit_batch
+
+    def commit_then_delete_field(importer, rows):
+        should_continue = commit_batch(importer, rows)
+        api.delete(f"/custom-fields/{field.id}")
+        return should_continue
+
+    monkeypatch.setattr(job, "BATCH_SIZE", 1)
+    monkeypatch.setattr(job, "commit_batch", commit_then_delete_field)
+    run_import(api, "Name,Area\nAna,Docks\nBen,Hills")
+    assert list(model.objects.values_list("custom_values", flat=True)) == [{}, {}]
 
 
 def test_import_starts_once(api):

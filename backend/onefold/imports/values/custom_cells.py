@@ -1,8 +1,9 @@
 """Columns that are imported as custom fields, named custom.<key> in a mapping."""
 
 import re
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from contextlib import contextmanager
+from itertools import product
 from typing import Any
 from unicodedata import normalize
 
@@ -118,3 +119,14 @@ class CustomCellParser:
                 with attribute_errors_to(column):
                     changes[field.key] = parse_custom_cell(field, text, self.formats, currency)
         return changes
+
+    def remove_deleted_fields(self, row_changes: Iterable[Row]) -> None:
+        """Remove from each of `row_changes` the fields that were deleted during the import.
+
+        The lock makes a deletion wait for this batch, so that its purge sees the batch's values.
+        """
+        field_ids = [field.id for _index, _column, field in self.columns]
+        fields = CustomField.including_deleted.filter(id__in=field_ids).order_by("id")
+        keys = [field.key for field in fields.select_for_update(no_key=True) if field.deleted_at]
+        for changes, key in product(row_changes, keys):
+            changes.pop(key, None)
