@@ -87,3 +87,10 @@ def list_organization_ids(model: type[models.Model], condition: models.Q) -> lis
     """List the organizations that have a row matching `condition`, for periodic tasks."""
     rows = model._base_manager.filter(condition).order_by()
     return list(rows.values_list("organization_id", flat=True).distinct())
+
+
+def delete_matching_rows(model: type[models.Model], condition: models.Q) -> None:
+    """Delete the rows matching `condition` in every organization, for periodic tasks."""
+    for organization_id in list_organization_ids(model, condition):
+        with organization_scope(organization_id):
+            model._default_manager.filter(condition).delete()

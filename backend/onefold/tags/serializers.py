@@ -25,6 +25,7 @@ class TagUsageSerializer(Serializer):
     id = serializers.CharField(source="name")
     name = serializers.CharField()
     contact_count = serializers.IntegerField()
+    is_changing = serializers.BooleanField(help_text="A worker is renaming or deleting the tag.")
     references = TagReferenceSerializer(many=True)
 
 

@@ -10,6 +10,7 @@ from onefold.campaigns.models import Campaign, CampaignStatus
 from onefold.contacts.models import Contact, SavedFilter
 from onefold.core.text import fold_text
 from onefold.forms.models import Form
+from onefold.tags.models import TagChange
 from onefold.workflows.models import Workflow
 from onefold.workflows.tag_references import list_workflow_tags
 
@@ -33,6 +34,7 @@ class Reference:
 class TagUsage:
     name: str
     contact_count: int = 0
+    is_changing: bool = False
     references: list[Reference] = field(default_factory=list)
 
 
@@ -67,4 +69,6 @@ def load_usage() -> dict[str, TagUsage]:
         is_folded = reference.kind == ReferenceKind.WORKFLOW and tag not in usage
         for name in (is_folded and spellings[fold_text(tag)]) or [tag]:
             usage.setdefault(name, TagUsage(name)).references.append(reference)
+    for name in usage.keys() & TagChange.objects.values_list("name", flat=True):
+        usage[name].is_changing = True
     return usage

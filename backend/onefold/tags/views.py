@@ -4,10 +4,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.core.actors import TEAM_ROLES
+from onefold.core.serializers import Serializer
 from onefold.core.text import fold_text
 from onefold.core.views import TenantView
-from onefold.tags import serializers, services
+from onefold.tags import serializers
+from onefold.tags.tasks import request_change
 from onefold.tags.usage import load_usage
+
+CHANGE_RESPONSES = {202: serializers.TagUsageSerializer, 204: None}
 
 
 def get_sort_key(name: str) -> tuple[str, str]:
@@ -38,21 +42,24 @@ class TagUsageView(TenantView):
         return Response(serializers.TagUsagePageSerializer(page).data)
 
 
-class TagRenameView(TenantView):
+class TagChangeView(TenantView):
     roles = TEAM_ROLES
 
-    @extend_schema(request=serializers.TagRenameSerializer, responses={204: None})
-    def post(self, request: Request) -> Response:
-        """Rename a tag everywhere. If newName is in use, the two tags are merged."""
-        services.rename_tag(self.actor, **self.validate_body(serializers.TagRenameSerializer))
+    def change_tag(self, serializer_class: type[Serializer]) -> Response:
+        if usage := request_change(self.actor, **self.validate_body(serializer_class)):
+            return Response(serializers.TagUsageSerializer(usage).data, status.HTTP_202_ACCEPTED)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class TagDeletionView(TenantView):
-    roles = TEAM_ROLES
-
-    @extend_schema(request=serializers.TagNameSerializer, responses={204: None})
+class TagRenameView(TagChangeView):
+    @extend_schema(request=serializers.TagRenameSerializer, responses=CHANGE_RESPONSES)
     def post(self, request: Request) -> Response:
-        """Remove a tag everywhere, or answer 409 tag_in_use if a record depends on it."""
-        services.delete_tag(self.actor, **self.validate_body(serializers.TagNameSerializer))
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        """Rename a tag everywhere, merging it with newName if that is in use. 202 queues it."""
+        return self.change_tag(serializers.TagRenameSerializer)
+
+
+class TagDeletionView(TagChangeView):
+    @extend_schema(request=serializers.TagNameSerializer, responses=CHANGE_RESPONSES)
+    def post(self, request: Request) -> Response:
+        """Remove a tag everywhere, unless a record depends on it. 202 queues the removal."""
+        return self.change_tag(serializers.TagNameSerializer)
