@@ -22,7 +22,11 @@ export function TagRow({ tag, onPress }: TagRowProps) {
   return (
     <ListRow
       title={tag.name}
-      subtitle={joinDetails(t('contacts.count', getCountOptions(count)), ...details)}
+      subtitle={
+        tag.isChanging
+          ? t('tags.updating')
+          : joinDetails(t('contacts.count', getCountOptions(count)), ...details)
+      }
       subtitleLines={2}
       leading={<IconTile icon="tag" tone={count > 0 ? 'info' : 'neutral'} />}
       trailing={<Icon name="dots-vertical" />}

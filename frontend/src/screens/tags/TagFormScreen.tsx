@@ -1,4 +1,3 @@
-import { MAX_TAG_LENGTH } from '../../components/tags/TagPicker';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -7,8 +6,8 @@ import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { MAX_TAG_LENGTH } from '../../components/tags/TagPicker';
 import { useTagActions } from '../../components/tags/useTagActions';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRouteParams } from '../../navigation/routes';
 import { useTagsListQuery } from '../../services/generated/api';
@@ -19,17 +18,11 @@ const schema = v.object({ newName: requiredText(MAX_TAG_LENGTH) });
 export default function TagFormScreen() {
   const { t } = useTranslation();
   const { name } = useRouteParams<'TagForm'>();
-  const { showMessage } = useFeedback();
   const { renameTag } = useTagActions();
   const form = useForm({ resolver: createResolver(schema), defaultValues: { newName: name } });
   const newName = useWatch({ control: form.control, name: 'newName' }).trim();
   const { data } = useTagsListQuery({ search: useDebouncedValue(newName), limit: 200 });
   const isMerge = newName !== name && Boolean(data?.results.some((tag) => tag.name === newName));
-
-  async function submitName(values: v.InferOutput<typeof schema>): Promise<void> {
-    await renameTag(name, values.newName);
-    showMessage(t(isMerge ? 'tags.merged' : 'tags.renamed'));
-  }
 
   return (
     <FormScreen
@@ -37,7 +30,7 @@ export default function TagFormScreen() {
       subtitle={name}
       form={form}
       submitLabel={isMerge ? t('duplicates.merge') : undefined}
-      onSubmit={submitName}
+      onSubmit={(values) => renameTag(name, values.newName, isMerge)}
     >
       <Card variant="padded">
         <TextField control={form.control} name="newName" label={t('tags.name')} autoFocus />
