@@ -23,9 +23,9 @@ def apply_delivery_report(event: Event) -> None:
             rows.update(status=get_recipient_status(message), reason=message.failure_code)
 
 
-@subscribe("contact.updated")
+@subscribe("contact.updated", source="sms")
 def attribute_stop_reply(event: Event) -> None:
-    if event.source != "sms" or "smsSubscribed" not in event.data["fields"]:
+    if "smsSubscribed" not in event.data["fields"]:
         return
     recipients = CampaignRecipient.objects.filter(
         STAT_CONDITIONS["sent"],

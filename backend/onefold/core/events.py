@@ -9,7 +9,6 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-import orjson
 from celery import shared_task
 from django.db import transaction
 from django.utils.text import camel_case_to_spaces
@@ -18,7 +17,7 @@ from onefold.core.actors import Actor
 from onefold.core.bulk import copy_rows
 from onefold.core.database_outages import is_transient_database_error
 from onefold.core.jobs import enqueue_on_commit
-from onefold.core.json import dump_json
+from onefold.core.json import to_json_value
 from onefold.core.models import Event, Organization, TenantModel
 from onefold.core.realtime import publish_change
 from onefold.core.tenancy import get_active_organization_id, organization_scope
@@ -26,7 +25,8 @@ from onefold.core.tenancy import get_active_organization_id, organization_scope
 Subscriber = Callable[[Event], None]
 
 logger = logging.getLogger(__name__)
-subscribers_by_type: defaultdict[str, list[Subscriber]] = defaultdict(list)
+# Each subscriber is paired with the one source that it receives, or with "" for all.
+subscribers_by_type: defaultdict[str, list[tuple[Subscriber, str]]] = defaultdict(list)
 subscribers_by_module: dict[str, Subscriber] = {}
 active_cause_ids: ContextVar[Sequence[str]] = ContextVar("active_cause_ids", default=())
 
@@ -34,12 +34,15 @@ ALL_EVENTS = "*"
 DISPATCH_BATCH_SIZE = 100
 
 
-def subscribe(*event_types: str) -> Callable[[Subscriber], Subscriber]:
-    """Call the function once for each event of these types, in the event's organization."""
+def subscribe(*event_types: str, source: str = "") -> Callable[[Subscriber], Subscriber]:
+    """Call the function once for each event of these types, in the event's organization.
+
+    With `source`, writes from any other Actor.source queue no work for it.
+    """
 
     def register_subscriber(subscriber: Subscriber) -> Subscriber:
         for event_type in event_types:
-            subscribers_by_type[event_type].append(subscriber)
+            subscribers_by_type[event_type].append((subscriber, source))
         return subscriber
 
     return register_subscriber
@@ -68,8 +71,15 @@ def request_events(module_name: str, list_event_types: Callable[[], Iterable[str
     organizations.update(requested_events=requested_events)
 
 
-def list_subscribers(organization: Organization, event_type: str) -> list[Subscriber]:
-    return subscribers_by_type.get(event_type, []) + [
+def list_subscribers(
+    organization: Organization, event_type: str, source: str = ""
+) -> list[Subscriber]:
+    subscribers = [
+        subscriber
+        for subscriber, expected_source in subscribers_by_type.get(event_type, ())
+        if expected_source in ("", source)
+    ]
+    return subscribers + [
         subscribers_by_module[module_name]
         for module_name, event_types in organization.requested_events.items()
         if event_type in event_types or ALL_EVENTS in event_types
@@ -111,8 +121,8 @@ def build_event(
         actor_id=actor.user_id,
         source=actor.source,
         contact_id=contact_id,
-        data=orjson.loads(dump_json(data)),
-        is_pending=bool(list_subscribers(actor.organization, event_type)),
+        data=to_json_value(data),
+        is_pending=bool(list_subscribers(actor.organization, event_type, actor.source)),
     )
 
 
@@ -150,12 +160,12 @@ def build_organization_event(actor: Actor, event_type: str, resource: str, **dat
         actor_id=actor.user_id,
         source=actor.source,
         data=data,
-        is_pending=bool(list_subscribers(actor.organization, event_type)),
+        is_pending=bool(list_subscribers(actor.organization, event_type, actor.source)),
     )
 
 
 def notify_subscribers(event: Event) -> None:
-    for subscriber in list_subscribers(event.organization, event.type):
+    for subscriber in list_subscribers(event.organization, event.type, event.source):
         try:
             with transaction.atomic():
                 subscriber(event)

@@ -39,6 +39,19 @@ def test_subscriber_receives_an_event_once(api, received_events):
     assert [event.type for event in received_events] == ["contact.created"]
 
 
+@pytest.mark.parametrize(("source", "is_pending"), [("sms", True), ("api", False)])
+def test_event_waits_only_for_a_subscriber_of_its_source(
+    organization, received_events, source, is_pending
+):
+    events.subscribe("contact.updated", source="sms")(received_events.append)
+    event = events.build_event(Actor(organization, source=source), "updated", ContactFactory())
+    assert event.is_pending == is_pending
+
+
+def test_contact_edit_queues_no_work(actor):
+    assert not events.build_event(actor, "updated", ContactFactory()).is_pending
+
+
 def test_sweep_delivers_an_event_that_the_broker_lost(api, received_events, monkeypatch):
     def refuse_connection(*args, **kwargs):
         raise OperationalError
