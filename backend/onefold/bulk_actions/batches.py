@@ -9,6 +9,7 @@ from onefold.bulk_actions.models import BulkAction, BulkActionType
 from onefold.contacts.models import MAX_TAG_COUNT, Contact, Tag
 from onefold.core.actors import Actor
 from onefold.core.events import build_event, save_events
+from onefold.core.lookups import AnyOf
 from onefold.core.serializers import Row
 
 VERBS = {BulkActionType.DELETE: "deleted", BulkActionType.RESTORE: "restored"}
@@ -36,7 +37,7 @@ def get_change(action: BulkAction) -> tuple[Q, Row, Row]:
 
 def list_targets(action: BulkAction, contact_ids: list[UUID]) -> QuerySet[Contact]:
     deleted_at = action.deletion_time if action.type == BulkActionType.RESTORE else None
-    return Contact.including_deleted.filter(id__in=contact_ids, deleted_at=deleted_at)
+    return Contact.including_deleted.filter(AnyOf(F("id"), contact_ids), deleted_at=deleted_at)
 
 
 def apply_batch(actor: Actor, action: BulkAction, contact_ids: list[UUID]) -> None:
@@ -48,7 +49,7 @@ def apply_batch(actor: Actor, action: BulkAction, contact_ids: list[UUID]) -> No
         action.skipped_count += sum(len(contact.tags) >= MAX_TAG_COUNT for contact in contacts)
         contacts = [contact for contact in contacts if len(contact.tags) < MAX_TAG_COUNT]
         Tag.objects.bulk_create([Tag(name=action.tag)], ignore_conflicts=True)
-    changed = Contact.including_deleted.filter(id__in=[contact.id for contact in contacts])
+    changed = Contact.including_deleted.filter(AnyOf(F("id"), [contact.id for contact in contacts]))
     action.changed_count += changed.update(**values, updated_at=timezone.now())
     action.processed_count += len(contact_ids)
     verb = VERBS.get(BulkActionType(action.type), "updated")

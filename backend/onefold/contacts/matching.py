@@ -4,9 +4,11 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 
 from django.db import connection
+from django.db.models import F
 
 from onefold.contacts.models import Contact
 from onefold.contacts.normalization import get_phone_key
+from onefold.core.lookups import AnyOf
 from onefold.core.tenancy import get_active_organization_id
 from onefold.core.text import fold_text
 
@@ -51,8 +53,8 @@ class ContactIndex:
             ids = [contact_id for (contact_id,) in cursor.fetchall()]
         names = [row.sort_name for row in rows if not row.match_keys]
         ids += Contact.objects.filter(sort_name__in=names).values_list("id", flat=True)
-        contacts = Contact.including_deleted.filter(id__in=ids).select_for_update(no_key=True)
-        for contact in contacts.order_by("created_at", "id"):
+        contacts = Contact.including_deleted.filter(AnyOf(F("id"), ids))
+        for contact in contacts.select_for_update(no_key=True).order_by("created_at", "id"):
             self.add_contact(contact)
 
     def add_contact(self, contact: Contact) -> None:

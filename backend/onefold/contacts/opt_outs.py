@@ -4,9 +4,10 @@ import hmac
 from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import F, QuerySet
 
 from onefold.contacts.models import Contact, OptOut
+from onefold.core.lookups import AnyOf
 from onefold.core.tenancy import get_active_organization_id
 
 
@@ -25,7 +26,7 @@ def list_opt_outs(match_keys: Iterable[str]) -> QuerySet[OptOut]:
 
 def find_opted_out_keys(match_keys: Iterable[str], **conditions: bool) -> set[str]:
     keys_by_digest = {compute_digest(key): key for key in match_keys}
-    opt_outs = OptOut.objects.filter(digest__in=keys_by_digest, **conditions)
+    opt_outs = OptOut.objects.filter(AnyOf(F("digest"), list(keys_by_digest)), **conditions)
     return {keys_by_digest[digest] for digest in opt_outs.values_list("digest", flat=True)}
 
 
