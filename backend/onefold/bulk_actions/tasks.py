@@ -6,7 +6,7 @@ from django.utils import timezone
 from onefold.bulk_actions.job import continue_action, list_running_actions
 from onefold.bulk_actions.models import BulkAction, BulkActionStatus
 from onefold.core.jobs import periodic_task
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids, organization_scope
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -22,6 +22,4 @@ def resume_running_actions() -> None:
 @periodic_task(timedelta(hours=1))
 def purge_old_actions() -> None:
     is_expired = Q(created_at__lt=timezone.now() - RETENTION_PERIOD)
-    for organization_id in list_organization_ids(BulkAction, is_expired):
-        with organization_scope(organization_id):
-            BulkAction.objects.filter(is_expired).defer("contact_ids").delete()
+    delete_matching_rows(BulkAction, is_expired)

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from onefold.commands.models import Command
 from onefold.core.jobs import periodic_task
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -13,6 +13,4 @@ RETENTION_PERIOD = timedelta(days=30)
 @periodic_task(timedelta(hours=6))
 def delete_expired_commands() -> None:
     is_expired = Q(created_at__lt=timezone.now() - RETENTION_PERIOD)
-    for organization_id in list_organization_ids(Command, is_expired):
-        with organization_scope(organization_id):
-            Command.objects.filter(is_expired).delete()
+    delete_matching_rows(Command, is_expired)

@@ -7,7 +7,7 @@ from onefold.core.events import dispatch_events
 from onefold.core.jobs import periodic_task
 from onefold.core.models import Event, IdempotencyRecord, RateLimitCounter
 from onefold.core.search import flush_pending_lists
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -27,6 +27,4 @@ def flush_search_indexes() -> None:
 def purge_request_records() -> None:
     RateLimitCounter.objects.filter(expires_at__lt=timezone.now()).delete()
     is_expired = Q(created_at__lt=timezone.now() - RETENTION_PERIOD)
-    for organization_id in list_organization_ids(IdempotencyRecord, is_expired):
-        with organization_scope(organization_id):
-            IdempotencyRecord.objects.filter(is_expired).delete()
+    delete_matching_rows(IdempotencyRecord, is_expired)

@@ -1,13 +1,12 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from onefold.core.realtime import publish_event
+from onefold.core.realtime import publish_change
 from onefold.courses.models import Enrollment
 
 
 def publish_to_learners(contact_ids: Iterable[UUID]) -> None:
-    payload = {"type": "record.changed", "resource": "learning", "id": None}
-    publish_event(payload, roles=(), contact_ids=contact_ids)
+    publish_change("learning", roles=(), contact_ids=contact_ids)
 
 
 def publish_course_change(course_id: UUID) -> None:

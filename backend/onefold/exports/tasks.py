@@ -5,7 +5,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids, organization_scope
 from onefold.exports import jobs
 from onefold.exports.models import ExportJob
 
@@ -26,7 +26,5 @@ def sweep_exports() -> None:
 @periodic_task(timedelta(hours=1))
 def purge_expired_exports() -> None:
     is_expired = Q(expires_at__lt=timezone.now())
-    for organization_id in list_organization_ids(ExportJob, is_expired):
-        with organization_scope(organization_id):
-            # files.cleanup deletes each archive, which no row then refers to.
-            ExportJob.objects.filter(is_expired).delete()
+    # files.cleanup deletes each archive, which no row then refers to.
+    delete_matching_rows(ExportJob, is_expired)

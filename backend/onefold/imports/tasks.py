@@ -5,7 +5,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids, organization_scope
 from onefold.imports.importers import IMPORT_MODELS
 from onefold.imports.job import run_import
 from onefold.imports.models import UNSTARTED_STATUSES
@@ -38,6 +38,4 @@ def purge_old_imports() -> None:
         created_at__lt=now - DRAFT_LIFETIME, status__in=UNSTARTED_STATUSES
     )
     for model in IMPORT_MODELS.values():
-        for organization_id in list_organization_ids(model, is_expired):
-            with organization_scope(organization_id):
-                model.objects.filter(is_expired).delete()
+        delete_matching_rows(model, is_expired)

@@ -13,7 +13,7 @@ from django.utils.translation import ngettext
 from onefold.accounts.models import Member
 from onefold.core.jobs import periodic_task
 from onefold.core.mail import EmailContent, build_email
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids, organization_scope
 from onefold.notifications.models import Notification
 from onefold.notifications.services import list_active_memberships
 
@@ -78,6 +78,4 @@ def email_unread_notifications() -> None:
 @periodic_task(timedelta(hours=6))
 def purge_old_notifications() -> None:
     is_expired = Q(created_at__lt=timezone.now() - RETENTION_PERIOD)
-    for organization_id in list_organization_ids(Notification, is_expired):
-        with organization_scope(organization_id):
-            Notification.objects.filter(is_expired).delete()
+    delete_matching_rows(Notification, is_expired)

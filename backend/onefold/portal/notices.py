@@ -13,7 +13,7 @@ from django.utils.translation import gettext as _
 from onefold.core.actors import Actor, Role
 from onefold.core.mail import EmailContent
 from onefold.core.rate_limits import RateLimited, enforce_rate_limit
-from onefold.core.realtime import publish_event
+from onefold.core.realtime import publish_change
 from onefold.files.models import StoredFile
 from onefold.guests.services import email_guest, find_guest
 
@@ -32,8 +32,7 @@ def get_portal_url(organization_id: UUID, page: str = "") -> str:
 
 
 def publish_portal_change(contact_id: UUID) -> None:
-    payload = {"type": "record.changed", "resource": "portal", "id": None}
-    publish_event(payload, roles=(), contact_ids=[contact_id])
+    publish_change("portal", roles=(), contact_ids=[contact_id])
 
 
 def is_throttled(key: str) -> bool:

@@ -2,12 +2,11 @@
 
 from typing import Any
 
-import orjson
 from django.utils import translation
 from django.utils.translation import gettext as _
 
 from onefold.core.actors import Actor
-from onefold.core.json import dump_json
+from onefold.core.json import dump_json, to_json_value
 from onefold.core.serializers import Row
 from onefold.forms.models import FieldType, Form
 from onefold.forms.services import build_contact_fields, build_field, create_form
@@ -98,7 +97,7 @@ def build_template_draft(actor: Actor, template_id: str, form: Form | None) -> R
     template = PAGE_TEMPLATES[template_id]
     # The round trip resolves the template's lazy translations.
     with translation.override(actor.organization.locale):
-        raw_blocks = orjson.loads(dump_json(template.blocks))
+        raw_blocks = to_json_value(template.blocks)
     blocks = link_blocks(parse_blocks(raw_blocks), form)
     return {"title": "", "description": blocks[0]["text"], "blocks": blocks}
 

@@ -1,5 +1,6 @@
 """Which deleted records are purged, and when."""
 
+from datetime import timedelta
 from typing import Any
 
 from django.db import transaction
@@ -12,6 +13,7 @@ from onefold.finance.models import Proposal, ProposalStatus
 from onefold.portal.models import Contract, ContractStatus
 
 BATCH_SIZE = 500
+RETENTION_PERIOD = timedelta(days=30)
 
 
 def build_signed_condition() -> Q:

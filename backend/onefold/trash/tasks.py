@@ -6,9 +6,8 @@ from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
 from onefold.core.models import RestorableRecord
-from onefold.core.tasks import RETENTION_PERIOD
 from onefold.core.tenancy import list_organization_ids, organization_scope
-from onefold.trash.retention import BATCH_SIZE, purge_batch
+from onefold.trash.retention import BATCH_SIZE, RETENTION_PERIOD, purge_batch
 
 
 @periodic_task(timedelta(hours=1))

@@ -9,13 +9,12 @@ from onefold.core.actors import TEAM_ROLES
 from onefold.core.events import get_event_subject
 from onefold.core.models import Event
 from onefold.core.serializers import ColumnSerializer
-from onefold.core.tasks import RETENTION_PERIOD
 from onefold.core.tenancy import reuse_queryset
 from onefold.core.text import fold_text
 from onefold.core.viewsets import ListViewSet
 from onefold.deals.models import Deal
 from onefold.tasks.models import Task
-from onefold.trash.retention import build_signed_condition
+from onefold.trash.retention import RETENTION_PERIOD, build_signed_condition
 
 
 class TrashEntrySerializer(ColumnSerializer[Any]):

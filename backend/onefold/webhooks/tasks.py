@@ -4,10 +4,11 @@ from django.db.models import Q
 from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
-from onefold.core.tasks import RETENTION_PERIOD
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids, organization_scope
 from onefold.webhooks.delivery import deliver_due_webhooks
 from onefold.webhooks.models import WebhookDelivery
+
+RETENTION_PERIOD = timedelta(days=30)
 
 
 @periodic_task(timedelta(seconds=15))
@@ -25,6 +26,4 @@ def sweep_due_webhooks() -> None:
 @periodic_task(timedelta(hours=1))
 def purge_webhook_deliveries() -> None:
     is_expired = Q(created_at__lt=timezone.now() - RETENTION_PERIOD, due_at=None)
-    for organization_id in list_organization_ids(WebhookDelivery, is_expired):
-        with organization_scope(organization_id):
-            WebhookDelivery.objects.filter(is_expired).delete()
+    delete_matching_rows(WebhookDelivery, is_expired)
