@@ -12911,8 +12911,8 @@ paths:
   /tags/delete:
     post:
       operationId: tags_delete_create
-      description: Remove a tag everywhere, or answer 409 tag_in_use if a record depends
-        on it.
+      description: Remove a tag everywhere, unless a record depends on it. 202 queues
+        the removal.
       tags:
       - tags
       requestBody:
@@ -12925,6 +12925,12 @@ paths:
       - bearer: []
         organization: []
       responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagUsage'
+          description: ''
         '204':
           description: No response body
         4XX:
@@ -12942,8 +12948,8 @@ paths:
   /tags/rename:
     post:
       operationId: tags_rename_create
-      description: Rename a tag everywhere. If newName is in use, the two tags are
-        merged.
+      description: Rename a tag everywhere, merging it with newName if that is in
+        use. 202 queues it.
       tags:
       - tags
       requestBody:
@@ -12956,6 +12962,12 @@ paths:
       - bearer: []
         organization: []
       responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagUsage'
+          description: ''
         '204':
           description: No response body
         4XX:
@@ -25390,6 +25402,9 @@ components:
           type: string
         contactCount:
           type: integer
+        isChanging:
+          type: boolean
+          description: A worker is renaming or deleting the tag.
         references:
           type: array
           items:
@@ -25397,6 +25412,7 @@ components:
       required:
       - contactCount
       - id
+      - isChanging
       - name
       - references
     TagUsagePage:

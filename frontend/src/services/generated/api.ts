@@ -5902,11 +5902,11 @@ export type TagsListApiArg = {
   ordering?: "name" | "-name";
   search?: string;
 };
-export type TagsDeleteCreateApiResponse = unknown;
+export type TagsDeleteCreateApiResponse = /** status 202  */ TagUsage;
 export type TagsDeleteCreateApiArg = {
   tagNameRequest: TagNameRequest;
 };
-export type TagsRenameCreateApiResponse = unknown;
+export type TagsRenameCreateApiResponse = /** status 202  */ TagUsage;
 export type TagsRenameCreateApiArg = {
   tagRenameRequest: TagRenameRequest;
 };
@@ -9416,13 +9416,6 @@ export type PaginatedTagList = {
   results: Tag[];
   nextCursor: string | null;
 };
-export type TagNameRequest = {
-  name: string;
-};
-export type TagRenameRequest = {
-  name: string;
-  newName: string;
-};
 export type TagReference = {
   kind: "campaign" | "form" | "workflow" | "savedFilter";
   name: string;
@@ -9432,7 +9425,16 @@ export type TagUsage = {
   id: string;
   name: string;
   contactCount: number;
+  /** A worker is renaming or deleting the tag. */
+  isChanging: boolean;
   references: TagReference[];
+};
+export type TagNameRequest = {
+  name: string;
+};
+export type TagRenameRequest = {
+  name: string;
+  newName: string;
 };
 export type TagUsagePage = {
   results: TagUsage[];
