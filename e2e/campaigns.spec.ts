@@ -49,6 +49,8 @@ test('an email written in the editor reaches the audience and reports it live', 
   await getField(page, 'Message').fill('Hello');
   await getButton(page.getByRole('dialog'), 'Insert First name').click();
   await getButton(page, 'Done').click();
+  await expect(getText(page, 'Hello{First name}')).toBeVisible();
+  await getField(page, 'If {First name} is blank').fill('friend');
   await getButton(page, 'Review and send').click();
 
   await getButton(page, 'Send or schedule').click();
@@ -58,6 +60,7 @@ test('an email written in the editor reaches the audience and reports it live', 
   const emails = await mailbox.listReceived();
   expect(emails).toMatchObject([{ to: ['ana@example.com'], subject: 'New homes' }]);
   expect(emails[0].text).toContain('HelloAna');
+  expect((await owner.get('/campaigns')).results[0].body).toContain('Hello{{firstName|friend}}');
 });
 
 test('a campaign is scheduled in the time zone of the organization', async ({ page, owner }) => {

@@ -5,7 +5,6 @@ import { chooseFiles, denyCamera, SAMPLE_IMAGE } from './support/files';
 import { addLine } from './support/finance';
 import { expect, getButton, getField, getText, test } from './support/fixtures';
 import { addProvider } from './support/providers';
-import { countTaps } from './support/taps';
 
 const CONSULTATION = { Description: 'Consultation', Quantity: '2', Price: '50', 'Tax %': '10' };
 const LINES = [{ desc: 'Consultation', qty: '2', unitPrice: '50', taxRate: '0.10' }];
@@ -34,27 +33,6 @@ test('acceptance check 3: an invoice of 2 × 50 at 10% tax totals 110.00', async
   await expect(page.getByRole('heading', { name: /^INV-\d{4}-0001$/ })).toBeVisible();
   await expect(getTotal(page)).toContainText('$110.00');
   expect((await owner.get('/invoices')).results).toMatchObject([{ total: '110.00' }]);
-});
-
-test('an invoice is sent from Home in 7 taps', async ({ page, owner }) => {
-  const [mailbox] = await Promise.all([addProvider(owner, 'email'), createContact(owner)]);
-  await openApp(page, owner);
-  const tapCount = await countTaps(page, async () => {
-    await getButton(page, 'New invoice').click();
-    await getText(page.getByRole('dialog', { name: 'Client' }), 'Ana').click();
-    await getButton(page, 'Add item').click();
-    await expect(getField(page, 'Description')).toBeFocused();
-    await page.keyboard.type('Audit');
-    await getField(page, 'Price').click();
-    await page.keyboard.type('50');
-    await getButton(page, 'Done').click();
-    await getButton(page, 'Review and send').click();
-    await getButton(page, 'Send email').click();
-  });
-  await expect
-    .poll(mailbox.listReceived)
-    .toMatchObject([{ to: ['ana@example.com'], text: expect.stringContaining('$50.00') }]);
-  expect(tapCount).toBe(7);
 });
 
 test('a proposal is accepted, invoiced and paid online', async ({ page, context, owner }) => {

@@ -37,12 +37,12 @@ test('a workflow built in the editor runs on a submission and logs each step', a
   await getField(page, 'Value').fill('20');
   await addStep(page, 'Create a deal');
   await expect(getText(page, 'Title: This field is required.')).toBeVisible();
-  await setParameter(page, 'Title', 'Deal with {{fullName}}');
+  await setParameter(page, 'Title', 'Deal with {Full name}');
   await addStep(page, 'Send an email');
-  await setParameter(page, 'Message', 'Hi {{firstName}}');
+  await setParameter(page, 'Message', 'Hi {First name}');
   await addStep(page, 'Wait');
   await addStep(page, 'Create a task');
-  await setParameter(page, 'Title', 'Call {{firstName}}');
+  await setParameter(page, 'Title', 'Call {First name}');
   await getField(page, 'Name').fill('Lead follow-up');
   await page.getByRole('switch', { name: 'Turned on' }).click();
   await getButton(page, 'Save').click();
@@ -57,7 +57,7 @@ test('a workflow built in the editor runs on a submission and logs each step', a
   await visitor.close();
 
   await getText(page, 'Lead follow-up').click();
-  await getButton(page, 'Run log').click();
+  await getButton(page, /^Run log/).click();
   await getText(page, 'Ana Ruiz').click();
   await getButton(page, 'Skip the wait').click();
   for (const text of [

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
+import type { MailboxMessage } from '../../dev/mailbox';
 import { rootDirectory } from '../../dev/scripts/environment';
 
 const OUTPUT_DIRECTORY = path.join(rootDirectory, 'screenshots/public');
@@ -15,6 +16,13 @@ export async function capturePage(page: Page, name: string): Promise<void> {
     await page.screenshot({ path: file, fullPage: true });
     expect.soft(await page.evaluate(() => document.body.scrollWidth), name).toBe(width);
   }
+}
+
+export async function captureEmail(page: Page, email: MailboxMessage, name: string): Promise<void> {
+  // A public page's Content-Security-Policy would block the email's inline styles.
+  await page.goto('about:blank');
+  await page.setContent(email.html);
+  await capturePage(page, name);
 }
 
 export async function capturePdf(page: Page, url: string, name: string): Promise<void> {

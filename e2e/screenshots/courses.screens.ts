@@ -1,4 +1,5 @@
 import { getButton, getText, openTab, test } from '../support/fixtures';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
 
 test('educator', async ({ page }) => {
@@ -46,4 +47,21 @@ test('learner', async ({ page }) => {
   await getButton(page, 'Submit answers').click();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'quiz-failed');
+});
+
+test('course sheets and the quiz editor', async ({ page }) => {
+  await openDemo(page, '/courses', 'ines@harbor.example');
+  await getText(page, 'Buying your first home').click();
+  await getButton(page, 'Actions for From offer to keys').click();
+  await captureScreen(page, 'lesson-menu');
+  await closeSheet(page);
+  await getText(page, 'From offer to keys').click();
+  await page
+    .getByLabel('Answer 1', { exact: true })
+    .first()
+    .fill('A written mortgage pre-approval from a lender, dated this month');
+  await page
+    .getByLabel('Question 1', { exact: true })
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'quiz-editor');
 });

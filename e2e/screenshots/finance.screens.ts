@@ -1,5 +1,7 @@
+import { openApp } from '../support/accounts';
 import { addLine } from '../support/finance';
 import { getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
 
 test('finance lists and report', async ({ page }) => {
@@ -63,4 +65,37 @@ test('proposals', async ({ page }) => {
 test('empty finance', async ({ page }) => {
   await openDemo(page, '/finance', 'nia@blankslate.example');
   await captureScreen(page, 'finance-empty');
+});
+
+test('finance sheets', async ({ page, owner }) => {
+  const contact = { firstName: 'Ana', lastName: 'Álvarez', email: 'ana@example.com' };
+  const contactId = (await owner.post('/contacts', contact)).id;
+  const lines = [{ desc: 'Staging', qty: '2', unitPrice: '450', taxRate: '0.10' }];
+  const { id } = await owner.post('/invoices', { contactId, lines, status: 'sent' });
+  await owner.post('/payments', { invoiceId: id, amount: '400', note: 'Deposit' });
+  const proposal = await owner.post('/proposals', { contactId, lines, title: 'Loft staging' });
+  await openApp(page, owner, `/invoices/${id}`);
+  await getText(page, 'Payments').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'finance-payments');
+  await getButton(page, 'Remove $400.00').click();
+  await captureScreen(page, 'finance-remove-payment');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'More actions').click();
+  await getText(page, 'Record refund').click();
+  await captureScreen(page, 'finance-refund-form');
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'finance-refund-form-end');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Edit invoice').click();
+  await captureScreen(page, 'finance-sent-invoice-form');
+  await page.goto(`/proposals/${proposal.id}`);
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'finance-proposal-menu');
+  await closeSheet(page);
+  await getButton(page, 'Review and send').click();
+  await captureScreen(page, 'finance-send-proposal');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Edit proposal').click();
+  await getButton(page, 'Add discount').click();
+  await captureScreen(page, 'finance-discount');
 });

@@ -1,5 +1,6 @@
 import { openApp } from '../support/accounts';
 import { chooseOption, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
 
 test('inbox and threads', async ({ page }) => {
@@ -76,4 +77,27 @@ test('inbox states', async ({ page, context, owner }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Calendar').click();
   await captureScreen(page, 'calendar-offline');
+});
+
+test('inbox sheets', async ({ page }) => {
+  await openDemo(page);
+  await getButton(page, 'Inbox').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'home-unread');
+  await openTab(page, 'Inbox');
+  await getButton(page, 'Filter').click();
+  await captureScreen(page, 'inbox-views');
+  await closeSheet(page);
+  await getText(page, 'Lucas Meyer').click();
+  await getButton(page, /^Send as/).click();
+  await captureScreen(page, 'thread-modes');
+  await closeSheet(page);
+  await getButton(page, 'Saved replies').click();
+  await captureScreen(page, 'thread-saved-replies');
+  await closeSheet(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Assign/).click();
+  await captureScreen(page, 'thread-assignees');
+  await page.goto('/saved-replies');
+  await getText(page, 'Confirm a viewing').click();
+  await captureScreen(page, 'saved-reply-merge-fields');
 });

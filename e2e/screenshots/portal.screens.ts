@@ -47,3 +47,16 @@ test('the first client', async ({ page, owner }) => {
   await getButton(page, 'Invite to the portal').waitFor();
   await captureScreen(page, 'contact-portal-uninvited');
 });
+
+test('client hub sheets', async ({ page }) => {
+  await openDemo(page, '/client-hub');
+  await openTab(page, 'Contracts');
+  await captureScreen(page, 'client-hub-contracts');
+  await getText(page, 'Purchase offer').click();
+  await getButton(page, 'Withdraw').click();
+  await captureScreen(page, 'contract-withdraw');
+  await getButton(page, 'Cancel').click();
+  await getText(page, 'Ana Álvarez').click();
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'contact-portal-menu');
+});

@@ -2,7 +2,7 @@ import type { MailboxMessage } from '../../dev/mailbox';
 import { createEmail, createOrganization } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { addProvider } from '../support/providers';
-import { capturePage, capturePdf } from './capturePublic';
+import { captureEmail, capturePage, capturePdf } from './capturePublic';
 
 /** Each sample has the seller, the client, an address, a service and a currency. */
 const SAMPLES = {
@@ -54,6 +54,7 @@ for (const [language, [seller, client, address, service, currency]] of Object.en
       await page.locator('[name=confirm]').click();
       await page.waitForURL(/\/bookings\//);
       await capturePage(page, `${language}-booking-confirmed`);
+      const bookingUrl = page.url();
 
       const campaign = { audienceTag: 'client', subject: service, body };
       await owner.post(`/campaigns/${(await owner.post('/campaigns', campaign)).id}/schedule`);
@@ -65,15 +66,37 @@ for (const [language, [seller, client, address, service, currency]] of Object.en
       };
       await expect.poll(mailbox.listReceived, { timeout: 60_000 }).toHaveLength(4);
       const emails: MailboxMessage[] = await mailbox.listReceived();
-      // The public pages' Content-Security-Policy would block the emails' inline styles.
-      await page.goto('about:blank');
       for (const [name, link] of Object.entries(emailLinks)) {
-        await page.setContent(emails.find(({ html }) => html.includes(link))?.html ?? '');
-        await capturePage(page, `${language}-${name}-email`);
+        const [email] = emails.filter(({ html }) => html.includes(link));
+        await captureEmail(page, email, `${language}-${name}-email`);
       }
       await page.locator('a[href*="/unsubscribe/"]').click();
       await page.waitForURL(/\/unsubscribe\//);
       await capturePage(page, `${language}-unsubscribe`);
+      await page.getByRole('button').click();
+      await capturePage(page, `${language}-unsubscribed`);
+
+      await page.goto(bookingUrl);
+      await page.locator('a[href$="/reschedule"]').click();
+      await capturePage(page, `${language}-reschedule`);
+      await page.locator('.times a').last().click();
+      await capturePage(page, `${language}-reschedule-form`);
+      await page.locator('[name=confirm]').click();
+      await page.locator('a[href$="/cancel"]').waitFor();
+      await expect.poll(mailbox.listReceived, { timeout: 60_000 }).toHaveLength(5);
+      await page.locator('a[href$="/cancel"]').click();
+      await capturePage(page, `${language}-cancel`);
+      await page.getByRole('button').click();
+      await capturePage(page, `${language}-cancelled`);
+      await expect.poll(mailbox.listReceived, { timeout: 60_000 }).toHaveLength(6);
+      const [rescheduledEmail, cancelledEmail] = (await mailbox.listReceived()).slice(4);
+      await captureEmail(page, rescheduledEmail, `${language}-rescheduled-email`);
+      await captureEmail(page, cancelledEmail, `${language}-cancelled-email`);
+
+      await page.goto((await owner.get(`/proposals/${proposal.id}`)).publicUrl);
+      await page.getByRole('textbox').first().fill(client);
+      await page.locator('[value=accepted]').click();
+      await capturePage(page, `${language}-proposal-accepted`);
     });
   });
 }

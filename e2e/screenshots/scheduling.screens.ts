@@ -1,5 +1,7 @@
+import { openApp } from '../support/accounts';
 import { getButton, getField, getText, test } from '../support/fixtures';
 import { allowMicrophone } from '../support/microphone';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
 
 test('calendar, meetings and recordings', async ({ page }) => {
@@ -12,7 +14,10 @@ test('calendar, meetings and recordings', async ({ page }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Week').click();
   await captureScreen(page, 'calendar-week');
-  await getText(page, 'Viewing, 88 Cedar Court').click();
+  await page
+    .getByLabel(/^Viewing, 88 Cedar Court/)
+    .last()
+    .click();
   await captureScreen(page, 'meeting');
   await getButton(page, 'Edit meeting').click();
   await captureScreen(page, 'meeting-form');
@@ -41,4 +46,30 @@ test('booking pages and calendar settings', async ({ page }) => {
   await captureScreen(page, 'booking-page-questions');
   await getButton(page, 'Pick days off').click();
   await captureScreen(page, 'booking-page-days-off');
+});
+
+test('calendar sheets', async ({ page, owner }) => {
+  const startAt = new Date(Date.now() + 600_000).toISOString();
+  const title = 'Onboarding presentation for Featherstonehaugh';
+  const { id } = await owner.post('/meetings', { title, startAt });
+  await owner.post('/booking-pages', { title: 'Buyer call' });
+  await openApp(page, owner, '/calendar');
+  await captureScreen(page, 'calendar-today');
+  await getButton(page, 'Week').click();
+  await captureScreen(page, 'calendar-long-words');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'calendar-menu');
+  await getText(page, 'Calendar settings').click();
+  await getText(page, 'Link a calendar').click();
+  await captureScreen(page, 'calendar-link');
+  await page.goto('/booking-pages');
+  await getButton(page, 'Share Buyer call').click();
+  await captureScreen(page, 'booking-page-share');
+  await page.goto(`/meetings/${id}`);
+  await getButton(page, 'Join').click();
+  await captureScreen(page, 'meeting-video-link');
+  await closeSheet(page);
+  await getButton(page, 'More actions').click();
+  await getText(page, 'Cancel meeting').click();
+  await captureScreen(page, 'meeting-cancel');
 });

@@ -1,4 +1,6 @@
+import { openApp } from '../support/accounts';
 import { getButton, getField, getText, test } from '../support/fixtures';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
 
 test('sites', async ({ page }) => {
@@ -51,4 +53,27 @@ test('forms', async ({ page }) => {
   await getText(page, 'Budget').click();
   await getButton(page, 'Add option').scrollIntoViewIfNeeded();
   await captureScreen(page, 'form-builder-field');
+});
+
+test('site and form sheets', async ({ page, owner }) => {
+  await owner.post('/sites', { name: 'Northwind', template: 'agency' });
+  const [{ id }] = (await owner.get('/pages')).results;
+  await openApp(page, owner, `/pages/${id}`);
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'page-menu');
+  await closeSheet(page);
+  await getButton(page, 'Publish').click();
+  await captureScreen(page, 'page-sample-warning');
+  await getButton(page, 'Keep editing').click();
+  await getButton(page, /Features.*\w{5}/).click();
+  await getField(page, 'Heading').waitFor();
+  await page.getByRole('heading', { name: / 1$/ }).evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'block-items');
+  await getButton(page, 'Back').click();
+  await getText(page, /^Form/).click();
+  await captureScreen(page, 'block-linked-form');
+  await page.goto('/forms');
+  await getButton(page, 'Add form').click();
+  await getButton(page, 'Add field').click();
+  await captureScreen(page, 'form-field-types');
 });

@@ -1,8 +1,10 @@
+import { listMail } from '../../dev/mailbox';
 import { createEmail, createOrganization, signIn } from '../support/accounts';
-import { serverUrl } from '../support/addresses';
+import { mailboxUrl, serverUrl } from '../support/addresses';
 import { uploadFile } from '../support/files';
 import { test } from '../support/fixtures';
-import { capturePage, capturePdf } from './capturePublic';
+import { addProvider } from '../support/providers';
+import { captureEmail, capturePage, capturePdf } from './capturePublic';
 
 /** Each sample has the organization, its client, a title and a site template. */
 const SAMPLES = {
@@ -23,7 +25,12 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       }
       const owner = await createOrganization(createEmail(), name);
       await owner.patch('/organization', { locale: language });
+      const mailbox = await addProvider(owner, 'email');
       await captureUrl(`${serverUrl}/sign-up`, 'sign-up');
+      await captureUrl(`${serverUrl}/sign-in?token=expired`, 'sign-in-expired');
+      await captureUrl(`${serverUrl}/join?email=${owner.email}`, 'join');
+      await captureUrl(`${serverUrl}/invoice/unknown`, 'not-found');
+      await owner.post('/members', { email: createEmail(), role: 'member' });
       const headers = { ...owner.headers, 'Accept-Language': language };
       const response = await fetch(`${serverUrl}/organization/account-link`, { headers });
       await captureUrl((await response.json()).url, 'account');
@@ -32,8 +39,18 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       await owner.post('/booking-pages', { title });
       await owner.post('/sites', { name, template });
       const [draft] = (await owner.get('/pages')).results;
-      await captureUrl((await owner.post(`/pages/${draft.id}/publish`)).publicUrl, 'site');
+      const siteUrl = (await owner.post(`/pages/${draft.id}/publish`)).publicUrl;
+      await captureUrl(siteUrl, 'site');
+      await captureUrl(`${siteUrl.replace(/\/$/, '')}/unknown`, 'site-not-found');
       await captureUrl((await owner.get('/forms')).results[0].publicUrl, 'form');
+      for (const input of await page.locator('form [required]').all()) {
+        await input.fill(
+          (await input.getAttribute('type')) === 'email' ? createEmail() : clientName,
+        );
+      }
+      await page.getByRole('button').click();
+      await page.getByRole('status').waitFor();
+      await capturePage(page, `${language}-form-success`);
 
       const email = createEmail();
       const contactId = (await owner.post('/contacts', { firstName: clientName, email })).id;
@@ -50,6 +67,9 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       const { threadId } = await owner.post(`/contacts/${contactId}/portal-thread`);
       await owner.post(`/threads/${threadId}/messages`, { body: title });
       await captureUrl(webUrl, 'portal-sign-in');
+      await page.getByRole('textbox').fill(email);
+      await page.getByRole('button').click();
+      await capturePage(page, `${language}-portal-link-sent`);
       const { token } = await signIn(email);
       await context.addCookies([{ name: 'portal_session', value: token, url: serverUrl }]);
       const portalUrl = `${serverUrl}/client/${owner.organization.id}`;
@@ -64,6 +84,12 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       await capturePage(page, `${language}-portal-signed`);
       const url = new URL((await link.getAttribute('href')) ?? '', serverUrl);
       await capturePdf(page, url.href, `${language}-signed-contract`);
+
+      // Invitations, the course and the portal use the provider. Sign-in links use the server's mailbox.
+      const emails = [...(await mailbox.listReceived()), ...(await listMail(mailboxUrl, email))];
+      for (const [index, message] of emails.entries()) {
+        await captureEmail(page, message, `${language}-account-email-${index + 1}`);
+      }
     });
   });
 }

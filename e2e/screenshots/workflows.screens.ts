@@ -1,6 +1,7 @@
 import { openApp } from '../support/accounts';
 import { serverUrl } from '../support/addresses';
-import { getButton, getText, test } from '../support/fixtures';
+import { getButton, getField, getText, test } from '../support/fixtures';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
 
 test('workflows', async ({ page }) => {
@@ -17,7 +18,7 @@ test('workflows', async ({ page }) => {
   await getText(page, 'Create a task').click();
   await getText(page, /^With no teammate chosen/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'workflow-step');
-  await getButton(page, 'Run log').click();
+  await getButton(page, /^Run log/).click();
   await captureScreen(page, 'workflow-runs');
   await page.getByRole('button', { name: /\w.*Waiting/ }).click();
   await captureScreen(page, 'workflow-run');
@@ -35,4 +36,33 @@ test('workflow states', async ({ page, owner }) => {
   await page.reload();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'workflow-recipes-error');
+});
+
+test('workflow sheets', async ({ page }) => {
+  await openDemo(page, '/workflows');
+  await getText(page, 'New lead follow-up').click();
+  await getButton(page, 'Try it').click();
+  await captureScreen(page, 'workflow-dry-run');
+  await getText(page.getByRole('dialog'), 'Ana Álvarez').click();
+  await getButton(page, 'Try another record').waitFor();
+  await captureScreen(page, 'workflow-dry-run-result');
+  await closeSheet(page);
+  await getButton(page, 'Describe it').click();
+  await captureScreen(page, 'workflow-describe');
+  await closeSheet(page);
+  await getText(page, 'Only if').click();
+  await captureScreen(page, 'workflow-condition');
+  await getButton(page, /thanks for your enquiry/).click();
+  await getText(page, 'Message').click();
+  await getField(page, 'If {First name} is blank').waitFor();
+  await captureScreen(page, 'workflow-parameter');
+  await closeSheet(page);
+  await getButton(page, 'Add a step').click();
+  await captureScreen(page, 'workflow-step-types');
+  await closeSheet(page);
+  await getButton(page, 'Change the trigger').click();
+  await captureScreen(page, 'workflow-triggers');
+  await page.getByRole('dialog').getByPlaceholder('Search').fill('webhook');
+  await getButton(page.getByRole('dialog'), /webhook/i).click();
+  await captureScreen(page, 'workflow-webhook');
 });

@@ -124,6 +124,12 @@ export const inboxFeature: Feature = {
       getComponent: () => require('../components/inbox/UnreadKpi').default,
     },
     {
+      slot: 'homeSection',
+      roles: STAFF_ROLES,
+      order: 30,
+      getComponent: () => require('../components/inbox/UnreadThreadsSection').default,
+    },
+    {
       slot: 'contactMenu',
       roles: TEAM_ROLES,
       order: 10,

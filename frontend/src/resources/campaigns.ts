@@ -1,3 +1,4 @@
+import { elideMergeFields } from '../components/mergeFields/template';
 import { i18n } from '../i18n';
 import type { Campaign, CampaignRequest, CampaignsListApiArg } from '../services/generated/api';
 import { type Resource, TIMESTAMP_ORDERINGS } from '../store/resource';
@@ -33,7 +34,8 @@ export const campaignsResource: Resource<Campaign, CampaignsListApiArg, Campaign
       skipped: 0,
     },
   },
-  getLabel: ({ name, subject }) => name || subject || i18n.t('campaigns.untitled'),
+  getLabel: ({ name, subject }) =>
+    name || elideMergeFields(subject) || i18n.t('campaigns.untitled'),
   filters: {
     search: ({ name, subject }, search) => includesText(`${name} ${subject}`, search),
   },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActionDefinition, ActionOption } from '../../services/generated/api';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import type { Insertion } from '../richText/types';
+import type { MergeField } from '../mergeFields/template';
 import { ParameterRow } from './ParameterRow';
 import { type ActionParams, getParam, setParam } from './params';
 
@@ -16,7 +16,7 @@ interface ActionFieldsProps {
   /** Parameters that the caller shows itself. */
   hiddenNames?: readonly string[];
   /** Merge fields to offer in text. */
-  insertions?: Insertion[];
+  mergeFields?: MergeField[];
   /** Records whose labels need no request. */
   knownOptions?: ActionOption[];
   /** Puts empty optional parameters behind a "More fields" row. */
@@ -44,7 +44,7 @@ export function ActionFields(props: ActionFieldsProps) {
           value={getParam(params, parameter.name)}
           currency={getParam(params, 'currency') || getParam(params, 'values.currency')}
           error={errors?.[parameter.name]?.join(' ')}
-          insertions={props.insertions}
+          mergeFields={props.mergeFields}
           knownOptions={knownOptions}
           onChange={(value) => onChange(setParam(params, parameter.name, value))}
         />

@@ -8,8 +8,8 @@ import { CurrencyField } from '../form/CurrencyField';
 import { DateField } from '../form/DateField';
 import { DateTimeField } from '../form/DateTimeField';
 import { TextField } from '../form/TextField';
-import { InsertionChips } from '../richText/InsertionChips';
-import type { Insertion } from '../richText/types';
+import { MergeTextField } from '../mergeFields/MergeTextField';
+import type { MergeField } from '../mergeFields/template';
 
 const KEYPADS: Partial<Record<ActionParameter['kind'], 'email' | 'phone' | 'decimal' | 'integer'>> =
   { email: 'email', phone: 'phone', money: 'decimal', minutes: 'integer' };
@@ -17,14 +17,14 @@ const KEYPADS: Partial<Record<ActionParameter['kind'], 'email' | 'phone' | 'deci
 interface ParameterFormProps {
   parameter: ActionParameter;
   value: string;
-  insertions?: Insertion[];
+  mergeFields?: MergeField[];
   onSave(value: string): void;
 }
 
-export function ParameterForm({ parameter, value, insertions, onSave }: ParameterFormProps) {
+export function ParameterForm({ parameter, value, mergeFields, onSave }: ParameterFormProps) {
   const { kind, label } = parameter;
   const { t } = useTranslation();
-  const { control, getValues, setValue, setError } = useForm<{ value: string | null }>({
+  const { control, getValues, setError } = useForm<{ value: string | null }>({
     defaultValues: { value: kind === 'money' ? formatDecimalInput(value) : value },
   });
   const field = { control, name: 'value', label } as const;
@@ -41,26 +41,24 @@ export function ParameterForm({ parameter, value, insertions, onSave }: Paramete
     if (kind === 'date') return <DateField {...field} isClearable={isClearable} />;
     if (kind === 'dateTime') return <DateTimeField {...field} isClearable={isClearable} />;
     if (kind === 'currency') return <CurrencyField {...field} isClearable />;
-    return (
-      <TextField
-        {...field}
-        autoFocus
-        kind={KEYPADS[kind]}
-        multiline={kind === 'longText'}
-        onSubmitEditing={kind === 'longText' ? undefined : saveValue}
-      />
+    const textProps = {
+      ...field,
+      autoFocus: true,
+      kind: KEYPADS[kind],
+      multiline: kind === 'longText',
+      onSubmitEditing: kind === 'longText' ? undefined : saveValue,
+    };
+    return mergeFields && (kind === 'text' || kind === 'longText') ? (
+      <MergeTextField {...textProps} mergeFields={mergeFields} />
+    ) : (
+      <TextField {...textProps} />
     );
   }
 
   return (
     <>
       {renderInput()}
-      {insertions && (kind === 'text' || kind === 'longText') && (
-        <InsertionChips
-          insertions={insertions}
-          onInsert={(text) => setValue('value', `${getValues('value') ?? ''}${text}`)}
-        />
-      )}
+
       <Button label={t('common.done')} onPress={saveValue} />
     </>
   );

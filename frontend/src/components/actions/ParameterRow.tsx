@@ -12,9 +12,9 @@ import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import type { Insertion } from '../richText/types';
+import { labelMergeFields, type MergeField } from '../mergeFields/template';
 import { ParameterForm } from './ParameterForm';
-import { getRecordKind, labelMergeFields } from './params';
+import { getRecordKind } from './params';
 import { RecordOptions } from './RecordOptions';
 
 const ICONS: Record<ActionParameter['kind'], IconName> = {
@@ -44,7 +44,7 @@ interface ParameterRowProps {
   /** The action's own currency, or '' when the record or the organization decides it. */
   currency: string;
   error?: string;
-  insertions?: Insertion[];
+  mergeFields?: MergeField[];
   knownOptions?: ActionOption[];
   onChange(value: string): void;
 }
@@ -64,7 +64,7 @@ function formatValue({ kind, options }: ActionParameter, value: string, currency
 }
 
 export function ParameterRow(props: ParameterRowProps) {
-  const { parameter, value, currency, error, insertions, knownOptions, onChange } = props;
+  const { parameter, value, currency, error, mergeFields, knownOptions, onChange } = props;
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const kind = getRecordKind(parameter);
@@ -75,16 +75,9 @@ export function ParameterRow(props: ParameterRowProps) {
   );
   const option = knownOption ?? lookup.data?.results[0];
 
-  function getInsertionLabel(name: string): string | undefined {
-    return insertions?.find(({ text }) => text.split(/[{}|]/).includes(name))?.label;
-  }
-
   function getTitle(): string {
     if (!value) return t(parameter.required ? 'common.required' : 'common.notSet');
-    if (!kind) {
-      const text = formatValue(parameter, value, currency);
-      return insertions ? labelMergeFields(text, getInsertionLabel) : text;
-    }
+    if (!kind) return labelMergeFields(formatValue(parameter, value, currency), mergeFields ?? []);
     return option?.label ?? t(lookup.data || lookup.error ? 'common.goneTitle' : 'common.loading');
   }
 
@@ -126,7 +119,7 @@ export function ParameterRow(props: ParameterRowProps) {
               onSelect={saveValue}
             />
           ) : (
-            <ParameterForm {...{ parameter, value, insertions }} onSave={saveValue} />
+            <ParameterForm {...{ parameter, value, mergeFields }} onSave={saveValue} />
           )}
         </Sheet>
       )}

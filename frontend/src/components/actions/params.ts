@@ -29,13 +29,3 @@ export function setParam(params: ActionParams, name: string, value: string): Act
   const entries = Object.entries(params).filter(([key]) => key !== name);
   return Object.fromEntries(value === '' ? entries : [...entries, [name, value]]);
 }
-
-const MERGE_FIELD = /\{\{\s*([\w.]+)[^{}]*\}\}/g;
-
-/** Replaces each `{{name|fallback}}` in `text` with `{label}`, or with `{name}` without a label. */
-export function labelMergeFields(
-  text: string,
-  getLabel: (name: string) => string | undefined,
-): string {
-  return text.replace(MERGE_FIELD, (_match, name: string) => `{${getLabel(name) ?? name}}`);
-}

@@ -7,6 +7,8 @@ import {
 } from '../../services/generated/api';
 import { SmsCounter } from '../common/SmsCounter';
 import { Text } from '../common/Text';
+import { labelMergeFields } from '../mergeFields/template';
+import { useMergeFields } from '../mergeFields/useMergeFields';
 import { RichText } from '../richText/RichText';
 import { AiDraft } from './AiDraft';
 
@@ -18,6 +20,7 @@ interface CampaignTextDraftProps {
 
 export function CampaignTextDraft({ channel, hasText, onAccept }: CampaignTextDraftProps) {
   const { t } = useTranslation();
+  const mergeFields = useMergeFields();
   const [createDraft] = useAiCampaignTextCreateMutation();
   return (
     <AiDraft
@@ -34,12 +37,12 @@ export function CampaignTextDraft({ channel, hasText, onAccept }: CampaignTextDr
       renderDraft={({ subject, body }) =>
         channel === 'email' ? (
           <>
-            <Text variant="heading">{subject}</Text>
-            <RichText html={body} />
+            <Text variant="heading">{labelMergeFields(subject, mergeFields)}</Text>
+            <RichText html={labelMergeFields(body, mergeFields, true)} />
           </>
         ) : (
           <>
-            <Text>{body}</Text>
+            <Text>{labelMergeFields(body, mergeFields)}</Text>
             <SmsCounter text={body} />
           </>
         )

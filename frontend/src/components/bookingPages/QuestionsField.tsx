@@ -27,6 +27,7 @@ export function QuestionsField({ control }: { control: Control<BookingPageValues
                 control={control}
                 name={`questions.${index}.label`}
                 label={label}
+                wrapsText
                 style={layout.fill}
               />
               <ItemMenuButton

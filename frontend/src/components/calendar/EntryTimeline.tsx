@@ -1,20 +1,17 @@
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
-import { Timeline, type TimelineEventProps } from 'react-native-calendars';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { CalendarEntry } from './useCalendarEntries';
 import { usePalette } from '../../styles/theme';
 import { type Palette, radius, spacing } from '../../styles/tokens';
-import { formatTime } from '../../utils/dates';
 import { clipToDay } from '../../utils/meetingTimes';
-import { joinDetails } from '../../utils/text';
-import { Text } from '../common/Text';
+import { LIBRARY_WINDOW_WIDTH, Timeline, type TimelineEventProps } from './calendarLibrary';
+import { DayEntryCard, WeekEntryCard } from './EntryCard';
+import type { CalendarEntry } from './useCalendarEntries';
 
 export const HOUR_COLUMN_WIDTH = 60;
 /** A shorter entry is drawn this long, so that it is large enough to read and to press. */
 const MIN_DRAWN_MINUTES = 30;
-/** An entry's size comes from its duration, so its text cannot scale as far as other text. */
-const MAX_FONT_SCALE = 1.2;
+
 const MORNING_HOUR = 9;
 const LOCAL_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
 
@@ -50,87 +47,75 @@ function getInitialHour(dates: string[], events: EntryEvent[]): number {
   return isToday ? now.hour() : MORNING_HOUR;
 }
 
-function EntryCard({ entry, isCompact }: { entry: CalendarEntry; isCompact: boolean }) {
-  const borderColor = usePalette().tones[entry.tone].text;
-  const details = joinDetails(formatTime(entry.startAt), entry.details);
-  return (
-    <View style={[styles.card, isCompact && styles.compactCard, { borderColor }]}>
-      <Text
-        variant={isCompact ? 'label' : 'action'}
-        color={entry.tone}
-        numberOfLines={isCompact ? 3 : 1}
-        maxFontSizeMultiplier={isCompact ? 1 : MAX_FONT_SCALE}
-        accessibilityLabel={joinDetails(entry.title, moment(entry.startAt).format('dddd'))}
-        style={isCompact && styles.compactTitle}
-      >
-        {entry.title}
-      </Text>
-      {!isCompact && (
-        <Text
-          variant="secondary"
-          color={entry.tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {details}
-        </Text>
-      )}
-    </View>
-  );
-}
+/** Overrides a `width` that the library applies after the theme. */
+const constrainWidth = (width: number) => ({ minWidth: width, maxWidth: width });
 
 export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
   const palette = usePalette();
   const isWeek = dates.length > 1;
   const events = entries.flatMap((entry) => buildEvents(entry, dates, palette));
+  const windowWidth = useWindowDimensions().width;
+  // A foldable or a split screen resizes the window after the library has read its width.
+  const widthChange = windowWidth - LIBRARY_WINDOW_WIDTH;
+  const columnWidth = (windowWidth - HOUR_COLUMN_WIDTH) / dates.length;
+  const todayIndex = dates.findIndex((date) => moment().isSame(date, 'day'));
   const divider = { backgroundColor: palette.divider };
-  const nowIndicator = { backgroundColor: palette.tones.error.text };
+  const nowIndicator = {
+    backgroundColor: palette.tones.error.text,
+    marginStart: (todayIndex * widthChange) / dates.length,
+  };
   const theme = {
-    calendarBackground: palette.background,
-    timelineContainer: styles.timeline,
-    contentStyle: styles.content,
-    line: divider,
-    verticalLine: isWeek ? divider : styles.hidden,
-    nowIndicatorLine: { ...nowIndicator, height: 2 },
+    calendarBackground: 'transparent',
+
+    contentStyle: { ...styles.content, ...constrainWidth(windowWidth) },
+    line: { ...divider, ...constrainWidth(windowWidth) },
+    verticalLine: styles.hidden,
+    nowIndicatorLine: { ...nowIndicator, ...constrainWidth(columnWidth), height: 2 },
     nowIndicatorKnob: nowIndicator,
     timeLabel: { ...styles.hourLabel, color: palette.secondaryText },
     event: { ...styles.event, borderColor: palette.background },
   };
   return (
-    <Timeline
-      // Timeline reads its theme and its scroll position only when it mounts.
-      key={`${dates.join()} ${palette.background}`}
-      date={dates}
-      numberOfDays={dates.length}
-      events={events}
-      theme={theme}
-      format24h={!moment.localeData().longDateFormat('LT').includes('A')}
-      initialTime={{ hour: getInitialHour(dates, events), minutes: 15 }}
-      timelineLeftInset={HOUR_COLUMN_WIDTH}
-      rightEdgeSpacing={isWeek ? 0 : spacing.lg}
-      showNowIndicator
-      renderEvent={(event) => (
-        <EntryCard entry={(event as TimelineEventProps as EntryEvent).entry} isCompact={isWeek} />
-      )}
-      onEventPress={(event) => (event as EntryEvent).entry.onPress?.()}
-    />
+    <View style={styles.grid}>
+      {isWeek &&
+        dates.map((date, index) => (
+          <View
+            key={date}
+            style={[styles.columnLine, divider, { start: HOUR_COLUMN_WIDTH + index * columnWidth }]}
+          />
+        ))}
+      <Timeline
+        // Timeline reads its theme and its scroll position only when it mounts.
+        key={`${dates.join()} ${palette.background} ${windowWidth}`}
+        date={dates}
+        numberOfDays={dates.length}
+        events={events}
+        theme={theme}
+        format24h={!moment.localeData().longDateFormat('LT').includes('A')}
+        initialTime={{ hour: getInitialHour(dates, events), minutes: 15 }}
+        timelineLeftInset={HOUR_COLUMN_WIDTH}
+        rightEdgeSpacing={(isWeek ? 0 : spacing.lg) - widthChange}
+        showNowIndicator
+        renderEvent={(event) => {
+          const { entry } = event as TimelineEventProps as EntryEvent;
+          return isWeek ? (
+            <WeekEntryCard entry={entry} height={event.height} />
+          ) : (
+            <DayEntryCard entry={entry} />
+          );
+        }}
+        onEventPress={(event) => (event as EntryEvent).entry.onPress?.()}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { marginTop: spacing.sm },
+  grid: { flex: 1, marginTop: spacing.sm },
+  columnLine: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   // The hour lines are wider than the screen, and would let a right-to-left layout scroll sideways.
   content: { overflow: 'hidden' },
   hidden: { width: 0 },
   hourLabel: { paddingLeft: 0, fontFamily: undefined, fontSize: 12, fontWeight: '400' },
   event: { paddingLeft: 0, paddingTop: 0, borderRadius: radius.chip },
-  card: {
-    flex: 1,
-    alignSelf: 'stretch',
-    paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
-    borderStartWidth: 3,
-  },
-  compactCard: { paddingHorizontal: 2, borderStartWidth: 0 },
-  compactTitle: { fontSize: 10, lineHeight: 13 },
 });

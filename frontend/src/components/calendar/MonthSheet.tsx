@@ -1,11 +1,11 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { Calendar, LocaleConfig } from 'react-native-calendars';
 
 import { usePalette } from '../../styles/theme';
 import { isYearFirst } from '../../utils/dates';
 import { Icon } from '../common/Icon';
 import { Sheet, type SheetProps } from '../common/Sheet';
+import { Calendar, LocaleConfig } from './calendarLibrary';
 
 interface MonthSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onClose'> {
   selectedDates: string[];

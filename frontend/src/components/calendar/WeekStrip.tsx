@@ -2,6 +2,7 @@ import moment from 'moment';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { getFormatLocale } from '../../i18n';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { Text } from '../common/Text';
@@ -21,6 +22,7 @@ interface WeekStripProps {
 
 export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }: WeekStripProps) {
   const { onAppBar } = usePalette();
+  const weekdayFormat = new Intl.DateTimeFormat(getFormatLocale(), { weekday: 'narrow' });
   const createFling = (direction: Directions, weekCount: number) =>
     Gesture.Fling()
       .direction(direction)
@@ -50,7 +52,7 @@ export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }
               onPress={() => onSelect(date)}
             >
               <Text variant="label" color="onAppBar" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {day.format('dd').charAt(0).toUpperCase()}
+                {weekdayFormat.format(day.toDate())}
               </Text>
               <View style={[styles.circle, colors]}>
                 <Text

@@ -12,6 +12,8 @@ import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
 import { SmsCounter } from '../common/SmsCounter';
 import { Text } from '../common/Text';
+import { labelMergeFields } from '../mergeFields/template';
+import { useMergeFields } from '../mergeFields/useMergeFields';
 import { RichText } from '../richText/RichText';
 
 interface MessagePreviewProps {
@@ -29,7 +31,10 @@ export function MessagePreview({ campaign, isSynced }: MessagePreviewProps) {
     api.endpoints.campaignsPreviewRetrieve,
     isSynced ? { id: campaign.id } : skipToken,
   );
-  const { subject, body } = preview ?? campaign;
+  const mergeFields = useMergeFields();
+  const subject = preview?.subject ?? labelMergeFields(campaign.subject, mergeFields);
+  const body =
+    preview?.body ?? labelMergeFields(campaign.body, mergeFields, campaign.channel === 'email');
   const caption = preview?.contactName && (
     <Text variant="secondary">{t('campaigns.previewFor', { name: preview.contactName })}</Text>
   );

@@ -43,7 +43,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
           control={control}
           name={`${path}.prompt`}
           label={t('courses.questionNumber', { number: index + 1 })}
-          multiline
+          wrapsText
           style={layout.fill}
         />
         {menu}
@@ -63,6 +63,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
               control={control}
               name={`${path}.options.${optionIndex}`}
               label={label}
+              wrapsText
               style={layout.fill}
             />
             {options.length > MIN_OPTION_COUNT && (

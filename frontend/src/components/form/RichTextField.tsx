@@ -10,16 +10,17 @@ import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { FallbackInputs } from '../mergeFields/FallbackInputs';
+import { type MergeField, parseTemplate } from '../mergeFields/template';
 import { EditorPanel } from '../richText/EditorPanel';
 import { RichText } from '../richText/RichText';
-import type { Insertion } from '../richText/types';
 import { FieldMessage } from './FieldMessage';
 import type { FieldProps } from './types';
 
 const EMPTY_HTML = /^(\s|&nbsp;|<\/?(p|div|br)>)*$/;
 
 interface RichTextFieldProps<Values extends FieldValues> extends FieldProps<Values> {
-  insertions?: Insertion[];
+  mergeFields?: MergeField[];
 }
 
 /**
@@ -27,48 +28,52 @@ interface RichTextFieldProps<Values extends FieldValues> extends FieldProps<Valu
  * form cannot scroll to keep a web view's cursor above the keyboard.
  */
 export function RichTextField<Values extends FieldValues>(props: RichTextFieldProps<Values>) {
-  const { control, name, label, help, insertions = [] } = props;
+  const { control, name, label, help, mergeFields } = props;
   const { t } = useTranslation();
   const palette = usePalette();
   const { field, fieldState } = useController({ control, name });
   const sheet = useDisclosure();
+  const template = mergeFields && parseTemplate(field.value, mergeFields, true);
   const borderColor = fieldState.invalid ? palette.tones.error.text : palette.outline;
   return (
-    <View>
-      <Touchable
-        aria-label={t('campaigns.richText.edit', { label })}
-        style={[styles.outline, { borderColor, backgroundColor: palette.surface }]}
-        onPress={sheet.open}
-      >
-        <View style={layout.row}>
-          <Text
-            variant="label"
-            color={fieldState.invalid ? 'error' : 'secondary'}
-            style={layout.fill}
-          >
-            {label}
-          </Text>
-          <Icon name="pencil-outline" size={20} color="primary" />
-        </View>
-        <View style={styles.preview}>
-          {field.value ? (
-            <RichText html={field.value} />
-          ) : (
-            <Text color="secondary">{t('campaigns.richText.placeholder')}</Text>
-          )}
-        </View>
-      </Touchable>
-      <FieldMessage error={fieldState.error?.message} help={help} />
-      <Sheet {...sheet.props} variant="list" title={label}>
-        <EditorPanel
-          label={label}
-          html={field.value}
-          insertions={insertions}
-          onChange={(html) => field.onChange(EMPTY_HTML.test(html) ? '' : html)}
-          onDone={sheet.props.onClose}
-        />
-      </Sheet>
-    </View>
+    <>
+      <View>
+        <Touchable
+          aria-label={t('campaigns.richText.edit', { label })}
+          style={[styles.outline, { borderColor, backgroundColor: palette.surface }]}
+          onPress={sheet.open}
+        >
+          <View style={layout.row}>
+            <Text
+              variant="label"
+              color={fieldState.invalid ? 'error' : 'secondary'}
+              style={layout.fill}
+            >
+              {label}
+            </Text>
+            <Icon name="pencil-outline" size={20} color="primary" />
+          </View>
+          <View style={styles.preview}>
+            {field.value ? (
+              <RichText html={template?.displayedText ?? field.value} />
+            ) : (
+              <Text color="secondary">{t('campaigns.richText.placeholder')}</Text>
+            )}
+          </View>
+        </Touchable>
+        <FieldMessage error={fieldState.error?.message} help={help} />
+        <Sheet {...sheet.props} variant="list" title={label}>
+          <EditorPanel
+            label={label}
+            html={field.value}
+            mergeFields={mergeFields ?? []}
+            onChange={(html) => field.onChange(EMPTY_HTML.test(html) ? '' : html)}
+            onDone={sheet.props.onClose}
+          />
+        </Sheet>
+      </View>
+      {template && <FallbackInputs template={template} onChange={field.onChange} />}
+    </>
   );
 }
 

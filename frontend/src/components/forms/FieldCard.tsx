@@ -49,6 +49,7 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
         control={control}
         name={`${name}.label`}
         label={t(field.type === 'consent' ? 'forms.consentLabel' : 'forms.label')}
+        wrapsText
         onFocus={isExpanded ? undefined : onPress}
       />
       {hasOptions(field.type) && (

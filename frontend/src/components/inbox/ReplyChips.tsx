@@ -8,10 +8,10 @@ import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';
 import { api, type SavedReply } from '../../services/generated/api';
-import { labelMergeFields } from '../campaigns/labelMergeFields';
-import { useMergeFields } from '../campaigns/useMergeFields';
 import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
+import { labelMergeFields } from '../mergeFields/template';
+import { useMergeFields } from '../mergeFields/useMergeFields';
 
 interface ReplyChipsProps {
   contactId: string | undefined;

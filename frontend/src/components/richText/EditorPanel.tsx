@@ -7,24 +7,26 @@ import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
+import { type MergeField, parseTemplate } from '../mergeFields/template';
 import { FormatToolbar } from './FormatToolbar';
 import { InsertionChips } from './InsertionChips';
 import { LinkEditor } from './LinkEditor';
-import type { Insertion, RichTextCommands, SelectionState } from './types';
+import type { RichTextCommands, SelectionState } from './types';
 
 interface EditorPanelProps {
   label: string;
   html: string;
-  insertions: Insertion[];
+  mergeFields: MergeField[];
   onChange(html: string): void;
   onDone(): void;
 }
 
-export function EditorPanel({ label, html, insertions, onChange, onDone }: EditorPanelProps) {
+export function EditorPanel({ label, html, mergeFields, onChange, onDone }: EditorPanelProps) {
   const { t } = useTranslation();
   const borderColor = usePalette().divider;
   const [Editor] = useState(useServices().getRichTextEditor);
-  const [initialHtml] = useState(html);
+  // The editor keeps its own text, so the labels must not be renumbered while it is open.
+  const [template] = useState(() => parseTemplate(html, mergeFields, true));
   const [selection, setSelection] = useState<SelectionState>({ formats: {} });
   const [isEditingLink, setIsEditingLink] = useState(false);
   const editor = useRef<RichTextCommands>(null);
@@ -49,15 +51,15 @@ export function EditorPanel({ label, html, insertions, onChange, onDone }: Edito
         <Editor
           ref={editor}
           label={label}
-          initialHtml={initialHtml}
-          onChange={onChange}
+          initialHtml={template.displayedText}
+          onChange={(editedHtml) => onChange(template.serializeText(editedHtml))}
           onSelectionChange={setSelection}
         />
       </View>
       <View style={[layout.row, styles.footer]}>
         <View style={layout.fill}>
           <InsertionChips
-            insertions={insertions}
+            insertions={template.insertions}
             contentStyle={styles.chips}
             onInsert={(text) => editor.current?.insertText(text)}
           />

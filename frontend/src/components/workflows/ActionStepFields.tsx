@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { ActionDefinition } from '../../services/generated/api';
 import { ActionFields } from '../actions/ActionFields';
 import { type ActionParams, setParam } from '../actions/params';
-import { useMergeFields } from '../campaigns/useMergeFields';
 import { Text } from '../common/Text';
 import { OptionInput } from './OptionInput';
 import type { Catalog } from './useCatalog';
@@ -26,11 +25,9 @@ interface ActionStepFieldsProps {
 export function ActionStepFields(props: ActionStepFieldsProps) {
   const { catalog, definition, params, recordKinds, onChange } = props;
   const { t } = useTranslation();
-  const insertions = [
-    ...useMergeFields(),
-    ...catalog.mergeFields
-      .filter(({ record }) => recordKinds.includes(record))
-      .map(({ name, label }) => ({ label, text: `{{${name}}}` })),
+  const mergeFields = [
+    ...catalog.contactMergeFields,
+    ...catalog.mergeFields.filter(({ record }) => recordKinds.includes(record)),
   ];
   const dates = definition.parameters.filter(({ kind }) => kind === 'date' || kind === 'dateTime');
   const records = definition.parameters.filter(({ kind }) => RUN_RECORD_KINDS.includes(kind));
@@ -47,7 +44,7 @@ export function ActionStepFields(props: ActionStepFieldsProps) {
   return (
     <>
       <ActionFields
-        {...{ params, insertions, onChange }}
+        {...{ params, mergeFields, onChange }}
         definition={{ ...definition, parameters }}
         hiddenNames={[...dates, ...records].map(({ name }) => name)}
       />

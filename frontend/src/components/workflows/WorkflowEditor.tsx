@@ -9,9 +9,9 @@ import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { workflowsResource } from '../../resources/workflows';
 import type { Workflow, WorkflowDraft } from '../../services/generated/api';
-import { joinDetails } from '../../utils/text';
 import { createResolver, requiredText } from '../../utils/validation';
 import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { FormScreen } from '../form/FormScreen';
 import { SwitchField } from '../form/SwitchField';
@@ -81,16 +81,8 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
     <FormScreen
       form={form}
       title={name || t('workflows.workflow')}
-      subtitle={joinDetails(
-        t(enabled ? 'workflows.on' : 'workflows.off'),
-        record && t('workflows.weekRunCount', { count: record.weekRunCount }),
-      )}
+      subtitle={t(enabled ? 'workflows.on' : 'workflows.off')}
       actions={[
-        record && {
-          icon: 'history',
-          label: t('workflows.runLog'),
-          onPress: () => navigation.navigate('WorkflowRuns', { id: record.id }),
-        },
         steps.value.length > 0 && {
           icon: 'play-outline',
           label: t('workflows.dryRun.title'),
@@ -105,6 +97,17 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
       onSubmit={submitWorkflow}
       onDelete={record && (() => deleteRecord(record, t('workflows.deleted')))}
     >
+      {record && (
+        <Card>
+          <ListRow
+            icon="history"
+            title={t('workflows.runLog')}
+            subtitle={t('workflows.weekRunCount', { count: record.weekRunCount })}
+            hasChevron
+            onPress={() => navigation.navigate('WorkflowRuns', { id: record.id })}
+          />
+        </Card>
+      )}
       <View>
         <TriggerCard
           catalog={catalog}

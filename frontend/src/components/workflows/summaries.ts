@@ -4,8 +4,9 @@ import type { WorkflowStep, WorkflowTrigger } from '../../services/generated/api
 import type { Tone } from '../../styles/tokens';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { type ActionParams, getParam, labelMergeFields } from '../actions/params';
+import { type ActionParams, getParam } from '../actions/params';
 import type { IconName } from '../common/Icon';
+import { labelMergeFields } from '../mergeFields/template';
 import { formatOption, listOptions } from './options';
 import type { Catalog } from './useCatalog';
 
@@ -53,20 +54,13 @@ function describeWait(params: ActionParams, t: TFunction): string {
   return params.stopOnReply ? t('workflows.stopOnReply', { period }) : period;
 }
 
-function describeAction(catalog: Catalog, step: WorkflowStep, t: TFunction): string {
+function describeAction(catalog: Catalog, step: WorkflowStep): string {
   const parameters = catalog.actions.find(({ type }) => type === step.type)?.parameters ?? [];
   const texts = parameters
     .filter(({ kind }) => kind === 'text' || kind === 'longText')
     .map(({ name }) => getParam(step.params, name));
-  return labelMergeFields(joinDetails(...texts), (name) => {
-    const labels: Partial<Record<string, string>> = t('workflows.contactFields', {
-      returnObjects: true,
-    });
-    const field =
-      catalog.mergeFields.find((each) => each.name === name) ??
-      catalog.conditionFields.find((each) => each.name === `contact.${name}`);
-    return labels[name] ?? field?.label;
-  });
+  const mergeFields = [...catalog.contactMergeFields, ...catalog.mergeFields];
+  return joinDetails(...texts.map((text) => labelMergeFields(text, mergeFields)));
 }
 
 export function summarizeStep(catalog: Catalog, step: WorkflowStep, t: TFunction): Summary {
@@ -78,6 +72,6 @@ export function summarizeStep(catalog: Catalog, step: WorkflowStep, t: TFunction
   if (step.type === 'condition' || step.type === 'branch') {
     return { ...style, label, title: optionTexts.join(' ') };
   }
-  const description = joinDetails(...optionTexts, describeAction(catalog, step, t));
+  const description = joinDetails(...optionTexts, describeAction(catalog, step));
   return { ...style, label: t('workflows.then'), title: label, description };
 }

@@ -9,6 +9,7 @@ import { MonthSheet } from '../../components/calendar/MonthSheet';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
+import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/SkeletonList';
@@ -39,6 +40,7 @@ export default function CalendarScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const [isTeam, setIsTeam] = useState(false);
   const monthSheet = useDisclosure();
+  const menu = useDisclosure();
 
   const getWeekDay = (index: number) => moment(date).startOf('week').add(index, 'days');
   const weekDates = Array.from({ length: 7 }, (_, index) => getWeekDay(index).format(DATE_FORMAT));
@@ -67,17 +69,8 @@ export default function CalendarScreen() {
         onPress: monthSheet.open,
       }}
       actions={[
-        {
-          icon: 'link-variant',
-          label: t('scheduling.page.listTitle'),
-          onPress: () => navigation.navigate('BookingPages'),
-        },
         { icon: 'calendar-today', label: t('common.today'), onPress: () => setDate(getToday()) },
-        {
-          icon: 'cog-outline',
-          label: t('scheduling.settings.title'),
-          onPress: () => navigation.navigate('CalendarSettings'),
-        },
+        { icon: 'dots-vertical', label: t('common.moreActions'), onPress: menu.open },
       ]}
       headerContent={
         <WeekStrip
@@ -137,6 +130,18 @@ export default function CalendarScreen() {
           setDate(day);
         }}
       />
+      <MenuSheet {...menu.props} title={t('scheduling.calendar.title')}>
+        <MenuRow
+          icon="link-variant"
+          title={t('scheduling.page.listTitle')}
+          onPress={() => navigation.navigate('BookingPages')}
+        />
+        <MenuRow
+          icon="cog-outline"
+          title={t('scheduling.settings.title')}
+          onPress={() => navigation.navigate('CalendarSettings')}
+        />
+      </MenuSheet>
     </Screen>
   );
 }

@@ -7,9 +7,7 @@ import * as v from 'valibot';
 import { CampaignTextDraft } from '../../components/assistant/CampaignTextDraft';
 import { AudienceSummary } from '../../components/campaigns/AudienceSummary';
 import { CHANNEL_ICONS } from '../../components/campaigns/formatting';
-import { MergeTextField } from '../../components/campaigns/MergeTextField';
 import { TemplatePicker } from '../../components/campaigns/TemplatePicker';
-import { useMergeFields } from '../../components/campaigns/useMergeFields';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
 import { SmsCounter } from '../../components/common/SmsCounter';
@@ -19,6 +17,8 @@ import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { RichTextField } from '../../components/form/RichTextField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { MergeTextField } from '../../components/mergeFields/MergeTextField';
+import { useMergeFields } from '../../components/mergeFields/useMergeFields';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useTagNames } from '../../hooks/useTagNames';
 import { i18n } from '../../i18n';
@@ -126,19 +126,21 @@ function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string 
       <Card variant="padded">
         {channel === 'email' ? (
           <>
-            <MergeTextField {...bindField('subject')} />
-            <RichTextField {...bindField('body')} insertions={mergeFields} />
+            <MergeTextField {...bindField('subject')} mergeFields={mergeFields} />
+            <RichTextField {...bindField('body')} mergeFields={mergeFields} />
           </>
         ) : (
-          <View>
-            <MergeTextField {...bindField('body')} multiline />
-            <SmsCounter text={body} />
-          </View>
+          <MergeTextField
+            {...bindField('body')}
+            multiline
+            mergeFields={mergeFields}
+            counter={<SmsCounter text={body} />}
+          />
         )}
         {channel === 'sms' && measureSms(body).encoding === 'ucs2' && (
           <Text variant="secondary">{t('campaigns.unicodeHelp')}</Text>
         )}
-        {body.includes('{{') && <Text variant="secondary">{t('campaigns.mergeFieldHelp')}</Text>}
+
         <CampaignTextDraft
           channel={channel}
           hasText={body !== ''}

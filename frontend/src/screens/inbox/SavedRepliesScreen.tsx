@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { labelMergeFields } from '../../components/campaigns/labelMergeFields';
-import { useMergeFields } from '../../components/campaigns/useMergeFields';
 import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SyncStatus } from '../../components/common/SyncStatus';
+import { labelMergeFields } from '../../components/mergeFields/template';
+import { useMergeFields } from '../../components/mergeFields/useMergeFields';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
-import { useMergeFields } from '../../components/campaigns/useMergeFields';
 import { Card } from '../../components/common/Card';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { TextField } from '../../components/form/TextField';
-import { InsertionChips } from '../../components/richText/InsertionChips';
+import { MergeTextField } from '../../components/mergeFields/MergeTextField';
+import { useMergeFields } from '../../components/mergeFields/useMergeFields';
 import { useRecordActions, useSaveRecord } from '../../hooks/useRecordActions';
 import { useRouteParams } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';
 import type { SavedReply } from '../../services/generated/api';
-import { appendText } from '../../utils/messages';
 import { createResolver, requiredText } from '../../utils/validation';
 
 const schema = v.object({ title: requiredText(100), body: requiredText(20_000) });
@@ -27,8 +26,7 @@ function SavedReplyForm({ reply }: { reply?: SavedReply }) {
     defaultValues: { title: reply?.title ?? '', body: reply?.body ?? '' },
   });
   const mergeFields = useMergeFields();
-  const appendField = (text: string) =>
-    form.setValue('body', appendText(form.getValues('body'), text), { shouldDirty: true });
+
   return (
     <FormScreen
       title={t(reply ? 'inbox.savedReplies.edit' : 'inbox.savedReplies.add')}
@@ -43,14 +41,14 @@ function SavedReplyForm({ reply }: { reply?: SavedReply }) {
           label={t('inbox.fields.title')}
           autoFocus={!reply}
         />
-        <TextField
+        <MergeTextField
           control={form.control}
           name="body"
+          mergeFields={mergeFields}
           label={t('inbox.fields.body')}
           multiline
           contentStyle={styles.body}
         />
-        <InsertionChips insertions={mergeFields} onInsert={appendField} />
       </Card>
     </FormScreen>
   );

@@ -14,14 +14,15 @@ import { StatusPill } from '../../components/workflows/StatusPill';
 import { useCatalog } from '../../components/workflows/useCatalog';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { useAppNavigation, useRouteParams } from '../../navigation/routes';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useRouteParams } from '../../navigation/routes';
 import { api, type WorkflowRun } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { formatDateTime } from '../../utils/dates';
 
 export default function RunScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const getOpenHandler = useOpenRecord();
   const { id } = useRouteParams<'WorkflowRun'>();
   const query = useCachedQuery(api.endpoints.workflowRunsRetrieve, { id });
   const catalogQuery = useCatalog();
@@ -51,14 +52,10 @@ export default function RunScreen() {
 
   return (
     <QueryScreen query={query} title={title}>
-      {({ contactId, ...run }) => (
+      {(run) => (
         <QueryScreen query={catalogQuery} title={title}>
           {(catalog) => (
-            <Screen
-              title={title}
-              subtitle={run.workflowName}
-              footer={renderFooter({ contactId, ...run })}
-            >
+            <Screen title={title} subtitle={run.workflowName} footer={renderFooter(run)}>
               <ScrollContent onRefresh={query.refresh}>
                 <Card>
                   <ListRow
@@ -66,11 +63,7 @@ export default function RunScreen() {
                     title={run.contactName ?? t('workflows.noContact')}
                     subtitle={t('workflows.started', { time: formatDateTime(run.startedAt) })}
                     trailing={<StatusPill status={run.status} />}
-                    onPress={
-                      contactId
-                        ? () => navigation.navigate('Contact', { id: contactId })
-                        : undefined
-                    }
+                    onPress={run.contactId ? getOpenHandler('contacts', run.contactId) : undefined}
                   />
                 </Card>
                 {run.stopReason !== '' && <Notice tone="warning" message={run.stopReason} />}
