@@ -7,7 +7,7 @@ export const DEFAULT_SITE_COLOR = '#1565C0';
 export const ON_SITE_COLOR = '#FFFFFF';
 export const SITE_ACCENT = '#FFC65C';
 
-interface SiteLook {
+interface SiteThemeStyle {
   background: string;
   /** Whether the site's color tints the background. */
   isTinted: boolean;
@@ -19,7 +19,7 @@ interface SiteLook {
 
 export const SERIF_FONT = Platform.select({ ios: 'Georgia', default: 'serif' });
 
-export const SITE_LOOKS: Record<Site['theme'], SiteLook> = {
+export const SITE_THEME_STYLES: Record<Site['theme'], SiteThemeStyle> = {
   modern: {
     background: '#FFFFFF',
     isTinted: false,

@@ -32,6 +32,11 @@ export function appendText(text: string, addition: string): string {
   return text.trim() ? `${text.trimEnd()} ${addition}` : addition;
 }
 
+/** Returns what the user typed while `sentText` was being sent. */
+export function removeSentText(text: string, sentText: string): string {
+  return text.startsWith(sentText) ? text.slice(sentText.length).trimStart() : text;
+}
+
 /** Returns the address that a message on `channel` goes to, as the server chooses it, or ''. */
 export function getRecipientAddress(
   channel: 'email' | 'sms',

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { campaignsResource } from '../../resources/campaigns';
@@ -10,8 +9,8 @@ import { api, type Campaign } from '../../services/generated/api';
 export function useCampaignActions(campaign: Campaign) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm } = useFeedback();
-  const { isRunning, runAction } = useOnlineAction();
+
+  const { isRunning, runAction, runConfirmed } = useConfirmedAction();
   const { deleteRecord } = useRecordActions(campaignsResource);
   const [pause] = api.endpoints.campaignsPauseCreate.useMutation();
   const [resume] = api.endpoints.campaignsResumeCreate.useMutation();
@@ -28,14 +27,13 @@ export function useCampaignActions(campaign: Campaign) {
     retryFailed: () => runAction(() => retry({ id }).unwrap()),
     unscheduleCampaign: () => runAction(() => cancel({ id }).unwrap(), t('campaigns.unscheduled')),
     async cancelCampaign() {
-      const isConfirmed = await confirm({
+      const confirmation = {
         title: t('campaigns.cancelTitle'),
         message: t('campaigns.cancelMessage'),
         confirmLabel: t('campaigns.cancel'),
         cancelLabel: t('campaigns.keep'),
-        isDestructive: true,
-      });
-      if (isConfirmed) await runAction(() => cancel({ id }).unwrap());
+      };
+      await runConfirmed(confirmation, () => cancel({ id }).unwrap());
     },
     duplicateCampaign: () =>
       runAction(async () => {

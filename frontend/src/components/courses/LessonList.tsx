@@ -5,6 +5,7 @@ import { useRecordActions } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { lessonsResource } from '../../resources/lessons';
 import type { Lesson } from '../../services/generated/api';
+import { moveItem } from '../../utils/arrays';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
 import { ErrorState } from '../common/ErrorState';
@@ -22,10 +23,10 @@ export function LessonList({ courseId, list }: { courseId: string; list: ListSta
   const { updateRecord, deleteRecord } = useRecordActions(lessonsResource);
   const lessons = list.items;
 
-  function moveLesson(lesson: Lesson, toIndex: number): void {
-    const reordered = lessons.filter((each) => each !== lesson);
-    reordered.splice(toIndex, 0, lesson);
-    reordered.forEach((each, order) => void updateRecord(each, { order }));
+  function moveLesson(fromIndex: number, toIndex: number): void {
+    moveItem(lessons, fromIndex, toIndex).forEach(
+      (each, order) => void updateRecord(each, { order }),
+    );
   }
 
   const describeLesson = ({ videoUrl, files, questions }: Lesson) =>
@@ -51,7 +52,7 @@ export function LessonList({ courseId, list }: { courseId: string; list: ListSta
               title={lesson.title}
               index={index}
               count={lessons.length}
-              onMove={(_fromIndex, toIndex) => moveLesson(lesson, toIndex)}
+              onMove={moveLesson}
               onRemove={() => void deleteRecord(lesson, t('courses.lessonDeleted'))}
             />
           }

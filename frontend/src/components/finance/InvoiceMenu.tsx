@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { Disclosure } from '../../hooks/useDisclosure';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppNavigation } from '../../navigation/routes';
 import { invoicesResource } from '../../resources/invoices';
 import {
@@ -17,8 +16,8 @@ import { useDocumentRequests } from './useDocumentRequests';
 export function InvoiceMenu({ invoice, menu }: { invoice: Invoice; menu: Disclosure }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+
+  const { runAction, runConfirmed } = useConfirmedAction();
   const { assertSynced, storeDocument, markAsSent } = useDocumentRequests(invoice);
   const [updateInvoice] = useInvoicesPartialUpdateMutation();
   const [createDuplicate] = useInvoicesDuplicateCreateMutation();
@@ -42,13 +41,12 @@ export function InvoiceMenu({ invoice, menu }: { invoice: Invoice; menu: Disclos
   }
 
   async function confirmVoid(action: () => Promise<void>, confirmLabel: string, message: string) {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('finance.invoice.voidTitle', { number: invoice.number }),
       message: t('finance.invoice.voidMessage'),
       confirmLabel,
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(action, message);
+    };
+    await runConfirmed(confirmation, action, message);
   }
 
   const replaceLabel = t('finance.invoice.voidAndDuplicate');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { Line } from '../../services/generated/api';
+import { moveItem } from '../../utils/arrays';
 import { computeTotals } from '../../utils/documentTotals';
 import { Card } from '../common/Card';
 import { ItemMenuButton } from '../common/ItemMenuButton';
@@ -53,12 +54,6 @@ export function LinesField<Values extends FieldValues>(props: LinesFieldProps<Va
     field.onChange([...lines.slice(0, index), ...replacements, ...lines.slice(index + 1)]);
   }
 
-  function moveLine(fromIndex: number, toIndex: number): void {
-    const moved = [...lines];
-    moved.splice(toIndex, 0, ...moved.splice(fromIndex, 1));
-    field.onChange(moved);
-  }
-
   const addDiscount = () => addLine(t('finance.lines.discount'), '-');
   const canDiscount = canAdd && lines.length > 0;
   return (
@@ -80,7 +75,7 @@ export function LinesField<Values extends FieldValues>(props: LinesFieldProps<Va
                   title={line.desc}
                   index={index}
                   count={lines.length}
-                  onMove={moveLine}
+                  onMove={(from, to) => field.onChange(moveItem(lines, from, to))}
                   onRemove={spliceLines}
                 />
               }

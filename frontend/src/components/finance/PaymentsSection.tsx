@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { usePagedList } from '../../hooks/usePagedList';
 import { type Payment, usePaymentsDestroyMutation } from '../../services/generated/api';
 import { formatDate } from '../../utils/dates';
@@ -15,20 +14,22 @@ import { Section } from '../common/Section';
 
 export function PaymentsSection({ invoiceId }: { invoiceId: string }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+
+  const { runConfirmed } = useConfirmedAction();
   const [destroyPayment] = usePaymentsDestroyMutation();
   const { items } = usePagedList<Payment>('/payments', { invoiceId, limit: 200 });
 
   async function removePayment({ id }: Payment, label: string): Promise<void> {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('finance.payment.removeTitle', { label }),
       message: t('finance.payment.removeMessage'),
       confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await runAction(() => destroyPayment({ id }).unwrap(), t('finance.payment.removed'));
+    };
+    await runConfirmed(
+      confirmation,
+      () => destroyPayment({ id }).unwrap(),
+      t('finance.payment.removed'),
+    );
   }
 
   function renderPayment(payment: Payment) {

@@ -11,6 +11,7 @@ import {
   type ComposerMode,
   findTypedMention,
   getRecipientAddress,
+  removeSentText,
 } from '../../utils/messages';
 import { MAX_SMS_LENGTH, measureSms } from '../../utils/smsLength';
 import { ReplyDraft } from '../assistant/ReplyDraft';
@@ -59,9 +60,7 @@ export function Composer({ draftName, thread, contact, defaultMode, onSend }: Co
     // What the user typed or attached during the request stays.
     updateDraft((current) => ({
       subject: '',
-      body: current.body.startsWith(body)
-        ? current.body.slice(body.length).trimStart()
-        : current.body,
+      body: removeSentText(current.body, body),
       files: current.files.filter((file) => !fileIds.includes(file.id)),
     }));
   }

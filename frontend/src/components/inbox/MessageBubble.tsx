@@ -19,7 +19,7 @@ import { LinkedText } from './LinkedText';
 import { MessageAttachments } from './MessageAttachments';
 import { MessageFailure } from './MessageFailure';
 
-const FOLDED_LENGTH = 1200;
+const COLLAPSED_LENGTH = 1200;
 
 /** The fields that a bubble shows. The thread's others change with every message. */
 type ThreadHeading = Pick<Thread, 'kind' | 'channel' | 'address' | 'subject'>;
@@ -68,8 +68,8 @@ export const MessageBubble = memo(function MessageBubble({ message, thread }: Me
   const sender = getSenderLabel(message, thread, isOwn);
   const hasOwnSubject =
     message.subject !== '' && !(thread.subject && message.subject.endsWith(thread.subject));
-  const isLong = body.length > FOLDED_LENGTH;
-  const text = isExpanded || !isLong ? body : `${body.slice(0, FOLDED_LENGTH)}…`;
+  const isLong = body.length > COLLAPSED_LENGTH;
+  const text = isExpanded || !isLong ? body : `${body.slice(0, COLLAPSED_LENGTH)}…`;
   const details = joinDetails(
     isNote ? t('inbox.teamOnly') : channel !== thread.channel && t(`inbox.modes.${channel}`),
     message.isAutomated && t('inbox.automatic'),

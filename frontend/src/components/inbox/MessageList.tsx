@@ -27,7 +27,7 @@ export function MessageList<Item extends Pick<Message, 'id' | 'sentAt'>>(
 ) {
   const { list, renderMessage, empty } = props;
   const bottomOffset = useBottomOffset();
-  // The composer rides on the keyboard, over the end of this list.
+  // The composer moves with the keyboard, and would cover the end of this list.
   const marginBottom = useKeyboardState(({ height }) => Math.max(0, height - bottomOffset));
   if (list.items.length === 0) {
     const error = list.error && <ErrorState error={list.error} onRetry={list.refresh} />;

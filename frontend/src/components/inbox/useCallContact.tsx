@@ -16,7 +16,7 @@ interface CallContact {
   callSheet: ReactElement;
 }
 
-/** Calls by the phone's dialler or through the provider, and then asks to log the call. */
+/** Calls by the phone's dialer or through the provider, and then asks to log the call. */
 export function useCallContact(contact: Contact | undefined): CallContact {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -25,21 +25,21 @@ export function useCallContact(contact: Contact | undefined): CallContact {
   const businessNumber = useMailbox().data?.smsNumber;
   const { id: contactId = '', phone = '', displayName: name = '' } = contact ?? {};
 
-  function openDialler(): void {
+  function openDialer(): void {
     openUrl(getCallUrl(phone));
     // The form is waiting when the user returns from the call.
     navigation.navigate('CallForm', { contactId });
   }
 
   return {
-    startCall: businessNumber ? sheet.open : openDialler,
+    startCall: businessNumber ? sheet.open : openDialer,
     callSheet: (
       <MenuSheet {...sheet.props} title={t('inbox.calls.callName', { name })}>
         <MenuRow
           icon="cellphone"
           title={t('inbox.calls.fromPhone')}
           subtitle={t('inbox.calls.fromPhoneHelp')}
-          onPress={openDialler}
+          onPress={openDialer}
         />
         <MenuRow
           icon="deskphone"

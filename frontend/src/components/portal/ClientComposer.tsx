@@ -5,6 +5,7 @@ import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { api } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import { removeSentText } from '../../utils/messages';
 import { ComposerInput } from '../inbox/ComposerInput';
 import { SendButton } from '../inbox/SendButton';
 import { useDraft } from '../inbox/useDraft';
@@ -20,10 +21,7 @@ export function ClientComposer() {
 
   async function sendDraft(): Promise<void> {
     await createMessage({ newClientMessageRequest: { id, body } }).unwrap();
-    // What the user typed during the request stays.
-    updateDraft(({ body: text }) => ({
-      body: text.startsWith(body) ? text.slice(body.length).trimStart() : text,
-    }));
+    updateDraft((current) => ({ body: removeSentText(current.body, body) }));
   }
 
   return (

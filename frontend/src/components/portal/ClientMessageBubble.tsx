@@ -13,10 +13,11 @@ export function ClientMessageBubble({ message }: { message: ClientMessage }) {
   const palette = usePalette();
   const { isRunning, openFile } = useFileActions();
   const isOwnSide = message.direction === 'in';
+  const accentColor = isOwnSide ? 'onPrimary' : 'primary';
   return (
     <Bubble isOwnSide={isOwnSide} fill={isOwnSide ? palette.primary : palette.surface}>
       {message.senderName !== '' && (
-        <Text variant="label" color="primary">
+        <Text variant="label" color={accentColor}>
           {message.senderName}
         </Text>
       )}
@@ -28,7 +29,7 @@ export function ClientMessageBubble({ message }: { message: ClientMessage }) {
           key={file.id}
           icon="paperclip"
           label={file.name}
-          color="primary"
+          color={accentColor}
           disabled={isRunning}
           onPress={() => void openFile(file)}
         />

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Block } from '../../services/generated/api';
+import { insertAt, moveItem } from '../../utils/arrays';
 import { ItemMenuButton } from '../common/ItemMenuButton';
 import { MenuRow } from '../common/MenuSheet';
 import { StepConnector } from '../common/StepConnector';
 import { BlockCard } from './BlockCard';
-import { insertAt, MAX_BLOCK_COUNT, moveItem } from './blockTypes';
+import { MAX_BLOCK_COUNT } from './blockTypes';
 
 interface BlockListProps {
   blocks: Block[];

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { Site } from '../../services/generated/api';
-import { SERIF_FONT, SITE_ACCENT, SITE_LOOKS } from '../../styles/siteThemes';
+import { SERIF_FONT, SITE_ACCENT, SITE_THEME_STYLES } from '../../styles/siteThemes';
 import { radius } from '../../styles/tokens';
 
 const TINT_ALPHA = '14';
@@ -14,31 +14,35 @@ export interface ThemePreviewProps extends Pick<Site, 'theme' | 'color'> {
 
 /** A thumbnail of a page's top in a theme. It is decorative, and hidden from screen readers. */
 export function ThemePreview({ theme, color, font = 'theme', headline }: ThemePreviewProps) {
-  const look = SITE_LOOKS[theme];
-  const isStacked = look.isCentered || theme === 'bold';
-  const fill = { backgroundColor: color, borderRadius: look.radius };
-  const line = [styles.line, { backgroundColor: look.text }];
+  const themeStyle = SITE_THEME_STYLES[theme];
+  const isStacked = themeStyle.isCentered || theme === 'bold';
+  const fill = { backgroundColor: color, borderRadius: themeStyle.radius };
+  const line = [styles.line, { backgroundColor: themeStyle.text }];
   const fontStyle = font !== 'theme' && { fontFamily: font === 'serif' ? SERIF_FONT : undefined };
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: look.background }]}>
-      <View style={[styles.page, look.isTinted && { backgroundColor: color + TINT_ALPHA }]}>
+    <View aria-hidden style={[styles.frame, { backgroundColor: themeStyle.background }]}>
+      <View style={[styles.page, themeStyle.isTinted && { backgroundColor: color + TINT_ALPHA }]}>
         <View style={styles.header}>
           <View style={[styles.logo, fill]} />
           <View style={line} />
         </View>
         <View style={[styles.hero, isStacked && styles.stackedHero]}>
           <View
-            style={[styles.intro, !isStacked && styles.column, look.isCentered && styles.centered]}
+            style={[
+              styles.intro,
+              !isStacked && styles.column,
+              themeStyle.isCentered && styles.centered,
+            ]}
           >
             <Text
               allowFontScaling={false}
               numberOfLines={isStacked ? 2 : 4}
               style={[
                 styles.headline,
-                look.heading,
+                themeStyle.heading,
                 fontStyle,
-                { color: look.text },
-                look.isCentered && styles.centeredText,
+                { color: themeStyle.text },
+                themeStyle.isCentered && styles.centeredText,
               ]}
             >
               {headline}
@@ -49,7 +53,7 @@ export function ThemePreview({ theme, color, font = 'theme', headline }: ThemePr
             style={[
               styles.picture,
               { backgroundColor: color + SOFT_ALPHA },
-              theme === 'editorial' ? styles.arch : { borderRadius: look.radius },
+              theme === 'editorial' ? styles.arch : { borderRadius: themeStyle.radius },
             ]}
           >
             <View style={[styles.sun, { backgroundColor: SITE_ACCENT }]} />

@@ -54,16 +54,6 @@ export function createBlock(type: BlockType): Block {
   };
 }
 
-export function insertAt<Item>(items: Item[], index: number, item: Item): Item[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
-}
-
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const others = items.filter((_item, index) => index !== fromIndex);
-  const item = items[fromIndex];
-  return item === undefined ? items : insertAt(others, toIndex, item);
-}
-
 /** Compares what the user edits. An image's signed URL changes between requests. */
 export function haveSameContent(first: Block[], second: Block[]): boolean {
   const omitUrls = (blocks: Block[]) => blocks.map((block) => ({ ...block, imageUrl: null }));

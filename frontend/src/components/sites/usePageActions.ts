@@ -16,7 +16,7 @@ import {
 import { selectEditsById, useAppSelector } from '../../store/workspaceStore';
 import { haveSameContent } from './blockTypes';
 
-interface Refusal {
+interface PublishError {
   blocks: Block[];
   fields: Record<string, string[]>;
 }
@@ -31,7 +31,7 @@ export function usePageActions(page: Page) {
   const [unpublish] = usePagesUnpublishCreateMutation();
   const [duplicate] = usePagesDuplicateCreateMutation();
   const [fetchPreviewLink] = api.endpoints.pagesPreviewLinkRetrieve.useLazyQuery();
-  const [refusal, setRefusal] = useState<Refusal>();
+  const [publishError, setPublishError] = useState<PublishError>();
   const { id, blocks } = page;
   const edits = useAppSelector((state) => selectEditsById(state).get(id));
   const isOnline = useAppSelector((state) => state.connection.isOnline);
@@ -50,12 +50,12 @@ export function usePageActions(page: Page) {
   }
 
   async function sendPublication(): Promise<void> {
-    setRefusal(undefined);
+    setPublishError(undefined);
     try {
       await publish({ id }).unwrap();
     } catch (cause) {
       const error = toApiError(cause);
-      setRefusal({ blocks, fields: error.fields });
+      setPublishError({ blocks, fields: error.fields });
       const isIncomplete = Object.keys(error.fields).some((name) => name.startsWith('blocks.'));
       throw isIncomplete ? { ...error, message: t('sites.incompleteBlocks') } : error;
     }
@@ -81,8 +81,8 @@ export function usePageActions(page: Page) {
       runOnSavedDraft(async () => openUrl((await fetchPreviewLink({ id }).unwrap()).url)),
     /** Returns why the last publication refused `block`, until the block is edited. */
     getBlockError(block: Block): string | undefined {
-      const index = refusal?.blocks.findIndex((refused) => haveSameContent([refused], [block]));
-      const entries = Object.entries(refusal?.fields ?? {});
+      const index = publishError?.blocks.findIndex((each) => haveSameContent([each], [block]));
+      const entries = Object.entries(publishError?.fields ?? {});
       return entries.find(([name]) => name.startsWith(`blocks.${index}.`))?.[1][0];
     },
   };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { WorkflowStep } from '../../services/generated/api';
+import { insertAt } from '../../utils/arrays';
 import type { ActionParams } from '../actions/params';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -52,7 +53,7 @@ export function StepsEditor({ catalog, steps, recordKinds, getError, onChange }:
   function insertStep(type: string): void {
     const options = catalog.steps.find((each) => each.type === type)?.options ?? [];
     const step = { type, params: getDefaultParams(options), branch: target.branch };
-    replaceSteps(stepList.insertStep(steps, target.index, step), target.index);
+    replaceSteps(insertAt(steps, target.index, step), target.index);
   }
 
   function removeStep(index: number): void {

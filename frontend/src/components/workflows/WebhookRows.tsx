@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useRecord } from '../../hooks/useRecord';
 import { workflowsResource } from '../../resources/workflows';
 import { useWorkflowsReplaceUrlCreateMutation } from '../../services/generated/api';
@@ -12,20 +11,19 @@ import { Text } from '../common/Text';
 /** The address of an incoming webhook, which exists once the workflow is saved. */
 export function WebhookRows({ workflowId: id }: { workflowId?: string }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { runAction, isRunning } = useOnlineAction();
+
+  const { runConfirmed, isRunning } = useConfirmedAction();
   const [replaceUrl] = useWorkflowsReplaceUrlCreateMutation();
   const url = useRecord(workflowsResource, id).data?.webhookUrl;
   if (!id || !url) return <Text variant="secondary">{t('workflows.webhook.unsaved')}</Text>;
 
   const confirmReplacement = async () => {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('workflows.webhook.replaceTitle'),
       message: t('workflows.webhook.replaceMessage'),
       confirmLabel: t('workflows.webhook.replace'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(() => replaceUrl({ id }).unwrap());
+    };
+    await runConfirmed(confirmation, () => replaceUrl({ id }).unwrap());
   };
 
   return (

@@ -58,7 +58,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
     problems.find(({ stepIndex }) => stepIndex === index)?.message;
   const recordKinds =
     catalog.triggers.find(({ type }) => type === trigger.value.type)?.records ?? [];
-  // An empty editor is no mistake until the user tries to enable it.
+  // An empty editor is not an error until the user tries to enable it.
   const isTriggerProblemShown = steps.value.length > 0 || enabled;
 
   function applyDraft(draft: WorkflowDraft): void {

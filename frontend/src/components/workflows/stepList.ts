@@ -22,10 +22,6 @@ export function listIndexes(steps: WorkflowStep[], branch: Branch, parentIndex =
   });
 }
 
-export function insertStep(steps: WorkflowStep[], index: number, step: WorkflowStep) {
-  return [...steps.slice(0, index), step, ...steps.slice(index)];
-}
-
 export function removeStep(steps: WorkflowStep[], index: number): WorkflowStep[] {
   return [...steps.slice(0, index), ...steps.slice(getEndIndex(steps, index))];
 }

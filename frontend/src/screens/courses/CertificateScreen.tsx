@@ -8,11 +8,10 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { CertificateCard } from '../../components/courses/CertificateCard';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDocumentDownload } from '../../hooks/useDocumentDownload';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useRouteParams } from '../../navigation/routes';
 import { api, type Certificate } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
@@ -26,22 +25,24 @@ interface CertificateDetailProps {
 
 function CertificateDetail({ certificate, canRevoke, onRefresh }: CertificateDetailProps) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const { isRunning, runAction } = useOnlineAction();
+
+  const { isRunning, runAction, runConfirmed } = useConfirmedAction();
   const download = useDocumentDownload();
   const [createRevocation] = api.endpoints.certificatesRevokeCreate.useMutation();
   const { id, code, revokedAt } = certificate;
   const pdf = { url: `/certificate/${code}/pdf`, name: `${t('courses.certificate')} ${code}.pdf` };
 
   async function revokeCertificate(): Promise<void> {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('courses.revokeTitle'),
       message: t('courses.revokeMessage'),
       confirmLabel: t('courses.revoke'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await runAction(() => createRevocation({ id }).unwrap(), t('courses.certificateRevoked'));
+    };
+    await runConfirmed(
+      confirmation,
+      () => createRevocation({ id }).unwrap(),
+      t('courses.certificateRevoked'),
+    );
   }
 
   const footer = (

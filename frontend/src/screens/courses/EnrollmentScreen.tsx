@@ -13,9 +13,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { CourseProgress } from '../../components/courses/CourseProgress';
 import { LessonMarker } from '../../components/courses/LessonMarker';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -32,8 +31,8 @@ interface EnrollmentDetailProps {
 function EnrollmentDetail({ enrollment, onRefresh }: EnrollmentDetailProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm } = useFeedback();
-  const { isRunning, runAction } = useOnlineAction();
+
+  const { isRunning, runConfirmed } = useConfirmedAction();
   const getOpenHandler = useOpenRecord();
   const [createCertificate] = api.endpoints.enrollmentsCertificateCreate.useMutation();
   const [createInvitation] = api.endpoints.enrollmentsInvitationCreate.useMutation();
@@ -43,34 +42,41 @@ function EnrollmentDetail({ enrollment, onRefresh }: EnrollmentDetailProps) {
   const openContact = getOpenHandler('contacts', enrollment.contactId);
 
   async function issueCertificate(): Promise<void> {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('courses.issueTitle'),
       message: t('courses.issueMessage', { name, percent: enrollment.progress }),
       confirmLabel: t('courses.issue'),
-    });
-    if (!isConfirmed) return;
-    await runAction(() => createCertificate({ id }).unwrap(), t('courses.certificateIssued'));
+      isDestructive: false,
+    };
+    await runConfirmed(
+      confirmation,
+      () => createCertificate({ id }).unwrap(),
+      t('courses.certificateIssued'),
+    );
   }
 
   async function sendInvitation(): Promise<void> {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('courses.sendInvitation'),
       message: t('courses.invitationMessage', { name }),
       confirmLabel: t('courses.send'),
-    });
-    if (!isConfirmed) return;
-    await runAction(() => createInvitation({ id }).unwrap(), t('courses.invitationSent'));
+      isDestructive: false,
+    };
+    await runConfirmed(
+      confirmation,
+      () => createInvitation({ id }).unwrap(),
+      t('courses.invitationSent'),
+    );
   }
 
   async function removeLearner(): Promise<void> {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('courses.removeTitle', { name }),
       message: t('courses.removeMessage'),
       confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
+    };
     const removeEnrollment = () => destroyEnrollment({ id }).unwrap();
-    if (isConfirmed && (await runAction(removeEnrollment, t('courses.learnerRemoved')))) {
+    if (await runConfirmed(confirmation, removeEnrollment, t('courses.learnerRemoved'))) {
       navigation.goBack();
     }
   }

@@ -1,15 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/common/ListRow';
-import { PagedList } from '../../components/common/PagedList';
-import { Screen } from '../../components/common/Screen';
-import { SearchField } from '../../components/common/SearchField';
+import { RecordListScreen } from '../../components/common/RecordListScreen';
 import { SyncStatus } from '../../components/common/SyncStatus';
 import { Text } from '../../components/common/Text';
 import { formatRate, formatUnitPrice } from '../../components/finance/lines';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
-import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { catalogItemsResource } from '../../resources/catalogItems';
 import type { CatalogItem } from '../../services/generated/api';
@@ -38,35 +34,21 @@ const renderRow = (item: CatalogItem) => <CatalogRow item={item} />;
 export default function CatalogScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [search, setSearch] = useState('');
-  const list = useRecordList(catalogItemsResource, { search: search.trim() });
-  const label = t('finance.catalog.new');
-  const addItem = () => navigation.navigate('CatalogItemForm');
   return (
-    <Screen
+    <RecordListScreen
+      resource={catalogItemsResource}
       title={t('finance.catalog.title')}
-      headerContent={
-        <SearchField value={search} placeholder={t('common.search')} onChange={setSearch} />
-      }
-      fab={
-        list.items.length > 0 && {
-          label: t('finance.lines.item'),
-          accessibilityLabel: label,
-          onPress: addItem,
-        }
-      }
-    >
-      <PagedList
-        list={list}
-        renderRow={renderRow}
-        empty={{
-          icon: 'bookmark-outline',
-          title: t('finance.empty.catalog.title'),
-          message: t('finance.empty.catalog.message'),
-          action: { label, icon: 'plus', onPress: addItem },
-        }}
-        onClearFilters={search !== '' && (() => setSearch(''))}
-      />
-    </Screen>
+      fab={{
+        label: t('finance.lines.item'),
+        accessibilityLabel: t('finance.catalog.new'),
+        onPress: () => navigation.navigate('CatalogItemForm'),
+      }}
+      empty={{
+        icon: 'bookmark-outline',
+        title: t('finance.empty.catalog.title'),
+        message: t('finance.empty.catalog.message'),
+      }}
+      renderRow={renderRow}
+    />
   );
 }

@@ -11,9 +11,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { formatAnswer } from '../../components/forms/answers';
-import { useFeedback } from '../../contexts/FeedbackContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { api, type Submission, useSubmissionsDestroyMutation } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
@@ -26,20 +25,19 @@ interface SubmissionDetailProps {
 function SubmissionDetail({ submission, onRefresh }: SubmissionDetailProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { confirm } = useFeedback();
-  const { runAction } = useOnlineAction();
+
+  const { runConfirmed } = useConfirmedAction();
   const [destroySubmission] = useSubmissionsDestroyMutation();
   const { id, contactId, contactName, pageTitle } = submission;
 
   async function deleteSubmission(): Promise<void> {
-    const isConfirmed = await confirm({
+    const confirmation = {
       title: t('forms.deleteSubmissionTitle'),
       message: t('forms.deleteSubmissionMessage'),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    };
     const sendRequest = () => destroySubmission({ id }).unwrap();
-    if (isConfirmed && (await runAction(sendRequest, t('forms.submissionDeleted')))) {
+    if (await runConfirmed(confirmation, sendRequest, t('forms.submissionDeleted'))) {
       navigation.goBack();
     }
   }

@@ -57,7 +57,7 @@ function MeetingSummary({ meeting }: { meeting: Meeting }) {
   );
 }
 
-function MeetingFacts({ meeting }: { meeting: Meeting }) {
+function MeetingFields({ meeting }: { meeting: Meeting }) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { shareLink } = useLinkActions();
@@ -196,7 +196,7 @@ function MeetingDetail({
     >
       <ScrollContent onRefresh={onRefresh}>
         <MeetingSummary meeting={meeting} />
-        <MeetingFacts meeting={meeting} />
+        <MeetingFields meeting={meeting} />
         <RecordingsSection meeting={meeting} />
         <MeetingRecap meeting={meeting} />
       </ScrollContent>

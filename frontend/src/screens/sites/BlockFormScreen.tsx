@@ -15,7 +15,7 @@ import {
   type BlockValues,
   toBlockValues,
 } from '../../components/sites/blockSchema';
-import { createBlock, hasPart, insertAt } from '../../components/sites/blockTypes';
+import { createBlock, hasPart } from '../../components/sites/blockTypes';
 import { ButtonFields } from '../../components/sites/ButtonFields';
 import { ItemsEditor, type ListBlockType } from '../../components/sites/ItemsEditor';
 import { LinkedRecordFields } from '../../components/sites/LinkedRecordFields';
@@ -25,6 +25,7 @@ import { bookingPagesResource } from '../../resources/bookingPages';
 import { formsResource } from '../../resources/forms';
 import { pagesResource } from '../../resources/pages';
 import type { Block, Page } from '../../services/generated/api';
+import { insertAt } from '../../utils/arrays';
 import { createResolver } from '../../utils/validation';
 
 const ARTWORKS: Block['artwork'][] = ['houses', 'shapes', 'chart', 'van', 'mountains', ''];

@@ -8,8 +8,8 @@ import { Section } from '../../components/common/Section';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { type Look, LookGrid } from '../../components/sites/LookGrid';
-import { listTemplateLooks } from '../../components/sites/templateLooks';
+import { type ThemeOption, ThemeGrid } from '../../components/sites/ThemeGrid';
+import { listTemplateOptions } from '../../components/sites/templateOptions';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useSaveRecord } from '../../hooks/useRecordActions';
@@ -33,8 +33,8 @@ export default function NewSiteScreen() {
     defaultValues: { name: organization.name, template: '' },
   });
   const { field } = useController({ control: form.control, name: 'template' });
-  const looks: Look<Values['template']>[] = [
-    ...listTemplateLooks(data?.results ?? []),
+  const options: ThemeOption<Values['template']>[] = [
+    ...listTemplateOptions(data?.results ?? []),
     {
       value: '',
       label: t('sites.blank'),
@@ -44,12 +44,12 @@ export default function NewSiteScreen() {
   ];
 
   async function submitSite({ name, template }: Values) {
-    const look = looks.find(({ value }) => value === template)?.preview;
+    const preview = options.find(({ value }) => value === template)?.preview;
     const id = await saveSite({
       name,
       template: template || undefined,
-      theme: look?.theme,
-      color: look?.color,
+      theme: preview?.theme,
+      color: preview?.color,
     });
     return () => navigation.replace('Site', { id });
   }
@@ -73,7 +73,7 @@ export default function NewSiteScreen() {
           />
         )}
         {data || error ? (
-          <LookGrid looks={looks} value={field.value} onSelect={field.onChange} />
+          <ThemeGrid options={options} value={field.value} onSelect={field.onChange} />
         ) : (
           <SkeletonList rowCount={4} />
         )}

@@ -12,8 +12,8 @@ import { Section } from '../../components/common/Section';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { DraftReview } from '../../components/sites/DraftReview';
-import { LookGrid } from '../../components/sites/LookGrid';
-import { listTemplateLooks } from '../../components/sites/templateLooks';
+import { ThemeGrid } from '../../components/sites/ThemeGrid';
+import { listTemplateOptions } from '../../components/sites/templateOptions';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useRecord } from '../../hooks/useRecord';
@@ -61,7 +61,7 @@ function DraftSource({ templates, initialPrompt, onDraft }: DraftSourceProps) {
 
   const gallery = (
     <Section title={t(templates.aiAvailable ? 'sites.orTemplate' : 'sites.templates')}>
-      <LookGrid looks={listTemplateLooks(templates.results)} onSelect={chooseTemplate} />
+      <ThemeGrid options={listTemplateOptions(templates.results)} onSelect={chooseTemplate} />
     </Section>
   );
   if (!templates.aiAvailable) {

@@ -10,7 +10,7 @@ import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { BrandColorField, COLOR_PATTERN } from '../../components/settings/BrandColorField';
-import { LookGrid } from '../../components/sites/LookGrid';
+import { ThemeGrid } from '../../components/sites/ThemeGrid';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { i18n } from '../../i18n';
 import { useRouteParams } from '../../navigation/routes';
@@ -67,8 +67,8 @@ function SiteForm({ site }: { site: Site }) {
       form={form}
       onSubmit={submitSite}
     >
-      <LookGrid
-        looks={THEMES.map((theme) => ({
+      <ThemeGrid
+        options={THEMES.map((theme) => ({
           value: theme,
           label: t(`sites.themes.${theme}`),
           preview: { theme, color, font, headline: name },

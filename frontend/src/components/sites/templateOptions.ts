@@ -1,7 +1,7 @@
 import type { PageTemplate } from '../../services/generated/api';
-import type { Look } from './LookGrid';
+import type { ThemeOption } from './ThemeGrid';
 
-export function listTemplateLooks(templates: PageTemplate[]): Look<PageTemplate['id']>[] {
+export function listTemplateOptions(templates: PageTemplate[]): ThemeOption<PageTemplate['id']>[] {
   return templates.map(({ id, name, summary, theme, color, headline }) => ({
     value: id,
     label: name,

@@ -8,46 +8,46 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { ThemePreview, type ThemePreviewProps } from './ThemePreview';
 
-export interface Look<Value> extends Choice<Value> {
+export interface ThemeOption<Value> extends Choice<Value> {
   description?: string;
   preview: ThemePreviewProps;
 }
 
-interface LookGridProps<Value> {
-  looks: Look<Value>[];
+interface ThemeGridProps<Value> {
+  options: ThemeOption<Value>[];
   value?: Value;
   onSelect(value: Value): void;
 }
 
 /** Two columns of thumbnails, for choosing a theme or a template. */
-export function LookGrid<Value extends string>({ looks, value, onSelect }: LookGridProps<Value>) {
+export function ThemeGrid<Value extends string>({ options, value, onSelect }: ThemeGridProps<Value>) {
   const { surface, primary, divider, cardShadow } = usePalette();
-  const isSingleColumn = useIsLargeText() && looks.some((look) => look.description);
+  const isSingleColumn = useIsLargeText() && options.some((option) => option.description);
   return (
     <View role="radiogroup" style={styles.grid}>
-      {looks.map((look) => {
-        const isSelected = look.value === value;
+      {options.map((option) => {
+        const isSelected = option.value === value;
         const borderColor = isSelected ? primary : surface;
         return (
-          <View key={look.value} style={[styles.cell, isSingleColumn && styles.wideCell]}>
+          <View key={option.value} style={[styles.cell, isSingleColumn && styles.wideCell]}>
             <Touchable
               role="radio"
-              aria-label={look.label}
+              aria-label={option.label}
               aria-checked={isSelected}
               style={[
                 styles.tile,
                 { backgroundColor: surface, boxShadow: cardShadow, borderColor },
               ]}
-              onPress={() => onSelect(look.value)}
+              onPress={() => onSelect(option.value)}
             >
               <View style={[styles.preview, { borderColor: divider }]}>
-                <ThemePreview {...look.preview} />
+                <ThemePreview {...option.preview} />
               </View>
               <View style={styles.caption}>
                 <Text variant="action" color={isSelected ? 'primary' : 'text'}>
-                  {look.label}
+                  {option.label}
                 </Text>
-                {look.description && <Text variant="secondary">{look.description}</Text>}
+                {option.description && <Text variant="secondary">{option.description}</Text>}
               </View>
             </Touchable>
           </View>
