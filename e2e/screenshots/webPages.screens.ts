@@ -2,7 +2,7 @@ import { listMail } from '../../dev/mailbox';
 import { createEmail, createOrganization, signIn } from '../support/accounts';
 import { mailboxUrl, serverUrl } from '../support/addresses';
 import { uploadFile } from '../support/files';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { addProvider } from '../support/providers';
 import { captureEmail, capturePage, capturePdf } from './capturePublic';
 
@@ -25,12 +25,13 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       }
       const owner = await createOrganization(createEmail(), name);
       await owner.patch('/organization', { locale: language });
-      const mailbox = await addProvider(owner, 'email');
+      await addProvider(owner, 'email');
       await captureUrl(`${serverUrl}/sign-up`, 'sign-up');
       await captureUrl(`${serverUrl}/sign-in?token=expired`, 'sign-in-expired');
       await captureUrl(`${serverUrl}/join?email=${owner.email}`, 'join');
       await captureUrl(`${serverUrl}/invoice/unknown`, 'not-found');
-      await owner.post('/members', { email: createEmail(), role: 'member' });
+      const memberEmail = createEmail();
+      await owner.post('/members', { email: memberEmail, role: 'member' });
       const headers = { ...owner.headers, 'Accept-Language': language };
       const response = await fetch(`${serverUrl}/organization/account-link`, { headers });
       await captureUrl((await response.json()).url, 'account');
@@ -56,6 +57,7 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       const contactId = (await owner.post('/contacts', { firstName: clientName, email })).id;
       const course = await owner.post('/courses', { title, published: true, lessons: [{ title }] });
       const enrollment = await owner.post('/enrollments', { courseId: course.id, contactId });
+      await expect.poll(() => listMail(mailboxUrl, email), { timeout: 90_000 }).toHaveLength(1);
       const certificate = await owner.post(`/enrollments/${enrollment.id}/certificate`);
       await captureUrl(certificate.publicUrl, 'certificate');
       await capturePdf(page, `${certificate.publicUrl}/pdf`, `${language}-certificate`);
@@ -85,8 +87,10 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       const url = new URL((await link.getAttribute('href')) ?? '', serverUrl);
       await capturePdf(page, url.href, `${language}-signed-contract`);
 
-      // Invitations, the course and the portal use the provider. Sign-in links use the server's mailbox.
-      const emails = [...(await mailbox.listReceived()), ...(await listMail(mailboxUrl, email))];
+      const emails = [
+        ...(await listMail(mailboxUrl, memberEmail)),
+        ...(await listMail(mailboxUrl, email)),
+      ];
       for (const [index, message] of emails.entries()) {
         await captureEmail(page, message, `${language}-account-email-${index + 1}`);
       }

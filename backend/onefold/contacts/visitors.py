@@ -9,6 +9,7 @@ from onefold.contacts.models import MAX_TAG_COUNT, Contact
 from onefold.contacts.normalization import get_phone_key, remove_duplicates
 from onefold.contacts.services import create_contact, find_contact, update_contact
 from onefold.core.actors import Actor
+from onefold.core.text import fold_text
 from onefold.notifications.leads import notify_of_lead
 
 FILLABLE_FIELDS = (
@@ -61,6 +62,9 @@ def upsert_visitor_contact(actor: Actor, values: dict[str, Any]) -> Contact:
         for name in FILLABLE_FIELDS
         if values.get(name) and not getattr(contact, name)
     }
+    if fold_text(contact.first_name).endswith(" " + fold_text(changes.get("last_name", ""))):
+        # The whole name is in `first_name`, so the last name would appear twice.
+        changes.pop("last_name", None)
     if "phone" in changes and find_contact(phone=phone):
         # Copying another contact's number would redirect that contact's inbound texts.
         del changes["phone"]

@@ -35,6 +35,11 @@ def list_booking_links(booking: Booking) -> list[tuple[str, str]]:
     return [(_("Reschedule"), f"{url}/reschedule"), (_("Cancel booking"), f"{url}/cancel")]
 
 
+def list_rebooking_links(booking: Booking) -> list[tuple[str, str]]:
+    url = f"{settings.PUBLIC_URL}/book/{booking.page_id}"
+    return [(_("Book a new time"), url)] if booking.page_id else []
+
+
 def send_email(
     actor: Actor, meeting: Meeting, contact: Contact, notice: Notice, booking: Booking | None
 ) -> None:
@@ -44,6 +49,7 @@ def send_email(
     address = booking.email if booking and booking.email in contact.emails else contact.email
     join_url = "" if is_cancellation else get_join_url(meeting, get_video_server_url())
     links = list_booking_links(booking) if booking and not is_cancellation else []
+    rebooking_links = list_rebooking_links(booking) if booking and is_cancellation else []
     paragraphs = [
         capfirst(format_period(meeting.start_at, meeting.end_at, zone)),
         _("With %s") % meeting.host.display_name if meeting.host else "",
@@ -54,7 +60,7 @@ def send_email(
         [paragraph for paragraph in paragraphs if paragraph],
         action_label=_("Join the video call"),
         action_url=join_url,
-        links=links,
+        links=links + rebooking_links,
     )
     calendar = ""
     if notice != Notice.REMINDER:

@@ -92,6 +92,9 @@ def render_step(
     errors = dict(flatten_errors(error.detail)) if error else {}
     context: dict[str, Any] = {"page": page, "title": page.title, "zone": zone, "booking": booking}
     context["error"] = errors.get(NON_FIELD_ERRORS)
+    if booking:
+        meeting = booking.meeting
+        context["current_period_label"] = format_period(meeting.start_at, meeting.end_at, zone)
     if slot:
         template_name = "scheduling/slot_form.html"
         context |= build_form(request, page, slot, zone, errors)

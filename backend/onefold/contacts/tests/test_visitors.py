@@ -30,6 +30,12 @@ def test_visitor_fills_only_empty_fields(upsert):
     assert (contact.first_name, contact.emails, contact.company) == ("Ana", [EMAIL], "Acme")
 
 
+@pytest.mark.parametrize("first_name", ["Ana", "Ana Ruiz"])
+def test_last_name_is_filled_without_repeating_it(upsert, first_name):
+    ContactFactory(first_name=first_name, last_name="", email=EMAIL)
+    assert upsert(first_name="Ana", last_name="Ruiz", email=EMAIL).display_name == "Ana Ruiz"
+
+
 def test_visitor_cannot_copy_another_contacts_phone(upsert):
     ContactFactory(phone=PHONE)
     ContactFactory(email=EMAIL)

@@ -98,6 +98,16 @@ def test_reschedule_refuses_a_taken_slot(visitor, booking):
     assert submit_form(visitor, f"{booking.path}/reschedule", "14:00").status_code == 409
 
 
+def test_reschedule_page_shows_the_current_time(visitor, booking):
+    content = visitor.get(f"{booking.path}/reschedule").content.decode()
+    assert "Currently: Monday, August 4, 2031, 11:00" in content
+
+
+def test_cancellation_email_links_to_the_booking_page(visitor, booking, mailoutbox):
+    visitor.post(f"{booking.path}/cancel")
+    assert f"/book/{booking.page_id}" in mailoutbox[-1].body
+
+
 def test_opening_the_cancel_link_cancels_nothing(visitor, booking):
     assert visitor.get(f"{booking.path}/cancel").status_code == 200
     assert Meeting.objects.get().status == "scheduled"

@@ -33,6 +33,10 @@ h3 {
   text-wrap: balance;
 }
 
+:is(h1, h2, h3):lang(ja) {
+  word-break: auto-phrase;
+}
+
 :is(h1, h2):is(:lang(de), :lang(nl)) {
   hyphens: auto;
 }
@@ -178,6 +182,11 @@ a {
   color: var(--brand);
 }
 
+.button.destructive {
+  border-color: var(--error);
+  background: var(--error);
+}
+
 .button.full {
   width: 100%;
 }
@@ -187,6 +196,10 @@ a {
   border-radius: 12px;
   background: #e3f2fd;
   color: #0d47a1;
+}
+
+main > .notice:first-child {
+  margin-top: 0;
 }
 
 .notice.success {

@@ -1,5 +1,5 @@
 {% extends "core/pdf.html" %}
-{% load i18n %}
+{% load i18n local_dates %}
 {% block title %}{% translate "Certificate of completion" %}{% endblock %}
 {% block style %}
 @page { size: A4 landscape; margin: 10mm; @bottom-left { content: none; } @bottom-right { content: none; } }
@@ -30,7 +30,7 @@ p { margin: 0; font-size: 12pt; }
   <p class="learner{% if certificate.learner_name|length > 50 %} long{% elif certificate.learner_name|length > 24 %} medium{% endif %}">{{ certificate.learner_name }}</p>
   <p class="secondary">{% translate "has completed the course" %}</p>
   <p class="course{% if certificate.course_title|length > 50 %} long{% endif %}">{{ certificate.course_title }}</p>
-  <p class="date">{{ certificate.created_at|date:"DATE_FORMAT" }}<span class="caption">{% translate "Date of issue" %}</span></p>
+  <p class="date">{{ certificate.created_at|format_date:"long" }}<span class="caption">{% translate "Date of issue" %}</span></p>
   <svg class="seal" viewBox="0 0 100 120" xmlns="http://www.w3.org/2000/svg">
     <path d="M30 76 18 116l18-7 11 11 7-36zM70 76l12 40-18-7-11 11-7-36z" fill="{{ brand_color }}" opacity="0.55"/>
     <circle cx="50" cy="46" r="44" fill="{{ brand_color }}"/>

@@ -11,6 +11,10 @@
 }
 
 .overview h1 {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 8px;
+  align-items: center;
   font-size: 18px;
   line-height: 1.6;
 }

@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n portal_dates %}
+{% load i18n local_dates %}
 {% block title %}{{ contract.title }}{% endblock %}
 {% block page %}
 <section class="card">

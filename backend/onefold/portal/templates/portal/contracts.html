@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n %}
+{% load i18n local_dates %}
 {% block title %}{% translate "Contracts" %}{% endblock %}
 {% block page %}
 <section class="card">
@@ -8,7 +8,7 @@
   <a class="row" href="{{ portal_path }}/contracts/{{ contract.id }}">
     <span>
       <bdi class="row-title">{{ contract.title }}</bdi>
-      <small class="secondary">{{ contract.signed_at|default:contract.created_at|date }}</small>
+      <small class="secondary">{{ contract.signed_at|default:contract.created_at|format_date }}</small>
     </span>
     {% if contract.signed_at %}<span class="pill notice success">{% translate "Signed" %}</span>{% else %}<span class="pill notice warning">{% translate "To sign" %}</span>{% endif %}
   </a>

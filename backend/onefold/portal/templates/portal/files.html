@@ -1,5 +1,5 @@
 {% extends "portal/base.html" %}
-{% load i18n %}
+{% load i18n local_dates %}
 {% block title %}{% translate "Files" %}{% endblock %}
 {% block page %}
 <section class="card">
@@ -8,7 +8,7 @@
   <a class="row" href="{{ file_path }}">
     <span>
       <bdi class="row-title">{{ portal_file.name }}</bdi>
-      <small class="secondary">{{ portal_file.created_at|date }} · {{ portal_file.file.size_bytes|filesizeformat }}</small>
+      <small class="secondary">{{ portal_file.created_at|format_date }} · {{ portal_file.file.size_bytes|filesizeformat }}</small>
     </span>
     {% if portal_file.is_from_client %}<span class="pill notice">{% translate "From you" %}</span>{% endif %}
   </a>

@@ -115,7 +115,9 @@ span.arrow {
 }
 
 :is(a, button).day {
-  background: color-mix(in srgb, var(--brand) 9%, var(--surface));
+  /* The transparent border separates adjacent days without shrinking their touch targets. */
+  border: 2px solid transparent;
+  background: color-mix(in srgb, var(--brand) 9%, var(--surface)) padding-box;
   color: color-mix(in srgb, var(--brand) 80%, var(--text));
 }
 
@@ -124,7 +126,7 @@ span.arrow {
 }
 
 :is(a, button).day[aria-current] {
-  background: var(--brand);
+  background-color: var(--brand);
   color: #fff;
 }
 

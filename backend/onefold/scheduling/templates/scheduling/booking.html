@@ -27,7 +27,7 @@
   </div>
   {% if is_changeable and is_cancelling %}
   <form class="actions" method="post">
-    <button class="button">{% translate "Yes, cancel it" %}</button>
+    <button class="button destructive">{% translate "Yes, cancel it" %}</button>
     <a class="button outlined" href="{{ booking.path }}">{% translate "Keep it" %}</a>
   </form>
   {% elif is_changeable %}

@@ -20,3 +20,9 @@ def format_date_time(instant: datetime) -> str:
         dates.format_time(local_time, "short", locale=locale),
         dates.format_date(local_time, "medium", locale),
     )
+
+
+@register.filter
+def format_date(instant: datetime, width: str = "medium") -> str:
+    """Format the date of `instant` in the current time zone and language."""
+    return dates.format_date(timezone.localtime(instant), width, get_active_locale())
