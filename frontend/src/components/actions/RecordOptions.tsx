@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { toApiError } from '../../services/apiError';
 import { useActionsOptionsListQuery } from '../../services/generated/api';
+import { spacing } from '../../styles/tokens';
+import { formatPhone } from '../../utils/text';
+import { Avatar } from '../common/Avatar';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { ListRow } from '../common/ListRow';
@@ -16,7 +19,7 @@ interface RecordOptionsProps {
   kind: RecordKind;
   value: string;
   isClearable: boolean;
-  onSelect(id: string): void;
+  onSelect(id: string, label: string): void;
 }
 
 export function RecordOptions({ kind, value, isClearable, onSelect }: RecordOptionsProps) {
@@ -34,9 +37,9 @@ export function RecordOptions({ kind, value, isClearable, onSelect }: RecordOpti
         placeholder={t('common.search')}
         onChange={setSearch}
       />
-      <View>
+      <View style={styles.rows}>
         {isClearable && value !== '' && (
-          <ListRow icon="close" title={t('common.remove')} onPress={() => onSelect('')} />
+          <ListRow icon="close" title={t('common.remove')} onPress={() => onSelect('', '')} />
         )}
         {error ? <ErrorState isCompact error={toApiError(error)} onRetry={refetch} /> : null}
         {!data && !error && <SkeletonList rowCount={3} />}
@@ -47,12 +50,17 @@ export function RecordOptions({ kind, value, isClearable, onSelect }: RecordOpti
           <ListRow
             key={id}
             title={label}
-            subtitle={detail}
+            subtitle={formatPhone(detail)}
+            leading={(kind === 'contact' || kind === 'member') && <Avatar name={label} />}
             isSelected={id === value}
-            onPress={() => onSelect(id)}
+            onPress={() => onSelect(id, label)}
           />
         ))}
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -spacing.lg },
+});

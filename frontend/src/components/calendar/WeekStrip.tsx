@@ -13,14 +13,16 @@ const MAX_FONT_SCALE = 1.3;
 
 interface WeekStripProps {
   dates: string[];
-  /** Without it, the days are the column headings of the week view. */
   selectedDate: string | undefined;
+  /** Aligns the days with the columns of the week's grid. */
+  isGridHeading: boolean;
   hasEntries(date: string): boolean;
   onSelect(date: string): void;
   onShift(weekCount: number): void;
 }
 
-export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }: WeekStripProps) {
+export function WeekStrip(props: WeekStripProps) {
+  const { dates, selectedDate, isGridHeading, hasEntries, onSelect, onShift } = props;
   const { onAppBar } = usePalette();
   const weekdayFormat = new Intl.DateTimeFormat(getFormatLocale(), { weekday: 'narrow' });
   const createFling = (direction: Directions, weekCount: number) =>
@@ -35,7 +37,7 @@ export function WeekStrip({ dates, selectedDate, hasEntries, onSelect, onShift }
   );
   return (
     <GestureDetector gesture={gesture}>
-      <View style={[styles.strip, !selectedDate && styles.columnHeadings]}>
+      <View style={[styles.strip, isGridHeading && styles.columnHeadings]}>
         {dates.map((date) => {
           const day = moment(date);
           const isSelected = date === selectedDate;

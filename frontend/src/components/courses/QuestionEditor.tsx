@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -24,6 +25,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
   const options = useWatch({ control, name: `${path}.options` });
   const { field: correct, fieldState } = useController({ control, name: `${path}.correctIndex` });
 
+  const isRemovable = options.length > MIN_OPTION_COUNT;
   const setOptions = (values: string[]) =>
     form.setValue(`${path}.options`, values, {
       shouldDirty: true,
@@ -38,7 +40,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
 
   return (
     <Card variant="padded">
-      <View style={layout.row}>
+      <View style={[styles.row, styles.endButton]}>
         <TextField
           control={control}
           name={`${path}.prompt`}
@@ -52,7 +54,10 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
         const label = t('courses.answerNumber', { number: optionIndex + 1 });
         const isCorrect = correct.value === optionIndex;
         return (
-          <View key={optionIndex} style={layout.row}>
+          <View
+            key={optionIndex}
+            style={[styles.row, styles.startButton, isRemovable && styles.endButton]}
+          >
             <IconButton
               icon={isCorrect ? 'check-circle' : 'circle-outline'}
               color={isCorrect ? 'success' : 'secondary'}
@@ -66,7 +71,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
               wrapsText
               style={layout.fill}
             />
-            {options.length > MIN_OPTION_COUNT && (
+            {isRemovable && (
               <IconButton
                 icon="close"
                 label={t('common.removeItem', { label })}
@@ -88,3 +93,10 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  // An icon button's own padding overlaps the card's, which leaves more width for the text.
+  startButton: { marginStart: -spacing.md },
+  endButton: { marginEnd: -spacing.md },
+});

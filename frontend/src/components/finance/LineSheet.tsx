@@ -85,7 +85,7 @@ export function LineSheet({ isVisible, line, isNew, currency, onSubmit, onClose 
         control={control}
         name="desc"
         label={t('finance.fields.desc')}
-        multiline
+        {...(isNegative ? { wrapsText: true } : { multiline: true })}
         autoFocus={isNew && !isNegative}
       />
       {isNegative ? (

@@ -23,10 +23,7 @@ export default function UnreadThreadsSection({ home }: HomeSlotProps) {
   if (skip || items.length === 0) return null;
   const openInbox = () => navigation.navigate('Tabs', { screen: 'Inbox' });
   return (
-    <Section
-      title={t('inbox.views.unread')}
-      action={{ label: t('inbox.title'), onPress: openInbox }}
-    >
+    <Section title={t('inbox.unread')} action={{ label: t('inbox.title'), onPress: openInbox }}>
       <Card>
         {items.slice(0, MAX_ROW_COUNT).map((thread) => (
           <ThreadRow key={thread.id} thread={thread} />

@@ -23,7 +23,11 @@ export function ContractRow({ contract, showsContact }: ContractRowProps) {
   return (
     <ListRow
       title={contract.title}
-      subtitle={joinDetails(showsContact && contract.contactName, dateText)}
+      subtitle={
+        showsContact
+          ? joinDetails(contract.contactName, formatDate(signedAt ?? createdAt))
+          : dateText
+      }
       subtitleLines={2}
       leading={<IconTile icon="file-sign" tone={CONTRACT_TONES[status]} />}
       trailing={<ContractStatusPill status={status} />}

@@ -44,6 +44,7 @@ export function ActionStepFields(props: ActionStepFieldsProps) {
   return (
     <>
       <ActionFields
+        isOutlined
         {...{ params, mergeFields, onChange }}
         definition={{ ...definition, parameters }}
         hiddenNames={[...dates, ...records].map(({ name }) => name)}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '../../services/apiError';
@@ -24,14 +25,21 @@ export function DryRunPanel({ catalog, definition, recordKind }: DryRunPanelProp
   const { t } = useTranslation();
   const [createDryRun, { data, error, isLoading, reset }] = useWorkflowDryRunsCreateMutation();
   const kind = (['deal', 'task', 'invoice'] as const).find((each) => each === recordKind);
-  const startDryRun = (recordId: string) =>
+  const [recordLabel, setRecordLabel] = useState('');
+
+  function startDryRun(recordId: string, label: string): void {
+    setRecordLabel(label);
     void createDryRun({ workflowDryRunInputRequest: { ...definition, recordId } });
+  }
 
   if (isLoading) return <SkeletonList rowCount={3} />;
   if (data) {
     return (
       <>
         <Notice message={t('workflows.dryRun.unchanged')} />
+        <Text variant="heading" role="heading">
+          {recordLabel}
+        </Text>
         <RunSteps isDryRun catalog={catalog} steps={data.steps} />
         <Button variant="outlined" label={t('workflows.dryRun.again')} onPress={reset} />
       </>

@@ -18,7 +18,7 @@ interface RunStepsProps {
 export function RunSteps({ catalog, steps, isDryRun }: RunStepsProps) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Card isOutlined={isDryRun}>
       {steps.map((step, index) => {
         const { icon, tone, label, title } = summarizeStep(catalog, step, t);
         const time = !isDryRun && step.at ? formatDateTime(step.at) : '';

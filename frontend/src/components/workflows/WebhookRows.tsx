@@ -5,6 +5,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { workflowsResource } from '../../resources/workflows';
 import { useWorkflowsReplaceUrlCreateMutation } from '../../services/generated/api';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { CopyRow } from '../common/CopyRow';
 import { Text } from '../common/Text';
 
@@ -28,7 +29,13 @@ export function WebhookRows({ workflowId: id }: { workflowId?: string }) {
 
   return (
     <>
-      <CopyRow icon="link-variant" title={t('workflows.webhook.url')} subtitle={url} text={url} />
+      <Card isOutlined>
+        <CopyRow
+          title={t('workflows.webhook.url')}
+          subtitle={url.replace(/^https?:\/\//, '')}
+          text={url}
+        />
+      </Card>
       <Text variant="secondary">{t('workflows.webhook.help', { example: '{{data.item}}' })}</Text>
       <Button
         variant="text"

@@ -76,6 +76,7 @@ export default function CalendarScreen() {
         <WeekStrip
           dates={weekDates}
           selectedDate={view === 'day' ? date : undefined}
+          isGridHeading={view === 'week' && Entries === EntryTimeline}
           hasEntries={hasEntries}
           onSelect={openDay}
           onShift={(count) => setDate(moment(date).add(count, 'weeks').format(DATE_FORMAT))}

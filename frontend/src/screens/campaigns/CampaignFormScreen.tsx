@@ -126,7 +126,7 @@ function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string 
       <Card variant="padded">
         {channel === 'email' ? (
           <>
-            <MergeTextField {...bindField('subject')} mergeFields={mergeFields} />
+            <MergeTextField {...bindField('subject')} wrapsText mergeFields={mergeFields} />
             <RichTextField {...bindField('body')} mergeFields={mergeFields} />
           </>
         ) : (
