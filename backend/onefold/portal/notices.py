@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 from typing import TYPE_CHECKING
+from urllib.parse import urlencode
 from uuid import UUID
 
 from django.conf import settings
@@ -61,12 +62,13 @@ def email_client(
     if member is None:
         return False
     names = {"organization": actor.organization.name, "title": title}
+    query = urlencode({"email": member.user.email})
     with translation.override(member.user.language):
         content = EmailContent(
             subject=str(format_lazy(subject, **names)),
             paragraphs=[str(format_lazy(paragraph, **names))],
             action_label=_("Open your portal"),
-            action_url=get_portal_url(actor.organization.id, page),
+            action_url=f"{get_portal_url(actor.organization.id, page)}?{query}",
             footnote=_("Sign in as %s, on the web or in the Onefold app.") % member.user.email,
         )
         return email_guest(actor, member, content, files)

@@ -69,7 +69,9 @@ def require_client(view: Callable[..., HttpResponse]) -> Callable[..., HttpRespo
         actors = credentials.actors if credentials else ()
         actor: Actor | None = next((each for each in actors if each.role == Role.CLIENT), None)
         if actor is None:
-            return redirect_to_page(organization_id, "sign-in")
+            email = request.GET.get("email", "")[:254]
+            query = f"?{urlencode({'email': email})}" if email else ""
+            return redirect_to_page(organization_id, f"sign-in{query}")
         with organization_scope(organization_id), timezone.override(actor.organization.tzinfo):
             return view(request, actor, **kwargs)
 
@@ -80,10 +82,12 @@ def render_sign_in(
     request: HttpRequest, organization_id: UUID, status: int = 200, **context: Any
 ) -> HttpResponse:
     organization = get_object_or_404(Organization, id=organization_id)
+    initial = {"email": request.GET.get("email", "")}
+    app_query = urlencode({"server": settings.PUBLIC_URL, **initial})
     context = {
-        "form": EmailForm(),
+        "form": EmailForm(initial=initial),
         "portal_path": get_portal_path(organization_id),
-        "app_link": f"{settings.APP_URL}sign-in?{urlencode({'server': settings.PUBLIC_URL})}",
+        "app_link": f"{settings.APP_URL}sign-in?{app_query}",
         **context,
     }
     return render_page(request, "portal/sign_in.html", context, organization, status)

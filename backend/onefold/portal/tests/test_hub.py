@@ -1,3 +1,4 @@
+import re
 from uuid import uuid4
 
 from onefold.contacts.tests.factories import ContactFactory
@@ -16,6 +17,13 @@ def test_an_invitation_links_to_the_portal(api, organization, mailoutbox):
     assert api.post(f"/contacts/{contact.id}/portal-invitation").json()["status"] == "invited"
     assert mailoutbox[0].to == ["ana@example.com"]
     assert f"/client/{organization.id}" in mailoutbox[0].body
+
+
+def test_an_invitation_prefills_the_sign_in_email(api, visitor, mailoutbox):
+    contact = ContactFactory(email="ana+home@example.com")
+    api.post(f"/contacts/{contact.id}/portal-invitation")
+    link = re.search(r"/client/\S+", mailoutbox[0].body)[0]
+    assert 'value="ana+home@example.com"' in visitor.get(link, follow=True).text
 
 
 def test_revoking_ends_a_signed_in_clients_access(api, guest, guest_api):
