@@ -36,11 +36,12 @@ class CourseLessonSerializer(ModelSerializer[Lesson]):
         fields = ("id", "title", "content", "order")
 
 
-class CourseSerializer(RecordSerializer, ModelSerializer[Course]):
+class CourseSerializer(RecordSerializer, ColumnSerializer[Course]):
     cover_id = FileIdField(source="cover", allow_null=True, required=False)
     cover_url = FileUrlField(source="cover_id", allow_null=True)
     lessons = JsonListField(
         CourseLessonSerializer,
+        source="lesson_rows",
         required=False,
         max_length=MAX_LESSON_COUNT,
         help_text="Only a create accepts it. Edit lessons at /lessons.",
@@ -62,8 +63,10 @@ class CourseSerializer(RecordSerializer, ModelSerializer[Course]):
         )
 
     def validate(self, values: dict[str, Any]) -> dict[str, Any]:
-        if self.instance and "lessons" in values:
-            raise serializers.ValidationError({"lessons": _("Edit lessons at /lessons.")})
+        if "lesson_rows" in values:
+            if self.instance:
+                raise serializers.ValidationError({"lessons": _("Edit lessons at /lessons.")})
+            values["lessons"] = values.pop("lesson_rows")
         return values
 
 

@@ -1,7 +1,9 @@
 from typing import Any
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.db.models.functions import JSONObject
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -34,7 +36,12 @@ def list_course_rows() -> QuerySet[Course]:
     learners = Enrollment.objects.filter(course=OuterRef("pk")).exclude(
         contact__in=deleted_contacts
     )
-    return Course.objects.annotate(learner_count=count_rows(learners)).prefetch_related("lessons")
+    columns = {name: name for name in serializers.CourseLessonSerializer.Meta.fields}
+    lessons = Lesson.objects.filter(course=OuterRef("pk")).order_by("order", "id")
+    return Course.objects.annotate(
+        learner_count=count_rows(learners),
+        lesson_rows=ArraySubquery(lessons.values(row=JSONObject(**columns))),
+    )
 
 
 @reuse_queryset
