@@ -67,16 +67,18 @@ class EmailStandin(Standin):
             "sends_per_minute": 60_000,
         }
 
-    def deliver_message(self, content: bytes, folder: str = "INBOX", account: str = "") -> None:
-        """Append a raw message to a folder of `account`, by default the last one configured."""
+    def deliver_message(
+        self, content: bytes, mailbox_name: str = "INBOX", account: str = ""
+    ) -> None:
+        """Append a raw message to a mailbox of `account`, by default the last one configured."""
         with imaplib.IMAP4(LOOPBACK_HOST, self.imap_port, timeout=15) as client:
             client.login(account or self.default_account, DELIVERY_PASSWORD)
-            client.append(folder, "", "", content)
+            client.append(mailbox_name, "", "", content)
 
     def receive_inbound(self) -> Row:
         query = request.args
         self.deliver_message(
-            request.get_data(), query.get("folder", "INBOX"), query.get("account", DEMO_ADDRESS)
+            request.get_data(), query.get("mailbox", "INBOX"), query.get("account", DEMO_ADDRESS)
         )
         return {}
 

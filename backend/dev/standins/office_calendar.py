@@ -4,10 +4,9 @@ from datetime import UTC, datetime, timedelta
 
 from flask import Flask
 
-from dev.ports import API_PORT
+from dev.ports import CALENDAR_PORT
 from dev.standins._base import start_http_server
 
-CALENDAR_PORT = API_PORT + 15
 CALENDAR_URL = f"http://127.0.0.1:{CALENDAR_PORT}/personal.ics"
 
 

@@ -15,7 +15,7 @@ from onefold.providers import ai_usage
 from onefold.providers.models import ProviderKind
 from onefold.providers.services import find_provider
 from onefold.scheduling.models import Meeting
-from onefold.scheduling.views import filter_visible
+from onefold.scheduling.visibility import filter_visible
 
 
 class AiSettingsView(TenantView):

@@ -1,24 +1,18 @@
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
-from onefold.campaigns.models import Campaign, CampaignChannel, CampaignRecipient, CampaignStatus
+from onefold.campaigns.models import CampaignChannel, CampaignRecipient, CampaignStatus
 from onefold.campaigns.stats import STAT_CONDITIONS
+from onefold.core.search import SearchFilter
 from onefold.core.text import fold_text
 
 Recipients = QuerySet[CampaignRecipient]
 
 
 class CampaignFilters(filters.FilterSet):
-    search = filters.CharFilter(method="filter_search", max_length=200)
+    search = SearchFilter("name", "subject")
     status = filters.ChoiceFilter(choices=CampaignStatus.choices)
     channel = filters.ChoiceFilter(choices=CampaignChannel.choices)
-
-    def filter_search(
-        self, campaigns: QuerySet[Campaign], _name: str, query: str
-    ) -> QuerySet[Campaign]:
-        return campaigns.filter(
-            Q(name__unaccent__icontains=query) | Q(subject__unaccent__icontains=query)
-        )
 
 
 class RecipientFilters(filters.FilterSet):

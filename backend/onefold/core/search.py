@@ -58,13 +58,15 @@ def flush_pending_lists() -> None:
 
 
 class SearchFilter(filters.CharFilter):
-    """Uses the index of create_search_index(`column`)."""
+    """Matches the text in any of `columns`. It uses each one's create_search_index()."""
 
-    def __init__(self, column: str, **options: Any) -> None:
-        super().__init__(column, "folded__contains", max_length=200, **options)
+    def __init__(self, *columns: str, **options: Any) -> None:
+        super().__init__(columns[0], max_length=200, **options)
+        self.columns = columns
 
     def filter(self, rows: models.QuerySet[Any], text: str) -> models.QuerySet[Any]:
-        if len(text) < MIN_SUBSTRING_LENGTH and CJK_WORD.fullmatch(text):
-            # No index serves it, and the scan is ten times as fast without folding each row.
-            return rows.filter(**{f"{self.field_name}__contains": text})
-        return super().filter(rows, text)  # type: ignore[no-any-return]
+        # No index serves a short CJK word, and its scan is ten times as fast without folding.
+        is_short_cjk_word = len(text) < MIN_SUBSTRING_LENGTH and CJK_WORD.fullmatch(text)
+        lookup = "contains" if is_short_cjk_word else "folded__contains"
+        matches = [(f"{column}__{lookup}", text) for column in self.columns]
+        return rows.filter(models.Q(*matches, _connector=models.Q.OR)) if text else rows

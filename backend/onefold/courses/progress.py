@@ -7,7 +7,7 @@ from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db import transaction
-from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Greatest
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -16,6 +16,7 @@ from onefold.core.actors import Actor
 from onefold.core.errors import Conflict
 from onefold.core.events import record_event
 from onefold.core.realtime import publish_change
+from onefold.core.subqueries import count_rows
 from onefold.courses.certificates import issue_certificate
 from onefold.courses.models import Certificate, Enrollment, Lesson, LessonCompletion
 from onefold.courses.realtime import publish_to_learners
@@ -26,11 +27,6 @@ class QuizResult:
     score: int
     correct_count: int
     passed: bool
-
-
-def count_rows(rows: QuerySet[Any]) -> Subquery:
-    count = Func(template="COUNT(*)", output_field=IntegerField())
-    return Subquery(rows.order_by().values(row_count=count))
 
 
 def annotate_progress(enrollments: QuerySet[Enrollment]) -> QuerySet[Enrollment]:

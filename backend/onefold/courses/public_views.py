@@ -12,8 +12,8 @@ from django.views.decorators.http import require_safe
 
 from onefold.core.pages import render_message, render_page
 from onefold.core.pdf import build_pdf_response, render_pdf
+from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import RateLimited, enforce_rate_limit
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.courses.models import Certificate
 from onefold.files.logos import embed_logo
 
@@ -23,11 +23,7 @@ PDF_RENDERS_PER_MINUTE = 10
 @contextmanager
 def open_certificate(code: str) -> Iterator[Certificate]:
     lookup = {"code": code.upper(), "contact__deleted_at": None}
-    organization_id = find_organization_id(Certificate, **lookup)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        certificate = Certificate.objects.select_related("organization").get(**lookup)
+    with open_public_record(Certificate, **lookup) as certificate:
         organization = certificate.organization
         with translation.override(organization.locale), timezone.override(organization.tzinfo):
             yield certificate

@@ -1,8 +1,7 @@
-from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.db.models import OuterRef, Prefetch, QuerySet, Subquery
 from django.db.models.functions import JSONObject
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
@@ -15,11 +14,12 @@ from onefold.contacts.models import Contact
 from onefold.core.actors import STAFF_ROLES, Role
 from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
+from onefold.core.subqueries import count_rows
 from onefold.core.tenancy import reuse_queryset
 from onefold.core.viewsets import ReadOnlyViewSet, RecordViewSet
 from onefold.courses import authoring, certificates, enrollments, serializers
 from onefold.courses.models import Certificate, Course, Enrollment, Lesson
-from onefold.courses.progress import annotate_progress, count_rows
+from onefold.courses.progress import annotate_progress
 from onefold.files.models import StoredFile
 from onefold.guests.services import list_guests
 
@@ -74,12 +74,7 @@ class EnrollmentFilters(filters.FilterSet):
 
 
 class CertificateFilters(filters.FilterSet):
-    search = filters.CharFilter(method="filter_search", max_length=200)
-
-    def filter_search(self, rows: QuerySet[Certificate], _name: str, text: str) -> Any:
-        return rows.filter(
-            Q(learner_name__folded__contains=text) | Q(course_title__folded__contains=text)
-        )
+    search = SearchFilter("learner_name", "course_title")
 
 
 class CourseViewSet(RecordViewSet[Course]):

@@ -1,22 +1,9 @@
-from typing import Any
-
 from django.db.models import Q, QuerySet
 from django_filters import rest_framework as filters
 
+from onefold.core.search import SearchFilter
 from onefold.core.text import fold_text
 from onefold.finance.models import UNPAID, ExpenseCategory, Invoice, InvoiceStatus, ProposalStatus
-
-
-class MultiColumnSearchFilter(filters.CharFilter):
-    """Matches rows that contain the text in any of `columns`, whatever its case and accents."""
-
-    def __init__(self, *columns: str) -> None:
-        super().__init__(max_length=200)
-        self.columns = columns
-
-    def filter(self, queryset: QuerySet[Any], value: str) -> QuerySet[Any]:
-        matches = [(f"{column}__folded__contains", value) for column in self.columns]
-        return queryset.filter(Q(*matches, _connector=Q.OR)) if value else queryset
 
 
 class DocumentFilters(filters.FilterSet):
@@ -45,19 +32,19 @@ class InvoiceFilters(DocumentFilters):
 
 
 class ProposalFilters(DocumentFilters):
-    search = MultiColumnSearchFilter("title", "contact__display_name", "contact__company")
+    search = SearchFilter("title", "contact__display_name", "contact__company")
     status = filters.ChoiceFilter(choices=ProposalStatus.choices)
 
 
 class PaymentFilters(filters.FilterSet):
-    search = MultiColumnSearchFilter("invoice__number", "invoice__client_name", "note")
+    search = SearchFilter("invoice__number", "invoice__client_name", "note")
     invoiceId = filters.UUIDFilter("invoice_id")
 
 
 class ExpenseFilters(filters.FilterSet):
-    search = MultiColumnSearchFilter("description", "vendor")
+    search = SearchFilter("description", "vendor")
     category = filters.ChoiceFilter(choices=ExpenseCategory.choices)
 
 
 class CatalogItemFilters(filters.FilterSet):
-    search = MultiColumnSearchFilter("desc")
+    search = SearchFilter("desc")

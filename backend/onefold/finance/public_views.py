@@ -9,8 +9,7 @@ from uuid import UUID
 from django import forms
 from django.conf import settings
 from django.db import transaction
-from django.http import Http404, HttpRequest, HttpResponse, HttpResponseRedirect
-from django.shortcuts import get_object_or_404
+from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.utils import translation
 from django.utils.translation import gettext_lazy as _
 from django.views.decorators.cache import never_cache
@@ -23,8 +22,8 @@ from rest_framework.response import Response
 from onefold.core.actors import Actor
 from onefold.core.pages import render_message, render_page
 from onefold.core.pdf import build_pdf_response
+from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import RateLimited, enforce_rate_limit
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import PublicView
 from onefold.finance.checkouts import find_checkout_provider, handle_checkout_event, start_checkout
 from onefold.finance.documents import describe_invoice, describe_proposal, render_document_pdf
@@ -63,14 +62,11 @@ class DeclineForm(forms.Form):
 @contextmanager
 def open_document(model: type[DocumentT], token: str) -> Iterator[DocumentT]:
     """Activate the scope and language of a sent document. A draft has no public page."""
-    organization_id = find_organization_id(model, public_token=token)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        documents = model.objects.select_related("organization").exclude(sent_at=None)
-        document = get_object_or_404(documents, public_token=token)
-        with translation.override(document.organization.locale):
-            yield document
+    with (
+        open_public_record(model, public_token=token, sent_at__isnull=False) as document,
+        translation.override(document.organization.locale),
+    ):
+        yield document
 
 
 def render_invoice(request: HttpRequest, invoice: Invoice, error: str = "") -> HttpResponse:

@@ -2,12 +2,13 @@ from django.db.models import Q, QuerySet, TextField
 from django.db.models.functions import Cast
 from django_filters import rest_framework as filters
 
+from onefold.core.search import SearchFilter
 from onefold.core.text import fold_text
 from onefold.forms.models import Submission
 
 
 class FormFilters(filters.FilterSet):
-    search = filters.CharFilter("name", "unaccent__icontains", max_length=200)
+    search = SearchFilter("name")
 
 
 class SubmissionFilters(filters.FilterSet):

@@ -7,7 +7,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.http import Http404, HttpRequest, HttpResponse, HttpResponseRedirect
+from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.utils import translation
 from django.utils.translation import gettext as _
 from django.views.decorators.clickjacking import xframe_options_exempt
@@ -21,8 +21,8 @@ from rest_framework.response import Response
 from onefold.core.actors import Actor
 from onefold.core.errors import RequestTooLarge
 from onefold.core.pages import render_page
+from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import enforce_rate_limit, get_client_address
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import PublicView
 from onefold.forms.answers import AnswerForm
 from onefold.forms.models import Form
@@ -57,13 +57,11 @@ class FormState:
 
 @contextmanager
 def open_public_form(form_id: UUID) -> Iterator[Form]:
-    organization_id = find_organization_id(Form, id=form_id, deleted_at=None)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        form = Form.objects.select_related("organization").get(id=form_id)
-        with translation.override(form.organization.locale):
-            yield form
+    with (
+        open_public_record(Form, id=form_id, deleted_at=None) as form,
+        translation.override(form.organization.locale),
+    ):
+        yield form
 
 
 def check_request_limits(request: HttpRequest | Request, form: Form) -> None:

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, QuerySet
 from django.http import FileResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -12,6 +12,7 @@ from rest_framework.response import Response
 from onefold.core.actors import TEAM_ROLES
 from onefold.core.events import record_event
 from onefold.core.serializers import Row
+from onefold.core.subqueries import count_rows
 from onefold.core.tenancy import reuse_queryset
 from onefold.core.viewsets import ReadOnlyViewSet, RestorableViewSet
 from onefold.forms import filters, serializers, services
@@ -22,8 +23,7 @@ from onefold.forms.models import Form, Submission
 @reuse_queryset
 def list_form_rows() -> QuerySet[Form]:
     submissions = Submission.objects.filter(form=OuterRef("id"))
-    count = Func("form", function="COUNT", output_field=IntegerField())
-    return Form.objects.annotate(submission_count=Subquery(submissions.values(count=count)))
+    return Form.objects.annotate(submission_count=count_rows(submissions))
 
 
 class FormViewSet(RestorableViewSet[Form]):

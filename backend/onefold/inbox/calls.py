@@ -16,6 +16,7 @@ from onefold.contacts.services import record_activity
 from onefold.core.actors import TEAM_ROLES, Actor
 from onefold.core.events import record_event
 from onefold.core.models import Event
+from onefold.core.search import SearchFilter
 from onefold.core.serializers import (
     RECORD_FIELDS,
     ColumnSerializer,
@@ -67,7 +68,7 @@ class CallSerializer(RecordSerializer, ColumnSerializer[Call]):
 
 
 class CallFilters(filters.FilterSet):
-    search = filters.CharFilter("notes", "unaccent__icontains", max_length=200)
+    search = SearchFilter("notes")
     contactId = filters.UUIDFilter("contact_id")
 
 

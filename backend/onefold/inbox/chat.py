@@ -31,8 +31,8 @@ from onefold.notifications.services import notify_member
 def check_chat_name(name: str, thread_id: UUID | None = None) -> None:
     if not name:
         raise ValidationError({"subject": _("Give the channel a name.")})
-    namesakes = Thread.objects.filter(kind=ThreadKind.TEAM, subject__iexact=name)
-    if any(namesake_id != thread_id for namesake_id in namesakes.values_list("id", flat=True)):
+    matches = Thread.objects.filter(kind=ThreadKind.TEAM, subject__iexact=name)
+    if any(match_id != thread_id for match_id in matches.values_list("id", flat=True)):
         raise ValidationError({"subject": _("A channel with this name exists already.")})
 
 

@@ -3,6 +3,7 @@ from django_filters import rest_framework as filters
 
 from onefold.contacts.models import Contact
 from onefold.contacts.search import get_search_terms, search_contacts
+from onefold.core.search import SearchFilter
 from onefold.inbox.models import (
     Channel,
     Message,
@@ -79,7 +80,7 @@ class MessageFilters(filters.FilterSet):
 
 
 class SavedReplyFilters(filters.FilterSet):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
 
 
 class SuppressionFilters(filters.FilterSet):

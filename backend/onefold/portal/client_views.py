@@ -14,6 +14,7 @@ from rest_framework.response import Response
 
 from onefold.core.actors import Role
 from onefold.core.rate_limits import get_client_address
+from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
 from onefold.core.views import TenantView
 from onefold.core.viewsets import ListViewSet, ReadOnlyViewSet, RecordViewSet
@@ -94,7 +95,7 @@ class ClientContractViewSet(ReadOnlyViewSet[Contract]):
 
 
 class ClientMessageFilters(filters.FilterSet):
-    search = filters.CharFilter("body", "unaccent__icontains", max_length=200)
+    search = SearchFilter("body")
 
 
 class ClientMessageViewSet(ListViewSet[Message]):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db.models import F, Func, OuterRef, Q, QuerySet, Subquery
+from django.db.models import OuterRef, QuerySet
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -14,7 +14,9 @@ from rest_framework.response import Response
 from onefold.accounts.models import Member
 from onefold.contacts.models import Contact
 from onefold.core.actors import TEAM_ROLES, Role
+from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
+from onefold.core.subqueries import count_rows
 from onefold.core.views import TenantView
 from onefold.core.viewsets import ListViewSet, RecordViewSet
 from onefold.guests.services import list_guests, revoke_guest
@@ -24,23 +26,18 @@ from onefold.portal.models import Contract, ContractStatus, PortalFile
 
 
 class PortalFileFilters(filters.FilterSet):
-    search = filters.CharFilter("name", "unaccent__icontains", max_length=200)
+    search = SearchFilter("name")
     contactId = filters.UUIDFilter("contact_id")
 
 
 class ContractFilters(filters.FilterSet):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
     contactId = filters.UUIDFilter("contact_id")
     status = filters.ChoiceFilter(choices=ContractStatus.choices)
 
 
 class PortalClientFilters(filters.FilterSet):
-    search = filters.CharFilter(method="filter_search", max_length=200)
-
-    def filter_search(self, rows: QuerySet[Member], _name: str, query: str) -> QuerySet[Member]:
-        return rows.filter(
-            Q(contact__display_name__unaccent__icontains=query) | Q(user__email__icontains=query)
-        )
+    search = SearchFilter("contact__display_name", "user__email")
 
 
 class PortalClientViewSet(ListViewSet[Member]):
@@ -51,9 +48,8 @@ class PortalClientViewSet(ListViewSet[Member]):
 
     def get_queryset(self) -> QuerySet[Member]:
         unsigned = Contract.objects.filter(contact=OuterRef("contact"), status=ContractStatus.SENT)
-        unsigned_count = Subquery(unsigned.values(count=Func(F("id"), function="count")))
         clients = list_guests(Role.CLIENT).filter(contact__deleted_at=None)
-        return clients.annotate(unsigned_count=unsigned_count)
+        return clients.annotate(unsigned_count=count_rows(unsigned))
 
 
 class PortalFileViewSet(RecordViewSet[PortalFile]):

@@ -13,8 +13,8 @@ from rest_framework.response import Response
 
 from onefold.accounts.models import Member, MemberStatus
 from onefold.core.actors import STAFF_ROLES
+from onefold.core.public_records import open_public_record
 from onefold.core.serializers import Serializer
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import TenantView
 from onefold.scheduling.icalendar_files import build_feed
 from onefold.scheduling.meetings import list_meeting_rows
@@ -56,11 +56,7 @@ class CalendarFeedView(TenantView):
 @require_safe
 @never_cache
 def render_feed(request: HttpRequest, token: str) -> HttpResponse:
-    organization_id = find_organization_id(CalendarFeed, token=token)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        feed = CalendarFeed.objects.select_related("organization").get(token=token)
+    with open_public_record(CalendarFeed, token=token) as feed:
         staff = Member.objects.filter(role__in=STAFF_ROLES, status=MemberStatus.ACTIVE)
         if not staff.filter(user=feed.user_id).exists():
             raise Http404

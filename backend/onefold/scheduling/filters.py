@@ -1,6 +1,7 @@
 from django_filters import rest_framework as filters
 
 from onefold.core.instants import InstantFilter
+from onefold.core.search import SearchFilter
 from onefold.scheduling.models import MeetingStatus
 
 
@@ -12,7 +13,7 @@ class PeriodFilters(filters.FilterSet):
 
 
 class MeetingFilters(PeriodFilters):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
     hostId = filters.UUIDFilter("host_id")
     contactId = filters.UUIDFilter("attendees__contact_id")
     status = filters.ChoiceFilter(choices=MeetingStatus.choices)
@@ -23,15 +24,15 @@ class BusyTimeFilters(PeriodFilters):
 
 
 class BookingPageFilters(filters.FilterSet):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
     ownerId = filters.UUIDFilter("owner_id")
     enabled = filters.BooleanFilter()
 
 
 class LinkedCalendarFilters(filters.FilterSet):
-    search = filters.CharFilter("name", "unaccent__icontains", max_length=200)
+    search = SearchFilter("name")
 
 
 class RecordingFilters(filters.FilterSet):
-    search = filters.CharFilter("meeting__transcript", "unaccent__icontains", max_length=200)
+    search = SearchFilter("meeting__transcript")
     meetingId = filters.UUIDFilter("meeting_id")

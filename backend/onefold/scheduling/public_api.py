@@ -1,18 +1,16 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager
 from datetime import timedelta
 from uuid import UUID
 
 from django.conf import settings
-from django.http import Http404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import get_client_address
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import PublicView
 from onefold.scheduling import bookings, page_serializers
 from onefold.scheduling.models import Booking, BookingPage
@@ -21,14 +19,8 @@ from onefold.scheduling.slots import Period, list_slots
 DEFAULT_WINDOW = timedelta(days=31)
 
 
-@contextmanager
-def open_booking_page(page_id: UUID) -> Iterator[BookingPage]:
-    """Enter the scope of the page's organization."""
-    organization_id = find_organization_id(BookingPage, id=page_id)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        yield BookingPage.objects.select_related("organization", "owner").get(id=page_id)
+def open_booking_page(page_id: UUID) -> AbstractContextManager[BookingPage]:
+    return open_public_record(BookingPage, "owner", id=page_id)
 
 
 def submit_booking(page: BookingPage, data: object, client_address: str) -> Booking:

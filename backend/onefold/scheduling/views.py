@@ -1,7 +1,7 @@
-from typing import Any, TypeVar
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -29,16 +29,10 @@ from onefold.scheduling.models import (
     VideoServer,
 )
 from onefold.scheduling.page_serializers import BookingPageSerializer
-
-ModelT = TypeVar("ModelT", bound=Model)
+from onefold.scheduling.visibility import filter_visible
 
 MAX_LINKED_CALENDAR_COUNT = 10
 METHODS_WITHOUT_PATCH = ["get", "post", "delete", "head", "options"]
-
-
-def filter_visible(actor: Actor, rows: QuerySet[ModelT], user_lookup: str) -> QuerySet[ModelT]:
-    """An educator sees only their own calendar. Other staff see the team's."""
-    return rows.filter(**{user_lookup: actor.user_id}) if actor.role == Role.EDUCATOR else rows
 
 
 def check_own_calendar(actor: Actor, user_id: UUID | None) -> None:

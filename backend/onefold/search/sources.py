@@ -19,7 +19,7 @@ from onefold.inbox.models import Message
 from onefold.inbox.threads import list_visible_threads
 from onefold.portal.models import PortalFile
 from onefold.scheduling.models import Meeting
-from onefold.scheduling.views import filter_visible
+from onefold.scheduling.visibility import filter_visible
 from onefold.search.terms import QueryShape
 from onefold.tasks.models import Task
 

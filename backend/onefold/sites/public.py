@@ -20,8 +20,8 @@ from django.views.decorators.http import require_http_methods, require_safe
 
 from onefold.core.actors import Actor
 from onefold.core.pages import render_message
+from onefold.core.public_records import open_public_record
 from onefold.core.realtime import publish_change
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.forms.public import receive_post
 from onefold.forms.services import get_success_message
 from onefold.sites.models import Page, PublishedPage, Site
@@ -41,13 +41,11 @@ def build_preview_url(page: Page) -> str:
 
 @contextmanager
 def open_site(**lookup: Any) -> Iterator[Site]:
-    organization_id = find_organization_id(Site, **lookup)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        site = Site.objects.select_related("organization", "logo").get(**lookup)
-        with translation.override(site.organization.locale):
-            yield site
+    with (
+        open_public_record(Site, "logo", **lookup) as site,
+        translation.override(site.organization.locale),
+    ):
+        yield site
 
 
 def is_page_view(request: HttpRequest) -> bool:

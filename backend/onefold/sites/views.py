@@ -12,6 +12,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.core.actors import TEAM_ROLES
+from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
 from onefold.core.tenancy import reuse_queryset
 from onefold.core.views import TenantView
@@ -26,11 +27,11 @@ from onefold.sites.public import build_preview_url
 
 
 class SiteFilters(filters.FilterSet):
-    search = filters.CharFilter("name", "unaccent__icontains", max_length=200)
+    search = SearchFilter("name")
 
 
 class PageFilters(filters.FilterSet):
-    search = filters.CharFilter("title", "unaccent__icontains", max_length=200)
+    search = SearchFilter("title")
     siteId = filters.UUIDFilter("site_id")
 
 

@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.exceptions import NotFound, ValidationError
+from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -17,9 +17,9 @@ from onefold.contacts.visitors import upsert_visitor_contact
 from onefold.core.actors import Actor
 from onefold.core.errors import Conflict, SubscriptionInactive
 from onefold.core.events import attribute_events_to
+from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import enforce_rate_limit
 from onefold.core.serializers import Row
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.core.views import PublicView
 from onefold.workflows.models import Workflow, WorkflowRun
 from onefold.workflows.runs import build_run, convert_to_data, queue_runs
@@ -54,11 +54,7 @@ class WorkflowHookView(PublicView):
     @extend_schema(request=OpenApiTypes.OBJECT, responses={202: WorkflowHookReceiptSerializer})
     def post(self, request: Request, token: str) -> Response:
         """Start a run. `email` or `phone` selects the contact, which is created if it is new."""
-        organization_id = find_organization_id(Workflow, token=token, trigger__type="webhook")
-        if organization_id is None:
-            raise NotFound
-        with organization_scope(organization_id):
-            workflow = Workflow.objects.select_related("organization").get(token=token)
+        with open_public_record(Workflow, token=token, trigger__type="webhook") as workflow:
             if not workflow.organization.is_active:
                 raise SubscriptionInactive
             if not workflow.enabled:

@@ -26,10 +26,12 @@ def replace_trigger_keys(target: Contact, source: Contact) -> None:
     """Keep an occurrence that started a run for `source` from starting one for `target`."""
     runs = WorkflowRun.objects.filter(contact=source, trigger_key__contains=str(source.id))
     new_key = Replace("trigger_key", Value(str(source.id)), Value(str(target.id)))
-    twins = WorkflowRun.objects.filter(
+    conflicts = WorkflowRun.objects.filter(
         workflow=OuterRef("workflow"), trigger_key=OuterRef("new_key")
     )
-    runs.annotate(new_key=new_key).filter(Exists(twins)).update(trigger_key=Cast("id", TextField()))
+    runs.annotate(new_key=new_key).filter(Exists(conflicts)).update(
+        trigger_key=Cast("id", TextField())
+    )
     runs.update(trigger_key=new_key)
 
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.utils import timezone
 from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
@@ -11,7 +11,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.core.actors import TEAM_ROLES
+from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
+from onefold.core.subqueries import count_rows
 from onefold.core.tenancy import reuse_queryset
 from onefold.core.views import TenantView
 from onefold.core.viewsets import ReadOnlyViewSet, RestorableViewSet
@@ -23,17 +25,12 @@ from onefold.workflows.problems import iterate_problems
 
 
 class WorkflowFilters(filters.FilterSet):
-    search = filters.CharFilter("name", "unaccent__icontains", max_length=200)
+    search = SearchFilter("name")
 
 
 class RunFilters(filters.FilterSet):
-    search = filters.CharFilter("contact__display_name", "unaccent__icontains", max_length=200)
+    search = SearchFilter("contact__display_name")
     status = filters.ChoiceFilter(choices=RunStatus.choices)
-
-
-def count_runs(queryset: QuerySet[WorkflowRun]) -> Subquery:
-    count = Func("workflow", function="COUNT", output_field=IntegerField())
-    return Subquery(queryset.values(count=count))
 
 
 @reuse_queryset
@@ -41,7 +38,7 @@ def list_workflow_rows() -> QuerySet[Workflow]:
     own_runs = WorkflowRun.objects.filter(workflow=OuterRef("id"))
     return Workflow.objects.annotate(
         last_run_at=Subquery(own_runs.order_by("-created_at").values("created_at")[:1]),
-        failed_run_count=count_runs(own_runs.filter(status=RunStatus.FAILED)),
+        failed_run_count=count_rows(own_runs.filter(status=RunStatus.FAILED)),
     )
 
 
@@ -55,7 +52,7 @@ class WorkflowViewSet(RestorableViewSet[Workflow]):
     def get_queryset(self) -> QuerySet[Workflow]:
         week_start = timezone.now() - timedelta(days=7)
         week_runs = WorkflowRun.objects.filter(workflow=OuterRef("id"), created_at__gte=week_start)
-        return list_workflow_rows().annotate(week_run_count=count_runs(week_runs))
+        return list_workflow_rows().annotate(week_run_count=count_rows(week_runs))
 
     def create_record(self, values: Row) -> Workflow:
         return services.create_workflow(self.actor, values)

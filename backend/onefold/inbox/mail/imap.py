@@ -27,11 +27,11 @@ class MailboxItem:
 
 def find_sent_mailbox(mailbox: Mailbox) -> str | None:
     """Return the mailbox with RFC 6154's \\Sent attribute, or else one with a usual name."""
-    folders = mailbox.folder.list()
-    flagged = (each.name for each in folders if "\\Sent" in each.flags)
+    entries = mailbox.folder.list()
+    flagged = (each.name for each in entries if "\\Sent" in each.flags)
     named = (
         each.name
-        for each in folders
+        for each in entries
         if re.split("[./]", each.name)[-1].lower() in SENT_MAILBOX_NAMES
     )
     return next(flagged, None) or next(named, None)

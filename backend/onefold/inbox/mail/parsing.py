@@ -27,7 +27,7 @@ MAX_HTML_LENGTH = 500_000
 MAX_HTML_DEPTH = 500
 MAX_REFERENCE_COUNT = 30
 MESSAGE_ID = re.compile(r"<[!-;=?-~]{1,250}>")
-ROBOT_LOCAL_PART = re.compile(
+AUTOMATED_LOCAL_PART = re.compile(
     r"(^|[-_.+])(no[-_.]?reply|do[-_.]?not[-_.]?reply|mailer[-_]daemon|postmaster|bounces?"
     r"|notifications?|newsletters?|alerts?)([-_.+]|$)"
 )
@@ -89,7 +89,7 @@ def extract_text(html: str) -> tuple[str, str]:
 def detect_automation(message: Message, sender_address: str) -> bool:
     return (
         not sender_address
-        or ROBOT_LOCAL_PART.search(sender_address.partition("@")[0]) is not None
+        or AUTOMATED_LOCAL_PART.search(sender_address.partition("@")[0]) is not None
         or read_header(message, "Auto-Submitted").lower().split(";")[0] not in ("", "no")
         or read_header(message, "Precedence").lower() in ("bulk", "junk", "list", "auto_reply")
         or read_header(message, "Return-Path") == "<>"

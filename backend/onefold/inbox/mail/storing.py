@@ -72,14 +72,14 @@ def apply_delivery_report(report: DeliveryReport, received_at: datetime) -> bool
 
 
 def resolve_sender(actor: Actor, email: ParsedEmail, arrival: Arrival) -> Contact | None:
-    """Find the sender's contact. An unknown person, unlike a robot or a colleague, gets one."""
+    """Find the sender's contact, or create one unless the sender is automated or a member."""
     if contact := find_contact(email.sender_address):
         return contact
-    colleagues = Member.objects.filter(role__in=STAFF_ROLES, status=MemberStatus.ACTIVE)
+    staff_members = Member.objects.filter(role__in=STAFF_ROLES, status=MemberStatus.ACTIVE)
     if (
         email.is_automated
         or email.sender_address == arrival.mailbox_address
-        or colleagues.filter(user__email=email.sender_address).exists()
+        or staff_members.filter(user__email=email.sender_address).exists()
     ):
         return None
     try:
@@ -128,7 +128,7 @@ def choose_thread(message: Message, email: ParsedEmail) -> Thread:
             Message.objects.filter(thread=thread).update(contact=message.contact)
         return thread
     first_message, is_outbound = relative or message, message.direction == Direction.OUT
-    # Out-of-office answers to a campaign and mail sent to strangers need nobody's attention.
+    # Out-of-office answers to a campaign and mail sent to non-contacts need nobody's attention.
     is_closed = (relative and message.is_automated) or (is_outbound and not message.contact)
     thread = Thread.objects.create(
         channel=Channel.EMAIL,

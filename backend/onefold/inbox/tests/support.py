@@ -25,9 +25,9 @@ def run_polling():
         poll_mailboxes()
 
 
-def receive_emails(standin, *emails, folder="INBOX"):
+def receive_emails(standin, *emails, mailbox_name="INBOX"):
     for email in emails:
-        standin.deliver_message(bytes(email), folder)
+        standin.deliver_message(bytes(email), mailbox_name)
     run_polling()
 
 

@@ -25,9 +25,9 @@ def connect_imap(standin):
     return client
 
 
-def append_old_email(standin, email, day_count, folder="INBOX"):
+def append_old_email(standin, email, day_count, mailbox_name="INBOX"):
     with connect_imap(standin) as client:
-        client.append(folder, "", timezone.now() - timedelta(days=day_count), bytes(email))
+        client.append(mailbox_name, "", timezone.now() - timedelta(days=day_count), bytes(email))
 
 
 def test_reply_joins_the_thread_of_the_sent_email(api, email_standin, ana):
@@ -156,13 +156,13 @@ def test_reply_from_another_mail_app_appears(api, email_standin):
     reply = build_raw_email(
         From="hello@harbor.example", To="ana@example.com", In_Reply_To="<one@x>"
     )
-    receive_emails(email_standin, reply, folder="Sent")
+    receive_emails(email_standin, reply, mailbox_name="Sent")
     assert list_messages(api, field="direction") == ["in", "out"]
 
 
 def test_sent_mailbox_copy_of_an_own_email_is_not_stored_again(api, email_standin, ana):
     start_thread(api, ana, "email")
-    receive_emails(email_standin, email_standin.received[0]["raw"].encode(), folder="Sent")
+    receive_emails(email_standin, email_standin.received[0]["raw"].encode(), mailbox_name="Sent")
     assert Message.objects.count() == 1
 
 
@@ -175,7 +175,7 @@ def test_sync_starts_at_the_connection_date(email_standin):
 def test_backfill_reads_its_period_in_order_and_marks_nothing_unread(api, email_standin):
     append_old_email(email_standin, build_raw_email("Too old"), day_count=40)
     question = build_raw_email("Question", To="ana@example.com", Message_ID="<one@x>")
-    append_old_email(email_standin, question, day_count=9, folder="Sent")
+    append_old_email(email_standin, question, day_count=9, mailbox_name="Sent")
     append_old_email(email_standin, build_raw_email("Answer", In_Reply_To="<one@x>"), day_count=8)
     api.post("/mailbox/backfill", {"dayCount": 30})
     assert (list_messages(api, field="body"), count_unread(api)) == (["Question", "Answer"], 0)
