@@ -5,7 +5,7 @@ import re
 import pytest
 from django.db import connection, transaction
 from django.test.utils import CaptureQueriesContext
-from django.urls import get_resolver
+from django.urls import get_resolver, resolve
 
 from onefold.core.actors import Role
 from onefold.core.tenancy import organization_scope
@@ -105,3 +105,18 @@ def test_list_query_count_is_the_same_for_1_and_50_rows(route, organization):
         query_counts.append(len(queries))
     assert len(response.json()["results"]) == 50
     assert query_counts[0] == query_counts[1]
+
+
+def has_search_filter(route):
+    view_class = resolve(route.path.replace("{}", UNUSED_ID)).func.cls
+    return "search" in getattr(getattr(view_class, "filterset_class", None), "base_filters", {})
+
+
+@pytest.mark.parametrize(
+    "route", [each for each in ROUTES if each.create_row and has_search_filter(each)], ids=str
+)
+def test_list_search_omits_a_row_without_the_text(route, organization):
+    client = sign_in(create_member(next(role for role in Role if role in route.roles)))
+    target = create_target(route)
+    route.create_row(*([target] if route.create_target else []))
+    assert client.get(route.build_url(target), {"search": "qzxw"}).json()["results"] == []
