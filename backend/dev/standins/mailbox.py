@@ -47,7 +47,7 @@ class EmailStandin(Standin):
         return super().start()
 
     def run_server(self, start_server: Coroutine[Any, Any, asyncio.Server]) -> int:
-        server = asyncio.run_coroutine_threadsafe(start_server, self.loop).result()
+        server = asyncio.run_coroutine_threadsafe(start_server, self.loop).result(timeout=15)
         return int(server.sockets[0].getsockname()[1])
 
     def build_provider_values(self, provider_id: UUID) -> Row:

@@ -26,7 +26,7 @@ from onefold.notifications.models import Notification
 from tests.support import get_results, run_as_new_process
 
 
-def test_email_has_a_text_part_the_postal_address_and_merged_values(api, campaign, email_standin):
+def test_email_has_merged_values(api, campaign, email_standin):
     BuyerFactory(first_name="", last_name="Mori")
 
     run_action(api, campaign, "schedule")
@@ -34,6 +34,14 @@ def test_email_has_a_text_part_the_postal_address_and_merged_values(api, campaig
     (email,) = email_standin.received
     assert email["subject"] == "New homes, friend"
     assert email["text"].startswith("Hi there, look (https://example.com/homes?a=1&b=2)")
+
+
+def test_email_has_the_postal_address(api, campaign, email_standin):
+    BuyerFactory(first_name="", last_name="Mori")
+
+    run_action(api, campaign, "schedule")
+
+    (email,) = email_standin.received
     assert "12 Quay Street" in email["text"]
     assert "12 Quay Street<br>Portland" in email["html"]
 

@@ -34,10 +34,15 @@ def test_verification_page_accepts_a_lowercase_code(organization, visitor):
     assert "This certificate is valid." in page.text
 
 
-def test_revoked_certificate_says_so_and_has_no_pdf(api, visitor):
+def test_revoked_certificates_page_shows_the_revocation(api, visitor):
     certificate = CertificateFactory()
     api.post(f"/certificates/{certificate.id}/revoke")
     assert "was revoked" in visitor.get(f"/certificate/{certificate.code}").text
+
+
+def test_revoked_certificate_has_no_pdf(api, visitor):
+    certificate = CertificateFactory()
+    api.post(f"/certificates/{certificate.id}/revoke")
     assert visitor.get(f"/certificate/{certificate.code}/pdf").status_code == 404
 
 

@@ -59,10 +59,15 @@ def test_search_finds_a_submission_by_its_answers(api):
     assert values == [{"name": "Kenji"}]
 
 
-def test_csv_keeps_removed_fields_and_escapes_formulas(api):
+def test_csv_keeps_removed_fields(api):
     submission = SubmissionFactory(values={"note": "=1+1"}, fields=[TEXT_FIELD])
-    header, row = api.get(f"/forms/{submission.form_id}/csv").getvalue().decode().splitlines()
+    header, _row = api.get(f"/forms/{submission.form_id}/csv").getvalue().decode().splitlines()
     assert header == "\ufeffSubmitted,Page,Name,Email,Phone,Note"
+
+
+def test_csv_escapes_formulas(api):
+    submission = SubmissionFactory(values={"note": "=1+1"}, fields=[TEXT_FIELD])
+    _header, row = api.get(f"/forms/{submission.form_id}/csv").getvalue().decode().splitlines()
     assert row.endswith(",,,,'=1+1")
 
 

@@ -44,11 +44,17 @@ def test_submission_creates_a_scored_contact(form, post):
     assert (contact.score, contact.tags, contact.owner) == (35, ["web"], form.owner)
 
 
-def test_submission_keeps_what_was_typed_and_the_contact_keeps_its_details(form):
+def test_submission_replaces_none_of_the_contacts_details(form):
     contact = ContactFactory(first_name="Anabel", email="ana@example.com", phone="+12025550100")
     post_json(form, VALUES)
     contact.refresh_from_db()
     assert (contact.first_name, contact.phones) == ("Anabel", ["+12025550100"])
+
+
+def test_submission_keeps_what_was_typed(form):
+    contact = ContactFactory(first_name="Anabel", email="ana@example.com", phone="+12025550100")
+    post_json(form, VALUES)
+    contact.refresh_from_db()
     assert Submission.objects.get(contact=contact).values == VALUES
 
 

@@ -31,10 +31,15 @@ def read_signed_pdf(contract):
     return PdfReader(BytesIO(read_content(contract.signed_file)))
 
 
-def test_sending_stores_the_digest_and_emails_the_client(api, guest, mailoutbox):
+def test_sending_stores_the_digest(api, guest):
     file = StoredFileFactory(content=b"Terms")
     body = {"contactId": guest.contact_id, "fileId": file.id, "title": "Lease"}
     assert api.post("/contracts", body).json()["fileSha256"] == sha256(b"Terms").hexdigest()
+
+
+def test_sending_emails_the_client(api, guest, mailoutbox):
+    body = {"contactId": guest.contact_id, "fileId": StoredFileFactory().id, "title": "Lease"}
+    api.post("/contracts", body)
     assert [(each.to, each.subject) for each in mailoutbox] == [
         ([guest.user.email], "Please sign: Lease")
     ]

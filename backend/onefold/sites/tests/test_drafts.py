@@ -45,10 +45,14 @@ def test_ai_draft_without_a_provider_names_the_cause(api):
     assert not api.get("/page-templates").json()["aiAvailable"]
 
 
-def test_ai_draft_links_a_form_and_saves_nothing(api, ai_standin):
+def test_ai_draft_links_a_form(api, ai_standin):
     form = FormFactory()
     blocks = api.post("/page-drafts", {"prompt": "A bakery"}).json()["blocks"]
     assert (blocks[0]["heading"], blocks[-1]["formId"]) == ("A bakery", str(form.id))
+
+
+def test_ai_draft_saves_no_page(api, ai_standin):
+    assert api.post("/page-drafts", {"prompt": "A bakery"}).status_code == 200
     assert not Page.objects.exists()
 
 

@@ -56,9 +56,13 @@ def test_unpublishing_answers_404_to_a_cached_copy(api, visitor, page, path):
     assert visitor.get(page.public_url, HTTP_IF_NONE_MATCH=etag).status_code == 404
 
 
-def test_preview_shows_the_draft_and_is_not_indexed(api, visitor):
+def test_preview_shows_the_draft(api, visitor):
     response = visitor.get(api.get(f"/pages/{PageFactory().id}/preview-link").json()["url"])
     assert HERO["heading"] in response.text
+
+
+def test_preview_is_not_indexed(api, visitor):
+    response = visitor.get(api.get(f"/pages/{PageFactory().id}/preview-link").json()["url"])
     assert 'content="noindex"' in response.text
 
 
