@@ -149,6 +149,7 @@ def check_operation(operation, mode, headers):
         check_generated_case()
 
 
+@pytest.mark.timeout(300 * EXAMPLE_COUNT)
 def test_every_response_matches_the_schema(api_schema, headers_by_role, subtests):
     for result in api_schema.get_all_operations():
         operation = result.ok()
