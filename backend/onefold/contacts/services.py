@@ -19,7 +19,7 @@ from onefold.core.cursors import prepare_statements
 from onefold.core.events import build_event, save_events
 from onefold.core.models import Event, Organization
 from onefold.core.realtime import publish_change
-from onefold.core.tenancy import reuse_queryset
+from onefold.core.statements import ID_PARAMETER, reuse_statement
 from onefold.core.text import to_camel_case
 from onefold.notifications.assignments import notify_assignee
 
@@ -107,11 +107,16 @@ def find_contact(email: str = "", phone: str = "") -> Contact | None:
     return None
 
 
-@reuse_queryset
-def list_locked_contacts() -> QuerySet[Contact]:
-    """List contacts, deleted ones too, with only the columns that rescoring reads."""
-    contacts = Contact.including_deleted.select_for_update(no_key=True)
+@reuse_statement
+def select_locked_contact() -> QuerySet[Contact]:
+    contacts = Contact.including_deleted.filter(id=ID_PARAMETER).select_for_update(no_key=True)
     return contacts.only("organization", "score", *ScoreFacts.__annotations__)
+
+
+@prepare_statements()
+def lock_contact(contact_id: UUID) -> Contact | None:
+    """Lock a contact, even a deleted one, and load only the columns that rescoring reads."""
+    return select_locked_contact().fetch_instance(id=contact_id)
 
 
 @transaction.atomic(savepoint=False)
@@ -125,11 +130,9 @@ def record_activity(
 
     Passing `organization` saves a query when the score changes.
     """
-    with prepare_statements():
-        contacts = list(list_locked_contacts().filter(id=contact_id)) if contact_id else []
-    if not contacts:
+    contact = lock_contact(contact_id) if contact_id else None
+    if contact is None:
         return
-    contact = contacts[0]
     values = {"last_activity_at": timezone.now(), **facts}
     previous_score = contact.score
     contact.assign_values(values)

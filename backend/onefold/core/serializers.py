@@ -1,10 +1,11 @@
 """Base serializers. Declare fields in snake_case: the API shows them in camelCase."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from copy import deepcopy
 from functools import cache
 from operator import itemgetter
 from typing import Any, NamedTuple, Self, TypeVar
+from uuid import UUID
 
 from django.db import models
 from rest_framework import serializers
@@ -15,7 +16,8 @@ from onefold.core.cursors import prepare_statements
 from onefold.core.instants import InstantField
 from onefold.core.lookups import AnyOf
 from onefold.core.models import TenantModel
-from onefold.core.tenancy import reuse_queryset
+from onefold.core.statements import ID_PARAMETER, Parameter, reuse_statement, select_by_id
+from onefold.core.tenancy import TenantManager
 from onefold.core.text import to_camel_case
 
 ModelT = TypeVar("ModelT", bound=models.Model)
@@ -58,14 +60,19 @@ class RelatedIdField(serializers.PrimaryKeyRelatedField[Any]):
     @prepare_statements()
     def to_internal_value(self, data: Any) -> Any:
         """Follow the id of a merged row, which an edit that was queued earlier still names."""
-        try:
-            return super().to_internal_value(data)
-        except serializers.ValidationError:
+        row_id = self.pk_field.to_internal_value(data)  # type: ignore[union-attr]
+        row = self.find_row(row_id)
+        if row is None:
             model = self.get_queryset().model  # type: ignore[union-attr]
-            former_id = serializers.UUIDField().to_internal_value(data)
-            if issubclass(model, TenantModel) and (current_id := model.find_current_id(former_id)):
-                return super().to_internal_value(current_id)
-            raise
+            if issubclass(model, TenantModel) and (current_id := model.find_current_id(row_id)):
+                row = self.find_row(current_id)
+        return row or self.fail("does_not_exist", pk_value=row_id)
+
+    def find_row(self, row_id: UUID) -> Any:
+        is_narrowed = type(self).get_queryset is not RelatedIdField.get_queryset
+        if isinstance(self.queryset, TenantManager) and not is_narrowed:
+            return select_by_id(self.queryset.model).fetch_instance(id=row_id)
+        return self.get_queryset().filter(pk=row_id).first()  # type: ignore[union-attr]
 
 
 class ModelSerializer(Serializer, serializers.ModelSerializer[ModelT]):
@@ -147,23 +154,25 @@ class ColumnSerializer(ModelSerializer[ModelT]):
         return cls.build_keyed_rows(value_rows, key_column, context)
 
     @classmethod
-    @reuse_queryset
-    def select_columns(cls) -> models.QuerySet[ModelT, tuple[Any, ...]]:
+    @reuse_statement
+    def select_columns(cls, is_single: bool) -> models.QuerySet[ModelT, tuple[Any, ...]]:
         rows: models.QuerySet[ModelT] = cls.Meta.model.objects.all()  # type: ignore[attr-defined]
-        return rows.values_list(*cls.get_columns("id").lookups)
+        # PostgreSQL keeps no plan for an array that mostly has one element.
+        condition = (
+            models.Q(id=ID_PARAMETER) if is_single else AnyOf(models.F("id"), Parameter("ids"))
+        )
+        return rows.filter(condition).values_list(*cls.get_columns("id").lookups)
 
     @classmethod
     @prepare_statements()
     def read_rows_by_id(cls, ids: list[Any], context: Row | None = None) -> dict[Any, Row]:
         """Read through the model's manager, so no field's source may be an annotation."""
-        rows = cls.select_columns()
-        # PostgreSQL keeps no plan for an array that mostly has one element.
-        rows = rows.filter(id=ids[0]) if len(ids) == 1 else rows.filter(AnyOf(models.F("id"), ids))
+        rows = cls.select_columns(len(ids) == 1).fetch_rows(id=ids[0], ids=ids)
         return dict(cls.build_keyed_rows(rows, "id", context))
 
     @classmethod
     def build_keyed_rows(
-        cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
+        cls, value_rows: Iterable[Sequence[Any]], key_column: str, context: Row | None
     ) -> list[tuple[Any, Row]]:
         names, _lookups, get_values, converted_fields = cls.get_columns(key_column)
         converters = [(name, field.get_converter()) for name, field in converted_fields.items()]
@@ -189,7 +198,7 @@ class Columns(NamedTuple):
     # The arguments of values_list(), without repetitions.
     lookups: list[str]
     # Maps a row of values_list() to one value for each name, followed by the key.
-    get_values: Callable[[tuple[Any, ...]], tuple[Any, ...]]
+    get_values: Callable[[Sequence[Any]], tuple[Any, ...]]
     converted_fields: dict[str, ConvertedField]
 
 

@@ -3,6 +3,7 @@
 from typing import Any, ClassVar, TypeVar
 
 from django.db import models
+from django.http import Http404
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -22,6 +23,7 @@ from onefold.core.filters import FilterBackend
 from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.pagination import KeysetPagination, read_page
 from onefold.core.serializers import ColumnSerializer, ModelSerializer, Row
+from onefold.core.statements import select_by_id
 from onefold.core.views import TenantView
 
 TenantModelT = TypeVar("TenantModelT", bound=TenantModel)
@@ -70,14 +72,17 @@ class ListViewSet(TenantView, GenericViewSet[TenantModelT]):
 
 
 class ReadOnlyViewSet(ListViewSet[TenantModelT]):
+    @property
+    def shows_every_row(self) -> bool:
+        return type(self).get_queryset is ListViewSet.get_queryset
+
     def retrieve(self, request: Request, pk: Any, **kwargs: Any) -> Response:
         return Response(self.read_row(pk))
 
     @prepare_statements()
     def read_row(self, pk: Any) -> Row:
         serializer_class, context = self.serializer_class, self.get_serializer_context()
-        shows_every_row = type(self).get_queryset is ListViewSet.get_queryset
-        if shows_every_row and issubclass(serializer_class, ColumnSerializer):
+        if self.shows_every_row and issubclass(serializer_class, ColumnSerializer):
             rows = list(serializer_class.read_rows_by_id([pk], context).values())
         else:
             rows = serializer_class.read_rows(self.get_queryset().filter(pk=pk), context)
@@ -88,8 +93,13 @@ class ReadOnlyViewSet(ListViewSet[TenantModelT]):
     @prepare_statements()
     def get_locked_object(self) -> TenantModelT:
         """Load the record that the path names, locked until the write commits."""
-        queryset = self.get_queryset().select_for_update(of=["self"], no_key=True)
-        return get_object_or_404(queryset, pk=self.kwargs["pk"])
+        if not self.shows_every_row:
+            queryset = self.get_queryset().select_for_update(of=["self"], no_key=True)
+            return get_object_or_404(queryset, pk=self.kwargs["pk"])
+        record = select_by_id(self.model, locks_row=True).fetch_instance(id=self.kwargs["pk"])
+        if record is None:
+            raise Http404
+        return record
 
 
 class RecordViewSet(ReadOnlyViewSet[RecordT]):

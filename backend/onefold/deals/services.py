@@ -7,9 +7,8 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
-from onefold.contacts.services import list_locked_contacts, record_activity
+from onefold.contacts.services import lock_contact, record_activity
 from onefold.core.actors import Actor
-from onefold.core.cursors import prepare_statements
 from onefold.core.events import build_event, record_event, save_events
 from onefold.core.models import Event
 from onefold.core.money import round_money
@@ -67,8 +66,7 @@ def update_contact_facts(contact_id: UUID | None, is_imported: bool = False) -> 
     if contact_id is None:
         return
     # The lock comes first, so the second query sees a concurrent change to another deal.
-    with prepare_statements():
-        list(list_locked_contacts().filter(id=contact_id).values("id"))
+    lock_contact(contact_id)
     open_deals = Deal.objects.filter(contact_id=contact_id, status=DealStatus.OPEN)
     record_activity(contact_id, is_imported, has_open_deal=open_deals.exists())
 

@@ -1,20 +1,19 @@
 """Runs every source of global search in one SQL statement, and groups the rows."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from functools import lru_cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db import connection
 from django.db.models import ExpressionWrapper, F, QuerySet, TextField, Value
 
 from onefold.core.actors import Actor
 from onefold.core.serializers import Row
+from onefold.core.statements import Statement
 from onefold.core.text import fold_text
 from onefold.search.snippets import build_snippet
 from onefold.search.sources import SOURCES, Matches
-from onefold.search.terms import Parameter, QueryShape, parse_query
+from onefold.search.terms import QueryShape, parse_query
 
 MAX_COMPANY_COUNT = 3
 
@@ -48,14 +47,14 @@ def select_hits(type_name: str, matches: Matches, row_count: int) -> QuerySet[An
 @lru_cache(maxsize=256)
 def compile_statement(
     actor: Actor, shape: QueryShape, type_names: tuple[str, ...], row_count: int
-) -> tuple[str, Sequence[Any]]:
+) -> Statement[Any]:
     """Building and compiling the querysets takes twice as long as PostgreSQL takes to run them."""
     first_select, *other_selects = (
         select_hits(type_name, matches, row_count)
         for type_name in type_names
         for matches in SOURCES[type_name].match(actor, shape)
     )
-    return first_select.union(*other_selects, all=True).query.sql_with_params()
+    return Statement(first_select.union(*other_selects, all=True))
 
 
 def read_hits(actor: Actor, query: str, type_names: list[str], row_count: int) -> list[Hit]:
@@ -63,12 +62,8 @@ def read_hits(actor: Actor, query: str, type_names: list[str], row_count: int) -
     if not allowed_names:
         return []
     shape, values = parse_query(query)
-    sql, params = compile_statement(actor, shape, allowed_names, row_count)
-    with connection.cursor() as cursor:
-        cursor.execute(
-            sql, [values[each.name] if isinstance(each, Parameter) else each for each in params]
-        )
-        return [Hit(*row) for row in cursor.fetchall()]
+    statement = compile_statement(actor, shape, allowed_names, row_count)
+    return [Hit(*row) for row in statement.fetch_rows(**values)]
 
 
 def describe_hit(hit: Hit, terms: list[str]) -> Row:

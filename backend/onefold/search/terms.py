@@ -3,25 +3,14 @@
 import re
 from dataclasses import dataclass
 from enum import Enum, auto
-from typing import Any
 
-from django.db.models import Expression, Q, TextField
+from django.db.models import Q
 
 from onefold.contacts.models import HAS_CJK_TEXT
 from onefold.contacts.search import get_search_terms
 from onefold.core.search import CJK_WORD, MIN_SUBSTRING_LENGTH, Characters
+from onefold.core.statements import Parameter
 from onefold.core.text import fold_text
-
-
-class Parameter(Expression):
-    """Text that is bound after the statement has been compiled."""
-
-    def __init__(self, name: str) -> None:
-        super().__init__(TextField())
-        self.name = name
-
-    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
-        return "%s", (self,)
 
 
 class WordKind(Enum):
