@@ -73,7 +73,9 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
       await page.getByRole('button').click();
       await capturePage(page, `${language}-portal-link-sent`);
       const { token } = await signIn(email);
-      await context.addCookies([{ name: 'portal_session', value: token, url: serverUrl }]);
+      await context.addCookies([
+        { name: `portal_session_${owner.organization.id}`, value: token, url: serverUrl },
+      ]);
       const portalUrl = `${serverUrl}/client/${owner.organization.id}`;
       for (const section of ['files', 'messages', 'contracts']) {
         await captureUrl(`${portalUrl}/${section}`, `portal-${section}`);
