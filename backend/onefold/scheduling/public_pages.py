@@ -1,13 +1,13 @@
 """The web pages on which a visitor books, reschedules and cancels. They work without scripts."""
 
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager, suppress
+from collections.abc import Callable
+from contextlib import AbstractContextManager, suppress
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.http import Http404, HttpRequest, HttpResponse, HttpResponseRedirect
+from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.utils.translation import gettext as _
 from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
@@ -17,9 +17,9 @@ from rest_framework.exceptions import APIException, ValidationError
 from onefold.core.exception_handler import NON_FIELD_ERRORS, flatten_errors
 from onefold.core.instants import InstantField
 from onefold.core.pages import render_message, render_page
+from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import get_client_address
 from onefold.core.regions import get_time_zone_names
-from onefold.core.tenancy import find_organization_id, organization_scope
 from onefold.scheduling import bookings
 from onefold.scheduling.formatting import format_period
 from onefold.scheduling.icalendar_files import get_join_url, get_video_server_url
@@ -37,13 +37,8 @@ def accept_form(view: PageView) -> PageView:
     return csrf_exempt(never_cache(require_http_methods(["GET", "HEAD", "POST"])(view)))
 
 
-@contextmanager
-def open_booking(token: str) -> Iterator[Booking]:
-    organization_id = find_organization_id(Booking, token=token)
-    if organization_id is None:
-        raise Http404
-    with organization_scope(organization_id):
-        yield Booking.objects.select_related("organization", "meeting__host").get(token=token)
+def open_booking(token: str) -> AbstractContextManager[Booking]:
+    return open_public_record(Booking, "meeting__host", token=token)
 
 
 def read_zone(request: HttpRequest, default_name: str) -> ZoneInfo:
