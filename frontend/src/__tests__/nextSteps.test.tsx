@@ -136,6 +136,69 @@ it("starts a proposal from a contact's menu", async () => {
   expect(screen.getByText('Review and send')).toBeTruthy();
 });
 
+it("opens a message to a submission's contact from Reply", async () => {
+  const submission = { id: 'brief', contactId: 'ana', contactName: 'Ana', fields: [] };
+  await openScreen('submissions/brief', { documents: { '/submissions/brief': submission } });
+  await pressText('Reply');
+  expect(screen.getByLabelText('Subject')).toBeTruthy();
+});
+
+describe('a new workflow', () => {
+  const createDefinition = (type, label, ...parameters) => ({
+    ...{ type, label, icon: 'plus', options: [], records: [] },
+    parameters: parameters.map((parameter) => ({ options: [], ...parameter })),
+  });
+  const documents = {
+    '/workflow-catalog': {
+      triggers: [createDefinition('form.submitted', 'A form is submitted')],
+      ...{ steps: [], recipes: [], mergeFields: [], conditionFields: [] },
+    },
+    '/actions': {
+      results: [
+        createDefinition('create_task', 'Create a task', {
+          name: 'dueAt',
+          kind: 'dateTime',
+          label: 'Due',
+        }),
+        createDefinition('add_tag', 'Add a tag', { name: 'tag', kind: 'text', label: 'Tag' }),
+      ],
+    },
+    '/tags': { results: [{ id: 'vip', name: 'VIP', contactCount: 1 }], nextCursor: null },
+  };
+
+  async function addStep(label) {
+    fireEvent.press(screen.getByLabelText('Add a step'));
+    await advanceTime();
+    await pressText(label);
+  }
+
+  beforeEach(() => openScreen('workflow-editor', { documents }));
+
+  it('is named after its trigger', async () => {
+    await pressText('Choose a trigger');
+    await pressText('A form is submitted');
+    expect(screen.getByDisplayValue('A form is submitted')).toBeTruthy();
+  });
+
+  it('keeps a typed name when the trigger changes', async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Leads');
+    await pressText('Choose a trigger');
+    await pressText('A form is submitted');
+    expect(screen.getByDisplayValue('Leads')).toBeTruthy();
+  });
+
+  it('gives a task step a due time', async () => {
+    await addStep('Create a task');
+    expect(screen.getByLabelText(/^Due: .*1 hour/)).toBeTruthy();
+  });
+
+  it('suggests existing tags in a tag step', async () => {
+    await addStep('Add a tag');
+    await pressText('Tag');
+    expect(screen.getByText('VIP')).toBeTruthy();
+  });
+});
+
 it('shows a note saved offline on the timeline', async () => {
   const environment = await openScreen('contacts/ana');
   act(() => environment.setConnected(false));

@@ -51,3 +51,15 @@ export function getRecipientAddress(
       : [contact.phone, contact.additionalPhones];
   return additional.includes(threadAddress) ? threadAddress : main;
 }
+
+const SIGNATURE_DELIMITER = '\n-- \n';
+
+/** Omits the footer of an automated outgoing email, which holds the recipient's unsubscribe link. */
+export function getDisplayedBody(
+  message: Pick<Message, 'body' | 'channel' | 'direction' | 'isAutomated'>,
+): string {
+  const { body, channel, direction, isAutomated } = message;
+  const footerIndex = body.lastIndexOf(SIGNATURE_DELIMITER);
+  const hasFooter = isAutomated && direction === 'out' && channel === 'email' && footerIndex > 0;
+  return hasFooter ? body.slice(0, footerIndex).trimEnd() : body;
+}

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ActionParameter } from '../../services/generated/api';
@@ -10,9 +10,11 @@ import { DateTimeField } from '../form/DateTimeField';
 import { TextField } from '../form/TextField';
 import { MergeTextField } from '../mergeFields/MergeTextField';
 import type { MergeField } from '../mergeFields/template';
+import { TagSuggestions } from './TagSuggestions';
 
 const KEYPADS: Partial<Record<ActionParameter['kind'], 'email' | 'phone' | 'decimal' | 'integer'>> =
   { email: 'email', phone: 'phone', money: 'decimal', minutes: 'integer' };
+const TAG_PARAMETER_NAMES = ['tag', 'audienceTag'];
 
 interface ParameterFormProps {
   parameter: ActionParameter;
@@ -27,6 +29,7 @@ export function ParameterForm({ parameter, value, mergeFields, onSave }: Paramet
   const { control, getValues, setError } = useForm<{ value: string | null }>({
     defaultValues: { value: kind === 'money' ? formatDecimalInput(value) : value },
   });
+  const typedValue = useWatch({ control, name: 'value' }) ?? '';
   const field = { control, name: 'value', label } as const;
   const isClearable = !parameter.required;
 
@@ -58,7 +61,9 @@ export function ParameterForm({ parameter, value, mergeFields, onSave }: Paramet
   return (
     <>
       {renderInput()}
-
+      {TAG_PARAMETER_NAMES.includes(parameter.name) && (
+        <TagSuggestions search={typedValue} onSelect={onSave} />
+      )}
       <Button label={t('common.done')} onPress={saveValue} />
     </>
   );

@@ -50,6 +50,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
         />
         {menu}
       </View>
+      <FieldMessage error={fieldState.error?.message} help={t('courses.correctAnswerHelp')} />
       {options.map((_option, optionIndex) => {
         const label = t('courses.answerNumber', { number: optionIndex + 1 });
         const isCorrect = correct.value === optionIndex;
@@ -81,7 +82,6 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
           </View>
         );
       })}
-      <FieldMessage error={fieldState.error?.message} help={t('courses.correctAnswerHelp')} />
       {options.length < MAX_OPTION_COUNT && (
         <Button
           variant="text"

@@ -10,6 +10,7 @@ import type { ContentColor } from '../../styles/colors';
 import { usePalette } from '../../styles/theme';
 import { type Palette, spacing } from '../../styles/tokens';
 import { formatTime } from '../../utils/dates';
+import { getDisplayedBody } from '../../utils/messages';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -61,7 +62,8 @@ export const MessageBubble = memo(function MessageBubble({ message, thread }: Me
   const navigation = useAppNavigation();
   const palette = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { id, body, quotedBody, channel, isNote } = message;
+  const { id, quotedBody, channel, isNote } = message;
+  const body = getDisplayedBody(message);
   const isOwn = message.authorId === useWorkspace().user.id;
   const isOwnSide = thread.kind === 'external' ? message.direction === 'out' : isOwn;
   const colors = getColors(palette, message, isOwnSide);

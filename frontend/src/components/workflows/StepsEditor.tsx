@@ -21,6 +21,11 @@ import * as stepList from './stepList';
 import { getStepTone, summarizeStep } from './summaries';
 import type { Catalog } from './useCatalog';
 
+/** A task without dueAt never appears on Home, so a new create_task step gets one. */
+const DEFAULT_ACTION_PARAMS: Partial<Record<string, ActionParams>> = {
+  create_task: { dueAt: '+1h' },
+};
+
 interface StepsEditorProps {
   catalog: Catalog;
   steps: WorkflowStep[];
@@ -52,7 +57,8 @@ export function StepsEditor({ catalog, steps, recordKinds, getError, onChange }:
 
   function insertStep(type: string): void {
     const options = catalog.steps.find((each) => each.type === type)?.options ?? [];
-    const step = { type, params: getDefaultParams(options), branch: target.branch };
+    const params = DEFAULT_ACTION_PARAMS[type] ?? getDefaultParams(options);
+    const step = { type, params, branch: target.branch };
     replaceSteps(insertAt(steps, target.index, step), target.index);
   }
 

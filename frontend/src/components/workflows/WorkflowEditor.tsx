@@ -61,6 +61,15 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
   // An empty editor is not an error until the user tries to enable it.
   const isTriggerProblemShown = steps.value.length > 0 || enabled;
 
+  const getDefaultName = (triggerType: string) =>
+    catalog.triggers.find(({ type }) => type === triggerType)?.label ?? t('workflows.new');
+
+  function changeTrigger(newTrigger: WorkflowDraft['trigger']): void {
+    const hasDefaultName = !record && name === getDefaultName(trigger.value.type);
+    if (hasDefaultName) form.setValue('name', getDefaultName(newTrigger.type));
+    trigger.onChange(newTrigger);
+  }
+
   function applyDraft(draft: WorkflowDraft): void {
     const setDraft = (values: WorkflowDraft) => {
       trigger.onChange(values.trigger);
@@ -114,7 +123,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
           trigger={trigger.value}
           workflowId={record?.id}
           error={isTriggerProblemShown ? (findProblem(null) ?? triggerState.error?.message) : ''}
-          onChange={trigger.onChange}
+          onChange={changeTrigger}
         />
         <StepsEditor
           {...{ catalog, recordKinds }}

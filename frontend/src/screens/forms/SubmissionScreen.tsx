@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '../../components/common/Avatar';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
@@ -15,6 +16,7 @@ import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { api, type Submission, useSubmissionsDestroyMutation } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
 import { formatDateTime } from '../../utils/dates';
 
 interface SubmissionDetailProps {
@@ -47,6 +49,16 @@ function SubmissionDetail({ submission, onRefresh }: SubmissionDetailProps) {
       title={t('forms.submission')}
       subtitle={formatDateTime(submission.createdAt)}
       actions={[{ icon: 'delete-outline', label: t('common.delete'), onPress: deleteSubmission }]}
+      footer={
+        contactId && contactName ? (
+          <Button
+            icon="reply"
+            label={t('forms.reply')}
+            style={layout.fill}
+            onPress={() => navigation.navigate('NewMessage', { contactId })}
+          />
+        ) : undefined
+      }
     >
       <ScrollContent onRefresh={onRefresh}>
         <Card>

@@ -1,4 +1,10 @@
-import { appendText, completeMention, findTypedMention, splitLinks } from '../messages';
+import {
+  appendText,
+  completeMention,
+  findTypedMention,
+  getDisplayedBody,
+  splitLinks,
+} from '../messages';
 
 describe('splitLinks', () => {
   it('leaves the punctuation after a link out of it', () => {
@@ -31,4 +37,20 @@ it('completes only the last mention', () => {
 
 it('appends text after one space', () => {
   expect(appendText('Book here: ', 'https://a.example')).toBe('Book here: https://a.example');
+});
+
+describe('getDisplayedBody', () => {
+  const body = 'Spring offer\n\n-- \nAcme\nUnsubscribe: https://a.example/u';
+  const campaignEmail = { body, channel: 'email', direction: 'out', isAutomated: true };
+
+  it("omits a campaign email's footer", () => {
+    expect(getDisplayedBody(campaignEmail)).toBe('Spring offer');
+  });
+
+  it.each([{ isAutomated: false }, { direction: 'in' }])(
+    'keeps the signature with %j',
+    (values) => {
+      expect(getDisplayedBody({ ...campaignEmail, ...values })).toBe(body);
+    },
+  );
 });
