@@ -74,8 +74,8 @@ def parse_tags(text: str) -> list[str]:
         tags = next(csv.reader([" ".join(text.splitlines())], skipinitialspace=True))
     else:
         tags = TAG_SEPARATOR.split(text)
+    tags = [" ".join(tag.split()) for tag in tags]
     # Google marks its own groups with an asterisk, except in vCards.
-    tags = [tag.strip() for tag in tags]
     return [tag for tag in tags if not tag.startswith("* ") and tag not in SYSTEM_GROUPS]
 
 

@@ -161,3 +161,8 @@ def test_workbook_that_unpacks_past_the_limit_is_refused(monkeypatch):
     monkeypatch.setattr("onefold.imports.tables.spreadsheet.MAX_UNPACKED_BYTES", 1000)
     with pytest.raises(UnreadableFile, match="too large"):
         read_spreadsheet_table(BytesIO(build_workbook([["Name"]])), bool)
+
+
+def test_tag_with_a_no_break_space_equals_the_typed_tag(api):
+    import_file(api, "Name,Tags\nAna,past\u00a0client")
+    assert list_contacts(api, "tags") == [(["past client"],)]
