@@ -10,7 +10,7 @@ from onefold.contacts.normalization import normalize_email
 from onefold.core.actors import ALL_ROLES, STAFF_ROLES, Actor, Role
 from onefold.core.events import build_organization_event, save_events
 from onefold.core.models import Organization, SubscriptionStatus
-from onefold.core.realtime import publish_event, reauthorize_sockets
+from onefold.core.realtime import publish_change, reauthorize_sockets
 from onefold.core.regions import get_country_currency
 from onefold.core.relations import list_hooks
 from onefold.core.tenancy import organization_scope
@@ -37,8 +37,7 @@ def create_organization(owner_email: str, owner_name: str = "", **values: Any) -
 def record_organization_event(actor: Actor, verb: str, **data: Any) -> None:
     save_events([build_organization_event(actor, f"organization.{verb}", "organization", **data)])
     # Guests also show the organization's name and subscription status.
-    change = {"type": "record.changed", "resource": "organization", "id": actor.organization.id}
-    publish_event(change, ALL_ROLES - STAFF_ROLES)
+    publish_change("organization", actor.organization.id, roles=ALL_ROLES - STAFF_ROLES)
 
 
 @transaction.atomic

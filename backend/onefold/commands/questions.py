@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from typing import TYPE_CHECKING, Any
 
 from dateutil.relativedelta import relativedelta
@@ -15,6 +15,7 @@ from onefold.actions.records import describe_record, list_visible_records, searc
 from onefold.commands.clause import Context
 from onefold.contacts.scoring import HOT_SCORE
 from onefold.core.actors import STAFF_ROLES, TEAM_ROLES, Role
+from onefold.core.instants import get_day_start
 from onefold.core.serializers import Row
 from onefold.deals.models import DealStatus
 from onefold.finance.formatting import format_date, format_money
@@ -51,10 +52,6 @@ def get_period(name: str, today: date) -> Period:
     first_day = today.replace(day=1, month=1 if unit == "year" else today.month)
     start = first_day + relativedelta(months=offset * month_count)
     return start, start + relativedelta(months=month_count)
-
-
-def get_midnight(day: date) -> datetime:
-    return timezone.make_aware(datetime.combine(day, time.min))
 
 
 def describe_rows(kind: str, records: Iterable[Any]) -> list[Row]:
@@ -101,19 +98,19 @@ def read_revenue(context: Context, period: Period) -> Row:
 
 def read_due_tasks(context: Context, period: Period) -> Row:
     tasks = list_visible_records(context.actor, "task").filter(
-        assignee_id=context.actor.user_id, done=False, due_sort_key__lt=get_midnight(period[1])
+        assignee_id=context.actor.user_id, done=False, due_sort_key__lt=get_day_start(period[1])
     )
     # A period that has begun also holds the tasks that are overdue.
     if period[0] > context.now.date():
-        tasks = tasks.filter(due_sort_key__gte=get_midnight(period[0]))
+        tasks = tasks.filter(due_sort_key__gte=get_day_start(period[0]))
     return describe_records("task", tasks)
 
 
 def read_meetings(context: Context, period: Period) -> Row:
     meetings = Meeting.objects.exclude(status=MeetingStatus.CANCELLED).filter(
         host_id=context.actor.user_id,
-        start_at__gte=get_midnight(period[0]),
-        start_at__lt=get_midnight(period[1]),
+        start_at__gte=get_day_start(period[0]),
+        start_at__lt=get_day_start(period[1]),
     )
     rows = [
         {

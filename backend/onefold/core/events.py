@@ -71,9 +71,7 @@ def request_events(module_name: str, list_event_types: Callable[[], Iterable[str
     organizations.update(requested_events=requested_events)
 
 
-def list_subscribers(
-    organization: Organization, event_type: str, source: str = ""
-) -> list[Subscriber]:
+def list_subscribers(organization: Organization, event_type: str, source: str) -> list[Subscriber]:
     subscribers = [
         subscriber
         for subscriber, expected_source in subscribers_by_type.get(event_type, ())

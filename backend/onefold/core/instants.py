@@ -1,6 +1,6 @@
 """Instants in the API, limited to what PostgreSQL and date arithmetic handle."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime, time
 from typing import Any
 
 from django.core.exceptions import ValidationError as DjangoValidationError
@@ -11,6 +11,11 @@ from rest_framework import serializers
 
 MIN_YEAR = 1970
 MAX_YEAR = 2199
+
+
+def get_day_start(day: date) -> datetime:
+    """Return the first instant of `day` in the active time zone, as UTC."""
+    return datetime.combine(day, time.min, timezone.get_current_timezone()).astimezone(UTC)
 
 
 class InstantField(serializers.DateTimeField):

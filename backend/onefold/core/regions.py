@@ -3,6 +3,7 @@ from zoneinfo import available_timezones
 
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_territory_currencies
+from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.utils import translation
 from django.utils.translation import gettext as _
@@ -41,6 +42,15 @@ def get_active_locale() -> Locale:
     return Locale.parse(translation.to_locale(translation.get_language() or "en"))
 
 
+def list_supported_locales() -> list[Locale]:
+    return [Locale.parse(translation.to_locale(language)) for language, _name in settings.LANGUAGES]
+
+
+def get_currency_codes() -> set[str]:
+    """Return the currencies that a country uses today."""
+    return {code for country in SUPPORTED_REGIONS for code in get_territory_currencies(country)}
+
+
 def list_countries() -> list[tuple[str, str]]:
     names = get_active_locale().territories
     choices = [(code, names.get(code, code)) for code in SUPPORTED_REGIONS]
@@ -49,8 +59,7 @@ def list_countries() -> list[tuple[str, str]]:
 
 def list_currencies() -> list[tuple[str, str]]:
     names = get_active_locale().currencies
-    codes = {code for country in SUPPORTED_REGIONS for code in get_territory_currencies(country)}
-    return [(code, names.get(code, code)) for code in sorted(codes)]
+    return [(code, names.get(code, code)) for code in sorted(get_currency_codes())]
 
 
 def list_time_zones() -> list[tuple[str, str]]:

@@ -11,7 +11,7 @@ from onefold.imports.importers import IMPORTERS
 from onefold.imports.models import Import
 from onefold.imports.tables.table import SourceRow, Table
 from onefold.imports.values.amounts import read_amount, read_number
-from onefold.imports.values.custom_cells import get_cell_text
+from onefold.imports.values.custom_cells import get_cell_line
 from onefold.imports.values.dates import read_date
 from onefold.imports.values.formats import (
     DATE_ORDER,
@@ -49,7 +49,7 @@ def collect_cells(
         with suppress(ValidationError):
             row = table.parse_row(source_cells)
             for index, lines_by_text in columns:
-                if text := " ".join(get_cell_text(row[index]).split()):
+                if text := get_cell_line(row[index]):
                     lines_by_text.setdefault(text, line)
     return cells
 

@@ -20,6 +20,14 @@ from onefold.providers.status import record_refusal
 TIMEOUT_SECONDS = 15
 REFRESH_MARGIN = timedelta(minutes=2)
 DEFAULT_TOKEN_LIFETIME_SECONDS = 3600
+MAIL_SERVER_FIELDS = (
+    "smtp_host",
+    "smtp_port",
+    "smtp_security",
+    "imap_host",
+    "imap_port",
+    "imap_security",
+)
 
 
 @dataclass(frozen=True)
@@ -41,15 +49,7 @@ class AuthorizationServer:
 
     def get_connection_values(self) -> dict[str, Any]:
         """Return the Provider columns that name the only servers that may see this one's tokens."""
-        names = (
-            "smtp_host",
-            "smtp_port",
-            "smtp_security",
-            "imap_host",
-            "imap_port",
-            "imap_security",
-        )
-        return {name: getattr(self, name) for name in names}
+        return {name: getattr(self, name) for name in MAIL_SERVER_FIELDS}
 
 
 @dataclass(frozen=True)

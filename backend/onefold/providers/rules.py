@@ -11,6 +11,7 @@ from django.utils.translation import gettext as _
 
 from onefold.core.outgoing_http import is_allowed_private_host, validate_host, validate_url
 from onefold.providers.models import Provider, ProviderKind, Security
+from onefold.providers.oauth import MAIL_SERVER_FIELDS
 
 REQUIRED_FIELDS = {
     ProviderKind.AI: ("base_url", "secret", "chat_model"),
@@ -20,15 +21,7 @@ REQUIRED_FIELDS = {
     ProviderKind.PAYMENTS: ("base_url", "secret"),
 }
 # The fields that decide who receives the secret.
-ADDRESS_FIELDS = (
-    "base_url",
-    "smtp_host",
-    "smtp_port",
-    "smtp_security",
-    "imap_host",
-    "imap_port",
-    "imap_security",
-)
+ADDRESS_FIELDS = ("base_url", *MAIL_SERVER_FIELDS)
 HOST_PATTERN = re.compile(r"[a-z0-9]([a-z0-9.-]*[a-z0-9])?")
 BUCKET_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9._-]*")
 REGION_PATTERN = re.compile(r"[a-z0-9]*[a-z]([a-z0-9-]*[a-z0-9])?")

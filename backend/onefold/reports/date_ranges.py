@@ -1,12 +1,13 @@
 """A report's range of days, in the request's time zone, and its division into periods."""
 
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from dateutil.relativedelta import MO, relativedelta
 from django.db import models
 from django.db.models.functions import Trunc
-from django.utils import timezone
+
+from onefold.core.instants import get_day_start
 
 ONE_DAY = timedelta(days=1)
 
@@ -27,10 +28,6 @@ PERIOD_OFFSETS = {
     PeriodUnit.MONTH: (relativedelta(day=1), relativedelta(months=1)),
     PeriodUnit.YEAR: (relativedelta(month=1, day=1), relativedelta(years=1)),
 }
-
-
-def get_day_start(day: date) -> datetime:
-    return datetime.combine(day, time.min, timezone.get_current_timezone()).astimezone(UTC)
 
 
 @dataclass(frozen=True)

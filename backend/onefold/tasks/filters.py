@@ -1,24 +1,22 @@
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 from django_filters import rest_framework as filters
 
-from onefold.core.instants import InstantFilter
+from onefold.core.instants import InstantFilter, get_day_start
 from onefold.core.search import SearchFilter
 from onefold.tasks.models import Task
 
 DUE_GROUPS = ("overdue", "today", "upcoming", "done")
 
 
-def get_day_start(day_offset: int) -> datetime:
-    """Return midnight `day_offset` days from today, in the request's time zone."""
-    day = timezone.localdate() + timedelta(days=day_offset)
-    return datetime.combine(day, time.min, timezone.get_current_timezone())
+def get_tomorrow_start() -> datetime:
+    return get_day_start(timezone.localdate() + timedelta(days=1))
 
 
 def get_due_condition(group: str) -> Q:
-    today, tomorrow = get_day_start(0), get_day_start(1)
+    today, tomorrow = get_day_start(timezone.localdate()), get_tomorrow_start()
     return {
         "overdue": Q(done=False, due_sort_key__lt=today),
         "today": Q(done=False, due_sort_key__gte=today, due_sort_key__lt=tomorrow),

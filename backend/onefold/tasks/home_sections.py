@@ -4,7 +4,7 @@ from rest_framework import serializers
 from onefold.core.actors import STAFF_ROLES, Actor
 from onefold.core.home import home_section
 from onefold.core.serializers import Row
-from onefold.tasks.filters import get_day_start
+from onefold.tasks.filters import get_tomorrow_start
 from onefold.tasks.models import Task
 from onefold.tasks.serializers import TaskSerializer
 
@@ -14,7 +14,7 @@ TASK_LIMIT = 20
 def list_due_tasks(actor: Actor) -> QuerySet[Task]:
     """List the actor's open tasks that are overdue or due today."""
     return Task.objects.filter(
-        assignee_id=actor.user_id, done=False, due_sort_key__lt=get_day_start(1)
+        assignee_id=actor.user_id, done=False, due_sort_key__lt=get_tomorrow_start()
     )
 
 

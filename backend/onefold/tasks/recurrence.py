@@ -9,11 +9,12 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
+from onefold.core.instants import MAX_YEAR
 from onefold.tasks.models import Task, TaskRecurrence
 
 SCHEDULE_NAMES = {"due_at", "recurrence", "recurrence_interval"}
 # These bound the search for the next due time, and keep it inside datetime's range.
-MIN_DUE_YEAR, MAX_DUE_YEAR = 2000, 2999
+MIN_DUE_YEAR, MAX_DUE_YEAR = 2000, MAX_YEAR
 PERIODS: dict[str, relativedelta] = {
     TaskRecurrence.DAILY: relativedelta(days=1),
     TaskRecurrence.WEEKLY: relativedelta(weeks=1),

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from onefold.core.jobs import periodic_task
 from onefold.core.models import HAS_ACTIVE_SUBSCRIPTION
-from onefold.core.tenancy import list_organization_ids, organization_scope
+from onefold.core.tenancy import delete_matching_rows, list_organization_ids, organization_scope
 from onefold.workflows.engine import advance_runs
 from onefold.workflows.models import Workflow, WorkflowRun
 from onefold.workflows.timed_triggers import RUN_BUILDERS, scan_timed_triggers
@@ -38,6 +38,4 @@ def sweep_timed_triggers() -> None:
 def purge_ended_runs() -> None:
     cutoff = timezone.now() - RUN_RETENTION_PERIOD
     is_expired = Q(due_at=None, created_at__lt=cutoff) & ~Q(advanced_at__gte=cutoff)
-    for organization_id in list_organization_ids(WorkflowRun, is_expired):
-        with organization_scope(organization_id):
-            WorkflowRun.objects.filter(is_expired).delete()
+    delete_matching_rows(WorkflowRun, is_expired)

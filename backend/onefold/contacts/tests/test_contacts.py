@@ -51,7 +51,7 @@ def test_repeated_tags_are_kept_once(api):
     assert row["tags"] == ["VIP"]
 
 
-def test_tag_filter(api):
+def test_tag_filter_lists_only_contacts_with_the_tag(api):
     ContactFactory(first_name="Ana", tags=["buyer"])
     ContactFactory(tags=["seller"])
     assert get_results(api, "/contacts", {"tag": "buyer"}, "firstName") == ["Ana"]

@@ -27,7 +27,7 @@ def get_past_time(day_count):
         ({"last_activity_at": get_past_time(61)}, 0),
     ],
 )
-def test_score_rules(organization, facts, expected_score):
+def test_score_is_the_sum_of_the_matching_rules(organization, facts, expected_score):
     assert ContactFactory(**facts).score == expected_score
 
 
@@ -43,7 +43,9 @@ def test_reasons_are_in_the_readers_language(api):
 
 
 @pytest.mark.parametrize(("day_count", "expected_score"), [(13, 50), (15, 25), (61, 5)])
-def test_score_ages(organization, day_count, expected_score):
+def test_periodic_task_applies_the_rules_that_depend_on_time(
+    organization, day_count, expected_score
+):
     contact = ContactFactory(has_open_deal=True, last_reply_at=timezone.now())
     with time_machine.travel(timezone.now() + timedelta(days=day_count)), run_as_new_process():
         refresh_expired_scores()

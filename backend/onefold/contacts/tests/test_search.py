@@ -10,7 +10,7 @@ VECTORS = json.loads(Path(__file__).with_name("search_vectors.json").read_text()
 
 
 @pytest.mark.parametrize(("query", "expected_names"), VECTORS["cases"])
-def test_search(api, query, expected_names):
+def test_search_finds_the_contacts_of_each_shared_vector(api, query, expected_names):
     for contact in VECTORS["contacts"]:
         api.post("/contacts", contact)
     assert get_results(api, "/contacts", {"search": query}, "firstName") == expected_names

@@ -16,7 +16,7 @@ from onefold.imports.contacts.rows import ADDRESS_FIELDS, ContactRowParser
 from onefold.imports.importer import DistinctCells, Importer
 from onefold.imports.models import ContactImport
 from onefold.imports.tables.table import SourceRow, Table
-from onefold.imports.values.custom_cells import get_error_message
+from onefold.imports.values.cell_errors import get_error_message
 
 
 @dataclass

@@ -94,6 +94,10 @@ def parse_unsubscribed(text: str) -> bool:
     return word not in NO_WORDS and word not in SUBSCRIBED_WORDS
 
 
+def format_locality(city: str, region: str, postal_code: str) -> str:
+    return ", ".join(filter(None, (city, f"{region} {postal_code}".strip())))
+
+
 def parse_full_name(text: str) -> tuple[str, str]:
     """Return the first and last name of "Ana Ruiz" or "Ruiz, Ana"."""
     before, _comma, after = (part.strip() for part in text.partition(","))

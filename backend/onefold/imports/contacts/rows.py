@@ -58,7 +58,7 @@ def format_address(parts: Cells) -> str:
     # A column named "Address" is either the whole address, or only the street beside a city.
     if formatted_lines and (Field.STREET in parts or (city and city in formatted_lines[0])):
         return formatted_lines[0]
-    locality = ", ".join(filter(None, (city, f"{region} {postal_code}".strip())))
+    locality = parsers.format_locality(city, region, postal_code)
     lines = (*formatted_lines, *parts.get(Field.STREET, ()), locality, country)
     return "\n".join(filter(None, lines))
 

@@ -29,7 +29,7 @@ from onefold.imports.deals.rows import DealRowParser
 from onefold.imports.importer import Importer
 from onefold.imports.models import DealImport, ImportedDeal
 from onefold.imports.tables.table import SourceRow, Table
-from onefold.imports.values.custom_cells import get_error_message
+from onefold.imports.values.cell_errors import get_error_message
 
 
 @dataclass

@@ -29,8 +29,9 @@ from onefold.imports.deals.options import (
 from onefold.imports.deals.stages import find_status
 from onefold.imports.models import DealImport
 from onefold.imports.values.amounts import parse_money
+from onefold.imports.values.cell_errors import attribute_errors_to
 from onefold.imports.values.currencies import list_currencies, parse_currency
-from onefold.imports.values.custom_cells import attribute_errors_to, get_cell_text
+from onefold.imports.values.custom_cells import get_cell_line
 from onefold.imports.values.dates import parse_date
 from onefold.imports.values.formats import Formats
 
@@ -76,7 +77,7 @@ class DealRowParser:
     def group_cells(self, row: Sequence[str]) -> Cells:
         cells: Cells = defaultdict(list)
         for index, field in self.fields.items():
-            if text := " ".join(get_cell_text(row[index]).split()):
+            if text := get_cell_line(row[index]):
                 cells[field].append(text)
         return cells
 

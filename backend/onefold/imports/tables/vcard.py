@@ -11,6 +11,7 @@ from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
 from vobject.base import ContentLine, VObjectError, getLogicalLines, textLineToContentLine
 
+from onefold.imports.contacts.cells import format_locality
 from onefold.imports.tables.table import SourceRow, Table
 
 COLUMNS = [
@@ -85,7 +86,7 @@ def get_preference(line: ContentLine) -> int:
 
 def format_address(value: str) -> str:
     box, extension, street, city, region, postal_code, country, *_rest = split_value(value, ";", 7)
-    locality = ", ".join(filter(None, (city, f"{region} {postal_code}".strip())))
+    locality = format_locality(city, region, postal_code)
     return "\n".join(filter(None, (street, extension, box, locality, country)))
 
 

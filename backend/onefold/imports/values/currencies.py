@@ -3,14 +3,10 @@
 from collections import defaultdict
 from functools import cache
 
-from babel import Locale
-from babel.numbers import get_territory_currencies
-from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
-from django.utils.translation import to_locale
-from phonenumbers import SUPPORTED_REGIONS
 
+from onefold.core.regions import get_currency_codes, list_supported_locales
 from onefold.core.text import fold_text
 
 # Symbols that several countries use for their own currency.
@@ -34,10 +30,9 @@ def get_currency_key(text: str) -> str:
 
 @cache
 def get_codes_by_key() -> dict[str, set[str]]:
-    codes = {code for country in SUPPORTED_REGIONS for code in get_territory_currencies(country)}
+    codes = get_currency_codes()
     codes_by_key: defaultdict[str, set[str]] = defaultdict(set)
-    for language, _name in settings.LANGUAGES:
-        locale = Locale.parse(to_locale(language))
+    for locale in list_supported_locales():
         for code in codes:
             for names in (locale.currency_symbols, locale.currencies):
                 codes_by_key[get_currency_key(names.get(code, code))].add(code)

@@ -1,17 +1,14 @@
 """Columns that are imported as custom fields, named custom.<key> in a mapping."""
 
 import re
-from collections.abc import Collection, Iterable, Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Collection, Iterable, Sequence
 from itertools import product
 from typing import Any
 from unicodedata import normalize
 
 from django.core.exceptions import ValidationError
 from django.utils.translation import gettext as _
-from rest_framework import exceptions
 
-from onefold.core.exception_handler import flatten_errors
 from onefold.core.money import round_money
 from onefold.core.serializers import Row
 from onefold.core.text import fold_text
@@ -20,6 +17,7 @@ from onefold.custom_fields.values import clean_value, find_choice_key
 from onefold.imports.contacts.cells import NO_WORDS, PLACEHOLDERS, YES_WORDS
 from onefold.imports.contacts.fields import Mapping
 from onefold.imports.values.amounts import parse_money, parse_number
+from onefold.imports.values.cell_errors import attribute_errors_to
 from onefold.imports.values.dates import parse_date
 from onefold.imports.values.formats import Formats
 
@@ -35,19 +33,9 @@ def get_cell_text(cell: str) -> str:
     return "" if cell.lower() in PLACEHOLDERS else normalize("NFC", cell)
 
 
-def get_error_message(error: ValidationError | exceptions.ValidationError) -> str:
-    if isinstance(error, ValidationError):
-        return error.messages[0]
-    return next(flatten_errors(error.detail))[1]
-
-
-@contextmanager
-def attribute_errors_to(column: str) -> Iterator[None]:
-    try:
-        yield
-    except (ValidationError, exceptions.ValidationError) as error:
-        values = {"column": column, "message": get_error_message(error)}
-        raise ValidationError(_("%(column)s: %(message)s") % values) from error
+def get_cell_line(cell: str) -> str:
+    """The scan and the row parser both use this, so that a scanned value equals its row's."""
+    return " ".join(get_cell_text(cell).split())
 
 
 def add_custom_fields(

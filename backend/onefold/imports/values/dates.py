@@ -7,13 +7,11 @@ from datetime import date, timedelta
 from functools import cache
 from unicodedata import normalize
 
-from babel import Locale
-from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.utils import timezone
 from django.utils.translation import gettext as _
-from django.utils.translation import to_locale
 
+from onefold.core.regions import list_supported_locales
 from onefold.core.text import fold_text
 from onefold.imports.values.formats import (
     DATE_ORDER,
@@ -40,8 +38,8 @@ FUTURE_YEAR_COUNT = 20
 def get_month_numbers() -> dict[str, int]:
     """Map the month names of every supported language, without those that two months share."""
     numbers_by_name: defaultdict[str, set[int]] = defaultdict(set, sept={9})
-    for language, _name in settings.LANGUAGES:
-        months = Locale.parse(to_locale(language)).months["format"]
+    for locale in list_supported_locales():
+        months = locale.months["format"]
         for number, name in (*months["wide"].items(), *months["abbreviated"].items()):
             numbers_by_name[fold_text(name).rstrip(".")].add(number)
     return {name: min(numbers) for name, numbers in numbers_by_name.items() if len(numbers) == 1}
