@@ -1,6 +1,6 @@
 """Base serializers. Declare fields in snake_case: the API shows them in camelCase."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable
 from copy import deepcopy
 from functools import cache
 from operator import itemgetter
@@ -172,7 +172,7 @@ class ColumnSerializer(ModelSerializer[ModelT]):
 
     @classmethod
     def build_keyed_rows(
-        cls, value_rows: Iterable[Sequence[Any]], key_column: str, context: Row | None
+        cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
     ) -> list[tuple[Any, Row]]:
         names, _lookups, get_values, converted_fields = cls.get_columns(key_column)
         converters = [(name, field.get_converter()) for name, field in converted_fields.items()]
@@ -198,7 +198,7 @@ class Columns(NamedTuple):
     # The arguments of values_list(), without repetitions.
     lookups: list[str]
     # Maps a row of values_list() to one value for each name, followed by the key.
-    get_values: Callable[[Sequence[Any]], tuple[Any, ...]]
+    get_values: Callable[[tuple[Any, ...]], tuple[Any, ...]]
     converted_fields: dict[str, ConvertedField]
 
 

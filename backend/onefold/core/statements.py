@@ -39,7 +39,7 @@ class Statement(Generic[ModelT]):
     def bind_values(self, values: dict[str, Any]) -> list[Any]:
         return [values[each.name] if isinstance(each, Parameter) else each for each in self.params]
 
-    def fetch_rows(self, **values: Any) -> list[list[Any]]:
+    def fetch_rows(self, **values: Any) -> list[tuple[Any, ...]]:
         """Run a values_list() queryset."""
         with connection.cursor() as cursor:
             cursor.execute(self.sql, self.bind_values(values))
@@ -48,7 +48,7 @@ class Statement(Generic[ModelT]):
             for convert in converters:
                 for row in rows:
                     row[index] = convert(row[index], column, connection)
-        return rows
+        return list(map(tuple, rows))
 
     def fetch_instance(self, **values: Any) -> ModelT | None:
         """Run a queryset of at most one model instance, without related rows."""

@@ -23,7 +23,7 @@ from onefold.core.filters import FilterBackend
 from onefold.core.models import Record, RestorableRecord, TenantModel
 from onefold.core.pagination import KeysetPagination, read_page
 from onefold.core.serializers import ColumnSerializer, ModelSerializer, Row
-from onefold.core.statements import select_by_id
+from onefold.core.statements import Statement, select_by_id
 from onefold.core.views import TenantView
 
 TenantModelT = TypeVar("TenantModelT", bound=TenantModel)
@@ -96,7 +96,8 @@ class ReadOnlyViewSet(ListViewSet[TenantModelT]):
         if not self.shows_every_row:
             queryset = self.get_queryset().select_for_update(of=["self"], no_key=True)
             return get_object_or_404(queryset, pk=self.kwargs["pk"])
-        record = select_by_id(self.model, locks_row=True).fetch_instance(id=self.kwargs["pk"])
+        statement: Statement[TenantModelT] = select_by_id(self.model, locks_row=True)
+        record = statement.fetch_instance(id=self.kwargs["pk"])
         if record is None:
             raise Http404
         return record

@@ -15,14 +15,14 @@ def test_statement_binds_new_values_at_each_fetch(organization):
         Contact.objects.filter(company=Parameter("name")).values_list("first_name")
     )
     assert [statement.fetch_rows(name=name) for name in ("Acme", "100% Bolt")] == [
-        [["Ana"]],
-        [["Ben"]],
+        [("Ana",)],
+        [("Ben",)],
     ]
 
 
 def test_statement_decodes_json_columns(organization):
     ContactFactory(custom_values={"size": 3})
-    assert Statement(Contact.objects.values_list("custom_values")).fetch_rows() == [[{"size": 3}]]
+    assert Statement(Contact.objects.values_list("custom_values")).fetch_rows() == [({"size": 3},)]
 
 
 def test_reused_statement_keeps_no_row(organization):
