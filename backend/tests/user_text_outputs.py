@@ -19,7 +19,6 @@ from onefold.finance.tests.factories import (
     ProposalFactory,
     get_system_actor,
 )
-from onefold.forms.csv_export import build_csv_url
 from onefold.forms.tests.factories import FormFactory, SubmissionFactory
 from onefold.inbox.models import Message
 from onefold.inbox.tests.support import start_thread
@@ -160,10 +159,14 @@ def export_selected_contacts(api):
     return fetch(f"/bulk-actions/{api.post('/bulk-actions', values).json()['id']}/csv", api)
 
 
+def get_csv_url(api, form):
+    return api.get(f"/forms/{form.id}/csv-link").json()["url"]
+
+
 def export_submissions(api):
     form = FormFactory(fields=FIELDS)
     SubmissionFactory(form=form, fields=FIELDS, values={"answer": TEXT}, page_title=TEXT)
-    return fetch(build_csv_url(form))
+    return fetch(get_csv_url(api, form))
 
 
 def export_accounts(kind, api):
@@ -228,5 +231,5 @@ FILE_RESPONSES = {
     "proposal": lambda api: ApiClient().get(
         f"{create_document(ProposalFactory, title=TEXT).public_url}/pdf"
     ),
-    "submissions": lambda api: ApiClient().get(build_csv_url(FormFactory(name=TEXT))),
+    "submissions": lambda api: ApiClient().get(get_csv_url(api, FormFactory(name=TEXT))),
 }
