@@ -8,6 +8,7 @@ import { type BaseRecord, createMatcher, type Values } from '../../frontend/src/
 export interface Reply {
   status: number;
   data?: unknown;
+  headers?: Record<string, string>;
 }
 
 export interface ServerRequest {
@@ -30,6 +31,8 @@ export class MemoryServer {
   readonly requests: ServerRequest[] = [];
   /** Each write takes the next fault, if there is one. */
   readonly writeFaults: Fault[] = [];
+  /** The fault of every GET to a path. */
+  readonly readFaults = new Map<string, Fault>();
   /** Fixed responses to GET, by path. */
   readonly documents = new Map<string, unknown>();
   private readonly records = new Map<string, BaseRecord & Values>();
@@ -46,13 +49,13 @@ export class MemoryServer {
 
   readonly adapter: AxiosAdapter = async (config) => {
     const request = this.parseRequest(config);
-    const fault = request.method === 'GET' || !this.isReachable ? null : this.writeFaults.shift();
+    const fault = this.takeFault(request);
     const networkError = new AxiosError('Network Error', 'ERR_NETWORK', config);
-    if (!this.isReachable || fault === 'unreachable') throw networkError;
+    if (fault === 'unreachable') throw networkError;
     this.requests.push(request);
     const reply = fault && fault !== 'lost' ? fault : this.replyOnce(request);
     if (fault === 'lost') throw networkError;
-    const response = { data: undefined, ...reply, statusText: '', headers: {}, config };
+    const response = { data: undefined, headers: {}, ...reply, statusText: '', config };
     if (reply.status >= 400) throw new AxiosError('Refused', undefined, config, null, response);
     return response;
   };
@@ -73,6 +76,11 @@ export class MemoryServer {
     const record = { ...edited, ...resource?.deriveValues?.(edited) } as BaseRecord & Values;
     this.records.set(key, record);
     return record;
+  }
+
+  private takeFault({ method, url }: ServerRequest): Fault | undefined {
+    if (!this.isReachable) return 'unreachable';
+    return method === 'GET' ? this.readFaults.get(url) : this.writeFaults.shift();
   }
 
   private parseRequest(config: InternalAxiosRequestConfig): ServerRequest {

@@ -3,7 +3,7 @@ import './i18n';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -65,8 +65,13 @@ export function createApp(services: Services): ComponentType {
   return function App() {
     const [runtime, setRuntime] = useState<Runtime>();
     useEffect(() => {
-      void getRuntime().then(setRuntime).finally(SplashScreen.hide);
-    }, []);
+      if (runtime) return SplashScreen.hide();
+      // After a failure, the next change of the app's state loads it again.
+      const startApp = () => void getRuntime().then(setRuntime, () => undefined);
+      startApp();
+      const subscription = AppState.addEventListener('change', startApp);
+      return () => subscription.remove();
+    }, [runtime]);
     if (!runtime) return null;
     // On iOS the root surface outlives a reload, and keeps the direction that it was created with.
     const direction = services.layoutDirection.isRightToLeft ? 'rtl' : 'ltr';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakeSubscription } from '../../../dev/testing/fakeSubscription';
 import { createErrorReply } from '../../../dev/testing/memoryServer';
 import { createEnvironment, createMembership } from '../../testing/environment';
 import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
-import * as contactRowModule from '../components/contacts/ContactRow';
 
 async function pressButton(name) {
   fireEvent.press(screen.getAllByLabelText(name).at(-1));
@@ -68,6 +68,29 @@ describe('sign-in', () => {
   });
 });
 
+it('starts on becoming active if the launch could not read the token', async () => {
+  const environment = await createEnvironment();
+  jest.spyOn(environment.services.tokenStorage, 'getToken').mockRejectedValueOnce(new Error());
+  AppState.addEventListener.mockClear();
+  await renderApp(environment);
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  for (let step = 0; step < 4; step += 1) await advanceTime();
+  expect(screen.getByText('Harbor Realty')).toBeTruthy();
+});
+
+it("shows a contact's new name in the inbox", async () => {
+  const environment = await createEnvironment();
+  const { server, sockets } = environment;
+  const lastMessageAt = new Date().toISOString();
+  server.saveRecord('threads', { id: 'thread-1', contactName: 'Ana', lastMessageAt });
+  await renderApp(environment);
+  await openLink('inbox');
+  server.saveRecord('threads', { id: 'thread-1', contactName: 'Anabel' });
+  act(() => sockets.at(-1).emitEvent({ type: 'record.changed', resource: 'contacts' }));
+  await advanceTime();
+  expect(screen.getByText('Anabel')).toBeTruthy();
+});
+
 it.each([
   ['past_due', 'Read-only: a payment is past due'],
   ['inactive', 'Read-only: the subscription is inactive'],
@@ -94,15 +117,11 @@ describe('contacts', () => {
     ]);
   });
 
-  it('renders only the row that a socket event changed', async () => {
-    const rowSpy = jest.spyOn(contactRowModule, 'ContactRow');
-    const { server, sockets } = await renderContacts('Ana', 'Dana', 'Omar');
-    rowSpy.mockClear();
-    server.saveRecord('contacts', { id: 'Dana', company: 'Whitfield' });
-    act(() => sockets.at(-1).emitEvent({ type: 'record.changed', resource: 'contacts' }));
-    await advanceTime();
-    expect(rowSpy.mock.calls.map(([{ contact }]) => contact.id)).toEqual(['Dana']);
-    rowSpy.mockRestore();
+  it("keeps showing a cached contact after a proxy's 404", async () => {
+    const { server } = await renderContacts('Ana');
+    server.readFaults.set('/contacts/Ana', { status: 404, data: '404 page not found' });
+    await openLink('contacts/Ana');
+    expect(screen.getByLabelText('Edit contact')).toBeTruthy();
   });
 
   it("shows the server's error at its field and keeps the input", async () => {

@@ -9,6 +9,7 @@ export interface ApiError extends ErrorBody {
 }
 
 const GATEWAY_STATUSES = [502, 503, 504];
+const OUTAGE_CODES = ['offline', 'database_unavailable'];
 
 function isErrorBody(value: unknown): value is ErrorBody {
   return typeof value === 'object' && value !== null && 'code' in value && 'fields' in value;
@@ -18,19 +19,33 @@ export function createApiError(code: string, message: string, status = 0): ApiEr
   return { status, code, message, fields: {} };
 }
 
+export function createOfflineError(status = 0): ApiError {
+  return createApiError('offline', i18n.t('common.offlineError'), status);
+}
+
+export function createUnexpectedError(status = 0): ApiError {
+  return createApiError('unexpected', i18n.t('common.unexpectedError'), status);
+}
+
 /** Normalizes anything thrown by axios, RTK Query or the offline queue. */
 export function toApiError(error: unknown): ApiError {
   if (isErrorBody(error)) return { status: 0, ...error };
-  if (!isAxiosError(error)) return createApiError('unexpected', i18n.t('common.unexpectedError'));
+  if (!isAxiosError(error)) return createUnexpectedError();
   const status = error.response?.status ?? 0;
   if (isErrorBody(error.response?.data)) return { ...error.response.data, status };
   // A gateway status without the API's error body comes from a proxy that cannot reach it.
   return status === 0 || GATEWAY_STATUSES.includes(status)
-    ? createApiError('offline', i18n.t('common.offlineError'), status)
-    : createApiError('unexpected', i18n.t('common.unexpectedError'), status);
+    ? createOfflineError(status)
+    : createUnexpectedError(status);
 }
 
 /** Whether the server has said that this user has no such record, so a cached copy is void. */
 export function isGone(error: ApiError | undefined): boolean {
-  return error?.status === 403 || error?.status === 404;
+  // A status without the API's error body comes from a proxy, which knows no records.
+  return error?.code !== 'unexpected' && (error?.status === 403 || error?.status === 404);
+}
+
+/** Whether the same request can succeed later, without a change by the user. */
+export function isTemporary({ code, status }: ApiError): boolean {
+  return OUTAGE_CODES.includes(code) || status === 401 || status === 429;
 }

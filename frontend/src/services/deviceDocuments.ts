@@ -1,6 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+
+import { prepareCacheFile } from './cacheFiles';
 
 /** A file that the server generated for this session, such as a PDF or a CSV. */
 export interface GeneratedDocument {
@@ -18,10 +19,7 @@ export interface DocumentService {
 
 /** Writes the document in place of the previous one, and returns its URI. */
 function writeToCache({ name, content }: GeneratedDocument): string {
-  const directory = new Directory(Paths.cache, 'documents');
-  if (directory.exists) directory.delete();
-  directory.create();
-  const file = new File(directory, name.replace(/[/\\:?#%]/g, '_'));
+  const file = prepareCacheFile('documents', name);
   file.create();
   file.write(new Uint8Array(content));
   return file.uri;

@@ -1,8 +1,10 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
 import * as WebBrowser from 'expo-web-browser';
+
+import { prepareCacheFile } from './cacheFiles';
 
 export type FileSource = 'camera' | 'library' | 'document';
 
@@ -84,12 +86,7 @@ export const deviceFiles: FileService = {
   },
   viewFile: ({ url }) => WebBrowser.openBrowserAsync(url),
   async shareFile({ url, name, contentType }) {
-    // The directory holds one file at a time, so downloads do not pile up on the phone.
-    const directory = new Directory(Paths.cache, 'downloads');
-    if (directory.exists) directory.delete();
-    directory.create();
-    const destination = new File(directory, name.replace(/[/\\:?#%]/g, '_'));
-    const { uri } = await File.downloadFileAsync(url, destination);
+    const { uri } = await File.downloadFileAsync(url, prepareCacheFile('downloads', name));
     await Sharing.shareAsync(uri, { mimeType: contentType, dialogTitle: name });
   },
 };

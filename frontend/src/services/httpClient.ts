@@ -2,7 +2,7 @@ import { type AxiosAdapter, type AxiosInstance, create, isCancel } from 'axios';
 
 import { i18n } from '../i18n';
 import { getDeviceTimeZone } from '../utils/dates';
-import { type ApiError, createApiError, toApiError } from './apiError';
+import { type ApiError, createApiError, createOfflineError, toApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
 
@@ -34,6 +34,12 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
       Authorization: token ? `Bearer ${token}` : null,
     });
     return config;
+  });
+  client.interceptors.response.use((response) => {
+    // The API never answers with HTML. A captive portal or an authenticating proxy does.
+    if (String(response.headers['content-type']).startsWith('text/html'))
+      throw createOfflineError();
+    return response;
   });
   client.interceptors.response.use(
     (response) => {

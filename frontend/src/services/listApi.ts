@@ -1,3 +1,4 @@
+import type { Values } from '../store/resource';
 import { getResponseKey, responseReceived } from '../store/responses';
 import { type ApiError } from './apiError';
 import { baseApi } from './baseApi';
@@ -16,6 +17,16 @@ export interface ListRequest {
 
 export type TimedPage = Page<unknown> & { requestedAt: number };
 
+/** The fields that copy another resource's name, with the tag of that resource. */
+const COPIED_FIELD_TAGS = Object.entries({ contactName: 'contacts', dealTitle: 'deals' });
+
+/** Lists the tags whose changes, such as a renamed contact, make `records` stale. */
+function listCopiedFieldTags(records: unknown[]): string[] {
+  return COPIED_FIELD_TAGS.flatMap(([name, tag]) =>
+    records.some((record) => (record as Values | undefined)?.[name]) ? tag : [],
+  );
+}
+
 /** Generic reads for any resource. The hooks that call them apply the generated types. */
 export const listApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -33,12 +44,18 @@ export const listApi = baseApi.injectEndpoints({
         }
         return { data };
       },
-      providesTags: (_pages, _error, { url, tag }) => [tag ?? url.split('/')[1] ?? url],
+      providesTags: (data, _error, { url, tag }) => [
+        tag ?? url.split('/')[1] ?? url,
+        ...listCopiedFieldTags(data?.pages.flatMap((page) => page.results) ?? []),
+      ],
     }),
     getRecord: build.query<{ record: unknown; requestedAt: number }, { name: string; id: string }>({
       query: ({ name, id }) => ({ url: `/${name}/${id}` }),
       transformResponse: (record, meta) => ({ record, requestedAt: meta?.requestedAt ?? 0 }),
-      providesTags: (_result, _error, { name }) => [name.split('/')[0] ?? name],
+      providesTags: (data, _error, { name }) => [
+        name.split('/')[0] ?? name,
+        ...listCopiedFieldTags([data?.record]),
+      ],
     }),
   }),
 });

@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { i18n } from '../i18n';
-import { createApiError } from '../services/apiError';
+import { createApiError, createUnexpectedError } from '../services/apiError';
 import { mergeValues, omitValues } from './keyedValues';
 import { editsDiscarded, editStored, type QueuedEdit } from './queue';
 import type { QueueRunner } from './queueRunner';
@@ -57,6 +57,8 @@ export function createEditor(store: WorkspaceStore, writer: QueueWriter, runner:
 
   /** Resolves once the edit is in storage. Rejects with an ApiError if it cannot be accepted. */
   async function enqueueEdit(draft: EditDraft): Promise<QueuedEdit> {
+    // A snackbar's Undo and a dialog outlive the workspace that opened them.
+    if (runner.isStopped()) throw createUnexpectedError();
     if (store.getState().connection.subscriptionStatus !== 'active') {
       throw createApiError('subscription_inactive', i18n.t('common.subscriptionInactive'), 403);
     }

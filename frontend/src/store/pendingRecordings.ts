@@ -1,11 +1,12 @@
 /** The recordings that are on the phone and that the server has not confirmed. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { type ApiError, toApiError } from '../services/apiError';
+import { type ApiError, isTemporary, toApiError } from '../services/apiError';
 import type { AudioService } from '../services/audio';
 import type { LocalFile } from '../services/deviceFiles';
 import type { RecordingRequestWrite } from '../services/generated/api';
 import { getRecordingKey, isRecordingKey } from './storageKeys';
+import { createValueStore } from './valueStore';
 
 /** A stored format: later releases must read it. */
 export interface StoredRecording {
@@ -38,26 +39,17 @@ export async function loadRecordings(prefix: string): Promise<StoredRecording[]>
   return (await AsyncStorage.multiGet(keys)).flatMap(([, text]) => (text ? JSON.parse(text) : []));
 }
 
-/** Whether sending again later can succeed without the user doing anything. */
-export function isTemporary({ code, status }: ApiError): boolean {
-  return code === 'offline' || status === 401 || status === 429;
-}
-
 export function createRecordingUploader(options: UploaderOptions) {
   const { storagePrefix, audio } = options;
-  const listeners = new Set<() => void>();
   const fileIds = new Map<string, string>();
-  let recordings: PendingRecording[] = [];
-
-  function setRecordings(value: PendingRecording[]): void {
-    recordings = value;
-    listeners.forEach((listener) => listener());
-  }
+  const store = createValueStore({ recordings: [] as PendingRecording[] });
+  const getRecordings = () => store.getState().recordings;
+  const setRecordings = (recordings: PendingRecording[]) => store.updateState({ recordings });
 
   function setState(id: string, state: Pick<PendingRecording, 'progress' | 'error'>): void {
     const cleared = { progress: undefined, error: undefined };
     setRecordings(
-      recordings.map((each) => (each.id === id ? { ...each, ...cleared, ...state } : each)),
+      getRecordings().map((each) => (each.id === id ? { ...each, ...cleared, ...state } : each)),
     );
   }
 
@@ -75,7 +67,7 @@ export function createRecordingUploader(options: UploaderOptions) {
   async function removeRecording({ id, fileKey }: StoredRecording): Promise<void> {
     await audio.deleteFile(fileKey);
     await AsyncStorage.removeItem(getRecordingKey(storagePrefix, id));
-    setRecordings(recordings.filter((each) => each.id !== id));
+    setRecordings(getRecordings().filter((each) => each.id !== id));
   }
 
   async function uploadRecording(recording: StoredRecording): Promise<void> {
@@ -97,24 +89,21 @@ export function createRecordingUploader(options: UploaderOptions) {
 
   async function uploadWaiting(): Promise<void> {
     await loading;
-    const waiting = recordings.filter(
+    const waiting = getRecordings().filter(
       ({ progress, error }) => progress === undefined && (!error || isTemporary(error)),
     );
     await Promise.all(waiting.map(uploadRecording));
   }
 
   return {
-    getRecordings: () => recordings,
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getRecordings,
+    subscribe: store.subscribe,
     saveRecording,
     /** Takes a finished recording, and starts its upload. */
     async submitRecording(recording: StoredRecording): Promise<void> {
       // If this fails, the entry from the start remains, and lacks only the duration.
       await saveRecording(recording).catch(() => undefined);
-      setRecordings([...recordings, recording]);
+      setRecordings([...getRecordings(), recording]);
       void uploadRecording(recording);
     },
     uploadRecording,

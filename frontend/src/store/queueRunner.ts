@@ -1,7 +1,7 @@
 /** Sends queued edits one at a time, each only after it is in storage. */
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
-import { type ApiError, toApiError } from '../services/apiError';
+import { type ApiError, isTemporary, toApiError } from '../services/apiError';
 import { getBackoffDelay } from '../utils/timing';
 import {
   type Confirmation,
@@ -21,7 +21,6 @@ const MAX_SERVER_ERROR_COUNT = 5;
  */
 const BATCH_FRACTION = 0.1;
 const MAX_BATCH_SIZE = 100;
-const OUTAGE_CODES = ['offline', 'database_unavailable'];
 
 function buildRequest(edit: QueuedEdit): AxiosRequestConfig {
   const collectionUrl = `/${edit.resourceName}`;
@@ -39,6 +38,7 @@ export interface QueueRunner {
   /** Starts sending now, unless it already is. */
   run(): void;
   stop(): void;
+  isStopped(): boolean;
   /** Whether it is sending a backlog, which is more edits than it confirms one by one. */
   isReplaying(): boolean;
 }
@@ -65,12 +65,12 @@ export function createQueueRunner(
   let serverErrorCount = 0;
 
   function isRetryable(error: ApiError): boolean {
-    const isOutage = OUTAGE_CODES.includes(error.code);
-    const isServerError = error.status >= 500 && !isOutage && error.code !== 'provider_refused';
+    const isServerError =
+      error.status >= 500 && !isTemporary(error) && error.code !== 'provider_refused';
     serverErrorCount = isServerError ? serverErrorCount + 1 : 0;
     if (isServerError) return serverErrorCount < MAX_SERVER_ERROR_COUNT;
     // After a 401 the workspace closes, and the edit is sent when the same user is back.
-    return isOutage || [0, 401, 429].includes(error.status);
+    return isTemporary(error) || error.status === 0;
   }
 
   async function requestEdit(edit: QueuedEdit): Promise<BaseRecord | null> {
@@ -78,7 +78,7 @@ export function createQueueRunner(
       const response = await client.request<BaseRecord>(buildRequest(edit));
       return edit.action === 'delete' ? null : response.data;
     } catch (error) {
-      if (edit.action === 'delete' && toApiError(error).status === 404) return null;
+      if (edit.action === 'delete' && toApiError(error).code === 'not_found') return null;
       throw error;
     }
   }
@@ -108,7 +108,11 @@ export function createQueueRunner(
     }
     if (!failure?.error) return true;
     if (isRetryable(failure.error)) return false;
-    store.dispatch(editStored({ edit: failure }));
+    // The user can discard an edit while its request is pending.
+    const { idempotencyKey } = failure;
+    if (store.getState().queue.some((edit) => edit.idempotencyKey === idempotencyKey)) {
+      store.dispatch(editStored({ edit: failure }));
+    }
     retryCount = serverErrorCount = 0;
     return true;
   }
@@ -138,5 +142,5 @@ export function createQueueRunner(
     clearTimeout(retryTimer);
   }
 
-  return { run, stop, isReplaying: () => isRunning && batchSize > 1 };
+  return { run, stop, isStopped: () => isStopped, isReplaying: () => isRunning && batchSize > 1 };
 }

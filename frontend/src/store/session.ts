@@ -1,6 +1,5 @@
 /** Who is signed in, on which server, in which organization, with which preferences. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { applyLanguage, getDeviceLanguage, type Language } from '../i18n';
 import { toApiError } from '../services/apiError';
@@ -19,6 +18,7 @@ import { applyLayoutDirection } from './layoutDirection';
 import { loadRecordings } from './pendingRecordings';
 import { listQueueKeys } from './queueStorage';
 import { getUserPrefix, SESSION_KEY } from './storageKeys';
+import { createValueStore } from './valueStore';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
@@ -71,24 +71,14 @@ function chooseMembership(memberships: Membership[], state: SessionState): Membe
 }
 
 export async function loadSession(services: Services) {
-  const slice = createSlice({
-    name: 'session',
-    initialState: await loadState(services),
-    reducers: {
-      changed: (state, action: PayloadAction<Partial<SessionState>>) => ({
-        ...state,
-        ...action.payload,
-      }),
-    },
-  });
-  const { dispatch, getState, subscribe } = configureStore({ reducer: slice.reducer });
+  const { getState, subscribe, updateState } = createValueStore(await loadState(services));
   applyLanguage(getState().language);
   await applyLayoutDirection(services.layoutDirection, getState().language);
 
   async function saveChanges(changes: Partial<SessionState>): Promise<void> {
     const newLanguage = changes.language !== getState().language && changes.language;
     if (newLanguage) applyLanguage(newLanguage);
-    dispatch(slice.actions.changed(changes));
+    updateState(changes);
     if (changes.token !== undefined) await services.tokenStorage.setToken(changes.token);
     await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ ...getState(), token: undefined }));
     // This can reload the app, so it follows the writes.
@@ -171,6 +161,11 @@ export async function loadSession(services: Services) {
     expire,
     refreshAccount,
     updateUser,
+    /** Returns the token if it belongs to `userId` on `serverUrl`, and otherwise null. */
+    getAccountToken(serverUrl: string, userId: string): string | null {
+      const state = getState();
+      return state.serverUrl === serverUrl && state.user?.id === userId ? state.token : null;
+    },
     async countUnsentEdits(): Promise<number> {
       const prefix = getStoragePrefix();
       return (await listQueueKeys(prefix)).length + (await loadRecordings(prefix)).length;

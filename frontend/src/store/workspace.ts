@@ -58,7 +58,8 @@ export async function openWorkspace(
     loadQueue(storagePrefix),
   ]);
   let isOpen = true;
-  const getToken = () => (isOpen ? session.getState().token : null);
+  // A sign-in link replaces the account before React closes this workspace.
+  const getToken = () => (isOpen ? session.getAccountToken(serverUrl, userId) : null);
   const client = createHttpClient({
     serverUrl,
     adapter: services.httpAdapter,
@@ -118,7 +119,7 @@ export async function openWorkspace(
   }
 
   function handleResponse(error?: ApiError): void {
-    if (!isOpen) return;
+    if (!getToken()) return;
     const isOnline = error?.code !== 'offline';
     const wasOnline = store.getState().connection.isOnline;
     if (isOnline !== wasOnline) store.dispatch(connectionChanged({ isOnline }));

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { isTemporary, type PendingRecording } from '../../store/pendingRecordings';
+import { isTemporary } from '../../services/apiError';
+import type { PendingRecording } from '../../store/pendingRecordings';
 import { layout } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';

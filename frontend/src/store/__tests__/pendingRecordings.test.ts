@@ -46,6 +46,14 @@ it('keeps the audio until the server confirms the recording', async () => {
   expect(audio.deleteFile).toHaveBeenCalledWith('a.aac');
 });
 
+it('resends a recording after a database outage', async () => {
+  const { uploader, createRecording } = await restartWithRecording();
+  createRecording.mockRejectedValueOnce(createApiError('database_unavailable', 'Later', 503));
+  await uploader.uploadWaiting();
+  await uploader.uploadWaiting();
+  expect(uploader.getRecordings()).toEqual([]);
+});
+
 it('does not resend a refused recording by itself', async () => {
   const { uploader, createRecording } = await restartWithRecording();
   createRecording.mockRejectedValue(createApiError('validation_error', 'No such meeting', 400));

@@ -79,6 +79,35 @@ it.each([['lost'], [{ status: 503 }], [createErrorReply(429, 'rate_limited')]])(
   },
 );
 
+it("resends an edit that a captive portal's page answered", async () => {
+  server.writeFaults.push({
+    status: 200,
+    data: '<html>',
+    headers: { 'content-type': 'text/html' },
+  });
+  await enqueueEdit('create', 'a');
+  await advanceTime();
+  expect(listServerValues('id')).toEqual(['a']);
+});
+
+it("keeps a deletion that a proxy's 404 answered", async () => {
+  server.writeFaults.push({ status: 404, data: '404 page not found' });
+  await enqueueEdit('delete', 'a');
+  await advanceTime();
+  expect(getQueue()).toMatchObject([{ action: 'delete' }]);
+});
+
+it('does not bring back an edit that was discarded while its request was pending', async () => {
+  environment.setConnected(false);
+  const edit = await enqueueEdit('create', 'a');
+  await advanceTime(10);
+  server.writeFaults.push(INVALID);
+  environment.setConnected(true);
+  workspace.editor.discardEdit(edit);
+  await advanceTime();
+  expect([listWrites().length, getQueue()]).toEqual([1, []]);
+});
+
 it('flags an edit after five server errors in a row', async () => {
   server.writeFaults.push(...Array(9).fill(createErrorReply(500, 'server_error')));
   await enqueueEdit('create', 'a');
@@ -167,6 +196,27 @@ it('refuses an edit that the phone cannot store', async () => {
   await expect(enqueueEdit('create', 'a')).rejects.toMatchObject({ code: 'storage_failed' });
   AsyncStorage.multiSet = multiSet;
   expect(getQueue()).toEqual([]);
+});
+
+it('stores no edit after its workspace has closed, such as a late Undo', async () => {
+  workspace.close();
+  await session.signOut();
+  await expect(enqueueEdit('restore', 'a')).rejects.toMatchObject({ code: 'unexpected' });
+  expect(await AsyncStorage.getAllKeys()).toEqual(['onefold:1:session']);
+});
+
+it("does not send another server's token", async () => {
+  await session.signIn('https://other.test', { token: 'link' });
+  const { config } = await workspace.client.get('/me');
+  expect(config.headers.Authorization).toBeFalsy();
+});
+
+it("does not end another server's session on a 401", async () => {
+  await session.signIn('https://other.test', { token: 'link' });
+  server.writeFaults.push(createErrorReply(401, 'authentication_failed'));
+  await enqueueEdit('create', 'a');
+  await advanceTime(10);
+  expect(session.getState().token).toBe('token');
 });
 
 it("removes the user's data on sign-out", async () => {

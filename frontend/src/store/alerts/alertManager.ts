@@ -1,5 +1,4 @@
 /** Keeps the phone's alerts in step with the session, across all of the user's organizations. */
-import { configureStore, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 
 import type { AlertPermission, AlertTarget } from '../../services/alerts';
@@ -8,6 +7,7 @@ import type { Services } from '../../services/types';
 import { STAFF_ROLES } from '../../utils/roles';
 import type { Session } from '../session';
 import { getUserPrefix, getWorkspacePrefix } from '../storageKeys';
+import { createValueStore } from '../valueStore';
 import { fetchAlertData } from './alertRequests';
 import { applySchedule, dismissOtherAlerts, showNewNotifications } from './alertSchedule';
 import {
@@ -33,28 +33,17 @@ interface AlertWorkspace {
 
 export type AlertManager = ReturnType<typeof createAlertManager>;
 
-const slice = createSlice({
-  name: 'alerts',
-  initialState: {
-    settings: DEFAULT_SETTINGS,
-    permission: 'undetermined',
-    tappedTarget: null,
-  } as AlertState,
-  reducers: {
-    changed: (state, action: PayloadAction<Partial<AlertState>>) => ({
-      ...state,
-      ...action.payload,
-    }),
-  },
-});
-
 export function areAlertsOn({ settings, permission }: AlertState): boolean {
   return settings.isEnabled === true && permission === 'granted';
 }
 
 export function createAlertManager(services: Services, session: Session) {
   const device = services.alerts;
-  const { dispatch, getState, subscribe } = configureStore({ reducer: slice.reducer });
+  const { getState, subscribe, updateState } = createValueStore<AlertState>({
+    settings: DEFAULT_SETTINGS,
+    permission: 'undetermined',
+    tappedTarget: null,
+  });
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Runs operations in order, so that none schedules an alert after sign-out has canceled all. */
@@ -89,7 +78,7 @@ export function createAlertManager(services: Services, session: Session) {
   async function syncAlerts(): Promise<void> {
     const prefix = getSettingsPrefix();
     const settings = prefix ? await settingsEntry.loadValue(prefix) : DEFAULT_SETTINGS;
-    dispatch(slice.actions.changed({ settings, permission: await device.getPermission() }));
+    updateState({ settings, permission: await device.getPermission() });
     const workspaces = listAlertingWorkspaces();
     const timedAlerts = await Promise.all(
       workspaces.map(async ({ scope, storagePrefix }) =>
@@ -131,11 +120,12 @@ export function createAlertManager(services: Services, session: Session) {
   }
 
   async function refreshWorkspace({ scope, storagePrefix }: AlertWorkspace): Promise<void> {
+    const { serverUrl } = session.getState();
     const client = createHttpClient({
-      serverUrl: session.getState().serverUrl,
+      serverUrl,
       adapter: services.httpAdapter,
       organizationId: scope.organizationId,
-      getToken: () => session.getState().token,
+      getToken: () => session.getAccountToken(serverUrl, scope.userId),
     });
     const { reminders, notifications } = await fetchAlertData(client, scope.userId, storagePrefix);
     await saveReminders(storagePrefix, reminders);
@@ -154,7 +144,7 @@ export function createAlertManager(services: Services, session: Session) {
     );
     if (!workspace) return;
     void session.selectMembership(workspace.membershipId);
-    dispatch(slice.actions.changed({ tappedTarget: target }));
+    updateState({ tappedTarget: target });
   }
 
   session.subscribe(requestSync);
@@ -168,7 +158,7 @@ export function createAlertManager(services: Services, session: Session) {
     subscribe,
     updateSettings,
     saveReminders,
-    clearTappedTarget: () => void dispatch(slice.actions.changed({ tappedTarget: null })),
+    clearTappedTarget: () => updateState({ tappedTarget: null }),
     /** Records the choice even without the permission, which the user may grant in Settings. */
     async enableAlerts(): Promise<void> {
       await device.requestPermission();
