@@ -30,7 +30,8 @@ test('reports', async ({ page }) => {
   await captureScreen(page, 'reports-dates');
   await getButton(page, 'Custom dates').click();
   await captureScreen(page, 'reports-custom-dates');
-  await getButton(page, 'Save').click();
+  await getButton(page, /day \w+ 1, /).click();
+  await getButton(page, /day \w+ 28, /).click();
   await captureScreen(page, 'reports-custom-range');
 });
 

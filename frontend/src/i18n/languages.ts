@@ -2,14 +2,18 @@ import type { User } from '../services/generated/api';
 
 export type Language = User['language'];
 
+export type AmountUnits = Record<'small' | 'medium' | 'large', number>;
+
+const MYRIAD_UNITS: AmountUnits = { small: 1e4, medium: 1e8, large: 1e12 };
+
 export interface LanguageDefinition {
   /** The language's name in that language. */
   name: string;
-  /** Its code in expo-localization and react-native-paper-dates. */
+  /** Its code in expo-localization. */
   baseCode: 'en' | 'es' | 'fr' | 'de' | 'pt' | 'it' | 'nl' | 'ja' | 'zh' | 'ar';
   momentLocale: string;
-  /** The amount that `common.largeAmountSuffix` stands for, where it is not a million. */
-  largeAmountUnit?: number;
+  /** What `common.amountSuffixes` stand for, where that is not a million, a billion and a trillion. */
+  amountUnits?: AmountUnits;
   isRightToLeft?: boolean;
   /** Registers the moment locale, and returns the catalog. */
   loadCatalog(): object;
@@ -83,7 +87,7 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     name: '日本語',
     baseCode: 'ja',
     momentLocale: 'ja',
-    largeAmountUnit: 10_000,
+    amountUnits: MYRIAD_UNITS,
     loadCatalog() {
       require('moment/locale/ja');
       return require('./locales/ja.json');
@@ -93,7 +97,7 @@ export const LANGUAGES: Record<Language, LanguageDefinition> = {
     name: '简体中文',
     baseCode: 'zh',
     momentLocale: 'zh-cn',
-    largeAmountUnit: 10_000,
+    amountUnits: MYRIAD_UNITS,
     loadCatalog() {
       require('moment/locale/zh-cn');
       return require('./locales/zh-hans.json');

@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   /** Fields side by side. */
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   stack: { gap: spacing.md },

@@ -1,5 +1,8 @@
 import { getActiveLanguage, getFormatLocale, i18n } from '../i18n';
+import type { AmountUnits } from '../i18n/languages';
 import type { Money } from '../services/generated/api';
+
+const THOUSAND_UNITS: AmountUnits = { small: 1e6, medium: 1e9, large: 1e12 };
 
 const formatters = new Map<string, Intl.NumberFormat>();
 
@@ -34,14 +37,15 @@ export function formatShortMoney(amount: number | string, currency: string): str
 /** Abbreviates from a million: $1.2M. Hermes on iOS lacks Intl's compact notation. */
 export function formatCompactMoney(amount: number | string, currency: string): string {
   const value = Number(amount);
-  if (Math.abs(value) < 1e6) return formatWithDigits(value, currency, 0);
-  const { largeAmountUnit = 1e6 } = getActiveLanguage();
-  const unitCount = value / largeAmountUnit;
+  if (Math.round(Math.abs(value)) < 1e6) return formatWithDigits(value, currency, 0);
+  const { amountUnits = THOUSAND_UNITS } = getActiveLanguage();
+  // Rounding first turns 999.96M into 1B.
+  const magnitude = Math.abs(Number(value.toPrecision(4)));
+  const unit =
+    (['large', 'medium'] as const).find((name) => magnitude >= amountUnits[name]) ?? 'small';
+  const unitCount = value / amountUnits[unit];
   const text = formatWithDigits(unitCount, currency, Math.abs(unitCount) < 1000 ? 1 : 0);
-  return text.replace(
-    /[\d٠-٩](?=[^\d٠-٩]*$)/,
-    (digit) => digit + i18n.t('common.largeAmountSuffix'),
-  );
+  return text.replace(/\d(?=\D*$)/, (digit) => digit + i18n.t(`common.amountSuffixes.${unit}`));
 }
 
 /** Lists one amount per currency, since sums never mix currencies. */
@@ -60,7 +64,7 @@ export function formatDecimalInput(value: string): string {
 }
 
 /** Replaces what Arabic, Japanese and Chinese keyboards type with ASCII digits and separators. */
-function convertToLatinDigits(text: string): string {
+export function convertToLatinDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))

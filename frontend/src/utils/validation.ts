@@ -4,7 +4,7 @@ import type { FieldError, FieldValues, Resolver } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { i18n } from '../i18n';
-import { parseDecimalInput } from './money';
+import { convertToLatinDigits, parseDecimalInput } from './money';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 const WEB_ADDRESS_PATTERN = /^(https?:\/\/)?[^\s/:@]+\.[^\s/:@.]+(:\d+)?([/?#]\S*)?$/i;
@@ -79,6 +79,7 @@ export const requiredEmail = v.pipe(
 
 export const optionalPhone = v.pipe(
   optionalText(60),
+  v.transform(convertToLatinDigits),
   v.check(
     (text) => !text || /(\d.*){3}/.test(text),
     () => i18n.t('common.invalidPhone'),
@@ -108,6 +109,7 @@ export function integerText(min: number, max: number) {
   return v.pipe(
     v.string(),
     v.trim(),
+    v.transform(convertToLatinDigits),
     v.check(
       (text) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max,
       () => i18n.t('common.outOfRange', { min, max }),

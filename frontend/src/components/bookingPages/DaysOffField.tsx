@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { layout } from '../../styles/layout';
 import { DATE_FORMAT, formatDate } from '../../utils/dates';
-import { MonthSheet } from '../calendar/MonthSheet';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
+import { DateSheet } from '../form/DateSheet';
 import type { BookingPageValues } from './bookingPageSchema';
 
 export function DaysOffField({ control }: { control: Control<BookingPageValues> }) {
@@ -45,7 +45,7 @@ export function DaysOffField({ control }: { control: Control<BookingPageValues> 
           onPress={sheet.open}
         />
       </Card>
-      <MonthSheet
+      <DateSheet
         {...sheet.props}
         title={t('scheduling.page.fields.daysOff')}
         selectedDates={days}

@@ -30,5 +30,8 @@ function getDisplayStatus(document: FinanceDocument): DisplayStatus {
 export function DocumentStatusPill({ document }: { document: FinanceDocument }) {
   const { t } = useTranslation();
   const status = getDisplayStatus(document);
-  return <Pill label={t(`finance.statuses.${status}`)} tone={TONES[status]} />;
+  // The two nouns differ in gender in French, Italian and Arabic.
+  const isSentInvoice = status === 'sent' && isInvoice(document);
+  const label = t(isSentInvoice ? 'finance.invoice.sentStatus' : `finance.statuses.${status}`);
+  return <Pill label={label} tone={TONES[status]} />;
 }

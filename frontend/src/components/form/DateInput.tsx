@@ -1,10 +1,7 @@
-import moment from 'moment';
-import { DatePickerModal } from 'react-native-paper-dates';
-
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { DATE_FORMAT, formatFieldDate } from '../../utils/dates';
+import { formatFieldDate } from '../../utils/dates';
+import { DateSheet } from './DateSheet';
 import { PickerInput, type PickerInputProps } from './PickerInput';
-import { usePickerLocale } from './usePickerLocale';
 
 interface DateInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
   /** YYYY-MM-DD. */
@@ -13,32 +10,24 @@ interface DateInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
 }
 
 export function DateInput({ value, onChange, ...props }: DateInputProps) {
-  const locale = usePickerLocale();
-  const picker = useDisclosure();
+  const sheet = useDisclosure();
   return (
     <>
       <PickerInput
         {...props}
         icon="calendar-outline"
         text={value ? formatFieldDate(value) : ''}
-        onPress={picker.open}
+        onPress={sheet.open}
       />
-      {picker.props.isVisible && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={locale}
-          label={props.label}
-          date={value ? moment(value).toDate() : undefined}
-          startWeekOnMonday={moment.localeData().firstDayOfWeek() === 1}
-          presentationStyle="pageSheet"
-          onDismiss={picker.props.onClose}
-          onConfirm={({ date }) => {
-            picker.props.onClose();
-            if (date) onChange(moment(date).format(DATE_FORMAT));
-          }}
-        />
-      )}
+      <DateSheet
+        {...sheet.props}
+        title={props.label}
+        selectedDates={value ? [value] : []}
+        onSelect={(date) => {
+          sheet.props.onClose();
+          onChange(date);
+        }}
+      />
     </>
   );
 }

@@ -7,10 +7,8 @@ import { DATE_FORMAT, TIME_FORMAT } from '../../utils/dates';
 import { Columns } from '../common/Columns';
 import { DateInput } from './DateInput';
 import { FieldMessage } from './FieldMessage';
-import { TimeInput } from './TimeInput';
+import { DEFAULT_TIME, TimeInput } from './TimeInput';
 import type { FieldProps } from './types';
-
-const DEFAULT_TIME = '09:00';
 
 interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   isClearable?: boolean;

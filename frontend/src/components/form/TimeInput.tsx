@@ -1,11 +1,22 @@
-import moment from 'moment';
+import moment, { type Moment } from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { layout } from '../../styles/layout';
 import { formatTime, TIME_FORMAT } from '../../utils/dates';
+import { Button } from '../common/Button';
+import { Section } from '../common/Section';
+import { Sheet } from '../common/Sheet';
+import { PickerCell } from './PickerCell';
 import { PickerInput, type PickerInputProps } from './PickerInput';
-import { usePickerLocale } from './usePickerLocale';
+
+export const DEFAULT_TIME = '09:00';
+
+const COLUMN_COUNT = 6;
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
 interface TimeInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
   /** HH:mm. */
@@ -13,36 +24,62 @@ interface TimeInputProps extends Omit<PickerInputProps, 'text' | 'onPress'> {
   onChange(value: string): void;
 }
 
-export function TimeInput({ value, onChange, ...props }: TimeInputProps) {
+/** UTC has every time of day, also on the date of a daylight saving change. */
+const parseTime = (text: string) => moment.utc(text, TIME_FORMAT);
+
+function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange'>) {
   const { t } = useTranslation();
-  const locale = usePickerLocale();
-  const picker = useDisclosure();
-  const time = moment(value ?? '09:00', TIME_FORMAT);
+  const [time, setTime] = useState(() => parseTime(value ?? DEFAULT_TIME));
+  const hourFormat = moment.localeData().longDateFormat('LT').includes('A') ? 'ha' : 'HH';
+  const renderCell = (option: Moment, format: string) => (
+    <PickerCell
+      key={option.format(format)}
+      text={option.format(format)}
+      accessibilityLabel={formatTime(option)}
+      columnCount={COLUMN_COUNT}
+      isSelected={option.isSame(time)}
+      onPress={() => setTime(option)}
+    />
+  );
+  return (
+    <>
+      <Section title={t('common.hour')}>
+        <View style={layout.grid}>
+          {HOURS.map((hour) => renderCell(time.clone().hour(hour), hourFormat))}
+        </View>
+      </Section>
+      <Section title={t('common.minute')}>
+        <View style={layout.grid}>
+          {MINUTES.map((minute) => renderCell(time.clone().minute(minute), 'mm'))}
+        </View>
+      </Section>
+      <Button
+        label={t('common.setTime', { time: formatTime(time) })}
+        onPress={() => onChange(time.format(TIME_FORMAT))}
+      />
+    </>
+  );
+}
+
+export function TimeInput({ value, onChange, ...props }: TimeInputProps) {
+  const sheet = useDisclosure();
   return (
     <>
       <PickerInput
         {...props}
         icon="clock-outline"
-        text={value ? formatTime(time) : ''}
-        onPress={picker.open}
+        text={value ? formatTime(parseTime(value)) : ''}
+        onPress={sheet.open}
       />
-      {picker.props.isVisible && (
-        <TimePickerModal
-          visible
-          locale={locale}
-          label={props.label}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.done')}
-          use24HourClock={!moment.localeData().longDateFormat('LT').includes('A')}
-          hours={time.hours()}
-          minutes={time.minutes()}
-          onDismiss={picker.props.onClose}
-          onConfirm={({ hours, minutes }) => {
-            picker.props.onClose();
-            onChange(moment({ hours: hours % 24, minutes }).format(TIME_FORMAT));
+      <Sheet {...sheet.props} title={props.label} variant="padded">
+        <TimeGrids
+          value={value}
+          onChange={(time) => {
+            sheet.props.onClose();
+            onChange(time);
           }}
         />
-      )}
+      </Sheet>
     </>
   );
 }

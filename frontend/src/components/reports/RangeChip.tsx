@@ -1,6 +1,5 @@
-import moment from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
@@ -9,10 +8,9 @@ import {
   type RangeChoice,
   type RangePreset,
 } from '../../utils/dateRanges';
-import { DATE_FORMAT } from '../../utils/dates';
 import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
-import { usePickerLocale } from '../form/usePickerLocale';
+import { DateSheet } from '../form/DateSheet';
 
 interface RangeChipProps {
   presets: RangePreset[];
@@ -23,12 +21,24 @@ interface RangeChipProps {
 
 export function RangeChip({ presets, value, resolveRange, onChange }: RangeChipProps) {
   const { t } = useTranslation();
-  const locale = usePickerLocale();
   const sheet = useDisclosure();
   const picker = useDisclosure();
+  const [firstDate, setFirstDate] = useState<string>();
   const range = resolveRange(value);
   const selected = typeof value === 'string' ? value : 'custom';
   const label = t(`reports.ranges.${selected}`);
+
+  function openPicker(): void {
+    setFirstDate(undefined);
+    picker.open();
+  }
+
+  function selectDate(date: string): void {
+    if (!firstDate) return setFirstDate(date);
+    picker.props.onClose();
+    onChange(date < firstDate ? { from: date, to: firstDate } : { from: firstDate, to: date });
+  }
+
   return (
     <>
       <Chip
@@ -50,30 +60,14 @@ export function RangeChip({ presets, value, resolveRange, onChange }: RangeChipP
           { value: 'custom', label: t('reports.ranges.custom') },
         ]}
         value={selected}
-        onSelect={(option) => (option === 'custom' ? picker.open() : onChange(option))}
+        onSelect={(option) => (option === 'custom' ? openPicker() : onChange(option))}
       />
-      {picker.props.isVisible && (
-        <DatePickerModal
-          visible
-          mode="range"
-          locale={locale}
-          label={t('reports.dates')}
-          startDate={moment(range.from).toDate()}
-          endDate={moment(range.to).toDate()}
-          startWeekOnMonday={moment.localeData().firstDayOfWeek() === 1}
-          presentationStyle="pageSheet"
-          onDismiss={picker.props.onClose}
-          onConfirm={({ startDate, endDate }) => {
-            picker.props.onClose();
-            if (!startDate) return;
-            const days = [moment(startDate), moment(endDate ?? startDate)];
-            onChange({
-              from: moment.min(days).format(DATE_FORMAT),
-              to: moment.max(days).format(DATE_FORMAT),
-            });
-          }}
-        />
-      )}
+      <DateSheet
+        {...picker.props}
+        title={t(firstDate ? 'reports.lastDay' : 'reports.firstDay')}
+        selectedDates={[firstDate ?? range.from]}
+        onSelect={selectDate}
+      />
     </>
   );
 }

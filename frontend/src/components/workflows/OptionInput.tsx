@@ -13,10 +13,8 @@ import { Text } from '../common/Text';
 import { DateInput } from '../form/DateInput';
 import { OutlinedInput } from '../form/OutlinedInput';
 import { PickerInput } from '../form/PickerInput';
-import { TimeInput } from '../form/TimeInput';
+import { DEFAULT_TIME, TimeInput } from '../form/TimeInput';
 import { type EditorOption, formatOption } from './options';
-
-const DEFAULT_TIME = '09:00';
 
 interface OptionInputProps {
   option: EditorOption;

@@ -50,8 +50,8 @@ function Breakdown({ summary }: { summary: CurrencySummary }) {
         title={t('finance.report.byAge')}
         shares={summary.aging.map(({ fromDay, toDay, amount }) => ({
           label: toDay
-            ? t('finance.report.ageRange', { fromDay, toDay })
-            : t('finance.report.ageOver', { day: fromDay - 1 }),
+            ? t('finance.report.ageRange', { fromDay, count: toDay })
+            : t('finance.report.ageOver', { count: fromDay - 1 }),
           amount,
         }))}
         total={summary.overdue}

@@ -89,7 +89,7 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
         title={t('inbox.mailbox.backfill')}
         options={BACKFILL_DAY_COUNTS.map((value) => ({
           value,
-          label: t('inbox.mailbox.lastDays', { number: value }),
+          label: t('inbox.mailbox.lastDays', { count: value }),
         }))}
         onSelect={(dayCount) =>
           void runAction(

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 
-import { checkFields, createResolver, requiredEmail, requiredText } from '../validation';
+import {
+  checkFields,
+  createResolver,
+  integerText,
+  optionalPhone,
+  requiredEmail,
+  requiredText,
+} from '../validation';
 
 const resolveValues = (schema, values) =>
   createResolver(schema)(values, undefined, { fields: {}, shouldUseNativeValidation: false });
@@ -28,4 +35,10 @@ it("reports a check of several fields together with another field's error", () =
   );
   const { errors } = resolveValues(schema, { name: '', start: 2, end: 1 });
   expect(errors).toMatchObject({ name: { type: 'non_empty' }, end: { message: 'Too early' } });
+});
+
+it('reads the digits of Arabic and Japanese keypads', () => {
+  const schema = v.object({ phone: optionalPhone, minutes: integerText(1, 60) });
+  const { values } = resolveValues(schema, { phone: '+٩٦٦ ٥٠ ١٢٣', minutes: '４５' });
+  expect(values).toEqual({ phone: '+966 50 123', minutes: '45' });
 });

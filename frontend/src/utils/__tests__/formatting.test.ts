@@ -42,13 +42,23 @@ it.each(LANGUAGE_CODES)('in %s, reads back an amount that it put in a field', (l
   expect(parseDecimalInput(formatDecimalInput('1.250'))).toBe('1.250');
 });
 
-it('abbreviates millions', () => {
-  expect(formatCompactMoney('1240000.00', 'USD')).toBe('$1.2M');
-});
-
-it('abbreviates in units of 10,000 in Japanese', () => {
-  applyLanguage('ja');
-  expect(formatCompactMoney('1240000', 'JPY')).toBe('￥124万');
+it.each([
+  ['en', 999_999, '$999,999'],
+  ['en', 999_999.6, '$1M'],
+  ['en', 1_240_000, '$1.2M'],
+  ['en', 999_960_000, '$1B'],
+  ['en', -2.5e9, '-$2.5B'],
+  ['en', 3.1e12, '$3.1T'],
+  ['en', 5e15, '$5,000T'],
+  ['de', 2.5e9, '2,5 Mrd. $'],
+  ['es', 2.5e9, '2,5 mil M US$'],
+  ['ja', 1_240_000, '$124万'],
+  ['ja', 12_345_678, '$1,235万'],
+  ['ja', 2.5e9, '$25億'],
+  ['zh-hans', 3.1e12, 'US$3.1万亿'],
+])('in %s, abbreviates %d as %s', (language, amount, expected) => {
+  applyLanguage(language);
+  expect(formatCompactMoney(amount, 'USD').replace(/\s/g, ' ')).toBe(expected);
 });
 
 it('sums each currency separately and exactly', () => {
