@@ -28,6 +28,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// React captures a stack for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 // Hermes has only these parts of Intl, so code that needs another must fail here too.
 const HERMES_INTL = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
 for (const name of Object.getOwnPropertyNames(Intl)) {
