@@ -11,6 +11,31 @@ const TEXT_NAMES = [
   'error',
 ];
 
+// Touchable's types require the state of each role. These rules cover what types cannot.
+const ACCESSIBILITY_RULES = [
+  {
+    selector: 'JSXOpeningElement[name.name=/^(Pressable|Touchable\\w+)$/]',
+    message: 'Use Touchable, which has a role.',
+  },
+  {
+    selector:
+      'JSXElement[openingElement.name.name="Touchable"]' +
+      ':not(:has(JSXOpeningElement[name.name="Text"]), :has(JSXElement > JSXExpressionContainer > Identifier))' +
+      ':not(:has(JSXAttribute[name.name=/^aria-(label|hidden)$/]))',
+    message: 'A Touchable without a Text needs aria-label.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="TextInput"]:not(:has(JSXAttribute[name.name="aria-label"]))',
+    message: 'A TextInput needs aria-label.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(Text|View)$/]:has(JSXAttribute[name.name="onPress"]):not(:has(JSXAttribute[name.name="role"]))',
+    message: 'An element with onPress needs a role.',
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['backend/.venv', '**/dist', '.cache', '**/generated', 'test-results'] },
   expoConfig,
@@ -50,6 +75,7 @@ module.exports = defineConfig([
     ignores: ['**/__tests__/**'],
     plugins: { i18next },
     rules: {
+      'no-restricted-syntax': ['error', ...ACCESSIBILITY_RULES],
       'i18next/no-literal-string': [
         'error',
         {

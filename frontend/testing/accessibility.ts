@@ -36,9 +36,19 @@ function listOwnProblems(node) {
   ].flatMap((problem) => (problem ? `${role ?? type} "${name}": ${problem}` : []));
 }
 
-/** Takes the result of `screen.toJSON()`. */
-export function listAccessibilityProblems(node) {
+function listAccessibilityProblems(node) {
   if (Array.isArray(node)) return node.flatMap(listAccessibilityProblems);
-  if (typeof node === 'string' || isHidden(node)) return [];
+  if (!node || typeof node === 'string' || isHidden(node)) return [];
   return [...listOwnProblems(node), ...listAccessibilityProblems(node.children ?? [])];
+}
+
+let watchedView;
+
+/** Selects the result of `render()` that assertAccessible() checks, which runs after each test. */
+export function watchView(view) {
+  watchedView = view;
+}
+
+export function assertAccessible() {
+  if (watchedView) expect(listAccessibilityProblems(watchedView.toJSON())).toEqual([]);
 }

@@ -27,6 +27,14 @@ const VALUES_BY_NAME = [
   [/^body$/, '{}'],
   [/^conflictingFields$/, 'company'],
 ];
+/** A screen lists each of these beside another record, so it needs an id of its own. */
+const NAMES_WITH_OWN_ID = [
+  'otherContact',
+  'sourceContact',
+  'invoices',
+  'proposals',
+  'ProposalPage',
+];
 
 function createSample(schema, name = '', parentRefs = []) {
   const { $ref, type, format } = schema;
@@ -48,9 +56,13 @@ function createSample(schema, name = '', parentRefs = []) {
     return VALUES_BY_FORMAT[format] ?? value;
   }
   const properties = Object.entries(schema.properties ?? {});
-  return Object.fromEntries(
+  const sample = Object.fromEntries(
     properties.map(([key, each]) => [key, createSample(each, key, parentRefs)]),
   );
+  const ownId = [name, parentRefs.at(-2)?.split('/').at(-1)].find((each) =>
+    NAMES_WITH_OWN_ID.includes(each),
+  );
+  return ownId && sample.id ? { ...sample, id: ownId } : sample;
 }
 
 const templates = Object.keys(openApi.paths)

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { assertAccessible } from './accessibility';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -31,6 +33,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // React captures a stack for every element, and Jest raises this limit to 100.
 Error.stackTraceLimit = 10;
 
+// The preset's mock records each of the millions of calls that React makes.
+performance.now = Date.now;
+
 // Hermes has only these parts of Intl, so code that needs another must fail here too.
 const HERMES_INTL = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
 for (const name of Object.getOwnPropertyNames(Intl)) {
@@ -38,3 +43,5 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
 }
 
 beforeEach(() => AsyncStorage.clear());
+// This hook is the first, so it runs before the library unmounts the app.
+afterEach(assertAccessible);

@@ -2,17 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createAlertEnvironment } from '../../testing/alerts';
 import { createEnvironment, createMembership } from '../../testing/environment';
-import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
+import { advanceTime, openLink, pressButton, renderApp, typeText } from '../../testing/renderApp';
 
 const memberships = [createMembership(), createMembership('admin', 'org-2', 'Fern Coaching')];
 const target = { userId: 'user-1', organizationId: 'org-2', resource: 'tasks', recordId: 'Call' };
 
 async function saveTaskForm(title, path = 'task-form') {
   await openLink(path);
-  fireEvent.changeText(screen.getAllByLabelText('Title').at(-1), title);
-  await advanceTime();
-  fireEvent.press(screen.getAllByLabelText('Save').at(-1));
-  await advanceTime();
+  await typeText('Title', title);
+  await pressButton('Save');
   await advanceTime();
 }
 

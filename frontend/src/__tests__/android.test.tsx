@@ -2,18 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createEnvironment } from '../../testing/environment';
-import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
+import { advanceTime, openLink, pressButton, renderApp } from '../../testing/renderApp';
 
 let backListeners = [];
 
 /** Calls the listeners from the newest, as Android does, until one handles the press. */
 async function pressBack() {
   await act(async () => void [...backListeners].reverse().some((listener) => listener()));
-  await advanceTime();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByLabelText(name).at(-1));
   await advanceTime();
 }
 

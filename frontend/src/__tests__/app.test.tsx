@@ -1,20 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import moment from 'moment';
 import { AppState } from 'react-native';
 
 import { createFakeSubscription } from '../../../dev/testing/fakeSubscription';
 import { createErrorReply } from '../../../dev/testing/memoryServer';
 import { createEnvironment, createMembership } from '../../testing/environment';
-import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByLabelText(name).at(-1));
-  await advanceTime();
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
-  await advanceTime();
-}
+import { advanceTime, openLink, pressButton, renderApp, typeText } from '../../testing/renderApp';
 
 async function signIn() {
   await typeText('Email', 'maya@example.com');
@@ -145,5 +136,76 @@ describe('contacts', () => {
     await pressButton('Save');
     const request = server.requests.find(({ url, method }) => method === 'PATCH' && url !== '/me');
     expect(request.body).toEqual({ company: 'Acme', baseValues: { company: '' } });
+  });
+});
+
+it.each(['client', 'learner'])('shows a %s no staff row in Settings', async (role) => {
+  await renderApp(await createEnvironment({ memberships: [createMembership(role)] }));
+  await openLink('settings');
+  expect(screen.queryByText('Theme')).not.toBeNull();
+  expect(
+    screen.queryAllByText(/^(Members|Providers|Subscription|API keys|Audit log|Export)/),
+  ).toEqual([]);
+});
+
+describe('setup checklist', () => {
+  const setupChecklist = {
+    hasContacts: true,
+    hasEmail: false,
+    hasBookingPage: false,
+    hasTeam: false,
+  };
+
+  async function renderChecklist() {
+    const environment = await createEnvironment();
+    const { documents } = environment.server;
+    documents.set('/home', { ...documents.get('/home'), setupChecklist });
+    await renderApp(environment);
+    return environment;
+  }
+
+  it('counts the completed steps', async () => {
+    await renderChecklist();
+    expect(screen.getByText('1 of 4 done')).toBeTruthy();
+  });
+
+  it('stays on Home when the dismissal cannot be sent', async () => {
+    const environment = await renderChecklist();
+    environment.server.isReachable = false;
+    fireEvent.press(screen.getByText('Dismiss'));
+    await advanceTime();
+    expect(screen.getByText('Get started')).toBeTruthy();
+  });
+});
+
+describe('pickers', () => {
+  async function openTaskForm() {
+    const environment = await createEnvironment();
+    const dueAt = new Date(2031, 4, 2, 9).toISOString();
+    environment.server.saveRecord('tasks', { id: 'task-1', title: 'Call', dueAt });
+    await renderApp(environment);
+    await openLink('task-form/task-1');
+    return environment;
+  }
+
+  it("starts a month's weeks on a device's Saturday", async () => {
+    await openTaskForm();
+    moment.updateLocale('en', { week: { dow: 6 } });
+    await pressButton(/: May 2, 2031$/);
+    moment.updateLocale('en', { week: { dow: 0 } });
+    const [firstName] = screen.getAllByText(/^(Sa|Su|Mo)$/, { includeHiddenElements: true });
+    expect(firstName).toHaveTextContent('Sa');
+  });
+
+  it('saves the day, hour and minute that were picked', async () => {
+    const { server } = await openTaskForm();
+    await pressButton(/: May 2, 2031$/);
+    for (const name of ['Next month', 'Sunday June 15, 2031', /^Time:/, '14:00', '14:35']) {
+      await pressButton(name);
+    }
+    await pressButton('Use 14:35');
+    await pressButton('Save');
+    const dueAt = new Date(2031, 5, 15, 14, 35).toISOString();
+    expect(server.listRecords('tasks')).toMatchObject([{ dueAt }]);
   });
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createEnvironment } from '../../testing/environment';
-import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
+import { advanceTime, openLink, renderApp, typeText } from '../../testing/renderApp';
 import * as syncStatusModule from '../components/common/SyncStatus';
 import * as linkedTextModule from '../components/inbox/LinkedText';
 
@@ -33,12 +33,6 @@ async function changeRecord(resource, values) {
   await emitEvent({ type: 'record.changed', resource });
 }
 
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
-  await advanceTime();
-  await advanceTime();
-}
-
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 9) });
   environment = await createEnvironment();
@@ -62,6 +56,7 @@ describe('contact list', () => {
 
   it('renders no row for a keystroke that keeps the matches', async () => {
     await typeText('Name, email, phone or company', 'acm');
+    await advanceTime();
     expect([listRenderedRows(), screen.queryAllByText('Zoe').length]).toEqual([[], 1]);
   });
 });
@@ -172,12 +167,14 @@ describe('inbox', () => {
   it('renders no row for a keystroke that keeps the matches', async () => {
     await openScreen('inbox');
     await typeText(/^Search/, 'hel');
+    await advanceTime();
     expect([listRenderedRows(), screen.queryAllByText('Zoe').length]).toEqual([[], 1]);
   });
 
   it('renders no bubble for a keystroke in the composer', async () => {
     await openScreen('threads/Ana');
     await typeText('Message', 'H');
+    await advanceTime();
     expect([listRenderedBubbles(), screen.queryAllByText('First').length]).toEqual([[], 1]);
   });
 

@@ -2,15 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createEnvironment } from '../../testing/environment';
-import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
+import { advanceTime, openLink, pressButton, renderApp } from '../../testing/renderApp';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByLabelText(name).at(-1));
-  await advanceTime();
-  await advanceTime();
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -23,6 +17,7 @@ it('announces the errors of a form together', async () => {
   await pressButton(/onefold\.test/);
   fireEvent.changeText(screen.getByLabelText('Server address'), 'http://example.com');
   await pressButton('Email me a link');
+  await advanceTime();
   expect(announce.mock.calls).toEqual([[expect.stringMatching(/\nUse an https.*\nRequired$/)]]);
 });
 
@@ -31,6 +26,7 @@ it('announces a snackbar', async () => {
   fireEvent.changeText(screen.getByLabelText('Email'), 'maya@example.com');
   await pressButton('Email me a link');
   await pressButton('Send it again');
+  await advanceTime();
   expect(announce).toHaveBeenCalledWith('We sent a new link');
 });
 

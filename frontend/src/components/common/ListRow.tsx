@@ -6,7 +6,7 @@ import type { ContentColor } from '../../styles/colors';
 import { spacing } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { type RoleProps, Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
@@ -70,13 +70,14 @@ export function ListRow(props: ListRowProps) {
     Boolean(props.trailingControl) && { paddingEnd: isLargeText ? spacing.sm : 0 },
     isLargeText && ({ minWidth: props.leadingControl ? '62%' : '75%' } as const),
   ];
+  const roleProps: RoleProps =
+    props.isChecked === undefined ? {} : { role: 'radio', 'aria-checked': props.isChecked };
   return (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {props.leadingControl && <View style={styles.control}>{props.leadingControl}</View>}
       {onPress ? (
         <Touchable
-          role={props.isChecked === undefined ? 'button' : 'radio'}
-          aria-checked={props.isChecked}
+          {...roleProps}
           aria-selected={props.isSelected}
           style={style}
           onPress={() => onPress()}

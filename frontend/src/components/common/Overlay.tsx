@@ -32,6 +32,7 @@ export function Overlay({ isVisible, motion, style, children, onClose }: Overlay
   if (!isMounted) return null;
   // The library's own backdrop is a control without a label.
   const backdrop = (
+    // eslint-disable-next-line no-restricted-syntax
     <Pressable
       accessible={false}
       focusable={false}
