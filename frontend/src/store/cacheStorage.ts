@@ -105,6 +105,14 @@ async function trimOtherCaches(keys: string[]): Promise<number> {
   return 0;
 }
 
+/** Removes the caches under `userPrefix` that are under none of `keptPrefixes`. */
+export async function removeCaches(userPrefix: string, keptPrefixes: string[]): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys())
+    .filter((key) => isCacheKey(key) && key.startsWith(userPrefix))
+    .filter((key) => !keptPrefixes.some((prefix) => key.startsWith(prefix)));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
 export interface CacheStorage {
   loadedState: CacheState;
   saveCache(state: CacheState): Promise<void>;

@@ -14,10 +14,11 @@ import type {
 } from '../services/generated/api';
 import { createHttpClient } from '../services/httpClient';
 import type { Services } from '../services/types';
+import { removeCaches } from './cacheStorage';
 import { applyLayoutDirection } from './layoutDirection';
 import { loadRecordings } from './pendingRecordings';
 import { listQueueKeys } from './queueStorage';
-import { getUserPrefix, SESSION_KEY } from './storageKeys';
+import { getUserPrefix, getWorkspacePrefix, SESSION_KEY } from './storageKeys';
 import { createValueStore } from './valueStore';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -94,7 +95,7 @@ export async function loadSession(services: Services) {
 
   /** Reloads the user and their memberships, and renews a token that is over a day old. */
   async function refreshAccount(): Promise<void> {
-    const { token, tokenIssuedAt, language, hasUnsavedLanguage } = getState();
+    const { serverUrl, token, tokenIssuedAt, language, hasUnsavedLanguage } = getState();
     const client = createClient();
     const isCurrent = () => getState().token === token;
     try {
@@ -113,6 +114,11 @@ export async function loadSession(services: Services) {
         hasUnsavedLanguage: getState().language !== language,
         ...(renewal && { token: renewal.data.token, tokenIssuedAt: Date.now() }),
       });
+      // The queue of a lost membership stays, and is sent if the user is invited again.
+      const keptPrefixes = list.results.map(({ organization }) =>
+        getWorkspacePrefix(serverUrl, user.id, organization.id),
+      );
+      await removeCaches(getUserPrefix(serverUrl, user.id), keptPrefixes);
     } catch (error) {
       if (toApiError(error).status !== 401) throw error;
       if (isCurrent()) await expire();

@@ -129,7 +129,7 @@ export async function openWorkspace(
     if (error?.code === 'not_a_member') ignoreFailure(session.refreshAccount());
   }
 
-  function catchUp(): void {
+  function syncWorkspace(): void {
     runner.run();
     refetch(...ALL_TAGS);
     ignoreFailure(refreshAccess());
@@ -139,7 +139,7 @@ export async function openWorkspace(
   const socket = openEventSocket({
     createSocket: () => services.createSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`),
     getCredentials: () => ({ token: getToken(), organizationId: organization.id }),
-    onReady: catchUp,
+    onReady: syncWorkspace,
     onAccessEnded: () => ignoreFailure(session.refreshAccount()),
     onEvent(event) {
       const name = event.type === 'record.changed' ? String(event.resource) : event.type;

@@ -6,6 +6,7 @@ import { createEnvironment, SERVER_URL } from '../../../testing/environment';
 import { contactsResource } from '../../resources/contacts';
 import { groupEdits, mergeRecords } from '../overlay';
 import { loadSession } from '../session';
+import { isCacheKey } from '../storageKeys';
 import { openWorkspace } from '../workspace';
 import { selectTable } from '../workspaceStore';
 
@@ -225,6 +226,14 @@ it("removes the user's data on sign-out", async () => {
   workspace.close();
   await session.signOut();
   expect(await AsyncStorage.getAllKeys()).toEqual(['onefold:1:session']);
+});
+
+it('removes the cache of an organization that the user has left', async () => {
+  await enqueueEdit('create', 'a');
+  await advanceTime();
+  server.documents.set('/me/memberships', { results: [] });
+  await session.refreshAccount();
+  expect((await AsyncStorage.getAllKeys()).filter(isCacheKey)).toEqual([]);
 });
 
 it('drops a cached record that was deleted while the app was closed', async () => {
