@@ -9,7 +9,7 @@ const outputsByKey = new Map();
 
 exports.createTransformer = ({ caller }) => ({
   process(source, filename) {
-    // This variable is the only thing that the preset inlines by platform.
+    // EXPO_OS is the only value that the preset inlines by platform.
     const key = source.includes('EXPO_OS') ? `${caller.platform}:${filename}` : filename;
     if (!outputsByKey.has(key)) {
       const options = { filename, caller, presets, configFile: false, inputSourceMap: false };

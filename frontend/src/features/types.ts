@@ -35,7 +35,7 @@ export interface TabDefinition extends Contribution {
   icon: IconName;
   activeIcon: IconName;
   getComponent: ComponentLoader;
-  /** Drawn over the icon. It renders a TabBadge. */
+  /** Drawn over the icon. It renders a CountBadge. */
   getBadge?: ComponentLoader;
 }
 
@@ -53,7 +53,7 @@ export interface HomeSlotProps {
   requestedAt: number;
 }
 
-/** The props of each place where a feature can add a component to another's screen. */
+/** The props of each slot, through which a feature adds a component to another's screen. */
 export interface SlotProps {
   /** Mounted, and invisible, while the workspace is open. */
   background: object;

@@ -32,9 +32,9 @@ export function useRecordList<Item extends BaseRecord, Params extends object, Bo
   const isUsable = search === typedSearch && (isOnline || fetchedRows?.isComplete);
   const rows = isUsable ? fetchedRows : undefined;
   const items = useMergedRecords(resource, params, rows?.records, rows?.requestedAt ?? 0);
-  const hasAnswer = items.length > 0 || rows !== undefined || storedRows?.isComplete === true;
-  const isOfflineAnswer = !isOnline && (typedSearch !== undefined || storedRows !== undefined);
-  const isResolved = hasAnswer || isOfflineAnswer || options?.skip === true;
+  const hasResult = items.length > 0 || rows !== undefined || storedRows?.isComplete === true;
+  const isOfflineResult = !isOnline && (typedSearch !== undefined || storedRows !== undefined);
+  const isResolved = hasResult || isOfflineResult || options?.skip === true;
   return {
     items,
     isLoading: !isResolved && !list.error,

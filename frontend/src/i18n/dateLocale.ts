@@ -25,3 +25,7 @@ export function applyDateLocale(language: Language, regionCode?: string | null):
     postformat: keepText,
   });
 }
+
+export function uses24HourClock(): boolean {
+  return !moment.localeData().longDateFormat('LT').includes('A');
+}

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { uses24HourClock } from '../../i18n/dateLocale';
 import { usePalette } from '../../styles/theme';
 import { type Palette, radius, spacing } from '../../styles/tokens';
 import { clipToDay } from '../../utils/meetingTimes';
@@ -91,7 +92,7 @@ export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
         numberOfDays={dates.length}
         events={events}
         theme={theme}
-        format24h={!moment.localeData().longDateFormat('LT').includes('A')}
+        format24h={uses24HourClock()}
         initialTime={{ hour: getInitialHour(dates, events), minutes: 15 }}
         timelineLeftInset={HOUR_COLUMN_WIDTH}
         rightEdgeSpacing={(isWeek ? 0 : spacing.lg) - widthChange}

@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-export { Calendar, LocaleConfig, Timeline, type TimelineEventProps } from 'react-native-calendars';
+export { Timeline, type TimelineEventProps } from 'react-native-calendars';
 
 /**
  * The window width that the library lays out for. It reads the width once, when it is evaluated,

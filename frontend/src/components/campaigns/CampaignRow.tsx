@@ -13,7 +13,7 @@ import { SyncStatus } from '../common/SyncStatus';
 import { CampaignStatusPill } from './CampaignStatusPill';
 import { CHANNEL_ICONS, formatInTimeZone, formatProgress, formatShare } from './formatting';
 
-export function CampaignRow({ campaign }: { campaign: Campaign }) {
+function CampaignRow({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { timeZone } = useWorkspace().organization;

@@ -30,7 +30,7 @@ function getOutcome({ status, openedAt, clickedAt, unsubscribedAt }: CampaignRec
   return status === 'claimed' ? 'pending' : status;
 }
 
-export function RecipientRow({ recipient }: { recipient: CampaignRecipient }) {
+function RecipientRow({ recipient }: { recipient: CampaignRecipient }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { contactId, contactName, address, reasonMessage, providerDetail } = recipient;

@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow';
 import { SyncStatus } from '../common/SyncStatus';
 import { DealStatusPill } from './DealStatusPill';
 
-export function DealRow({ deal }: { deal: Deal }) {
+function DealRow({ deal }: { deal: Deal }) {
   const navigation = useAppNavigation();
   const { value, currency, closeDate } = deal;
   const details = joinDetails(

@@ -40,6 +40,7 @@ export const DraggableDeal = memo(function DraggableDeal({ deal, handlers }: Dra
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.frame}>
+        {/* eslint-disable-next-line no-restricted-syntax -- The card's text is the label. */}
         <Touchable
           accessibilityHint={t('deals.cardHint')}
           delayLongPress={LONG_PRESS_MS}

@@ -12,7 +12,7 @@ import { ListRow } from '../common/ListRow';
 import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
 
-export function ExpenseRow({ expense }: { expense: Expense }) {
+function ExpenseRow({ expense }: { expense: Expense }) {
   // The formatters read the active language, so the row must render again when it changes.
   useTranslation();
   const navigation = useAppNavigation();

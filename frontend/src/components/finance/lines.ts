@@ -23,11 +23,9 @@ function decimalText(pattern: RegExp, getError: () => string) {
   );
 }
 
-export const priceText = decimalText(/^\d{1,12}(\.\d{1,4})?$/, () =>
-  i18n.t('common.invalidAmount'),
-);
+const priceText = decimalText(/^\d{1,12}(\.\d{1,4})?$/, () => i18n.t('common.invalidAmount'));
 
-export const percentText = v.pipe(
+const percentText = v.pipe(
   v.string(),
   v.trim(),
   v.check(
@@ -58,7 +56,7 @@ export function parseRateInput(text: string): string {
     .toFixed();
 }
 
-export function formatRateInput(rate: string): string {
+function formatRateInput(rate: string): string {
   return Big(rate).eq(0) ? '' : formatDecimalInput(Big(rate).times(100).toFixed());
 }
 

@@ -65,7 +65,8 @@ function MonthHeader({ month, onChange }: { month: Moment; onChange(month: Momen
 }
 
 function MonthView({ selectedDates, minDate, onSelect }: MonthViewProps) {
-  const [month, setMonth] = useState(() => moment(minDate ?? selectedDates[0]).startOf('month'));
+  const [shownDate, setShownDate] = useState(minDate ?? selectedDates[0]);
+  const month = moment(shownDate).startOf('month');
   const columnStyle = getColumnStyle(WEEKDAY_COUNT);
 
   function renderDay(_value: unknown, index: number) {
@@ -87,7 +88,7 @@ function MonthView({ selectedDates, minDate, onSelect }: MonthViewProps) {
 
   return (
     <View>
-      <MonthHeader month={month} onChange={setMonth} />
+      <MonthHeader month={month} onChange={(value) => setShownDate(value.format(DATE_FORMAT))} />
       <View aria-hidden style={[layout.grid, styles.weekdays]}>
         {moment.weekdaysMin(true).map((name, index) => (
           <Text

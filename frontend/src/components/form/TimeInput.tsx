@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { uses24HourClock } from '../../i18n/dateLocale';
 import { layout } from '../../styles/layout';
 import { formatTime, TIME_FORMAT } from '../../utils/dates';
 import { Button } from '../common/Button';
@@ -29,8 +30,9 @@ const parseTime = (text: string) => moment.utc(text, TIME_FORMAT);
 
 function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange'>) {
   const { t } = useTranslation();
-  const [time, setTime] = useState(() => parseTime(value ?? DEFAULT_TIME));
-  const hourFormat = moment.localeData().longDateFormat('LT').includes('A') ? 'ha' : 'HH';
+  const [timeText, setTimeText] = useState(value ?? DEFAULT_TIME);
+  const time = parseTime(timeText);
+  const hourFormat = uses24HourClock() ? 'HH' : 'ha';
   const renderCell = (option: Moment, format: string) => (
     <PickerCell
       key={option.format(format)}
@@ -38,7 +40,7 @@ function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange
       accessibilityLabel={formatTime(option)}
       columnCount={COLUMN_COUNT}
       isSelected={option.isSame(time)}
-      onPress={() => setTime(option)}
+      onPress={() => setTimeText(option.format(TIME_FORMAT))}
     />
   );
   return (

@@ -5,6 +5,7 @@ import { usePalette } from '../../styles/theme';
 import { CONTROL_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 
 interface ComposerInputProps extends TextInputProps {
+  'aria-label': string;
   isNote?: boolean;
 }
 
@@ -16,6 +17,7 @@ export function ComposerInput({ isNote, style, ...props }: ComposerInputProps) {
       placeholderTextColor={palette.secondaryText}
       maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       {...props}
+      aria-label={props['aria-label']}
       style={[styles.input, getInputAlignment(), { backgroundColor, color: palette.text }, style]}
     />
   );

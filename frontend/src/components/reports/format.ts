@@ -14,7 +14,7 @@ export function formatRate(rate: number): string {
   return i18n.t('reports.percent', { number: formatNumber(rate * 100, 0) });
 }
 
-export function formatDealCount(count: number): string {
+function formatDealCount(count: number): string {
   return i18n.t('reports.dealCount', getCountOptions(count));
 }
 

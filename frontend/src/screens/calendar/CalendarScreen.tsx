@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryList } from '../../components/calendar/EntryList';
 import { EntryTimeline } from '../../components/calendar/EntryTimeline';
-import { MonthSheet } from '../../components/calendar/MonthSheet';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -13,6 +12,7 @@ import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/SkeletonList';
+import { DateSheet } from '../../components/form/DateSheet';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCalendarEntries } from '../../components/calendar/useCalendarEntries';
 import { useIsLargeText } from '../../contexts/LargeTextContext';
@@ -39,7 +39,7 @@ export default function CalendarScreen() {
   const [date, setDate] = useState(linkedDay.isValid() ? linkedDay.format(DATE_FORMAT) : getToday);
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const [isTeam, setIsTeam] = useState(false);
-  const monthSheet = useDisclosure();
+  const dateSheet = useDisclosure();
   const menu = useDisclosure();
 
   const getWeekDay = (index: number) => moment(date).startOf('week').add(index, 'days');
@@ -66,7 +66,7 @@ export default function CalendarScreen() {
       titleMenu={{
         label: t('scheduling.calendar.goToDate'),
         arrowPosition: 'title',
-        onPress: monthSheet.open,
+        onPress: dateSheet.open,
       }}
       actions={[
         { icon: 'calendar-today', label: t('common.today'), onPress: () => setDate(getToday()) },
@@ -122,12 +122,12 @@ export default function CalendarScreen() {
       ) : (
         <Entries dates={dates} entries={entries} />
       )}
-      <MonthSheet
-        {...monthSheet.props}
+      <DateSheet
+        {...dateSheet.props}
         title={t('scheduling.calendar.goToDate')}
         selectedDates={[date]}
         onSelect={(day) => {
-          monthSheet.props.onClose();
+          dateSheet.props.onClose();
           setDate(day);
         }}
       />
