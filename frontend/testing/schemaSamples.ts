@@ -33,7 +33,7 @@ const NAMES_WITH_OWN_ID = [
   'sourceContact',
   'invoices',
   'proposals',
-  'ProposalPage',
+  'PaginatedProposalList',
 ];
 
 function createSample(schema, name = '', parentRefs = []) {

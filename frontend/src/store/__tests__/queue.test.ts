@@ -228,6 +228,12 @@ it("removes the user's data on sign-out", async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(['onefold:1:session']);
 });
 
+it('keeps the session state, and so the screens, when a refresh changes nothing', async () => {
+  const state = session.getState();
+  await session.refreshAccount();
+  expect(session.getState()).toBe(state);
+});
+
 it('removes the cache of an organization that the user has left', async () => {
   await enqueueEdit('create', 'a');
   await advanceTime();
