@@ -7,6 +7,9 @@ const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f]
 const LEFT_TO_RIGHT_TOKEN =
   /https?:\/\/[!-~]+|[\w.%+-]{1,64}@[\w.-]*\w|[+(]\d[\d ()\u00a0-]{5,20}\d|[A-Z]{1,3}[$£¥]/g;
 
+/** A merge field's label is in the app's language, whatever the language of the text around it. */
+const MERGE_FIELD_LABEL = /\{[^{}]*\}/g;
+
 export interface DirectedText {
   text: string;
   direction: 'ltr' | 'rtl';
@@ -25,7 +28,8 @@ function isolateLatinDetail(detail: string): string {
  */
 export function resolveTextDirection(text: string): DirectedText {
   const firstIndex = text.search(RIGHT_TO_LEFT_CHARACTER);
-  if (firstIndex < 0) return { text, direction: 'ltr' };
+  if (!RIGHT_TO_LEFT_CHARACTER.test(text.replace(MERGE_FIELD_LABEL, '')))
+    return { text, direction: 'ltr' };
   // Android ignores `writingDirection` and takes the direction of the first letter.
   const mark = /[a-z]/i.test(text.slice(0, firstIndex)) ? RIGHT_TO_LEFT_MARK : '';
   const isolated = text.replace(LEFT_TO_RIGHT_TOKEN, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`);

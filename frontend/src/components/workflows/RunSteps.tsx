@@ -27,7 +27,7 @@ export function RunSteps({ catalog, steps, isDryRun }: RunStepsProps) {
             key={index}
             leading={<IconTile icon={icon} tone={step.at ? tone : 'neutral'} />}
             title={tone === 'info' ? title : `${label}: ${title}`}
-            titleLines={2}
+            titleLines={0}
             subtitle={[step.message, time].filter(Boolean).join('\n')}
             subtitleLines={6}
             trailing={

@@ -1,8 +1,11 @@
 import { resolveTextDirection } from '../bidi';
 
-test.each(['+1 415 555 0100', '123@example.com', 'Call Ana.'])('%s stays left-to-right', (text) => {
-  expect(resolveTextDirection(text)).toEqual({ text, direction: 'ltr' });
-});
+test.each(['+1 415 555 0100', '123@example.com', 'Call Ana.', 'Hi {الاسم}, thanks.'])(
+  '%s stays left-to-right',
+  (text) => {
+    expect(resolveTextDirection(text)).toEqual({ text, direction: 'ltr' });
+  },
+);
 
 test.each(['+1 415 555 0100', '(415) 555-0100', '123@example.com', 'https://example.com/', 'US$'])(
   '%s is isolated in an Arabic sentence',
