@@ -21,6 +21,7 @@ UNSCOPED_FILES = {
     "accounts/sessions.py": "lists a user's memberships",
     "core/relations.py": "lists hidden rows, filtered by the active organization",
     "core/schema.py": "generates the OpenAPI file, and runs no query",
+    "core/statements.py": "runs SQL that was compiled in the active organization's scope",
     "core/tenancy.py": "resolves public links and finds due rows",
     "core/viewsets.py": "checks that a client-generated id is unused",
     "deals/pipelines.py": "checks that a client-generated stage id is unused",

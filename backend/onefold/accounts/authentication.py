@@ -83,7 +83,13 @@ def load_key_credentials(key: str, organization_id: UUID | None) -> Credentials 
         keys.update(last_used_at=now)
     actor = Actor(api_key.organization, api_key.creator_id, Role(api_key.role), source="api_key")
     actors = (actor,) if organization_id in {None, api_key.organization_id} else ()
-    return Credentials(api_key.creator_id, None, api_key.creator.language, actors)
+    return Credentials(
+        api_key.creator_id,
+        None,
+        api_key.creator.language,
+        actors,
+        key_expires_at=api_key.expires_at,
+    )
 
 
 def load_member_credentials(session_id: UUID, organization_id: UUID) -> Credentials | None:

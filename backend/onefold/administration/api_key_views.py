@@ -70,7 +70,10 @@ class ApiKeyViewSet(ReadOnlyViewSet[ApiKey]):
     def create(self, request: Request) -> Response:
         """Create a key. Only this response holds the key itself."""
         check_recent_authentication(self.credentials)
-        api_key, key = api_keys.create_api_key(self.actor, **self.validate_body(ApiKeySerializer))
+        values = self.validate_body(ApiKeySerializer)
+        if latest_expiry := self.credentials.key_expires_at:
+            values["expires_at"] = min(values.get("expires_at") or latest_expiry, latest_expiry)
+        api_key, key = api_keys.create_api_key(self.actor, **values)
         return Response({**self.read_row(api_key.id), "key": key}, status.HTTP_201_CREATED)
 
     def destroy(self, request: Request, pk: Any) -> Response:

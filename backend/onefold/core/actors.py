@@ -2,6 +2,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from django.db import models
@@ -52,6 +53,7 @@ class Credentials:
     actors: tuple[Actor, ...] = ()
     # Whether `actors` omits a staff role, for which the organization requires a second factor.
     needs_two_step: bool = False
+    key_expires_at: datetime | None = None
 
     # DRF's IsAuthenticated permission reads this attribute.
     is_authenticated = True

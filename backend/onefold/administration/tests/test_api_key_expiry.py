@@ -47,3 +47,13 @@ def test_expiry_makes_the_keys_sockets_authorize_again(api, time_machine, publis
     time_machine.move_to(timezone.now() + timedelta(days=2))
     run_check()
     assert published_events[-1]["type"] == "reauthorize.socket"
+
+
+def test_key_cannot_create_a_key_that_outlives_it(api):
+    expires_at = timezone.now() + timedelta(days=30)
+    parent = api.post(
+        "/api-keys", {"name": "Shop", "role": "admin", "expiresAt": expires_at}
+    ).json()
+    headers = {"Authorization": f"Bearer {parent['key']}"}
+    child = ApiClient().post("/api-keys", {"name": "Copy"}, headers=headers).json()
+    assert child["expiresAt"] == parent["expiresAt"]
