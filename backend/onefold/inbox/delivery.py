@@ -42,6 +42,8 @@ def claim_due_message(channel: str) -> Message | None:
     due = due.select_for_update(skip_locked=True, no_key=True)
     while (message := due.order_by("due_at").first()) and message.is_sending:
         statuses.mark_failed(message, FailureCode.OUTCOME_UNKNOWN)
+        # mark_failed() leaves a message with a final status as it is, and therefore due.
+        Message.objects.filter(id=message.id).update(is_sending=False, due_at=None)
     if message:
         message.is_sending, message.due_at = True, timezone.now() + statuses.SENDING_TIMEOUT
         message.attempt_count += 1

@@ -123,7 +123,8 @@ def add_message(thread: Thread, message: Message, files: Sequence[StoredFile] = 
     """Save `message` in `thread`, and tell the thread's readers after commit."""
     message.thread = thread
     message.search_text = build_search_text(message)
-    message.save()
+    # A stored message is not locked, and a delivery report can have changed its status.
+    message.save(update_fields=None if message._state.adding else ["thread", "search_text"])
     MessageAttachment.objects.bulk_create(
         MessageAttachment(message=message, file=file) for file in files
     )
