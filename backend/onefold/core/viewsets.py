@@ -30,6 +30,9 @@ TenantModelT = TypeVar("TenantModelT", bound=TenantModel)
 RecordT = TypeVar("RecordT", bound=Record)
 RestorableT = TypeVar("RestorableT", bound=RestorableRecord)
 
+# The `http_method_names` of a RecordViewSet whose records cannot be edited.
+METHODS_WITHOUT_PATCH = ["get", "post", "delete", "head", "options"]
+
 
 def create_router() -> SimpleRouter:
     return SimpleRouter(trailing_slash=False, use_regex_path=False)

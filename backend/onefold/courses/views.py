@@ -16,7 +16,7 @@ from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
 from onefold.core.subqueries import count_rows
 from onefold.core.tenancy import reuse_queryset
-from onefold.core.viewsets import ReadOnlyViewSet, RecordViewSet
+from onefold.core.viewsets import METHODS_WITHOUT_PATCH, ReadOnlyViewSet, RecordViewSet
 from onefold.courses import authoring, certificates, enrollments, serializers
 from onefold.courses.models import Certificate, Course, Enrollment, Lesson
 from onefold.courses.progress import annotate_progress
@@ -131,7 +131,7 @@ class LessonViewSet(RecordViewSet[Lesson]):
 
 class EnrollmentViewSet(RecordViewSet[Enrollment]):
     roles = STAFF_ROLES
-    http_method_names = ["get", "post", "delete", "head", "options"]
+    http_method_names = METHODS_WITHOUT_PATCH
     queryset = Enrollment.objects.none()
     serializer_class = serializers.EnrollmentSerializer
     filterset_class = EnrollmentFilters

@@ -14,7 +14,7 @@ from onefold.core.actors import TEAM_ROLES
 from onefold.core.errors import Conflict
 from onefold.core.pdf import PDF_CONTENT_TYPE, build_pdf_response
 from onefold.core.serializers import Row
-from onefold.core.viewsets import RecordViewSet, RestorableViewSet
+from onefold.core.viewsets import METHODS_WITHOUT_PATCH, RecordViewSet, RestorableViewSet
 from onefold.finance import filters, invoices, payments, proposals, sending, serializers
 from onefold.finance.documents import render_document_pdf
 from onefold.finance.expenses import complete_expense_values
@@ -117,7 +117,7 @@ class ProposalViewSet(DocumentViewSet[Proposal]):
 
 class PaymentViewSet(RecordViewSet[Payment]):
     roles = TEAM_ROLES
-    http_method_names = ["get", "post", "delete", "head", "options"]
+    http_method_names = METHODS_WITHOUT_PATCH
     queryset = Payment.objects.none()
     serializer_class = serializers.PaymentSerializer
     filterset_class = filters.PaymentFilters

@@ -17,7 +17,7 @@ from onefold.core.rate_limits import get_client_address
 from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
 from onefold.core.views import TenantView
-from onefold.core.viewsets import ListViewSet, ReadOnlyViewSet, RecordViewSet
+from onefold.core.viewsets import METHODS_WITHOUT_PATCH, ListViewSet, ReadOnlyViewSet, RecordViewSet
 from onefold.inbox.models import Message
 from onefold.portal import client_records, client_serializers, contracts, sharing
 from onefold.portal.models import Contract, ContractStatus, PortalFile
@@ -59,7 +59,7 @@ class PortalHomeView(TenantView):
 )
 class ClientFileViewSet(RecordViewSet[PortalFile]):
     roles = CLIENT_ROLES
-    http_method_names = ["get", "post", "delete", "head", "options"]
+    http_method_names = METHODS_WITHOUT_PATCH
     queryset = PortalFile.objects.none()
     serializer_class = ClientFileSerializer
     filterset_class = PortalFileFilters

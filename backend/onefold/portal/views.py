@@ -18,7 +18,7 @@ from onefold.core.search import SearchFilter
 from onefold.core.serializers import Row
 from onefold.core.subqueries import count_rows
 from onefold.core.views import TenantView
-from onefold.core.viewsets import ListViewSet, RecordViewSet
+from onefold.core.viewsets import METHODS_WITHOUT_PATCH, ListViewSet, RecordViewSet
 from onefold.guests.services import list_guests, revoke_guest
 from onefold.inbox.chat import get_or_create_portal_thread
 from onefold.portal import access, contracts, serializers, sharing
@@ -54,7 +54,7 @@ class PortalClientViewSet(ListViewSet[Member]):
 
 class PortalFileViewSet(RecordViewSet[PortalFile]):
     roles = TEAM_ROLES
-    http_method_names = ["get", "post", "delete", "head", "options"]
+    http_method_names = METHODS_WITHOUT_PATCH
     queryset = PortalFile.objects.none()
     serializer_class = serializers.PortalFileSerializer
     filterset_class = PortalFileFilters

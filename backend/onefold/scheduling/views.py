@@ -16,7 +16,7 @@ from onefold.core.jobs import enqueue_on_commit
 from onefold.core.realtime import publish_change
 from onefold.core.serializers import Row
 from onefold.core.views import TenantView
-from onefold.core.viewsets import ListViewSet, RecordViewSet
+from onefold.core.viewsets import METHODS_WITHOUT_PATCH, ListViewSet, RecordViewSet
 from onefold.scheduling import filters, meetings, recordings, serializers, tasks
 from onefold.scheduling.icalendar_files import get_video_server_url
 from onefold.scheduling.models import (
@@ -32,7 +32,6 @@ from onefold.scheduling.page_serializers import BookingPageSerializer
 from onefold.scheduling.visibility import filter_visible
 
 MAX_LINKED_CALENDAR_COUNT = 10
-METHODS_WITHOUT_PATCH = ["get", "post", "delete", "head", "options"]
 
 
 def check_own_calendar(actor: Actor, user_id: UUID | None) -> None:
