@@ -1,4 +1,4 @@
-"""The signed URLs in a campaign email. Each carries what it needs to outlive its campaign."""
+"""The signed URLs in a marketing email. Each carries what it needs to outlive its campaign."""
 
 from typing import Any
 
@@ -7,6 +7,7 @@ from django.core.signing import BadSignature, Signer
 from django.http import Http404
 
 from onefold.campaigns.models import CampaignRecipient
+from onefold.contacts.models import Contact
 from onefold.contacts.opt_outs import compute_digest
 
 
@@ -14,7 +15,7 @@ def get_signer(action: str) -> Signer:
     return Signer(salt=f"campaigns.{action}", sep=".")
 
 
-def build_signed_url(action: str, *values: str) -> str:
+def build_signed_url(action: str, *values: str | None) -> str:
     token = get_signer(action).sign_object(values)
     return f"{settings.PUBLIC_URL}/public/campaigns/{action}/{token}"
 
@@ -34,11 +35,15 @@ def get_click_url(recipient: CampaignRecipient, target_url: str) -> str:
     return build_signed_url("click", recipient.id.hex, target_url)
 
 
+def get_contact_unsubscribe_url(contact: Contact, recipient_id: str | None = None) -> str:
+    # The digest lets the address opt out after its contact has been erased.
+    digest = compute_digest(contact.email)
+    organization_id = contact.organization_id.hex
+    return build_signed_url("unsubscribe", organization_id, recipient_id, contact.id.hex, digest)
+
+
 def get_unsubscribe_url(recipient: CampaignRecipient | None) -> str:
     """Without `recipient`, return the link for a test, which unsubscribes nobody."""
     if recipient is None:
         return build_signed_url("unsubscribe")
-    ids = (recipient.organization_id, recipient.id, recipient.contact_id)
-    # The digest lets the address opt out after its contact has been erased.
-    digest = compute_digest(recipient.contact.email)
-    return build_signed_url("unsubscribe", *(each.hex for each in ids), digest)
+    return get_contact_unsubscribe_url(recipient.contact, recipient.id.hex)

@@ -1,4 +1,4 @@
-"""The targets of the links in a campaign email."""
+"""The targets of the links in a marketing email."""
 
 from base64 import b64decode
 from typing import Literal
@@ -54,7 +54,7 @@ def handle_unsubscribe(request: HttpRequest, token: str) -> HttpResponse:
     if not ids:
         message = _("In the real campaign, this link lets the recipient unsubscribe.")
         return render_message(request, _("This was a test email"), message)
-    # A link that version 0.1.0 sent has no digest.
+    # A link that version 0.1.0 sent has no digest, and a workflow's has a null recipient_id.
     organization_id, recipient_id, contact_id, *digests = ids
     organization = get_object_or_404(Organization, id=organization_id)
     with organization_scope(organization.id):

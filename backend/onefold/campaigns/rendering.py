@@ -6,10 +6,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from urllib.parse import quote
 
-from django.template.loader import render_to_string
-from django.utils import translation
-
 from onefold.campaigns import links
+from onefold.campaigns.layout import MarketingLayout
 from onefold.campaigns.models import Campaign, CampaignChannel, CampaignRecipient
 from onefold.contacts.merge_fields import (
     get_merge_values,
@@ -17,7 +15,6 @@ from onefold.contacts.merge_fields import (
     render_merge_fields,
 )
 from onefold.contacts.models import Contact
-from onefold.core.colors import darken_for_contrast
 from onefold.core.rich_text import convert_html_to_text
 from onefold.custom_fields.models import CustomField
 from onefold.inbox.models import Purpose
@@ -25,9 +22,6 @@ from onefold.inbox.sending import MessageContent
 
 # The sanitizer writes every link in this form, and escapes "<" everywhere else.
 WEB_LINK = re.compile(r'<a href="(https?:[^"]*)"', re.IGNORECASE)
-# PostgreSQL text cannot hold NUL, so no stored value can imitate a slot.
-SLOT = re.compile(r"\0(\w+)\0")
-SLOT_NAMES = ("title", "body", "text", "unsubscribe_url")
 
 
 @dataclass(frozen=True)
@@ -58,25 +52,13 @@ def personalize_campaign(
     )
 
 
-def fill_layout(layout: str, values: dict[str, str]) -> str:
-    return SLOT.sub(lambda slot: values[slot[1]], layout)
-
-
 class CampaignRenderer:
-    """Renders the email layout once, with slots that each recipient's values then fill."""
+    """Loads once what the messages of all recipients share."""
 
     def __init__(self, campaign: Campaign) -> None:
         self.campaign = campaign
         self.custom_fields = list_merged_custom_fields(campaign.subject + campaign.body)
-        organization = campaign.organization
-        context = {
-            "organization": organization,
-            "brand_color": darken_for_contrast(organization.brand_color),
-            **{name: f"\0{name}\0" for name in SLOT_NAMES},
-        }
-        with translation.override(organization.locale):
-            self.text_layout = render_to_string("campaigns/email.txt", context)
-            self.html_layout = render_to_string("campaigns/email.html", context)
+        self.layout = MarketingLayout(campaign.organization)
 
     def render_content(
         self, contact: Contact | None, recipient: CampaignRecipient | None = None
@@ -90,21 +72,6 @@ class CampaignRenderer:
         if recipient:
             body = replace_link_urls(body, lambda url: links.get_click_url(recipient, url))
             body += f'\n<img src="{links.get_open_url(recipient)}" alt="" width="1" height="1">'
+        text = convert_html_to_text(personalized.body)
         unsubscribe_url = links.get_unsubscribe_url(recipient)
-        values = {
-            "title": html.escape(personalized.subject),
-            "body": body,
-            "text": convert_html_to_text(personalized.body),
-            "unsubscribe_url": unsubscribe_url,
-        }
-        return MessageContent(
-            channel,
-            body=fill_layout(self.text_layout, values),
-            subject=personalized.subject,
-            html=fill_layout(self.html_layout, values),
-            purpose=Purpose.MARKETING,
-            headers={
-                "List-Unsubscribe": f"<{unsubscribe_url}>",
-                "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
-            },
-        )
+        return self.layout.render_email(personalized.subject, body, text, unsubscribe_url)

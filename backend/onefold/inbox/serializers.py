@@ -35,6 +35,7 @@ from onefold.inbox.models import (
     Thread,
     ThreadKind,
 )
+from onefold.inbox.threads import flatten_body
 
 MAX_FILE_COUNT = 10
 # Base64 makes this 24 MB, just under the limit of most mail servers.
@@ -45,7 +46,7 @@ MAX_PARTICIPANT_COUNT = 20
 @extend_schema_field(serializers.CharField())
 class PreviewField(ConvertedField):
     def to_representation(self, value: str | None) -> str:
-        return " ".join((value or "").split())
+        return flatten_body(value or "")
 
 
 class ThreadSerializer(RecordSerializer, ColumnSerializer[Thread]):

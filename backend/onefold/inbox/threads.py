@@ -34,6 +34,7 @@ from onefold.notifications.services import mark_notifications_read
 
 EXCERPT_LENGTH = 140
 SEARCHED_LENGTH = 5000
+SIGNATURE_SEPARATOR = "\n-- \n"
 ROLES_BY_KIND: dict[str, frozenset[Role]] = {
     ThreadKind.EXTERNAL: TEAM_ROLES,
     ThreadKind.TEAM: STAFF_ROLES,
@@ -95,8 +96,13 @@ def publish_message(thread: Thread, message: Message) -> None:
         publish_event(payload, roles=(), contact_ids=guest_ids)
 
 
+def flatten_body(body: str) -> str:
+    """Return `body` on one line, without its signature or marketing footer."""
+    return " ".join(body.partition(SIGNATURE_SEPARATOR)[0].split())
+
+
 def get_excerpt(message: Message) -> str:
-    return Truncator(" ".join(message.body[:1000].split())).chars(EXCERPT_LENGTH)
+    return Truncator(flatten_body(message.body[:1000])).chars(EXCERPT_LENGTH)
 
 
 def build_search_text(message: Message) -> str:

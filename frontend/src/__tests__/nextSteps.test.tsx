@@ -217,3 +217,16 @@ it.each([
   await renderApp(environment);
   expect(screen.queryAllByText('Add name')).toHaveLength(expectedCount);
 });
+
+it.each([
+  ['send_email', 1],
+  ['send_sms', 0],
+])('a workflow with a %s step has %d postal address notices', async (type, expectedCount) => {
+  const catalog = { triggers: [], steps: [], conditionFields: [], mergeFields: [], recipes: [] };
+  await openScreen('workflow-editor/welcome', {
+    records: { workflows: { id: 'welcome', name: 'Welcome', steps: [{ type, params: {} }] } },
+    documents: { '/workflow-catalog': catalog, '/actions': { results: [] } },
+  });
+  expect(screen.getByDisplayValue('Welcome')).toBeTruthy();
+  expect(screen.queryAllByText(/must show your postal address/)).toHaveLength(expectedCount);
+});

@@ -6,6 +6,7 @@ from django.utils.translation import gettext_lazy as _
 from onefold.actions.base import Action
 from onefold.actions.parameters import CHANNEL, CONTACT, Kind, Parameter
 from onefold.campaigns import services as campaigns
+from onefold.campaigns.layout import render_marketing_email
 from onefold.campaigns.models import MAX_NAME_LENGTH, Campaign
 from onefold.contacts.models import MAX_TAG_LENGTH
 from onefold.core.actors import Actor
@@ -19,8 +20,12 @@ SUBJECT = Parameter("subject", Kind.TEXT, _("Subject"))
 def send_to_contact(channel: Channel, actor: Actor, values: Row) -> Thread | None:
     # An automated message must respect an opt-out. A person's own message is a reply.
     purpose = Purpose.MARKETING if actor.source == "workflow" else Purpose.TRANSACTIONAL
-    content = MessageContent(channel, values["body"], values.get("subject", ""), purpose=purpose)
-    return send_message(actor, values["contact"], content).thread
+    contact, subject, body = values["contact"], values.get("subject", ""), values["body"]
+    if channel == Channel.EMAIL and purpose == Purpose.MARKETING:
+        content = render_marketing_email(actor.organization, contact, subject, body)
+    else:
+        content = MessageContent(channel, body, subject, purpose=purpose)
+    return send_message(actor, contact, content).thread
 
 
 def create_campaign(actor: Actor, values: Row) -> Campaign:

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { workflowsResource } from '../../resources/workflows';
 import type { Workflow, WorkflowDraft } from '../../services/generated/api';
 import { createResolver, requiredText } from '../../utils/validation';
+import { MissingAddressNotice } from '../campaigns/MissingAddressNotice';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
@@ -106,6 +107,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
       onSubmit={submitWorkflow}
       onDelete={record && (() => deleteRecord(record, t('workflows.deleted')))}
     >
+      {steps.value.some(({ type }) => type === 'send_email') && <MissingAddressNotice />}
       {record && (
         <Card>
           <ListRow

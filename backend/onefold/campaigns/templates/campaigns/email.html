@@ -14,7 +14,7 @@
 {{ body }}
     </div>
     <p style="margin:16px 0 0;font-size:13px;color:#5A6572">
-      {{ organization.name }}<br><bdi>{{ organization.address|linebreaksbr }}</bdi><br>
+      {{ organization.name }}<br>{% if organization.address %}<bdi>{{ organization.address|linebreaksbr }}</bdi><br>{% endif %}
       <a href="{{ unsubscribe_url }}" style="color:#5A6572">{% translate "Unsubscribe" %}</a>
     </p>
   </div>
