@@ -1,3 +1,5 @@
+from django.db.models import QuerySet
+
 from onefold.contacts.models import Contact
 from onefold.contacts.scoring import HOT_SCORE
 from onefold.contacts.serializers import ContactSerializer
@@ -8,7 +10,10 @@ from onefold.core.serializers import Row
 HOT_LEAD_COUNT = 5
 
 
+def list_hot_leads() -> QuerySet[Contact]:
+    return Contact.objects.filter(score__gte=HOT_SCORE).order_by("-score", "-id")[:HOT_LEAD_COUNT]
+
+
 @home_section("hotLeads", ContactSerializer(many=True, allow_null=True), TEAM_ROLES)
 def read_hot_leads(actor: Actor) -> list[Row]:
-    contacts = Contact.objects.filter(score__gte=HOT_SCORE).order_by("-score", "-id")
-    return ContactSerializer.read_rows(contacts[:HOT_LEAD_COUNT])
+    return ContactSerializer.fetch_rows(list_hot_leads)

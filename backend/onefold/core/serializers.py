@@ -171,6 +171,19 @@ class ColumnSerializer(ModelSerializer[ModelT]):
         return dict(cls.build_keyed_rows(rows, "id", context))
 
     @classmethod
+    @reuse_statement
+    def select_values(
+        cls, build: Callable[[], models.QuerySet[ModelT]]
+    ) -> models.QuerySet[ModelT, tuple[Any, ...]]:
+        return build().values_list(*cls.get_columns("id").lookups)
+
+    @classmethod
+    def fetch_rows(cls, build: Callable[[], models.QuerySet[ModelT]], **values: Any) -> list[Row]:
+        """Like read_rows(), but `build` is compiled once, under the rules of reuse_statement()."""
+        value_rows = cls.select_values(build).fetch_rows(**values)
+        return [row for _id, row in cls.build_keyed_rows(value_rows, "id", None)]
+
+    @classmethod
     def build_keyed_rows(
         cls, value_rows: Iterable[tuple[Any, ...]], key_column: str, context: Row | None
     ) -> list[tuple[Any, Row]]:

@@ -50,6 +50,11 @@ class Statement(Generic[ModelT]):
                     row[index] = convert(row[index], column, connection)
         return list(map(tuple, rows))
 
+    def fetch_count(self, **values: Any) -> int:
+        with connection.cursor() as cursor:
+            cursor.execute(f"SELECT COUNT(*) FROM ({self.sql}) counted", self.bind_values(values))
+            return int(cursor.fetchone()[0])
+
     def fetch_instance(self, **values: Any) -> ModelT | None:
         """Run a queryset of at most one model instance, without related rows."""
         return next(iter(self.model._base_manager.raw(self.sql, self.bind_values(values))), None)

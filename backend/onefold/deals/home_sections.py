@@ -1,9 +1,12 @@
-from django.db.models import Count, Sum
+from typing import Any
+
+from django.db.models import Count, QuerySet, Sum
 from rest_framework import serializers
 
 from onefold.core.actors import TEAM_ROLES, Actor
 from onefold.core.home import home_section
 from onefold.core.serializers import MoneySerializer, Row, Serializer
+from onefold.core.statements import reuse_statement
 from onefold.deals.models import Deal, DealStatus
 
 
@@ -12,11 +15,16 @@ class OpenDealsSerializer(Serializer):
     totals = MoneySerializer(many=True)
 
 
+@reuse_statement
+def select_open_totals() -> QuerySet[Deal, Any]:
+    deals = Deal.objects.filter(status=DealStatus.OPEN).order_by("currency")
+    return deals.values_list("currency").annotate(count=Count("*"), amount=Sum("value"))
+
+
 @home_section("openDeals", OpenDealsSerializer(allow_null=True), TEAM_ROLES)
 def read_open_deals(actor: Actor) -> Row:
-    deals = Deal.objects.filter(status=DealStatus.OPEN).values("currency").order_by("currency")
-    groups = list(deals.annotate(count=Count("*"), amount=Sum("value")))
+    groups = select_open_totals().fetch_rows()
     return {
-        "count": sum(group["count"] for group in groups),
-        "totals": [{"amount": group["amount"], "currency": group["currency"]} for group in groups],
+        "count": sum(count for _currency, count, _amount in groups),
+        "totals": [{"amount": amount, "currency": currency} for currency, _count, amount in groups],
     }

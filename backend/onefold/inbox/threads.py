@@ -16,6 +16,7 @@ from onefold.core.errors import Conflict
 from onefold.core.events import record_event
 from onefold.core.models import Event
 from onefold.core.realtime import publish_event
+from onefold.core.statements import reuse_statement
 from onefold.core.tenancy import find_organization_id, reuse_queryset
 from onefold.core.text import fold_text
 from onefold.files.models import StoredFile
@@ -53,13 +54,13 @@ def list_unread_thread_ids(actor: Actor) -> QuerySet[UnreadMark, Any]:
     return UnreadMark.objects.filter(user=actor.user_id).values("thread_id")
 
 
-@reuse_queryset
-def list_unread_threads(actor: Actor) -> QuerySet[Thread]:
+@reuse_statement
+def select_unread_threads(actor: Actor) -> QuerySet[Thread]:
     return list_visible_threads(actor).filter(id__in=list_unread_thread_ids(actor))
 
 
 def count_unread_threads(actor: Actor) -> int:
-    return list_unread_threads(actor).count()
+    return select_unread_threads(actor).fetch_count()
 
 
 def list_participant_ids(thread: Thread) -> list[UUID]:
