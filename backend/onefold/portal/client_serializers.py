@@ -78,6 +78,7 @@ class ClientProposalSerializer(ModelSerializer[Proposal]):
 
 
 class ClientMeetingSerializer(ModelSerializer[Meeting]):
+    reads_context = True
     join_url = serializers.SerializerMethodField()
 
     class Meta:

@@ -37,17 +37,21 @@ class PortalHomeView(TenantView):
     def get(self, request: Request) -> Response:
         actor = self.actor
         unsigned = client_records.list_contracts(actor).filter(status=ContractStatus.SENT)
-        files = client_records.list_files(actor).select_related("file").order_by("-created_at")
-        home = {
-            "unread_message_count": client_records.count_unread_messages(actor),
-            "unsigned_contracts": unsigned.select_related("file", "contact").order_by("created_at"),
-            "recent_files": files[:RECENT_FILE_COUNT],
-            "invoices": client_records.list_invoices(actor)[:MAX_HOME_ROW_COUNT],
-            "proposals": client_records.list_proposals(actor)[:MAX_HOME_ROW_COUNT],
-            "meetings": client_records.list_upcoming_meetings(actor)[:MAX_HOME_ROW_COUNT],
-        }
-        context = {**self.get_serializer_context(), "video_server_url": get_video_server_url()}
-        return Response(client_serializers.PortalHomeSerializer(home, context=context).data)
+        files = client_records.list_files(actor).order_by("-created_at")[:RECENT_FILE_COUNT]
+        invoices = client_records.list_invoices(actor)[:MAX_HOME_ROW_COUNT]
+        proposals = client_records.list_proposals(actor)[:MAX_HOME_ROW_COUNT]
+        meetings = client_records.list_upcoming_meetings(actor)[:MAX_HOME_ROW_COUNT]
+        context = {"video_server_url": get_video_server_url()}
+        return Response(
+            {
+                "unreadMessageCount": client_records.count_unread_messages(actor),
+                "unsignedContracts": ContractSerializer.read_rows(unsigned.order_by("created_at")),
+                "recentFiles": ClientFileSerializer.read_rows(files),
+                "invoices": client_serializers.ClientInvoiceSerializer.read_rows(invoices),
+                "proposals": client_serializers.ClientProposalSerializer.read_rows(proposals),
+                "meetings": client_serializers.ClientMeetingSerializer.read_rows(meetings, context),
+            }
+        )
 
 
 # The default operation ids are the same as those of /portal-files.

@@ -65,6 +65,10 @@ class WorkflowCatalogSerializer(Serializer):
     recipes = WorkflowRecipeSerializer(many=True)
 
 
+# Requests share it, since building its nested fields is slow.
+CATALOG_SERIALIZER = WorkflowCatalogSerializer()
+
+
 def list_merge_fields() -> list[Row]:
     """List the merge fields beyond the contact's own."""
     fields: dict[str, tuple[str, Any]] = {
@@ -85,4 +89,4 @@ def build_catalog() -> Row:
         "merge_fields": list_merge_fields(),
         "recipes": list_recipes(),
     }
-    return dict(WorkflowCatalogSerializer(catalog).data)
+    return CATALOG_SERIALIZER.to_representation(catalog)
