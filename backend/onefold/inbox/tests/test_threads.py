@@ -45,6 +45,14 @@ def test_search_matches_the_contact_and_the_text(
     assert len(get_results(api, "/threads", {"search": query})) == match_count
 
 
+@pytest.mark.parametrize(
+    ("terms", "expected"), [(["jardin", "ver"], True), (["jardin", "roof"], False), (["%"], False)]
+)
+def test_term_is_common_when_the_latest_messages_match(thread_id, monkeypatch, terms, expected):
+    monkeypatch.setattr(filters, "SAMPLE_SIZES", (1, 5))
+    assert filters.is_common_in_latest_messages(terms) is expected
+
+
 def test_channel_filter(api, thread_id):
     ThreadFactory(channel="email")
     assert get_results(api, "/threads", {"channel": "sms"}, "id") == [thread_id]
