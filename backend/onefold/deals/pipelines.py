@@ -103,7 +103,9 @@ def update_pipeline(actor: Actor, pipeline: Pipeline, values: dict[str, Any]) ->
 
 @transaction.atomic
 def delete_pipeline(actor: Actor, pipeline: Pipeline) -> None:
-    other_pipeline = Pipeline.objects.exclude(id=pipeline.id).order_by("created_at").first()
+    # A locked pipeline may be about to be deleted too, so it does not count.
+    pipelines = Pipeline.objects.select_for_update(skip_locked=True, no_key=True)
+    other_pipeline = pipelines.exclude(id=pipeline.id).order_by("created_at").first()
     if other_pipeline is None:
         raise Conflict(_("Keep at least one pipeline."), "last_pipeline")
     if pipeline.deals.exists():

@@ -1,6 +1,8 @@
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
+from django.db import connection, transaction
 
 from onefold.deals.tests.factories import DealFactory, get_stage
 
@@ -69,8 +71,24 @@ def test_concurrent_stage_edit_conflicts(api, pipeline):
     assert api.patch(f"/pipelines/{pipeline['id']}", body).status_code == 409
 
 
+def delete_and_disconnect(api, pipeline_id):
+    try:
+        return api.delete(f"/pipelines/{pipeline_id}")
+    finally:
+        connection.close()
+
+
 def test_last_pipeline_cannot_be_deleted(api, pipeline):
     assert api.delete(f"/pipelines/{pipeline['id']}").json()["code"] == "last_pipeline"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_last_two_pipelines_cannot_be_deleted_together(api, pipeline):
+    other_id = api.post("/pipelines", {"name": "Rentals"}).json()["id"]
+    with ThreadPoolExecutor() as executor, transaction.atomic():
+        api.delete(f"/pipelines/{other_id}")
+        response = executor.submit(delete_and_disconnect, api, pipeline["id"]).result(timeout=30)
+    assert response.json()["code"] == "last_pipeline"
 
 
 def test_pipeline_with_deals_cannot_be_deleted(api, pipeline):
