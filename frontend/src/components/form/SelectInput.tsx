@@ -1,5 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { EmptyState } from '../common/EmptyState';
 import { type Option, OptionSheet } from '../common/OptionSheet';
+import { Sheet } from '../common/Sheet';
 import { PickerInput, type PickerInputProps } from './PickerInput';
 
 interface SelectInputProps<Value> extends Omit<PickerInputProps, 'text' | 'onPress'> {
@@ -14,6 +18,7 @@ export function SelectInput<Value>({
   onChange,
   ...props
 }: SelectInputProps<Value>) {
+  const { t } = useTranslation();
   const sheet = useDisclosure();
   return (
     <>
@@ -22,13 +27,25 @@ export function SelectInput<Value>({
         text={options.find((option) => option.value === value)?.label ?? ''}
         onPress={sheet.open}
       />
-      <OptionSheet
-        {...sheet.props}
-        title={props.label}
-        options={options}
-        value={value as Value}
-        onSelect={onChange}
-      />
+      {options.length === 0 ? (
+        <Sheet {...sheet.props} title={props.label}>
+          <EmptyState
+            isCompact
+            icon="format-list-bulleted"
+            tone="neutral"
+            title={t('common.noOptions')}
+            message={props.help}
+          />
+        </Sheet>
+      ) : (
+        <OptionSheet
+          {...sheet.props}
+          title={props.label}
+          options={options}
+          value={value as Value}
+          onSelect={onChange}
+        />
+      )}
     </>
   );
 }

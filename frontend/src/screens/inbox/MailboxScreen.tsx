@@ -32,10 +32,12 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
   const backfillSheet = useDisclosure();
   const isAdmin = ADMIN_ROLES.includes(useWorkspace().role);
   const { emailAddress, smsNumber, isPolled, syncedAt } = mailbox;
-  const providerLink = isAdmin && {
-    hasChevron: true,
-    onPress: () => navigation.navigate('Providers'),
-  };
+  const getProviderLink = (kind: 'email' | 'sms', address: string) =>
+    isAdmin && {
+      hasChevron: true,
+      onPress: () =>
+        address ? navigation.navigate('Providers') : navigation.navigate('ProviderForm', { kind }),
+    };
 
   function describeEmail(): string {
     if (!emailAddress) return t('inbox.mailbox.notConnected');
@@ -60,13 +62,13 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
             title={emailAddress || t('inbox.modes.email')}
             subtitle={describeEmail()}
             subtitleLines={2}
-            {...providerLink}
+            {...getProviderLink('email', emailAddress)}
           />
           <ListRow
             leading={<IconTile icon="message-text" tone="teal" />}
             title={formatPhone(smsNumber) || t('inbox.modes.sms')}
             subtitle={t(smsNumber ? 'inbox.modes.sms' : 'inbox.mailbox.notConnected')}
-            {...providerLink}
+            {...getProviderLink('sms', smsNumber)}
           />
           {isAdmin && isPolled && (
             <ListRow
