@@ -1,26 +1,15 @@
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import * as v from 'valibot';
 
 import { useSession } from '../../contexts/SessionContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
-import { i18n } from '../../i18n';
-import { createResolver } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { TextField } from '../form/TextField';
 import { AuthLayout } from './AuthLayout';
+import { CodeField, useCodeForm } from './CodeField';
 import type { LinkRequest } from './EmailStep';
-
-const schema = v.object({
-  code: v.pipe(
-    v.string(),
-    v.regex(/^\s*(\d\s*){6}$/, () => i18n.t('auth.invalidCode')),
-  ),
-});
 
 interface CodeStepProps {
   request: LinkRequest;
@@ -30,7 +19,7 @@ interface CodeStepProps {
 export function CodeStep({ request: { email, serverUrl }, onBack }: CodeStepProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const form = useForm({ resolver: createResolver(schema), defaultValues: { code: '' } });
+  const form = useCodeForm();
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
   const { runAction, isRunning } = useOnlineAction();
   const signIn = () => submitForm(({ code }) => session.signIn(serverUrl, { email, code }));
@@ -46,14 +35,7 @@ export function CodeStep({ request: { email, serverUrl }, onBack }: CodeStepProp
   return (
     <AuthLayout title={t('auth.checkEmail')} message={t('auth.linkSent', { email })}>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <TextField
-        control={form.control}
-        name="code"
-        kind="integer"
-        autoComplete="one-time-code"
-        label={t('auth.code')}
-        onSubmitEditing={signIn}
-      />
+      <CodeField control={form.control} onSubmitEditing={signIn} />
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={signIn} />
       <Button
         variant="outlined"
