@@ -1,20 +1,44 @@
 import { toMemberOption } from '../form/MemberField';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useMembers } from '../../hooks/useMembers';
 import type { Member } from '../../services/generated/api';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { Avatar } from '../common/Avatar';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
 import { OptionSheet } from '../common/OptionSheet';
 import { Pill } from '../common/Pill';
+import { Text } from '../common/Text';
 import { listRoleOptions, type StaffRole } from './options';
 import { useMemberActions } from './useMemberActions';
 
 interface MemberRowProps {
   member: Member;
+}
+
+function MemberDetails({ member }: MemberRowProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="secondary" numberOfLines={1}>
+        {member.email}
+      </Text>
+      {member.hasTwoStep && (
+        <View style={styles.twoStep}>
+          <Icon name="shield-check" color="success" size={14} />
+          <Text variant="secondary" color="success" style={layout.fill}>
+            {t('twoStep.memberHasIt')}
+          </Text>
+        </View>
+      )}
+    </>
+  );
 }
 
 export function MemberRow({ member }: MemberRowProps) {
@@ -40,7 +64,7 @@ export function MemberRow({ member }: MemberRowProps) {
       <ListRow
         title={isInvited ? member.email : name}
         titleLines={isInvited ? 1 : 2}
-        subtitle={isInvited ? roleName : member.email}
+        subtitle={isInvited ? roleName : <MemberDetails member={member} />}
         leading={<Avatar name={member.displayName} />}
         trailing={
           isInvited ? (
@@ -97,3 +121,7 @@ export function MemberRow({ member }: MemberRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  twoStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

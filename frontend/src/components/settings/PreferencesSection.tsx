@@ -49,6 +49,11 @@ export function PreferencesSection() {
           />
         )}
         <SettingsRow
+          icon="shield-lock"
+          title={t('twoStep.title')}
+          onPress={() => navigation.navigate('TwoStep')}
+        />
+        <SettingsRow
           icon="cellphone"
           title={t('settings.devices.title')}
           onPress={() => navigation.navigate('Devices')}
