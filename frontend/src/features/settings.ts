@@ -6,6 +6,7 @@ declare module '../navigation/routes' {
     Settings: undefined;
     Profile: undefined;
     Devices: undefined;
+    TwoStep: undefined;
     Organization: undefined;
     Members: undefined;
     InviteMember: undefined;
@@ -36,6 +37,12 @@ export const settingsFeature: Feature = {
       path: 'settings/devices',
       roles: ALL_ROLES,
       getComponent: () => require('../screens/settings/DevicesScreen').default,
+    },
+    {
+      name: 'TwoStep',
+      path: 'settings/two-step',
+      roles: ALL_ROLES,
+      getComponent: () => require('../screens/settings/TwoStepScreen').default,
     },
     {
       name: 'Organization',
