@@ -101,7 +101,7 @@ it('keeps an edit that a new requirement refuses, and sends it after the setup',
   const setNeedsTwoStep = (needsTwoStep) =>
     server.documents.set('/me/memberships', { results: [{ ...membership, needsTwoStep }] });
   await renderApp(environment);
-  await openLink('contacts/new');
+  await openLink('contact-form');
   setNeedsTwoStep(true);
   server.writeFaults.push(createErrorReply(403, 'two_step_setup_required'));
   fireEvent.changeText(screen.getAllByLabelText('First name').at(-1), 'Ana');

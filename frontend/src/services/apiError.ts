@@ -47,5 +47,7 @@ export function isGone(error: ApiError | undefined): boolean {
 
 /** Whether the same request can succeed later, without a change by the user. */
 export function isTemporary({ code, status }: ApiError): boolean {
-  return OUTAGE_CODES.includes(code) || status === 401 || status === 429;
+  // After either refusal the workspace closes until the user has signed in or finished the setup.
+  const isAccessSuspended = status === 401 || code === 'two_step_setup_required';
+  return OUTAGE_CODES.includes(code) || isAccessSuspended || status === 429;
 }

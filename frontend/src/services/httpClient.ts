@@ -1,4 +1,4 @@
-import { type AxiosAdapter, type AxiosInstance, create, isCancel } from 'axios';
+import { type AxiosAdapter, type AxiosInstance, create, isAxiosError, isCancel } from 'axios';
 
 import { i18n } from '../i18n';
 import { getDeviceTimeZone } from '../utils/dates';
@@ -13,11 +13,13 @@ interface HttpClientOptions {
   getToken?(): string | null;
   /** Called after every request, with its error if it failed. */
   onSettled?(error?: ApiError): void;
+  /** Resolves with whether the user confirmed their identity, which repeats the request. */
+  reauthenticate?(client: AxiosInstance): Promise<boolean>;
 }
 
 /** Creates an axios client whose requests reject with an ApiError. */
 export function createHttpClient(options: HttpClientOptions): AxiosInstance {
-  const { serverUrl, adapter, organizationId, getToken, onSettled } = options;
+  const { serverUrl, adapter, organizationId, getToken, onSettled, reauthenticate } = options;
   const client = create({
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
@@ -46,10 +48,13 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
       onSettled?.();
       return response;
     },
-    (cause: unknown) => {
+    async (cause: unknown) => {
       if (isCancel(cause)) return Promise.reject(createApiError('canceled', ''));
       const error = toApiError(cause);
       onSettled?.(error);
+      const request =
+        error.code === 'reauthentication_required' && isAxiosError(cause) && cause.config;
+      if (request && (await reauthenticate?.(client))) return client.request(request);
       return Promise.reject(error);
     },
   );

@@ -1,5 +1,6 @@
 /** Who is signed in, on which server, in which organization, with which preferences. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 
 import { applyLanguage, getDeviceLanguage, type Language } from '../i18n';
 import { toApiError } from '../services/apiError';
@@ -15,6 +16,7 @@ import type {
 import { createHttpClient } from '../services/httpClient';
 import type { Services } from '../services/types';
 import { removeCaches } from './cacheStorage';
+import { createCodePrompts } from './codePrompts';
 import { applyLayoutDirection } from './layoutDirection';
 import { loadRecordings } from './pendingRecordings';
 import { listQueueKeys } from './queueStorage';
@@ -23,6 +25,8 @@ import { createValueStore } from './valueStore';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
+type SignInProof = MagicLinkProofRequest | GoogleProofRequest;
+
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 /** A stored format, except `token`, which only the secure token storage holds. */
@@ -30,6 +34,8 @@ export interface SessionState {
   serverUrl: string;
   token: string | null;
   tokenIssuedAt: number;
+  /** Outlives a sign-out, so that the server knows this phone at the next sign-in. */
+  deviceId: string;
   user: User | null;
   /** Null until the first response after sign-in. */
   memberships: Membership[] | null;
@@ -54,6 +60,7 @@ async function loadState(services: Services): Promise<SessionState> {
     ...SIGNED_OUT,
     serverUrl: services.defaultServerUrl,
     tokenIssuedAt: 0,
+    deviceId: randomUUID(),
     language: getDeviceLanguage(),
     hasUnsavedLanguage: false,
     theme: 'system',
@@ -73,12 +80,14 @@ function chooseMembership(memberships: Membership[], state: SessionState): Membe
 
 export async function loadSession(services: Services) {
   const { getState, subscribe, updateState } = createValueStore(await loadState(services));
+  const codePrompts = createCodePrompts();
   applyLanguage(getState().language);
   await applyLayoutDirection(services.layoutDirection, getState().language);
 
   async function saveChanges(changes: Partial<SessionState>): Promise<void> {
     const newLanguage = changes.language !== getState().language && changes.language;
     if (newLanguage) applyLanguage(newLanguage);
+    if (changes.token === null) codePrompts.cancelPrompt();
     updateState(changes);
     if (changes.token !== undefined) await services.tokenStorage.setToken(changes.token);
     await AsyncStorage.setItem(SESSION_KEY, JSON.stringify({ ...getState(), token: undefined }));
@@ -87,7 +96,12 @@ export async function loadSession(services: Services) {
   }
 
   function createClient(serverUrl = getState().serverUrl, token = getState().token) {
-    return createHttpClient({ serverUrl, adapter: services.httpAdapter, getToken: () => token });
+    return createHttpClient({
+      serverUrl,
+      adapter: services.httpAdapter,
+      getToken: () => token,
+      reauthenticate: codePrompts.reauthenticate,
+    });
   }
 
   /** Returns to Sign-in and keeps the queue, which resumes when the same user is back. */
@@ -125,14 +139,29 @@ export async function loadSession(services: Services) {
     }
   }
 
-  async function signIn(serverUrl: string, proof: MagicLinkProofRequest | GoogleProofRequest) {
+  async function requestSession(serverUrl: string, proof: SignInProof): Promise<void> {
     const path = 'idToken' in proof ? '/auth/google' : '/auth/magic/verify';
-    const body = { ...proof, deviceName: services.deviceName };
+    const body = { ...proof, deviceName: services.deviceName, deviceId: getState().deviceId };
     const { data } = await createClient(serverUrl, null).post<SessionToken>(path, body);
     // A user who has never opened an organization takes this phone's language.
     const hasUnsavedLanguage = getState().hasUnsavedLanguage || !data.user.lastOrgId;
     const tokenIssuedAt = Date.now();
     await saveChanges({ ...SIGNED_OUT, ...data, serverUrl, tokenIssuedAt, hasUnsavedLanguage });
+  }
+
+  /** Asks for the second factor where the account has one, and repeats `proof` with it. */
+  async function signIn(serverUrl: string, proof: SignInProof): Promise<void> {
+    try {
+      await requestSession(serverUrl, proof);
+    } catch (error) {
+      if (toApiError(error).code !== 'two_step_required') throw error;
+      const isAccepted = await codePrompts.promptForCode({
+        purpose: 'signIn',
+        method: 'authenticator',
+        submitCode: (twoStepCode) => requestSession(serverUrl, { ...proof, twoStepCode }),
+      });
+      if (!isAccepted) throw error;
+    }
   }
 
   async function updateUser(values: PatchedUserRequest): Promise<void> {
@@ -162,6 +191,7 @@ export async function loadSession(services: Services) {
     getState,
     subscribe,
     createClient,
+    codePrompts,
     signIn,
     signOut,
     expire,

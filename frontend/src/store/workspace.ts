@@ -66,6 +66,7 @@ export async function openWorkspace(
     organizationId: organization.id,
     getToken,
     onSettled: handleResponse,
+    reauthenticate: session.codePrompts.reauthenticate,
   });
   const connection = { isOnline: true, subscriptionStatus: organization.subscriptionStatus };
   const store = createWorkspaceStore({ client }, { ...cache.loadedState, queue, connection });
@@ -126,7 +127,9 @@ export async function openWorkspace(
     if (isOnline && !wasOnline) runner.run();
     if (error?.status === 401) ignoreFailure(session.expire());
     if (error?.code === 'subscription_inactive') ignoreFailure(refreshAccess());
-    if (error?.code === 'not_a_member') ignoreFailure(session.refreshAccount());
+    if (error?.code === 'not_a_member' || error?.code === 'two_step_setup_required') {
+      ignoreFailure(session.refreshAccount());
+    }
   }
 
   function syncWorkspace(): void {
