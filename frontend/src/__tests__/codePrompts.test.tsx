@@ -2,15 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../../dev/testing/memoryServer';
 import { createEnvironment, createMembership } from '../../testing/environment';
-import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByLabelText(name).at(-1));
-  await advanceTime();
-}
+import { advanceTime, openLink, pressButton, renderApp, typeText } from '../../testing/renderApp';
 
 async function submitCode(code, label = '6-digit code') {
-  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), code);
+  await typeText(label, code);
   await pressButton('Verify');
 }
 
@@ -64,7 +59,7 @@ describe('reauthentication', () => {
     server.documents.set('/auth/reauthentication', { method: 'email' });
     server.documents.set('/api-keys', { name: 'Sync', key: 'onefold_secret' });
     server.writeFaults.push(createErrorReply(403, 'reauthentication_required'));
-    fireEvent.changeText(screen.getAllByLabelText('Name').at(-1), 'Sync');
+    await typeText('Name', 'Sync');
     await pressButton('Create key');
     return environment;
   }
@@ -104,7 +99,7 @@ it('keeps an edit that a new requirement refuses, and sends it after the setup',
   await openLink('contact-form');
   setNeedsTwoStep(true);
   server.writeFaults.push(createErrorReply(403, 'two_step_setup_required'));
-  fireEvent.changeText(screen.getAllByLabelText('First name').at(-1), 'Ana');
+  await typeText('First name', 'Ana');
   fireEvent.press(screen.getByLabelText('Save'));
   await advanceTime(10);
   expect(server.listRecords('contacts')).toEqual([]);
