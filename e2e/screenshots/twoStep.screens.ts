@@ -1,4 +1,4 @@
-import { readSignInMail } from '../../dev/mailbox';
+import { listMail, readSignInMail } from '../../dev/mailbox';
 import { createEmail, openApp, signIn } from '../support/accounts';
 import { mailboxUrl, serverUrl } from '../support/addresses';
 import { expect, getButton, getField, getText, test } from '../support/fixtures';
@@ -21,8 +21,9 @@ test('two-step verification', async ({ page, owner }) => {
   await getButton(page, 'Set it up').click();
   await expect(getButton(page, 'Verify')).toBeVisible();
   await captureScreen(page, 'reauthentication');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Set it up').click();
+  const [{ text }] = await listMail(mailboxUrl, owner.email);
+  await getField(page, '6-digit code').fill(/^\d{6}/m.exec(text)?.[0] ?? '');
+  await getButton(page, 'Verify').click();
   await expect(getButton(page, 'Copy key')).toBeVisible();
   await captureScreen(page, 'two-step-setup');
   await getField(page, '6-digit code').fill(await generateSetupCode(page));
@@ -59,4 +60,8 @@ test('two-step verification', async ({ page, owner }) => {
   await captureScreen(page, 'two-step-required');
   await getButton(page, 'Set it up').click();
   await captureScreen(page, 'two-step-required-setup');
+  const { token } = await readSignInMail(mailboxUrl, owner.email);
+  await page.goto(`${serverUrl}/client/${owner.organization.id}/verify?token=${token}`);
+  await getButton(page, 'Open your portal').click();
+  await captureScreen(page, 'two-step-portal');
 });

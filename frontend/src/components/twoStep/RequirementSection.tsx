@@ -41,7 +41,7 @@ export function RequirementSection({ hasTwoStep }: { hasTwoStep: boolean }) {
           title={t('twoStep.require')}
           subtitle={t(hasTwoStep ? 'twoStep.requireHelp' : 'twoStep.requireOwnFirst')}
           subtitleLines={0}
-          trailingControl={
+          trailing={
             <Switch
               label={t('twoStep.require')}
               value={Boolean(organization.requiresTwoStep)}

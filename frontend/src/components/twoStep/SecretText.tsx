@@ -1,15 +1,15 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
-import { CONTROL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
+import { FIELD_LABEL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { Text } from '../common/Text';
 
-/** Text that a person may have to copy by hand, character by character. */
+/** Text that a person may have to copy by hand. It scales little, so that no code wraps. */
 export function SecretText({ text }: { text: string }) {
   const backgroundColor = usePalette().tones.neutral.fill;
   return (
     <View style={[styles.frame, { backgroundColor }]}>
-      <Text isCentered maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={styles.text}>
+      <Text isCentered maxFontSizeMultiplier={FIELD_LABEL_FONT_SCALE} style={styles.text}>
         {text}
       </Text>
     </View>
