@@ -58,6 +58,8 @@ test('home, contacts and tasks', async ({ page }) => {
   await captureScreen(page, 'contact');
   await openTab(page, 'Details');
   await captureScreen(page, 'contact-details');
+  await openTab(page, 'Tasks');
+  await captureScreen(page, 'contact-tasks');
   await openTab(page, 'Notes');
   await captureScreen(page, 'contact-notes');
   await getButton(page, 'Note').click();
@@ -68,6 +70,10 @@ test('home, contacts and tasks', async ({ page }) => {
   await getButton(page.getByRole('dialog'), 'Close').click();
   await getButton(page, 'Edit contact').click();
   await captureScreen(page, 'contact-form');
+  await getButton(page, /^Tags/).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('se');
+  await captureScreen(page, 'tag-picker');
+  await getButton(page, 'Done').click();
   await getField(page, 'Email').fill('ana@');
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
@@ -115,6 +121,9 @@ test('offline and sync issues', async ({ page, context }) => {
   await expect(getButton(page, 'Edit contact')).toBeVisible();
   await getButton(page, 'Back').click();
   await captureScreen(page, 'offline');
+  await getButton(page, 'View').click();
+  await captureScreen(page, 'sync-waiting');
+  await getButton(page, 'Back').click();
   await owner.patch(`/contacts/${id}`, {
     company: 'Mori Holdings',
     customValues: { area: 'Docks' },
@@ -123,4 +132,37 @@ test('offline and sync issues', async ({ page, context }) => {
   await expect(getText(page, '1 change needs your attention')).toBeVisible();
   await getButton(page, 'View').click();
   await captureScreen(page, 'sync-issues');
+});
+
+test('a refused edit and offline search', async ({ page, owner, context }) => {
+  const { id } = await owner.post('/contacts', { firstName: 'Kenji' });
+  await openApp(page, owner, `/contacts/${id}`);
+  await getButton(page, 'Edit contact').click();
+  await context.setOffline(true);
+  await getField(page, 'Company').fill('Mori & Sons');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Edit contact').waitFor();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('ken');
+  await captureScreen(page, 'search-offline');
+  await owner.delete(`/contacts/${id}`);
+  await context.setOffline(false);
+  await getText(page, '1 change needs your attention').waitFor();
+  await getButton(page, 'View').click();
+  await captureScreen(page, 'sync-refused');
+});
+
+test('an unreachable server after sign-in', async ({ page, owner }) => {
+  await page.route(`${serverUrl}/**`, (route) => route.abort());
+  await openApp(page, { ...owner, memberships: null });
+  await captureScreen(page, 'sign-in-unreachable');
+});
+
+test('a board without deals in its first stages', async ({ page, owner }) => {
+  const [{ stages }] = (await owner.get('/pipelines')).results;
+  await owner.post('/deals', { title: 'Loft', stageId: stages[2].id });
+  await openApp(page, owner, '/deals');
+  await expect(getText(page, 'Loft')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'board-later-stage');
 });

@@ -8,6 +8,7 @@ test('main screens', async ({ page }) => {
     await openTab(page, tab);
     await captureScreen(page, `main/${tab}`);
   }
+  await page.goto('/contacts');
   await getText(page, 'Ana Álvarez').click();
   await captureScreen(page, 'main/Contact');
   await getButton(page, 'Task').click();

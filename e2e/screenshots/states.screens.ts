@@ -19,7 +19,7 @@ const DEMO_EMAILS = {
 };
 const ROUTE_NAME = new RegExp(process.env.ROUTES ?? '');
 /** Excludes the lists that are never empty. */
-const RECORD_PATH = /^\/(?!(me|members|pipelines)\b)/;
+const RECORD_PATH = /^\/(?!(actions|me|members|page-templates|pipelines)\b)/;
 const SKELETON_TIMEOUT_MS = 10_000;
 
 type Visitor = (routeName: string) => Promise<void>;
