@@ -81,7 +81,9 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
-    flex: 1,
+    // A long label takes width from the other tabs.
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

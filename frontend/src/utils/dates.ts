@@ -32,9 +32,11 @@ export function formatMonth(value: MomentInput): string {
   return moment(value).format(isYearFirst() ? 'YYYY年M月' : 'MMM YYYY');
 }
 
-/** Jan 14, 2027, or 2027/01/14 where the year comes first. It fits a field of half a row. */
+/** Jan 14, 2027, or digits where the year comes first or words would not fit half a row. */
 export function formatFieldDate(value: MomentInput): string {
-  return moment(value).format(isYearFirst() ? 'L' : 'll');
+  // Spanish and Portuguese join the parts with words, which a moment format has in brackets.
+  const hasJoiningWords = moment.localeData().longDateFormat('ll').includes('[');
+  return moment(value).format(isYearFirst() || hasJoiningWords ? 'L' : 'll');
 }
 
 /** Jan 14, with the year unless it is this one. */
@@ -54,7 +56,7 @@ export function formatDay(value: MomentInput): string {
 }
 
 export function formatDateTime(value: MomentInput): string {
-  return `${formatDay(value)}, ${formatTime(value)}`;
+  return i18n.t('common.dayAndTime', { day: formatDay(value), time: formatTime(value) });
 }
 
 /** A short stamp for a past instant: the time today, the weekday this week, else the date. */

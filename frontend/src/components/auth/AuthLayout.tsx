@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { APP_BAR_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { OverlayLayer } from '../common/OverlayLayer';
 import { Text } from '../common/Text';
 import { Logo } from './Logo';
@@ -39,7 +39,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps) {
             <Text variant="display" color="onAppBar">
               {t('auth.productName')}
             </Text>
-            <Text color="onAppBarSecondary" isCentered>
+            <Text color="onAppBarSecondary" isCentered maxFontSizeMultiplier={APP_BAR_FONT_SCALE}>
               {t('auth.tagline')}
             </Text>
           </View>

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
-import { CONTROL_FONT_SCALE, radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
+import { CONTROL_FONT_SCALE, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
@@ -25,6 +25,9 @@ export function CommandInput({ value, hasPreview, onChange, onSubmit }: CommandI
       <Icon name="creation" color="primary" />
       <TextInput
         autoFocus
+        // A long command wraps, and the return key still submits it.
+        multiline
+        blurOnSubmit
         aria-label={t('commands.inputLabel')}
         value={value}
         placeholder={t('commands.placeholder')}
@@ -54,13 +57,16 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginHorizontal: spacing.lg,
     paddingStart: spacing.lg,
-    borderRadius: radius.full,
+    borderRadius: TOUCH_TARGET / 2,
   },
   input: {
     flex: 1,
     minWidth: 0,
     paddingEnd: spacing.sm,
     minHeight: TOUCH_TARGET,
+    maxHeight: TOUCH_TARGET * 3,
+    paddingVertical: (TOUCH_TARGET - typography.body.lineHeight) / 2,
+    lineHeight: typography.body.lineHeight,
     fontSize: typography.body.fontSize,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
@@ -11,7 +12,8 @@ interface CheckboxRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'le
   onToggle(): void;
 }
 
-export function CheckboxRow({ isChecked, onToggle, ...rowProps }: CheckboxRowProps) {
+export function CheckboxRow({ isChecked, leading, onToggle, ...rowProps }: CheckboxRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="checkbox"
@@ -21,7 +23,7 @@ export function CheckboxRow({ isChecked, onToggle, ...rowProps }: CheckboxRowPro
       onPress={() => onToggle()}
     >
       <View style={layout.fill}>
-        <ListRow {...rowProps} />
+        <ListRow {...rowProps} leading={!isLargeText && leading} />
       </View>
       <Icon
         name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,32 +26,17 @@ interface OptionSheetProps<Value> extends Pick<SheetProps, 'isVisible' | 'title'
   onSelect(value: Value): void;
 }
 
-/** A sheet for choosing one option. A long list gets a search field. */
-export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
-  const { options, value, onSelect, ...sheetProps } = props;
+interface SearchableOptionsProps<Value> {
+  options: Option<Value>[];
+  renderOption(option: Option<Value>): ReactElement;
+}
+
+/** Holds the text inside the sheet: props cross its portal one render late, and move the cursor. */
+function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const renderOption = (option: Option<Value>) => (
-    <ListRow
-      key={String(option.value)}
-      title={option.label}
-      subtitle={option.description}
-      subtitleLines={2}
-      icon={option.icon}
-      leading={option.leading}
-      isSelected={option.value === value}
-      onPress={() => {
-        sheetProps.onClose();
-        setSearch('');
-        onSelect(option.value);
-      }}
-    />
-  );
-  if (options.length <= MAX_COUNT_WITHOUT_SEARCH) {
-    return <Sheet {...sheetProps}>{options.map(renderOption)}</Sheet>;
-  }
   return (
-    <Sheet {...sheetProps} variant="list">
+    <>
       <View style={layout.content}>
         <SearchField
           isOnSurface
@@ -71,6 +56,35 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
+    </>
+  );
+}
+
+/** A sheet for choosing one option. A long list gets a search field. */
+export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
+  const { options, value, onSelect, ...sheetProps } = props;
+  const renderOption = (option: Option<Value>) => (
+    <ListRow
+      key={String(option.value)}
+      title={option.label}
+      subtitle={option.description}
+      subtitleLines={2}
+      icon={option.icon}
+      leading={option.leading}
+      isSelected={option.value === value}
+      onPress={() => {
+        sheetProps.onClose();
+
+        onSelect(option.value);
+      }}
+    />
+  );
+  if (options.length <= MAX_COUNT_WITHOUT_SEARCH) {
+    return <Sheet {...sheetProps}>{options.map(renderOption)}</Sheet>;
+  }
+  return (
+    <Sheet {...sheetProps} variant="list">
+      <SearchableOptions options={options} renderOption={renderOption} />
     </Sheet>
   );
 }

@@ -35,6 +35,8 @@ interface CardRowProps {
 
 /** One row of the card that the list forms. A refetch that returns equal data renders nothing. */
 const CardRow = memo(function CardRow({ item, isFirst, isLast, renderRow }: CardRowProps) {
+  // A row's dates and amounts are formatted again when the language changes.
+  useTranslation();
   const { surface, divider } = usePalette();
   const colors = { backgroundColor: surface, borderColor: divider };
   return (

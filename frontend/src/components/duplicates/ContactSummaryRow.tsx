@@ -15,7 +15,7 @@ export function ContactSummaryRow({ contact, ...props }: ContactSummaryRowProps)
   const details = [company, email, ...additionalEmails].filter(
     (text) => text && text !== displayName,
   );
-  // In large text, an email address needs the avatar's room to fit one line.
+  // In large text, an email address needs the avatar's width to fit one line.
   const hasAvatar = !useIsLargeText();
   return (
     <ListRow

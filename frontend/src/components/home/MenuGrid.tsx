@@ -11,6 +11,8 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const COLUMN_COUNT = 3;
+/** A word that is wider than a tile of a 360-point screen at the default size. */
+const LONG_WORD = /\S{14}/;
 
 export function MenuGrid({ items }: { items: MenuItem[] }) {
   const { t } = useTranslation();
@@ -29,7 +31,11 @@ export function MenuGrid({ items }: { items: MenuItem[] }) {
               onPress={() => openRoute(navigation, route)}
             >
               <IconTile icon={icon} tone={tone} />
-              <Text variant="action" isCentered={!isWide(index)} style={styles.label}>
+              <Text
+                variant={!isWide(index) && LONG_WORD.test(t(labelKey)) ? 'label' : 'action'}
+                isCentered={!isWide(index)}
+                style={styles.label}
+              >
                 {t(labelKey)}
               </Text>
             </Touchable>

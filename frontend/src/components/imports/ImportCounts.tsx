@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../utils/money';
@@ -10,13 +12,19 @@ import { type ImportStepProps, isDealImport } from './importData';
 export function ImportCounts({ job }: ImportStepProps) {
   const { t } = useTranslation();
   const { createdCount, updatedCount, unchangedCount, skippedCount } = job;
-  const noun = isDealImport(job) ? 'briefcase' : 'account';
+  const isLargeText = useIsLargeText();
+  const iconPrefix = isDealImport(job) ? 'briefcase' : 'account';
   const contactCount = isDealImport(job) ? job.createdContactCount : 0;
   const rows = [
-    { name: 'created', count: createdCount, icon: `${noun}-plus`, tone: 'success' },
-    { name: 'updated', count: updatedCount - unchangedCount, icon: `${noun}-edit`, tone: 'info' },
-    { name: 'unchanged', count: unchangedCount, icon: `${noun}-check`, tone: 'neutral' },
-    { name: 'skipped', count: skippedCount, icon: `${noun}-remove`, tone: 'warning' },
+    { name: 'created', count: createdCount, icon: `${iconPrefix}-plus`, tone: 'success' },
+    {
+      name: 'updated',
+      count: updatedCount - unchangedCount,
+      icon: `${iconPrefix}-edit`,
+      tone: 'info',
+    },
+    { name: 'unchanged', count: unchangedCount, icon: `${iconPrefix}-check`, tone: 'neutral' },
+    { name: 'skipped', count: skippedCount, icon: `${iconPrefix}-remove`, tone: 'warning' },
     { name: 'contacts', count: contactCount, icon: 'account-plus', tone: 'teal' },
   ] as const;
   return (
@@ -29,7 +37,11 @@ export function ImportCounts({ job }: ImportStepProps) {
             leading={<IconTile icon={icon} tone={tone} />}
             title={t(`imports.counts.${name}`)}
             trailing={
-              <Text variant="heading" testID={`${name}-count`}>
+              <Text
+                variant="heading"
+                testID={`${name}-count`}
+                style={isLargeText && styles.wideCount}
+              >
                 {formatNumber(count)}
               </Text>
             }
@@ -38,3 +50,8 @@ export function ImportCounts({ job }: ImportStepProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Every count goes under its label, not only those that are too wide.
+  wideCount: { width: '100%' },
+});

@@ -35,7 +35,8 @@ export function ResultRow({ query, leading, title, detail, time, onPress }: Resu
   const timeText = time ? <Text variant="secondary">{time}</Text> : null;
   return (
     <Touchable style={styles.row} onPress={() => onPress()}>
-      {leading}
+      {/* In large text, an email address needs the whole width to fit one line. */}
+      {!isLargeText && leading}
       <View style={layout.fill}>
         <Text numberOfLines={1}>{renderParts(title)}</Text>
         {detail ? (

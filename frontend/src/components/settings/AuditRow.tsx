@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import type { AuditEntry } from '../../services/generated/api';
 import { formatDateTime } from '../../utils/dates';
@@ -16,8 +14,6 @@ interface AuditRowProps {
 }
 
 export function AuditRow({ entry }: AuditRowProps) {
-  // Renders again when the language changes.
-  useTranslation();
   const getOpenHandler = useOpenRecord();
   const [subject = '', verb = ''] = entry.type.split('.');
   const hasRecord = entry.recordName !== '' && !FINAL_VERBS.includes(verb);

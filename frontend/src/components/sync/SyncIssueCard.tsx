@@ -44,7 +44,9 @@ export function SyncIssueCard({ edit, resource, label }: SyncIssueCardProps) {
         />
         <View style={layout.fill}>
           <Text variant="heading">{label}</Text>
-          <Text variant="secondary">{edit.error?.message}</Text>
+          <Text variant="secondary">
+            {edit.error?.status === 404 ? t('sync.deletedRecord') : edit.error?.message}
+          </Text>
         </View>
       </View>
       {isConflict ? (

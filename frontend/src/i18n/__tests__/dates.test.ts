@@ -1,7 +1,14 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import moment from 'moment';
 
-import { DATE_FORMAT, formatDate, formatMonth, formatTime } from '../../utils/dates';
+import {
+  DATE_FORMAT,
+  formatDate,
+  formatDateTime,
+  formatFieldDate,
+  formatMonth,
+  formatTime,
+} from '../../utils/dates';
 import { applyLanguage, getDeviceLanguage, LANGUAGE_CODES } from '..';
 
 jest.mock('expo-localization', () => ({
@@ -63,4 +70,19 @@ it("starts the week on the device's first weekday", () => {
 it("defaults to the first of the device's languages that the app has", () => {
   getLocales.mockReturnValue(['ko', 'zh', 'en'].map((languageCode) => ({ languageCode })));
   expect(getDeviceLanguage()).toBe('zh-hans');
+});
+
+it.each([
+  ['en', 'Mar 14, 2027'],
+  ['es', '14/03/2027'],
+  ['pt', '14/03/2027'],
+  ['ja', '2027/03/14'],
+])('in %s, writes the date of a field as %s', (language, expected) => {
+  applyLanguage(language);
+  expect(formatFieldDate('2027-03-14')).toBe(expected);
+});
+
+it('joins a day and a time with the Arabic comma', () => {
+  applyLanguage('ar');
+  expect(formatDateTime(moment().hour(15).minute(30))).toBe('اليوم، 15:30');
 });
