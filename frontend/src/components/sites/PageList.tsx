@@ -4,12 +4,12 @@ import { useRecordActions } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { pagesResource } from '../../resources/pages';
 import type { Page } from '../../services/generated/api';
+import { moveItem } from '../../utils/arrays';
 import { Card } from '../common/Card';
 import { ItemMenuButton } from '../common/ItemMenuButton';
 import { ListRow } from '../common/ListRow';
 import { MenuRow } from '../common/MenuSheet';
 import { SyncStatus } from '../common/SyncStatus';
-import { moveItem } from './blockTypes';
 import { describeCounts } from './counts';
 import { getPageStatus, StatusPill } from './StatusPill';
 

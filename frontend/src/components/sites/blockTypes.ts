@@ -5,8 +5,6 @@ import type { Block, BlockItem } from '../../services/generated/api';
 import type { Tone } from '../../styles/tokens';
 import type { IconName } from '../common/Icon';
 
-export { moveItem } from '../../utils/arrays';
-
 export type BlockType = Block['type'];
 type BlockPart = 'intro' | 'image' | 'button' | 'items';
 
