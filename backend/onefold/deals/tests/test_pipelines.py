@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, wait
 from uuid import uuid4
 
 import pytest
@@ -87,8 +87,9 @@ def test_last_two_pipelines_cannot_be_deleted_together(api, pipeline):
     other_id = api.post("/pipelines", {"name": "Rentals"}).json()["id"]
     with ThreadPoolExecutor() as executor, transaction.atomic():
         api.delete(f"/pipelines/{other_id}")
-        response = executor.submit(delete_and_disconnect, api, pipeline["id"]).result(timeout=30)
-    assert response.json()["code"] == "last_pipeline"
+        deletion = executor.submit(delete_and_disconnect, api, pipeline["id"])
+        wait([deletion], timeout=0.5)
+    assert deletion.result().json()["code"] == "last_pipeline"
 
 
 def test_pipeline_with_deals_cannot_be_deleted(api, pipeline):
