@@ -14,9 +14,10 @@ from onefold.core.actors import STAFF_ROLES, TEAM_ROLES
 from onefold.core.models import TenantModel
 from onefold.core.pagination import build_page, filter_after_cursor
 from onefold.core.serializers import Row
+from onefold.core.statements import Parameter, reuse_statement
 from onefold.deals.models import Deal
 from onefold.inbox.models import SENT_BY_MEMBER, Call, Message
-from onefold.reports.date_ranges import DateRange
+from onefold.reports.date_ranges import Bound, DateRange, build_range_condition
 from onefold.scheduling.models import Meeting, MeetingStatus
 from onefold.tasks.models import Task
 
@@ -43,10 +44,9 @@ class ActivitySource:
     condition: Q = field(default_factory=Q)
     has_contact: bool = True
 
-    def list_rows(self, date_range: DateRange) -> QuerySet[Any]:
-        return self.model.objects.filter(
-            self.condition, date_range.build_condition(self.time_column)
-        )
+    def list_rows(self, start_at: Bound, end_at: Bound) -> QuerySet[Any]:
+        in_range = build_range_condition(self.time_column, start_at, end_at)
+        return self.model.objects.filter(self.condition, in_range)
 
 
 SOURCES: dict[str, ActivitySource] = {
@@ -82,12 +82,18 @@ def list_staff() -> QuerySet[Member]:
     return Member.objects.filter(role__in=STAFF_ROLES)
 
 
+@reuse_statement
+def select_counts_by_user(kind: str) -> QuerySet[Any, Any]:
+    source = SOURCES[kind]
+    rows = source.list_rows(Parameter("start_at"), Parameter("end_at"))
+    counts: QuerySet[Any, Any] = rows.values_list(source.user_column).annotate(count=Count("*"))
+    return counts
+
+
 def read_activity(date_range: DateRange) -> Row:
+    bounds = {"start_at": date_range.start_at, "end_at": date_range.end_at}
     counts_by_kind = {
-        kind: dict(
-            source.list_rows(date_range).values_list(source.user_column).annotate(count=Count("*"))
-        )
-        for kind, source in SOURCES.items()
+        kind: dict(select_counts_by_user(kind).fetch_rows(**bounds)) for kind in SOURCES
     }
     staff = list_staff().order_by("user__display_name")
     members: list[Row] = []
@@ -108,7 +114,8 @@ def read_activity_page(
     source = SOURCES[kind]
     staff = list_staff().filter(user_id=user_id) if user_id else list_staff()
     user_ids = list(staff.values_list("user_id", flat=True))
-    rows = source.list_rows(date_range).filter(**{f"{source.user_column}__in": user_ids})
+    rows = source.list_rows(date_range.start_at, date_range.end_at)
+    rows = rows.filter(**{f"{source.user_column}__in": user_ids})
     order_by = f"-{source.time_column}"
     if cursor:
         rows = filter_after_cursor(rows, order_by, cursor)

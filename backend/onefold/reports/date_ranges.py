@@ -8,8 +8,11 @@ from django.db import models
 from django.db.models.functions import Trunc
 
 from onefold.core.instants import get_day_start
+from onefold.core.statements import Parameter
 
 ONE_DAY = timedelta(days=1)
+
+Bound = datetime | Parameter
 
 
 class PeriodUnit(models.TextChoices):
@@ -28,6 +31,10 @@ PERIOD_OFFSETS = {
     PeriodUnit.MONTH: (relativedelta(day=1), relativedelta(months=1)),
     PeriodUnit.YEAR: (relativedelta(month=1, day=1), relativedelta(years=1)),
 }
+
+
+def build_range_condition(column: str, start_at: Bound, end_at: Bound) -> models.Q:
+    return models.Q(**{f"{column}__gte": start_at, f"{column}__lt": end_at})
 
 
 @dataclass(frozen=True)
@@ -54,7 +61,7 @@ class DateRange:
 
     def build_condition(self, column: str) -> models.Q:
         """Select the rows whose datetime `column` lies in the range."""
-        return models.Q(**{f"{column}__gte": self.start_at, f"{column}__lt": self.end_at})
+        return build_range_condition(column, self.start_at, self.end_at)
 
     def build_period_key(self, column: str) -> Trunc:
         """Build the expression whose values are the keys of split_periods()."""

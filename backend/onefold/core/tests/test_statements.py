@@ -20,6 +20,12 @@ def test_statement_binds_new_values_at_each_fetch(organization):
     ]
 
 
+def test_statement_counts_its_rows(organization):
+    ContactFactory.create_batch(2, company="Acme")
+    statement = Statement(Contact.objects.filter(company=Parameter("name")))
+    assert [statement.fetch_count(name=name) for name in ("Acme", "Bolt")] == [2, 0]
+
+
 def test_statement_decodes_json_columns(organization):
     ContactFactory(custom_values={"size": 3})
     assert Statement(Contact.objects.values_list("custom_values")).fetch_rows() == [({"size": 3},)]
