@@ -26,10 +26,10 @@ function createProject(platform, preset) {
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transform: {
       [`/node_modules/(?!${MOCK_PACKAGES.join('|')}).+\\.[jt]sx?$`]: [
-        '<rootDir>/testing/packageTransformer.js',
-        { caller },
+        '<rootDir>/testing/transformer.js',
+        { caller, isForPackages: true },
       ],
-      '\\.[jt]sx?$': ['babel-jest', { caller }],
+      '\\.[jt]sx?$': ['<rootDir>/testing/transformer.js', { caller }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`,
