@@ -19574,6 +19574,11 @@ components:
         unreadThreadCount:
           type: integer
           nullable: true
+        unreadThreads:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
+          nullable: true
         upcomingMeetings:
           type: array
           items:
@@ -19596,6 +19601,7 @@ components:
       - setupChecklist
       - todayTasks
       - unreadThreadCount
+      - unreadThreads
       - upcomingMeetings
     HoursRange:
       type: object

@@ -1,6 +1,6 @@
 """Base serializers. Declare fields in snake_case: the API shows them in camelCase."""
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Hashable, Iterable
 from copy import deepcopy
 from functools import cache
 from operator import itemgetter
@@ -173,14 +173,16 @@ class ColumnSerializer(ModelSerializer[ModelT]):
     @classmethod
     @reuse_statement
     def select_values(
-        cls, build: Callable[[], models.QuerySet[ModelT]]
+        cls, build: Callable[..., models.QuerySet[ModelT]], *arguments: Hashable
     ) -> models.QuerySet[ModelT, tuple[Any, ...]]:
-        return build().values_list(*cls.get_columns("id").lookups)
+        return build(*arguments).values_list(*cls.get_columns("id").lookups)
 
     @classmethod
-    def fetch_rows(cls, build: Callable[[], models.QuerySet[ModelT]], **values: Any) -> list[Row]:
-        """Like read_rows(), but `build` is compiled once, under the rules of reuse_statement()."""
-        value_rows = cls.select_values(build).fetch_rows(**values)
+    def fetch_rows(
+        cls, build: Callable[..., models.QuerySet[ModelT]], *arguments: Hashable, **values: Any
+    ) -> list[Row]:
+        """Like read_rows(), but `build(*arguments)` is compiled once, as by reuse_statement()."""
+        value_rows = cls.select_values(build, *arguments).fetch_rows(**values)
         return [row for _id, row in cls.build_keyed_rows(value_rows, "id", None)]
 
     @classmethod

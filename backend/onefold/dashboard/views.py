@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES
-from onefold.core.home import home_sections
+from onefold.core.home import home_sections, read_home
 from onefold.core.views import TenantView
 from onefold.dashboard.setup_checklist import close_checklist
 
@@ -20,12 +20,7 @@ class HomeView(TenantView):
     @extend_schema(responses=inline_serializer("Home", HOME_FIELDS))
     def get(self, request: Request) -> Response:
         """Return every section of Home. A section that the caller's role may not see is null."""
-        return Response(
-            {
-                name: section.read(self.actor) if self.actor.role in section.roles else None
-                for name, section in home_sections.items()
-            }
-        )
+        return Response(read_home(self.actor))
 
 
 class DismissChecklistView(TenantView):

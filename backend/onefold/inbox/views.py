@@ -3,8 +3,7 @@ from typing import Any
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import OuterRef, Q, QuerySet
-from django.db.models.expressions import RawSQL
-from django.db.models.functions import Coalesce, Left
+from django.db.models.functions import Coalesce
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -15,7 +14,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from onefold.contacts.merge_fields import get_merge_values, render_merge_fields
-from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES, TEAM_ROLES, Actor
+from onefold.core.actors import ADMIN_ROLES, STAFF_ROLES, TEAM_ROLES
 from onefold.core.cursors import prepare_statements
 from onefold.core.errors import Conflict
 from onefold.core.rich_text import sanitize_html
@@ -34,28 +33,10 @@ from onefold.inbox.models import (
     Thread,
 )
 from onefold.inbox.sending import retry_message
+from onefold.inbox.thread_rows import list_thread_rows
 
 # The sanitizer writes each attribute in double quotes, and escapes those inside a value.
 IMAGE_TAG = re.compile(r'<img(?: [a-z]+="[^"]*")*>')
-
-
-@reuse_queryset
-def list_thread_rows(actor: Actor) -> QuerySet[Thread]:
-    """List the actor's threads with the annotations that ThreadSerializer reads."""
-    participants = "FROM inbox_threadparticipant p WHERE p.thread_id = inbox_thread.id"
-    marks = "FROM inbox_unreadmark m WHERE m.thread_id = inbox_thread.id"
-    name = "SELECT display_name FROM accounts_user u WHERE u.id = p.user_id"
-    user_ids = [actor.user_id]
-    # Compiling these subqueries with the ORM takes longer than running the whole query.
-    return threads.list_visible_threads(actor).annotate(
-        participant_ids=RawSQL(f"ARRAY(SELECT p.user_id {participants} ORDER BY p.id)", []),
-        participant_names=RawSQL(
-            f"ARRAY(SELECT ({name}) {participants} AND p.user_id <> %s ORDER BY p.id)", user_ids
-        ),
-        unread_by=RawSQL(f"ARRAY(SELECT m.user_id {marks})", []),
-        is_unread=RawSQL(f"EXISTS(SELECT {marks} AND m.user_id = %s)", user_ids),
-        preview=Left("last_message__body", threads.EXCERPT_LENGTH),
-    )
 
 
 @reuse_queryset

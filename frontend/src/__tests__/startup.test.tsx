@@ -18,12 +18,23 @@ let environment, server;
 
 const listRequestUrls = () => server.requests.map(({ url }) => url);
 
+function setUnreadThread(subject) {
+  const values = { id: subject, kind: 'team', subject, isUnread: true };
+  const thread = server.saveRecord('threads', {
+    ...values,
+    lastMessageAt: new Date().toISOString(),
+  });
+  const unread = { unreadThreads: [thread], unreadThreadCount: 1 };
+  server.documents.set('/home', { ...server.documents.get('/home'), ...unread });
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
   environment = await createEnvironment();
   server = environment.server;
   const lead = server.saveRecord('contacts', { id: 'Ana', firstName: 'Ana', score: 90 });
   server.documents.set('/home', { hotLeads: [lead], todayTasks: [], dueTaskCount: 0 });
+  setUnreadThread('Sales');
   await renderApp(environment);
   server.requests.length = 0;
 });
@@ -44,6 +55,7 @@ it('draws Home from the cache while every request is pending', async () => {
   environment.services.httpAdapter = () => new Promise(() => undefined);
   await renderApp(environment);
   expect(screen.getByText('Ana')).toBeTruthy();
+  expect(screen.getByText('Sales')).toBeTruthy();
 });
 
 it('refreshes Home with one request on a pull', async () => {
@@ -56,4 +68,19 @@ it('refreshes Home with one request when a record changes', async () => {
   act(() => environment.sockets.at(-1).emitEvent({ type: 'record.changed', resource: 'contacts' }));
   await advanceTime();
   expect(listRequestUrls()).toEqual(['/home']);
+});
+
+it('lists a thread that a new message made unread, without requesting threads', async () => {
+  setUnreadThread('Support');
+  act(() => environment.sockets.at(-1).emitEvent({ type: 'message.new', threadId: 'Support' }));
+  await advanceTime();
+  expect(screen.getByText('Support')).toBeTruthy();
+  expect(listRequestUrls().sort()).toEqual(['/home', '/threads/unread-count']);
+});
+
+it('lists the cached unread threads when Home has no unreadThreads key', async () => {
+  server.documents.set('/home', { ...server.documents.get('/home'), unreadThreads: undefined });
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime();
+  expect(screen.getByText('Sales')).toBeTruthy();
 });

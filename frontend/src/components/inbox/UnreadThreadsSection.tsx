@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { HomeSlotProps } from '../../features/types';
-import { useRecordList } from '../../hooks/useRecordList';
+import { useMergedRecords } from '../../hooks/useMergedRecords';
 import { useAppNavigation } from '../../navigation/routes';
 import { threadsResource } from '../../resources/threads';
 import { Card } from '../common/Card';
@@ -9,23 +9,21 @@ import { Section } from '../common/Section';
 import { ThreadRow } from './ThreadRow';
 
 const MAX_ROW_COUNT = 3;
+const PARAMS = { unread: true };
 
-/** The latest unread threads. With none, it renders nothing and sends no request. */
-export default function UnreadThreadsSection({ home }: HomeSlotProps) {
+/** The latest unread threads. With none, it renders nothing. */
+export default function UnreadThreadsSection({ home, requestedAt }: HomeSlotProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const skip = !home.unreadThreadCount;
-  const { items } = useRecordList(
-    threadsResource,
-    { unread: true, limit: MAX_ROW_COUNT },
-    { skip },
-  );
-  if (skip || items.length === 0) return null;
+  // A Home that an earlier release cached has no `unreadThreads`, so the cached threads are listed.
+  const rows = home.unreadThreads ?? undefined;
+  const threads = useMergedRecords(threadsResource, PARAMS, rows, requestedAt);
+  if (!home.unreadThreadCount || threads.length === 0) return null;
   const openInbox = () => navigation.navigate('Tabs', { screen: 'Inbox' });
   return (
     <Section title={t('inbox.unread')} action={{ label: t('inbox.title'), onPress: openInbox }}>
       <Card>
-        {items.slice(0, MAX_ROW_COUNT).map((thread) => (
+        {threads.slice(0, MAX_ROW_COUNT).map((thread) => (
           <ThreadRow key={thread.id} thread={thread} />
         ))}
       </Card>

@@ -7856,6 +7856,32 @@ export type Invoice = {
   sendsRepeats: boolean;
   nextRepeatDate: string | null;
 };
+export type Thread = {
+  id: string;
+  orgId: string;
+  createdAt: string;
+  updatedAt: string;
+  kind: "external" | "team" | "direct";
+  channel: "email" | "sms" | "chat";
+  address: string;
+  addressName: string;
+  lastMessageAt: string;
+  subject: string;
+  status: "open" | "closed";
+  contactId: string | null;
+  contactName: string | null;
+  assigneeId: string | null;
+  participantIds: string[];
+  /** Everyone except the caller. */
+  participantNames: string[];
+  unreadBy: string[];
+  /** For the caller. */
+  isUnread: boolean;
+  preview: string;
+  lastAuthorId: string | null;
+  lastAuthorName: string | null;
+  lastMessageStatus: ("queued" | "sent" | "delivered" | "failed" | null) | null;
+};
 export type BookingAnswer = {
   question: string;
   answer: string;
@@ -7909,6 +7935,7 @@ export type Home = {
   overdueInvoices: Invoice[] | null;
   overdueInvoiceCount: number | null;
   unreadThreadCount: number | null;
+  unreadThreads: Thread[] | null;
   upcomingMeetings: Meeting[] | null;
   todayTasks: Task[] | null;
   dueTaskCount: number | null;
@@ -9471,32 +9498,6 @@ export type PatchedTaskRequest = {
   baseValues?: {
     [key: string]: unknown;
   };
-};
-export type Thread = {
-  id: string;
-  orgId: string;
-  createdAt: string;
-  updatedAt: string;
-  kind: "external" | "team" | "direct";
-  channel: "email" | "sms" | "chat";
-  address: string;
-  addressName: string;
-  lastMessageAt: string;
-  subject: string;
-  status: "open" | "closed";
-  contactId: string | null;
-  contactName: string | null;
-  assigneeId: string | null;
-  participantIds: string[];
-  /** Everyone except the caller. */
-  participantNames: string[];
-  unreadBy: string[];
-  /** For the caller. */
-  isUnread: boolean;
-  preview: string;
-  lastAuthorId: string | null;
-  lastAuthorName: string | null;
-  lastMessageStatus: ("queued" | "sent" | "delivered" | "failed" | null) | null;
 };
 export type PaginatedThreadList = {
   results: Thread[];
