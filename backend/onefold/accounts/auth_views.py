@@ -3,7 +3,6 @@ from urllib.parse import urlencode
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
-from django.utils.translation import gettext as _
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
@@ -17,7 +16,7 @@ from onefold.accounts.google import get_google_client_ids, redeem_id_token
 from onefold.accounts.models import User
 from onefold.accounts.sign_in import Device, complete_sign_in
 from onefold.accounts.views import AccountView
-from onefold.core.pages import render_message, render_page
+from onefold.core.pages import render_page
 from onefold.core.rate_limits import enforce_rate_limit, get_client_address
 from onefold.core.views import PublicView
 
@@ -108,6 +107,10 @@ class LogoutView(AccountView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
+def build_app_link(**params: str) -> str:
+    return f"{settings.APP_URL}sign-in?{urlencode(params | {'server': settings.PUBLIC_URL})}"
+
+
 @require_safe
 @never_cache
 def render_sign_in_page(request: HttpRequest) -> HttpResponse:
@@ -116,7 +119,7 @@ def render_sign_in_page(request: HttpRequest) -> HttpResponse:
     try:
         magic_links.get_link_by_token(token)
     except magic_links.InvalidSignIn as error:
-        return render_message(request, _("Sign in to Onefold"), str(error.detail), status=410)
-    query = urlencode({"token": token, "server": settings.PUBLIC_URL})
-    context = {"app_link": f"{settings.APP_URL}sign-in?{query}"}
-    return render_page(request, "accounts/sign_in.html", context)
+        # With an email and no token, the app opens its sign-in form for this server.
+        context = {"app_link": build_app_link(email=""), "error": error.detail}
+        return render_page(request, "accounts/sign_in.html", context, status=410)
+    return render_page(request, "accounts/sign_in.html", {"app_link": build_app_link(token=token)})

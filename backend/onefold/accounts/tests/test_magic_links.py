@@ -42,6 +42,12 @@ def test_link_works_once_after_a_scanner_opens_it(visitor):
     assert [verify_proof(visitor, token=token).status_code for _ in range(2)] == [200, 400]
 
 
+def test_page_of_an_expired_link_opens_the_sign_in_form(visitor):
+    response = visitor.get("/sign-in", {"token": "expired"})
+    assert response.status_code == 410
+    assert 'href="onefold://sign-in?email=&amp;server=' in response.text
+
+
 def test_link_expires_after_10_minutes(visitor):
     token, _code = request_link(visitor)
     with time_machine.travel(timezone.now() + timedelta(minutes=10, seconds=1)):
