@@ -5,9 +5,9 @@ import {
   type CampaignDraft,
   useAiCampaignTextCreateMutation,
 } from '../../services/generated/api';
-import { SmsCounter } from '../common/SmsCounter';
 import { Text } from '../common/Text';
 import { labelMergeFields } from '../mergeFields/template';
+import { TemplateSmsCounter } from '../mergeFields/TemplateSmsCounter';
 import { useMergeFields } from '../mergeFields/useMergeFields';
 import { RichText } from '../richText/RichText';
 import { AiDraft } from './AiDraft';
@@ -43,7 +43,7 @@ export function CampaignTextDraft({ channel, hasText, onAccept }: CampaignTextDr
         ) : (
           <>
             <Text>{labelMergeFields(body, mergeFields)}</Text>
-            <SmsCounter text={body} />
+            <TemplateSmsCounter text={body} />
           </>
         )
       }

@@ -4,6 +4,7 @@ import type { Insertion } from '../richText/types';
 /** The server's MERGE_FIELD is equivalent. */
 const STORED_TOKEN = /\{\{\s*([\w.]+)\s*(?:\|([^{}<>]*))?\}\}/g;
 const DISPLAYED_TOKEN = /\{[^{}]*\}/g;
+const DISPLAYED_KEY_TOKEN = /^\{(.+): ([\w.]+)\}$/;
 const HTML_TAG = /<[^>]*>/g;
 
 export interface MergeField {
@@ -11,6 +12,8 @@ export interface MergeField {
   label: string;
   /** The fallback of a newly inserted token. */
   defaultFallback?: string;
+  /** `name` is a prefix that any key can follow. `{{data.item}}` is displayed as `{Data: item}`. */
+  isPrefix?: boolean;
 }
 
 export interface MergeToken {
@@ -31,6 +34,19 @@ export interface Template {
   replaceFallback(token: MergeToken, fallback: string): string;
   /** Returns the first displayed text in braces that is not a token, such as a misspelled label. */
   findInvalidToken(): string | undefined;
+}
+
+function findField(fields: MergeField[], name: string): MergeField | undefined {
+  const field = fields.find((each) =>
+    each.isPrefix ? name.startsWith(each.name) && name !== each.name : name === each.name,
+  );
+  return field?.isPrefix
+    ? { name, label: formatKeyLabel(field, name.slice(field.name.length)) }
+    : field;
+}
+
+export function formatKeyLabel(prefixField: MergeField, key: string): string {
+  return `${prefixField.label}: ${key}`;
 }
 
 export function parseTemplate(text: string, fields: MergeField[], isHtml = false): Template {
@@ -64,8 +80,17 @@ export function parseTemplate(text: string, fields: MergeField[], isHtml = false
     return token;
   }
 
+  /** Converts a prefix field whose key the user typed, unless `text` has it as literal text. */
+  function serializeTypedKey(typedText: string): string {
+    const [, label, key] = DISPLAYED_KEY_TOKEN.exec(typedText) ?? [];
+    const field = fields.find((each) => each.isPrefix && each.label === label);
+    return field && !literalText.includes(typedText)
+      ? formatToken(field.name + key, '')
+      : typedText;
+  }
+
   const displayedText = text.replace(STORED_TOKEN, (storedText, name: string, fallback = '') => {
-    const field = fields.find((each) => each.name === name);
+    const field = findField(fields, name);
     if (!field) return storedText;
     const token =
       allTokens.find((each) => each.storedText === storedText) ??
@@ -73,13 +98,15 @@ export function parseTemplate(text: string, fields: MergeField[], isHtml = false
     return escapeText(token.displayedText);
   });
   const tokens = [...allTokens];
-  const insertions = fields.map((field) => {
-    const { name, label, defaultFallback = '' } = field;
-    const token =
-      tokens.find((each) => each.name === name) ??
-      addToken(field, defaultFallback, formatToken(name, defaultFallback));
-    return { label, text: token.displayedText };
-  });
+  const insertions = fields
+    .filter(({ isPrefix }) => !isPrefix)
+    .map((field) => {
+      const { name, label, defaultFallback = '' } = field;
+      const token =
+        tokens.find((each) => each.name === name) ??
+        addToken(field, defaultFallback, formatToken(name, defaultFallback));
+      return { label, text: token.displayedText };
+    });
 
   return {
     displayedText,
@@ -90,12 +117,17 @@ export function parseTemplate(text: string, fields: MergeField[], isHtml = false
         const token = allTokens.find((each) => each.displayedText === unescapeText(match));
         // The tags of a partly formatted token move after it, and so stay balanced.
         const tags = (isHtml && match.match(HTML_TAG)) || [];
-        return token ? token.storedText + tags.join('') : match;
+        return token ? token.storedText + tags.join('') : serializeTypedKey(match);
       }),
     replaceFallback: ({ name, storedText }, fallback) =>
       text.split(storedText).join(formatToken(name, fallback)),
     findInvalidToken: () => /\{[^{}\n]{0,30}\}?/.exec(literalText)?.[0],
   };
+}
+
+/** Counts the code points that the tokens take in the stored `text`. */
+export function countTokenCharacters(text: string): number {
+  return [...(text.match(STORED_TOKEN) ?? []).join('')].length;
 }
 
 /** Replaces each token with an ellipsis, for a label that has no access to the fields. */

@@ -26,7 +26,7 @@ export function ActionStepFields(props: ActionStepFieldsProps) {
   const { catalog, definition, params, recordKinds, onChange } = props;
   const { t } = useTranslation();
   const mergeFields = [
-    ...catalog.contactMergeFields,
+    ...catalog.commonMergeFields,
     ...catalog.mergeFields.filter(({ record }) => recordKinds.includes(record)),
   ];
   const dates = definition.parameters.filter(({ kind }) => kind === 'date' || kind === 'dateTime');

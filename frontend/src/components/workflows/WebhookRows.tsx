@@ -8,11 +8,13 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CopyRow } from '../common/CopyRow';
 import { Text } from '../common/Text';
+import { formatKeyLabel } from '../mergeFields/template';
+import { useDataField } from './useDataField';
 
 /** The address of an incoming webhook, which exists once the workflow is saved. */
 export function WebhookRows({ workflowId: id }: { workflowId?: string }) {
   const { t } = useTranslation();
-
+  const example = `{${formatKeyLabel(useDataField(), 'item')}}`;
   const { runConfirmed, isRunning } = useConfirmedAction();
   const [replaceUrl] = useWorkflowsReplaceUrlCreateMutation();
   const url = useRecord(workflowsResource, id).data?.webhookUrl;
@@ -36,7 +38,7 @@ export function WebhookRows({ workflowId: id }: { workflowId?: string }) {
           text={url}
         />
       </Card>
-      <Text variant="secondary">{t('workflows.webhook.help', { example: '{{data.item}}' })}</Text>
+      <Text variant="secondary">{t('workflows.webhook.help', { example })}</Text>
       <Button
         variant="text"
         label={t('workflows.webhook.replace')}

@@ -59,7 +59,7 @@ function describeAction(catalog: Catalog, step: WorkflowStep): string {
   const texts = parameters
     .filter(({ kind }) => kind === 'text' || kind === 'longText')
     .map(({ name }) => getParam(step.params, name));
-  const mergeFields = [...catalog.contactMergeFields, ...catalog.mergeFields];
+  const mergeFields = [...catalog.commonMergeFields, ...catalog.mergeFields];
   return joinDetails(...texts.map((text) => labelMergeFields(text, mergeFields)));
 }
 

@@ -10,7 +10,6 @@ import { CHANNEL_ICONS } from '../../components/campaigns/formatting';
 import { TemplatePicker } from '../../components/campaigns/TemplatePicker';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
-import { SmsCounter } from '../../components/common/SmsCounter';
 import { Text } from '../../components/common/Text';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
@@ -18,6 +17,7 @@ import { RichTextField } from '../../components/form/RichTextField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { MergeTextField } from '../../components/mergeFields/MergeTextField';
+import { TemplateSmsCounter } from '../../components/mergeFields/TemplateSmsCounter';
 import { useMergeFields } from '../../components/mergeFields/useMergeFields';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { useTagNames } from '../../hooks/useTagNames';
@@ -134,7 +134,7 @@ function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string 
             {...bindField('body')}
             multiline
             mergeFields={mergeFields}
-            counter={<SmsCounter text={body} />}
+            counter={<TemplateSmsCounter text={body} />}
           />
         )}
         {channel === 'sms' && measureSms(body).encoding === 'ucs2' && (

@@ -1,4 +1,4 @@
-import { labelMergeFields, parseTemplate } from '../template';
+import { countTokenCharacters, labelMergeFields, parseTemplate } from '../template';
 
 const FIELDS = [
   { name: 'firstName', label: 'First name', defaultFallback: 'there' },
@@ -63,4 +63,32 @@ test.each([
   ['Hi {{firstName}} {{data.item}}', undefined],
 ])('the invalid token in "%s" is %s', (text, expected) => {
   expect(parseTemplate(text, FIELDS).findInvalidToken()).toBe(expected);
+});
+
+test('countTokenCharacters counts the stored form of each token', () => {
+  expect(countTokenCharacters('Hi {{firstName|🏡}} of {{company}} {x}')).toBe(26);
+});
+
+describe('a prefix field', () => {
+  const fields = [{ name: 'data.', label: 'Data', isPrefix: true }];
+
+  test('is displayed with its key', () => {
+    expect(labelMergeFields('Ship {{data.item|it}}', fields)).toBe('Ship {Data: item}');
+  });
+
+  test('stores a typed key', () => {
+    expect(parseTemplate('', fields).serializeText('{Data: sku}')).toBe('{{data.sku}}');
+  });
+
+  test.each(['{{data.item|it}} {{data.item}}', '{Data: item} {{data.item}}', '{{data.}}'])(
+    'keeps %s in a round trip',
+    (text) => {
+      const template = parseTemplate(text, fields);
+      expect(template.serializeText(template.displayedText)).toBe(text);
+    },
+  );
+
+  test('has no insertion', () => {
+    expect(parseTemplate('', fields).insertions).toEqual([]);
+  });
 });
