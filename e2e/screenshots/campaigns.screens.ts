@@ -1,5 +1,11 @@
+import arabic from '../../frontend/src/i18n/locales/ar.json';
+import german from '../../frontend/src/i18n/locales/de.json';
+import { openApp } from '../support/accounts';
 import { chooseOption, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { addProvider } from '../support/providers';
+import { closeSheet } from '../support/sheets';
 import { captureScreen, openDemo } from './capture';
+import { applyVariant } from './variants';
 
 test('campaign results', async ({ page }) => {
   await openDemo(page, '/campaigns');
@@ -38,4 +44,34 @@ test('campaign editor', async ({ page }) => {
   await captureScreen(page, 'campaign-invalid-field');
   await getButton(page, '1 excluded').click();
   await captureScreen(page, 'campaign-excluded');
+});
+
+test('campaign in progress', async ({ page, owner }) => {
+  await owner.patch('/organization', { address: '14 Alder Lane, Portland' });
+  // A rate-limited provider keeps the campaign sending.
+  await (await addProvider(owner, 'sms')).failNext('rate-limited', 100);
+  for (const [index, firstName] of ['Ana', 'Ben', 'Chloe'].entries()) {
+    const phone = `+1503555010${index}`;
+    await owner.post('/contacts', { firstName, phone, tags: ['buyer'], smsSubscribed: true });
+  }
+  const body = 'Hi {{firstName}}, open house on Saturday. Reply STOP to opt out.';
+  const campaign = { name: 'Open house', channel: 'sms', audienceTag: 'buyer', body };
+  const { id } = await owner.post('/campaigns', campaign);
+  await owner.post(`/campaigns/${id}/schedule`);
+  await openApp(page, owner, `/campaigns/${id}`);
+  await getButton(page, 'Pause').waitFor();
+  await captureScreen(page, 'campaign-sending');
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Resume').waitFor();
+  await captureScreen(page, 'campaign-paused');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'campaign-menu');
+  await closeSheet(page);
+
+  // A dialog keeps the language in which it opened.
+  const { variants, isRightToLeft } = test.info().project.metadata;
+  if (!isRightToLeft && !variants.includes('german')) return;
+  await applyVariant(page, isRightToLeft ? 'arabic' : 'german');
+  await getButton(page, (isRightToLeft ? arabic : german).campaigns.cancel).click();
+  await captureScreen(page, 'campaign-cancel-dialog');
 });

@@ -47,6 +47,13 @@ test('learner', async ({ page }) => {
   await getButton(page, 'Submit answers').click();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'quiz-failed');
+  await getButton(page, 'Try again').click();
+  await page.getByRole('radio', { name: 'A mortgage pre-approval' }).click();
+  await page.getByRole('radio', { name: 'Withdraw if serious faults turn up' }).click();
+  const attempt = page.waitForResponse((response) => response.request().method() === 'POST');
+  await getButton(page, 'Submit answers').click();
+  await attempt;
+  await captureScreen(page, 'quiz-passed');
 });
 
 test('course sheets and the quiz editor', async ({ page }) => {

@@ -98,3 +98,11 @@ test('finance sheets', async ({ page, owner }) => {
   await getButton(page, 'Add discount').click();
   await captureScreen(page, 'finance-discount');
 });
+
+test('finance filters', async ({ page }) => {
+  await openDemo(page, '/finance');
+  await getButton(page, 'Filter').click();
+  await captureScreen(page, 'finance-filter');
+  await getText(page.getByRole('dialog'), 'Overdue').click();
+  await captureScreen(page, 'finance-filtered');
+});

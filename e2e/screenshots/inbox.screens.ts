@@ -101,3 +101,19 @@ test('inbox sheets', async ({ page }) => {
   await getText(page, 'Confirm a viewing').click();
   await captureScreen(page, 'saved-reply-merge-fields');
 });
+
+test('mailbox OAuth results', async ({ page, owner }) => {
+  await openApp(page, owner, '/mailbox?error=access_denied');
+  await captureScreen(page, 'mailbox-denied');
+  const connection = page.waitForResponse(
+    (response) => response.url().endsWith('/connection') && response.request().method() === 'POST',
+  );
+  await page.goto('/mailbox?code=expired&state=expired');
+  await connection;
+  await captureScreen(page, 'mailbox-failed');
+  await getField(page, 'Mailbox address').fill('hello@acme.example');
+  await getButton(page, 'Sign in with Development Mail').click();
+  await getButton(page, 'Allow').click();
+  await getText(page, 'Mailbox connected').waitFor();
+  await captureScreen(page, 'mailbox-connected');
+});

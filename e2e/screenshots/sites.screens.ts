@@ -56,9 +56,12 @@ test('forms', async ({ page }) => {
 });
 
 test('site and form sheets', async ({ page, owner }) => {
-  await owner.post('/sites', { name: 'Northwind', template: 'agency' });
+  const site = await owner.post('/sites', { name: 'Northwind', template: 'agency' });
   const [{ id }] = (await owner.get('/pages')).results;
-  await openApp(page, owner, `/pages/${id}`);
+  await openApp(page, owner, `/sites/${site.id}`);
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'site-menu');
+  await page.goto(`/pages/${id}`);
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'page-menu');
   await closeSheet(page);

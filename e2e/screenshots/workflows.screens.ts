@@ -66,3 +66,17 @@ test('workflow sheets', async ({ page }) => {
   await getButton(page.getByRole('dialog'), /webhook/i).click();
   await captureScreen(page, 'workflow-webhook');
 });
+
+test('workflow with received data', async ({ page, owner }) => {
+  const { id } = await owner.post('/workflows', {
+    name: 'Ship an order from the web shop',
+    trigger: { type: 'webhook', params: {} },
+    steps: [{ type: 'create_task', params: { title: 'Ship {{data.item}} to {{fullName}}' } }],
+  });
+  await openApp(page, owner, `/workflows/${id}`);
+  await captureScreen(page, 'workflow-data');
+  await getText(page, 'Create a task').click();
+  await getText(page, 'Title').click();
+  await getField(page, 'If {Data: item} is blank').waitFor();
+  await captureScreen(page, 'workflow-data-parameter');
+});
