@@ -28,7 +28,6 @@ test('each organization shows only its own contacts', async ({ page, owner }) =>
   await createOrganization(owner.email, 'Second Business');
   const { code } = await requestLink(page, owner.email);
   await getField(page, '6-digit code').fill(code);
-  await getButton(page, 'Sign in').click();
   await getText(page, 'Acme').click();
   await openTab(page, 'Contacts');
   await expect(getText(page, 'Ana')).toBeVisible();

@@ -19,7 +19,6 @@ test('after the setup, sign-in asks for a second code', async ({ page, owner }) 
   await getButton(page, 'Email me a link').click();
   await expect(getText(page, 'Check your email')).toBeVisible();
   await getField(page, '6-digit code').fill((await readSignInMail(mailboxUrl, owner.email)).code);
-  await getButton(page, 'Sign in').click();
   await getButton(page, 'Use a recovery code').click();
   await getField(page, 'Recovery code').fill(recoveryCode);
   await getButton(page, 'Verify').click();

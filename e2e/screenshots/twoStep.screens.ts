@@ -23,7 +23,6 @@ test('two-step verification', async ({ page, owner }) => {
   await captureScreen(page, 'reauthentication');
   const [{ text }] = await listMail(mailboxUrl, owner.email);
   await getField(page, '6-digit code').fill(/^\d{6}/m.exec(text)?.[0] ?? '');
-  await getButton(page, 'Verify').click();
   await expect(getButton(page, 'Copy key')).toBeVisible();
   await captureScreen(page, 'two-step-setup');
   await getField(page, '6-digit code').fill(await generateSetupCode(page));

@@ -4,10 +4,7 @@ import { createErrorReply } from '../../../dev/testing/memoryServer';
 import { createEnvironment, createMembership } from '../../testing/environment';
 import { advanceTime, openLink, pressButton, renderApp, typeText } from '../../testing/renderApp';
 
-async function submitCode(code, label = '6-digit code') {
-  await typeText(label, code);
-  await pressButton('Verify');
-}
+const submitCode = (code) => typeText('6-digit code', code);
 
 const listBodies = ({ requests }, url) =>
   requests.filter((request) => request.url === url).map(({ body }) => body);
@@ -37,8 +34,23 @@ describe('the second factor of a sign-in', () => {
   it('accepts a recovery code', async () => {
     const { server } = await openSignInLink();
     await pressButton('Use a recovery code');
-    await submitCode('abcd-efgh', 'Recovery code');
+    await typeText('Recovery code', 'abcd-efgh');
+    await pressButton('Verify');
     expect(listBodies(server, '/auth/magic/verify').at(-1).twoStepCode).toBe('abcd-efgh');
+  });
+
+  it('sends no incomplete code', async () => {
+    const { server } = await openSignInLink();
+    await submitCode('12345');
+    expect(listBodies(server, '/auth/magic/verify')).toHaveLength(1);
+  });
+
+  it('does not resend a wrong code when only whitespace changes', async () => {
+    const { server } = await openSignInLink();
+    server.writeFaults.push(createErrorReply(400, 'invalid_code'));
+    await submitCode('123456');
+    await submitCode('123456 ');
+    expect(listBodies(server, '/auth/magic/verify')).toHaveLength(2);
   });
 
   it('stays open after a wrong code', async () => {

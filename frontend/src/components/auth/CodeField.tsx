@@ -1,4 +1,4 @@
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
@@ -11,10 +11,12 @@ export interface CodeValues {
   code: string;
 }
 
+const normalizeCode = (text: string) => convertToLatinDigits(text).replace(/\s/g, '');
+
 const DIGITS_SCHEMA = v.object({
   code: v.pipe(
     v.string(),
-    v.transform((text) => convertToLatinDigits(text).replace(/\s/g, '')),
+    v.transform(normalizeCode),
     v.regex(/^\d{6}$/, () => i18n.t('auth.invalidCode')),
   ),
 });
@@ -29,13 +31,25 @@ export function useCodeForm(isRecoveryCode = false) {
   });
 }
 
-interface CodeFieldProps extends Pick<TextFieldProps<CodeValues>, 'autoFocus' | 'onSubmitEditing'> {
+interface CodeFieldProps extends Pick<TextFieldProps<CodeValues>, 'autoFocus'> {
   control: Control<CodeValues>;
   isRecoveryCode?: boolean;
+  /** Called on the return key, and when an edit completes a different six-digit code. */
+  onSubmit?(): void;
 }
 
-export function CodeField({ isRecoveryCode, ...props }: CodeFieldProps) {
+export function CodeField({ isRecoveryCode, onSubmit, ...props }: CodeFieldProps) {
   const { t } = useTranslation();
+  const { field, formState } = useController({ control: props.control, name: 'code' });
+  // A code is single-use, so a concurrent second request would fail.
+  const submitCode = formState.isSubmitting ? undefined : onSubmit;
+
+  function changeDigits(code: string): void {
+    const isChanged = normalizeCode(code) !== normalizeCode(field.value);
+    field.onChange(code);
+    if (isChanged && v.is(DIGITS_SCHEMA, { code })) submitCode?.();
+  }
+
   return isRecoveryCode ? (
     <TextField
       {...props}
@@ -43,6 +57,7 @@ export function CodeField({ isRecoveryCode, ...props }: CodeFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       label={t('twoStep.recoveryCode')}
+      onSubmitEditing={submitCode}
     />
   ) : (
     <TextField
@@ -51,6 +66,8 @@ export function CodeField({ isRecoveryCode, ...props }: CodeFieldProps) {
       kind="integer"
       autoComplete="one-time-code"
       label={t('auth.code')}
+      onChangeText={changeDigits}
+      onSubmitEditing={submitCode}
     />
   );
 }

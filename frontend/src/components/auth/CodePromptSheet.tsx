@@ -27,7 +27,7 @@ function CodeForm({ prompt, isRecoveryCode }: { prompt: CodePrompt; isRecoveryCo
         control={form.control}
         isRecoveryCode={isRecoveryCode}
         autoFocus
-        onSubmitEditing={submitCode}
+        onSubmit={submitCode}
       />
       <Button label={t('twoStep.verify')} isLoading={isSubmitting} onPress={submitCode} />
     </>

@@ -35,7 +35,7 @@ export function CodeStep({ request: { email, serverUrl }, onBack }: CodeStepProp
   return (
     <AuthLayout title={t('auth.checkEmail')} message={t('auth.linkSent', { email })}>
       {errorMessage && <Notice tone="error" message={errorMessage} />}
-      <CodeField control={form.control} onSubmitEditing={signIn} />
+      <CodeField control={form.control} onSubmit={signIn} />
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={signIn} />
       <Button
         variant="outlined"
