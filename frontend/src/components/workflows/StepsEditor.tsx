@@ -31,19 +31,25 @@ interface StepsEditorProps {
   steps: WorkflowStep[];
   /** The kinds of record that the trigger supplies. */
   recordKinds: string[];
+  /** The number of attempts to save the workflow. */
+  submitCount: number;
   getError(index: number): string | undefined;
   onChange(steps: WorkflowStep[]): void;
 }
 
-export function StepsEditor({ catalog, steps, recordKinds, getError, onChange }: StepsEditorProps) {
+export function StepsEditor(props: StepsEditorProps) {
+  const { catalog, steps, recordKinds, submitCount, getError, onChange } = props;
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
   const typeSheet = useDisclosure();
-  const [expandedIndex, setExpandedIndex] = useState<number>();
+  const [expanded, setExpanded] = useState<{ index: number; submitCountAtInsertion?: number }>();
+  const expandedIndex = expanded?.index;
+  // An inserted step shows no error until it is collapsed or the form is submitted.
+  const isErrorDeferred = expanded?.submitCountAtInsertion === submitCount;
   const [target, setTarget] = useState({ index: 0, branch: '' as stepList.Branch });
 
-  function replaceSteps(newSteps: WorkflowStep[], newExpandedIndex?: number): void {
-    setExpandedIndex(newExpandedIndex);
+  function replaceSteps(newSteps: WorkflowStep[]): void {
+    setExpanded(undefined);
     onChange(newSteps);
   }
 
@@ -59,7 +65,8 @@ export function StepsEditor({ catalog, steps, recordKinds, getError, onChange }:
     const options = catalog.steps.find((each) => each.type === type)?.options ?? [];
     const params = DEFAULT_ACTION_PARAMS[type] ?? getDefaultParams(options);
     const step = { type, params, branch: target.branch };
-    replaceSteps(insertAt(steps, target.index, step), target.index);
+    setExpanded({ index: target.index, submitCountAtInsertion: submitCount });
+    onChange(insertAt(steps, target.index, step));
   }
 
   function removeStep(index: number): void {
@@ -110,9 +117,9 @@ export function StepsEditor({ catalog, steps, recordKinds, getError, onChange }:
         <Fragment key={index}>
           <StepCard
             {...summary}
-            error={getError(index)}
+            error={index === expandedIndex && isErrorDeferred ? undefined : getError(index)}
             menu={menu}
-            onPress={() => setExpandedIndex(index === expandedIndex ? undefined : index)}
+            onPress={() => setExpanded(index === expandedIndex ? undefined : { index })}
           >
             {index === expandedIndex && renderFields(step, index)}
           </StepCard>

@@ -59,8 +59,10 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
     problems.find(({ stepIndex }) => stepIndex === index)?.message;
   const recordKinds =
     catalog.triggers.find(({ type }) => type === trigger.value.type)?.records ?? [];
-  // An empty editor is not an error until the user tries to enable it.
-  const isTriggerProblemShown = steps.value.length > 0 || enabled;
+  // A trigger that the user has not reached yet is not an error until the workflow is enabled.
+  const isTriggerReached = record !== undefined || trigger.value.type !== '';
+  const isTriggerProblemShown =
+    (isTriggerReached && steps.value.length > 0) || enabled || triggerState.invalid;
 
   const getDefaultName = (triggerType: string) =>
     catalog.triggers.find(({ type }) => type === triggerType)?.label ?? t('workflows.new');
@@ -130,6 +132,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
         <StepsEditor
           {...{ catalog, recordKinds }}
           steps={steps.value}
+          submitCount={formState.submitCount}
           getError={(index) => findProblem(index) ?? formState.errors.steps?.[index]?.message}
           onChange={steps.onChange}
         />
