@@ -38,7 +38,12 @@ export function Notice({ message, tone = 'info', icon, action, isBanner }: Notic
       </Text>
       {action && (
         <Touchable hitSlop={14} onPress={() => action.onPress()}>
-          <Text variant="action" color={tone} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+          <Text
+            variant="action"
+            color={tone}
+            style={styles.action}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -59,5 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   rounded: { borderRadius: radius.field },
+  // A fallback font, as for Arabic, may lack the medium weight that marks an action elsewhere.
+  action: { fontWeight: '700' },
   message: { minWidth: '50%', fontWeight: '400' },
 });

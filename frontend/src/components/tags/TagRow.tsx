@@ -28,9 +28,14 @@ export function TagRow({ tag, onPress }: TagRowProps) {
           : joinDetails(t('contacts.count', getCountOptions(count)), ...details)
       }
       subtitleLines={2}
-      leading={<IconTile icon="tag" tone={count > 0 ? 'info' : 'neutral'} />}
-      trailing={<Icon name="dots-vertical" />}
-      onPress={onPress}
+      leading={
+        <IconTile
+          icon={tag.isChanging ? 'progress-clock' : 'tag'}
+          tone={count > 0 ? 'info' : 'neutral'}
+        />
+      }
+      trailing={tag.isChanging ? undefined : <Icon name="dots-vertical" />}
+      onPress={tag.isChanging ? undefined : onPress}
     />
   );
 }
