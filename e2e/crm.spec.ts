@@ -107,7 +107,7 @@ test('completing a task can be undone', async ({ page, owner }) => {
   await getButton(page, 'Save').click();
   const checkbox = page.getByRole('checkbox', { name: 'Call Dana' });
   await checkbox.click();
-  await expect(getText(page, 'Nothing due today')).toBeVisible();
+  await expect(getText(page, 'Nothing to do')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expect(checkbox).toBeVisible();
   await expect.poll(async () => (await getFirstRecord(owner, '/tasks'))?.done).toBe(false);

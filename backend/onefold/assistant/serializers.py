@@ -14,6 +14,9 @@ class AiSettingsSerializer(Serializer):
     daily_call_limit = serializers.IntegerField(min_value=0, max_value=MAX_DAILY_CALL_LIMIT)
     scores_leads = serializers.BooleanField()
     has_provider = serializers.BooleanField(read_only=True)
+    can_transcribe = serializers.BooleanField(
+        read_only=True, help_text="Whether the provider has a transcriptionModel."
+    )
     today_call_count = serializers.IntegerField(read_only=True)
     period_call_count = serializers.IntegerField(read_only=True, help_text="In the last 30 days.")
 

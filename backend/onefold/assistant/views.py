@@ -25,9 +25,11 @@ class AiSettingsView(TenantView):
 
     def get(self, request: Request) -> Response:
         organization = self.actor.organization
+        provider = find_provider(ProviderKind.AI)
         values = {
             **vars(ai_usage.get_ai_settings()),
-            "has_provider": find_provider(ProviderKind.AI) is not None,
+            "has_provider": provider is not None,
+            "can_transcribe": bool(provider and provider.transcription_model),
             "today_call_count": ai_usage.count_calls(organization, 1),
             "period_call_count": ai_usage.count_calls(organization, ai_usage.USAGE_PERIOD_DAYS),
         }

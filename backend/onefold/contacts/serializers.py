@@ -116,4 +116,13 @@ class TimelineEntrySerializer(ColumnSerializer[Event]):
 
     class Meta:
         model = Event
-        fields = ("id", "type", "resource", "record_id", "actor_name", "data", "created_at")
+        fields = (
+            "id",
+            "type",
+            "resource",
+            "record_id",
+            "actor_name",
+            "source",
+            "data",
+            "created_at",
+        )

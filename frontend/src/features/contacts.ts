@@ -1,3 +1,4 @@
+import { contactTimelineRows } from '../components/contacts/timelineRows';
 import { contactsResource } from '../resources/contacts';
 import { notesResource } from '../resources/notes';
 import { savedFiltersResource } from '../resources/savedFilters';
@@ -92,24 +93,5 @@ export const contactsFeature: Feature = {
       getComponent: () => require('../components/contacts/NotesTab').default,
     },
   ],
-  timelineRows: {
-    'contact.created': ({ actorName }, t) => ({
-      icon: 'account-plus',
-      tone: 'success',
-      title: t('contacts.events.created'),
-      subtitle: actorName ? t('common.byName', { name: actorName }) : undefined,
-    }),
-    'contact.updated': ({ actorName }, t) => ({
-      icon: 'account-edit',
-      tone: 'neutral',
-      title: t('contacts.events.updated'),
-      subtitle: actorName ? t('common.byName', { name: actorName }) : undefined,
-    }),
-    'note.created': ({ actorName, data }, t) => ({
-      icon: 'note-text',
-      tone: 'warning',
-      title: actorName ? t('contacts.events.note', { name: actorName }) : t('contacts.note'),
-      subtitle: String(data.excerpt ?? ''),
-    }),
-  },
+  timelineRows: contactTimelineRows,
 };

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.db.models import F
 
-from onefold.providers.models import AiUsage
+from onefold.providers.models import AiUsage, Provider
 
 
 def request_outline(api):
@@ -20,6 +20,7 @@ def test_settings_have_defaults(api):
         "dailyCallLimit": 500,
         "scoresLeads": True,
         "hasProvider": False,
+        "canTranscribe": False,
         "todayCallCount": 0,
         "periodCallCount": 0,
     }
@@ -55,3 +56,9 @@ def test_connection_test_ignores_the_limit(api, ai_standin):
 @pytest.mark.parametrize("limit", [-1, 10**10, "many"])
 def test_invalid_limit_is_refused(api, limit):
     assert "dailyCallLimit" in api.patch("/ai/settings", {"dailyCallLimit": limit}).json()["fields"]
+
+
+@pytest.mark.parametrize(("model_name", "expected"), [("", False), ("speech", True)])
+def test_can_transcribe_needs_a_transcription_model(api, ai_standin, model_name, expected):
+    Provider.objects.update(transcription_model=model_name)
+    assert api.get("/ai/settings").json()["canTranscribe"] is expected

@@ -1,5 +1,8 @@
+from dataclasses import replace
+
 import pytest
 
+from onefold.contacts.services import create_contact, update_contact
 from tests.support import get_results
 
 
@@ -27,3 +30,10 @@ def test_timeline_shows_a_notes_edited_text(api, contact_id, note_url):
 def test_deleted_note_leaves_the_timeline(api, contact_id, note_url):
     api.delete(note_url)
     assert get_results(api, f"/contacts/{contact_id}/timeline", field="type") == ["contact.created"]
+
+
+def test_timeline_names_the_source_and_the_added_tags(api, actor):
+    contact = create_contact(actor, {"first_name": "Ana"})
+    update_contact(replace(actor, source="workflow"), contact, {"tags": ["VIP"]})
+    entry = get_results(api, f"/contacts/{contact.id}/timeline")[0]
+    assert (entry["source"], entry["data"]["addedTags"]) == ("workflow", ["VIP"])

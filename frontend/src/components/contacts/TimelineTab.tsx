@@ -54,6 +54,7 @@ function useUnsentNoteEntries(contactId: string): TimelineEntry[] {
     resource: notesResource.name,
     recordId: id,
     actorName: user.displayName,
+    source: 'api',
     data: { excerpt: body },
     createdAt,
   }));

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useAiSettings } from '../../components/assistant/useAiSettings';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PermissionDenied } from '../../components/common/PermissionDenied';
@@ -11,6 +12,7 @@ import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { LevelMeter } from '../../components/recordings/LevelMeter';
+import { NoTranscriptNotice } from '../../components/recordings/NoTranscriptNotice';
 import { useRecorder } from '../../components/recordings/useRecorder';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -27,6 +29,8 @@ function MeetingRecorder({ meeting, title }: { meeting: Meeting; title: string }
   const recorder = useRecorder(meeting);
   const { phase, isRecording, startRecording, finishRecording } = recorder;
   const isActive = phase === 'active' || phase === 'finished';
+  const isBeforeStart = phase === 'idle' || phase === 'starting';
+  const canTranscribe = useAiSettings().data?.canTranscribe !== false;
 
   usePreventRemove(phase === 'active', async () => {
     const isConfirmed = await confirm({
@@ -59,6 +63,7 @@ function MeetingRecorder({ meeting, title }: { meeting: Meeting; title: string }
   );
   return (
     <Screen title={title} subtitle={meeting.title} footer={isActive && controls}>
+      {isBeforeStart && !canTranscribe && <NoTranscriptNotice />}
       <ScrollView contentContainerStyle={[styles.content, isActive && styles.activeContent]}>
         {phase === 'denied' && (
           <PermissionDenied
@@ -69,11 +74,15 @@ function MeetingRecorder({ meeting, title }: { meeting: Meeting; title: string }
             <Button variant="text" label={t('common.retry')} onPress={startRecording} />
           </PermissionDenied>
         )}
-        {(phase === 'idle' || phase === 'starting') && (
+        {isBeforeStart && (
           <EmptyState
             icon="account-voice"
             title={t('scheduling.recorder.consentTitle')}
-            message={t('scheduling.recorder.consentMessage')}
+            message={t(
+              canTranscribe
+                ? 'scheduling.recorder.consentMessage'
+                : 'scheduling.recorder.consentMessageWithoutAi',
+            )}
             action={{
               icon: 'microphone-outline',
               label: t('scheduling.recorder.start'),

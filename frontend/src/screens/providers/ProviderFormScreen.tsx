@@ -21,6 +21,7 @@ import {
   toFormValues,
   toRequest,
 } from '../../components/providers/providerValues';
+import { ServicePresets } from '../../components/providers/ServicePresets';
 import { useProviderTest } from '../../components/providers/useProviderTest';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -65,6 +66,7 @@ function ProviderForm({ kind, provider }: { kind: ProviderKind; provider?: Provi
     >
       <Notice message={t(`providers.kinds.${kind}.help`)} />
       {kind === 'email' && !provider && <MailboxLink isConnected={false} />}
+      <ServicePresets kind={kind} form={form} />
       {PROVIDER_KINDS[kind].sections.map(({ titleKey, fields }) => (
         <Section key={titleKey} title={t(titleKey)}>
           <Card variant="padded">

@@ -13,6 +13,7 @@ import { TextField } from '../../components/form/TextField';
 import { DueShortcuts, getDefaultDueTime } from '../../components/tasks/DueShortcuts';
 import { RecurrenceFields } from '../../components/tasks/RecurrenceFields';
 import { taskSchema, type TaskValues } from '../../components/tasks/taskSchema';
+import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useNextTaskPrompt } from '../../hooks/useNextTaskPrompt';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -29,6 +30,7 @@ import { createResolver } from '../../utils/validation';
 function TaskForm({ task, title }: { task?: Task; title: string }) {
   const { t } = useTranslation();
   const { user, role } = useWorkspace();
+  const { showMessage } = useFeedback();
   const params = useRouteParams<'TaskForm'>();
   const saveTask = useSaveRecord(tasksResource, task);
   const { deleteRecord } = useRecordActions(tasksResource);
@@ -70,6 +72,7 @@ function TaskForm({ task, title }: { task?: Task; title: string }) {
       contactName: contactId && (contact?.displayName ?? task?.contactName),
       dealTitle: dealId && (deal?.title ?? task?.dealTitle),
     });
+    if (!task && !body.dueAt) showMessage(t('tasks.addedWithoutDate'));
     if (task && body.done && !form.formState.defaultValues?.done) {
       void promptNextTask({ ...task, ...body });
     }

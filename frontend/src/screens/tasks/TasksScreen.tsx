@@ -14,17 +14,20 @@ import { useAppNavigation } from '../../navigation/routes';
 import { type DueGroup, tasksResource } from '../../resources/tasks';
 import { TEAM_ROLES } from '../../utils/roles';
 
-const DUE_GROUPS: DueGroup[] = ['overdue', 'today', 'upcoming', 'done'];
+type TaskGroup = DueGroup | 'open';
+
+const GROUPS: TaskGroup[] = ['open', 'overdue', 'today', 'upcoming', 'done'];
 
 export default function TasksScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { user, role } = useWorkspace();
-  const [due, setDue] = useState<DueGroup>('today');
+  const [group, setGroup] = useState<TaskGroup>('open');
   const [assigneeId, setAssigneeId] = useState<string | undefined>(user.id);
   const assigneeSheet = useDisclosure();
-  const ordering = due === 'done' ? '-updatedAt' : 'dueAt';
-  const list = useRecordList(tasksResource, { due, assigneeId, ordering });
+  const ordering = group === 'done' ? '-updatedAt' : 'dueAt';
+  const groupFilter = group === 'open' ? { done: false } : { due: group };
+  const list = useRecordList(tasksResource, { ...groupFilter, assigneeId, ordering });
   const assigneeOptions = [
     { value: user.id, label: t('tasks.mine') },
     { value: undefined, label: t('common.everyone') },
@@ -52,17 +55,17 @@ export default function TasksScreen() {
       }
     >
       <ChipRow
-        options={DUE_GROUPS.map((value) => ({ value, label: t(`tasks.groups.${value}`) }))}
-        value={due}
-        onChange={setDue}
+        options={GROUPS.map((value) => ({ value, label: t(`tasks.groups.${value}`) }))}
+        value={group}
+        onChange={setGroup}
       />
       <PagedList
-        key={due}
+        key={group}
         list={list}
         renderRow={renderTaskRow}
         empty={{
           icon: 'check-circle-outline',
-          title: t(`tasks.empty.${due}`),
+          title: t(`tasks.empty.${group}`),
           message: t('tasks.emptyMessage'),
           action: { label: t('tasks.add'), icon: 'plus', onPress: addTask },
         }}
