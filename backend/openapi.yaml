@@ -15135,12 +15135,16 @@ components:
           type: boolean
         hasProvider:
           type: boolean
+        canTranscribe:
+          type: boolean
+          description: Whether the provider has a transcriptionModel.
         todayCallCount:
           type: integer
         periodCallCount:
           type: integer
           description: In the last 30 days.
       required:
+      - canTranscribe
       - dailyCallLimit
       - hasProvider
       - periodCallCount
@@ -25744,6 +25748,8 @@ components:
         actorName:
           type: string
           nullable: true
+        source:
+          type: string
         data:
           type: object
           additionalProperties: {}
@@ -25757,6 +25763,7 @@ components:
       - id
       - recordId
       - resource
+      - source
       - type
     TranscriptSegment:
       type: object

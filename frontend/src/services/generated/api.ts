@@ -6329,6 +6329,8 @@ export type AiSettings = {
   dailyCallLimit: number;
   scoresLeads: boolean;
   hasProvider: boolean;
+  /** Whether the provider has a transcriptionModel. */
+  canTranscribe: boolean;
   todayCallCount: number;
   /** In the last 30 days. */
   periodCallCount: number;
@@ -7106,6 +7108,7 @@ export type TimelineEntry = {
   resource: string;
   recordId: string;
   actorName: string | null;
+  source: string;
   data: {
     [key: string]: unknown;
   };
