@@ -1,16 +1,11 @@
 /** The stack that Playwright drives: a fresh database, the real server and the dev entry. */
 import { APP_PORT_OFFSET, END_TO_END_PORT_OFFSET } from '../ports';
-import { devPort, endToEndDatabaseUrl, rootDirectory } from './environment';
-import { getServerEnvironment, listServerCommands, prepareDatabase, runTogether } from './stack';
+import { devPort, rootDirectory } from './environment';
+import { getEndToEndEnvironment, listServerCommands, prepareDatabase, runTogether } from './stack';
 
 const port = devPort + END_TO_END_PORT_OFFSET;
 const appPort = port + APP_PORT_OFFSET;
-const env = getServerEnvironment(port, {
-  DATABASE_URL: endToEndDatabaseUrl,
-  PUBLIC_URL: `http://localhost:${port}`,
-  APP_URL: `http://localhost:${appPort}/`,
-  MEDIA_ROOT: `${rootDirectory}/.cache/e2e-media`,
-});
+const env = getEndToEndEnvironment(port);
 
 prepareDatabase(env, '--reset');
 runTogether([

@@ -1,6 +1,13 @@
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
-import { backendDirectory, getServerPath, runOrExit } from './environment';
+import { APP_PORT_OFFSET } from '../ports';
+import {
+  backendDirectory,
+  endToEndDatabaseUrl,
+  getServerPath,
+  rootDirectory,
+  runOrExit,
+} from './environment';
 
 type Environment = Record<string, string>;
 
@@ -38,5 +45,14 @@ export function runTogether(commands: ConcurrentlyCommandInput[]): void {
     prefixColors: 'auto',
   }).result.catch(() => {
     process.exitCode = 1;
+  });
+}
+
+export function getEndToEndEnvironment(port: number): Environment {
+  return getServerEnvironment(port, {
+    DATABASE_URL: endToEndDatabaseUrl,
+    PUBLIC_URL: `http://localhost:${port}`,
+    APP_URL: `http://localhost:${port + APP_PORT_OFFSET}/`,
+    MEDIA_ROOT: `${rootDirectory}/.cache/e2e-media`,
   });
 }

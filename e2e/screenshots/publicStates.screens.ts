@@ -1,4 +1,4 @@
-import { listMail, type MailboxMessage, readSignInMail } from '../../dev/mailbox';
+import { listMail, readSignInMail } from '../../dev/mailbox';
 import { createEmail, createOrganization, runManagementCommand } from '../support/accounts';
 import { mailboxUrl, serverUrl } from '../support/addresses';
 import { uploadFile } from '../support/files';
@@ -62,7 +62,7 @@ for (const [language, [name, clientName, title]] of Object.entries(SAMPLES)) {
       const owner = await createOrganization(createEmail(), name);
       await owner.patch('/organization', { locale: language });
       await owner.patch('/me', { language });
-      const mailbox = await addProvider(owner, 'email');
+      await addProvider(owner, 'email');
       const email = createEmail();
       const contactId = (await owner.post('/contacts', { firstName: clientName, email })).id;
       const lines = [{ desc: title, qty: '2', unitPrice: '450', taxRate: '0.10' }];
@@ -130,13 +130,10 @@ for (const [language, [name, clientName, title]] of Object.entries(SAMPLES)) {
       const [digest] = await listMail(mailboxUrl, owner.email);
       await captureEmail(page, digest, `${language}-digest-email`);
 
-      const listReminders = async () => {
-        const emails: MailboxMessage[] = [
-          ...(await mailbox.listReceived()),
-          ...(await listMail(mailboxUrl, email)),
-        ];
-        return emails.filter(({ subject }) => /^Reminder|تذكير/.test(subject));
-      };
+      const listReminders = async () =>
+        (await listMail(mailboxUrl, email)).filter(({ subject }) =>
+          /^(Reminder|تذكير)/.test(subject),
+        );
       await expect.poll(listReminders, MAIL_TIMEOUT).toHaveLength(3);
       for (const [index, reminder] of (await listReminders()).entries()) {
         await captureEmail(page, reminder, `${language}-reminder-email-${index + 1}`);

@@ -73,7 +73,7 @@ test('workflow with received data', async ({ page, owner }) => {
     trigger: { type: 'webhook', params: {} },
     steps: [{ type: 'create_task', params: { title: 'Ship {{data.item}} to {{fullName}}' } }],
   });
-  await openApp(page, owner, `/workflows/${id}`);
+  await openApp(page, owner, `/workflow-editor/${id}`);
   await captureScreen(page, 'workflow-data');
   await getText(page, 'Create a task').click();
   await getText(page, 'Title').click();

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page, request } from '@playwright/test';
 
 import { readSignInMail } from '../../dev/mailbox';
-import { backendDirectory, endToEndDatabaseUrl, runOrExit } from '../../dev/scripts/environment';
-import { getServerEnvironment } from '../../dev/scripts/stack';
+import { backendDirectory, runOrExit } from '../../dev/scripts/environment';
+import { getEndToEndEnvironment } from '../../dev/scripts/stack';
 import { SESSION_KEY } from '../../frontend/src/store/storageKeys';
 import { appUrl, mailboxUrl, serverPort, serverUrl } from './addresses';
 
@@ -87,6 +87,6 @@ export async function openApp(page: Page, account: Account, path = '/'): Promise
 }
 
 export function runManagementCommand(command: string): void {
-  const env = getServerEnvironment(serverPort, { DATABASE_URL: endToEndDatabaseUrl });
+  const env = getEndToEndEnvironment(serverPort);
   runOrExit(`python manage.py ${command}`, backendDirectory, env);
 }

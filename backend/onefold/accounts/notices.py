@@ -1,17 +1,17 @@
 """Emails that tell a user of a new device, or of a change to their second factor."""
 
 import logging
-from datetime import timedelta
+from datetime import UTC, timedelta
 
 from django.db import transaction
 from django.utils import timezone, translation
-from django.utils.formats import date_format
 from django.utils.translation import gettext
 from django.utils.translation import gettext_lazy as _
 
 from onefold.accounts.models import NoticeKind, SecurityNotice, User
 from onefold.core.jobs import enqueue_on_commit, periodic_task
 from onefold.core.mail import EmailContent, build_email
+from onefold.core.templatetags.local_dates import format_date_time
 
 logger = logging.getLogger(__name__)
 
@@ -27,9 +27,11 @@ SUBJECTS = {
 
 
 def build_content(notice: SecurityNotice) -> EmailContent:
+    with timezone.override(UTC):
+        time_text = format_date_time(notice.created_at)
     details = [
         gettext("Account: %s") % notice.user.email,
-        gettext("Time: %s UTC") % date_format(notice.created_at, "DATETIME_FORMAT"),
+        gettext("Time: %s UTC") % time_text,
     ]
     if notice.device_name:
         # The signing-in client chooses the name, so it may not add lines of its own.

@@ -22,6 +22,8 @@ class EmailContent:
     footnote: str = ""
     # Further (label, URL) pairs, shown as links after the action.
     links: Sequence[tuple[str, str]] = ()
+    # (heading, detail) pairs, shown as a list after the paragraphs.
+    entries: Sequence[tuple[str, str]] = ()
 
 
 def build_email(

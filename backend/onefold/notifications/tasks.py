@@ -23,9 +23,9 @@ DIGEST_ITEM_LIMIT = 20
 RETENTION_PERIOD = timedelta(days=90)
 
 
-def describe_notification(notification: Notification) -> str:
+def describe_notification(notification: Notification) -> tuple[str, str]:
     heading = filter(None, (notification.title, getattr(notification.actor, "display_name", "")))
-    return f"{' · '.join(heading)}\n{notification.body}".strip()
+    return " · ".join(heading), notification.body
 
 
 def send_digest(member: Member, notifications: list[Notification]) -> None:
@@ -35,7 +35,8 @@ def send_digest(member: Member, notifications: list[Notification]) -> None:
         )
         content = EmailContent(
             subject=subject % {"count": len(notifications)},
-            paragraphs=[describe_notification(each) for each in notifications[:DIGEST_ITEM_LIMIT]],
+            paragraphs=[],
+            entries=[describe_notification(each) for each in notifications[:DIGEST_ITEM_LIMIT]],
             action_label=_("Open notifications"),
             action_url=f"{settings.APP_URL}notifications",
         )

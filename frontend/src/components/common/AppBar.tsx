@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { APP_BAR_FONT_SCALE, spacing } from '../../styles/tokens';
@@ -28,6 +29,9 @@ export interface AppBarProps {
 export function AppBar(props: AppBarProps) {
   const { title, subtitle, titleMenu, actions = [], headerContent, onBack } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  // A single word shrinks instead, since a second line would split it.
+  const titleLineCount = isLargeText && title?.includes(' ') ? 2 : 1;
   const barStyle = { backgroundColor: usePalette().appBar, paddingTop: useSafeAreaInsets().top };
   const renderLine = (position: 'title' | 'subtitle', text?: string) =>
     text ? (
@@ -36,7 +40,7 @@ export function AppBar(props: AppBarProps) {
           variant={position === 'title' ? 'title' : 'secondary'}
           color={position === 'title' ? 'onAppBar' : 'onAppBarSecondary'}
           role={position === 'title' ? 'heading' : undefined}
-          numberOfLines={1}
+          numberOfLines={position === 'title' ? titleLineCount : 1}
           maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
           adjustsFontSizeToFit={position === 'title'}
           minimumFontScale={0.8}

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { sitesResource } from '../../resources/sites';
 import { type Site, useSitesDuplicateCreateMutation } from '../../services/generated/api';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
+import { getSiteStatus } from './StatusPill';
 import { useSetSitePublished } from './useSetSitePublished';
 
 interface SiteMenuProps {
@@ -36,11 +37,13 @@ export function SiteMenu({ site, ...sheetProps }: SiteMenuProps) {
   return (
     <MenuSheet {...sheetProps} title={site.name}>
       <MenuRow icon="content-copy" title={t('sites.duplicate')} onPress={duplicateSite} />
-      <MenuRow
-        icon={site.published ? 'web-off' : 'web'}
-        title={t(site.published ? 'sites.takeOffline' : 'sites.putOnline')}
-        onPress={() => setPublished(!site.published)}
-      />
+      {getSiteStatus(site) !== 'draft' && (
+        <MenuRow
+          icon={site.published ? 'web-off' : 'web'}
+          title={t(site.published ? 'sites.takeOffline' : 'sites.putOnline')}
+          onPress={() => setPublished(!site.published)}
+        />
+      )}
       <MenuRow
         icon="delete-outline"
         title={t('common.delete')}

@@ -34,6 +34,11 @@
   gap: 8px;
 }
 
+.amount.void {
+  color: var(--secondary-text);
+  text-decoration: line-through;
+}
+
 .status {
   display: inline-block;
   padding: 2px 12px;

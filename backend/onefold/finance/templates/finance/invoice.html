@@ -5,7 +5,7 @@
 <section class="card overview">
   <div>
     <h1>{{ title }} <span class="status {{ invoice.status }}">{{ invoice.get_status_display }}</span></h1>
-    <p class="amount">{% if is_unpaid %}{{ balance }}{% else %}{{ total }}{% endif %}</p>
+    <p class="amount {{ invoice.status }}">{% if is_unpaid %}{{ balance }}{% else %}{{ total }}{% endif %}</p>
     <p class="secondary">
       {% if is_unpaid %}{% blocktranslate %}Due {{ due_date }}{% endblocktranslate %}
       {% elif invoice.status == "paid" %}{% translate "Paid in full. Thank you!" %}
