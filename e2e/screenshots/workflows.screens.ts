@@ -21,7 +21,7 @@ test('workflows', async ({ page }) => {
   await getButton(page, /^Run log/).click();
   await captureScreen(page, 'workflow-runs');
   await page.getByRole('button', { name: /\w.*Waiting/ }).click();
-  await captureScreen(page, 'workflow-run');
+  await captureScreen(page, 'workflow-run', { translatedPath: '/workflow-catalog' });
 });
 
 test('workflow states', async ({ page, owner }) => {

@@ -5,6 +5,7 @@ import { formatDateTime } from '../../utils/dates';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
 import { StatusPill } from './StatusPill';
 import { summarizeStep } from './summaries';
 import type { Catalog } from './useCatalog';
@@ -28,8 +29,17 @@ export function RunSteps({ catalog, steps, isDryRun }: RunStepsProps) {
             leading={<IconTile icon={icon} tone={step.at ? tone : 'neutral'} />}
             title={tone === 'info' ? title : `${label}: ${title}`}
             titleLines={0}
-            subtitle={[step.message, time].filter(Boolean).join('\n')}
-            subtitleLines={6}
+            subtitle={
+              // Separate texts, since the message can have another direction than the time.
+              <>
+                {Boolean(step.message) && (
+                  <Text variant="secondary" numberOfLines={6}>
+                    {step.message}
+                  </Text>
+                )}
+                {time !== '' && <Text variant="secondary">{time}</Text>}
+              </>
+            }
             trailing={
               <StatusPill status={isDryRun && step.status === 'ok' ? 'wouldRun' : step.status} />
             }
