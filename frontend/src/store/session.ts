@@ -104,6 +104,18 @@ export async function loadSession(services: Services) {
     });
   }
 
+  /** Returns the token if it belongs to `userId` on `serverUrl`, and otherwise null. */
+  function getAccountToken(serverUrl: string, userId: string): string | null {
+    const state = getState();
+    return state.serverUrl === serverUrl && state.user?.id === userId ? state.token : null;
+  }
+
+  function revokeToken(): void {
+    createClient()
+      .post('/auth/logout')
+      .catch(() => undefined);
+  }
+
   /** Returns to Sign-in and keeps the queue, which resumes when the same user is back. */
   const expire = () => saveChanges({ token: null });
 
@@ -146,6 +158,8 @@ export async function loadSession(services: Services) {
     // A user who has never opened an organization takes this phone's language.
     const hasUnsavedLanguage = getState().hasUnsavedLanguage || !data.user.lastOrgId;
     const tokenIssuedAt = Date.now();
+    // The same user's previous token stays valid, since their open workspace may be sending it.
+    if (getState().token && !getAccountToken(serverUrl, data.user.id)) revokeToken();
     await saveChanges({ ...SIGNED_OUT, ...data, serverUrl, tokenIssuedAt, hasUnsavedLanguage });
   }
 
@@ -177,9 +191,7 @@ export async function loadSession(services: Services) {
   /** Ends the session and removes the user's data from the phone, even without a connection. */
   async function signOut(): Promise<void> {
     const prefix = getStoragePrefix();
-    createClient()
-      .post('/auth/logout')
-      .catch(() => undefined);
+    revokeToken();
     await saveChanges(SIGNED_OUT);
     const recordings = await loadRecordings(prefix);
     await Promise.allSettled(recordings.map(({ fileKey }) => services.audio.deleteFile(fileKey)));
@@ -197,11 +209,7 @@ export async function loadSession(services: Services) {
     expire,
     refreshAccount,
     updateUser,
-    /** Returns the token if it belongs to `userId` on `serverUrl`, and otherwise null. */
-    getAccountToken(serverUrl: string, userId: string): string | null {
-      const state = getState();
-      return state.serverUrl === serverUrl && state.user?.id === userId ? state.token : null;
-    },
+    getAccountToken,
     async countUnsentEdits(): Promise<number> {
       const prefix = getStoragePrefix();
       return (await listQueueKeys(prefix)).length + (await loadRecordings(prefix)).length;
