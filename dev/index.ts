@@ -6,6 +6,7 @@ import { deviceServices } from '../frontend/src/services/deviceServices';
 import { serverUrl } from './addresses';
 import { disableScreenReaderMode } from './browserAccessibility';
 import { createBrowserLayoutDirection } from './browserDirection';
+import { enableSubmitBehavior } from './browserKeyboard';
 import { browserServices } from './browserServices';
 import { applyBrowserStyles } from './browserStyles';
 import { DemoUsers } from './DemoUsers';
@@ -14,6 +15,7 @@ import { previewControls } from './previewControls';
 if (Platform.OS === 'web') {
   applyBrowserStyles();
   disableScreenReaderMode();
+  enableSubmitBehavior();
   window.previewControls = previewControls;
 }
 

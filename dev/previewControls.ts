@@ -4,17 +4,13 @@ import { Dimensions } from 'react-native';
 import { listContributions, screens } from '../frontend/src/features/registry';
 import { applyLanguage, i18n, type Language } from '../frontend/src/i18n';
 import type { Role } from '../frontend/src/utils/roles';
+import { findReactProps } from './reactProps';
 
 export interface PreviewRoute {
   name: string;
   path: string;
   roles: readonly Role[];
   resourceName?: string;
-}
-
-interface Fiber {
-  return: Fiber | null;
-  memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 }
 
 const previousStyles = new Map<HTMLElement, Pick<CSSStyleDeclaration, 'fontSize' | 'lineHeight'>>();
@@ -26,15 +22,12 @@ let reportedFontScale = 1;
 // react-native-web always reports 1. This listener runs before those of the app's hooks.
 Dimensions.addEventListener('change', ({ window }) => (window.fontScale = reportedFontScale));
 
-/** react-native-web drops the props that limit scaling, so they are read from React's tree. */
 function getMaxFontScale(element: HTMLElement): number {
-  const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
-  for (let fiber = entry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
-    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-    if (fiber.memoizedProps?.maxFontSizeMultiplier)
-      return fiber.memoizedProps.maxFontSizeMultiplier;
-  }
-  return Infinity;
+  const props = findReactProps(
+    element,
+    (each) => each.allowFontScaling === false || Boolean(each.maxFontSizeMultiplier),
+  );
+  return props?.allowFontScaling === false ? 1 : (props?.maxFontSizeMultiplier ?? Infinity);
 }
 
 function scaleText(fontScale: number): void {

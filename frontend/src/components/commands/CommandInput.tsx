@@ -27,7 +27,7 @@ export function CommandInput({ value, hasPreview, onChange, onSubmit }: CommandI
         autoFocus
         // A long command wraps, and the return key still submits it.
         multiline
-        blurOnSubmit
+        submitBehavior="blurAndSubmit"
         aria-label={t('commands.inputLabel')}
         value={value}
         placeholder={t('commands.placeholder')}
