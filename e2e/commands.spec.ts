@@ -50,6 +50,36 @@ test('with an AI provider, the proposed task can be edited before it is created'
   ]);
 });
 
+test("Enter previews a command, with its amount in the invoice's currency", async ({
+  page,
+  owner,
+}) => {
+  const { id: contactId } = await owner.post('/contacts', { firstName: 'Kenji' });
+  const lines = [{ desc: 'Staging', unitPrice: '900' }];
+  const invoice = await owner.post('/invoices', { contactId, currency: 'EUR', lines });
+  const provider = await addProvider(owner, 'ai');
+  const values = { invoiceId: invoice.number, amount: '120' };
+  const actionArguments = Object.entries(values).map(([name, value]) => ({ name, value }));
+  await openApp(page, owner);
+  await provider.queueReply({ actions: [{ type: 'record_payment', arguments: actionArguments }] });
+
+  await getButton(page, 'Open the command bar').click();
+  await getField(page, 'Command').fill('Kenji paid 120');
+  await getField(page, 'Command').press('Enter');
+
+  await expect(getText(page, '€120.00')).toBeVisible();
+  await expect(getField(page, 'Command')).toHaveValue('Kenji paid 120');
+});
+
+test("a previewed amount without a currency is in the organization's", async ({ page, owner }) => {
+  await owner.post('/contacts', { firstName: 'Kenji' });
+  await openApp(page, owner);
+
+  await enterCommand(page, 'invoice Kenji $500 for staging');
+
+  await expect(getText(page, '$500.00')).toBeVisible();
+});
+
 test('a deletion asks again, and a command opens the emptied list', async ({ page, owner }) => {
   await owner.post('/contacts', { firstName: 'Tom', lastName: 'Becker' });
   await openApp(page, owner);

@@ -105,7 +105,10 @@ def search_records(actor: Actor, kind: str, query: str) -> QuerySet[Any]:
 def describe_record(kind: str, record: Model) -> dict[str, str]:
     source = RECORD_SOURCES[kind]
     label = getattr(record, source.label_attribute)
-    return {"id": str(record.pk), "label": label, "detail": source.get_detail(record)}
+    option = {"id": str(record.pk), "label": label, "detail": source.get_detail(record)}
+    if isinstance(record, Deal | Invoice):
+        option["currency"] = record.currency
+    return option
 
 
 def lock_record(record: RecordT) -> RecordT:

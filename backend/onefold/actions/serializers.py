@@ -10,6 +10,7 @@ class ActionOptionSerializer(Serializer):
     id = serializers.CharField()
     label = serializers.CharField()  # type: ignore[assignment]
     detail = serializers.CharField()
+    currency = serializers.CharField(required=False, help_text="Only for a deal or an invoice.")
 
 
 class ActionParameterSerializer(Serializer):

@@ -19,6 +19,8 @@ interface ActionFieldsProps {
   mergeFields?: MergeField[];
   /** Records whose labels need no request. */
   knownOptions?: ActionOption[];
+  /** The currency of amounts when `params` names none. */
+  defaultCurrency?: string;
   /** Puts empty optional parameters behind a "More fields" row. */
   isCollapsed?: boolean;
   isOutlined?: boolean;
@@ -34,6 +36,7 @@ export function ActionFields(props: ActionFieldsProps) {
   const visibleParameters = parameters.filter(
     ({ name, required }) => isExpanded || required || getParam(params, name) || errors?.[name],
   );
+  const ownCurrency = getParam(params, 'currency') || getParam(params, 'values.currency');
   if (parameters.length === 0) return null;
   return (
     <Card isOutlined={props.isOutlined}>
@@ -42,7 +45,7 @@ export function ActionFields(props: ActionFieldsProps) {
           key={parameter.name}
           parameter={parameter}
           value={getParam(params, parameter.name)}
-          currency={getParam(params, 'currency') || getParam(params, 'values.currency')}
+          currency={ownCurrency || (props.defaultCurrency ?? '')}
           error={errors?.[parameter.name]?.join(' ')}
           mergeFields={props.mergeFields}
           knownOptions={knownOptions}

@@ -1,10 +1,8 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { type ActionOption, type ActionParameter, api } from '../../services/generated/api';
+import type { ActionOption, ActionParameter } from '../../services/generated/api';
 import { formatTime } from '../../utils/dates';
 import { formatMoney, formatNumber } from '../../utils/money';
 import { Icon, type IconName } from '../common/Icon';
@@ -16,6 +14,7 @@ import { labelMergeFields, type MergeField } from '../mergeFields/template';
 import { ParameterForm } from './ParameterForm';
 import { getRecordKind } from './params';
 import { RecordOptions } from './RecordOptions';
+import { useRecordOption } from './useRecordOption';
 
 const ICONS: Record<ActionParameter['kind'], IconName> = {
   text: 'format-title',
@@ -41,7 +40,7 @@ const ICONS: Record<ActionParameter['kind'], IconName> = {
 interface ParameterRowProps {
   parameter: ActionParameter;
   value: string;
-  /** The action's own currency, or '' when the record or the organization decides it. */
+  /** The currency of an amount, or '' when it is not known yet. */
   currency: string;
   error?: string;
   mergeFields?: MergeField[];
@@ -68,17 +67,12 @@ export function ParameterRow(props: ParameterRowProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const kind = getRecordKind(parameter);
-  const knownOption = knownOptions?.find(({ id }) => id === value);
-  const lookup = useCachedQuery(
-    api.endpoints.actionsOptionsList,
-    kind && value && !knownOption ? { kind, id: value } : skipToken,
-  );
-  const option = knownOption ?? lookup.data?.results[0];
+  const { option, isSettled } = useRecordOption(kind, value, knownOptions);
 
   function getTitle(): string {
     if (!value) return t(parameter.required ? 'common.required' : 'common.notSet');
     if (!kind) return labelMergeFields(formatValue(parameter, value, currency), mergeFields ?? []);
-    return option?.label ?? t(lookup.data || lookup.error ? 'common.goneTitle' : 'common.loading');
+    return option?.label ?? t(isSettled ? 'common.goneTitle' : 'common.loading');
   }
 
   function saveValue(newValue: string): void {

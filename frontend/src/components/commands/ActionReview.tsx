@@ -7,6 +7,7 @@ import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { ChoiceList } from './ChoiceList';
 import { type ActionDraft, editDraft, selectOption } from './drafts';
+import { useDefaultCurrency } from './useDefaultCurrency';
 
 interface ActionReviewProps {
   definition: ActionDefinition;
@@ -17,6 +18,7 @@ interface ActionReviewProps {
 export function ActionReview({ definition, draft, onChange }: ActionReviewProps) {
   const { t } = useTranslation();
   const { params, choices, selections } = draft;
+  const defaultCurrency = useDefaultCurrency(definition, draft);
   const ambiguousChoices = choices.filter(({ options }) => options.length > 0);
   const unmatchedErrors = choices
     .filter(({ name, options }) => options.length === 0 && !getParam(params, name))
@@ -33,6 +35,7 @@ export function ActionReview({ definition, draft, onChange }: ActionReviewProps)
           definition={definition}
           params={params}
           errors={{ ...draft.errors, ...Object.fromEntries(unmatchedErrors) }}
+          defaultCurrency={defaultCurrency}
           knownOptions={draft.options}
           // After "None of these", the parameter's own row lets the user search.
           hiddenNames={ambiguousChoices
