@@ -8,6 +8,7 @@ import { spacing } from '../../styles/tokens';
 import { formatNumber } from '../../utils/money';
 import { Avatar } from '../common/Avatar';
 import { MenuRow, MenuSheet } from '../common/MenuSheet';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { type AudienceChoice, useAudience } from './useAudience';
@@ -20,9 +21,9 @@ export function AudienceSummary(choice: AudienceChoice) {
   const { data: audience, error, refresh } = useAudience(choice);
   if (!choice.audienceTag) return null;
   if (!audience) {
-    const message = error?.message ?? t('campaigns.audience.counting');
-    const action = error && { label: t('common.retry'), onPress: refresh };
-    return <Notice tone="neutral" icon="account-multiple-outline" {...{ message, action }} />;
+    if (error) return <ErrorNotice error={error} onRetry={refresh} />;
+    const message = t('campaigns.audience.counting');
+    return <Notice tone="neutral" icon="account-multiple-outline" message={message} />;
   }
   const { recipientCount: count, exclusions } = audience;
   const excludedCount = exclusions.reduce((sum, exclusion) => sum + exclusion.count, 0);

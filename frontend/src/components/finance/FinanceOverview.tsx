@@ -5,8 +5,8 @@ import type { QueryState } from '../../hooks/useCachedQuery';
 import type { FinanceSummary } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { formatShortMoney } from '../../utils/money';
+import { ErrorNotice } from '../common/ErrorNotice';
 import { KpiCard } from '../common/KpiCard';
-import { Notice } from '../common/Notice';
 import { SkeletonList } from '../common/SkeletonList';
 import { findSummary } from './documents';
 import { RevenueCard } from './RevenueCard';
@@ -30,9 +30,8 @@ export function FinanceOverview({
   if (!summary) {
     // The offline banner already gives the cause.
     if (query.error?.code === 'offline') return null;
-    const action = { label: t('common.retry'), onPress: query.refresh };
     return query.error ? (
-      <Notice tone="warning" message={query.error.message} action={action} />
+      <ErrorNotice error={query.error} onRetry={query.refresh} />
     ) : (
       <SkeletonList rowCount={4} />
     );

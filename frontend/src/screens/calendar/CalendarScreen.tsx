@@ -8,6 +8,7 @@ import { EntryTimeline } from '../../components/calendar/EntryTimeline';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
+import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -52,7 +53,6 @@ export default function CalendarScreen() {
   const hasEntries = (day: string) =>
     entries.some((entry) => entry.kind !== 'busy' && clipToDay(entry, day));
   const dates = view === 'day' ? [date] : weekDates;
-  const isOffline = error?.code === 'offline';
   const monthName = formatMonth(date);
 
   function openDay(day: string): void {
@@ -104,15 +104,11 @@ export default function CalendarScreen() {
       </ChipRow>
       {(error || !(isLoading || dates.some(hasEntries))) && (
         <View style={styles.notice}>
-          <Notice
-            tone={error && !isOffline ? 'error' : 'neutral'}
-            message={
-              isOffline
-                ? t('common.notCached')
-                : (error?.message ?? t(`scheduling.calendar.empty.${view}`))
-            }
-            action={error && { label: t('common.retry'), onPress: refresh }}
-          />
+          {error ? (
+            <ErrorNotice error={error} onRetry={refresh} />
+          ) : (
+            <Notice tone="neutral" message={t(`scheduling.calendar.empty.${view}`)} />
+          )}
         </View>
       )}
       {isLoading ? (

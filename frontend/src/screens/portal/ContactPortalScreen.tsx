@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
-import { Notice } from '../../components/common/Notice';
+import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/SkeletonList';
@@ -45,11 +45,7 @@ function ContactPortal({ contact }: { contact: Contact }) {
       {access ? (
         <AccessCard {...{ contact, access, isInviting }} onInvite={inviteClient} />
       ) : query.error ? (
-        <Notice
-          tone="error"
-          message={query.error.message}
-          action={{ label: t('common.retry'), onPress: () => void query.refresh() }}
-        />
+        <ErrorNotice error={query.error} onRetry={query.refresh} />
       ) : (
         <SkeletonList rowCount={1} />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
-import { Notice } from '../../components/common/Notice';
+import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { Section } from '../../components/common/Section';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -66,11 +66,7 @@ export default function NewSiteScreen() {
       </Card>
       <Section title={t('sites.startFrom')}>
         {!data && error && (
-          <Notice
-            tone="warning"
-            message={t('sites.templatesUnavailable')}
-            action={{ label: t('common.retry'), onPress: refresh }}
-          />
+          <ErrorNotice error={error} message={t('sites.templatesUnavailable')} onRetry={refresh} />
         )}
         {data || error ? (
           <ThemeGrid options={options} value={field.value} onSelect={field.onChange} />
