@@ -7,6 +7,7 @@ import { createEnvironment, createMembership } from '../../testing/environment';
 import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
 import { createSampleResponse, SAMPLE_ID } from '../../testing/schemaSamples';
 import { ErrorState } from '../components/common/ErrorState';
+import { SkeletonBar } from '../components/common/SkeletonBar';
 import { SkeletonForm } from '../components/common/SkeletonForm';
 import { SkeletonList } from '../components/common/SkeletonList';
 import { listContributions, screens } from '../features/registry';
@@ -62,7 +63,7 @@ it.each(routes.map((route) => [route.name, route]))(
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
     await renderRoute(route);
     const content = screen.UNSAFE_getByType(route.getComponent());
-    const placeholders = [ErrorState, SkeletonForm, SkeletonList].filter(
+    const placeholders = [ErrorState, SkeletonBar, SkeletonForm, SkeletonList].filter(
       (type) => content.findAllByType(type).length > 0,
     );
     expect(placeholders).toEqual([]);

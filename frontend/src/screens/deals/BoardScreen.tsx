@@ -9,9 +9,9 @@ import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { SkeletonList } from '../../components/common/SkeletonList';
 import { Board } from '../../components/deals/Board';
 import { type BoardFilters, BoardFilterSheet } from '../../components/deals/BoardFilterSheet';
+import { SkeletonBoard } from '../../components/deals/SkeletonBoard';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePipelines } from '../../hooks/usePipelines';
@@ -49,7 +49,11 @@ export default function BoardScreen() {
   const summary = board.data && summarizeStages(board.data.stages, t);
 
   return (
-    <QueryScreen query={{ ...pipelines, data: pipeline }} title={t('deals.title')}>
+    <QueryScreen
+      skeleton={<SkeletonBoard />}
+      query={{ ...pipelines, data: pipeline }}
+      title={t('deals.title')}
+    >
       {({ id, name, stages }) => (
         <Screen
           title={name}
@@ -88,7 +92,7 @@ export default function BoardScreen() {
               {board.error ? (
                 <ErrorState error={board.error} onRetry={board.refresh} />
               ) : (
-                <SkeletonList rowCount={5} />
+                <SkeletonBoard />
               )}
             </ScrollContent>
           )}

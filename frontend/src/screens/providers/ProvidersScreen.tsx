@@ -8,6 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonList } from '../../components/common/SkeletonList';
 import { Text } from '../../components/common/Text';
 import { PROVIDER_KINDS, type ProviderKind } from '../../components/providers/providerKinds';
 import { ProviderStatusPill } from '../../components/providers/ProviderStatusPill';
@@ -59,7 +60,11 @@ export default function ProvidersScreen() {
   const { t } = useTranslation();
   const query = useCachedQuery(api.endpoints.providersList, {});
   return (
-    <QueryScreen query={query} title={t('providers.title')}>
+    <QueryScreen
+      skeleton={<SkeletonList rowCount={4} />}
+      query={query}
+      title={t('providers.title')}
+    >
       {({ results }) => (
         <Screen title={t('providers.title')}>
           <ScrollContent onRefresh={query.refresh}>

@@ -8,6 +8,7 @@ import { Pill } from '../../components/common/Pill';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonList } from '../../components/common/SkeletonList';
 import { Text } from '../../components/common/Text';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
@@ -58,7 +59,7 @@ export default function DevicesScreen() {
   const query = useCachedQuery(api.endpoints.meDevicesList, undefined);
   const title = t('settings.devices.title');
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen skeleton={<SkeletonList rowCount={4} />} query={query} title={title}>
       {({ results }) => (
         <Screen title={title}>
           <ScrollContent onRefresh={query.refresh}>

@@ -7,6 +7,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { SkeletonList } from '../../components/common/SkeletonList';
 import { summarizeTrigger } from '../../components/workflows/summaries';
 import { useCatalog } from '../../components/workflows/useCatalog';
 import { useAppNavigation } from '../../navigation/routes';
@@ -16,7 +17,7 @@ export default function RecipesScreen() {
   const navigation = useAppNavigation();
   const title = t('workflows.new');
   return (
-    <QueryScreen query={useCatalog()} title={title}>
+    <QueryScreen skeleton={<SkeletonList rowCount={4} />} query={useCatalog()} title={title}>
       {(catalog) => (
         <Screen title={title}>
           <ScrollContent>
