@@ -31,12 +31,7 @@ export function RecordOptions({ kind, value, isClearable, onSelect }: RecordOpti
   );
   return (
     <>
-      <SearchField
-        isOnSurface
-        value={search}
-        placeholder={t('common.search')}
-        onChange={setSearch}
-      />
+      <SearchField isOnSurface value={search} onChange={setSearch} />
       <View style={styles.rows}>
         {isClearable && value !== '' && (
           <ListRow icon="close" title={t('common.remove')} onPress={() => onSelect('', '')} />

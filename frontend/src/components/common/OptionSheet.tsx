@@ -1,16 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { layout } from '../../styles/layout';
 import { includesText } from '../../utils/text';
 import type { Choice } from './ChipRow';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
+import { SheetSearch } from './SheetSearch';
 
 const MAX_COUNT_WITHOUT_SEARCH = 12;
 
@@ -37,14 +35,7 @@ function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsPr
   const [search, setSearch] = useState('');
   return (
     <>
-      <View style={layout.content}>
-        <SearchField
-          isOnSurface
-          value={search}
-          placeholder={t('common.search')}
-          onChange={setSearch}
-        />
-      </View>
+      <SheetSearch value={search} onChange={setSearch} />
       <FlashList
         data={options.filter((each) =>
           includesText(`${each.label} ${each.description ?? ''}`, search),

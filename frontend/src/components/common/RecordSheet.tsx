@@ -13,8 +13,8 @@ import type { Role } from '../../utils/roles';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { PagedList } from './PagedList';
-import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
+import { SheetSearch } from './SheetSearch';
 
 export interface CreationFormProps {
   /** The sheet's search text, to prefill the form. */
@@ -75,22 +75,17 @@ function RecordChoices<Item extends BaseRecord, Params extends object, Body>(
   }
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          isOnSurface
-          value={search}
-          placeholder={t('common.search')}
-          onChange={setSearch}
-        />
-        {creation?.roles.includes(role) && (
+      <SheetSearch value={search} onChange={setSearch} />
+      {creation?.roles.includes(role) && (
+        <View style={styles.creation}>
           <ListRow
             title={t(creation.labelKey)}
             titleColor="primary"
             leading={<IconTile icon="plus" />}
             onPress={() => setIsCreating(true)}
           />
-        )}
-      </View>
+        </View>
+      )}
       <PagedList
         list={list}
         renderRow={(record) => (
@@ -119,5 +114,5 @@ export function RecordSheet<Item extends BaseRecord, Params extends object, Body
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg },
+  creation: { paddingHorizontal: spacing.lg },
 });

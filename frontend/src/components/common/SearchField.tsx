@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { getInputAlignment } from '../../styles/direction';
 import { usePalette } from '../../styles/theme';
 import { APP_BAR_FONT_SCALE, radius, spacing, TOUCH_TARGET, typography } from '../../styles/tokens';
@@ -9,7 +10,8 @@ import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
   value: string;
-  placeholder: string;
+  /** Names what is searched. In large text it would be clipped, so it is only the label. */
+  placeholder?: string;
   /** For a surface such as a sheet, where the field needs a darker fill. */
   isOnSurface?: boolean;
   autoFocus?: boolean;
@@ -19,6 +21,8 @@ interface SearchFieldProps {
 export function SearchField(props: SearchFieldProps) {
   const { value, placeholder, isOnSurface, autoFocus, onChange } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const label = placeholder ?? t('common.search');
   const palette = usePalette();
   const backgroundColor = isOnSurface ? palette.tones.neutral.fill : palette.surface;
   return (
@@ -26,9 +30,9 @@ export function SearchField(props: SearchFieldProps) {
       <Icon name="magnify" color="primary" />
       <TextInput
         role="searchbox"
-        aria-label={placeholder}
+        aria-label={label}
         value={value}
-        placeholder={placeholder}
+        placeholder={isLargeText ? t('common.search') : label}
         placeholderTextColor={palette.secondaryText}
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,8 +9,8 @@ import { includesText } from '../../utils/text';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
-import { SearchField } from '../common/SearchField';
 import { Section } from '../common/Section';
+import { SheetSearch } from '../common/SheetSearch';
 import { SkeletonList } from '../common/SkeletonList';
 import { getEventName, getSubjectName, getVerbName } from './eventNames';
 
@@ -51,14 +51,7 @@ export function EventPicker({ selectedTypes, onToggle }: EventPickerProps) {
   );
   return (
     <>
-      <View style={layout.content}>
-        <SearchField
-          isOnSurface
-          value={search}
-          placeholder={t('common.search')}
-          onChange={setSearch}
-        />
-      </View>
+      <SheetSearch value={search} onChange={setSearch} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.content}>
         {matches.length === 0 && renderPlaceholder()}
         {subjectNames.map((name) => (
