@@ -4,6 +4,7 @@ import { resources } from '../features/registry';
 import type { Pipeline } from '../services/generated/api';
 import { selectTable, useAppSelector } from '../store/workspaceStore';
 import { formatDate, formatDateTime } from '../utils/dates';
+import { formatList } from '../utils/lists';
 import { useMembers } from './useMembers';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
@@ -31,7 +32,7 @@ export function useValueFormatter(): (value: unknown) => string {
 
   function formatValue(value: unknown): string {
     if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
-    if (Array.isArray(value)) return value.map(formatValue).join(', ');
+    if (Array.isArray(value)) return formatList(value.map(formatValue));
     if (typeof value !== 'object' || value === null) return formatText(String(value ?? ''));
     const { name, title, label, desc } = value as Record<string, unknown>;
     return formatValue(name ?? title ?? label ?? desc ?? Object.values(value));

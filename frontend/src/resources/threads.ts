@@ -1,12 +1,13 @@
 import { i18n } from '../i18n';
 import type { PatchedThreadRequest, Thread, ThreadsListApiArg } from '../services/generated/api';
 import type { Resource } from '../store/resource';
+import { formatList } from '../utils/lists';
 import { formatPhone, includesText } from '../utils/text';
 
 export function getThreadTitle(thread: Thread): string {
   if (thread.kind === 'team') return thread.subject;
   if (thread.kind === 'direct')
-    return thread.participantNames.join(', ') || i18n.t('inbox.formerMember');
+    return formatList(thread.participantNames) || i18n.t('inbox.formerMember');
   // A contact without a name has its phone number as its display name.
   return (
     formatPhone(thread.contactName ?? '') ||

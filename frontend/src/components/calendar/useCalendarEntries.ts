@@ -7,6 +7,7 @@ import { meetingsResource } from '../../resources/meetings';
 import { tasksResource } from '../../resources/tasks';
 import type { BusyTime, Meeting } from '../../services/generated/api';
 import type { Tone } from '../../styles/tokens';
+import { formatList } from '../../utils/lists';
 import type { Period } from '../../utils/meetingTimes';
 import { joinDetails } from '../../utils/text';
 import { useMembers } from '../../hooks/useMembers';
@@ -70,7 +71,7 @@ export function useCalendarEntries(period: Period, userId: string | undefined) {
       kind: 'meeting' as const,
       details: joinDetails(
         nameColleague(meeting.hostId),
-        meeting.attendeeNames.join(', '),
+        formatList(meeting.attendeeNames),
         meeting.isBookedOnline && t('scheduling.meeting.bookedOnline'),
       ),
       tone: getMeetingTone(meeting),

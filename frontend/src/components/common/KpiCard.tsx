@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../styles/layout';
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { spacing, type Tone } from '../../styles/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -12,16 +12,22 @@ interface KpiCardProps {
   tone: Tone;
   value: string;
   label: string;
+  /** Wraps the label, so that the card stays in the row of the cards before it. */
+  hasLongLabel?: boolean;
+  /** Sets the value in smaller type, for the same reason. */
+  hasLongValue?: boolean;
   onPress?(): void;
 }
 
 /** A figure. Put several in a View with `layout.wrap`. */
-export function KpiCard({ icon, tone, value, label, onPress }: KpiCardProps) {
+export function KpiCard(props: KpiCardProps) {
+  const { icon, tone, value, label, hasLongLabel, hasLongValue, onPress } = props;
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <View style={layout.row}>
+      <View style={styles.figure}>
         <Icon name={icon} color={tone} size={20} />
-        <Text variant="title" style={styles.value}>
+        <Text variant="title" style={[styles.value, hasLongValue && styles.longValue]}>
           {value}
         </Text>
       </View>
@@ -31,7 +37,7 @@ export function KpiCard({ icon, tone, value, label, onPress }: KpiCardProps) {
     </>
   );
   return (
-    <Card variant="plain" style={styles.card}>
+    <Card variant="plain" style={[styles.card, hasLongLabel && !isLargeText && styles.flexible]}>
       {onPress ? (
         <Touchable
           aria-label={`${label}: ${value}`}
@@ -49,7 +55,10 @@ export function KpiCard({ icon, tone, value, label, onPress }: KpiCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, maxWidth: '100%' },
-  content: { padding: spacing.md },
+  flexible: { flexBasis: 84, flexGrow: 8 },
+  content: { flexGrow: 1, padding: spacing.md },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { fontSize: 20, flexShrink: 1 },
+  longValue: { fontSize: 16 },
   label: { fontSize: 12 },
 });

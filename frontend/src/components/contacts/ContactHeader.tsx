@@ -6,7 +6,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import type { Contact } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { APP_BAR_FONT_SCALE, spacing } from '../../styles/tokens';
-import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { HeaderAction } from '../common/HeaderAction';
 import { Icon } from '../common/Icon';
@@ -15,28 +14,27 @@ import { Touchable } from '../common/Touchable';
 import { useCallContact } from '../inbox/useCallContact';
 import { useMessageContact } from '../inbox/useMessageContact';
 
+function HeaderDetail({ text }: { text: string }) {
+  return (
+    <Text
+      variant="secondary"
+      color="onAppBarSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
+      style={styles.detail}
+    >
+      {text}
+    </Text>
+  );
+}
+
 export function ContactHeader({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { startCall, callSheet } = useCallContact(contact);
   const startMessage = useMessageContact(contact);
   const { id: contactId, displayName, company, phone, email } = contact;
-  const ownerName = useMembers().getName(contact.ownerId).split(' ')[0];
-  const subtitle = joinDetails(
-    company !== displayName && company,
-    ownerName && t('contacts.ownedBy', { name: ownerName }),
-  );
-  const subtitleText = (
-    <Text
-      variant="secondary"
-      color="onAppBarSecondary"
-      numberOfLines={1}
-      maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
-      style={styles.subtitle}
-    >
-      {subtitle || company}
-    </Text>
-  );
+  const [ownerName = ''] = useMembers().getName(contact.ownerId).split(' ');
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -51,19 +49,21 @@ export function ContactHeader({ contact }: { contact: Contact }) {
           >
             {displayName}
           </Text>
-          {company ? (
-            <Touchable
-              role="link"
-              hitSlop={spacing.lg}
-              style={styles.companyLink}
-              onPress={() => navigation.navigate('Company', { name: company })}
-            >
-              <Icon name="domain" color="onAppBarSecondary" size={16} />
-              {subtitleText}
-            </Touchable>
-          ) : (
-            subtitleText
-          )}
+          <View style={styles.details}>
+            {company !== '' && (
+              <Touchable
+                role="link"
+                aria-label={company}
+                hitSlop={spacing.lg}
+                style={styles.companyLink}
+                onPress={() => navigation.navigate('Company', { name: company })}
+              >
+                <Icon name="domain" color="onAppBarSecondary" size={16} />
+                <HeaderDetail text={company} />
+              </Touchable>
+            )}
+            {ownerName !== '' && <HeaderDetail text={t('contacts.ownedBy', { name: ownerName })} />}
+          </View>
         </View>
       </View>
       <View style={layout.row}>
@@ -103,7 +103,8 @@ export function ContactHeader({ contact }: { contact: Contact }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, marginTop: -spacing.sm },
-  companyLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  subtitle: { flexShrink: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  companyLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  detail: { flexShrink: 1 },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

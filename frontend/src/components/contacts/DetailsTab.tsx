@@ -1,3 +1,4 @@
+import { formatList } from '../../utils/lists';
 import { formatSource } from './sources';
 import { useTranslation } from 'react-i18next';
 
@@ -71,7 +72,7 @@ export default function DetailsTab({ contact, header }: ContactTabProps) {
           />
         )}
         {renderDetail('briefcase-outline', t('contacts.fields.jobTitle'), contact.jobTitle)}
-        {renderDetail('tag-outline', t('contacts.fields.tags'), contact.tags.join(', '))}
+        {renderDetail('tag-outline', t('contacts.fields.tags'), formatList(contact.tags))}
         {renderDetail('account-outline', t('contacts.fields.ownerId'), getName(contact.ownerId))}
         {renderDetail('source-branch', t('contacts.fields.source'), formatSource(source))}
         {renderDetail('calendar-outline', t('contacts.added'), formatDate(contact.createdAt))}

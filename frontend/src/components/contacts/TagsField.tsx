@@ -1,3 +1,4 @@
+import { formatList } from '../../utils/lists';
 import { TagPicker } from '../tags/TagPicker';
 import { useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
@@ -33,7 +34,7 @@ export function TagsField<Values extends FieldValues>(props: FieldProps<Values>)
       <PickerInput
         {...{ label, help }}
         icon="tag-outline"
-        text={tags.join(', ')}
+        text={formatList(tags)}
         error={fieldState.error?.message}
         onPress={sheet.open}
       />

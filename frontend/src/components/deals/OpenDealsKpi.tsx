@@ -6,6 +6,8 @@ import { useAppNavigation } from '../../navigation/routes';
 import { formatCompactMoney, formatTotals } from '../../utils/money';
 import { KpiCard } from '../common/KpiCard';
 
+const MAX_SHORT_VALUE_LENGTH = 8;
+
 export default function OpenDealsKpi({ home }: HomeSlotProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -16,6 +18,7 @@ export default function OpenDealsKpi({ home }: HomeSlotProps) {
       icon="chart-line"
       tone="success"
       value={value || formatCompactMoney(0, currency)}
+      hasLongValue={value.length > MAX_SHORT_VALUE_LENGTH}
       label={t('deals.openDeals')}
       onPress={() => navigation.navigate('Tabs', { screen: 'Deals' })}
     />

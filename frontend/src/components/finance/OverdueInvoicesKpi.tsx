@@ -11,6 +11,7 @@ export default function OverdueInvoicesKpi({ home }: HomeSlotProps) {
   const count = home.overdueInvoiceCount ?? 0;
   return (
     <KpiCard
+      hasLongLabel
       icon={count > 0 ? 'alert-circle' : 'check-circle'}
       tone={count > 0 ? 'error' : 'success'}
       value={formatNumber(count)}

@@ -2,12 +2,13 @@ import type { TFunction } from 'i18next';
 import moment from 'moment';
 
 import type { Submission, SubmittedField } from '../../services/generated/api';
+import { formatList } from '../../utils/lists';
 
 /** Returns the answer to `field` in the user's words, or '' where the visitor gave none. */
 export function formatAnswer({ values }: Submission, field: SubmittedField, t: TFunction): string {
   const value = values[field.key] ?? '';
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
-  if (Array.isArray(value)) return value.join(', ');
+  if (Array.isArray(value)) return formatList(value);
   return field.type === 'date' && value ? moment(value, 'YYYY-MM-DD').format('ll') : value;
 }
 

@@ -1,3 +1,4 @@
+import { formatList } from '../../utils/lists';
 import { getCountOptions } from '../../utils/plurals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,7 @@ export function ColumnMapping({ job, mapping, onChange }: ColumnMappingProps) {
       <MappingRows
         rows={shownColumns.map(({ name, samples }) => ({
           name,
-          subtitle: samples.join(', ').replace(/\s+/g, ' '),
+          subtitle: formatList(samples).replace(/\s+/g, ' '),
           target: mapping[name] ?? null,
         }))}
         options={options}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatList } from '../../utils/lists';
 import { useCommitments } from '../calendar/useCalendarEntries';
 import { formatTime } from '../../utils/dates';
 import type { Period } from '../../utils/meetingTimes';
@@ -19,6 +20,6 @@ export function OverlapNotice({ startAt, endAt, hostId, meetingId }: OverlapNoti
     ...busyTimes.items.map((busyTime) => ({ ...busyTime, title: t('scheduling.calendar.busy') })),
   ].map((overlap) => `${overlap.title} (${formatTime(overlap.startAt)})`);
   if (names.length === 0) return null;
-  const message = t('scheduling.meeting.overlaps', { names: names.slice(0, 3).join(', ') });
+  const message = t('scheduling.meeting.overlaps', { names: formatList(names.slice(0, 3)) });
   return <Notice tone="warning" icon="alert-outline" message={message} />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import type { HomeSlotProps } from '../../features/types';
 import { useMergedRecords } from '../../hooks/useMergedRecords';
+import { formatList } from '../../utils/lists';
 import { usePendingRecordings } from '../recordings/usePendingRecordings';
 import { useAppNavigation } from '../../navigation/routes';
 import { meetingsResource } from '../../resources/meetings';
@@ -32,7 +33,7 @@ function MeetingRow({ meeting }: { meeting: Meeting }) {
       title={meeting.title}
       subtitle={
         <SyncStatus recordId={meeting.id}>
-          {joinDetails(formatDateTime(meeting.startAt), meeting.attendeeNames.join(', '))}
+          {joinDetails(formatDateTime(meeting.startAt), formatList(meeting.attendeeNames))}
         </SyncStatus>
       }
       leading={<Icon name="calendar-clock" color="primary" />}

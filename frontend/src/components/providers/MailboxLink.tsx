@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { api } from '../../services/generated/api';
+import { formatList } from '../../utils/lists';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -18,7 +19,7 @@ export function MailboxLink({ isConnected }: { isConnected: boolean }) {
       <ListRow
         leading={<IconTile icon={isConnected ? 'sync' : 'login'} />}
         title={t(isConnected ? 'providers.mailbox' : 'providers.signInInstead')}
-        subtitle={isConnected ? t('providers.mailboxHelp') : names?.join(', ')}
+        subtitle={isConnected ? t('providers.mailboxHelp') : names && formatList(names)}
         hasChevron
         onPress={() =>
           isConnected ? navigation.navigate('Mailbox') : navigation.replace('Mailbox')

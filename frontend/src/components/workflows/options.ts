@@ -1,5 +1,6 @@
 import type { WorkflowOption } from '../../services/generated/api';
 import { formatDate } from '../../utils/dates';
+import { formatList } from '../../utils/lists';
 import { type ActionParams, getParam } from '../actions/params';
 import type { Catalog } from './useCatalog';
 
@@ -20,7 +21,7 @@ export function formatOption(option: EditorOption, params: ActionParams): string
   if (option.kind === 'date') return text && formatDate(text);
   if (option.kind !== 'choice' && option.kind !== 'choices') return text;
   const choices = option.choices.filter(({ value }) => text.split(',').includes(value));
-  return choices.map(({ label }) => label).join(', ');
+  return formatList(choices.map(({ label }) => label));
 }
 
 export function findConditionField(catalog: Catalog, params: ActionParams) {

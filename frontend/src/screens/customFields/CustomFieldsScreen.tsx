@@ -13,6 +13,7 @@ import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useAppNavigation } from '../../navigation/routes';
 import { api, type CustomField } from '../../services/generated/api';
 import type { RecordType } from '../../utils/customValues';
+import { formatList } from '../../utils/lists';
 import { joinDetails } from '../../utils/text';
 
 const RECORD_TYPES = ['contact', 'deal'] as const;
@@ -43,7 +44,7 @@ export default function CustomFieldsScreen() {
         title={field.label}
         subtitle={joinDetails(
           t(`customFields.types.${field.valueType}`),
-          choices.map((choice) => choice.label).join(', '),
+          formatList(choices.map((choice) => choice.label)),
         )}
         trailingControl={
           <ItemMenuButton

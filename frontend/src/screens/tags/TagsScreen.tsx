@@ -16,6 +16,7 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { useTagNames } from '../../hooks/useTagNames';
 import { useAppNavigation } from '../../navigation/routes';
 import type { TagUsage } from '../../services/generated/api';
+import { formatList } from '../../utils/lists';
 
 export default function TagsScreen() {
   const { t } = useTranslation();
@@ -85,7 +86,7 @@ export default function TagsScreen() {
                 title={t('tags.blocked')}
                 titleColor="secondary"
                 subtitle={t('tags.blockedMessage', {
-                  names: blockers.map(({ name }) => name).join(', '),
+                  names: formatList(blockers.map(({ name }) => name)),
                 })}
                 subtitleLines={0}
               />

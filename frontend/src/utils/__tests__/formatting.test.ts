@@ -4,6 +4,7 @@ import { contactsResource } from '../../resources/contacts';
 import { matchesContactSearch } from '../contactSearch';
 import { sumByCurrency } from '../dealTotals';
 import { getWebUrl, normalizeServerUrl } from '../links';
+import { formatList } from '../lists';
 import { formatCompactMoney, formatDecimalInput, parseDecimalInput } from '../money';
 
 afterEach(() => applyLanguage('en'));
@@ -83,4 +84,13 @@ it.each([
 
 it("opens a contact's website only as a web address", () => {
   expect(getWebUrl('tel:555')).toBe('https://tel:555');
+});
+
+it.each([
+  ['en', 'a, b'],
+  ['ja', 'a、b'],
+  ['ar', 'a، b'],
+])('joins a list with the comma of %s', (language, expected) => {
+  applyLanguage(language);
+  expect(formatList(['a', 'b'])).toBe(expected);
 });
