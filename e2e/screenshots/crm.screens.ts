@@ -16,6 +16,8 @@ test('sign-in', async ({ page }) => {
   await page.goto('/');
   await getField(page, 'Email').fill(createEmail());
   await captureScreen(page, 'sign-in');
+  await getButton(page, /^Server/).click();
+  await captureScreen(page, 'sign-in-server');
   await getButton(page, 'Email me a link').click();
   await captureScreen(page, 'sign-in-code');
   await getButton(page, 'Use another email').click();
