@@ -14996,7 +14996,12 @@ components:
           type: string
         detail:
           type: string
+        currency:
+          type: string
+          default: ''
+          description: Empty unless a deal or an invoice.
       required:
+      - currency
       - detail
       - id
       - label
@@ -16949,9 +16954,14 @@ components:
           type: string
         detail:
           type: string
+        currency:
+          type: string
+          default: ''
+          description: Empty unless a deal or an invoice.
         resource:
           type: string
       required:
+      - currency
       - detail
       - id
       - label

@@ -10,7 +10,7 @@ class ActionOptionSerializer(Serializer):
     id = serializers.CharField()
     label = serializers.CharField()  # type: ignore[assignment]
     detail = serializers.CharField()
-    currency = serializers.CharField(required=False, help_text="Only for a deal or an invoice.")
+    currency = serializers.CharField(default="", help_text="Empty unless a deal or an invoice.")
 
 
 class ActionParameterSerializer(Serializer):
@@ -22,7 +22,10 @@ class ActionParameterSerializer(Serializer):
 
     @extend_schema_field(ActionOptionSerializer(many=True))
     def get_options(self, parameter: Parameter) -> list[dict[str, str]]:
-        return [{"id": key, "label": str(label), "detail": ""} for key, label in parameter.choices]
+        return [
+            {"id": key, "label": str(label), "detail": "", "currency": ""}
+            for key, label in parameter.choices
+        ]
 
 
 class ActionDefinitionSerializer(Serializer):

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Feature } from '../../features/types';
 import type { TimelineEntry } from '../../services/generated/api';
+import { formatList } from '../../utils/lists';
 
 /** A workflow runs as its author, so `source` takes precedence over `actorName`. */
 function describeActor({ source, actorName }: TimelineEntry, t: TFunction): string | undefined {
@@ -34,7 +35,7 @@ export const contactTimelineRows: Feature['timelineRows'] = {
     }
     const title =
       addedTags.length > 0
-        ? t('contacts.events.tagsAdded', { count: addedTags.length, names: addedTags.join(', ') })
+        ? t('contacts.events.tagsAdded', { count: addedTags.length, names: formatList(addedTags) })
         : t('contacts.events.tagsChanged');
     return { icon: 'tag', tone: 'info', title, subtitle };
   },

@@ -6171,6 +6171,8 @@ export type ActionOption = {
   id: string;
   label: string;
   detail: string;
+  /** Empty unless a deal or an invoice. */
+  currency: string;
 };
 export type ActionParameter = {
   /** A key of params. values.title is params.values.title. */
@@ -6251,6 +6253,8 @@ export type CommandAnswerRow = {
   id: string;
   label: string;
   detail: string;
+  /** Empty unless a deal or an invoice. */
+  currency: string;
   resource: string;
 };
 export type CommandAnswer = {
