@@ -12,6 +12,7 @@ logger = logging.getLogger("onefold.security")
 EVENTS_BY_STATUS = {401: "authentication_failed", 403: "access_denied", 429: "rate_limited"}
 # Error codes whose status names another event, or a refusal that concerns no credential.
 EVENTS_BY_CODE: dict[str | None, str | None] = {
+    "invalid_code": "authentication_failed",
     "invalid_sign_in": "authentication_failed",
     "subscription_inactive": None,
 }

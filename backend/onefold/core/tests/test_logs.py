@@ -6,6 +6,7 @@ import pytest
 from celery import shared_task
 from django.db import IntegrityError, transaction
 
+from onefold.accounts.tests.helpers import add_authenticator, sign_in_with_link
 from onefold.core.actors import Role
 from onefold.core.logs import JsonFormatter
 from onefold.inbox.models import Message
@@ -113,6 +114,12 @@ def test_rate_limited_request_names_its_client_address(visitor, settings, log_ou
 
 def test_wrong_sign_in_code_is_a_failed_authentication(visitor, log_output):
     visitor.post("/auth/magic/verify", {"email": "ana@example.com", "code": "123456"})
+    assert [line["event"] for line in list_refusals(log_output)] == ["authentication_failed"]
+
+
+def test_wrong_two_step_code_is_a_failed_authentication(visitor, owner, log_output):
+    add_authenticator(owner.user)
+    sign_in_with_link(visitor, owner.user, twoStepCode="wrong6")
     assert [line["event"] for line in list_refusals(log_output)] == ["authentication_failed"]
 
 
