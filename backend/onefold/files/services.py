@@ -80,5 +80,6 @@ def open_file(stored_file: StoredFile) -> Iterator[IO[bytes]]:
 def list_accessible_files(actor: Actor) -> QuerySet[StoredFile]:
     """The default rule. A module that links a file grants further access by issuing its URL."""
     if actor.role in ADMIN_ROLES:
-        return StoredFile.objects.all()
+        # An export archive can hold its recipient's direct messages.
+        return StoredFile.objects.filter(is_export=False)
     return StoredFile.objects.filter(uploader_id=actor.user_id, uploader__isnull=False)

@@ -63,6 +63,11 @@ def test_another_admin_cannot_reach_the_archive(api):
     assert get_results(admin_api, "/exports") == []
 
 
+def test_another_admin_gets_no_url_for_the_archives_file_id(api):
+    job = ExportJob.objects.get(id=api.post("/exports").json()["id"])
+    assert sign_in(create_member(Role.ADMIN)).get(f"/files/{job.archive_id}").status_code == 404
+
+
 def test_another_admins_unfinished_job_blocks_no_export(api):
     ExportJob.objects.create(recipient=create_member(Role.ADMIN).user, status="running")
     assert contains_text(download_export(api), "Own chat")
