@@ -12,7 +12,8 @@ INLINE_TYPE_PATTERN = re.compile(
     r"image/(avif|gif|heic|jpeg|png|webp)|(audio|video)/[a-z0-9.-]+|application/pdf|text/plain"
 )
 MEDIA_PREFIXES = ("audio/", "video/")
-HEADER_BYTES = 8192
+# filetype recurses once per 8-byte Zstandard frame, so 8192 bytes can exceed the recursion limit.
+HEADER_BYTES = 2048
 
 
 def is_inline_type(content_type: str) -> bool:

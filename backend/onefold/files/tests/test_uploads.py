@@ -61,6 +61,11 @@ def test_served_type_agrees_with_the_content(api, visitor, declared_type, conten
     assert visitor.head(uploaded["url"])["Content-Type"] == expected_type
 
 
+def test_file_of_empty_zstandard_frames_is_stored(api):
+    skippable_frame = b"\x50\x2a\x4d\x18\0\0\0\0"
+    assert upload_file(api, "pier.png", skippable_frame * 1024, "image/png").status_code == 201
+
+
 def test_image_upload_is_scaled_down(api):
     uploaded = upload_file(api, "pier.jpeg", build_image((4096, 1024)), isImage=True).json()
     assert (uploaded["name"], uploaded["width"], uploaded["height"]) == ("pier.jpg", 2048, 512)
