@@ -98,7 +98,7 @@ WHITENOISE_USE_FINDERS = True
 
 AUTH_USER_MODEL = "accounts.User"
 ALLOW_SIGN_UP: bool = env.bool("ALLOW_SIGN_UP", False)
-# 0 is no quota. Where anyone can sign up, a stranger must not be able to fill the disk.
+# 0 is no quota. With ALLOW_SIGN_UP, an untrusted user could otherwise fill the disk.
 STORAGE_QUOTA_GB: int = env.int("STORAGE_QUOTA_GB", 20 if ALLOW_SIGN_UP else 0)
 GOOGLE_IOS_CLIENT_ID: str = env.str("GOOGLE_IOS_CLIENT_ID", "")
 GOOGLE_ANDROID_CLIENT_ID: str = env.str("GOOGLE_ANDROID_CLIENT_ID", "")

@@ -23,18 +23,18 @@ def requirement(api, owner):
 
 
 @pytest.fixture
-def colleague(organization):
+def member_api(organization):
     return sign_in(create_member(Role.MEMBER))
 
 
-def test_admin_sees_which_members_have_it(api, owner, colleague):
+def test_admin_sees_which_members_have_it(api, owner, member_api):
     add_authenticator(owner.user)
     add_authenticator(create_member(Role.MEMBER, status=MemberStatus.INVITED).user)
     assert get_results(api, "/members", field="hasTwoStep") == [True, False, None]
 
 
-def test_member_does_not_see_who_has_it(owner, colleague):
-    assert get_results(colleague, "/members", field="hasTwoStep") == [None, None]
+def test_member_does_not_see_who_has_it(owner, member_api):
+    assert get_results(member_api, "/members", field="hasTwoStep") == [None, None]
 
 
 def test_admin_without_it_cannot_require_it(api):
@@ -46,20 +46,20 @@ def test_stale_session_cannot_drop_the_requirement(api, requirement):
         assert set_requirement(api, False).json()["code"] == "reauthentication_required"
 
 
-def test_member_without_it_is_refused(requirement, colleague):
-    assert colleague.get("/contacts").json()["code"] == "two_step_setup_required"
+def test_member_without_it_is_refused(requirement, member_api):
+    assert member_api.get("/contacts").json()["code"] == "two_step_setup_required"
 
 
-def test_memberships_name_the_missing_second_factor(api, requirement, colleague):
+def test_memberships_name_the_missing_second_factor(api, requirement, member_api):
     assert [
-        get_results(client, "/me/memberships", field="needsTwoStep") for client in (api, colleague)
+        get_results(client, "/me/memberships", field="needsTwoStep") for client in (api, member_api)
     ] == [[False], [True]]
 
 
-def test_refused_member_regains_access_by_the_setup(requirement, colleague):
-    key = colleague.post("/me/two-step/authenticator").json()["key"]
-    colleague.post("/me/two-step", {"code": generate_totp(key)})
-    assert colleague.get("/contacts").status_code == 200
+def test_refused_member_regains_access_by_the_setup(requirement, member_api):
+    key = member_api.post("/me/two-step/authenticator").json()["key"]
+    member_api.post("/me/two-step", {"code": generate_totp(key)})
+    assert member_api.get("/contacts").status_code == 200
 
 
 def test_guest_role_is_exempt(requirement):
@@ -75,7 +75,7 @@ def test_api_key_is_exempt(api, requirement, actor, visitor):
 
 
 def test_access_check_stays_one_query(
-    requirement, colleague, organization, django_assert_num_queries
+    requirement, member_api, organization, django_assert_num_queries
 ):
     with django_assert_num_queries(1):
-        assert load_credentials(colleague.token, organization.id).needs_two_step
+        assert load_credentials(member_api.token, organization.id).needs_two_step
