@@ -1,4 +1,4 @@
-{% load bidi i18n %}{% get_current_language as language %}<!doctype html>
+{% load bidi i18n wrapping %}{% get_current_language as language %}<!doctype html>
 <html lang="{{ language }}">
 <head>
   <meta charset="utf-8">
@@ -10,7 +10,7 @@
     {% if organization.logo_url %}<img src="{{ organization.logo_url }}" alt="" height="48" style="display:block;margin:0 0 8px;max-width:100%;object-fit:contain">{% endif %}
     <p style="margin:0 0 16px;font-size:18px;font-weight:600;color:{{ brand_color }}">{{ organization.name }}</p>
     <div style="padding:24px 24px 8px;border-radius:16px;background:#FFFFFF">
-      <h1 style="margin:0 0 16px;font-size:22px;line-height:1.25;font-weight:600">{{ content.subject }}</h1>
+      <h1 style="margin:0 0 16px;font-size:22px;line-height:1.25;font-weight:600">{{ content.subject|keep_numbers_whole }}</h1>
       {% for paragraph in content.paragraphs %}<p style="margin:0 0 16px">{{ paragraph|linebreaksbr }}</p>{% endfor %}
       {% for heading, detail in content.entries %}<p style="margin:0 0 16px;padding-top:16px;border-top:1px solid #E3E8EE"><strong style="font-weight:600">{{ heading }}</strong>{% if detail %}<br><span style="font-size:14px;color:#5A6572">{{ detail|linebreaksbr }}</span>{% endif %}</p>{% endfor %}
       {% if content.code %}<p style="margin:0 0 16px;font-size:32px;font-weight:600;letter-spacing:6px">{{ content.code }}</p>{% endif %}
