@@ -16,10 +16,12 @@ from rest_framework.exceptions import APIException, ValidationError
 
 from onefold.core.exception_handler import NON_FIELD_ERRORS, flatten_errors
 from onefold.core.instants import InstantField
-from onefold.core.pages import render_message, render_page
+from onefold.core.pages import render_page
 from onefold.core.public_records import open_public_record
 from onefold.core.rate_limits import get_client_address
 from onefold.core.regions import get_time_zone_names
+from onefold.providers.models import ProviderKind
+from onefold.providers.services import find_provider
 from onefold.scheduling import bookings
 from onefold.scheduling.formatting import format_period
 from onefold.scheduling.icalendar_files import get_join_url, get_video_server_url
@@ -69,8 +71,9 @@ def is_open(page: BookingPage) -> bool:
 
 
 def render_unavailable(request: HttpRequest, source: BookingPage | Booking) -> HttpResponse:
-    message = _("Online booking is not available right now. Please contact us directly.")
-    return render_message(request, _("Booking unavailable"), message, source.organization, 403)
+    mailbox = find_provider(ProviderKind.EMAIL)
+    context = {"title": _("Booking unavailable"), "email_address": mailbox and mailbox.from_address}
+    return render_page(request, "scheduling/unavailable.html", context, source.organization, 403)
 
 
 def render_step(

@@ -3,6 +3,7 @@ import re
 import pytest
 
 from onefold.core.models import Organization
+from onefold.providers.tests.factories import ProviderFactory
 from onefold.scheduling.models import Booking, Meeting
 from onefold.scheduling.tests.factories import BookingPageFactory
 from onefold.scheduling.tests.support import book_slot, create_meeting_at, get_time
@@ -65,6 +66,24 @@ def test_page_is_unavailable_while_the_subscription_is_inactive(visitor, organiz
     organization.subscription_status = "past_due"
     organization.save()
     assert "Booking unavailable" in visitor.get(f"/book/{page.id}").text
+
+
+@pytest.mark.parametrize(
+    ("address", "expected"), [("12 Quay Street", "12 Quay Street"), ("", "try again later")]
+)
+def test_unavailable_page_offers_the_address_or_a_retry(
+    visitor, organization, owner, address, expected
+):
+    organization.address = address
+    organization.save()
+    page = BookingPageFactory(enabled=False)
+    assert expected in visitor.get(f"/book/{page.id}").text
+
+
+def test_unavailable_page_links_to_the_sending_mailbox(visitor, owner):
+    ProviderFactory(kind="email", from_address="hello@acme.example")
+    page = BookingPageFactory(enabled=False)
+    assert 'href="mailto:hello@acme.example"' in visitor.get(f"/book/{page.id}").text
 
 
 def test_form_books_the_slot_with_its_answers(visitor, owner):
