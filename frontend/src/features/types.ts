@@ -74,11 +74,11 @@ export interface SlotProps {
 
 export type SlotName = keyof SlotProps;
 
-export type SlotContribution = {
+type SlotContribution = {
   [Name in SlotName]: Contribution & { slot: Name; getComponent: ComponentLoader<SlotProps[Name]> };
 }[SlotName];
 
-export interface ContactTab extends Contribution {
+interface ContactTab extends Contribution {
   labelKey: TranslationKey;
   /** Renders a PagedList or a ScrollContent, with `header` as its first element. */
   getComponent: ComponentLoader<ContactTabProps>;

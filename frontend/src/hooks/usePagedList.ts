@@ -22,7 +22,7 @@ export interface ListOptions {
   tag?: string;
 }
 
-export interface FetchedRows<Item> {
+interface FetchedRows<Item> {
   records: Item[];
   requestedAt: number;
   isComplete: boolean;

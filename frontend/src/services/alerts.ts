@@ -22,7 +22,7 @@ export type AlertTarget = {
   notificationId?: string;
 };
 
-export interface AlertText {
+interface AlertText {
   id: string;
   title: string;
   body: string;

@@ -29,7 +29,7 @@ const RECORDING_OPTIONS = {
   }),
 } as const;
 
-export interface RecorderStatus {
+interface RecorderStatus {
   isRecording: boolean;
   seconds: number;
   /** From 0 to 1. */

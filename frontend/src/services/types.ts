@@ -15,12 +15,12 @@ export interface TokenStorage {
   setToken(token: string | null): Promise<void>;
 }
 
-export interface NetworkMonitor {
+interface NetworkMonitor {
   /** Reports each change of connectivity, and returns the function that unsubscribes. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
-export interface Haptics {
+interface Haptics {
   playImpact(): void;
   playSuccess(): void;
 }

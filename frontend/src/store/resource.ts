@@ -9,7 +9,7 @@ export interface BaseRecord {
 }
 
 export type Values = Record<string, unknown>;
-export type SortKey = string | number;
+type SortKey = string | number;
 
 /**
  * Describes a REST resource that the app reads and edits offline. The filters and orderings

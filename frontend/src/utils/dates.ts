@@ -23,7 +23,7 @@ function getMonthDayFormat(): string {
   return moment.localeData().longDateFormat('ll').replace(YEAR_PATTERN, '');
 }
 
-export function isYearFirst(): boolean {
+function isYearFirst(): boolean {
   return moment.localeData().longDateFormat('ll').startsWith('YYYY');
 }
 

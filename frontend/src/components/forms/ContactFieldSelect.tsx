@@ -5,7 +5,7 @@ import type { Option } from '../common/OptionSheet';
 import { SelectField } from '../form/SelectField';
 import type { BuilderValues } from './builderSchema';
 
-export interface ContactFieldOption extends Option<string> {
+interface ContactFieldOption extends Option<string> {
   /** The choices of a custom field, which replace the form field's options. */
   choiceLabels?: string[];
 }

@@ -7,7 +7,7 @@ import type { ValueType } from '../../utils/customValues';
 import type { IconName } from '../common/Icon';
 
 export type FieldType = FormField['type'];
-export type ContactField =
+type ContactField =
   | 'fullName'
   | 'firstName'
   | 'lastName'

@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow';
 import { RecordSheet } from '../common/RecordSheet';
 import { CONTACT_CHOICE } from '../contacts/ContactField';
 
-export interface Attendee {
+interface Attendee {
   id: string;
   name: string;
 }

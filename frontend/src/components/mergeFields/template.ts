@@ -16,7 +16,7 @@ export interface MergeField {
   isPrefix?: boolean;
 }
 
-export interface MergeToken {
+interface MergeToken {
   name: string;
   fallback: string;
   storedText: string;

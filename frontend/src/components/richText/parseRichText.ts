@@ -15,7 +15,7 @@ export interface Span {
   href?: string;
 }
 
-export interface Paragraph {
+interface Paragraph {
   type: 'paragraph';
   tag: ParagraphTag;
   spans: Span[];
