@@ -97,7 +97,8 @@ it.each([
 it.each([
   ['workflow', ['tags'], ['VIP'], 'Tag added: VIP', 'By a workflow'],
   ['api', ['tags'], [], 'Tags changed', 'By Leo'],
-  ['api', ['phone', 'tags'], ['VIP'], 'Details changed', 'By Leo'],
+  ['api', ['phone', 'tags'], ['VIP'], 'Details changed · Tag added: VIP', 'By Leo'],
+  ['api', ['phone'], [], 'Details changed', 'By Leo'],
 ])(
   'the timeline describes a %s update of %j that adds %j as "%s", "%s"',
   async (source, fields, addedTags, title, subtitle) => {

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Feature } from '../../features/types';
 import type { TimelineEntry } from '../../services/generated/api';
 import { formatList } from '../../utils/lists';
+import { joinDetails } from '../../utils/text';
 
 /** A workflow runs as its author, so `source` takes precedence over `actorName`. */
 function describeActor({ source, actorName }: TimelineEntry, t: TFunction): string | undefined {
@@ -25,19 +26,13 @@ export const contactTimelineRows: Feature['timelineRows'] = {
   'contact.updated': (entry, t) => {
     const { fields = [], addedTags = [] } = entry.data as Partial<Record<string, string[]>>;
     const subtitle = describeActor(entry, t);
-    if (fields.join() !== 'tags') {
-      return {
-        icon: 'account-edit',
-        tone: 'neutral',
-        title: t('contacts.events.updated'),
-        subtitle,
-      };
-    }
-    const title =
+    const tagsTitle =
       addedTags.length > 0
         ? t('contacts.events.tagsAdded', { count: addedTags.length, names: formatList(addedTags) })
         : t('contacts.events.tagsChanged');
-    return { icon: 'tag', tone: 'info', title, subtitle };
+    if (fields.join() === 'tags') return { icon: 'tag', tone: 'info', title: tagsTitle, subtitle };
+    const title = joinDetails(t('contacts.events.updated'), fields.includes('tags') && tagsTitle);
+    return { icon: 'account-edit', tone: 'neutral', title, subtitle };
   },
   'note.created': (entry, t) => ({
     icon: 'note-text',
