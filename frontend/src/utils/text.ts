@@ -31,6 +31,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Adds zero-width spaces, so that a long email address wraps before its "@" or a dot. */
+export function addBreakOpportunities(address: string): string {
+  return address.replace(/[@.]/g, '\u200b$&');
+}
+
 /** Groups the digits of a North American number. Other numbers are shown as stored. */
 export function formatPhone(phone: string): string {
   return phone.replace(/^\+1(\d{3})(\d{3})(\d{4})\b/, '+1 $1 $2 $3');

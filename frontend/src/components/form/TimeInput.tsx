@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { uses24HourClock } from '../../i18n/dateLocale';
 import { layout } from '../../styles/layout';
@@ -16,6 +17,8 @@ import { PickerInput, type PickerInputProps } from './PickerInput';
 export const DEFAULT_TIME = '09:00';
 
 const COLUMN_COUNT = 6;
+/** For the 12-hour clock in large text, where "10am" is wider than one of six columns. */
+const WIDE_COLUMN_COUNT = 4;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
@@ -33,12 +36,13 @@ function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange
   const [timeText, setTimeText] = useState(value ?? DEFAULT_TIME);
   const time = parseTime(timeText);
   const hourFormat = uses24HourClock() ? 'HH' : 'ha';
-  const renderCell = (option: Moment, format: string) => (
+  const hourColumnCount = useIsLargeText() && !uses24HourClock() ? WIDE_COLUMN_COUNT : COLUMN_COUNT;
+  const renderCell = (option: Moment, format: string, columnCount = COLUMN_COUNT) => (
     <PickerCell
       key={option.format(format)}
       text={option.format(format)}
       accessibilityLabel={formatTime(option)}
-      columnCount={COLUMN_COUNT}
+      columnCount={columnCount}
       isSelected={option.isSame(time)}
       onPress={() => setTimeText(option.format(TIME_FORMAT))}
     />
@@ -47,7 +51,7 @@ function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange
     <>
       <Section title={t('common.hour')}>
         <View style={layout.grid}>
-          {HOURS.map((hour) => renderCell(time.clone().hour(hour), hourFormat))}
+          {HOURS.map((hour) => renderCell(time.clone().hour(hour), hourFormat, hourColumnCount))}
         </View>
       </Section>
       <Section title={t('common.minute')}>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -9,6 +10,9 @@ import { api, type Mailbox } from '../../services/generated/api';
 import { createResolver, requiredEmail } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { TextField } from '../form/TextField';
@@ -26,12 +30,27 @@ export function OauthSignIn({ mailbox }: { mailbox: Mailbox }) {
     defaultValues: { address: mailbox.emailAddress || user.email },
   });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   function signIn(serverName: string): void {
     submitForm(async ({ address }) => {
       const mailboxAuthorizationRequest = { serverName, address };
       openUrl((await createAuthorization({ mailboxAuthorizationRequest }).unwrap()).url);
+      setIsExpanded(false);
     });
+  }
+
+  if (mailbox.emailAddress && !mailbox.error && !isExpanded) {
+    return (
+      <Card>
+        <ListRow
+          leading={<IconTile icon="login" tone="neutral" />}
+          title={t('inbox.mailbox.change')}
+          trailing={<Icon name="chevron-down" />}
+          onPress={() => setIsExpanded(true)}
+        />
+      </Card>
+    );
   }
 
   return (

@@ -83,4 +83,4 @@ export default function UpcomingMeetingsSection({ home, requestedAt }: HomeSlotP
   );
 }
 
-const styles = StyleSheet.create({ join: { marginEnd: spacing.md } });
+const styles = StyleSheet.create({ join: { marginEnd: spacing.md, marginVertical: spacing.sm } });

@@ -11,6 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { OauthResult } from '../../components/inbox/OauthResult';
 import { OauthSignIn } from '../../components/inbox/OauthSignIn';
 import { useMailbox } from '../../components/inbox/useMailbox';
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
@@ -20,7 +21,7 @@ import { layout } from '../../styles/layout';
 import { FAB_CLEARANCE } from '../../styles/tokens';
 import { formatDateTime } from '../../utils/dates';
 import { ADMIN_ROLES } from '../../utils/roles';
-import { formatPhone } from '../../utils/text';
+import { addBreakOpportunities, formatPhone } from '../../utils/text';
 
 const BACKFILL_DAY_COUNTS = [7, 30, 90, 365];
 
@@ -32,6 +33,8 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
   const backfillSheet = useDisclosure();
   const isAdmin = ADMIN_ROLES.includes(useWorkspace().role);
   const { emailAddress, smsNumber, isPolled, syncedAt } = mailbox;
+  const isLargeText = useIsLargeText();
+  const shownAddress = isLargeText ? addBreakOpportunities(emailAddress) : emailAddress;
   const getProviderLink = (kind: 'email' | 'sms', address: string) =>
     isAdmin && {
       hasChevron: true,
@@ -59,7 +62,7 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
         <Card>
           <ListRow
             leading={<IconTile icon="email" />}
-            title={emailAddress || t('inbox.modes.email')}
+            title={shownAddress || t('inbox.modes.email')}
             subtitle={describeEmail()}
             subtitleLines={2}
             {...getProviderLink('email', emailAddress)}
