@@ -4,8 +4,6 @@ import { i18n } from '../i18n';
 import type { BookingPage, HoursRange } from '../services/generated/api';
 import { TIME_FORMAT } from './dates';
 
-type WeeklyHours = BookingPage['weeklyHours'];
-
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 export const DEFAULT_RANGE: HoursRange = { start: '09:00', end: '17:00' };
 export const END_OF_DAY = '24:00';
