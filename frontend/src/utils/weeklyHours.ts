@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { i18n } from '../i18n';
-import type { BookingPage, HoursRange } from '../services/generated/api';
+import type { HoursRange } from '../services/generated/api';
 import { TIME_FORMAT } from './dates';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
