@@ -12,6 +12,7 @@ from onefold.commands.language import find_choice
 DEFAULT_TIME = time(9)
 END_OF_DAY = time(23, 59)
 NOON_HOUR = 12
+EVENING_HOUR = 18
 # An hour up to this one, without "am" or a leading zero, is in the afternoon.
 LAST_AFTERNOON_HOUR = 7
 MONTH_FIRST_COUNTRIES = {"US", "PH", "JP", "CN", "TW", "KR"}
@@ -155,6 +156,9 @@ def take_day_and_time(clause: Clause, context: Context) -> tuple[date | None, ti
         return day, clock_time
     if remaining_part := find_day_part(clause, context):
         clause.remove_match(remaining_part[1])
+    if clock_time and clock_time.hour == NOON_HOUR and day_part[0] >= EVENING_HOUR:
+        # Twelve at night starts the next day.
+        return (day or context.now.date()) + timedelta(days=1), clock_time.replace(hour=0)
     return day, clock_time or time(day_part[0])
 
 

@@ -185,3 +185,11 @@ def test_request_may_end_in_a_question_mark(actor, records):
 def test_fraction_of_an_hour_is_read(actor, code, text, expected_time):
     expected = [("create_task", {"title": "X", "dueAt": f"01-12 {expected_time}"})]
     assert describe_preview(text, Context(actor, load_language(code), MONDAY)) == expected
+
+
+@pytest.mark.parametrize(
+    ("code", "text"), [("en", "task X tonight at 12"), ("zh-hans", "任务 X 今晚12点")]
+)
+def test_twelve_at_night_is_the_start_of_the_next_day(actor, code, text):
+    expected = [("create_task", {"title": "X", "dueAt": "01-12 00:00"})]
+    assert describe_preview(text, Context(actor, load_language(code), MONDAY)) == expected
