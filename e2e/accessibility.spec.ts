@@ -2,8 +2,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { listMail, readSignInMail } from '../dev/mailbox';
-import { createEmail } from './support/accounts';
+import { readSignInMail } from '../dev/mailbox';
+import { createEmail, waitForPortalLink } from './support/accounts';
 import { mailboxUrl, serverUrl } from './support/addresses';
 import { uploadFile } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -161,8 +161,7 @@ for (const [locale, direction] of [
       await checkPage(page, webUrl);
       await page.getByRole('textbox').fill(email);
       await checkSubmission(page);
-      const text = (await listMail(mailboxUrl, email)).map((message) => message.text).join('\n');
-      await checkPage(page, /http\S+\/verify\?token=\S+/.exec(text)![0]);
+      await checkPage(page, await waitForPortalLink(email));
       await submitForm(page);
       const portalUrl = `${serverUrl}/client/${owner.organization.id}`;
       for (const path of ['files', 'messages', 'contracts', `contracts/${contract.id}`]) {

@@ -1,6 +1,4 @@
-import { listMail } from '../dev/mailbox';
-import { type Account, createEmail, openApp, signIn } from './support/accounts';
-import { mailboxUrl } from './support/addresses';
+import { type Account, createEmail, openApp, signIn, waitForPortalLink } from './support/accounts';
 import { chooseFiles, uploadFile } from './support/files';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
 
@@ -83,8 +81,7 @@ test('a client without the app signs on the web', async ({ page, owner }) => {
   await getField(page, 'Email').fill(email);
   await getButton(page, 'Email me a sign-in link').click();
   await expect(getText(page, 'Check your email')).toBeVisible();
-  const text = (await listMail(mailboxUrl, email)).map((message) => message.text).join('\n');
-  await page.goto(/\S+\/verify\?token=\S+/.exec(text)?.[0] ?? '');
+  await page.goto(await waitForPortalLink(email));
   await getButton(page, 'Open your portal').click();
   await getText(page, 'Ana lease').click();
   await getField(page, 'Your full name').fill('Ana Álvarez');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page, request } from '@playwright/test';
 
-import { readSignInMail } from '../../dev/mailbox';
+import { listMail, readSignInMail } from '../../dev/mailbox';
 import { backendDirectory, runOrExit } from '../../dev/scripts/environment';
 import { getEndToEndEnvironment } from '../../dev/scripts/stack';
 import { SESSION_KEY } from '../../frontend/src/store/storageKeys';
@@ -49,6 +49,17 @@ export async function signIn(email: string) {
     patch: (path: string, body: object) => sendRequest('PATCH', path, body, headers),
     delete: (path: string) => sendRequest('DELETE', path, undefined, headers),
   };
+}
+
+/** Returns the link of the portal's sign-in email, which a worker sends. */
+export async function waitForPortalLink(email: string): Promise<string> {
+  let link = '';
+  await expect(async () => {
+    const text = (await listMail(mailboxUrl, email)).map((message) => message.text).join('\n');
+    link = /http\S+\/verify\?token=\S+/.exec(text)?.[0] ?? '';
+    expect(link).not.toBe('');
+  }).toPass({ timeout: 60_000 });
+  return link;
 }
 
 /** Creates an empty organization through the sign-up page, and signs its owner in. */
