@@ -11,7 +11,6 @@ async function signIn() {
   await typeText('Email', 'maya@example.com');
   await pressButton('Email me a link');
   await typeText('6-digit code', '123456');
-  await pressButton('Sign in');
   for (let step = 0; step < 3; step += 1) await advanceTime();
 }
 

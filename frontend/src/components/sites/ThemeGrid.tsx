@@ -20,7 +20,11 @@ interface ThemeGridProps<Value> {
 }
 
 /** Two columns of thumbnails, for choosing a theme or a template. */
-export function ThemeGrid<Value extends string>({ options, value, onSelect }: ThemeGridProps<Value>) {
+export function ThemeGrid<Value extends string>({
+  options,
+  value,
+  onSelect,
+}: ThemeGridProps<Value>) {
   const { surface, primary, divider, cardShadow } = usePalette();
   const isSingleColumn = useIsLargeText() && options.some((option) => option.description);
   return (
