@@ -98,6 +98,10 @@ def test_options_ignore_case_and_accents(api):
     assert get_results(api, "/actions/options", query, "label") == ["Ático centro"]
 
 
+def test_option_without_a_currency_has_an_empty_one(api):
+    assert get_results(api, "/actions/options", {"kind": "member"}, "currency") == [""]
+
+
 def test_webhook_call_carries_the_contact(actor):
     params = {"webhookId": str(WebhookFactory().id), "contactId": str(ContactFactory().id)}
     ACTIONS["call_webhook"].run(actor, params)
