@@ -104,11 +104,12 @@ def search_records(actor: Actor, kind: str, query: str) -> QuerySet[Any]:
 
 def describe_record(kind: str, record: Model) -> dict[str, str]:
     source = RECORD_SOURCES[kind]
-    label = getattr(record, source.label_attribute)
-    option = {"id": str(record.pk), "label": label, "detail": source.get_detail(record)}
-    if isinstance(record, Deal | Invoice):
-        option["currency"] = record.currency
-    return option
+    return {
+        "id": str(record.pk),
+        "label": getattr(record, source.label_attribute),
+        "detail": source.get_detail(record),
+        "currency": record.currency if isinstance(record, Deal | Invoice) else "",
+    }
 
 
 def lock_record(record: RecordT) -> RecordT:

@@ -36,4 +36,4 @@ class ActionOptionView(TenantView):
         if "id" in query:
             records = records.filter(pk=query["id"])
         options = [describe_record(query["kind"], record) for record in records[:MAX_OPTION_COUNT]]
-        return Response(serializers.ActionOptionListSerializer({"results": options}).data)
+        return Response({"results": options})

@@ -118,6 +118,7 @@ def read_meetings(context: Context, period: Period) -> Row:
             "resource": meeting.resource_name,
             "label": meeting.title,
             "detail": formats.localize(timezone.localtime(meeting.start_at)),
+            "currency": "",
         }
         for meeting in meetings.order_by("start_at")[:MAX_ROW_COUNT]
     ]

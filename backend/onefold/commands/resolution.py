@@ -66,7 +66,12 @@ class Resolver:
     def remember_created_record(self, action: Action, params: Row, index: int) -> None:
         names = filter(None, (params.get(name) for name in ("firstName", "lastName", "title")))
         label = " ".join(names) or _("New invoice")
-        option = {"id": f"{REFERENCE_PREFIX}{index}", "label": label, "detail": _("Created above")}
+        option = {
+            "id": f"{REFERENCE_PREFIX}{index}",
+            "label": label,
+            "detail": _("Created above"),
+            "currency": "",
+        }
         self.previous_options[CREATED_KINDS[action.name]] = [option]
 
     def resolve_intent(self, intent: Intent, index: int) -> Row:
