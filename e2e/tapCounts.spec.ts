@@ -60,6 +60,25 @@ test('a message is answered from Home in 3 taps', async ({ page, owner }) => {
   expect(tapCount).toBe(3);
 });
 
+test('a message that Home no longer lists is answered in 3 taps', async ({ page, owner }) => {
+  const carrier = await addProvider(owner, 'sms');
+  await owner.post('/contacts', { firstName: 'Dana', phone: '+12025550117' });
+  await carrier.deliverSms('+12025550117', 'Can you come today?');
+  const [{ id: threadId }] = (await owner.get('/threads')).results;
+  await owner.post(`/threads/${threadId}/read`);
+  await openApp(page, owner);
+  const tapCount = await countTaps(page, async () => {
+    await getButton(page, 'Open the command bar').click();
+    await typeText(getField(page, 'Command'), 'text Dana: Yes, at 3');
+    await getButton(page, 'Preview').click();
+    await getButton(page, 'Confirm').click();
+  });
+  await expect
+    .poll(async () => (await owner.get(`/threads/${threadId}/messages`)).results)
+    .toMatchObject([{ body: 'Yes, at 3' }, { body: 'Can you come today?' }]);
+  expect(tapCount).toBe(3);
+});
+
 test('an invoice is sent from Home in 7 taps', async ({ page, owner }) => {
   const mailbox = await addProvider(owner, 'email');
   await owner.post('/contacts', { firstName: 'Ana', email: 'ana@example.com' });

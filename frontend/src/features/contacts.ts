@@ -69,7 +69,7 @@ export const contactsFeature: Feature = {
     {
       slot: 'homeSection',
       roles: TEAM_ROLES,
-      order: 50,
+      order: 20,
       getComponent: () => require('../components/contacts/HotLeadsSection').default,
     },
   ],

@@ -103,7 +103,7 @@ export const schedulingFeature: Feature = {
     {
       slot: 'homeSection',
       roles: STAFF_ROLES,
-      order: 20,
+      order: 40,
       getComponent: () => require('../components/meetings/UpcomingMeetingsSection').default,
     },
     {

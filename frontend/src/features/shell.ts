@@ -59,6 +59,12 @@ export const shellFeature: Feature = {
       order: 0,
       getComponent: () => require('../components/home/SetupChecklist').default,
     },
+    {
+      slot: 'homeSection',
+      roles: STAFF_ROLES,
+      order: 10,
+      getComponent: () => require('../components/home/TodaySection').default,
+    },
   ],
   menuItems: [
     {

@@ -39,12 +39,6 @@ export const tasksFeature: Feature = {
   ],
   slots: [
     {
-      slot: 'homeSection',
-      roles: STAFF_ROLES,
-      order: 10,
-      getComponent: () => require('../components/tasks/TodaySection').default,
-    },
-    {
       slot: 'dealSection',
       roles: TEAM_ROLES,
       order: 10,

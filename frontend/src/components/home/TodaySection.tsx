@@ -10,10 +10,15 @@ import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { TaskRow } from './TaskRow';
+import { HomeMeetingRow } from '../meetings/HomeMeetingRow';
+import { useHomeMeetings } from '../meetings/useHomeMeetings';
+import { PendingRecordingRow } from '../recordings/PendingRecordingRow';
+import { usePendingRecordings } from '../recordings/usePendingRecordings';
+import { TaskRow } from '../tasks/TaskRow';
 
 const MAX_ROW_COUNT = 6;
 
+/** The user's due tasks, today's meetings, and recordings that are not uploaded yet. */
 export default function TodaySection({ home, requestedAt }: HomeSlotProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -25,6 +30,8 @@ export default function TodaySection({ home, requestedAt }: HomeSlotProps) {
   const visibleTasks = tasks.slice(-MAX_ROW_COUNT);
   const unlistedCount = (home.dueTaskCount ?? 0) - (serverTasks?.length ?? 0);
   const hiddenCount = unlistedCount + tasks.length - visibleTasks.length;
+  const { todayMeetings } = useHomeMeetings({ home, requestedAt });
+  const recordings = usePendingRecordings();
   const openTasks = () => navigation.navigate('Tasks');
   return (
     <Section title={t('common.today')} action={{ label: t('tasks.all'), onPress: openTasks }}>
@@ -40,7 +47,13 @@ export default function TodaySection({ home, requestedAt }: HomeSlotProps) {
             onPress={openTasks}
           />
         )}
-        {tasks.length === 0 && (
+        {todayMeetings.map((meeting) => (
+          <HomeMeetingRow key={meeting.id} meeting={meeting} isUnderToday />
+        ))}
+        {recordings.map((recording) => (
+          <PendingRecordingRow key={recording.id} recording={recording} />
+        ))}
+        {tasks.length === 0 && todayMeetings.length === 0 && (
           <ListRow
             title={t('tasks.empty.today')}
             subtitle={t('tasks.add')}
