@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
-import { CONTROL_FONT_SCALE, radius, spacing, TOUCH_TARGET } from '../../styles/tokens';
+import { APP_BAR_FONT_SCALE, radius, spacing, TOUCH_TARGET } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -28,8 +28,8 @@ export function CommandBar() {
         <Icon name="creation" color="primary" />
         <Text
           color={text ? undefined : 'secondary'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          numberOfLines={text ? 1 : 2}
+          maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
           style={layout.fill}
         >
           {text || t('commands.invitation')}
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
 });

@@ -12,6 +12,9 @@ import { IconButton, type IconButtonProps } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A space, or a kana or Han character. */
+const LINE_BREAK_OPPORTUNITY = /[ \u3040-\u9fff]/;
+
 export interface AppBarProps {
   title?: string;
   subtitle?: string;
@@ -31,7 +34,10 @@ export function AppBar(props: AppBarProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   // A single word shrinks instead, since a second line would split it.
-  const titleLineCount = isLargeText && title?.includes(' ') ? 2 : 1;
+  const lineCounts = {
+    title: isLargeText && LINE_BREAK_OPPORTUNITY.test(title ?? '') ? 3 : 1,
+    subtitle: isLargeText && LINE_BREAK_OPPORTUNITY.test(subtitle ?? '') ? 2 : 1,
+  };
   const barStyle = { backgroundColor: usePalette().appBar, paddingTop: useSafeAreaInsets().top };
   const renderLine = (position: 'title' | 'subtitle', text?: string) =>
     text ? (
@@ -40,7 +46,7 @@ export function AppBar(props: AppBarProps) {
           variant={position === 'title' ? 'title' : 'secondary'}
           color={position === 'title' ? 'onAppBar' : 'onAppBarSecondary'}
           role={position === 'title' ? 'heading' : undefined}
-          numberOfLines={position === 'title' ? titleLineCount : 1}
+          numberOfLines={lineCounts[position]}
           maxFontSizeMultiplier={APP_BAR_FONT_SCALE}
           adjustsFontSizeToFit={position === 'title'}
           minimumFontScale={0.8}
