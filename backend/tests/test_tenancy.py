@@ -19,9 +19,9 @@ TENANT_MODELS = [model for model in apps.get_models() if issubclass(model, Tenan
 UNSCOPED_FILES = {
     "accounts/authentication.py": "finds the membership that opens the scope",
     "accounts/sessions.py": "lists a user's memberships",
+    "core/pagination.py": "reads the rows whose ids a subquery in the scope selects",
     "core/relations.py": "lists hidden rows, filtered by the active organization",
     "core/schema.py": "generates the OpenAPI file, and runs no query",
-    "core/statements.py": "runs SQL that was compiled in the active organization's scope",
     "core/tenancy.py": "resolves public links and finds due rows",
     "core/viewsets.py": "checks that a client-generated id is unused",
     "deals/pipelines.py": "checks that a client-generated stage id is unused",

@@ -2,7 +2,7 @@ from datetime import timedelta
 from functools import lru_cache
 from uuid import UUID
 
-from django.db import connection
+from django.db import DEFAULT_DB_ALIAS, connection
 from django.db.models import F, JSONField, Q
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -99,7 +99,7 @@ def load_member_credentials(session_id: UUID, organization_id: UUID) -> Credenti
     if not rows:
         return None
     user_id, _role, _contact_id, language, has_two_step, *values = rows[0]
-    organization = Organization.from_db(connection.alias, ORGANIZATION_NAMES, values)
+    organization = Organization.from_db(DEFAULT_DB_ALIAS, ORGANIZATION_NAMES, values)
     actors = tuple(
         Actor(organization, user_id, Role(role), contact_id)
         for _user_id, role, contact_id, *_others in rows

@@ -18,6 +18,7 @@ from onefold.custom_fields.conditions import CustomValuesFilter
 Contacts = QuerySet[Contact]
 
 MAX_DAY_COUNT = 3650
+MAX_SEARCH_LENGTH = 200
 
 
 class TextListField(forms.MultipleChoiceField):
@@ -37,7 +38,7 @@ class IntegerFilter(filters.NumberFilter):
 
 
 class ContactFilters(filters.FilterSet):
-    search = filters.CharFilter(method="filter_search", max_length=200)
+    search = filters.CharFilter(method="filter_search", max_length=MAX_SEARCH_LENGTH)
     tag = filters.CharFilter(method="filter_tag")
     tags = TextListFilter("tags", "overlap", help_text="Matches any of the names.")
     ownerId = filters.UUIDFilter("owner_id")

@@ -14,7 +14,7 @@ from onefold.contacts.opt_outs import apply_opt_outs, update_opt_outs
 from onefold.contacts.score_events import record_score_change
 from onefold.contacts.scoring import ScoreFacts
 from onefold.core.actors import Actor
-from onefold.core.bulk import copy_rows
+from onefold.core.bulk import copy_rows, update_columns
 from onefold.core.cursors import prepare_statements
 from onefold.core.events import build_event, save_events
 from onefold.core.models import Event, Organization
@@ -140,5 +140,5 @@ def record_activity(
     if not is_imported:
         contact.request_ai_score()
         record_score_change(contact, previous_score, organization)
-    contact.save(update_fields=[*values, *SCORE_COLUMNS, "updated_at"])
+    update_columns(contact, [*values, *SCORE_COLUMNS, "updated_at"])
     publish_change(Contact.resource_name, contact.id)

@@ -12,8 +12,10 @@ from onefold.contacts import filters, notes, serializers, services
 from onefold.contacts.aliases import AliasingViewSet
 from onefold.contacts.filter_serializers import ContactSourcesSerializer, SavedFilterSerializer
 from onefold.contacts.models import Contact, Note, SavedFilter, Tag
+from onefold.contacts.search import get_search_terms, parametrize_terms, select_matches
 from onefold.core.actors import STAFF_ROLES, TEAM_ROLES
 from onefold.core.models import Event
+from onefold.core.pagination import ReusableQuery
 from onefold.core.serializers import CountSerializer, Row
 from onefold.core.viewsets import ListViewSet, RecordViewSet
 
@@ -39,6 +41,15 @@ class ContactViewSet(AliasingViewSet):
     def should_select_ids_first(self) -> bool:
         query = self.request.query_params
         return bool(query.get("search")) and query.get("ordering", "name").endswith("name")
+
+    def get_reusable_query(self) -> ReusableQuery | None:
+        """The whole list and a plain search are the most frequent requests."""
+        query = self.request.query_params
+        search = query.get("search", "")
+        filter_names = self.filterset_class.base_filters.keys() & query
+        if filter_names - {"search"} or len(search) > filters.MAX_SEARCH_LENGTH:
+            return None
+        return ReusableQuery(select_matches, *parametrize_terms(get_search_terms(search)))
 
     def create_record(self, values: Row) -> Contact:
         # A create that is sent again after a merge must not bring the merged contact back.

@@ -1,11 +1,14 @@
-"""Batch writes of model instances."""
+"""Writes of model instances that skip the query compiler: batches, and frequent updates."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from operator import attrgetter
+from typing import Any
 
 from django.db import connection
 
+from onefold.core.cursors import prepare_statements
 from onefold.core.models import TenantModel
 
 # COPY costs one more round trip than INSERT.
@@ -35,6 +38,32 @@ def copy_rows(rows: Sequence[TenantModel]) -> None:
         for row in rows:
             copy.write_row(get_values(row))
             row._state.adding, row._state.db = False, connection.alias
+
+
+@lru_cache(maxsize=256)
+def build_update(model: type[TenantModel], names: frozenset[str]) -> tuple[str, list[Any]]:
+    """Return the statement that sets the fields `names` of one row, and its parameters' fields."""
+    # get_field() returns one field for both `owner` and `owner_id`.
+    fields: list[Any] = list(dict.fromkeys(map(model._meta.get_field, sorted(names))))
+    assignments = ", ".join(f"{connection.ops.quote_name(each.column)} = %s" for each in fields)
+    return f"UPDATE {model._meta.db_table} SET {assignments} WHERE id = %s", [
+        *fields,
+        model._meta.pk,
+    ]
+
+
+@prepare_statements()
+def update_columns(row: TenantModel, names: Iterable[str]) -> None:
+    """Like save(update_fields=names), in half the time. The caller has locked `row`.
+
+    No attribute may be an expression.
+    """
+    statement, fields = build_update(type(row), frozenset(names))
+    with connection.cursor() as cursor:
+        values = [
+            field.get_db_prep_save(getattr(row, field.attname), cursor.db) for field in fields
+        ]
+        cursor.execute(statement, values)
 
 
 def update_rows(rows: Sequence[TenantModel]) -> None:

@@ -5,7 +5,7 @@ from django.db import models
 
 
 class AnyOf(models.Lookup):
-    """The `in` lookup with one array parameter, so a long list of ids or strings compiles fast."""
+    """The `in` lookup on one array, a list or an expression. A long list compiles fast."""
 
     prepare_rhs = False
 
@@ -13,4 +13,5 @@ class AnyOf(models.Lookup):
         if not self.rhs:
             raise EmptyResultSet
         column, parameters = self.process_lhs(compiler, connection)
-        return f"{column} = ANY(%s)", (*parameters, self.rhs)
+        array, array_parameters = self.process_rhs(compiler, connection)
+        return f"{column} = ANY({array})", (*parameters, *array_parameters)

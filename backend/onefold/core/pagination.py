@@ -1,11 +1,13 @@
 """Keyset pagination on (sort column, id), which neither repeats nor skips tied rows."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from typing import Any
+from collections.abc import Callable, Hashable
+from typing import Any, NamedTuple
 
 import orjson
+from django.contrib.postgres.expressions import ArraySubquery
 from django.core.exceptions import ValidationError as DjangoValidationError
-from django.db import models
+from django.db import connection, models
 from django.db.models.lookups import GreaterThan, LessThan
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
@@ -13,10 +15,20 @@ from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 
 from onefold.core.json import check_storable, dump_json
+from onefold.core.lookups import AnyOf
 from onefold.core.serializers import ColumnSerializer, ModelSerializer, Row
+from onefold.core.statements import ID_PARAMETER, Parameter, reuse_statement
 
 DEFAULT_LIMIT = 50
 MAX_LIMIT = 200
+
+
+class ReusableQuery(NamedTuple):
+    """`build(shape)` follows the rules of reuse_statement(). `values` has its Parameters."""
+
+    build: Callable[[Any], models.QuerySet[Any]]
+    shape: Hashable
+    values: Row
 
 
 class RowValue(models.Func):
@@ -24,9 +36,8 @@ class RowValue(models.Func):
     output_field = models.Field()
 
 
-def filter_after_cursor(
-    queryset: models.QuerySet[Any], order_by: str, cursor: str
-) -> models.QuerySet[Any]:
+def parse_cursor(model: type[models.Model], order_by: str, cursor: str) -> list[Any]:
+    """Return the sort value and the id of the previous page's last row, as query parameters."""
     columns = [order_by.removeprefix("-"), "id"]
     try:
         cursor_order_by, *raw_values = orjson.loads(urlsafe_b64decode(cursor))
@@ -35,13 +46,29 @@ def filter_after_cursor(
             raise ValueError(f"The cursor is for {cursor_order_by!r}, not {order_by!r}.")
         values = []
         for column, raw_value in zip(columns, raw_values, strict=True):
-            field = queryset.model._meta.get_field(column)
+            field: Any = model._meta.get_field(column)
             field = getattr(field, "output_field", field)
-            values.append(models.Value(field.to_python(raw_value), field))
+            values.append(field.get_db_prep_value(field.to_python(raw_value), connection))
     except (ValueError, TypeError, DjangoValidationError) as error:
         raise ValidationError({"cursor": _("Use the nextCursor of the previous page.")}) from error
+    return values
+
+
+def match_later_rows(order_by: str, *position: models.Expression) -> "models.Lookup[Any]":
+    """`position` is a sort value and an id."""
     comparison = LessThan if order_by.startswith("-") else GreaterThan
-    return queryset.filter(comparison(RowValue(*columns), RowValue(*values)))
+    return comparison(RowValue(order_by.removeprefix("-"), "id"), RowValue(*position))
+
+
+def filter_after_cursor(
+    queryset: models.QuerySet[Any], order_by: str, cursor: str
+) -> models.QuerySet[Any]:
+    values = parse_cursor(queryset.model, order_by, cursor)
+    return queryset.filter(match_later_rows(order_by, *map(models.Value, values)))
+
+
+def sort_rows(queryset: models.QuerySet[Any], order_by: str) -> models.QuerySet[Any]:
+    return queryset.order_by(order_by, "-id" if order_by.startswith("-") else "id")
 
 
 def read_page(
@@ -60,8 +87,7 @@ def read_page(
     """
     if cursor:
         queryset = filter_after_cursor(queryset, order_by, cursor)
-    ordering = (order_by, "-id" if order_by.startswith("-") else "id")
-    rows = queryset.order_by(*ordering)[: limit + 1]
+    rows = sort_rows(queryset, order_by)[: limit + 1]
     key_column = order_by.removeprefix("-")
     if not (selects_ids_first and issubclass(serializer_class, ColumnSerializer)):
         keyed_rows = serializer_class.read_keyed_rows(rows, key_column, context)
@@ -72,6 +98,46 @@ def read_page(
     rows_by_id = serializer_class.read_rows_by_id(ids, context) if ids else {}
     # A row that was deleted between the two queries is missing.
     return {**page, "results": [rows_by_id[row_id] for row_id in ids if row_id in rows_by_id]}
+
+
+@reuse_statement
+def select_page(
+    build: Callable[[Any], models.QuerySet[Any]],
+    shape: Hashable,
+    serializer_class: type[ColumnSerializer[Any]],
+    order_by: str,
+    limit: int,
+    has_cursor: bool,
+    selects_ids_first: bool,
+) -> models.QuerySet[Any]:
+    rows = build(shape)
+    if has_cursor:
+        rows = rows.filter(match_later_rows(order_by, Parameter("sort_value"), ID_PARAMETER))
+    rows = sort_rows(rows, order_by)[: limit + 1]
+    if selects_ids_first:
+        # The subquery has the organization. A second filter on it would double the planning.
+        is_in_page = AnyOf(models.F("id"), ArraySubquery(rows.values("id")))
+        rows = sort_rows(rows.model._base_manager.filter(is_in_page), order_by)
+    return rows.values_list(*serializer_class.get_columns(order_by.removeprefix("-")).lookups)
+
+
+def fetch_page(
+    query: ReusableQuery,
+    serializer_class: type[ColumnSerializer[Any]],
+    order_by: str,
+    limit: int,
+    cursor: str,
+    context: Row,
+    selects_ids_first: bool,
+) -> Row:
+    """Like read_page(), but in one statement that is compiled once for each shape of query."""
+    statement = select_page(
+        query.build, query.shape, serializer_class, order_by, limit, bool(cursor), selects_ids_first
+    )
+    sort_value, row_id = parse_cursor(statement.model, order_by, cursor) if cursor else (None, None)
+    rows = statement.fetch_rows(**query.values, sort_value=sort_value, id=row_id)
+    keyed_rows = serializer_class.build_keyed_rows(rows, order_by.removeprefix("-"), context)
+    return build_page(keyed_rows, order_by, limit)
 
 
 def build_page(keyed_rows: list[tuple[Any, Row]], order_by: str, limit: int) -> Row:

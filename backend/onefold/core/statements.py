@@ -1,7 +1,7 @@
 """Querysets that are compiled to SQL once, and run many times with different values."""
 
 from collections.abc import Callable
-from functools import lru_cache, wraps
+from functools import cached_property, lru_cache, wraps
 from typing import Any, Generic, ParamSpec
 from uuid import UUID
 
@@ -30,11 +30,16 @@ class Statement(Generic[ModelT]):
     """The SQL of a queryset. Each fetch takes a keyword argument for each of its Parameters."""
 
     def __init__(self, queryset: models.QuerySet[ModelT, Any]) -> None:
-        self.model = queryset.model
-        compiler = queryset.query.get_compiler(connection.alias)
+        self.model, self.database = queryset.model, queryset.db
+        compiler = queryset.query.get_compiler(self.database)
         self.sql, self.params = compiler.as_sql()
+        self.columns = [column for column, *_ in compiler.select]
         # Such as the decoding of a JSONField, which the database driver leaves to Django.
-        self.converters = compiler.get_converters([column for column, *_ in compiler.select])
+        self.converters = compiler.get_converters(self.columns)
+
+    @cached_property
+    def attribute_names(self) -> list[str]:
+        return [column.target.attname for column in self.columns]
 
     def bind_values(self, values: dict[str, Any]) -> list[Any]:
         return [values[each.name] if isinstance(each, Parameter) else each for each in self.params]
@@ -43,7 +48,10 @@ class Statement(Generic[ModelT]):
         """Run a values_list() queryset."""
         with connection.cursor() as cursor:
             cursor.execute(self.sql, self.bind_values(values))
-            rows = list(map(list, cursor.fetchall()))
+            rows: list[Any] = cursor.fetchall()
+        if not self.converters:
+            return rows
+        rows = list(map(list, rows))
         for index, (converters, column) in self.converters.items():
             for convert in converters:
                 for row in rows:
@@ -56,8 +64,9 @@ class Statement(Generic[ModelT]):
             return int(cursor.fetchone()[0])
 
     def fetch_instance(self, **values: Any) -> ModelT | None:
-        """Run a queryset of at most one model instance, without related rows."""
-        return next(iter(self.model._base_manager.raw(self.sql, self.bind_values(values))), None)
+        """Run a queryset of at most one model instance, without related rows or annotations."""
+        rows = self.fetch_rows(**values)
+        return self.model.from_db(self.database, self.attribute_names, rows[0]) if rows else None
 
 
 def reuse_statement(

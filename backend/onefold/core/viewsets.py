@@ -1,5 +1,7 @@
 """Base viewsets for resources: read-only, editable, and editable with restore."""
 
+from collections.abc import Callable
+from functools import partial
 from typing import Any, ClassVar, TypeVar
 
 from django.db import models
@@ -21,7 +23,7 @@ from onefold.core.errors import Conflict, EditConflict
 from onefold.core.events import record_event
 from onefold.core.filters import FilterBackend
 from onefold.core.models import Record, RestorableRecord, TenantModel
-from onefold.core.pagination import KeysetPagination, read_page
+from onefold.core.pagination import KeysetPagination, ReusableQuery, fetch_page, read_page
 from onefold.core.serializers import ColumnSerializer, ModelSerializer, Row
 from onefold.core.statements import Statement, select_by_id
 from onefold.core.views import TenantView
@@ -60,10 +62,17 @@ class ListViewSet(TenantView, GenericViewSet[TenantModelT]):
         """See read_page(). Only a view whose rows need no annotation may return True."""
         return False
 
+    def get_reusable_query(self) -> ReusableQuery | None:
+        """Return an equivalent of this request's filtered queryset, for fetch_page()."""
+        return None
+
     def list(self, request: Request, **kwargs: Any) -> Response:
+        if query := self.get_reusable_query():
+            read: Callable[..., Row] = partial(fetch_page, query)
+        else:
+            read = partial(read_page, self.filter_queryset(self.get_queryset()))
         paginator = KeysetPagination()
-        page = read_page(
-            self.filter_queryset(self.get_queryset()),
+        page = read(
             self.serializer_class,
             paginator.get_order_by(request, self),
             paginator.get_limit(request),

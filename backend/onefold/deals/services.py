@@ -9,6 +9,7 @@ from rest_framework.exceptions import ValidationError
 
 from onefold.contacts.services import lock_contact, record_activity
 from onefold.core.actors import Actor
+from onefold.core.bulk import update_columns
 from onefold.core.events import build_event, record_event, save_events
 from onefold.core.models import Event
 from onefold.core.money import round_money
@@ -113,7 +114,7 @@ def update_deal(actor: Actor, deal: Deal, values: dict[str, Any]) -> None:
     if not changed_names:
         return
     deal.value = round_money(deal.value, deal.currency)
-    deal.save(update_fields=[*changed_names, "value", "updated_at"])
+    update_columns(deal, [*changed_names, "value", "updated_at"])
     if {"owner", "owner_id"} & set(changed_names):
         notify_assignee(actor, deal.owner_id, deal, deal.title, deal.contact_id)
     if "stage" in changed_names:

@@ -6,9 +6,8 @@ from enum import Enum, auto
 
 from django.db.models import Q
 
-from onefold.contacts.models import HAS_CJK_TEXT
-from onefold.contacts.search import get_search_terms
-from onefold.core.search import CJK_WORD, MIN_SUBSTRING_LENGTH, Characters
+from onefold.contacts.search import CjkFlags, get_search_terms, match_parameters, parametrize_terms
+from onefold.core.search import MIN_SUBSTRING_LENGTH
 from onefold.core.statements import Parameter
 from onefold.core.text import fold_text
 
@@ -25,22 +24,14 @@ class WordKind(Enum):
 class QueryShape:
     """All that a statement's SQL depends on. Its methods build conditions on Parameters."""
 
-    # For each term of contact search, whether the index of CJK characters serves it.
-    cjk_term_flags: tuple[bool, ...]
+    cjk_term_flags: CjkFlags
     word_kinds: tuple[WordKind, ...]
 
     def match_name_start(self) -> Q:
         return Q(sort_name__startswith=Parameter("folded_query"))
 
     def match_contact(self) -> Q:
-        """Match as search_contacts() does."""
-        condition = Q()
-        for index, is_cjk in enumerate(self.cjk_term_flags):
-            term = Parameter(f"contact_term_{index}")
-            condition &= Q(search_text__contains=term)
-            if is_cjk:
-                condition &= HAS_CJK_TEXT & Q(search_text__characters__contains=Characters(term))
-        return condition
+        return match_parameters(self.cjk_term_flags)
 
     def match_text(self, column: str) -> Q:
         """Match every word in a column that has a create_search_index()."""
@@ -78,8 +69,7 @@ def get_word_kind(word: str) -> WordKind:
 
 def parse_query(query: str) -> tuple[QueryShape, dict[str, str]]:
     """Return the shape of `query`, and the value of each Parameter that the shape can name."""
-    contact_terms = get_search_terms(query) or [query]
-    values = {f"contact_term_{index}": term for index, term in enumerate(contact_terms)}
+    cjk_flags, values = parametrize_terms(get_search_terms(query) or [query])
     values["folded_query"] = fold_text(query)
     # Unlike contact terms, words keep the punctuation between digits, as in an invoice number.
     words = query.split()
@@ -87,5 +77,4 @@ def parse_query(query: str) -> tuple[QueryShape, dict[str, str]]:
         values[f"word_{index}"] = word
         values[f"folded_word_{index}"] = fold_text(word)
         values[f"pattern_{index}"] = f"(^| ){re.escape(fold_text(word))}"
-    cjk_flags = (len(term) == 2 and bool(CJK_WORD.fullmatch(term)) for term in contact_terms)
-    return QueryShape(tuple(cjk_flags), tuple(map(get_word_kind, words))), values
+    return QueryShape(cjk_flags, tuple(map(get_word_kind, words))), values

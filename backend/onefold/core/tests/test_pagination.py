@@ -20,10 +20,22 @@ def test_tied_rows_are_neither_repeated_nor_skipped(api, ordering):
     assert sorted(read_all_ids(api, "/contacts", ordering)) == sorted(str(c.id) for c in contacts)
 
 
-def test_search_pages_keep_their_order(api):
+@pytest.mark.parametrize("query", [{}, {"source": "manual"}])
+def test_search_pages_keep_their_order(api, query):
     contacts = [ContactFactory(first_name="Ana", last_name=name) for name in "GFEDCBA"]
     expected_ids = [str(contact.id) for contact in reversed(contacts)]
-    assert read_all_ids(api, "/contacts", "name", search="ana") == expected_ids
+    assert read_all_ids(api, "/contacts", "name", search="ana", **query) == expected_ids
+
+
+@pytest.mark.parametrize("search", ["", "ana"])
+@pytest.mark.parametrize("ordering", ["name", "-name", "score", "-createdAt"])
+def test_reused_statement_returns_the_same_pages_as_the_filters(api, ordering, search):
+    for name in ("Ana", "Anabel", "Ben", "Diana", "Hana", "Juana"):
+        ContactFactory(first_name=name, source="manual")
+    query = {"ordering": ordering, "search": search, "limit": 2}
+    query["cursor"] = api.get("/contacts", query).json()["nextCursor"]
+    expected = api.get("/contacts", {**query, "source": "manual"}).json()
+    assert api.get("/contacts", query).json() == expected
 
 
 def test_rows_without_a_sort_value_come_last(api):
