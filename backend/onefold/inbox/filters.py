@@ -1,10 +1,17 @@
+from collections.abc import Sequence
 from typing import Any
 
-from django.db.models import BooleanField, ExpressionWrapper, OuterRef, Q, QuerySet, Subquery
+from django.db.models import BooleanField, ExpressionWrapper, F, OuterRef, Q, QuerySet, Subquery
 from django_filters import rest_framework as filters
 
-from onefold.contacts.models import Contact
-from onefold.contacts.search import get_search_terms, search_contacts
+from onefold.contacts.search import (
+    CjkFlags,
+    get_search_terms,
+    list_term_parameters,
+    parametrize_terms,
+    select_matches,
+)
+from onefold.core.lookups import AnyOf
 from onefold.core.search import SearchFilter
 from onefold.core.statements import Parameter, reuse_statement
 from onefold.inbox.models import (
@@ -23,48 +30,62 @@ COMMON_MATCH_COUNT = 500
 SAMPLE_SIZES = (100, 5 * COMMON_MATCH_COUNT)
 
 
+def match_terms(terms: Sequence[str | Parameter], column: str = "search_text") -> Q:
+    return Q(*((f"{column}__contains", term) for term in terms))
+
+
 def search_messages(messages: QuerySet[Message], query: str) -> QuerySet[Message]:
-    terms = [Q(search_text__contains=term) for term in get_search_terms(query)]
-    return messages.filter(*terms, thread__isnull=False)
+    return messages.filter(match_terms(get_search_terms(query)), IN_THREAD)
 
 
 @reuse_statement
 def select_match_flags(term_count: int, sample_size: int) -> QuerySet[Message, Any]:
-    terms = [Q(search_text__contains=Parameter(f"term_{index}")) for index in range(term_count)]
+    is_match = ExpressionWrapper(match_terms(list_term_parameters(term_count)), BooleanField())
     latest = Message.objects.filter(IN_THREAD).order_by("-sent_at")
-    return latest.values_list(ExpressionWrapper(Q(*terms), BooleanField()))[:sample_size]
+    return latest.values_list(is_match)[:sample_size]
 
 
 def is_common_in_latest_messages(terms: list[str]) -> bool:
     """The trigram index lists every match before it returns one, which this check avoids."""
-    values = {f"term_{index}": term for index, term in enumerate(terms)}
+    _cjk_flags, values = parametrize_terms(terms)
     return all(
         select_match_flags(len(terms), size).fetch_rows(**values).count((True,)) >= size / 5
         for size in SAMPLE_SIZES
     )
 
 
-def search_threads(threads: QuerySet[Thread], query: str) -> QuerySet[Thread]:
-    """Match the contact, the text of a message, or the name of a chat or of a participant."""
-    terms = get_search_terms(query)
-    messages = search_messages(Message.objects.all(), query)
+def list_named_ids(query: str | Parameter) -> QuerySet[Thread, Any]:
+    """List the threads in which the name of the chat or of a participant matches."""
     has_name = Q(subject__unaccent__icontains=query) | Q(address_name__unaccent__icontains=query)
     named = Thread.objects.filter(has_name | Q(address__icontains=query), contact=None)
     participants = ThreadParticipant.objects.filter(user__display_name__unaccent__icontains=query)
-    named_ids = named.values_list("id").union(participants.values_list("thread_id"), all=True)
+    return named.values_list("id").union(participants.values_list("thread_id"), all=True)
+
+
+@reuse_statement
+def select_matching_ids(cjk_flags: CjkFlags, limit: int) -> QuerySet[Message, Any]:
+    messages = Message.objects.filter(match_terms(list_term_parameters(len(cjk_flags))), IN_THREAD)
+    return messages.values_list("thread_id").union(
+        Thread.objects.filter(contact__in=select_matches(cjk_flags)).values_list("id"),
+        list_named_ids(Parameter("query")),
+        all=True,
+    )[:limit]
+
+
+def search_threads(threads: QuerySet[Thread], query: str) -> QuerySet[Thread]:
+    """Match the contact, the text of a message, or the name of a chat or of a participant."""
+    terms = get_search_terms(query)
     if not is_common_in_latest_messages(terms):
-        contacts = search_contacts(Contact.objects.all(), query)
-        matches = messages.values_list("thread_id").union(
-            Thread.objects.filter(contact__in=contacts).values_list("id"), named_ids, all=True
-        )
-        matching_ids = [thread_id for (thread_id,) in matches[:COMMON_MATCH_COUNT]]
-        if len(matching_ids) < COMMON_MATCH_COUNT:
-            return threads.filter(id__in=matching_ids)
+        cjk_flags, values = parametrize_terms(terms)
+        rows = select_matching_ids(cjk_flags, COMMON_MATCH_COUNT).fetch_rows(**values, query=query)
+        if len(rows) < COMMON_MATCH_COUNT:
+            return threads.filter(AnyOf(F("id"), list({thread_id for (thread_id,) in rows})))
     # A common term fills a page after a few threads, so each thread is tested in list order.
-    first_match = messages.filter(thread=OuterRef("id")).values("id")[:1]
-    has_contact = Q(*(Q(contact__search_text__contains=term) for term in terms))
-    return threads.alias(first_match=Subquery(first_match)).filter(
-        Q(first_match__isnull=False) | has_contact | Q(id__in=named_ids)
+    messages = search_messages(Message.objects.filter(thread=OuterRef("id")), query)
+    return threads.alias(first_match=Subquery(messages.values("id")[:1])).filter(
+        Q(first_match__isnull=False)
+        | match_terms(terms, "contact__search_text")
+        | Q(id__in=list_named_ids(query))
     )
 
 
