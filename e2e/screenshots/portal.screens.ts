@@ -37,7 +37,7 @@ test('the first client', async ({ page, owner }) => {
   await openApp(page, owner, '/client-hub');
   await captureScreen(page, 'client-hub-empty');
   await getButton(page, 'Add a client').click();
-  await captureScreen(page, 'contact-picker');
+  await captureScreen(page, 'client-picker');
   await getButton(page, /New contact/).click();
   await getField(page, 'Email').fill('ben@example.com');
   await getButton(page, 'Choose').waitFor();

@@ -45,6 +45,15 @@ export function formatDate(value: MomentInput): string {
   return date.format(date.isSame(moment(), 'year') ? getMonthDayFormat() : 'll');
 }
 
+/** Thursday, January 14, 2027, or Thu, Jan 14, 2027. */
+export function formatWeekdayDate(value: MomentInput, length: 'long' | 'short' = 'long'): string {
+  const date = moment(value);
+  return i18n.t('common.weekdayAndDate', {
+    weekday: date.format(length === 'long' ? 'dddd' : 'ddd'),
+    date: date.format(length === 'long' ? 'LL' : 'll'),
+  });
+}
+
 export function formatTime(value: MomentInput): string {
   return moment(value).format('LT');
 }

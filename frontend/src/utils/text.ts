@@ -32,8 +32,10 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 }
 
 /** Adds zero-width spaces, so that a long email address wraps before its "@" or a dot. */
-export function addBreakOpportunities(address: string): string {
-  return address.replace(/[@.]/g, '\u200b$&');
+export function addBreakOpportunities(text: string): string {
+  return text.replace(/\S+/g, (word) =>
+    word.includes('@', 1) ? word.replace(/[@.](?=\w)/g, '\u200b$&') : word,
+  );
 }
 
 /** Groups the digits of a North American number. Other numbers are shown as stored. */

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { ActionOption, ActionParameter } from '../../services/generated/api';
-import { formatTime } from '../../utils/dates';
+import { formatTime, formatWeekdayDate } from '../../utils/dates';
 import { formatMoney, formatNumber } from '../../utils/money';
+import { joinDetails } from '../../utils/text';
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
@@ -52,9 +53,7 @@ function formatValue({ kind, options }: ActionParameter, value: string, currency
   if (kind === 'date' || kind === 'dateTime') {
     const date = moment(value, moment.ISO_8601);
     if (!date.isValid()) return value;
-    return kind === 'date'
-      ? date.format('ddd, ll')
-      : `${date.format('ddd, ll')} · ${formatTime(date)}`;
+    return joinDetails(formatWeekdayDate(date, 'short'), kind === 'dateTime' && formatTime(date));
   }
   if (kind === 'money' && Number.isFinite(Number(value))) {
     return /^[A-Z]{3}$/.test(currency) ? formatMoney(value, currency) : formatNumber(value);
@@ -80,7 +79,7 @@ export function ParameterRow(props: ParameterRowProps) {
     onChange(newValue);
   }
 
-  const caption = [parameter.label, error ?? option?.detail].filter(Boolean).join(' · ');
+  const caption = joinDetails(parameter.label, error ?? option?.detail);
   return (
     <>
       <ListRow

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import { formatTime } from '../../utils/dates';
+import { formatTime, formatWeekdayDate } from '../../utils/dates';
 import { clipToDay } from '../../utils/meetingTimes';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
@@ -30,7 +30,7 @@ export function EntryList({ dates, entries }: EntryListProps) {
       {dates.map((date) => {
         const rows = sorted.filter((entry) => clipToDay(entry, date)).map(renderEntry);
         return (
-          <Section key={date} title={moment(date).format('dddd, LL')}>
+          <Section key={date} title={formatWeekdayDate(date)}>
             <Card>
               {rows.length > 0 ? rows : <ListRow title={t('scheduling.calendar.freeDay')} />}
             </Card>

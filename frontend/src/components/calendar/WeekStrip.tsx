@@ -5,6 +5,7 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import { getFormatLocale } from '../../i18n';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
+import { formatWeekdayDate } from '../../utils/dates';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { HOUR_COLUMN_WIDTH } from './EntryTimeline';
@@ -48,7 +49,7 @@ export function WeekStrip(props: WeekStripProps) {
           return (
             <Touchable
               key={date}
-              aria-label={day.format('dddd, LL')}
+              aria-label={formatWeekdayDate(day)}
               aria-selected={isSelected}
               style={styles.day}
               onPress={() => onSelect(date)}

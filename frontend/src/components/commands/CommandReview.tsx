@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -91,6 +92,7 @@ export function CommandReview({ preview, definitions, onFinish }: CommandReviewP
           );
         })}
       </ScrollView>
+      <Divider bold />
       <View style={styles.footer}>
         {errorMessage && <Notice tone="error" message={errorMessage} />}
         <View style={layout.columns}>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
 import { CONTROL_FONT_SCALE, radius, spacing } from '../../styles/tokens';
@@ -13,6 +13,7 @@ interface ChipProps {
   icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
+  onLayout?(event: LayoutChangeEvent): void;
   onPress(): void;
 }
 
@@ -29,6 +30,7 @@ export function Chip(props: ChipProps) {
       aria-selected={isSelected}
       hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
       style={[styles.chip, colors]}
+      onLayout={props.onLayout}
       onPress={() => props.onPress()}
     >
       {icon && <Icon name={icon} color={color} size={16} />}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 import { Chip } from './Chip';
@@ -19,8 +19,16 @@ interface ChipRowProps<Value> {
 
 /** A scrolling row of filter chips. It goes above a list, from edge to edge. */
 export function ChipRow<Value extends string>(props: ChipRowProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function centerChip({ x, width }: LayoutRectangle): void {
+    scrollView.current?.scrollTo({ x: Math.max(0, x + (width - windowWidth) / 2) });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -32,6 +40,8 @@ export function ChipRow<Value extends string>(props: ChipRowProps<Value>) {
           key={value}
           label={label}
           isSelected={value === props.value}
+          // The check mark widens a chip, so its selection causes a layout event.
+          onLayout={({ nativeEvent }) => value === props.value && centerChip(nativeEvent.layout)}
           onPress={() => props.onChange(value)}
         />
       ))}

@@ -74,7 +74,9 @@ export function ListRow(props: ListRowProps) {
     props.isChecked === undefined ? {} : { role: 'radio', 'aria-checked': props.isChecked };
   return (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
-      {props.leadingControl && <View style={styles.control}>{props.leadingControl}</View>}
+      {props.leadingControl && (
+        <View style={[styles.control, styles.leadingControl]}>{props.leadingControl}</View>
+      )}
       {onPress ? (
         <Touchable
           {...roleProps}
@@ -108,6 +110,8 @@ const styles = StyleSheet.create({
   },
   afterControl: { paddingStart: 0 },
   control: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  // The title then aligns with those of rows that start with an icon.
+  leadingControl: { paddingEnd: 0 },
   text: { flex: 1, gap: 1 },
   // In large text, trailing content that is wider than an icon or a switch wraps under the text.
   wrapper: {

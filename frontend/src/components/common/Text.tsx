@@ -6,6 +6,7 @@ import { type ContentColor, resolveColor } from '../../styles/colors';
 import { usePalette } from '../../styles/theme';
 import { CONTROL_FONT_SCALE, MAX_FONT_SCALE, typography } from '../../styles/tokens';
 import { resolveTextDirection } from '../../utils/bidi';
+import { addBreakOpportunities } from '../../utils/text';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -18,11 +19,15 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: T
   const palette = usePalette();
   const textColor = resolveColor(palette, color ?? (variant === 'secondary' ? variant : 'text'));
   const isTitle = variant === 'title' || variant === 'display';
-  const lineFactor = useIsLargeText() && !props.maxFontSizeMultiplier ? 2 : 1;
+  const isLargeText = useIsLargeText();
+  const lineFactor = isLargeText && !props.maxFontSizeMultiplier ? 2 : 1;
   const directed =
     I18nManager.isRTL && typeof props.children === 'string'
       ? resolveTextDirection(props.children)
       : undefined;
+  const content = directed?.text ?? props.children;
+  // A copy of selectable text must not contain zero-width spaces.
+  const isBreakable = isLargeText && !props.selectable && typeof content === 'string';
   return (
     <PaperText
       maxFontSizeMultiplier={isTitle ? CONTROL_FONT_SCALE : MAX_FONT_SCALE}
@@ -36,7 +41,7 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: T
         style,
       ]}
     >
-      {directed?.text ?? props.children}
+      {isBreakable ? addBreakOpportunities(content) : content}
     </PaperText>
   );
 }

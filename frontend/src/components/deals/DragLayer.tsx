@@ -29,7 +29,7 @@ interface DragLayerProps {
 /** The lifted card, and the Lost and Won targets that cover the tab bar during a drag. */
 export function DragLayer({ deal, touchOffset, position, cardWidth, target }: DragLayerProps) {
   const { t } = useTranslation();
-  const { surface, tones, floatingShadow: boxShadow } = usePalette();
+  const { surface, tones, chipOutline: outlineColor, floatingShadow: boxShadow } = usePalette();
   const { bottom } = useSafeAreaInsets();
   // The card is laid out at the start edge, and `position` is measured from the left edge.
   const originX = mirrorOffset(0, useWindowDimensions().width - cardWidth);
@@ -58,7 +58,9 @@ export function DragLayer({ deal, touchOffset, position, cardWidth, target }: Dr
             );
           })}
         </View>
-        <Animated.View style={[styles.card, { width: cardWidth, boxShadow }, cardStyle]}>
+        <Animated.View
+          style={[styles.card, { width: cardWidth, boxShadow, outlineColor }, cardStyle]}
+        >
           <DealCard deal={deal} />
         </Animated.View>
       </View>
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.card,
   },
-  card: { position: 'absolute', borderRadius: radius.card },
+  // In the dark theme, a shadow alone does not separate the card from those under it.
+  card: { position: 'absolute', borderRadius: radius.card, outlineWidth: 1, outlineStyle: 'solid' },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../navigation/routes';
 import type { Meeting } from '../../services/generated/api';
@@ -30,11 +30,7 @@ export function HomeMeetingRow({ meeting, isUnderToday }: HomeMeetingRowProps) {
           {joinDetails(formatStart(meeting.startAt), formatList(meeting.attendeeNames))}
         </SyncStatus>
       }
-      leading={
-        <View style={styles.icon}>
-          <Icon name="calendar-clock" color="primary" />
-        </View>
-      }
+      leading={<Icon name="calendar-clock" color="primary" />}
       trailingControl={
         isOnline &&
         dayOffset <= 0 && <JoinButton meeting={meeting} variant="tonal" style={styles.join} />
@@ -45,7 +41,5 @@ export function HomeMeetingRow({ meeting, isUnderToday }: HomeMeetingRowProps) {
 }
 
 const styles = StyleSheet.create({
-  // Aligns the title with those of the task rows in the same card.
-  icon: { marginEnd: spacing.xs },
   join: { marginEnd: spacing.md, marginVertical: spacing.sm },
 });

@@ -53,13 +53,6 @@ export function TagPicker({ selectedTags = [], onTypedTagChange, onSelect }: Tag
         onSubmitEditing={submitTypedTag}
       />
       <View style={layout.wrap}>
-        {typedTag !== '' && !names.includes(typedTag) && (
-          <Chip
-            icon="plus"
-            label={t('contacts.createTag', { tag: typedTag })}
-            onPress={submitTypedTag}
-          />
-        )}
         {names
           .filter((tag) => includesText(tag, text))
           .map((tag) => (
@@ -70,6 +63,13 @@ export function TagPicker({ selectedTags = [], onTypedTagChange, onSelect }: Tag
               onPress={() => selectTag(tag)}
             />
           ))}
+        {typedTag !== '' && !names.includes(typedTag) && (
+          <Chip
+            icon="plus"
+            label={t('contacts.createTag', { tag: typedTag })}
+            onPress={submitTypedTag}
+          />
+        )}
       </View>
     </>
   );

@@ -8,6 +8,7 @@ import {
   formatFieldDate,
   formatMonth,
   formatTime,
+  formatWeekdayDate,
 } from '../../utils/dates';
 import { applyLanguage, getDeviceLanguage, LANGUAGE_CODES } from '..';
 
@@ -85,4 +86,13 @@ it.each([
 it('joins a day and a time with the Arabic comma', () => {
   applyLanguage('ar');
   expect(formatDateTime(moment().hour(15).minute(30))).toBe('اليوم، 15:30');
+});
+
+it.each([
+  ['en', 'Fri, Jan 15, 2027'],
+  ['fr', 'ven. 15 janv. 2027'],
+  ['ja', '2027年1月15日（金）'],
+])('orders the weekday and the date as %s does', (language, expectedText) => {
+  applyLanguage(language);
+  expect(formatWeekdayDate('2027-01-15', 'short')).toBe(expectedText);
 });

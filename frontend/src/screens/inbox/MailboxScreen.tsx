@@ -11,7 +11,6 @@ import { Screen } from '../../components/common/Screen';
 import { OauthResult } from '../../components/inbox/OauthResult';
 import { OauthSignIn } from '../../components/inbox/OauthSignIn';
 import { useMailbox } from '../../components/inbox/useMailbox';
-import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
@@ -21,7 +20,7 @@ import { layout } from '../../styles/layout';
 import { FAB_CLEARANCE } from '../../styles/tokens';
 import { formatDateTime } from '../../utils/dates';
 import { ADMIN_ROLES } from '../../utils/roles';
-import { addBreakOpportunities, formatPhone } from '../../utils/text';
+import { formatPhone } from '../../utils/text';
 
 const BACKFILL_DAY_COUNTS = [7, 30, 90, 365];
 
@@ -33,8 +32,6 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
   const backfillSheet = useDisclosure();
   const isAdmin = ADMIN_ROLES.includes(useWorkspace().role);
   const { emailAddress, smsNumber, isPolled, syncedAt } = mailbox;
-  const isLargeText = useIsLargeText();
-  const shownAddress = isLargeText ? addBreakOpportunities(emailAddress) : emailAddress;
   const getProviderLink = (kind: 'email' | 'sms', address: string) =>
     isAdmin && {
       hasChevron: true,
@@ -62,7 +59,7 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
         <Card>
           <ListRow
             leading={<IconTile icon="email" />}
-            title={shownAddress || t('inbox.modes.email')}
+            title={emailAddress || t('inbox.modes.email')}
             subtitle={describeEmail()}
             subtitleLines={2}
             {...getProviderLink('email', emailAddress)}

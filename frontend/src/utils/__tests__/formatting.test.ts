@@ -6,6 +6,7 @@ import { sumByCurrency } from '../dealTotals';
 import { getWebUrl, normalizeServerUrl } from '../links';
 import { formatList } from '../lists';
 import { formatCompactMoney, formatDecimalInput, parseDecimalInput } from '../money';
+import { addBreakOpportunities } from '../text';
 
 afterEach(() => applyLanguage('en'));
 
@@ -93,4 +94,9 @@ it.each([
 ])('joins a list with the comma of %s', (language, expected) => {
   applyLanguage(language);
   expect(formatList(['a', 'b'])).toBe(expected);
+});
+
+it('adds break opportunities only inside email addresses', () => {
+  const text = addBreakOpportunities('@Maya: 1.50 to ana@example.com.');
+  expect(text.replaceAll('\u200b', '|')).toBe('@Maya: 1.50 to ana|@example|.com.');
 });
