@@ -3,7 +3,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from onefold.commands.folding import fold_command, list_source_indexes
-from onefold.commands.language import Language
+from onefold.commands.language import Language, compile_pattern
 from onefold.core.actors import Actor
 
 WORD_BOUNDARIES = (r"(?<![\w/:#-])", r"(?![\w/:'-])")
@@ -29,6 +29,8 @@ class Intent:
 
     type: str
     values: dict[str, str] = field(default_factory=dict)
+    # The date-time parameters that the command names ambiguously. They have no value.
+    ambiguous_names: list[str] = field(default_factory=list)
 
 
 class Clause:
@@ -50,7 +52,7 @@ class Clause:
     def find_matches(self, pattern: str) -> list[re.Match[str]]:
         """Match `pattern` against whole words of the folded text."""
         start, end = WORD_BOUNDARIES if self.has_spaces else UNSPACED_BOUNDARIES
-        return list(re.finditer(f"{start}(?:{pattern}){end}", self.folded_text))
+        return list(compile_pattern(f"{start}(?:{pattern}){end}").finditer(self.folded_text))
 
     def remove_match(self, match: re.Match[str]) -> None:
         separator = " " if self.has_spaces else ""

@@ -1,6 +1,8 @@
 """Reads a date and a time from the named groups of the language's [dates] expressions."""
 
 import re
+from copy import copy
+from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import Any
 
@@ -8,25 +10,24 @@ from dateutil.relativedelta import relativedelta
 
 from onefold.commands.clause import Clause, Context
 from onefold.commands.language import find_choice
+from onefold.commands.numbers import read_count, read_length, read_unit_count
+from onefold.commands.times import NOON_HOUR, AmbiguousTime, has_phrase, take_time_offset
 
-DEFAULT_TIME = time(9)
-END_OF_DAY = time(23, 59)
-NOON_HOUR = 12
-EVENING_HOUR = 18
-# An hour up to this one, without "am" or a leading zero, is in the afternoon.
-LAST_AFTERNOON_HOUR = 7
+DEFAULT_OFFSET = timedelta(hours=9)
+END_OF_DAY_OFFSET = timedelta(hours=23, minutes=59)
 MONTH_FIRST_COUNTRIES = {"US", "PH", "JP", "CN", "TW", "KR"}
+DIGITAL_TIME = r"\d:\d\d"
 NUMERIC_DATES = [
     r"(?P<year>\d{4})[/-](?P<month>\d\d?)[/-](?P<day>\d\d?)",
     r"(?P<first>\d\d?)/(?P<second>\d\d?)(?:/(?P<year>(?:20)?\d\d))?",
 ]
 
 
-def read_count(text: str | None, context: Context) -> int:
-    """Read digits or a number word. No `text` is 1, as in "next week"."""
-    if text and text.isdigit():
-        return int(text)
-    return int(find_choice(context.language.data["dates"]["numbers"], text or "") or 1)
+@dataclass(frozen=True)
+class DateReading:
+    instant: datetime | None
+    # True if the clause names a time that was not read. `instant` then has the default time.
+    is_time_ambiguous: bool = False
 
 
 def find_name_index(expressions: list[str], text: str) -> int:
@@ -42,17 +43,13 @@ def find_phrases(expressions: list[str], clause: Clause, context: Context) -> li
     return sorted(matches, key=lambda match: (-match.end(), match.start()))
 
 
-def take_delay(units: set[str], clause: Clause, context: Context) -> datetime | None:
-    """Remove a phrase such as "in 2 weeks" that has one of `units`, and return its instant."""
-    dates, now = context.language.data["dates"], context.now
+def take_delay(units: set[str], clause: Clause, context: Context) -> re.Match[str] | None:
+    """Remove and return a phrase such as "in 2 weeks" that has one of `units`."""
+    dates = context.language.data["dates"]
     for match in find_phrases(dates["delay"], clause, context):
-        unit = find_choice(dates["units"], match["unit"])
-        if unit not in units:
-            continue
-        clause.remove_match(match)
-        count = read_count(match.groupdict().get("count"), context)
-        offset: dict[str, Any] = {unit: count}
-        return now + relativedelta(**offset)
+        if find_choice(dates["units"], match["unit"]) in units:
+            clause.remove_match(match)
+            return match
     return None
 
 
@@ -64,7 +61,7 @@ def read_month_and_day(match: re.Match[str], context: Context) -> tuple[int, int
         return (day, month) if month > 12 else (month, day)
     months, text = context.language.data["dates"]["months"], match["month"]
     month = int(text) if text.isdigit() else find_name_index(months, text) + 1
-    return month, read_count(match["day"], context)
+    return month, read_count(match["day"], context.language)
 
 
 def read_calendar_date(match: re.Match[str], context: Context) -> date | None:
@@ -101,8 +98,11 @@ def take_day(clause: Clause, context: Context) -> date | None:
     if matches := find_phrases(dates["weekday"], clause, context):
         clause.remove_match(matches[0])
         return read_weekday(matches[0], context)
-    instant = take_delay({"days", "weeks", "months"}, clause, context)
-    return instant.date() if instant else None
+    if delay := take_delay({"days", "weeks", "months"}, clause, context):
+        unit = find_choice(dates["units"], delay["unit"]) or ""
+        offset: dict[str, Any] = {unit: read_unit_count(delay, context.language)}
+        return context.now.date() + relativedelta(**offset)
+    return None
 
 
 def find_day_part(clause: Clause, context: Context) -> tuple[int, re.Match[str]] | None:
@@ -113,66 +113,49 @@ def find_day_part(clause: Clause, context: Context) -> tuple[int, re.Match[str]]
     return None
 
 
-def read_clock_time(match: re.Match[str], part_hour: int, context: Context) -> time | None:
-    """`part_hour` is the default hour of the named part of the day, or else NOON_HOUR."""
-    groups, dates = match.groupdict(), context.language.data["dates"]
-    hour = read_count(match["hour"], context)
-    minute = 30 if groups.get("half") else int(groups.get("minute") or 0)
-    if groups.get("quarter"):
-        minute = 15
-    if groups.get("half_before"):
-        hour, minute = hour - 1 or NOON_HOUR, 30
-    if not 0 <= hour < 24:
-        return None
-    last_early_hour = dates.get("last_afternoon_hour", LAST_AFTERNOON_HOUR)
-    is_early = not match["hour"].startswith("0") and hour <= last_early_hour
-    if groups.get("am"):
-        hour %= 12
-    elif groups.get("pm") or part_hour > NOON_HOUR or (is_early and part_hour == NOON_HOUR):
-        hour = hour % 12 + 12
-    return time((hour - 1) % 24, 45) if groups.get("quarter_before") else time(hour, minute)
+def build_instant(day: date | None, offset: timedelta | None, now: datetime) -> datetime | None:
+    """Without `day`, return the next such time. Without `offset`, use the default time."""
+    start = datetime.combine(day or now.date(), time(), now.tzinfo)
+    if offset is None:
+        is_past = day == now.date() and start + DEFAULT_OFFSET < now
+        return start + (END_OF_DAY_OFFSET if is_past else DEFAULT_OFFSET) if day else None
+    if day:
+        return start + offset
+    instant = start + offset % timedelta(days=1)
+    return instant + timedelta(days=instant < now)
 
 
-def take_clock_time(clause: Clause, part_hour: int, context: Context) -> time | None:
-    for pattern in context.language.data["dates"]["time"]:
-        for match in clause.find_matches(pattern):
-            groups = match.groupdict()
-            is_explicit = any(map(groups.get, ("minute", "am", "pm", "marker", "half_before")))
-            is_time = is_explicit or (groups.get("at") and not clause.is_part_of_name(match))
-            if is_time and (clock_time := read_clock_time(match, part_hour, context)):
-                clause.remove_match(match)
-                return clock_time
-    return None
-
-
-def take_day_and_time(clause: Clause, context: Context) -> tuple[date | None, time | None]:
+def take_day_and_time(clause: Clause, context: Context) -> DateReading:
+    language, original_clause = context.language, copy(clause)
     # One word can name both a day and its part, as Dutch "morgenmiddag" does.
     day_part = find_day_part(clause, context)
     day = take_day(clause, context)
     if day:
         day_part = find_day_part(clause, context) or day_part
-    clock_time = take_clock_time(clause, day_part[0] if day_part else NOON_HOUR, context)
-    if day_part is None:
-        return day, clock_time
-    if remaining_part := find_day_part(clause, context):
+    hints = [DIGITAL_TIME, *language.data["dates"]["time_hints"]]
+    try:
+        offset = take_time_offset(clause, day_part[0] if day_part else NOON_HOUR, language)
+        if offset is None and (has_phrase(hints, original_clause) or has_phrase(hints, clause)):
+            raise AmbiguousTime
+    except AmbiguousTime:
+        return DateReading(build_instant(day, None, context.now), is_time_ambiguous=True)
+    if day_part and (remaining_part := find_day_part(clause, context)):
         clause.remove_match(remaining_part[1])
-    if clock_time and clock_time.hour == NOON_HOUR and day_part[0] >= EVENING_HOUR:
-        # Twelve at night starts the next day.
-        return (day or context.now.date()) + timedelta(days=1), clock_time.replace(hour=0)
-    return day, clock_time or time(day_part[0])
+    if day_part and offset is None:
+        offset = timedelta(hours=day_part[0])
+    return DateReading(build_instant(day, offset, context.now))
 
 
-def take_instant(clause: Clause, context: Context) -> datetime | None:
-    """Remove a date, a time or both from `clause`, and return the next such local instant."""
-    now = context.now
-    if instant := take_delay({"minutes", "hours"}, clause, context):
-        return instant.replace(second=0, microsecond=0)
-    day, clock_time = take_day_and_time(clause, context)
-    if day is None:
-        if clock_time is None:
-            return None
-        day = now.date() + timedelta(days=clock_time < now.time())
-    if clock_time is None:
-        is_past = datetime.combine(day, DEFAULT_TIME, now.tzinfo) < now and day == now.date()
-        clock_time = END_OF_DAY if is_past else DEFAULT_TIME
-    return datetime.combine(day, clock_time, now.tzinfo)
+def take_instant(clause: Clause, context: Context) -> DateReading:
+    """Remove a date, a time or both from `clause`, and read the next such local instant."""
+    delay = take_delay({"minutes", "hours"}, clause, context)
+    if delay is None:
+        return take_day_and_time(clause, context)
+    instant = context.now + timedelta(minutes=read_length(delay, context.language))
+    has_other_date = take_day_and_time(copy(clause), context) != DateReading(None)
+    is_continued = re.match(
+        context.language.data["dates"]["delay_continuation"], delay.string[delay.end() :]
+    )
+    return DateReading(
+        instant.replace(second=0, microsecond=0), has_other_date or bool(is_continued)
+    )

@@ -7,11 +7,13 @@ from decimal import Decimal
 from babel.numbers import get_currency_symbol
 
 from onefold.commands.clause import Clause, Context
-from onefold.commands.dates import read_count, take_instant
+from onefold.commands.dates import take_instant
 from onefold.commands.language import find_choice
+from onefold.commands.numbers import read_length
 
 Values = dict[str, str]
 
+AMBIGUOUS_TIME_KEY = "ambiguous_time"
 GROUPED_NUMBER = re.compile(r"[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*")
 
 
@@ -71,16 +73,14 @@ def extract_amount(clause: Clause, context: Context) -> Values:
 
 
 def extract_date(clause: Clause, context: Context) -> Values:
-    instant = take_instant(clause, context)
-    return {"date": instant.isoformat()} if instant else {}
+    reading = take_instant(clause, context)
+    values = {"date": reading.instant.isoformat()} if reading.instant else {}
+    return values | ({AMBIGUOUS_TIME_KEY: "true"} if reading.is_time_ambiguous else {})
 
 
 def extract_duration(clause: Clause, context: Context) -> Values:
     match = clause.take_match(context.language.data["dates"]["duration"])
-    if match is None:
-        return {}
-    count = read_count(match["count"], context)
-    return {"durationMin": str(count * 60 if match["hours"] else count)}
+    return {"durationMin": str(read_length(match, context.language))} if match else {}
 
 
 def extract_email(clause: Clause, _context: Context) -> Values:

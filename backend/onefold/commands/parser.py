@@ -10,7 +10,7 @@ from django.utils.text import capfirst
 from onefold.actions.catalog import ACTIONS
 from onefold.actions.parameters import VALUES_PREFIX, Kind
 from onefold.commands.clause import Clause, Context, Intent
-from onefold.commands.extractors import EXTRACTORS, Values
+from onefold.commands.extractors import AMBIGUOUS_TIME_KEY, EXTRACTORS, Values
 from onefold.commands.language import Language, Rule, find_choice, iterate_other_languages
 from onefold.commands.names import count_name_words, find_candidates, find_mention
 from onefold.contacts.visitors import split_full_name
@@ -71,7 +71,9 @@ def build_intent(action_type: str, values: Values, context: Context) -> Intent:
     intent = Intent(action_type)
     for parameter in ACTIONS[action_type].parameters:
         name = GENERIC_NAMES.get(parameter.kind, parameter.name.removeprefix(VALUES_PREFIX))
-        if value := values.get(name):
+        if parameter.kind == Kind.DATE_TIME and AMBIGUOUS_TIME_KEY in values:
+            intent.ambiguous_names.append(parameter.name)
+        elif value := values.get(name):
             is_date = parameter.kind == Kind.DATE
             intent.values[parameter.name] = value.partition("T")[0] if is_date else value
     return intent

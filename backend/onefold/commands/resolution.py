@@ -95,7 +95,11 @@ class Resolver:
         if action.name in CREATED_KINDS:
             self.remember_created_record(action, params, index)
         preview = {"type": action.name, "params": params, "choices": choices, "options": options}
-        return preview | {"errors": self.list_errors(action, params, choices)}
+        questions = {
+            name: [_("The time is not clear. Choose the date and time.")]
+            for name in intent.ambiguous_names
+        }
+        return preview | {"errors": self.list_errors(action, params, choices) | questions}
 
     def list_errors(self, action: Action, params: Row, choices: list[Row]) -> Row:
         deferred_names = [*list_references(action, params), *(each["name"] for each in choices)]

@@ -40,9 +40,13 @@ def parse_label(label):
     ]
 
 
-def read_labels(split, language_code):
+def read_table(split, language_code):
     lines = (EVALUATION_DIRECTORY / f"{split}.{language_code}.txt").read_text().splitlines()
-    return {text: parse_label(label) for text, label in (line.split(" => ") for line in lines)}
+    return dict(line.split(" => ") for line in lines)
+
+
+def read_labels(split, language_code):
+    return {text: parse_label(label) for text, label in read_table(split, language_code).items()}
 
 
 def describe_preview(text, context):

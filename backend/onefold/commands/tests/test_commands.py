@@ -50,6 +50,17 @@ def test_date_is_in_the_users_time_zone(api, ana):
     assert (due_at.weekday(), due_at.hour) == (FRIDAY, 9)
 
 
+def test_ambiguous_time_is_asked_for(api):
+    [action] = preview_text(api, "task call back tomorrow at three or four")["actions"]
+    assert action["params"] == {"title": "Call back at three or four"}
+    assert action["errors"] == {"dueAt": ["The time is not clear. Choose the date and time."]}
+
+
+def test_ambiguous_time_keeps_the_day_of_a_date_parameter(api):
+    [action] = preview_text(api, "new deal Roof closing 2030-03-05 at three or four")["actions"]
+    assert "2030-03-05" in action["params"].values()
+
+
 def test_repeated_confirmation_runs_once(api):
     preview = preview_text(api, "task buy paper")
     assert confirm_preview(api, preview).json() == confirm_preview(api, preview).json()
