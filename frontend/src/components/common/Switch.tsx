@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
+import { usePalette } from '../../styles/theme';
 import { spacing, TOUCH_TARGET } from '../../styles/tokens';
 
 interface SwitchProps {
@@ -11,6 +12,12 @@ interface SwitchProps {
 }
 
 export function Switch({ label, value, disabled, onChange }: SwitchProps) {
+  const { divider, outline } = usePalette();
+  const disabledColors = {
+    color: outline,
+    thumbColor: outline,
+    trackColor: { false: divider, true: divider },
+  };
   return (
     <View style={styles.frame}>
       {/* React Native's Switch ignores aria-label. */}
@@ -19,6 +26,7 @@ export function Switch({ label, value, disabled, onChange }: SwitchProps) {
         value={value}
         disabled={disabled}
         onValueChange={onChange}
+        {...(disabled && disabledColors)}
       />
     </View>
   );

@@ -11,10 +11,12 @@ interface SyncStatusProps {
   recordId: string;
   /** The row's second line while the record has no unsent edit. */
   children?: ReactNode;
+  /** The most lines of `children`. */
+  lineCount?: number;
 }
 
 /** A row's second line. An edit that is being sent online shows nothing, so rows do not flicker. */
-export function SyncStatus({ recordId, children }: SyncStatusProps) {
+export function SyncStatus({ recordId, children, lineCount = 1 }: SyncStatusProps) {
   const { t } = useTranslation();
   const status = useAppSelector((state) => {
     const edits = selectEditsById(state).get(recordId);
@@ -23,7 +25,7 @@ export function SyncStatus({ recordId, children }: SyncStatusProps) {
   });
   if (status === 'synced') {
     return children ? (
-      <Text variant="secondary" numberOfLines={1}>
+      <Text variant="secondary" numberOfLines={lineCount}>
         {children}
       </Text>
     ) : null;
