@@ -63,5 +63,6 @@ def render_sign_up_page(request: HttpRequest) -> HttpResponse:
         else:
             message = gettext("We sent a sign-in link to %s. Open it on your phone.")
             email = form.cleaned_data["owner_email"]
-            return render_message(request, gettext("Your organisation is ready"), message % email)
+            title = gettext("Your organisation is ready")
+            return render_message(request, title, message % email, is_success=True)
     return render_page(request, "administration/sign_up.html", {"form": form}, status=status)

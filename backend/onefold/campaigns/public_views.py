@@ -62,7 +62,8 @@ def handle_unsubscribe(request: HttpRequest, token: str) -> HttpResponse:
         if request.method == "POST":
             tracking.unsubscribe_contact(organization, contact_id, recipient, digests)
             message = _("You will get no more marketing email from us.")
-            return render_message(request, _("You are unsubscribed"), message, organization)
+            title = _("You are unsubscribed")
+            return render_message(request, title, message, organization, is_success=True)
         if recipient:
             tracking.record_unsubscribe_fetch(recipient)
         return render_page(request, "campaigns/unsubscribe.html", organization=organization)

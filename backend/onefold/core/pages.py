@@ -47,8 +47,10 @@ def render_message(
     message: str,
     organization: Organization | None = None,
     status: int = 200,
+    *,
+    is_success: bool = False,
 ) -> HttpResponse:
-    context = {"title": title, "message": message}
+    context = {"title": title, "message": message, "is_success": is_success}
     return render_page(request, "core/message.html", context, organization, status)
 
 

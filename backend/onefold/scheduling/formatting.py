@@ -13,7 +13,8 @@ def format_day(day: date) -> str:
 
 
 def format_clock_time(instant: datetime, zone: ZoneInfo) -> str:
-    return dates.format_time(instant, "short", zone, get_active_locale())
+    # A no-break space keeps the day period on the same line as the digits.
+    return dates.format_time(instant, "short", zone, get_active_locale()).replace(" ", "\u00a0")
 
 
 def format_zone(zone_name: str) -> str:

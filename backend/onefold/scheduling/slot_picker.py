@@ -98,5 +98,6 @@ def build_picker(
         "selected_day": selected_day,
         "selected_day_label": format_day(selected_day) if selected_day else "",
         "times": build_times(starts_by_day[selected_day], zone) if selected_day else [],
+        "zone_label": format_zone(zone.key),
         "zone_choices": sorted({*list_zone_choices(), (zone.key, format_zone(zone.key))}),
     }

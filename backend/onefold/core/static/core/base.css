@@ -107,6 +107,30 @@ a {
   text-align: center;
 }
 
+.outcome {
+  --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M5 13l4 4L19 7'/%3E%3C/svg%3E");
+  display: inline-flex;
+  padding: 16px;
+  margin-bottom: 12px;
+  border-radius: 50%;
+  background: #e3f4e4;
+  color: #1b5e20;
+}
+
+.outcome.cancelled {
+  --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M6 6l12 12M18 6L6 18'/%3E%3C/svg%3E");
+  background: #ffe9ea;
+  color: var(--error);
+}
+
+.outcome::before {
+  width: 32px;
+  height: 32px;
+  background: currentcolor;
+  content: '';
+  mask: var(--icon) center / contain no-repeat;
+}
+
 .secondary {
   color: var(--secondary-text);
 }

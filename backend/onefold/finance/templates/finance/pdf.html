@@ -35,6 +35,7 @@
 <header>
   <div class="brand">{% if logo_url %}<img src="{{ logo_url }}" alt="{{ parties.seller_name }}">{% else %}{{ parties.seller_name }}{% endif %}</div>
   <div class="heading">
+    {% if proposal %}<p class="caption">{% translate "Proposal" %}</p>{% endif %}
     <h1>{{ title }}</h1>
     {% if invoice and not is_unpaid %}<span class="status {{ invoice.status }}">{{ invoice.get_status_display }}</span>{% endif %}
   </div>

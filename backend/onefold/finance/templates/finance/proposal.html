@@ -6,6 +6,7 @@
 {% elif is_expired %}<p class="notice warning" role="status">{% translate "This proposal has expired. Ask the sender for a new one." %}</p>{% endif %}
 <section class="card overview">
   <div>
+    <p class="caption">{% translate "Proposal" %}</p>
     <h1 dir="auto">{{ title }}</h1>
     {% if lines %}<p class="amount">{{ total }}</p>{% endif %}
   </div>

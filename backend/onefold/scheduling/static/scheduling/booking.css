@@ -33,8 +33,7 @@
 }
 
 .facts li::before,
-.arrow::before,
-.badge::before {
+.arrow::before {
   flex: none;
   width: 20px;
   height: 24px;
@@ -134,6 +133,11 @@ span.arrow {
   outline: 0;
 }
 
+.times-zone {
+  margin: -12px 0 12px;
+  font-size: 13px;
+}
+
 .times {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(88px, 1fr));
@@ -175,25 +179,6 @@ span.arrow {
   clip-path: inset(50%);
 }
 
-.badge {
-  display: inline-flex;
-  padding: 16px;
-  margin-bottom: 12px;
-  border-radius: 50%;
-  background: #e3f4e4;
-  color: #1b5e20;
-}
-
-.badge::before {
-  width: 32px;
-  height: 32px;
-}
-
-.badge.cancelled {
-  background: #ffe9ea;
-  color: var(--error);
-}
-
 .receipt {
   margin-top: 16px;
   padding: 16px;
@@ -233,14 +218,6 @@ span.arrow {
   --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M9 6l6 6-6 6'/%3E%3C/svg%3E");
 }
 
-.confirmed {
-  --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M5 13l4 4L19 7'/%3E%3C/svg%3E");
-}
-
-.cancelled {
-  --icon: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M6 6l12 12M18 6L6 18'/%3E%3C/svg%3E");
-}
-
 @media (width >= 720px) {
   .picker {
     grid-template-columns: 1fr 1fr;
@@ -251,7 +228,7 @@ span.arrow {
   .wide .card {
     padding: 20px 10px;
   }
-  .wide .card :is(.summary, h2, .zone) {
+  .wide .card :is(.summary, h2, .times-zone, .zone) {
     padding-inline: 6px;
   }
 }

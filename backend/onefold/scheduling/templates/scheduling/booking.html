@@ -4,14 +4,14 @@
 <section class="card">
   <header class="centered">
     {% if meeting.is_cancelled %}
-    <span class="badge cancelled"></span>
+    <span class="outcome cancelled"></span>
     <h1>{% translate "This booking is cancelled" %}</h1>
     {% elif not is_changeable %}
     <h1>{% translate "Your booking" %}</h1>
     {% elif is_cancelling %}
     <h1>{% translate "Cancel this booking?" %}</h1>
     {% else %}
-    <span class="badge confirmed"></span>
+    <span class="outcome"></span>
     <h1>{% translate "You are booked" %}</h1>
     <p class="secondary">{% blocktranslate with email=booking.email %}Your invitation goes to {{ email }}.{% endblocktranslate %}</p>
     {% endif %}

@@ -24,6 +24,7 @@
     <div id="times" tabindex="-1">
       {% if times %}
       <h2>{{ selected_day_label|capfirst }}</h2>
+      <p class="secondary times-zone"><bdi>{{ zone_label }}</bdi></p>
       <ul class="times">
         {% for time in times %}<li>{% if typed_values %}<button class="button outlined" formaction="?timeZone={{ zone.key|urlencode }}&amp;startAt={{ time.value }}">{{ time.label }}</button>{% else %}<a class="button outlined" href="?timeZone={{ zone.key|urlencode }}&amp;startAt={{ time.value }}">{{ time.label }}</a>{% endif %}</li>{% endfor %}
       </ul>
