@@ -36,7 +36,11 @@ function CampaignRow({ campaign }: { campaign: Campaign }) {
   return (
     <ListRow
       title={campaignsResource.getLabel(campaign)}
-      subtitle={<SyncStatus recordId={id}>{describeCampaign()}</SyncStatus>}
+      subtitle={
+        <SyncStatus recordId={id} lineCount={2}>
+          {describeCampaign()}
+        </SyncStatus>
+      }
       leading={
         <IconTile icon={CHANNEL_ICONS[channel]} tone={channel === 'sms' ? 'teal' : 'info'} />
       }

@@ -8,7 +8,6 @@ import { api, type Campaign } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
 import { SmsCounter } from '../common/SmsCounter';
 import { Text } from '../common/Text';
@@ -57,7 +56,6 @@ export function MessagePreview({ campaign, isSynced }: MessagePreviewProps) {
       </Card>
     );
   }
-  const address = organization.address.replace(/\s*\n\s*/g, ', ');
   return (
     <Card>
       <View style={layout.padded}>
@@ -66,9 +64,13 @@ export function MessagePreview({ campaign, isSynced }: MessagePreviewProps) {
       </View>
       <View style={styles.body}>
         <RichText html={body} />
-        <Text variant="secondary">
-          {joinDetails(organization.name, address, t('campaigns.unsubscribeLink'))}
-        </Text>
+        <View>
+          <Text variant="secondary">{organization.name}</Text>
+          {organization.address !== '' && <Text variant="secondary">{organization.address}</Text>}
+          <Text variant="secondary" style={styles.link}>
+            {t('campaigns.unsubscribeLink')}
+          </Text>
+        </View>
       </View>
     </Card>
   );
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderBottomStartRadius: spacing.xs,
   },
+  link: { textDecorationLine: 'underline' },
   body: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
 });

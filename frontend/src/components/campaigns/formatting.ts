@@ -14,7 +14,7 @@ export function toWallClock(instant: string | number, timeZone: string): string 
 
 export function formatInTimeZone(instant: string, timeZone: string): string {
   const time = moment.tz(instant, timeZone);
-  return `${formatDate(time)}, ${formatTime(time)}`;
+  return i18n.t('common.dayAndTime', { day: formatDate(time), time: formatTime(time) });
 }
 
 export const formatTimeZone = (timeZone: string) => timeZone.replace(/_/g, ' ');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Enrollment } from '../../services/generated/api';
 import { spacing } from '../../styles/tokens';
@@ -13,6 +14,7 @@ import { Text } from '../common/Text';
 export function LearnerRow({ enrollment }: { enrollment: Enrollment }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { id, contactName, progress, certificateId } = enrollment;
   const hasNoAccess = !enrollment.learnerUserId && !enrollment.isInvitationDue;
   const percent = t('courses.percent', { percent: progress });
@@ -29,7 +31,7 @@ export function LearnerRow({ enrollment }: { enrollment: Enrollment }) {
         </View>
       }
       trailing={
-        <View style={styles.status}>
+        <View style={!isLargeText && styles.status}>
           {hasNoAccess ? (
             <Pill tone="warning" label={t('courses.noAccess')} />
           ) : certificateId ? (

@@ -31,10 +31,10 @@ export function LessonList({ courseId, list }: { courseId: string; list: ListSta
 
   const describeLesson = ({ videoUrl, files, questions }: Lesson) =>
     joinDetails(
-      videoUrl ? t('courses.video') : undefined,
+      t(videoUrl ? 'courses.video' : 'courses.reading'),
       files.length > 0 ? t('courses.fileCount', { count: files.length }) : undefined,
       questions.length > 0 ? t('courses.quiz') : undefined,
-    ) || t('courses.reading');
+    );
 
   if (list.error) return <ErrorState error={list.error} onRetry={() => void list.refresh()} />;
   if (list.isLoading) return <SkeletonList rowCount={3} />;

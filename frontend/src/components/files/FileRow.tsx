@@ -45,6 +45,7 @@ export function FileRow({ file, details, loadUrl, trailingControl }: FileRowProp
         leading={leading}
         trailing={isRunning && <ActivityIndicator size="small" />}
         trailingControl={trailingControl}
+        hasChevron={!trailingControl && !isRunning}
         onPress={isImage ? preview.open : () => void (isRunning || openFile(file, loadUrl))}
       />
       {isImage && <ImageSheet {...preview.props} file={file} loadUrl={loadUrl} />}

@@ -51,6 +51,7 @@ export function EncodingStep({ job, onClose }: EncodingStepProps) {
                 trailing={
                   isRunning && choice === sample.encoding && <ActivityIndicator size={20} />
                 }
+                hasChevron={status === 'needs_encoding'}
                 isSelected={status === 'draft' && sample.encoding === encoding}
                 onPress={() => void chooseEncoding(sample.encoding)}
               />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { I18nManager, ScrollView, StyleSheet } from 'react-native';
 
 import { usePalette } from '../../styles/theme';
 import { radius, spacing, TOUCH_TARGET } from '../../styles/tokens';
@@ -13,7 +13,7 @@ const BUTTONS: { name: TextFormat | 'link'; icon: IconName }[] = [
   { name: 'underline', icon: 'format-underline' },
   { name: 'heading', icon: 'format-size' },
   { name: 'bulletList', icon: 'format-list-bulleted' },
-  { name: 'orderedList', icon: 'format-list-numbered' },
+  { name: 'orderedList', icon: `format-list-numbered${I18nManager.isRTL ? '-rtl' : ''}` },
   { name: 'link', icon: 'link-variant' },
 ];
 

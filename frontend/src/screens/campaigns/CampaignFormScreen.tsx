@@ -134,13 +134,16 @@ function CampaignForm({ campaign, title }: { campaign?: Campaign; title: string 
             {...bindField('body')}
             multiline
             mergeFields={mergeFields}
-            counter={<TemplateSmsCounter text={body} />}
+            counter={
+              <>
+                <TemplateSmsCounter text={body} />
+                {measureSms(body).encoding === 'ucs2' && (
+                  <Text variant="secondary">{t('campaigns.unicodeHelp')}</Text>
+                )}
+              </>
+            }
           />
         )}
-        {channel === 'sms' && measureSms(body).encoding === 'ucs2' && (
-          <Text variant="secondary">{t('campaigns.unicodeHelp')}</Text>
-        )}
-
         <CampaignTextDraft
           channel={channel}
           hasText={body !== ''}
