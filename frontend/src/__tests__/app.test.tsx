@@ -178,9 +178,8 @@ describe('setup checklist', () => {
 });
 
 describe('pickers', () => {
-  async function openTaskForm() {
+  async function openTaskForm(dueAt = new Date(2031, 4, 2, 9).toISOString()) {
     const environment = await createEnvironment();
-    const dueAt = new Date(2031, 4, 2, 9).toISOString();
     environment.server.saveRecord('tasks', { id: 'task-1', title: 'Call', dueAt });
     await renderApp(environment);
     await openLink('task-form/task-1');
@@ -206,5 +205,22 @@ describe('pickers', () => {
     await pressButton('Save');
     const dueAt = new Date(2031, 5, 15, 14, 35).toISOString();
     expect(server.listRecords('tasks')).toMatchObject([{ dueAt }]);
+  });
+
+  it('keeps a stored minute between two steps when the day and hour change', async () => {
+    const { server } = await openTaskForm(new Date(2031, 4, 2, 10, 7).toISOString());
+    await pressButton(/: May 2, 2031$/);
+    for (const name of ['Saturday May 3, 2031', /^Time:/, '11:07', 'Use 11:07', 'Save']) {
+      await pressButton(name);
+    }
+    const dueAt = new Date(2031, 4, 3, 11, 7).toISOString();
+    expect(server.listRecords('tasks')).toMatchObject([{ dueAt }]);
+  });
+
+  it('shows a stored minute between two steps as selected', async () => {
+    await openTaskForm(new Date(2031, 4, 2, 10, 7).toISOString());
+    await pressButton(/^Time:/);
+    const selectedCells = screen.getAllByRole('button', { name: '10:07', selected: true });
+    expect(selectedCells.at(-1)).toHaveTextContent('07');
   });
 });

@@ -35,6 +35,9 @@ function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange
   const { t } = useTranslation();
   const [timeText, setTimeText] = useState(value ?? DEFAULT_TIME);
   const time = parseTime(timeText);
+  // A stored minute between two steps, as in 10:07, gets its own cell.
+  const storedMinute = parseTime(value ?? DEFAULT_TIME).minute();
+  const minutes = [...new Set([...MINUTES, storedMinute])].sort((first, second) => first - second);
   const hourFormat = uses24HourClock() ? 'HH' : 'ha';
   const hourColumnCount = useIsLargeText() && !uses24HourClock() ? WIDE_COLUMN_COUNT : COLUMN_COUNT;
   const renderCell = (option: Moment, format: string, columnCount = COLUMN_COUNT) => (
@@ -56,7 +59,7 @@ function TimeGrids({ value, onChange }: Pick<TimeInputProps, 'value' | 'onChange
       </Section>
       <Section title={t('common.minute')}>
         <View style={layout.grid}>
-          {MINUTES.map((minute) => renderCell(time.clone().minute(minute), 'mm'))}
+          {minutes.map((minute) => renderCell(time.clone().minute(minute), 'mm'))}
         </View>
       </Section>
       <Button
