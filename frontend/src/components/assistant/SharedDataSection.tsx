@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { Text } from '../common/Text';
 
 const TOPICS = [
   ['contacts', 'account-outline'],
@@ -16,8 +15,7 @@ const TOPICS = [
 export function SharedDataSection() {
   const { t } = useTranslation();
   return (
-    <Section title={t('assistant.sent.title')}>
-      <Text variant="secondary">{t('assistant.sent.introduction')}</Text>
+    <Section title={t('assistant.sent.title')} description={t('assistant.sent.introduction')}>
       <Card>
         {TOPICS.map(([topic, icon]) => (
           <ListRow

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout } from '../../styles/layout';
 import { usePalette } from '../../styles/theme';
@@ -19,6 +20,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action, isBanner }: NoticeProps) {
   const backgroundColor = usePalette().tones[tone].fill;
+  const isLargeText = useIsLargeText();
   const defaultIcon = tone === 'error' ? 'alert-circle-outline' : 'information-outline';
   useAnnouncement(tone === 'error' && message);
   return (
@@ -31,7 +33,7 @@ export function Notice({ message, tone = 'info', icon, action, isBanner }: Notic
       <Text
         variant="action"
         color={tone}
-        style={[layout.fill, styles.message]}
+        style={[layout.fill, styles.message, isLargeText && styles.wideMessage]}
         maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       >
         {message}
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
   // A fallback font, as for Arabic, may lack the medium weight that marks an action elsewhere.
   action: { fontWeight: '700' },
   message: { minWidth: '50%', fontWeight: '400' },
+  wideMessage: { minWidth: '80%' },
 });

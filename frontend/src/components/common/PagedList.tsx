@@ -103,7 +103,16 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: FAB_CLEARANCE },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  row: { borderBottomWidth: 1 },
-  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  // FlashList lets a row overlap the previous one by a pixel, which would hide a bottom border.
+  row: { borderTopWidth: 1 },
+  firstRow: {
+    borderTopWidth: 0,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
 });

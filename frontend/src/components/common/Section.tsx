@@ -7,11 +7,12 @@ import { Touchable } from './Touchable';
 
 interface SectionProps {
   title: string;
+  description?: string;
   action?: { label: string; onPress(): void };
   children?: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps) {
+export function Section({ title, description, action, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -31,6 +32,11 @@ export function Section({ title, action, children }: SectionProps) {
           </Touchable>
         )}
       </View>
+      {description && (
+        <Text variant="secondary" style={styles.description}>
+          {description}
+        </Text>
+      )}
       {children}
     </View>
   );
@@ -45,4 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   title: { flex: 1 },
+  description: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
 });

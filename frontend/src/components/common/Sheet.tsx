@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
   },
   rowsHeader: { paddingStart: spacing.xl },
-  title: { flex: 1, fontSize: 20 },
+  title: { flex: 1, fontSize: 20, paddingVertical: spacing.sm },
   rows: { paddingHorizontal: spacing.sm },
 });
