@@ -90,8 +90,13 @@ test('feedback after an action', async ({ page, owner }) => {
   await captureScreen(page, 'provider-preset');
   await page.goto('/workflow-editor');
   await getButton(page, 'Add a step').click();
+  const checkResponse = page.waitForResponse(
+    (response) =>
+      response.url() === `${serverUrl}/workflow-checks` &&
+      response.request().postDataJSON()?.steps.length === 1,
+  );
   await getText(page.getByRole('dialog'), 'Add a tag').click();
-  await page.waitForResponse(`${serverUrl}/workflow-checks`);
+  await checkResponse;
   await captureScreen(page, 'workflow-new-step');
 });
 
