@@ -1,5 +1,6 @@
-"""Uses the start of the transcript as the summary, with fixed action items."""
+"""Uses the first three sentences of the transcript as the summary, with fixed action items."""
 
+import re
 from typing import Any
 
 import orjson
@@ -7,7 +8,8 @@ import orjson
 
 def build_reply(instructions: str, content: str) -> dict[str, Any]:
     source = orjson.loads(content)
+    sentences = re.split(r"(?<=[.!?])\s+", source["transcript"] or source["notes"])
     return {
-        "summary": " ".join((source["transcript"] or source["notes"]).split()[:50]),
+        "summary": " ".join(sentences[:3])[:500],
         "actionItems": [f"Send a recap of {source['title']}"[:200], "Book the follow-up meeting"],
     }
