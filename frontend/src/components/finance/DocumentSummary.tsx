@@ -22,7 +22,8 @@ export function DocumentSummary({ document }: { document: FinanceDocument }) {
         t(isOwed ? 'finance.totals.balance' : 'finance.totals.total'),
         describeTiming(document),
       )
-    : document.validUntil &&
+    : !document.respondedAt &&
+      document.validUntil &&
       t('finance.proposal.validUntil', { date: formatDate(document.validUntil) });
   return (
     <Card variant="padded">

@@ -113,7 +113,7 @@ export function LineSheet({ isVisible, line, isNew, currency, onSubmit, onClose 
       )}
       <AmountLine
         isTotal
-        label={t('finance.fields.amount')}
+        label={isNegative ? title : t('finance.fields.amount')}
         value={formatMoney(amount, currency)}
       />
       <Button

@@ -19,9 +19,9 @@ export function PaymentsSection({ invoiceId }: { invoiceId: string }) {
   const [destroyPayment] = usePaymentsDestroyMutation();
   const { items } = usePagedList<Payment>('/payments', { invoiceId, limit: 200 });
 
-  async function removePayment({ id }: Payment, label: string): Promise<void> {
+  async function removePayment({ id, kind }: Payment, amount: string): Promise<void> {
     const confirmation = {
-      title: t('finance.payment.removeTitle', { label }),
+      title: t(`finance.payment.removeTitles.${kind}`, { amount }),
       message: t('finance.payment.removeMessage'),
       confirmLabel: t('common.remove'),
     };
@@ -57,7 +57,7 @@ export function PaymentsSection({ invoiceId }: { invoiceId: string }) {
             <IconButton
               icon="delete-outline"
               label={t('common.removeItem', { label })}
-              onPress={() => void removePayment(payment, label)}
+              onPress={() => void removePayment(payment, amount)}
             />
           )
         }

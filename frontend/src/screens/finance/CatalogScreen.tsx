@@ -39,7 +39,7 @@ export default function CatalogScreen() {
       resource={catalogItemsResource}
       title={t('finance.catalog.title')}
       fab={{
-        label: t('finance.lines.item'),
+        label: t('finance.catalog.item'),
         accessibilityLabel: t('finance.catalog.new'),
         onPress: () => navigation.navigate('CatalogItemForm'),
       }}
