@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { usePalette } from '../../styles/theme';
 import { radius, spacing, type Tone } from '../../styles/tokens';
 import { Button, type ButtonProps } from './Button';
@@ -21,7 +22,8 @@ export interface EmptyStateProps {
 export function EmptyState(props: EmptyStateProps) {
   const { icon, tone = 'info', title, message, action, isCompact, children } = props;
   const backgroundColor = usePalette().tones[tone].fill;
-  const size = isCompact ? 64 : 120;
+  // In large text, the full-size icon would push the action off the screen.
+  const size = useIsLargeText() || isCompact ? 64 : 120;
   return (
     <View style={[styles.container, !isCompact && styles.full]}>
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
@@ -44,7 +46,12 @@ export function EmptyState(props: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
   full: { flexGrow: 1, justifyContent: 'center' },
   circle: {
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/workspaceStore';
-import { ADMIN_ROLES } from '../../utils/roles';
+import { ADMIN_ROLES, STAFF_ROLES } from '../../utils/roles';
 import { joinDetails } from '../../utils/text';
 import { Notice } from './Notice';
 
@@ -39,12 +39,15 @@ function SubscriptionBanner() {
   if (status === 'active') return null;
   const openManage = () => void subscription.openManage().catch(showError);
   const action = { label: t('common.manage'), onPress: openManage };
+  const reasonKey = status === 'past_due' ? 'common.readOnlyPastDue' : 'common.readOnlyInactive';
+  // A client or a learner would take the organization's overdue payment for their own.
+  const message = t(STAFF_ROLES.includes(role) ? reasonKey : 'common.readOnlyGuest');
   return (
     <Notice
       isBanner
       tone="warning"
       icon="lock-outline"
-      message={t(status === 'past_due' ? 'common.readOnlyPastDue' : 'common.readOnlyInactive')}
+      message={message}
       action={ADMIN_ROLES.includes(role) ? action : undefined}
     />
   );

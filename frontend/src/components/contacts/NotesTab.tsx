@@ -35,7 +35,11 @@ export default function NotesTab({ contact, header }: ContactTabProps) {
   return (
     <ContactRecordList
       {...{ header, list, renderRow }}
-      empty={{ icon: 'note-text-outline', title: t('contacts.noNotes') }}
+      empty={{
+        icon: 'note-text-outline',
+        title: t('contacts.noNotes'),
+        message: t('contacts.noNotesMessage'),
+      }}
       fab={{ label: t('contacts.note'), accessibilityLabel: t('contacts.addNote'), onPress }}
     />
   );

@@ -75,7 +75,11 @@ export default function TimelineTab({ contact, header }: ContactTabProps) {
       header={header}
       list={{ ...list, items: [...newEntries, ...items] }}
       renderRow={renderRow}
-      empty={{ icon: 'history', title: t('contacts.noActivity') }}
+      empty={{
+        icon: 'history',
+        title: t('contacts.noActivity'),
+        message: t('contacts.noActivityMessage'),
+      }}
     />
   );
 }

@@ -16,7 +16,11 @@ export default function ContactDealsTab({ contact, header }: ContactTabProps) {
     <ContactRecordList
       {...{ header, list }}
       renderRow={renderDealRow}
-      empty={{ icon: 'view-column-outline', title: t('deals.none') }}
+      empty={{
+        icon: 'view-column-outline',
+        title: t('deals.none'),
+        message: t('deals.noneMessage'),
+      }}
       fab={{ label: t('deals.deal'), accessibilityLabel: t('deals.add'), onPress }}
     />
   );

@@ -20,6 +20,7 @@ export function EmptyBoard({ onClearFilters }: { onClearFilters: (() => void) | 
       isCompact
       icon="view-column-outline"
       title={t('deals.none')}
+      message={t('deals.noneMessage')}
       action={{
         variant: 'outlined',
         icon: 'tray-arrow-down',

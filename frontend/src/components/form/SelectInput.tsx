@@ -33,7 +33,7 @@ export function SelectInput<Value>({
             isCompact
             icon="format-list-bulleted"
             tone="neutral"
-            title={t('common.noOptions')}
+            title={t('common.nothingToChoose')}
             message={props.help}
           />
         </Sheet>

@@ -24,6 +24,7 @@ export default function ContactMessagesTab({ contact, header }: ContactTabProps)
         empty={{
           icon: 'message-text-outline',
           title: t('inbox.noMessages'),
+          message: t('inbox.noContactMessages'),
           action: { label, icon: 'plus', onPress },
         }}
       />

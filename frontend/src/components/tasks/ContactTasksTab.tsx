@@ -18,7 +18,11 @@ export default function ContactTasksTab({ contact, header }: ContactTabProps) {
       header={header}
       list={{ ...list, items }}
       renderRow={renderTaskRow}
-      empty={{ icon: 'check-circle-outline', title: t('tasks.none') }}
+      empty={{
+        icon: 'check-circle-outline',
+        title: t('tasks.none'),
+        message: t('tasks.emptyMessage'),
+      }}
       fab={{ label: t('tasks.task'), accessibilityLabel: t('tasks.add'), onPress: addTask }}
     />
   );

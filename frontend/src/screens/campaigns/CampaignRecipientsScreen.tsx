@@ -57,7 +57,11 @@ export default function CampaignRecipientsScreen() {
         key={filter}
         list={list}
         renderRow={renderRecipientRow}
-        empty={{ icon: 'account-multiple-outline', title: t('campaigns.noRecipients') }}
+        empty={{
+          icon: 'account-multiple-outline',
+          title: t('campaigns.noRecipients'),
+          message: t('campaigns.noRecipientsMessage'),
+        }}
         onClearFilters={search !== undefined && (() => setTypedSearch(''))}
       />
     </Screen>

@@ -14,7 +14,12 @@ export default function ContactListScreen() {
     <ContactBrowser
       title={title}
       filters={filters}
-      empty={{ icon: 'account-multiple-outline', tone: 'neutral', title: t('common.noMatches') }}
+      empty={{
+        icon: 'account-multiple-outline',
+        tone: 'neutral',
+        title: t('common.noMatches'),
+        message: t('reports.noRecordsMessage'),
+      }}
     />
   );
 }

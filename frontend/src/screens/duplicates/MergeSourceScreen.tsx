@@ -33,7 +33,11 @@ export default function MergeSourceScreen() {
             onPress={() => navigation.replace('Merge', { id, sourceId: contact.id })}
           />
         )}
-        empty={{ icon: 'account-multiple-outline', title: t('duplicates.noOtherContacts') }}
+        empty={{
+          icon: 'account-multiple-outline',
+          title: t('duplicates.noOtherContacts'),
+          message: t('duplicates.noOtherContactsMessage'),
+        }}
         onClearFilters={search !== '' && (() => setSearch(''))}
       />
     </Screen>

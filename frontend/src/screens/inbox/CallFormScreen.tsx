@@ -37,7 +37,7 @@ function CallForm({ call, contactId }: { call?: Call; contactId: string }) {
   const { field } = useController({ control, name: 'outcome' });
   return (
     <FormScreen
-      title={t(call ? 'contacts.call' : 'inbox.calls.log')}
+      title={t(call ? 'inbox.calls.title' : 'inbox.calls.log')}
       subtitle={useRecord(contactsResource, contactId).data?.displayName}
       form={form}
       onSubmit={async (values) => {
@@ -80,7 +80,7 @@ export default function CallFormScreen() {
   const { t } = useTranslation();
   const { id, contactId = '' } = useRouteParams<'CallForm'>() ?? {};
   return (
-    <RecordFormLoader resource={callsResource} id={id} title={t('contacts.call')}>
+    <RecordFormLoader resource={callsResource} id={id} title={t('inbox.calls.title')}>
       {(call) => <CallForm call={call} contactId={call?.contactId ?? contactId} />}
     </RecordFormLoader>
   );

@@ -18,7 +18,12 @@ export default function ReportActivityScreen() {
       <PagedList
         list={list}
         renderRow={renderActivityRow}
-        empty={{ icon: 'history', tone: 'neutral', title: t('reports.noRecords') }}
+        empty={{
+          icon: 'history',
+          tone: 'neutral',
+          title: t('reports.noRecords'),
+          message: t('reports.noRecordsMessage'),
+        }}
       />
     </Screen>
   );

@@ -20,7 +20,12 @@ export default function ReportDealsScreen() {
       <PagedList
         list={list}
         renderRow={renderDealRow}
-        empty={{ icon: 'view-column-outline', tone: 'neutral', title: t('reports.noRecords') }}
+        empty={{
+          icon: 'view-column-outline',
+          tone: 'neutral',
+          title: t('reports.noRecords'),
+          message: t('reports.noRecordsMessage'),
+        }}
       />
     </Screen>
   );

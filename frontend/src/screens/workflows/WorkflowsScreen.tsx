@@ -22,7 +22,6 @@ export default function WorkflowsScreen() {
       }}
       empty={{
         icon: 'sitemap',
-        tone: 'violet',
         title: t('workflows.emptyTitle'),
         message: t('workflows.emptyMessage'),
       }}
