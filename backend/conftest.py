@@ -1,5 +1,7 @@
 """Fixtures for every module. `organization` is the active scope of the test's own code."""
 
+import gc
+
 import pytest
 from django.utils import translation
 from hypothesis import settings
@@ -12,6 +14,9 @@ from tests.support import ApiClient, create_member, create_test_organization, si
 pytest_plugins = ["tests.standin_fixtures"]
 # These start real processes, and run only when they are named.
 collect_ignore = ["tests/system"]
+
+# At the default threshold of 700 allocations, garbage collection takes an eighth of a run.
+gc.set_threshold(50_000)
 
 settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None, database=None)
 settings.load_profile("seeded")

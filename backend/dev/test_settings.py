@@ -5,3 +5,5 @@ from config.settings import *  # noqa: F403
 
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+# Otherwise each test client scans every static file before its first request.
+WHITENOISE_AUTOREFRESH = True

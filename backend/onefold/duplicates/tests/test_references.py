@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from django.db import connection
 from django.db.models import UniqueConstraint
@@ -29,6 +31,7 @@ from onefold.workflows.models import WorkflowRun
 from onefold.workflows.tests.factories import WorkflowFactory, WorkflowRunFactory
 from tests.support import get_results, sign_in
 
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 # The columns that record the merge itself, or what was sent before it.
 HISTORY_COLUMNS = {
     "contacts.ContactAlias.id",
@@ -39,7 +42,7 @@ HISTORY_COLUMNS = {
 
 def find_columns(ids):
     """Name each column, of any type in any tenant table, whose text contains one of `ids`."""
-    texts = [str(each) for each in ids]
+    texts = {str(each) for each in ids}
     columns = set()
     for model in list_tenant_models():
         for row in list_organization_rows(model).values():
@@ -48,7 +51,7 @@ def find_columns(ids):
             columns |= {
                 f"{model._meta.label}.{name}"
                 for name, value in row.items()
-                if any(text in str(value) for text in texts)
+                if texts.intersection(UUID_PATTERN.findall(str(value)))
             }
     return columns - HISTORY_COLUMNS
 
