@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
@@ -64,23 +65,29 @@ def build_stages(pipeline: Pipeline, stage_values: list[StageValues]) -> list[St
     return [*open_stages, *closed_stages.values()]
 
 
+def remove_stages(stages: QuerySet[Stage], fallback_stage: Stage) -> None:
+    """Delete `stages`, and move their deleted deals to `fallback_stage`."""
+    if deal := Deal.objects.filter(stage__in=stages).first():
+        message = _("Move the deals out of “%s” before removing it.") % deal.stage.name
+        raise ValidationError({"stages": message})
+    Deal.including_deleted.filter(stage__in=stages).update(stage=fallback_stage)
+    stages.delete()
+
+
 def replace_stages(pipeline: Pipeline, stage_values: list[StageValues]) -> None:
     stages = build_stages(pipeline, stage_values)
     for order, stage in enumerate(stages):
         stage.order = order
     stage_ids = {stage.id for stage in stages}
     new_stages = [stage for stage in stages if stage._state.adding]
+    kept_stages = [stage for stage in stages if not stage._state.adding]
     is_id_taken = Stage._base_manager.filter(id__in=[stage.id for stage in new_stages]).exists()
     if is_id_taken or len(stage_ids) < len(stages):
         raise ValidationError({"stages": _("Each stage needs its own id.")})
-    removed_stages = pipeline.stages.exclude(id__in=stage_ids)
-    if deal := Deal.objects.filter(stage__in=removed_stages).first():
-        message = _("Move the deals out of “%s” before removing it.") % deal.stage.name
-        raise ValidationError({"stages": message})
     Stage.objects.bulk_create(new_stages)
-    Stage.objects.bulk_update(stages, STAGE_COLUMNS)
-    Deal.including_deleted.filter(stage__in=removed_stages).update(stage=stages[0])
-    removed_stages.delete()
+    Stage.objects.bulk_update(kept_stages, STAGE_COLUMNS)
+    if removed_stages := pipeline.stages.exclude(id__in=stage_ids):
+        remove_stages(removed_stages, stages[0])
 
 
 @transaction.atomic
