@@ -4,6 +4,14 @@ import which from 'which';
 import { exitWithMessage, rootDirectory } from './dev/scripts/environment';
 import { appUrl, serverUrl } from './e2e/support/addresses';
 
+const V8_FLAGS = [
+  // The first stack trace would otherwise parse the whole bundle again.
+  '--no-enable-lazy-source-positions',
+  // A test's page closes before the optimizing compilers have saved what they cost.
+  '--no-maglev',
+  '--no-turbofan',
+];
+
 function findChromium(): string {
   // The headless shell opens a page several times faster than the whole browser.
   const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
@@ -32,7 +40,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: [`--js-flags=${V8_FLAGS.join(' ')}`] },
   },
   webServer: {
     command: 'tsx dev/scripts/serveEndToEnd.ts',

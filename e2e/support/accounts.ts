@@ -62,11 +62,22 @@ export async function waitForPortalLink(email: string): Promise<string> {
   return link;
 }
 
-/** Creates an empty organization through the sign-up page, and signs its owner in. */
-export async function createOrganization(email = createEmail(), name = 'Acme'): Promise<Account> {
+async function loadSignUpForm() {
   const context = await request.newContext({ baseURL: serverUrl });
   const html = await (await context.get('/sign-up')).text();
   const csrfmiddlewaretoken = /name="csrfmiddlewaretoken" value="(\w+)"/.exec(html)?.[1] ?? '';
+  const storageState = await context.storageState();
+  await context.dispose();
+  return { csrfmiddlewaretoken, storageState };
+}
+
+// The page renders every country and time zone, so each worker loads it once.
+let signUpForm: Awaited<ReturnType<typeof loadSignUpForm>> | undefined;
+
+/** Creates an empty organization through the sign-up page, and signs its owner in. */
+export async function createOrganization(email = createEmail(), name = 'Acme'): Promise<Account> {
+  const { csrfmiddlewaretoken, storageState } = (signUpForm ??= await loadSignUpForm());
+  const context = await request.newContext({ baseURL: serverUrl, storageState });
   const values = {
     name,
     owner_name: 'Alex Kim',

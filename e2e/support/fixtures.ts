@@ -2,6 +2,7 @@ import { test as base, expect, type Locator, type Page } from '@playwright/test'
 
 import { DIRECTION_RELOAD_KEY } from '../../frontend/src/store/storageKeys';
 import { type Account, createOrganization } from './accounts';
+import { removeEmailProvider } from './providers';
 
 export { expect };
 
@@ -16,7 +17,11 @@ async function forceRightToLeft(page: Page): Promise<void> {
 export const test = base.extend<{ owner: Account }>({
   /** The owner of a new, empty organization. */
   // eslint-disable-next-line no-empty-pattern
-  owner: async ({}, use) => use(await createOrganization()),
+  owner: async ({}, use) => {
+    const owner = await createOrganization();
+    await use(owner);
+    await removeEmailProvider(owner);
+  },
   /** Fails the test on an uncaught error in the app. */
   page: async ({ page }, use, { project }) => {
     if (project.metadata.isRightToLeft) await forceRightToLeft(page);

@@ -15,6 +15,8 @@ const CONTROL_PORT_OFFSETS: Record<Kind, number> = {
   storage: 8,
 };
 
+const emailProviderIds = new WeakMap<Account, string>();
+
 async function callStandin(kind: Kind, path: string, body?: object | string) {
   const url = `http://127.0.0.1:${serverPort + CONTROL_PORT_OFFSETS[kind]}/_control/${path}`;
   const response = await fetch(url, {
@@ -35,6 +37,7 @@ export function createProviderValues(kind: Kind): Promise<ProviderRequestWrite> 
 export async function addProvider(owner: Account, kind: Kind) {
   const values = await createProviderValues(kind);
   const provider: Provider = await owner.post('/providers', values);
+  if (kind === 'email') emailProviderIds.set(owner, provider.id);
   const account = values.username ?? values.secret ?? '';
   const query = `?account=${encodeURIComponent(account)}`;
   return {
@@ -50,4 +53,10 @@ export async function addProvider(owner: Account, kind: Kind) {
     /** Puts a raw message, with its headers, into the IMAP inbox. */
     deliverEmail: (message: string) => callStandin('email', `inbound${query}`, message),
   };
+}
+
+/** Removes the mailbox that addProvider() added, which the worker would poll until the run ends. */
+export async function removeEmailProvider(owner: Account): Promise<void> {
+  const id = emailProviderIds.get(owner);
+  if (id) await owner.delete(`/providers/${id}`);
 }
