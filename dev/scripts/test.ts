@@ -15,11 +15,13 @@ import {
 const env = { ...expoEnvironment, EXPO_UNSTABLE_HEADLESS: '1', PATH: getServerPath() };
 const manage = 'python manage.py';
 const withDevSettings = '--settings dev.settings';
+// Each worker migrates a database and collects every test, which only spare cores make up for.
+const workerOption = `--numprocesses ${availableParallelism() >= 4 ? 2 : 0}`;
 
 // The longest checks come first, so that the short ones fill the end.
 const CHECKS: Record<string, { cwd: string; command: string }> = {
   playwright: { cwd: rootDirectory, command: 'npm run --silent test:e2e' },
-  pytest: { cwd: backendDirectory, command: 'pytest --quiet --numprocesses 2 --durations 5' },
+  pytest: { cwd: backendDirectory, command: `pytest --quiet ${workerOption} --durations 5` },
   bundles: { cwd: rootDirectory, command: 'tsx dev/scripts/checkBundles.ts' },
   production: { cwd: backendDirectory, command: 'pytest --quiet tests/system/production' },
   jest: { cwd: rootDirectory, command: 'npm run --silent test:app -- --runInBand' },
@@ -48,14 +50,11 @@ const commands = names.map((name) => ({
 }));
 
 // These come first: one creates the database, and the other rewrites a file that the rest read.
-runOrExit(
-  `${manage} prepare_database --without-demo-data ${withDevSettings}`,
-  backendDirectory,
-  env,
-);
+runOrExit(`${manage} prepare_database --create-only ${withDevSettings}`, backendDirectory, env);
 runOrExit('tsx dev/scripts/generateApi.ts --check', rootDirectory, env);
 concurrently(commands, {
-  maxProcesses: Math.max(2, availableParallelism() - 1),
+  // With only two, a core would idle whenever Playwright waits.
+  maxProcesses: Math.max(3, availableParallelism() - 1),
   prefix: 'none',
   group: true,
   timings: true,

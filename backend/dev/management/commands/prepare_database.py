@@ -17,15 +17,15 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("--reset", action="store_true", help="Drop the database first.")
-        parser.add_argument("--without-demo-data", action="store_true")
+        parser.add_argument("--create-only", action="store_true", help="Skip migrations and data.")
 
     def handle(self, *args: Any, **options: Any) -> None:
         self.check_redis()
         if not find_library("pangoft2-1.0"):
             self.stderr.write("Install Pango for PDFs to work. README.md names its packages.")
         self.create_database(options["reset"])
-        call_command("migrate", verbosity=0)
-        if not options["without_demo_data"]:
+        if not options["create_only"]:
+            call_command("migrate", verbosity=0)
             load_demo_data()
 
     def check_redis(self) -> None:
