@@ -73,7 +73,8 @@ async function rewriteResponses(
   const isMatch = ({ origin, pathname }: URL) => origin === serverUrl && path.test(pathname);
   await page.route(isMatch, async (route) => {
     if (route.request().resourceType() !== 'xhr') return route.continue();
-    const response = await route.fetch();
+    // The server may close a kept-alive connection just as it is reused.
+    const response = await route.fetch({ maxRetries: 2 });
     const text = await response.text();
     await route.fulfill({ response, body: text && JSON.stringify(JSON.parse(text, rewrite)) });
   });
