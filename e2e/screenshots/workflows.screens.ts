@@ -67,6 +67,27 @@ test('workflow sheets', async ({ page }) => {
   await captureScreen(page, 'workflow-webhook');
 });
 
+test('workflow with amounts', async ({ page, owner }) => {
+  const { id } = await owner.post('/workflows', {
+    name: 'Invoice a deposit',
+    trigger: { type: 'contact.created', params: {} },
+    steps: [
+      { type: 'create_deal', params: { title: 'Starter package', value: '12500' } },
+      { type: 'condition', params: { field: 'deal.value', operator: 'gte', value: '10000' } },
+      { type: 'create_invoice', params: { description: 'Deposit', amount: '1500' } },
+    ],
+  });
+  await openApp(page, owner, `/workflow-editor/${id}`);
+  await getText(page, 'Only if').click();
+  await captureScreen(page, 'workflow-amounts');
+  await getText(page, 'Draft an invoice').click();
+  await getText(page, /^Amount/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'workflow-amount-step');
+  await getText(page, 'Create a deal').click();
+  await getText(page, 'Value').click();
+  await captureScreen(page, 'workflow-amount-field');
+});
+
 test('workflow with received data', async ({ page, owner }) => {
   const { id } = await owner.post('/workflows', {
     name: 'Ship an order from the web shop',

@@ -17,6 +17,10 @@ export function formatNumber(value: number | string, maximumFractionDigits = 4):
   return getFormatter({ maximumFractionDigits }).format(Number(value));
 }
 
+export function isCurrencyCode(text: string): boolean {
+  return /^[A-Z]{3}$/.test(text);
+}
+
 /** Formats with the currency's minor unit: $110.00. */
 export function formatMoney(amount: number | string, currency: string): string {
   return getFormatter({ style: 'currency', currency }).format(Number(amount));

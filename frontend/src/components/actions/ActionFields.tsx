@@ -6,7 +6,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import type { MergeField } from '../mergeFields/template';
 import { ParameterRow } from './ParameterRow';
-import { type ActionParams, getParam, setParam } from './params';
+import { type ActionParams, getCurrencyParam, getParam, setParam } from './params';
 
 interface ActionFieldsProps {
   definition: ActionDefinition;
@@ -21,6 +21,8 @@ interface ActionFieldsProps {
   knownOptions?: ActionOption[];
   /** The currency of amounts when `params` names none. */
   defaultCurrency?: string;
+  /** Shown with an amount whose currency is not known yet. */
+  currencyHelp?: string;
   /** Puts empty optional parameters behind a "More fields" row. */
   isCollapsed?: boolean;
   isOutlined?: boolean;
@@ -36,7 +38,6 @@ export function ActionFields(props: ActionFieldsProps) {
   const visibleParameters = parameters.filter(
     ({ name, required }) => isExpanded || required || getParam(params, name) || errors?.[name],
   );
-  const ownCurrency = getParam(params, 'currency') || getParam(params, 'values.currency');
   if (parameters.length === 0) return null;
   return (
     <Card isOutlined={props.isOutlined}>
@@ -45,7 +46,8 @@ export function ActionFields(props: ActionFieldsProps) {
           key={parameter.name}
           parameter={parameter}
           value={getParam(params, parameter.name)}
-          currency={ownCurrency || (props.defaultCurrency ?? '')}
+          currency={getCurrencyParam(params) || (props.defaultCurrency ?? '')}
+          currencyHelp={props.currencyHelp}
           error={errors?.[parameter.name]?.join(' ')}
           mergeFields={props.mergeFields}
           knownOptions={knownOptions}

@@ -1,5 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native-paper';
 
 import type { ActionParameter } from '../../services/generated/api';
 import { formatDecimalInput, parseDecimalInput } from '../../utils/money';
@@ -19,18 +20,22 @@ const TAG_PARAMETER_NAMES = ['tag', 'audienceTag'];
 interface ParameterFormProps {
   parameter: ActionParameter;
   value: string;
+  /** The currency of an amount, or '' when it is not known yet. */
+  currency: string;
+  help?: string;
   mergeFields?: MergeField[];
   onSave(value: string): void;
 }
 
-export function ParameterForm({ parameter, value, mergeFields, onSave }: ParameterFormProps) {
+export function ParameterForm(props: ParameterFormProps) {
+  const { parameter, value, currency, help, mergeFields, onSave } = props;
   const { kind, label } = parameter;
   const { t } = useTranslation();
   const { control, getValues, setError } = useForm<{ value: string | null }>({
     defaultValues: { value: kind === 'money' ? formatDecimalInput(value) : value },
   });
   const typedValue = useWatch({ control, name: 'value' }) ?? '';
-  const field = { control, name: 'value', label } as const;
+  const field = { control, name: 'value', label, help } as const;
   const isClearable = !parameter.required;
 
   function saveValue(): void {
@@ -48,6 +53,7 @@ export function ParameterForm({ parameter, value, mergeFields, onSave }: Paramet
       ...field,
       autoFocus: true,
       kind: KEYPADS[kind],
+      right: kind === 'money' && currency ? <TextInput.Affix text={currency} /> : undefined,
       multiline: kind === 'longText',
       onSubmitEditing: kind === 'longText' ? undefined : saveValue,
     };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { ActionOption, ActionParameter } from '../../services/generated/api';
 import { formatTime, formatWeekdayDate } from '../../utils/dates';
-import { formatMoney, formatNumber } from '../../utils/money';
+import { formatMoney, formatNumber, isCurrencyCode } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -43,6 +43,8 @@ interface ParameterRowProps {
   value: string;
   /** The currency of an amount, or '' when it is not known yet. */
   currency: string;
+  /** Shown with an amount while `currency` is ''. */
+  currencyHelp?: string;
   error?: string;
   mergeFields?: MergeField[];
   knownOptions?: ActionOption[];
@@ -56,7 +58,7 @@ function formatValue({ kind, options }: ActionParameter, value: string, currency
     return joinDetails(formatWeekdayDate(date, 'short'), kind === 'dateTime' && formatTime(date));
   }
   if (kind === 'money' && Number.isFinite(Number(value))) {
-    return /^[A-Z]{3}$/.test(currency) ? formatMoney(value, currency) : formatNumber(value);
+    return isCurrencyCode(currency) ? formatMoney(value, currency) : formatNumber(value);
   }
   return options.find(({ id }) => id === value)?.label ?? value;
 }
@@ -79,7 +81,8 @@ export function ParameterRow(props: ParameterRowProps) {
     onChange(newValue);
   }
 
-  const caption = joinDetails(parameter.label, error ?? option?.detail);
+  const help = parameter.kind === 'money' && !currency ? props.currencyHelp : undefined;
+  const caption = joinDetails(parameter.label, error ?? option?.detail ?? help);
   return (
     <>
       <ListRow
@@ -112,7 +115,10 @@ export function ParameterRow(props: ParameterRowProps) {
               onSelect={saveValue}
             />
           ) : (
-            <ParameterForm {...{ parameter, value, mergeFields }} onSave={saveValue} />
+            <ParameterForm
+              {...{ parameter, value, currency, help, mergeFields }}
+              onSave={saveValue}
+            />
           )}
         </Sheet>
       )}

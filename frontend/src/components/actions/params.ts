@@ -20,6 +20,11 @@ export function getParam(params: ActionParams, name: string): string {
   return String(source[name.replace(VALUES_PREFIX, '')] ?? '');
 }
 
+/** Returns the currency that `params` names for its amounts, or ''. */
+export function getCurrencyParam(params: ActionParams): string {
+  return getParam(params, 'currency') || getParam(params, 'values.currency');
+}
+
 /** Returns a copy of `params` with parameter `name` set, or removed when `value` is ''. */
 export function setParam(params: ActionParams, name: string, value: string): ActionParams {
   if (name.startsWith(VALUES_PREFIX)) {

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import type { ActionDefinition } from '../../services/generated/api';
 import { ActionFields } from '../actions/ActionFields';
 import { type ActionParams, setParam } from '../actions/params';
 import { Text } from '../common/Text';
+import { findCurrencySource } from './currency';
 import { OptionInput } from './OptionInput';
 import type { Catalog } from './useCatalog';
 
@@ -25,6 +27,8 @@ interface ActionStepFieldsProps {
 export function ActionStepFields(props: ActionStepFieldsProps) {
   const { catalog, definition, params, recordKinds, onChange } = props;
   const { t } = useTranslation();
+  const { organization } = useWorkspace();
+  const currencySource = findCurrencySource(definition, recordKinds);
   const mergeFields = [
     ...catalog.commonMergeFields,
     ...catalog.mergeFields.filter(({ record }) => recordKinds.includes(record)),
@@ -47,6 +51,8 @@ export function ActionStepFields(props: ActionStepFieldsProps) {
         isOutlined
         {...{ params, mergeFields, onChange }}
         definition={{ ...definition, parameters }}
+        defaultCurrency={currencySource ? undefined : organization.currency}
+        currencyHelp={currencySource && t(`workflows.currencyOf.${currencySource}`)}
         hiddenNames={[...dates, ...records].map(({ name }) => name)}
       />
       {dates.map(({ name, label, kind, required }) => (

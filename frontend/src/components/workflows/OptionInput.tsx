@@ -11,10 +11,11 @@ import { OptionSheet } from '../common/OptionSheet';
 import { Switch } from '../common/Switch';
 import { Text } from '../common/Text';
 import { DateInput } from '../form/DateInput';
+import { FieldMessage } from '../form/FieldMessage';
 import { OutlinedInput } from '../form/OutlinedInput';
 import { PickerInput } from '../form/PickerInput';
 import { DEFAULT_TIME, TimeInput } from '../form/TimeInput';
-import { type EditorOption, formatOption } from './options';
+import { type EditorOption, findAmountSource, formatOption } from './options';
 
 interface OptionInputProps {
   option: EditorOption;
@@ -101,15 +102,20 @@ export function OptionInput({ option, params, onChange }: OptionInputProps) {
         </>
       );
     }
-    default:
+    default: {
+      const amountSource = findAmountSource(option, params);
       return (
-        <OutlinedInput
-          label={label}
-          value={text}
-          inputMode={kind === 'number' ? 'numeric' : 'text'}
-          autoCapitalize="none"
-          onChangeText={onChange}
-        />
+        <View>
+          <OutlinedInput
+            label={label}
+            value={text}
+            inputMode={kind === 'number' ? 'numeric' : 'text'}
+            autoCapitalize="none"
+            onChangeText={onChange}
+          />
+          <FieldMessage help={amountSource && t(`workflows.currencyOf.${amountSource}`)} />
+        </View>
       );
+    }
   }
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { WorkflowStep } from '../../services/generated/api';
 import { insertAt } from '../../utils/arrays';
+import { joinDetails } from '../../utils/text';
 import type { ActionParams } from '../actions/params';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -18,7 +20,7 @@ import { BranchGroup } from './BranchGroup';
 import { OptionFields } from './OptionFields';
 import { getDefaultParams } from './options';
 import * as stepList from './stepList';
-import { getStepTone, summarizeStep } from './summaries';
+import { describeAmount, getStepTone, summarizeStep } from './summaries';
 import type { Catalog } from './useCatalog';
 
 /** A task without dueAt never appears on Home, so a new create_task step gets one. */
@@ -41,6 +43,7 @@ export function StepsEditor(props: StepsEditorProps) {
   const { catalog, steps, recordKinds, submitCount, getError, onChange } = props;
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
+  const { currency } = useWorkspace().organization;
   const typeSheet = useDisclosure();
   const [expanded, setExpanded] = useState<{ index: number; submitCountAtInsertion?: number }>();
   const expandedIndex = expanded?.index;
@@ -74,17 +77,21 @@ export function StepsEditor(props: StepsEditorProps) {
     showMessage(t('workflows.stepRemoved'), () => replaceSteps(steps));
   }
 
+  function listRecordKinds(index: number): string[] {
+    const createdKinds = steps.slice(0, index).map(({ type }) => type.replace('create_', ''));
+    return [...recordKinds, ...createdKinds];
+  }
+
   function renderFields(step: WorkflowStep, index: number): ReactNode {
     const changeParams = (params: ActionParams) =>
       onChange(steps.map((each) => (each === step ? { ...step, params } : each)));
     const definition = catalog.actions.find(({ type }) => type === step.type);
     if (!definition) return <OptionFields {...step} catalog={catalog} onChange={changeParams} />;
-    const createdKinds = steps.slice(0, index).map(({ type }) => type.replace('create_', ''));
     return (
       <ActionStepFields
         {...{ catalog, definition }}
         params={step.params}
-        recordKinds={[...recordKinds, ...createdKinds]}
+        recordKinds={listRecordKinds(index)}
         onChange={changeParams}
       />
     );
@@ -102,6 +109,7 @@ export function StepsEditor(props: StepsEditorProps) {
     const cards = indexes.map((index, position) => {
       const step = steps[index] as WorkflowStep;
       const summary = summarizeStep(catalog, step, t);
+      const amountText = describeAmount(catalog, step, listRecordKinds(index), currency, t);
       const menu = (
         <ItemMenuButton
           title={summary.title}
@@ -117,6 +125,7 @@ export function StepsEditor(props: StepsEditorProps) {
         <Fragment key={index}>
           <StepCard
             {...summary}
+            description={joinDetails(amountText, summary.description)}
             error={index === expandedIndex && isErrorDeferred ? undefined : getError(index)}
             menu={menu}
             onPress={() => setExpanded(index === expandedIndex ? undefined : { index })}

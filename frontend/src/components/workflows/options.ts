@@ -1,7 +1,9 @@
 import type { WorkflowOption } from '../../services/generated/api';
 import { formatDate } from '../../utils/dates';
 import { formatList } from '../../utils/lists';
+import { formatNumber } from '../../utils/money';
 import { type ActionParams, getParam } from '../actions/params';
+import { AMOUNT_FIELD_SOURCES } from './currency';
 import type { Catalog } from './useCatalog';
 
 /** The catalog has no date option. A condition on a date field turns its value into one. */
@@ -14,11 +16,17 @@ export function getDefaultParams(options: WorkflowOption[]): ActionParams {
   return Object.fromEntries(defaults.map(({ name, defaultValue }) => [name, defaultValue]));
 }
 
+/** Returns the kind of record whose amount `option` is compared with, if it is such a value. */
+export function findAmountSource(option: EditorOption, params: ActionParams) {
+  return option.name === 'value' ? AMOUNT_FIELD_SOURCES[getParam(params, 'field')] : undefined;
+}
+
 /** Returns the value of `option` in the user's words, or '' when it has none. */
 export function formatOption(option: EditorOption, params: ActionParams): string {
   const text = getParam(params, option.name) || (option.defaultValue ?? '');
   if (option.kind === 'boolean') return params[option.name] === true ? option.label : '';
   if (option.kind === 'date') return text && formatDate(text);
+  if (findAmountSource(option, params) && Number(text)) return formatNumber(text);
   if (option.kind !== 'choice' && option.kind !== 'choices') return text;
   const choices = option.choices.filter(({ value }) => text.split(',').includes(value));
   return formatList(choices.map(({ label }) => label));

@@ -3,10 +3,12 @@ import type { TFunction } from 'i18next';
 import type { WorkflowStep, WorkflowTrigger } from '../../services/generated/api';
 import type { Tone } from '../../styles/tokens';
 import { formatDateTime } from '../../utils/dates';
+import { formatNumber, formatShortMoney, isCurrencyCode } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
-import { type ActionParams, getParam } from '../actions/params';
+import { type ActionParams, getCurrencyParam, getParam } from '../actions/params';
 import type { IconName } from '../common/Icon';
 import { labelMergeFields } from '../mergeFields/template';
+import { findCurrencySource } from './currency';
 import { formatOption, listOptions } from './options';
 import type { Catalog } from './useCatalog';
 
@@ -61,6 +63,26 @@ function describeAction(catalog: Catalog, step: WorkflowStep): string {
     .map(({ name }) => getParam(step.params, name));
   const mergeFields = [...catalog.commonMergeFields, ...catalog.mergeFields];
   return joinDetails(...texts.map((text) => labelMergeFields(text, mergeFields)));
+}
+
+/** Returns an action's fixed amount with its currency, or '' when it has none. */
+export function describeAmount(
+  catalog: Catalog,
+  { type, params }: WorkflowStep,
+  recordKinds: string[],
+  organizationCurrency: string,
+  t: TFunction,
+): string {
+  const definition = catalog.actions.find((each) => each.type === type);
+  const parameter = definition?.parameters.find(({ kind }) => kind === 'money');
+  const amount = parameter ? getParam(params, parameter.name) : '';
+  if (!definition || !amount || !Number.isFinite(Number(amount))) return '';
+  const ownCurrency = getCurrencyParam(params);
+  if (isCurrencyCode(ownCurrency)) return formatShortMoney(amount, ownCurrency);
+  const source = findCurrencySource(definition, recordKinds);
+  return source
+    ? joinDetails(formatNumber(amount), t(`workflows.currencyOf.${source}`))
+    : formatShortMoney(amount, organizationCurrency);
 }
 
 export function summarizeStep(catalog: Catalog, step: WorkflowStep, t: TFunction): Summary {
