@@ -11,7 +11,7 @@ export type IconName = MaterialDesignIconsIconName;
 
 /** The icons that point along the reading direction. Media controls and clocks do not. */
 const DIRECTIONAL_ICON =
-  /^(send|file-send|reply|undo|redo|login|logout|exit-to-app|open-in-new|format-list-bulleted|sort$)|^(account-)?(arrow|chevron)-.*(left|right)/;
+  /^(send|file-send|email-fast|reply|undo|redo|login|logout|exit-to-app|open-in-new|format-list-bulleted|sort$)|^(account-)?(arrow|chevron)-.*(left|right)/;
 
 interface IconProps {
   name: IconName;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
 import type { Contact, PortalAccess } from '../../services/generated/api';
+import { addBreakOpportunities } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -47,7 +48,7 @@ export function AccessCard({ contact, access, isInviting, onInvite }: AccessCard
     <>
       <Card>
         <ListRow
-          title={email}
+          title={addBreakOpportunities(email)}
           titleLines={0}
           subtitle={t('portal.access.address')}
           subtitleLines={2}

@@ -46,7 +46,10 @@ function CampaignDetail({ campaign, onRefresh }: CampaignDetailProps) {
   }
 
   const createButton = (label: string, onPress: () => unknown): ButtonProps => ({ label, onPress });
-  const cancelButton = createButton(t('campaigns.cancel'), actions.cancelCampaign);
+  const cancelButton: ButtonProps = {
+    ...createButton(t('campaigns.cancel'), actions.cancelCampaign),
+    tone: 'error',
+  };
   const retryButton = createButton(t('campaigns.retryFailed'), actions.retryFailed);
   const finishedButtons = campaign.stats.failed > 0 ? [retryButton] : [];
   const footerButtons = {
