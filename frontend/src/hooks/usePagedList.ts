@@ -17,6 +17,11 @@ export interface ListState<Item> {
   refresh(): Promise<unknown>;
 }
 
+/** Whether a list keeps its controls. Only the empty state has a create button of its own. */
+export function hasRowsOrError({ items, error }: ListState<unknown>): boolean {
+  return items.length > 0 || error !== undefined;
+}
+
 export interface ListOptions {
   skip?: boolean;
   tag?: string;

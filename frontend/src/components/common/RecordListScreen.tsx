@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useRecordList } from '../../hooks/useRecordList';
 import type { BaseRecord, Resource } from '../../store/resource';
 import type { EmptyStateProps } from './EmptyState';
@@ -27,7 +28,7 @@ export function RecordListScreen<Item extends BaseRecord, Params extends { searc
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const list = useRecordList(resource, { search: search.trim() } as Params);
-  const hasControls = search !== '' || list.isLoading || list.items.length > 0;
+  const hasControls = search !== '' || list.isLoading || hasRowsOrError(list);
   return (
     <Screen
       title={title}

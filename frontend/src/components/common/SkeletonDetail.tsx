@@ -1,18 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { Card } from './Card';
+import { Skeleton } from './Skeleton';
 import { SkeletonBar } from './SkeletonBar';
 
 const DETAIL_WIDTHS = ['60%', '45%', '70%', '50%'] as const;
 
 /** The shape of one record: a summary card above a card of labelled values. */
 export function SkeletonDetail() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={layout.stack}>
+    <Skeleton>
       <Card variant="padded">
         <View style={styles.headline}>
           <SkeletonBar width="50%" height={28} />
@@ -32,7 +30,7 @@ export function SkeletonDetail() {
           </View>
         ))}
       </Card>
-    </View>
+    </Skeleton>
   );
 }
 

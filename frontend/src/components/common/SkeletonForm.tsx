@@ -1,29 +1,25 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { layout } from '../../styles/layout';
-import { usePalette } from '../../styles/theme';
 import { radius, TOUCH_TARGET } from '../../styles/tokens';
 import { Card } from './Card';
+import { Skeleton } from './Skeleton';
+import { SkeletonBar } from './SkeletonBar';
 
-const FIELD_COUNTS = [3, 2];
-
-export function SkeletonForm() {
-  const { t } = useTranslation();
-  const backgroundColor = usePalette().tones.neutral.fill;
+/** The shape of a form, with one card for each of `fieldCounts`. */
+export function SkeletonForm({ fieldCounts = [3, 2] }: { fieldCounts?: number[] }) {
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={layout.stack}>
-      {FIELD_COUNTS.map((length) => (
-        <Card key={length} variant="padded">
+    <Skeleton>
+      {fieldCounts.map((length, cardIndex) => (
+        <Card key={cardIndex} variant="padded">
           {Array.from({ length }, (_, index) => (
-            <View key={index} style={[styles.field, { backgroundColor }]} />
+            <SkeletonBar key={index} height={TOUCH_TARGET} style={styles.field} />
           ))}
         </Card>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { height: TOUCH_TARGET, borderRadius: radius.field },
+  field: { borderRadius: radius.field },
 });

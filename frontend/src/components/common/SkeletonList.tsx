@@ -1,32 +1,37 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../../styles/layout';
-import { usePalette } from '../../styles/theme';
-import { radius, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { Card } from './Card';
+import { Skeleton } from './Skeleton';
+import { SkeletonBar } from './SkeletonBar';
 
-export function SkeletonList({ rowCount = 7 }: { rowCount?: number }) {
-  const { t } = useTranslation();
-  const color = { backgroundColor: usePalette().tones.neutral.fill };
+export function SkeletonRow() {
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <Card>
-        {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <View style={[styles.circle, color]} />
-            <View style={layout.fill}>
-              <View style={[styles.title, color]} />
-              <View style={[styles.subtitle, color]} />
-            </View>
-          </View>
-        ))}
-      </Card>
+    <View style={styles.row}>
+      <SkeletonBar width={40} height={40} />
+      <View style={styles.lines}>
+        <SkeletonBar width="55%" height={14} />
+        <SkeletonBar width="80%" height={10} />
+      </View>
     </View>
   );
 }
 
+export function SkeletonList({ rowCount = 7 }: { rowCount?: number }) {
+  return (
+    <Skeleton>
+      <Card style={styles.card}>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
+  // A PagedList has no shadow either, and on a sheet one would draw half an outline.
+  card: { boxShadow: 'none' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -34,7 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  circle: { width: 40, height: 40, borderRadius: radius.full },
-  title: { width: '55%', height: 14, borderRadius: radius.full },
-  subtitle: { width: '80%', height: 10, marginTop: spacing.sm, borderRadius: radius.full },
+  lines: { flex: 1, gap: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { getCountOptions } from '../../utils/plurals';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
@@ -71,7 +72,7 @@ export function ContactBrowser(props: ContactBrowserProps) {
   ).currentData?.count;
   const selectedCount = selection ? countSelected(selection, matchCount ?? 0) : 0;
   const isFiltered = search !== '' || Boolean(onClearFilters);
-  const hasControls = isFiltered || list.isLoading || list.items.length > 0;
+  const hasControls = isFiltered || list.isLoading || hasRowsOrError(list);
   const endSelection = () => setSelection(undefined);
 
   function changeSearch(text: string): void {
@@ -108,7 +109,7 @@ export function ContactBrowser(props: ContactBrowserProps) {
           },
         ],
         // A contact can be added while the list is unavailable.
-        fab: (hasControls || list.error !== undefined) && props.fab,
+        fab: hasControls && props.fab,
       };
 
   return (

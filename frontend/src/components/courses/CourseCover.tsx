@@ -6,6 +6,12 @@ import { usePalette } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 
+export const BANNER_SHAPE = {
+  aspectRatio: 2.6,
+  borderTopLeftRadius: radius.card,
+  borderTopRightRadius: radius.card,
+};
+
 interface CourseCoverProps {
   course: Pick<Course, 'coverId' | 'coverUrl'>;
   /** A banner sits at the top of a plain Card. */
@@ -32,10 +38,6 @@ export function CourseCover({ course: { coverId, coverUrl }, variant }: CourseCo
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  banner: {
-    aspectRatio: 2.6,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
+  banner: BANNER_SHAPE,
   thumbnail: { width: 64, height: 48, borderRadius: radius.chip },
 });

@@ -25,7 +25,7 @@ interface FinanceListProps {
   /** A status, or an expense category, that exists on `tab`. */
   filter: FinanceFilter | undefined;
   search: string;
-  header: ReactElement;
+  renderHeader(hasListError: boolean): ReactElement;
   createAction: ButtonProps;
   /** Refreshes the header's data along with the list. */
   onRefresh(): Promise<unknown>;
@@ -33,7 +33,7 @@ interface FinanceListProps {
 }
 
 export function FinanceList(props: FinanceListProps) {
-  const { tab, filter, search, header, createAction, onRefresh, onClearFilters } = props;
+  const { tab, filter, search, renderHeader, createAction, onRefresh, onClearFilters } = props;
   const { t } = useTranslation();
   const isSkipped = (name: FinanceTab) => ({ skip: tab !== name });
   const invoiceFilter =
@@ -53,10 +53,10 @@ export function FinanceList(props: FinanceListProps) {
     { search, category: filter as ExpenseCategory },
     isSkipped('expenses'),
   );
-  const refresh = () =>
-    Promise.all([onRefresh(), { invoices, proposals, expenses }[tab].refresh()]);
+  const list = { invoices, proposals, expenses }[tab];
+  const refresh = () => Promise.all([onRefresh(), list.refresh()]);
   const listProps = {
-    header,
+    header: renderHeader(list.error !== undefined),
     empty: {
       icon: EMPTY_ICONS[tab],
       title: t(`finance.empty.${tab}.title`),

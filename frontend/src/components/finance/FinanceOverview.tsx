@@ -7,13 +7,16 @@ import { layout } from '../../styles/layout';
 import { formatShortMoney } from '../../utils/money';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { KpiCard } from '../common/KpiCard';
-import { SkeletonList } from '../common/SkeletonList';
+import { Skeleton } from '../common/Skeleton';
+import { SkeletonChart } from '../common/SkeletonChart';
+import { SkeletonKpis } from '../common/SkeletonKpis';
 import { findSummary } from './documents';
 import { RevenueCard } from './RevenueCard';
 
 interface FinanceOverviewProps {
   query: QueryState<FinanceSummary>;
   currency: string | undefined;
+  hasListError: boolean;
   onSelectCurrency(currency: string): void;
   onFilter(filter: 'unpaid' | 'overdue'): void;
 }
@@ -21,6 +24,7 @@ interface FinanceOverviewProps {
 export function FinanceOverview({
   query,
   currency,
+  hasListError,
   onSelectCurrency,
   onFilter,
 }: FinanceOverviewProps) {
@@ -28,12 +32,15 @@ export function FinanceOverview({
   const summaries = query.data?.currencies ?? [];
   const summary = findSummary(summaries, currency);
   if (!summary) {
-    // The offline banner already gives the cause.
-    if (query.error?.code === 'offline') return null;
+    // The offline banner or the list's error state already gives the cause.
+    if (query.error && (query.error.code === 'offline' || hasListError)) return null;
     return query.error ? (
       <ErrorNotice error={query.error} onRetry={query.refresh} />
     ) : (
-      <SkeletonList rowCount={4} />
+      <Skeleton>
+        <SkeletonChart />
+        <SkeletonKpis cardCount={2} />
+      </Skeleton>
     );
   }
   return (

@@ -9,6 +9,8 @@ interface RecordFormLoaderProps<Item extends BaseRecord, Params, Body> {
   /** The record to edit. Without it, the form creates one. */
   id: string | undefined;
   title: string;
+  /** Replaces the default skeleton of two cards of fields. */
+  skeleton?: ReactNode;
   children(record: Item | undefined): ReactNode;
 }
 
@@ -21,7 +23,12 @@ export function RecordFormLoader<Item extends BaseRecord, Params, Body>(
   if (!record && query.data) setRecord(query.data);
   if (!props.id) return props.children(undefined);
   return (
-    <QueryScreen isForm query={{ ...query, data: record }} title={props.title}>
+    <QueryScreen
+      isForm
+      query={{ ...query, data: record }}
+      title={props.title}
+      skeleton={props.skeleton}
+    >
       {props.children}
     </QueryScreen>
   );

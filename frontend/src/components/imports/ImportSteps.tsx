@@ -1,5 +1,6 @@
 import type { QueryState } from '../../hooks/useCachedQuery';
 import { QueryScreen } from '../common/QueryScreen';
+import { SkeletonSections } from '../common/SkeletonSections';
 import { EncodingStep } from './EncodingStep';
 import type { ImportJob } from './importData';
 import { ProgressStep } from './ProgressStep';
@@ -23,7 +24,7 @@ export function ImportSteps({ query, title }: { query: QueryState<ImportJob>; ti
   }
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen skeleton={<SkeletonSections rowCounts={[4]} />} query={query} title={title}>
       {renderStep}
     </QueryScreen>
   );

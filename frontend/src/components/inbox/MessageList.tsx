@@ -11,8 +11,8 @@ import { spacing } from '../../styles/tokens';
 import { formatDay } from '../../utils/dates';
 import { ErrorState } from '../common/ErrorState';
 import { ScrollContent } from '../common/ScrollContent';
-import { SkeletonList } from '../common/SkeletonList';
 import { Text } from '../common/Text';
+import { SkeletonMessages } from './SkeletonMessages';
 
 interface MessageListProps<Item> {
   /** The newest message is first. */
@@ -32,9 +32,7 @@ export function MessageList<Item extends Pick<Message, 'id' | 'sentAt'>>(
   if (list.items.length === 0) {
     const error = list.error && <ErrorState error={list.error} onRetry={list.refresh} />;
     return (
-      <ScrollContent>
-        {list.isLoading ? <SkeletonList rowCount={3} /> : (error ?? empty)}
-      </ScrollContent>
+      <ScrollContent>{list.isLoading ? <SkeletonMessages /> : (error ?? empty)}</ScrollContent>
     );
   }
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Contract } from '../../services/generated/api';
 import { Fab } from '../common/Fab';
@@ -33,7 +33,7 @@ export function ContactContracts({ contactId, header }: ContactContractsProps) {
           action: { label, icon: 'plus', onPress: openForm },
         }}
       />
-      {list.items.length > 0 && (
+      {hasRowsOrError(list) && (
         <Fab label={t('portal.contract')} accessibilityLabel={label} onPress={openForm} />
       )}
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { ListState } from '../../hooks/usePagedList';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import type { PortalFile } from '../../services/generated/api';
 import { Card } from '../common/Card';
 import { Fab } from '../common/Fab';
@@ -49,7 +50,7 @@ export function PortalFileList(props: PortalFileListProps) {
           action: { label: addLabel, icon: 'tray-arrow-up', onPress: open },
         }}
       />
-      {list.items.length > 0 && (
+      {hasRowsOrError(list) && (
         <Fab label={t('files.file')} accessibilityLabel={addLabel} onPress={open} />
       )}
       <FileSourceSheet {...sheetProps} isMultiple onPick={addFiles} />

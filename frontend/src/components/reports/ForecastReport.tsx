@@ -34,6 +34,7 @@ export function ForecastReport({ range, pipelineId }: ReportProps) {
 
   return (
     <ReportContent
+      hasBarChart
       query={query}
       isEmpty={(forecast) => forecast.total.count === 0 && listExcluded(forecast).length === 0}
       empty={empty}

@@ -63,6 +63,7 @@ export function OutcomesReport({ range, pipelineId }: ReportProps) {
 
   return (
     <ReportContent
+      hasBarChart
       query={query}
       isEmpty={(report) => countClosed(report) === 0}
       empty={{

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BookingPageRow } from '../../components/bookingPages/BookingPageRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { bookingPagesResource } from '../../resources/bookingPages';
@@ -19,7 +20,7 @@ export default function BookingPagesScreen() {
     <Screen
       title={t('scheduling.page.listTitle')}
       fab={
-        list.items.length > 0 && {
+        hasRowsOrError(list) && {
           label: t('scheduling.page.title'),
           accessibilityLabel: t('scheduling.page.add'),
           onPress: addPage,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryList } from '../../components/calendar/EntryList';
 import { EntryTimeline } from '../../components/calendar/EntryTimeline';
+import { SkeletonTimeline } from '../../components/calendar/SkeletonTimeline';
 import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -111,12 +112,14 @@ export default function CalendarScreen() {
           )}
         </View>
       )}
-      {isLoading ? (
+      {!isLoading ? (
+        <Entries dates={dates} entries={entries} />
+      ) : Entries === EntryTimeline ? (
+        <SkeletonTimeline />
+      ) : (
         <View style={layout.padded}>
           <SkeletonList rowCount={4} />
         </View>
-      ) : (
-        <Entries dates={dates} entries={entries} />
       )}
       <DateSheet
         {...dateSheet.props}

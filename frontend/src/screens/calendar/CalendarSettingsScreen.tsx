@@ -6,6 +6,7 @@ import { VideoServerSection } from '../../components/calendar/VideoServerSection
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { api } from '../../services/generated/api';
 
@@ -14,7 +15,11 @@ export default function CalendarSettingsScreen() {
   const videoServer = useCachedQuery(api.endpoints.videoServerRetrieve, undefined);
   const title = t('scheduling.settings.title');
   return (
-    <QueryScreen query={videoServer} title={title}>
+    <QueryScreen
+      skeleton={<SkeletonSections rowCounts={[2, 2, 1]} />}
+      query={videoServer}
+      title={title}
+    >
       {({ url }) => (
         <Screen title={title}>
           <ScrollContent>

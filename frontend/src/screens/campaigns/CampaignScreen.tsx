@@ -13,6 +13,9 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { Sheet } from '../../components/common/Sheet';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRecord } from '../../hooks/useRecord';
@@ -138,7 +141,16 @@ export default function CampaignScreen() {
   const { t } = useTranslation();
   const query = useRecord(campaignsResource, useRouteParams<'Campaign'>().id);
   return (
-    <QueryScreen query={query} title={t('campaigns.campaign')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonList rowCount={2} />
+          <SkeletonText />
+        </Skeleton>
+      }
+      query={query}
+      title={t('campaigns.campaign')}
+    >
       {(campaign) => <CampaignDetail campaign={campaign} onRefresh={query.refresh} />}
     </QueryScreen>
   );

@@ -6,6 +6,7 @@ import { ChipRow } from '../../components/common/ChipRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { campaignsResource } from '../../resources/campaigns';
@@ -21,7 +22,7 @@ export default function CampaignsScreen() {
   const status = filter === 'all' ? undefined : filter;
   const list = useRecordList(campaignsResource, { search: search.trim(), status });
   const isFiltered = search !== '' || status !== undefined;
-  const isEmpty = !isFiltered && !list.isLoading && list.items.length === 0;
+  const isEmpty = !isFiltered && !list.isLoading && !hasRowsOrError(list);
   const addCampaign = () => navigation.navigate('CampaignForm');
   const filterOptions = [
     { value: 'all' as const, label: t('common.all') },

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { KpiCard } from '../../components/common/KpiCard';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonKpis } from '../../components/common/SkeletonKpis';
 import { TabStrip } from '../../components/common/TabStrip';
 import { ContactRow } from '../../components/contacts/ContactRow';
 import { renderDealRow } from '../../components/deals/DealRow';
@@ -32,15 +34,22 @@ export default function CompanyScreen() {
   const { name } = useRouteParams<'Company'>();
   const { currency } = useWorkspace().organization;
   const [tab, setTab] = useState<'people' | 'deals'>('people');
-  const summary = useCachedQuery(api.endpoints.companiesSummaryRetrieve, { name }).data;
+  const summaryQuery = useCachedQuery(api.endpoints.companiesSummaryRetrieve, { name });
+  const { data: summary, error: summaryError } = summaryQuery;
   const contacts = useRecordList(contactsResource, { company: name, ordering: 'name' });
   // A cached deal does not name its company, so this list has no local matcher.
   const deals = usePagedList<Deal>('/deals', { company: name });
+  const list = tab === 'people' ? contacts : deals;
+  const refresh = () => Promise.all([summaryQuery.refresh(), list.refresh()]);
   const formatAmounts = (totals: Money[]) =>
     formatTotals(totals.length > 0 ? totals : [{ amount: '0', currency }], formatCompactMoney);
 
   const header = (
     <>
+      {!summary && !summaryError && <SkeletonKpis cardCount={3} />}
+      {!summary && summaryError && !list.error && (
+        <ErrorNotice error={summaryError} onRetry={refresh} />
+      )}
       {summary && (
         <View style={layout.wrap}>
           <KpiCard
@@ -83,7 +92,7 @@ export default function CompanyScreen() {
         <PagedList
           key={tab}
           header={header}
-          list={contacts}
+          list={{ ...contacts, refresh }}
           renderRow={renderContactRow}
           empty={{ icon: 'account-multiple-outline', title: t('contacts.company.noPeople') }}
         />
@@ -91,7 +100,7 @@ export default function CompanyScreen() {
         <PagedList
           key={tab}
           header={header}
-          list={deals}
+          list={{ ...deals, refresh }}
           renderRow={renderDealRow}
           empty={{
             icon: 'view-column-outline',

@@ -7,6 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { TabStrip } from '../../components/common/TabStrip';
 import { ContactHeader } from '../../components/contacts/ContactHeader';
 import { ScoreCard } from '../../components/contacts/ScoreCard';
+import { SkeletonContact, SkeletonContactHeader } from '../../components/contacts/SkeletonContact';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { listContributions } from '../../features/registry';
 import { Slot } from '../../features/Slot';
@@ -81,7 +82,12 @@ export default function ContactScreen() {
   }, [navigation, id, currentId]);
 
   return (
-    <QueryScreen query={query} title={t('contacts.contact')}>
+    <QueryScreen
+      headerSkeleton={<SkeletonContactHeader />}
+      skeleton={<SkeletonContact />}
+      query={query}
+      title={t('contacts.contact')}
+    >
       {(contact) => <ContactDetail contact={contact} />}
     </QueryScreen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { TextField } from '../../components/form/TextField';
@@ -55,7 +56,12 @@ export default function NoteFormScreen() {
   const { t } = useTranslation();
   const { id, contactId = '' } = useRouteParams<'NoteForm'>() ?? {};
   return (
-    <RecordFormLoader resource={notesResource} id={id} title={t('contacts.note')}>
+    <RecordFormLoader
+      skeleton={<SkeletonForm fieldCounts={[1]} />}
+      resource={notesResource}
+      id={id}
+      title={t('contacts.note')}
+    >
       {(note) => <NoteForm note={note} contactId={note?.contactId ?? contactId} />}
     </RecordFormLoader>
   );

@@ -7,6 +7,9 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { CertificateCard } from '../../components/courses/CertificateCard';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -88,7 +91,16 @@ export default function CertificateScreen() {
     id: useRouteParams<'Certificate'>().id,
   });
   return (
-    <QueryScreen query={query} title={t('courses.certificate')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonText />
+          <SkeletonList rowCount={1} />
+        </Skeleton>
+      }
+      query={query}
+      title={t('courses.certificate')}
+    >
       {(certificate) => (
         <CertificateDetail
           certificate={certificate}

@@ -13,6 +13,7 @@ import { Text } from '../../components/common/Text';
 import { CourseCover } from '../../components/courses/CourseCover';
 import { CourseStatusPill } from '../../components/courses/CourseStatusPill';
 import { LessonList } from '../../components/courses/LessonList';
+import { SkeletonCourse } from '../../components/courses/SkeletonCourse';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useRecord } from '../../hooks/useRecord';
@@ -116,7 +117,7 @@ export default function CourseScreen() {
   const { t } = useTranslation();
   const query = useRecord(coursesResource, useRouteParams<'Course'>().id);
   return (
-    <QueryScreen query={query} title={t('courses.course')}>
+    <QueryScreen skeleton={<SkeletonCourse />} query={query} title={t('courses.course')}>
       {(course) => <CourseDetail course={course} onRefresh={query.refresh} />}
     </QueryScreen>
   );

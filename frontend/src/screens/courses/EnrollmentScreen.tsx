@@ -11,6 +11,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { CourseProgress } from '../../components/courses/CourseProgress';
 import { LessonMarker } from '../../components/courses/LessonMarker';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -158,7 +159,11 @@ export default function EnrollmentScreen() {
   const { id } = useRouteParams<'Enrollment'>();
   const query = useCachedQuery(api.endpoints.enrollmentsRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('common.roles.learner')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={3} rowCounts={[4]} />}
+      query={query}
+      title={t('common.roles.learner')}
+    >
       {(enrollment) => <EnrollmentDetail enrollment={enrollment} onRefresh={query.refresh} />}
     </QueryScreen>
   );

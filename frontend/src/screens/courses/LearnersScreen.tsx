@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { LearnerRow } from '../../components/courses/LearnerRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
 import { coursesResource } from '../../resources/courses';
@@ -35,7 +35,7 @@ export default function LearnersScreen() {
   const params = { courseId, search, ...PROGRESS_RANGES[rangeName] };
   const list = usePagedList<Enrollment>('/enrollments', params);
   const isFiltered = typedSearch !== '' || search !== undefined || rangeName !== 'all';
-  const hasControls = isFiltered || list.isLoading || list.items.length > 0;
+  const hasControls = isFiltered || list.isLoading || hasRowsOrError(list);
   const openForm = () => navigation.navigate('EnrollmentForm', { courseId });
   const enrollLabel = t('courses.enrollLearners');
 

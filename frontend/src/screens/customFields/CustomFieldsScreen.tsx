@@ -10,6 +10,7 @@ import { TabStrip } from '../../components/common/TabStrip';
 import { VALUE_TYPES } from '../../components/customFields/valueTypes';
 import { useCustomFields } from '../../hooks/useCustomFields';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
 import { api, type CustomField } from '../../services/generated/api';
 import type { RecordType } from '../../utils/customValues';
@@ -60,7 +61,7 @@ export default function CustomFieldsScreen() {
   }
 
   return (
-    <Screen title={t('customFields.title')} fab={list.items.length > 0 && fab}>
+    <Screen title={t('customFields.title')} fab={hasRowsOrError(list) && fab}>
       <TabStrip
         options={RECORD_TYPES.map((value) => ({
           value,

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { splitExtension } from '../../components/files/fileTypes';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -45,7 +46,11 @@ export default function AttachmentFormScreen() {
   const { t } = useTranslation();
   const query = useRecord(attachmentsResource, useRouteParams<'AttachmentForm'>().id);
   return (
-    <QueryScreen isForm query={query} title={t('files.rename')}>
+    <QueryScreen
+      skeleton={<SkeletonForm fieldCounts={[1]} />}
+      query={query}
+      title={t('files.rename')}
+    >
       {(attachment) => <AttachmentForm attachment={attachment} />}
     </QueryScreen>
   );

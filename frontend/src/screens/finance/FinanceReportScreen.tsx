@@ -7,7 +7,9 @@ import { ChipRow } from '../../components/common/ChipRow';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { SkeletonList } from '../../components/common/SkeletonList';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonChart } from '../../components/common/SkeletonChart';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { AmountLine } from '../../components/finance/AmountLine';
 import { CsvSection } from '../../components/finance/CsvSection';
 import { findSummary } from '../../components/finance/documents';
@@ -104,7 +106,15 @@ export default function FinanceReportScreen() {
             <CsvSection {...range} />
           </>
         )}
-        {!summary && (error ? <ErrorState error={error} onRetry={refresh} /> : <SkeletonList />)}
+        {!summary &&
+          (error ? (
+            <ErrorState error={error} onRetry={refresh} />
+          ) : (
+            <Skeleton>
+              <SkeletonChart />
+              <SkeletonText paragraphCount={1} />
+            </Skeleton>
+          ))}
       </ScrollContent>
     </Screen>
   );

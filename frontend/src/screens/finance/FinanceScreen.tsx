@@ -62,12 +62,13 @@ export default function FinanceScreen() {
       : STATUS_FILTERS[tab].map((value) => ({ value, label: t(`finance.statuses.${value}`) }));
   const filterLabel = filterOptions.find(({ value }) => value === filter)?.label;
 
-  const header = (
+  const renderHeader = (hasListError: boolean) => (
     <>
       {!isSearching && (
         <FinanceOverview
           query={summaryQuery}
           currency={currency}
+          hasListError={hasListError}
           onSelectCurrency={setCurrency}
           onFilter={(value) => setView({ tab: 'invoices', filter: value })}
         />
@@ -121,7 +122,7 @@ export default function FinanceScreen() {
       }}
     >
       <FinanceList
-        {...{ tab, filter, header, createAction }}
+        {...{ tab, filter, renderHeader, createAction }}
         search={search?.trim() ?? ''}
         onRefresh={summaryQuery.refresh}
         onClearFilters={() => {

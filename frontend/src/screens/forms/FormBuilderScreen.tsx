@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
+import { SkeletonSteps } from '../../components/common/SkeletonSteps';
 import { TagsField } from '../../components/contacts/TagsField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MemberField } from '../../components/form/MemberField';
@@ -72,7 +75,17 @@ export default function FormBuilderScreen() {
   const id = useRouteParams<'FormBuilder'>()?.id;
   const title = t(id ? 'forms.edit' : 'forms.new');
   return (
-    <RecordFormLoader resource={formsResource} id={id} title={title}>
+    <RecordFormLoader
+      skeleton={
+        <Skeleton>
+          <SkeletonForm fieldCounts={[2]} />
+          <SkeletonSteps stepCount={3} />
+        </Skeleton>
+      }
+      resource={formsResource}
+      id={id}
+      title={title}
+    >
       {(record) => <FormBuilder record={record} title={title} />}
     </RecordFormLoader>
   );

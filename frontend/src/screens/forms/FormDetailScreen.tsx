@@ -10,6 +10,7 @@ import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { Section } from '../../components/common/Section';
 import { CopyRow } from '../../components/common/CopyRow';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { useFileActions } from '../../components/files/useFileActions';
 import { SubmissionRow } from '../../components/forms/SubmissionRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -112,7 +113,11 @@ export default function FormDetailScreen() {
   const { t } = useTranslation();
   const query = useRecord(formsResource, useRouteParams<'Form'>().id);
   return (
-    <QueryScreen query={query} title={t('forms.form')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={2} rowCounts={[3]} />}
+      query={query}
+      title={t('forms.form')}
+    >
       {(form) => <FormDetail form={form} />}
     </QueryScreen>
   );

@@ -10,6 +10,9 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { Text } from '../../components/common/Text';
 import { formatAnswer } from '../../components/forms/answers';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -104,7 +107,16 @@ export default function SubmissionScreen() {
   const { id } = useRouteParams<'Submission'>();
   const query = useCachedQuery(api.endpoints.submissionsRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('forms.submission')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonList rowCount={2} />
+          <SkeletonText />
+        </Skeleton>
+      }
+      query={query}
+      title={t('forms.submission')}
+    >
       {(submission) => <SubmissionDetail submission={submission} onRefresh={query.refresh} />}
     </QueryScreen>
   );

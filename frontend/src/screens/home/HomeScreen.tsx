@@ -5,7 +5,9 @@ import { OrganizationSheet } from '../../components/auth/OrganizationSheet';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { SkeletonList } from '../../components/common/SkeletonList';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonKpis } from '../../components/common/SkeletonKpis';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { hasSlotContent } from '../../features/registry';
 import { Slot } from '../../features/Slot';
@@ -54,11 +56,10 @@ export default function HomeScreen() {
         ) : error ? (
           <ErrorState error={error} onRetry={refresh} />
         ) : (
-          <>
-            <SkeletonList rowCount={1} />
-            <SkeletonList rowCount={3} />
-            <SkeletonList rowCount={4} />
-          </>
+          <Skeleton>
+            {hasSlotContent('homeKpi', role) && <SkeletonKpis cardCount={3} />}
+            <SkeletonSections rowCounts={[3, 4]} />
+          </Skeleton>
         )}
       </ScrollContent>
       <OrganizationSheet {...organizationSheet.props} />

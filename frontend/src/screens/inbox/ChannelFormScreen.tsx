@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { TextField } from '../../components/form/TextField';
@@ -53,7 +54,12 @@ export default function ChannelFormScreen() {
   const { t } = useTranslation();
   const id = useRouteParams<'ChannelForm'>()?.id;
   return (
-    <RecordFormLoader resource={threadsResource} id={id} title={t('inbox.renameChannel')}>
+    <RecordFormLoader
+      skeleton={<SkeletonForm fieldCounts={[1]} />}
+      resource={threadsResource}
+      id={id}
+      title={t('inbox.renameChannel')}
+    >
       {(thread) => <ChannelForm thread={thread} />}
     </RecordFormLoader>
   );

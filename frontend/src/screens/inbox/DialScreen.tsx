@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useFeedback } from '../../contexts/FeedbackContext';
@@ -63,7 +64,11 @@ export default function DialScreen() {
   const { t } = useTranslation();
   const query = useRecord(contactsResource, useRouteParams<'Dial'>().contactId);
   return (
-    <QueryScreen isForm query={query} title={t('contacts.call')}>
+    <QueryScreen
+      skeleton={<SkeletonForm fieldCounts={[1]} />}
+      query={query}
+      title={t('contacts.call')}
+    >
       {(contact) => <DialForm contact={contact} />}
     </QueryScreen>
   );

@@ -14,6 +14,7 @@ import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useMailbox } from '../../components/inbox/useMailbox';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { threadsResource } from '../../resources/threads';
@@ -95,7 +96,7 @@ export default function InboxScreen() {
         <SearchField value={search} placeholder={t('inbox.search')} onChange={setSearch} />
       }
       fab={
-        (isFiltered || list.items.length > 0) && {
+        (isFiltered || hasRowsOrError(list)) && {
           label: t('inbox.message'),
           accessibilityLabel: t('inbox.newMessage'),
           onPress: newThreadSheet.open,

@@ -6,6 +6,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { Composer } from '../../components/inbox/Composer';
 import { ThreadRow } from '../../components/inbox/ThreadRow';
 import { useMailbox } from '../../components/inbox/useMailbox';
@@ -77,7 +78,11 @@ export default function NewMessageScreen() {
   const { t } = useTranslation();
   const query = useRecord(contactsResource, useRouteParams<'NewMessage'>().contactId);
   return (
-    <QueryScreen query={query} title={t('inbox.newMessage')}>
+    <QueryScreen
+      skeleton={<SkeletonSections rowCounts={[3]} />}
+      query={query}
+      title={t('inbox.newMessage')}
+    >
       {(contact) => <NewMessage key={contact.id} contact={contact} />}
     </QueryScreen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { RichText } from '../../components/richText/RichText';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -18,7 +19,7 @@ export default function OriginalEmailScreen() {
   const query = useCachedQuery(api.endpoints.messagesHtmlRetrieve, { id, showImages });
   const title = subject || t('inbox.originalEmail');
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen skeleton={<SkeletonText />} query={query} title={title}>
       {({ html, blockedImageCount }) => (
         <Screen title={title}>
           <ScrollContent>

@@ -6,6 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { SyncStatus } from '../../components/common/SyncStatus';
 import { labelMergeFields } from '../../components/mergeFields/template';
 import { useMergeFields } from '../../components/mergeFields/useMergeFields';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { savedRepliesResource } from '../../resources/savedReplies';
@@ -36,7 +37,7 @@ export default function SavedRepliesScreen() {
     <Screen
       title={t('inbox.savedReplies.title')}
       fab={
-        list.items.length > 0 && {
+        hasRowsOrError(list) && {
           label: t('inbox.savedReplies.noun'),
           accessibilityLabel: label,
           onPress,

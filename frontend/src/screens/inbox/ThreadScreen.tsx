@@ -6,10 +6,10 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
-import { SkeletonList } from '../../components/common/SkeletonList';
 import { Composer } from '../../components/inbox/Composer';
 import { MessageBubble } from '../../components/inbox/MessageBubble';
 import { MessageList } from '../../components/inbox/MessageList';
+import { SkeletonMessages } from '../../components/inbox/SkeletonMessages';
 import { ThreadMenu } from '../../components/inbox/ThreadMenu';
 import { useCallContact } from '../../components/inbox/useCallContact';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -112,11 +112,7 @@ export default function ThreadScreen() {
   const { t } = useTranslation();
   const query = useRecord(threadsResource, useRouteParams<'Thread'>().id);
   return (
-    <QueryScreen
-      skeleton={<SkeletonList rowCount={4} />}
-      query={query}
-      title={t('inbox.conversation')}
-    >
+    <QueryScreen skeleton={<SkeletonMessages />} query={query} title={t('inbox.conversation')}>
       {(thread) => <ThreadDetail thread={thread} />}
     </QueryScreen>
   );

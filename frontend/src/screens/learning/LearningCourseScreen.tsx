@@ -13,6 +13,7 @@ import { Text } from '../../components/common/Text';
 import { CourseCover } from '../../components/courses/CourseCover';
 import { CourseProgress } from '../../components/courses/CourseProgress';
 import { LessonMarker } from '../../components/courses/LessonMarker';
+import { SkeletonCourse } from '../../components/courses/SkeletonCourse';
 import { useNextStep } from '../../components/learning/useNextStep';
 import { useRecord } from '../../hooks/useRecord';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -85,7 +86,7 @@ export default function LearningCourseScreen() {
   const { t } = useTranslation();
   const query = useRecord(learningEnrollmentsResource, useRouteParams<'LearningCourse'>().id);
   return (
-    <QueryScreen query={query} title={t('courses.course')}>
+    <QueryScreen skeleton={<SkeletonCourse />} query={query} title={t('courses.course')}>
       {(enrollment) => <LearningCourse enrollment={enrollment} onRefresh={query.refresh} />}
     </QueryScreen>
   );

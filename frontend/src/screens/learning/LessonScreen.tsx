@@ -5,6 +5,7 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { LessonContent } from '../../components/learning/LessonContent';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -75,9 +76,9 @@ export default function LessonScreen() {
   const enrollmentQuery = useRecord(learningEnrollmentsResource, enrollmentId);
   const lessonQuery = useCachedQuery(api.endpoints.learningLessonsRetrieve, { id });
   return (
-    <QueryScreen query={enrollmentQuery} title={t('courses.lesson')}>
+    <QueryScreen skeleton={<SkeletonText />} query={enrollmentQuery} title={t('courses.lesson')}>
       {(enrollment) => (
-        <QueryScreen query={lessonQuery} title={t('courses.lesson')}>
+        <QueryScreen skeleton={<SkeletonText />} query={lessonQuery} title={t('courses.lesson')}>
           {(lesson) => (
             <LessonReader enrollment={enrollment} lesson={lesson} onRefresh={lessonQuery.refresh} />
           )}

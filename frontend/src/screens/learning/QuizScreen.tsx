@@ -7,6 +7,8 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { QuestionCard } from '../../components/learning/QuestionCard';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -96,7 +98,16 @@ export default function QuizScreen() {
   const { id } = useRouteParams<'Quiz'>();
   const query = useCachedQuery(api.endpoints.learningLessonsRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('courses.quiz')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonText paragraphCount={1} />
+          <SkeletonText paragraphCount={1} />
+        </Skeleton>
+      }
+      query={query}
+      title={t('courses.quiz')}
+    >
       {/* Answers are option indexes, so edited questions start the quiz again. */}
       {(lesson) => <Quiz key={JSON.stringify(lesson.questions)} lesson={lesson} />}
     </QueryScreen>

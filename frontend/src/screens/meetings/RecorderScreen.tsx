@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { PermissionDenied } from '../../components/common/PermissionDenied';
 import { Pill } from '../../components/common/Pill';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { Text } from '../../components/common/Text';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { LevelMeter } from '../../components/recordings/LevelMeter';
@@ -122,7 +123,12 @@ export default function RecorderScreen() {
   const title = useTranslation().t('scheduling.recorder.record');
   const { meetingId } = useRouteParams<'Recorder'>();
   return (
-    <RecordFormLoader resource={meetingsResource} id={meetingId} title={title}>
+    <RecordFormLoader
+      skeleton={<SkeletonText paragraphCount={1} />}
+      resource={meetingsResource}
+      id={meetingId}
+      title={title}
+    >
       {(meeting) => meeting && <MeetingRecorder meeting={meeting} title={title} />}
     </RecordFormLoader>
   );

@@ -8,6 +8,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { PlayerBar } from '../../components/recordings/PlayerBar';
 import { TranscriptParagraph } from '../../components/recordings/TranscriptParagraph';
 import { usePlayer } from '../../components/recordings/usePlayer';
@@ -131,7 +132,11 @@ export default function RecordingScreen() {
   const { id } = useRouteParams<'Recording'>();
   const query = useCachedQuery(api.endpoints.recordingsRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('scheduling.recording.title')}>
+    <QueryScreen
+      skeleton={<SkeletonText paragraphCount={3} />}
+      query={query}
+      title={t('scheduling.recording.title')}
+    >
       {(recording) => <RecordingDetail recording={recording} onRefresh={query.refresh} />}
     </QueryScreen>
   );

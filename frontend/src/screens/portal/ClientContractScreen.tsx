@@ -5,6 +5,7 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { ContractDetails } from '../../components/portal/ContractDetails';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -26,7 +27,11 @@ export default function ClientContractScreen() {
     />
   );
   return (
-    <QueryScreen query={query} title={t('portal.contract')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={1} rowCounts={[1]} />}
+      query={query}
+      title={t('portal.contract')}
+    >
       {(contract) => (
         <Screen title={t('portal.contract')} footer={contract.status === 'sent' && signButton}>
           <ScrollContent onRefresh={query.refresh}>

@@ -12,7 +12,7 @@ import { ContractRow } from '../../components/portal/ContractRow';
 import { PortalClientRow } from '../../components/portal/PortalClientRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Contract, PortalClient } from '../../services/generated/api';
 
@@ -53,7 +53,7 @@ export default function ClientHubScreen() {
         <SearchField value={search} placeholder={t('common.search')} onChange={setSearch} />
       }
       fab={
-        (showsClients ? clients : contracts).items.length > 0 && {
+        (search !== '' || hasRowsOrError(showsClients ? clients : contracts)) && {
           label: t(showsClients ? 'common.roles.client' : 'portal.contract'),
           accessibilityLabel: addLabel,
           onPress: contactSheet.open,

@@ -9,6 +9,7 @@ import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { TabStrip } from '../../components/common/TabStrip';
 import { AccessCard } from '../../components/portal/AccessCard';
 import { ContactContracts } from '../../components/portal/ContactContracts';
@@ -110,7 +111,11 @@ export default function ContactPortalScreen() {
   const { t } = useTranslation();
   const query = useRecord(contactsResource, useRouteParams<'ContactPortal'>().id);
   return (
-    <QueryScreen query={query} title={t('portal.title')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={2} rowCounts={[3]} />}
+      query={query}
+      title={t('portal.title')}
+    >
       {(contact) => <ContactPortal contact={contact} />}
     </QueryScreen>
   );

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { ContractDetails } from '../../components/portal/ContractDetails';
 import { MissingAccessNotice } from '../../components/portal/MissingAccessNotice';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -52,7 +53,11 @@ export default function ContractScreen() {
     </>
   );
   return (
-    <QueryScreen query={query} title={t('portal.contract')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={2} rowCounts={[1]} />}
+      query={query}
+      title={t('portal.contract')}
+    >
       {(contract) => (
         <Screen title={t('portal.contract')} footer={contract.status === 'sent' && footer}>
           <ScrollContent onRefresh={query.refresh}>

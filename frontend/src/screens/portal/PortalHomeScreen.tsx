@@ -4,7 +4,7 @@ import { OrganizationSheet } from '../../components/auth/OrganizationSheet';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { PortalHomeSections } from '../../components/portal/PortalHomeSections';
 import { usePortalHome } from '../../components/portal/usePortalHome';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
@@ -23,7 +23,7 @@ export default function PortalHomeScreen() {
   const placeholder = error ? (
     <ErrorState error={error} onRetry={refresh} />
   ) : (
-    <SkeletonList rowCount={4} />
+    <SkeletonSections rowCounts={[2, 1, 3]} />
   );
   return (
     <Screen

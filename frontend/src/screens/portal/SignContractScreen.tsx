@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { QueryScreen } from '../../components/common/QueryScreen';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { Text } from '../../components/common/Text';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -21,7 +22,11 @@ export default function SignContractScreen() {
   const [signContract] = api.usePortalContractsSignCreateMutation();
   const form = useForm({ resolver: createResolver(schema), defaultValues: { signedName: '' } });
   return (
-    <QueryScreen isForm query={query} title={t('portal.sign')}>
+    <QueryScreen
+      skeleton={<SkeletonForm fieldCounts={[1]} />}
+      query={query}
+      title={t('portal.sign')}
+    >
       {(contract) => (
         <FormScreen
           title={t('portal.sign')}

@@ -1,3 +1,4 @@
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useTranslation } from 'react-i18next';
 
@@ -105,7 +106,11 @@ export default function ProviderScreen() {
   const { id } = useRouteParams<'Provider'>();
   const query = useCachedQuery(api.endpoints.providersRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('providers.title')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={1} rowCounts={[2, 2]} />}
+      query={query}
+      title={t('providers.title')}
+    >
       {(provider) => <ProviderDetail provider={provider} onRefresh={query.refresh} />}
     </QueryScreen>
   );

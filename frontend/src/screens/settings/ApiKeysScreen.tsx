@@ -5,7 +5,7 @@ import { Screen } from '../../components/common/Screen';
 import { ApiKeyRow } from '../../components/settings/ApiKeyRow';
 import { useSessionState } from '../../contexts/SessionContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
 import type { ApiKey } from '../../services/generated/api';
 
@@ -30,7 +30,7 @@ export default function ApiKeysScreen() {
         },
       ]}
       fab={
-        list.items.length > 0 && {
+        hasRowsOrError(list) && {
           label: t('settings.apiKeys.key'),
           accessibilityLabel: createLabel,
           onPress: openForm,

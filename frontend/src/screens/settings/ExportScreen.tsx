@@ -9,6 +9,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { Text } from '../../components/common/Text';
 import { ExportRow } from '../../components/settings/ExportRow';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -40,7 +41,7 @@ export default function ExportScreen() {
 
   const title = t('settings.export.title');
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen skeleton={<SkeletonText />} query={query} title={title}>
       {() => (
         <Screen title={title}>
           <ScrollContent onRefresh={refresh}>

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { AuthenticatorSteps } from '../../components/twoStep/AuthenticatorSteps';
@@ -163,7 +164,11 @@ export default function TwoStepScreen() {
     );
   }
   return (
-    <QueryScreen query={query} title={t('twoStep.title')}>
+    <QueryScreen
+      skeleton={<SkeletonText paragraphCount={1} />}
+      query={query}
+      title={t('twoStep.title')}
+    >
       {(status) => (
         <Overview
           status={status}

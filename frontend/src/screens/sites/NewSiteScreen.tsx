@@ -5,9 +5,9 @@ import * as v from 'valibot';
 import { Card } from '../../components/common/Card';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { Section } from '../../components/common/Section';
-import { SkeletonList } from '../../components/common/SkeletonList';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { SkeletonThemeGrid } from '../../components/sites/SkeletonThemeGrid';
 import { type ThemeOption, ThemeGrid } from '../../components/sites/ThemeGrid';
 import { listTemplateOptions } from '../../components/sites/templateOptions';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
@@ -71,7 +71,7 @@ export default function NewSiteScreen() {
         {data || error ? (
           <ThemeGrid options={options} value={field.value} onSelect={field.onChange} />
         ) : (
-          <SkeletonList rowCount={4} />
+          <SkeletonThemeGrid />
         )}
       </Section>
     </FormScreen>

@@ -9,9 +9,13 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
+import { SkeletonSteps } from '../../components/common/SkeletonSteps';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { DraftReview } from '../../components/sites/DraftReview';
+import { SkeletonThemeGrid } from '../../components/sites/SkeletonThemeGrid';
 import { ThemeGrid } from '../../components/sites/ThemeGrid';
 import { listTemplateOptions } from '../../components/sites/templateOptions';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -104,13 +108,22 @@ export default function PageDraftScreen() {
   });
   if (draft) {
     return (
-      <QueryScreen query={pageQuery} title={t('sites.review')}>
+      <QueryScreen skeleton={<SkeletonSteps />} query={pageQuery} title={t('sites.review')}>
         {(page) => <DraftReview page={page} draft={draft} onBack={() => setResult({ prompt })} />}
       </QueryScreen>
     );
   }
   return (
-    <QueryScreen query={templatesQuery} title={t('sites.aiDraft')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonForm fieldCounts={[1]} />
+          <SkeletonThemeGrid />
+        </Skeleton>
+      }
+      query={templatesQuery}
+      title={t('sites.aiDraft')}
+    >
       {(templates) => (
         <DraftSource
           templates={templates}

@@ -9,7 +9,7 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonSteps } from '../../components/common/SkeletonSteps';
 import { BlockList } from '../../components/sites/BlockList';
 import { MAX_BLOCK_COUNT } from '../../components/sites/blockTypes';
 import { BlockTypeSheet } from '../../components/sites/BlockTypeSheet';
@@ -148,7 +148,7 @@ export default function PageEditorScreen() {
   const { t } = useTranslation();
   const query = useRecord(pagesResource, useRouteParams<'PageEditor'>().id);
   return (
-    <QueryScreen skeleton={<SkeletonList rowCount={4} />} query={query} title={t('sites.page')}>
+    <QueryScreen skeleton={<SkeletonSteps />} query={query} title={t('sites.page')}>
       {(page) => <PageEditor key={page.id} page={page} onRefresh={query.refresh} />}
     </QueryScreen>
   );

@@ -8,6 +8,7 @@ import { CopyRow } from '../../components/common/CopyRow';
 import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Section } from '../../components/common/Section';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
@@ -85,7 +86,11 @@ export default function SiteDomainScreen() {
   const { t } = useTranslation();
   const query = useRecord(sitesResource, useRouteParams<'SiteDomain'>().id);
   return (
-    <QueryScreen isForm query={query} title={t('sites.fields.customDomain')}>
+    <QueryScreen
+      skeleton={<SkeletonForm fieldCounts={[1]} />}
+      query={query}
+      title={t('sites.fields.customDomain')}
+    >
       {(site) => <DomainForm key={site.customDomain} site={site} />}
     </QueryScreen>
   );

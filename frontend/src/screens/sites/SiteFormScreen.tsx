@@ -4,12 +4,15 @@ import * as v from 'valibot';
 
 import { Card } from '../../components/common/Card';
 import { Section } from '../../components/common/Section';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonForm } from '../../components/common/SkeletonForm';
 import { ImageField } from '../../components/files/ImageField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { BrandColorField, COLOR_PATTERN } from '../../components/settings/BrandColorField';
+import { SkeletonThemeGrid } from '../../components/sites/SkeletonThemeGrid';
 import { ThemeGrid } from '../../components/sites/ThemeGrid';
 import { useSaveRecord } from '../../hooks/useRecordActions';
 import { i18n } from '../../i18n';
@@ -99,7 +102,17 @@ export default function SiteFormScreen() {
   const { t } = useTranslation();
   const { id } = useRouteParams<'SiteForm'>();
   return (
-    <RecordFormLoader resource={sitesResource} id={id} title={t('sites.design')}>
+    <RecordFormLoader
+      skeleton={
+        <Skeleton>
+          <SkeletonThemeGrid />
+          <SkeletonForm fieldCounts={[3]} />
+        </Skeleton>
+      }
+      resource={sitesResource}
+      id={id}
+      title={t('sites.design')}
+    >
       {(site) => site && <SiteForm site={site} />}
     </RecordFormLoader>
   );

@@ -12,7 +12,10 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonKpis } from '../../components/common/SkeletonKpis';
 import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { PageList } from '../../components/sites/PageList';
 import { SiteMenu } from '../../components/sites/SiteMenu';
 import { getSiteStatus } from '../../components/sites/StatusPill';
@@ -141,7 +144,16 @@ export default function SiteScreen() {
   const { t } = useTranslation();
   const query = useRecord(sitesResource, useRouteParams<'Site'>().id);
   return (
-    <QueryScreen query={query} title={t('sites.site')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonKpis cardCount={2} />
+          <SkeletonSections rowCounts={[2, 2]} />
+        </Skeleton>
+      }
+      query={query}
+      title={t('sites.site')}
+    >
       {(site) => <SiteDetail site={site} onRefresh={query.refresh} />}
     </QueryScreen>
   );

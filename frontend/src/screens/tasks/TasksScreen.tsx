@@ -9,6 +9,7 @@ import { renderTaskRow } from '../../components/tasks/TaskRow';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useMembers } from '../../hooks/useMembers';
+import { hasRowsOrError } from '../../hooks/usePagedList';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useAppNavigation } from '../../navigation/routes';
 import { type DueGroup, tasksResource } from '../../resources/tasks';
@@ -47,7 +48,7 @@ export default function TasksScreen() {
           : undefined
       }
       fab={
-        (list.items.length > 0 || list.error !== undefined) && {
+        hasRowsOrError(list) && {
           label: t('tasks.task'),
           accessibilityLabel: t('tasks.add'),
           onPress: addTask,

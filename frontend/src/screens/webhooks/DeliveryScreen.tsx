@@ -7,6 +7,9 @@ import { Notice } from '../../components/common/Notice';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonList } from '../../components/common/SkeletonList';
+import { SkeletonText } from '../../components/common/SkeletonText';
 import { getDeliveryStatus } from '../../components/webhooks/deliveryStatus';
 import { getEventName } from '../../components/webhooks/eventNames';
 import { PayloadSection } from '../../components/webhooks/PayloadSection';
@@ -91,7 +94,16 @@ export default function DeliveryScreen() {
   const { id } = useRouteParams<'WebhookDelivery'>();
   const query = useCachedQuery(api.endpoints.webhookDeliveriesRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('webhooks.delivery')}>
+    <QueryScreen
+      skeleton={
+        <Skeleton>
+          <SkeletonList rowCount={2} />
+          <SkeletonText />
+        </Skeleton>
+      }
+      query={query}
+      title={t('webhooks.delivery')}
+    >
       {(delivery) => <DeliveryDetail delivery={delivery} onRefresh={query.refresh} />}
     </QueryScreen>
   );

@@ -8,6 +8,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { DeliveryRow } from '../../components/webhooks/DeliveryRow';
 import { WebhookSecret } from '../../components/webhooks/WebhookSecret';
 import { WebhookSummary } from '../../components/webhooks/WebhookSummary';
@@ -127,7 +128,11 @@ export default function WebhookScreen() {
   const { id } = useRouteParams<'Webhook'>();
   const query = useCachedQuery(api.endpoints.webhooksRetrieve, { id });
   return (
-    <QueryScreen query={query} title={t('webhooks.webhook')}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={3} rowCounts={[4]} />}
+      query={query}
+      title={t('webhooks.webhook')}
+    >
       {(webhook) => <WebhookDetail webhook={webhook} />}
     </QueryScreen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { WebhookRow } from '../../components/webhooks/WebhookRow';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Webhook } from '../../services/generated/api';
 
@@ -17,7 +17,7 @@ export default function WebhooksScreen() {
   const onPress = () => navigation.navigate('WebhookForm');
   const fab = { label: t('webhooks.webhook'), accessibilityLabel: label, onPress };
   return (
-    <Screen title={t('webhooks.title')} fab={list.items.length > 0 && fab}>
+    <Screen title={t('webhooks.title')} fab={hasRowsOrError(list) && fab}>
       <PagedList
         list={list}
         renderRow={renderRow}

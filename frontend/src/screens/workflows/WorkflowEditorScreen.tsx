@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '../../components/common/QueryScreen';
+import { SkeletonSteps } from '../../components/common/SkeletonSteps';
 import { RecordFormLoader } from '../../components/form/RecordFormLoader';
 import { useCatalog } from '../../components/workflows/useCatalog';
 import { WorkflowEditor } from '../../components/workflows/WorkflowEditor';
@@ -12,9 +13,14 @@ export default function WorkflowEditorScreen() {
   const { id, recipeKey } = useRouteParams<'Workflow'>() ?? {};
   const title = t(id ? 'workflows.workflow' : 'workflows.new');
   return (
-    <QueryScreen query={useCatalog()} title={title}>
+    <QueryScreen skeleton={<SkeletonSteps />} query={useCatalog()} title={title}>
       {(catalog) => (
-        <RecordFormLoader resource={workflowsResource} id={id} title={title}>
+        <RecordFormLoader
+          skeleton={<SkeletonSteps />}
+          resource={workflowsResource}
+          id={id}
+          title={title}
+        >
           {(record) => (
             <WorkflowEditor
               {...{ catalog, record }}

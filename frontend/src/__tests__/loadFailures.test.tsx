@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+
+import { createEnvironment } from '../../testing/environment';
+import { advanceTime, openLink, pressButton, renderApp } from '../../testing/renderApp';
+
+const COMPANY_SUMMARY = { contactCount: 7, openTotals: [], wonTotals: [] };
+
+/** Opens `link` while the URLs that match `failure.pattern` answer 500. */
+async function openWithFailure(link, pattern) {
+  const environment = await createEnvironment();
+  const { adapter, documents } = environment.server;
+  const failure = { pattern };
+  documents.set('/companies/summary', COMPANY_SUMMARY);
+  environment.services.httpAdapter = async (config) => {
+    if (!failure.pattern?.test(config.url)) return adapter(config);
+    const response = { status: 500, data: '', headers: {}, config };
+    throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, {}, response);
+  };
+  await renderApp(environment);
+  await openLink(link);
+  await advanceTime();
+  return failure;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it.each([
+  ['inbox', /^\/threads$/, 'New message'],
+  ['catalog-items', /^\/catalog-items$/, 'New saved item'],
+])('keeps the create button when %s fails to load', async (link, pattern, label) => {
+  await openWithFailure(link, pattern);
+  expect(screen.getByText('Couldn’t load this')).toBeTruthy();
+  expect(screen.getByLabelText(label)).toBeTruthy();
+});
+
+it("shows one error when Finance's summary and list both fail", async () => {
+  await openWithFailure('finance', /^\/(finance|invoices)/);
+  expect(screen.getAllByText('Retry')).toHaveLength(1);
+});
+
+it("retries a company's failed summary", async () => {
+  const failure = await openWithFailure('companies/Acme', /^\/companies/);
+  failure.pattern = undefined;
+  await pressButton('Retry');
+  expect(screen.getByLabelText('People: 7')).toBeTruthy();
+});
