@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { createEnvironment } from '../../testing/environment';
-import { advanceTime, openLink, pressButton, renderApp } from '../../testing/renderApp';
+import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
 
 const COMPANY_SUMMARY = { contactCount: 7, openTotals: [], wonTotals: [] };
 
@@ -43,6 +43,13 @@ it("shows one error when Finance's summary and list both fail", async () => {
 it("retries a company's failed summary", async () => {
   const failure = await openWithFailure('companies/Acme', /^\/companies/);
   failure.pattern = undefined;
-  await pressButton('Retry');
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await advanceTime();
   expect(screen.getByLabelText('People: 7')).toBeTruthy();
+});
+
+it('does not report a free day when the meetings fail to load', async () => {
+  await openWithFailure('calendar', /^\/meetings$/);
+  expect(screen.getByText('Couldn’t load this')).toBeTruthy();
+  expect(screen.queryByText(/Nothing planned/)).toBeNull();
 });

@@ -24,6 +24,8 @@ interface PagedListProps<Item> {
   onClearFilters?: (() => void) | false;
   /** Content that scrolls above the rows. */
   header?: ReactElement;
+  /** The skeleton of items that are not rows. */
+  skeleton?: ReactElement;
 }
 
 interface CardRowProps {
@@ -48,13 +50,13 @@ const CardRow = memo(function CardRow({ item, isFirst, isLast, renderRow }: Card
 
 /** A list with every state: skeleton, error, empty, no matches, refresh and paging. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { list, renderRow, empty, onClearFilters, header } = props;
+  const { list, renderRow, empty, onClearFilters, header, skeleton } = props;
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(list.refresh);
   const isCompact = header !== undefined || empty.isCompact;
 
   function renderPlaceholder(): ReactElement {
-    if (list.isLoading) return <SkeletonList rowCount={isCompact ? 3 : 7} />;
+    if (list.isLoading) return skeleton ?? <SkeletonList rowCount={isCompact ? 3 : 7} />;
     if (list.error) {
       return <ErrorState error={list.error} isCompact={isCompact} onRetry={list.refresh} />;
     }

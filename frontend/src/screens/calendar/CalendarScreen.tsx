@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,9 +10,11 @@ import { WeekStrip } from '../../components/calendar/WeekStrip';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
+import { ErrorState } from '../../components/common/ErrorState';
 import { MenuRow, MenuSheet } from '../../components/common/MenuSheet';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { SkeletonList } from '../../components/common/SkeletonList';
 import { DateSheet } from '../../components/form/DateSheet';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
@@ -21,7 +23,6 @@ import { useIsLargeText } from '../../contexts/LargeTextContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
-import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { DATE_FORMAT, formatMonth } from '../../utils/dates';
 import { clipToDay } from '../../utils/meetingTimes';
@@ -59,6 +60,35 @@ export default function CalendarScreen() {
   function openDay(day: string): void {
     setDate(day);
     setView('day');
+  }
+
+  function renderBody(): ReactNode {
+    const isTimeline = Entries === EntryTimeline;
+    if (isLoading && isTimeline) return <SkeletonTimeline />;
+    const datesWithEntries = dates.filter(hasEntries);
+    const isEmpty = datesWithEntries.length === 0;
+    if (isLoading || (error && isEmpty)) {
+      return (
+        <ScrollContent>
+          {error ? <ErrorState error={error} onRetry={refresh} /> : <SkeletonList rowCount={4} />}
+        </ScrollContent>
+      );
+    }
+    return (
+      <>
+        {(error || isEmpty) && (
+          <View style={styles.notice}>
+            {error ? (
+              <ErrorNotice error={error} onRetry={refresh} />
+            ) : (
+              <Notice tone="neutral" message={t(`scheduling.calendar.empty.${view}`)} />
+            )}
+          </View>
+        )}
+        {/* The list labels a day without entries as free, which is unknown after an error. */}
+        <Entries dates={error && !isTimeline ? datesWithEntries : dates} entries={entries} />
+      </>
+    );
   }
 
   return (
@@ -103,24 +133,7 @@ export default function CalendarScreen() {
           />
         )}
       </ChipRow>
-      {(error || !(isLoading || dates.some(hasEntries))) && (
-        <View style={styles.notice}>
-          {error ? (
-            <ErrorNotice error={error} onRetry={refresh} />
-          ) : (
-            <Notice tone="neutral" message={t(`scheduling.calendar.empty.${view}`)} />
-          )}
-        </View>
-      )}
-      {!isLoading ? (
-        <Entries dates={dates} entries={entries} />
-      ) : Entries === EntryTimeline ? (
-        <SkeletonTimeline />
-      ) : (
-        <View style={layout.padded}>
-          <SkeletonList rowCount={4} />
-        </View>
-      )}
+      {renderBody()}
       <DateSheet
         {...dateSheet.props}
         title={t('scheduling.calendar.goToDate')}

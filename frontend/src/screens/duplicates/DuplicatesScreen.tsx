@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { PairRow } from '../../components/duplicates/PairRow';
 import { usePagedList } from '../../hooks/usePagedList';
 import type { DuplicatePair } from '../../services/generated/api';
@@ -16,6 +17,7 @@ export default function DuplicatesScreen() {
       <PagedList
         list={list}
         renderRow={renderPair}
+        skeleton={<SkeletonSections rowCounts={[2, 2]} />}
         empty={{
           icon: 'account-check-outline',
           tone: 'success',

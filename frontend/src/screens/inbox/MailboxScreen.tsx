@@ -8,6 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { OptionSheet } from '../../components/common/OptionSheet';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonList } from '../../components/common/SkeletonList';
 import { OauthResult } from '../../components/inbox/OauthResult';
 import { OauthSignIn } from '../../components/inbox/OauthSignIn';
 import { useMailbox } from '../../components/inbox/useMailbox';
@@ -107,7 +108,11 @@ function MailboxDetail({ mailbox }: { mailbox: Mailbox }) {
 export default function MailboxScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen query={useMailbox()} title={t('inbox.mailbox.title')}>
+    <QueryScreen
+      skeleton={<SkeletonList rowCount={3} />}
+      query={useMailbox()}
+      title={t('inbox.mailbox.title')}
+    >
       {(mailbox) => <MailboxDetail mailbox={mailbox} />}
     </QueryScreen>
   );

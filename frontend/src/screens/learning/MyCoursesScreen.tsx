@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
+import { SkeletonCourseCard } from '../../components/courses/SkeletonCourse';
 import { EnrollmentCard } from '../../components/learning/EnrollmentCard';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useRecordList } from '../../hooks/useRecordList';
@@ -41,6 +43,12 @@ export default function MyCoursesScreen() {
         <PagedList
           list={list}
           renderRow={renderCard}
+          skeleton={
+            <Skeleton>
+              <SkeletonCourseCard />
+              <SkeletonCourseCard />
+            </Skeleton>
+          }
           empty={{
             icon: 'school-outline',
             title: t('courses.emptyTitle'),
