@@ -1,5 +1,5 @@
 import { createEmail, openApp, signIn } from './support/accounts';
-import { getColumn, liftDeal } from './support/board';
+import { getColumn, startDealDrag } from './support/board';
 import {
   chooseOption,
   expect,
@@ -37,7 +37,7 @@ test('acceptance 2: dragging a deal to Won sets its status and updates Home', as
   await openApp(page, owner);
   await expect(getButton(page, 'Open deals: $500')).toBeVisible();
   await openTab(page, 'Deals');
-  await liftDeal(page, 'Loft');
+  await startDealDrag(page, 'Loft');
   await page.mouse.move(290, 800, { steps: 5 });
   await page.mouse.up();
   await expect.poll(async () => (await getFirstRecord(owner, '/deals')).status).toBe('won');
@@ -48,7 +48,7 @@ test('acceptance 2: dragging a deal to Won sets its status and updates Home', as
 test('holding a card at the edge scrolls the board', async ({ page, owner }) => {
   await owner.post('/deals', { title: 'Loft' });
   await openApp(page, owner, '/deals');
-  await liftDeal(page, 'Loft');
+  await startDealDrag(page, 'Loft');
   await page.mouse.move(380, 400, { steps: 5 });
   await expect(getColumn(page, 'Lost')).toBeInViewport({ ratio: 0.9 });
   await page.mouse.move(200, 400, { steps: 2 });

@@ -1,12 +1,12 @@
 import { openApp } from './support/accounts';
-import { liftDeal } from './support/board';
+import { startDealDrag } from './support/board';
 import { chooseOption, expect, getButton, getField, getText, test } from './support/fixtures';
 
 test('dropping a deal on Lost asks for the reason', async ({ page, owner }) => {
   await owner.post('/deals', { title: 'Plot', status: 'lost', lostReason: 'Outbid' });
   const deal = await owner.post('/deals', { title: 'Loft' });
   await openApp(page, owner, '/deals');
-  await liftDeal(page, 'Loft');
+  await startDealDrag(page, 'Loft');
   await page.mouse.move(100, 800, { steps: 5 });
   await page.mouse.up();
   await getButton(page.getByRole('dialog'), 'Outbid').click();
@@ -16,7 +16,7 @@ test('dropping a deal on Lost asks for the reason', async ({ page, owner }) => {
     .toMatchObject({ status: 'lost', lostReason: 'Outbid' });
 });
 
-test('undoing a reopening brings the lost reason back', async ({ page, owner }) => {
+test('undoing a reopening restores the lost reason', async ({ page, owner }) => {
   const deal = await owner.post('/deals', { title: 'Loft', status: 'lost', lostReason: 'Outbid' });
   await openApp(page, owner, `/deals/${deal.id}`);
   await getButton(page, 'Reopen').click();

@@ -1,5 +1,5 @@
 import { openApp } from './support/accounts';
-import { getColumn, liftDeal } from './support/board';
+import { getColumn, startDealDrag } from './support/board';
 import { expect, getButton, getText, test } from './support/fixtures';
 
 test('choosing Arabic mirrors the app, and English restores it', async ({ page, owner }) => {
@@ -23,7 +23,7 @@ test.describe('the board in Arabic', () => {
     await owner.post('/deals', { title: 'Loft' });
     await openApp(page, owner, '/deals');
     await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
-    await liftDeal(page, 'Loft');
+    await startDealDrag(page, 'Loft');
   });
 
   test('a lifted card stays over its origin', async ({ page }) => {

@@ -47,7 +47,7 @@ FIELDS = [
 QUESTIONS = [{"key": "answer", "label": TEXT, "required": False}]
 
 
-def fetch(url, client=None, **query):
+def fetch_content(url, client=None, **query):
     response = (client or ApiClient()).get(url, query)
     assert response.status_code == 200, response.content
     return response.getvalue()
@@ -82,7 +82,7 @@ def render_site(api):
         {"type": "form", "formId": str(FormFactory(fields=FIELDS).id)},
     ]
     page = create_published_page(blocks, title=TEXT, description=TEXT, site__name=TEXT)
-    return fetch(page.public_url)
+    return fetch_content(page.public_url)
 
 
 def render_refused_form(api):
@@ -97,7 +97,7 @@ def render_portal_page(name, api):
     PortalFileFactory(contact=guest.contact, name=TEXT)
     contract = ContractFactory(contact=guest.contact, title=TEXT)
     browser.cookies[get_cookie_name(guest.organization_id)] = guest_api.token
-    return fetch(get_portal_path(guest.organization_id, name.format(contract.id)), browser)
+    return fetch_content(get_portal_path(guest.organization_id, name.format(contract.id)), browser)
 
 
 def send_inbox_email(api):
@@ -141,7 +141,7 @@ def send_portal_link(api):
 
 def build_calendar_feed(api):
     MeetingFactory(title=TEXT, description=TEXT, location=TEXT)
-    return fetch(api.post("/calendar-feed").json()["url"])
+    return fetch_content(api.post("/calendar-feed").json()["url"])
 
 
 def build_calendar_invitation(api):
@@ -156,7 +156,7 @@ def export_contacts(api):
 
 def export_selected_contacts(api):
     values = {"type": "export", "ids": [ContactFactory(first_name=TEXT).id]}
-    return fetch(f"/bulk-actions/{api.post('/bulk-actions', values).json()['id']}/csv", api)
+    return fetch_content(f"/bulk-actions/{api.post('/bulk-actions', values).json()['id']}/csv", api)
 
 
 def get_csv_url(api, form):
@@ -166,13 +166,13 @@ def get_csv_url(api, form):
 def export_submissions(api):
     form = FormFactory(fields=FIELDS)
     SubmissionFactory(form=form, fields=FIELDS, values={"answer": TEXT}, page_title=TEXT)
-    return fetch(get_csv_url(api, form))
+    return fetch_content(get_csv_url(api, form))
 
 
 def export_accounts(kind, api):
     create_document(InvoiceFactory, status="paid")
     ExpenseFactory(vendor=TEXT, description=TEXT)
-    return fetch("/finance/csv", api, kind=kind)
+    return fetch_content("/finance/csv", api, kind=kind)
 
 
 def download_file(api):
@@ -181,19 +181,19 @@ def download_file(api):
 
 
 PAGES = {
-    "booking": lambda api: fetch(book_meeting()["manageUrl"]),
-    "booking form": lambda api: fetch(
+    "booking": lambda api: fetch_content(book_meeting()["manageUrl"]),
+    "booking form": lambda api: fetch_content(
         f"/book/{create_booking_page().id}", startAt=get_time("11:00")
     ),
-    "booking slots": lambda api: fetch(f"/book/{create_booking_page().id}"),
-    "certificate": lambda api: fetch(f"/certificate/{create_certificate().code}"),
-    "form": lambda api: fetch(f"/f/{FormFactory(name=TEXT, fields=FIELDS).id}"),
-    "invoice": lambda api: fetch(create_document(InvoiceFactory, notes=TEXT).public_url),
+    "booking slots": lambda api: fetch_content(f"/book/{create_booking_page().id}"),
+    "certificate": lambda api: fetch_content(f"/certificate/{create_certificate().code}"),
+    "form": lambda api: fetch_content(f"/f/{FormFactory(name=TEXT, fields=FIELDS).id}"),
+    "invoice": lambda api: fetch_content(create_document(InvoiceFactory, notes=TEXT).public_url),
     "portal contract": partial(render_portal_page, "contracts/{}"),
     "portal contracts": partial(render_portal_page, "contracts"),
     "portal files": partial(render_portal_page, "files"),
     "portal messages": partial(render_portal_page, "messages"),
-    "proposal": lambda api: fetch(create_document(ProposalFactory, title=TEXT).public_url),
+    "proposal": lambda api: fetch_content(create_document(ProposalFactory, title=TEXT).public_url),
     "refused form": render_refused_form,
     "site": render_site,
 }
@@ -212,9 +212,9 @@ EMAILS = {
     "workflow": send_workflow_email,
 }
 PDFS = {
-    "certificate": lambda api: fetch(f"/certificate/{create_certificate().code}/pdf"),
-    "invoice": lambda api: fetch(f"{create_document(InvoiceFactory).public_url}/pdf"),
-    "proposal": lambda api: fetch(f"{create_document(ProposalFactory).public_url}/pdf"),
+    "certificate": lambda api: fetch_content(f"/certificate/{create_certificate().code}/pdf"),
+    "invoice": lambda api: fetch_content(f"{create_document(InvoiceFactory).public_url}/pdf"),
+    "proposal": lambda api: fetch_content(f"{create_document(ProposalFactory).public_url}/pdf"),
     "signed contract": lambda api: build_signed_pdf(ContractFactory(title=TEXT, signed_name=TEXT)),
 }
 CALENDARS = {"feed": build_calendar_feed, "invitation": build_calendar_invitation}

@@ -1,6 +1,6 @@
 import { createEmail, createOrganization, openApp } from '../support/accounts';
 import { serverUrl } from '../support/addresses';
-import { liftDeal } from '../support/board';
+import { startDealDrag } from '../support/board';
 import {
   chooseOption,
   expect,
@@ -86,7 +86,7 @@ test('deals', async ({ page }) => {
   await openDemo(page, '/deals');
   await openTab(page, 'Viewing');
   await captureScreen(page, 'board');
-  await liftDeal(page, 'Duplex, Pine Street');
+  await startDealDrag(page, 'Duplex, Pine Street');
   await page.mouse.move(200, 390, { steps: 4 });
   await captureScreen(page, 'board-drag');
   await page.mouse.up();

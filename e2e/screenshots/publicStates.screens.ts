@@ -33,22 +33,22 @@ for (const [language, [name, clientName, title]] of Object.entries(SAMPLES)) {
       await page.goto(signInUrl);
       await capturePage(page, `${language}-sign-in`);
 
-      const post = async (path: string, data: object, extraHeaders = {}) => {
+      const postJson = async (path: string, data: object, extraHeaders = {}) => {
         const options = { data, headers: { ...headers, ...extraHeaders } };
         const response = await page.request.post(serverUrl + path, options);
         await expect(response).toBeOK();
         return response;
       };
-      const session = await (await post('/auth/magic/verify', { token })).json();
+      const session = await (await postJson('/auth/magic/verify', { token })).json();
       await page.goto(signInUrl);
       await capturePage(page, `${language}-sign-in-used`);
-      await post('/auth/reauthentication', {}, { Authorization: `Bearer ${session.token}` });
+      await postJson('/auth/reauthentication', {}, { Authorization: `Bearer ${session.token}` });
       const [codeEmail] = await listMail(mailboxUrl, email);
       await captureEmail(page, codeEmail, `${language}-confirmation-code-email`);
 
-      await post('/auth/magic', { email });
+      await postJson('/auth/magic', { email });
       const { code } = await readSignInMail(mailboxUrl, email);
-      await post('/auth/magic/verify', { email, code, deviceId: email, deviceName: 'Pixel 9' });
+      await postJson('/auth/magic/verify', { email, code, deviceId: email, deviceName: 'Pixel 9' });
       await expect.poll(() => listMail(mailboxUrl, email), MAIL_TIMEOUT).toHaveLength(4);
       const [noticeEmail] = await listMail(mailboxUrl, email);
       await captureEmail(page, noticeEmail, `${language}-security-notice-email`);

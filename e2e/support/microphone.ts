@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Gives the page a microphone that hears a pulsing tone. */
+/** Replaces the page's microphone input with a pulsing tone. */
 export async function allowMicrophone(page: Page): Promise<void> {
   await page.addInitScript(() => {
     if (!navigator.mediaDevices) return;

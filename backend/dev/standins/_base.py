@@ -20,7 +20,7 @@ from onefold.core.text import to_camel_case
 
 LOOPBACK_HOST = "127.0.0.1"
 ANY_ACCOUNT = ""
-# The ids are fixed, so that the stand-ins know the demo organization's webhook URLs.
+# The ids are fixed, so that the stand-ins can build the demo organization's webhook URLs.
 DEMO_PROVIDER_IDS = {
     kind: uuid5(NAMESPACE_DNS, f"{kind}.harbor.example")
     for kind in ("ai", "email", "payments", "sms", "storage")

@@ -41,7 +41,7 @@ class AuthorizationStandin(Standin):
         query = urlencode({**result, "state": request.args["state"]})
         return redirect(f"{request.args['redirect_uri']}?{query}")
 
-    def spend_grant(self) -> bool:
+    def consume_grant(self) -> bool:
         if refresh_token := request.form.get("refresh_token"):
             is_unspent = refresh_token not in self.spent_refresh_tokens
             self.spent_refresh_tokens.add(refresh_token)
@@ -52,7 +52,7 @@ class AuthorizationStandin(Standin):
 
     def issue_tokens(self) -> Any:
         self.received.append({"account": request.form["client_id"], **request.form.to_dict()})
-        if self.take_failure("", "") or not self.spend_grant():
+        if self.take_failure("", "") or not self.consume_grant():
             return {"error": "invalid_grant"}, 400
         tokens = {"access_token": token_urlsafe(), "refresh_token": token_urlsafe()}
         return {"token_type": "Bearer", "expires_in": 3600, **tokens}

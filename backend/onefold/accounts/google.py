@@ -39,7 +39,7 @@ def redeem_id_token(token: str) -> User:
     if user := User.objects.filter(google_subject=claims["sub"]).first():
         return user
     email = claims.get("email", "").lower()
-    # Google vouches for an address only where it hosts the mailbox.
+    # Google is authoritative for an address only where it hosts the mailbox.
     if not (claims.get("email_verified") and (email.endswith("@gmail.com") or claims.get("hd"))):
         raise InvalidSignIn(_("Sign in to this address with an email link instead."))
     user = get_or_create_user(email, claims.get("name", ""))

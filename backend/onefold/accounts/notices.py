@@ -1,4 +1,4 @@
-"""Emails that tell a user of a new device, or of a change to their second factor."""
+"""Emails that notify a user of a new device, or of a change to their second factor."""
 
 import logging
 from datetime import UTC, timedelta
@@ -38,11 +38,11 @@ def build_content(notice: SecurityNotice) -> EmailContent:
         details.append(gettext("Device: %s") % " ".join(notice.device_name.split()))
     if notice.client_address:
         details.append(gettext("IP address: %s") % notice.client_address)
-    advice = gettext(
+    instructions = gettext(
         "If this was not you, open Settings in the app, sign out the devices that you do not know, "
         "and check two-step verification. If you cannot sign in, contact your server’s operator."
     )
-    return EmailContent(str(SUBJECTS[NoticeKind(notice.kind)]), ["\n".join(details), advice])
+    return EmailContent(str(SUBJECTS[NoticeKind(notice.kind)]), ["\n".join(details), instructions])
 
 
 @transaction.atomic

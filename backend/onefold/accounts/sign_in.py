@@ -1,4 +1,4 @@
-"""The step that every way of signing in ends with."""
+"""The final step of every sign-in method."""
 
 from dataclasses import dataclass
 from hashlib import sha256

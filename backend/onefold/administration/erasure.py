@@ -1,4 +1,4 @@
-"""Erases one contact for good, in every module.
+"""Erases one contact permanently, in every module.
 
 Rows whose foreign key to the contact cascades are deleted, and those with SET_NULL stay. A
 module's erasure_rules.py may define prepare_contact_erasure(actor, contact), which runs first

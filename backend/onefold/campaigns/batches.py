@@ -213,7 +213,7 @@ def close_expired_batches() -> None:
                 "id", flat=True
             )
             batch = Batch(campaign, cast(datetime, claimed_at), list(ids), [])
-            # The row locks stop a worker that is slow, not dead, from starting another send.
+            # The row locks stop a slow worker that is still running from starting another send.
             recipients = batch.rows.select_related("message").select_for_update(of=["self"])
             batch.deliveries.extend((each, each.message) for each in recipients if each.message)
             mark_last_attempt_unknown(batch)

@@ -135,7 +135,7 @@ def save_batch_result(batch: Batch, result: BatchResult, send_interval: timedelt
     if isinstance(result.error, ProviderRefused):
         pause_reason = FailureCode.PROVIDER_REFUSED
     elif result.error or (result.rejected_count and not result.accepted_count):
-        throttling.back_off(throttle, getattr(result.error, "retry_after_seconds", None))
+        throttling.apply_backoff(throttle, getattr(result.error, "retry_after_seconds", None))
         if throttle.consecutive_failure_count >= throttling.MAX_CONSECUTIVE_FAILURE_COUNT:
             pause_reason = (
                 FailureCode.PROVIDER_UNAVAILABLE if result.error else FailureCode.REJECTED

@@ -67,7 +67,7 @@ def start_due_campaign() -> bool:
 
 
 def stop_with_error(campaign: Campaign, status: CampaignStatus, reason: str) -> None:
-    """Pause or fail the locked `campaign`, and tell its owner why."""
+    """Pause or fail the locked `campaign`, and notify its owner of the reason."""
     actor = get_worker_actor(campaign)
     set_status(actor, campaign, status, status.value, reason)
     is_paused = status == CampaignStatus.PAUSED

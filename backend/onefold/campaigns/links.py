@@ -43,7 +43,7 @@ def get_contact_unsubscribe_url(contact: Contact, recipient_id: str | None = Non
 
 
 def get_unsubscribe_url(recipient: CampaignRecipient | None) -> str:
-    """Without `recipient`, return the link for a test, which unsubscribes nobody."""
+    """Without `recipient`, return the link for a test, which unsubscribes no contact."""
     if recipient is None:
         return build_signed_url("unsubscribe")
     return get_contact_unsubscribe_url(recipient.contact, recipient.id.hex)

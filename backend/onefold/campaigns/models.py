@@ -133,7 +133,7 @@ class CampaignRecipient(TenantModel):
 
 
 class SendingThrottle(TenantModel):
-    """Paces all campaigns of one channel. Its row lock also serializes their claims."""
+    """Throttles all campaigns of one channel. Its row lock also serializes their claims."""
 
     channel = models.CharField(choices=CampaignChannel)
     next_send_at = models.DateTimeField(default=timezone.now)

@@ -17,7 +17,7 @@ def apply_delivery_report(event: Event) -> None:
     rows = CampaignRecipient.objects.filter(message_id=event.record_id)
     recipient = rows.select_related("message").first()
     message = recipient.message if recipient else None
-    # The recipient row knows more than the inbox about a send that a crash interrupted.
+    # The recipient row is authoritative for a send that a crash interrupted.
     if recipient and message and message.failure_code != FailureCode.OUTCOME_UNKNOWN:
         with change_recipients(recipient.campaign_id):
             rows.update(status=get_recipient_status(message), reason=message.failure_code)

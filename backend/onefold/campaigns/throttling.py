@@ -34,7 +34,7 @@ def reserve_sends(throttle: SendingThrottle, send_interval: timedelta, send_coun
     throttle.next_send_at = start + send_count * send_interval
 
 
-def back_off(throttle: SendingThrottle, retry_after_seconds: int | None) -> None:
+def apply_backoff(throttle: SendingThrottle, retry_after_seconds: int | None) -> None:
     delay = FIRST_BACKOFF * 2**throttle.consecutive_failure_count
     requested_seconds = min(retry_after_seconds or 0, MAX_BACKOFF.total_seconds())
     throttle.next_send_at = timezone.now() + max(delay, timedelta(seconds=requested_seconds))

@@ -1,4 +1,4 @@
-"""Asks the organization's AI provider to read a command. The model sees no record."""
+"""Asks the organization's AI provider to read a command. The prompt has no record."""
 
 from rest_framework import serializers
 

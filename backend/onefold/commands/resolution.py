@@ -27,7 +27,7 @@ CREATED_KINDS = {
     "create_task": Kind.TASK,
     "create_invoice": Kind.INVOICE,
 }
-# The pronoun that the model is told to use, in every language.
+# The pronoun that the prompt specifies, in every language.
 MODEL_PRONOUN = "it"
 
 

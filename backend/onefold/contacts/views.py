@@ -52,7 +52,7 @@ class ContactViewSet(AliasingViewSet):
         return ReusableQuery(select_matches, *parametrize_terms(get_search_terms(search)))
 
     def create_record(self, values: Row) -> Contact:
-        # A create that is sent again after a merge must not bring the merged contact back.
+        # A create that is sent again after a merge must not recreate the merged contact.
         if "id" in values and (survivor_id := Contact.find_current_id(values["id"])):
             return Contact.including_deleted.get(id=survivor_id)
         return services.create_contact(self.actor, values)

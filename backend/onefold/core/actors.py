@@ -39,7 +39,7 @@ class Actor:
 
     @property
     def reader_id(self) -> UUID | None:
-        """The user whose private messages this actor may read. An API key may read nobody's."""
+        """The user whose private messages this actor may read. None for an API key."""
         return None if self.source == "api_key" else self.user_id
 
 

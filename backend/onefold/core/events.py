@@ -145,7 +145,7 @@ def record_event(
 
 
 def record_download(actor: Actor, record: TenantModel) -> None:
-    """Audit a download of personal data. No record changes, so no socket is told."""
+    """Audit a download of personal data. No record changes, so no socket event is sent."""
     save_events([build_event(actor, "downloaded", record)], publishes_change=False)
 
 

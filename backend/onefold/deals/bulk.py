@@ -15,7 +15,7 @@ from onefold.deals.services import build_deal_event
 
 @transaction.atomic(savepoint=False)
 def insert_deals(actor: Actor, deals: Sequence[Deal]) -> None:
-    """Insert complete, unsaved `deals`. It notifies nobody, and is no activity of a contact."""
+    """Insert complete, unsaved `deals`. It records no notification or contact activity."""
     copy_rows(deals)
     save_events([build_deal_event(actor, "created", deal) for deal in deals])
     contact_ids = {

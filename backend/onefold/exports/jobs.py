@@ -1,4 +1,4 @@
-"""The life of an export job: queued, running, ready or failed, and deleted after a week."""
+"""An export job's lifecycle: queued, running, ready or failed, and deleted after a week."""
 
 import logging
 from datetime import timedelta
@@ -56,7 +56,7 @@ def create_archive(job: ExportJob) -> None:
         manifest = write_archive(output, partial(select_readable_rows, job.recipient_id), progress)
         output.seek(0)
         write_content(archive, output)
-    # If the job was deleted meanwhile, this row lets files.cleanup find the bytes.
+    # If the job was deleted concurrently, this row lets files.cleanup find the bytes.
     archive.save()
     with transaction.atomic():
         save_job(

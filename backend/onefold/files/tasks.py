@@ -21,7 +21,7 @@ def sweep_files() -> None:
 
 @periodic_task(RELOCATION_INTERVAL)
 def sweep_unused_buckets() -> None:
-    """Empty each bucket that no provider uses, and then forget its key."""
+    """Empty each bucket that no provider uses, and then delete its key."""
     unused_buckets = Bucket.objects.filter(providers=None)
     unused_buckets.filter(files=None, deleted_objects=None).delete()
     for bucket_id in unused_buckets.values_list("id", flat=True):

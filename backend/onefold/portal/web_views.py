@@ -92,7 +92,7 @@ def render_portal(
 
 @require_client
 def open_portal(request: HttpRequest, actor: Actor) -> HttpResponse:
-    """Redirect to the page that needs the client's attention."""
+    """Redirect to the page with the client's pending items."""
     if client_records.list_contracts(actor).filter(status=ContractStatus.SENT).exists():
         page = "contracts"
     else:

@@ -145,7 +145,7 @@ class SmtpConnection(smtplib.SMTP):
         if all(code >= 400 for code, _text in replies):
             self.abort_message()
             error = describe_reply(self.provider, smtplib.SMTPResponseException(*min(replies)))
-            # Enhanced status 5.7.x is a policy error, such as a denied relay: the address is fine.
+            # Enhanced status 5.7.x is a policy error, such as a denied relay: the address is valid.
             if isinstance(error, ProviderRejected) and not error.reason.startswith("5.7."):
                 raise RecipientRejected(error.reason, error.provider_code)
             raise error

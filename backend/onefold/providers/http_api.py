@@ -83,7 +83,7 @@ def call_api(
     timeout_seconds: float,
     is_repeatable: bool = True,
 ) -> dict[str, Any]:
-    """Return the response's JSON object. `is_repeatable` says that a second request is harmless."""
+    """Return the response's JSON object. `is_repeatable` marks an idempotent request."""
     url = provider.base_url + path
     try:
         response = send_request(

@@ -18,7 +18,7 @@ BYTES_PER_SECOND = SAMPLE_RATE * 2
 # Ten minutes are 19.2 MB, under the common limit of 25 MB.
 PART_SECONDS = 600
 MAX_DURATION_SECONDS = 3 * 3600
-# A recorder that stops at the limit overshoots it slightly.
+# A recorder that stops at the limit exceeds it slightly.
 DURATION_TOLERANCE_SECONDS = 60
 PAUSE_SEARCH_SECONDS = 10
 PAUSE_BYTES = BYTES_PER_SECOND // 5
@@ -42,7 +42,7 @@ class AudioPart:
 
 
 def decode_frames(container: "InputContainer") -> Iterator["AudioFrame"]:
-    """Skip damaged packets, such as the last one of a recording that a crash ended."""
+    """Skip corrupt packets, such as the last one of a recording that a crash ended."""
     from av import InvalidDataError
 
     for packet in container.demux(container.streams.audio[0]):

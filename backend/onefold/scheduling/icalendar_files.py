@@ -19,7 +19,7 @@ def get_video_server_url() -> str:
 
 
 def get_join_url(meeting: Meeting, video_server_url: str) -> str:
-    """Return the link that attendees see. A meeting with a location advertises no room."""
+    """Return the link that attendees see. A meeting with a location has no room link."""
     has_room = video_server_url and not meeting.location
     return meeting.video_url or (f"{video_server_url}/{meeting.room_name}" if has_room else "")
 

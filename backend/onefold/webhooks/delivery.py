@@ -30,7 +30,7 @@ RETRY_DELAYS = [
 MAX_JITTER_FACTOR = 1.1
 # After a worker's crash, the delivery that it claimed is sent again when this has passed.
 CLAIM_TIMEOUT = timedelta(minutes=2)
-# A failure this slow pauses the webhook, so that a dead endpoint cannot occupy a worker.
+# A failure this slow pauses the webhook, so that an unresponsive endpoint cannot block a worker.
 SLOW_FAILURE_DURATION = timedelta(seconds=5)
 PAUSE_DURATION = timedelta(seconds=30)
 SLICE_SECONDS = 2

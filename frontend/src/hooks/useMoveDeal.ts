@@ -28,7 +28,7 @@ export function useMoveDeal(): DealMover {
   const sheet = useDisclosure();
   const [question, setQuestion] = useState<{ deal: Deal; stage?: Stage }>();
 
-  // Sending `lostReason` with every move lets Undo bring back the reason of a reopened deal.
+  // Sending `lostReason` with every move lets Undo restore the reason of a reopened deal.
   async function saveMove(deal: Deal, stage: Stage, lostReason: string): Promise<void> {
     const eventName = stage.kind === 'open' ? 'moved' : stage.kind;
     const undoMessage = t(`deals.events.${eventName}`, { stage: stage.name });

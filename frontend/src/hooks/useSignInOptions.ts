@@ -6,7 +6,7 @@ import type { SignInOptions } from '../services/generated/api';
 /** Long enough that a half-typed address is not requested. */
 const DELAY_MS = 800;
 
-/** Asks a server which ways of signing in it offers besides email. */
+/** Fetches a server's sign-in methods other than email. */
 export function useSignInOptions(serverUrl: string): SignInOptions | undefined {
   const session = useSession();
   const [optionsByUrl, setOptionsByUrl] = useState<Record<string, SignInOptions>>({});

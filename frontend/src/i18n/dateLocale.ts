@@ -6,7 +6,7 @@ import { type Language, LANGUAGES } from './languages';
 /** The regions whose English puts the month before the day. */
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 
-const keepText = (text: string) => text;
+const getUnchangedText = (text: string) => text;
 
 /** Selects moment's locale for `language`, with the device's first weekday and 24-hour clock. */
 export function applyDateLocale(language: Language, regionCode?: string | null): void {
@@ -21,8 +21,8 @@ export function applyDateLocale(language: Language, regionCode?: string | null):
       LT: uses24hourClock ? 'HH:mm' : defaultTimeFormat,
     } as moment.LongDateFormatSpec,
     // moment's Arabic would write Arabic-Indic digits into the dates that the API receives.
-    preparse: keepText,
-    postformat: keepText,
+    preparse: getUnchangedText,
+    postformat: getUnchangedText,
   });
 }
 

@@ -41,7 +41,7 @@ export function toApiError(error: unknown): ApiError {
 
 /** Whether the server has said that this user has no such record, so a cached copy is void. */
 export function isGone(error: ApiError | undefined): boolean {
-  // A status without the API's error body comes from a proxy, which knows no records.
+  // A status without the API's error body comes from a proxy, and describes no record.
   return error?.code !== 'unexpected' && (error?.status === 403 || error?.status === 404);
 }
 

@@ -76,7 +76,7 @@ export function createEditor(store: WorkspaceStore, writer: QueueWriter, runner:
   /** Resolves with the edit if it is refused, and with nothing if it is confirmed or delayed. */
   function waitForRefusal(sequence: number): Promise<QueuedEdit | undefined> {
     return new Promise((resolve) => {
-      const finish = (refused?: QueuedEdit) => {
+      const stopWaiting = (refused?: QueuedEdit) => {
         unsubscribe();
         clearTimeout(timer);
         resolve(refused);
@@ -84,11 +84,11 @@ export function createEditor(store: WorkspaceStore, writer: QueueWriter, runner:
       const checkEdit = () => {
         const { queue, connection } = store.getState();
         const edit = queue.find((item) => item.sequence === sequence);
-        if (edit?.error) finish(edit);
-        else if (!edit || !connection.isOnline) finish();
+        if (edit?.error) stopWaiting(edit);
+        else if (!edit || !connection.isOnline) stopWaiting();
       };
       const unsubscribe = store.subscribe(checkEdit);
-      const timer = setTimeout(finish, RESPONSE_TIMEOUT_MS);
+      const timer = setTimeout(stopWaiting, RESPONSE_TIMEOUT_MS);
       checkEdit();
     });
   }

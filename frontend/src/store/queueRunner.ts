@@ -85,7 +85,7 @@ export function createQueueRunner(
 
   /**
    * Sends `edits` until one fails or the queue changes. Returns false when an edit has to be sent
-   * again later. If the app ends midway, the idempotency keys make resending the batch safe.
+   * again later. If the app exits mid-batch, the idempotency keys make resending the batch safe.
    */
   async function sendBatch(edits: QueuedEdit[]): Promise<boolean> {
     const { queue } = store.getState();

@@ -40,8 +40,8 @@ export function createQueueWriter(prefix: string, loadedQueue: QueuedEdit[]): Qu
 
   return {
     saveQueue(queue) {
-      const write = () => writeDifference(queue);
-      lastWrite = lastWrite.then(write, write);
+      const writeQueue = () => writeDifference(queue);
+      lastWrite = lastWrite.then(writeQueue, writeQueue);
       return lastWrite;
     },
   };

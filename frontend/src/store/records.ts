@@ -20,7 +20,7 @@ export const EMPTY_TABLE: RecordTable<never> = { byId: {}, writtenAt: {} };
 interface ReceivedRecords {
   name: string;
   records: BaseRecord[];
-  /** Cached records that the response shows to be gone. */
+  /** Cached records that the response shows to be deleted. */
   removedIds?: string[];
   requestedAt: number;
 }

@@ -69,10 +69,10 @@ export function createComparator<Item extends BaseRecord>(
   const ordering = params.ordering ?? resource.defaultOrdering;
   const direction = ordering.startsWith('-') ? -1 : 1;
   const getKey = resource.orderings[ordering.replace(/^-/, '')] ?? (() => 0);
-  const compare = (first: SortKey, second: SortKey) =>
+  const compareKeys = (first: SortKey, second: SortKey) =>
     first > second ? 1 : first < second ? -1 : 0;
   return (first, second) =>
-    direction * (compare(getKey(first), getKey(second)) || compare(first.id, second.id));
+    direction * (compareKeys(getKey(first), getKey(second)) || compareKeys(first.id, second.id));
 }
 
 export const TIMESTAMP_ORDERINGS = {

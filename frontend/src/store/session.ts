@@ -34,14 +34,14 @@ export interface SessionState {
   serverUrl: string;
   token: string | null;
   tokenIssuedAt: number;
-  /** Outlives a sign-out, so that the server knows this phone at the next sign-in. */
+  /** Outlives a sign-out, so that the server recognizes this phone at the next sign-in. */
   deviceId: string;
   user: User | null;
   /** Null until the first response after sign-in. */
   memberships: Membership[] | null;
   activeMembershipId: string | null;
   language: Language;
-  /** Whether the server has yet to hear of a language chosen on this phone. */
+  /** Whether the language chosen on this phone has yet to be sent to the server. */
   hasUnsavedLanguage: boolean;
   theme: ThemePreference;
 }

@@ -77,7 +77,7 @@ export async function openWorkspace(
       unfetchedWriteCount += edits.length;
       new Set(edits.map((edit) => edit.resourceName)).forEach(refetchResource);
     },
-    onIdle: () => staleTags.size > 0 && refetch(),
+    onIdle: () => staleTags.size > 0 && refetchChanges(),
   });
   const eventListeners = new Set<(event: ServerEvent) => void>();
   const staleTags = new Set<string>();
@@ -94,7 +94,7 @@ export async function openWorkspace(
     CACHE_SAVE_INTERVAL_MS,
   );
 
-  function refetch(...changeNames: string[]): void {
+  function refetchChanges(...changeNames: string[]): void {
     if (!isOpen) return;
     changeNames.flatMap(listDependentTags).forEach((tag) => staleTags.add(tag));
     refetchThrottle.schedule();
@@ -102,7 +102,8 @@ export async function openWorkspace(
 
   /** Each replayed edit changes a record, so a replay postpones these refetches. */
   function refetchResource(name: string): void {
-    if (!runner.isReplaying() || unfetchedWriteCount >= MAX_UNFETCHED_WRITE_COUNT) refetch(name);
+    if (!runner.isReplaying() || unfetchedWriteCount >= MAX_UNFETCHED_WRITE_COUNT)
+      refetchChanges(name);
     else listDependentTags(name).forEach((tag) => staleTags.add(tag));
   }
 
@@ -134,7 +135,7 @@ export async function openWorkspace(
 
   function syncWorkspace(): void {
     runner.run();
-    refetch(...ALL_TAGS);
+    refetchChanges(...ALL_TAGS);
     ignoreFailure(refreshAccess());
     if (Date.now() - prefetchedAt > PREFETCH_INTERVAL_MS) ignoreFailure(prefetchRecords());
   }
@@ -147,7 +148,7 @@ export async function openWorkspace(
     onEvent(event) {
       const name = event.type === 'record.changed' ? String(event.resource) : event.type;
       if (event.type === 'record.changed') refetchResource(name);
-      else refetch(name);
+      else refetchChanges(name);
       if (name === 'organization' || name === 'members') ignoreFailure(refreshAccess());
       eventListeners.forEach((listener) => listener(event));
     },
@@ -175,7 +176,7 @@ export async function openWorkspace(
     if (state === 'active') socket.reconnect();
     else ignoreFailure(cache.saveCache(store.getState()));
   });
-  const refetchAll = () => refetch(...ALL_TAGS);
+  const refetchAll = () => refetchChanges(...ALL_TAGS);
   i18n.on('languageChanged', refetchAll);
   runner.run();
 

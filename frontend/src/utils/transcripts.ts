@@ -21,7 +21,7 @@ export function splitParagraphs(segments: TranscriptSegment[]): Paragraph[] {
   );
 }
 
-/** Splits `text` so that every odd piece is a match of `query`, ignoring case and accents. */
+/** Splits `text` so that every odd element is a match of `query`, ignoring case and accents. */
 export function splitMatches(text: string, query: string): string[] {
   const foldedQuery = foldText(query.trim());
   if (!foldedQuery) return [text];

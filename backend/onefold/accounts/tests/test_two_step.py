@@ -26,8 +26,8 @@ from tests.support import run_as_new_process, sign_in
 
 @pytest.fixture(autouse=True)
 def frozen_time():
-    with time_machine.travel(timezone.now(), tick=False) as traveler:
-        yield traveler
+    with time_machine.travel(timezone.now(), tick=False) as clock:
+        yield clock
 
 
 @pytest.fixture

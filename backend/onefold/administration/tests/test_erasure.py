@@ -58,7 +58,7 @@ def test_log_records_the_erasure_without_the_name(api, contact):
     assert "Zuzana" not in f"{api.get('/audit-log').text}{list(Event.objects.values())}"
 
 
-def test_replayed_create_does_not_bring_the_contact_back(api):
+def test_replayed_create_does_not_recreate_the_contact(api):
     request = {"data": {"firstName": "Zuzana"}, "headers": {"Idempotency-Key": "1"}}
     erase(api, Contact(id=api.post("/contacts", **request).json()["id"]))
     api.post("/contacts", **request)

@@ -27,7 +27,7 @@ def member_api(organization):
     return sign_in(create_member(Role.MEMBER))
 
 
-def test_admin_sees_which_members_have_it(api, owner, member_api):
+def test_member_list_has_each_two_step_status_for_an_admin(api, owner, member_api):
     add_authenticator(owner.user)
     add_authenticator(create_member(Role.MEMBER, status=MemberStatus.INVITED).user)
     assert get_results(api, "/members", field="hasTwoStep") == [True, False, None]

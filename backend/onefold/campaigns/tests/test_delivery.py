@@ -226,7 +226,7 @@ def test_temporary_failure_is_retried_after_a_backoff(api, campaign, email_stand
     assert list_received_addresses(email_standin) == sorted(each.email for each in contacts)
 
 
-def test_outage_pauses_the_campaign_with_nobody_lost(api, campaign, email_standin):
+def test_outage_pauses_the_campaign_without_losing_a_recipient(api, campaign, email_standin):
     BuyerFactory.create_batch(3)
     email_standin.fail_next("rate-limited", count=100)
 

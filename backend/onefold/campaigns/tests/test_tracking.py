@@ -26,8 +26,8 @@ class EmailLinks:
 
 @pytest.fixture
 def clock():
-    with time_machine.travel(timezone.now(), tick=False) as traveller:
-        yield traveller
+    with time_machine.travel(timezone.now(), tick=False) as frozen_clock:
+        yield frozen_clock
 
 
 @pytest.fixture

@@ -81,7 +81,7 @@ def test_queued_restore_returns_the_survivor(api, target, path):
     assert api.post(f"{path}/restore").json()["id"] == str(target.id)
 
 
-def test_repeated_create_does_not_bring_the_source_back(api, target, source, path):
+def test_repeated_create_does_not_recreate_the_source(api, target, source, path):
     api.post("/contacts", {"id": source.id, "firstName": "Bob"})
     assert Contact.objects.get() == target
 

@@ -39,7 +39,7 @@ def test_job_ends_with_a_downloadable_archive(api, visitor):
     assert orjson.loads(entries["data/contacts.contact.jsonl"])["first_name"] == "Ana"
 
 
-def test_requester_is_told_when_it_is_ready(api, owner, published_events):
+def test_finished_export_publishes_an_event_to_the_requester(api, owner, published_events):
     run_export(api)
     [message] = [each for each in published_events if "export.ready" in each["text"]]
     assert message["audience"] == [str(owner.user_id)]

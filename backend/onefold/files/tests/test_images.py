@@ -33,7 +33,7 @@ def test_transparency_is_kept():
     assert encode_and_open(build_image(image_format="PNG", mode="RGBA")).mode == "RGBA"
 
 
-def test_huge_image_is_refused_before_it_is_decoded():
+def test_oversized_image_is_refused_before_it_is_decoded():
     header_only = build_image((6000, 6000), "PNG", "1")[:100]
     with pytest.raises(ValidationError, match="megapixels"):
         encode_and_open(header_only)
@@ -50,7 +50,7 @@ def test_prepared_image_is_not_encoded_again(actor):
     assert (image.content_type, prepare_image(actor, image)) == ("image/jpeg", image)
 
 
-def test_huge_progressive_jpeg_is_refused_before_it_is_decoded():
+def test_oversized_progressive_jpeg_is_refused_before_it_is_decoded():
     content = bytearray(build_image((8, 8), "JPEG", progressive=True))
     size_offset = content.index(b"\xff\xc2") + 5
     content[size_offset : size_offset + 4] = (8000).to_bytes(2) * 2

@@ -73,9 +73,9 @@ def test_other_content_is_unchanged(content):
 
 
 @given(st.integers(4, 140), st.binary(min_size=1, max_size=4), st.integers(140, 800))
-def test_malformed_metadata_raises_no_error(offset, damage, length):
+def test_malformed_metadata_raises_no_error(offset, corrupt_bytes, length):
     content = bytearray(build_photo()[:length])
-    content[offset : offset + len(damage)] = damage
+    content[offset : offset + len(corrupt_bytes)] = corrupt_bytes
     assert len(remove_location(bytes(content))) == len(content)
 
 

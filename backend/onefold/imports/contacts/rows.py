@@ -107,7 +107,7 @@ class ContactRowParser:
         }
 
     def get_address_group(self, column: str) -> str:
-        """Return what tells one address from another: "home", or the 2 of "Address 2 - City"."""
+        """Return the qualifier of an address column: "home", or the 2 of "Address 2 - City"."""
         words = get_qualifiers(column)
         return " ".join(word for word in words if word.isalpha() or " - " in column)
 

@@ -45,7 +45,7 @@ class ParsedRow:
 
 
 def load_links(rows: Sequence[ParsedRow]) -> dict[str, ImportedDeal]:
-    """Load the deal that each row already has. A deleted deal is imported anew."""
+    """Load the deal that each row already has. A deleted deal is imported again."""
     links = ImportedDeal.objects.filter(key__in=[row.key for row in rows])
     links.filter(deal__deleted_at__isnull=False).delete()
     links_by_key = {link.key: link for link in links}

@@ -41,7 +41,7 @@ def rank_header(cells: Sequence[str], is_known_column: IsKnownColumn) -> tuple[i
     names = [cell for cell in cells[:MAX_COLUMN_COUNT] if 0 < len(cell) <= MAX_COLUMN_NAME_LENGTH]
     if any("@" in name for name in names):
         return 0, len(names)
-    # A lone known word, such as the title "Contacts" above a table, does not outrank a wide row.
+    # A lone known word, such as the title "Contacts" above a table, scores below a wide row.
     known_count = sum(map(is_known_column, set(names)))
     return (known_count if len(names) > 1 else 0), len(names)
 

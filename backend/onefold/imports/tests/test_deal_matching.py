@@ -40,7 +40,7 @@ def test_ambiguous_name_is_a_row_error(api):
     assert error["message"].startswith("Several contacts are called “Ana Ruiz”.")
 
 
-def test_company_tells_namesakes_apart(api):
+def test_company_distinguishes_contacts_with_the_same_name(api):
     _other, expected = create_ana(company="Globex"), create_ana(company="Acme")
     import_deals(api, HEADER + "Loft,Ana Ruiz,,,ACME")
     assert Deal.objects.get().contact == expected

@@ -74,7 +74,7 @@ class MailboxReader:
         MailboxCursor.objects.filter(**key).delete()
         return MailboxCursor.objects.create(uid_validity=uid_validity, **key)
 
-    def includes(self, item: imap.MailboxItem) -> bool:
+    def is_in_range(self, item: imap.MailboxItem) -> bool:
         if self.backfill_from:
             return self.backfill_from <= item.received_at < self.sync.connected_at
         return item.received_at >= self.sync.connected_at
@@ -104,7 +104,7 @@ class MailboxReader:
         if not uids:
             return False
         attempt_count = cursor.attempt_count + 1
-        for item in filter(self.includes, imap.fetch_items(self.mailbox, uids[:BATCH_SIZE])):
+        for item in filter(self.is_in_range, imap.fetch_items(self.mailbox, uids[:BATCH_SIZE])):
             stored_cursor.update(last_uid=item.uid - 1, attempt_count=attempt_count)
             try:
                 if attempt_count <= 2 * MAX_ATTEMPT_COUNT:

@@ -128,7 +128,7 @@ def choose_thread(message: Message, email: ParsedEmail) -> Thread:
             Message.objects.filter(thread=thread).update(contact=message.contact)
         return thread
     first_message, is_outbound = relative or message, message.direction == Direction.OUT
-    # Out-of-office answers to a campaign and mail sent to non-contacts need nobody's attention.
+    # Out-of-office answers to a campaign and mail sent to non-contacts start a closed thread.
     is_closed = (relative and message.is_automated) or (is_outbound and not message.contact)
     thread = Thread.objects.create(
         channel=Channel.EMAIL,

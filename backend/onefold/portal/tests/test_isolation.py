@@ -38,7 +38,7 @@ def test_home_shows_the_clients_records(actor, guest, guest_api):
     assert b"Team only" not in response.content
 
 
-def test_a_client_without_records_sees_nobody_elses(actor, guest_api, other_guest):
+def test_a_client_without_records_lists_no_other_clients_records(actor, guest_api, other_guest):
     fill_portal(actor, other_guest.contact)
     assert guest_api.get("/portal/home").json() == EMPTY_HOME
     for name in ("files", "contracts", "messages"):

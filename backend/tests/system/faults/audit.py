@@ -1,4 +1,4 @@
-"""Compares the database and the providers' records with what the load was told."""
+"""Compares the database and the providers' records with the load's acknowledged writes."""
 
 import json
 import re
@@ -24,7 +24,7 @@ UNFINISHED_ROWS = {
 
 
 def expire_leases(deployment):
-    """End the leases that are held now, which take up to ten minutes to expire unaided."""
+    """End the leases that are held now, which take up to ten minutes to expire."""
     now = datetime.now(UTC)
     for statement, duration in [
         ("imports_contactimport SET due_at = now() WHERE due_at < %s", LEASE_DURATION),

@@ -117,7 +117,7 @@ class Load:
             write(*arguments)
 
     def start(self):
-        """Return once the writers, the workflow, the campaign and the import are all under way."""
+        """Return once the writers, the workflow, the campaign and the import are all running."""
         self.writers = [
             self.executor.submit(self.repeat_write, 0.2, self.write_contact),
             self.executor.submit(self.repeat_write, 0.4, self.write_invoice, self.pay_in_cash),

@@ -114,7 +114,7 @@ export function EntryTimeline({ dates, entries }: EntryTimelineProps) {
 const styles = StyleSheet.create({
   grid: { flex: 1, marginTop: spacing.sm },
   columnLine: { position: 'absolute', top: 0, bottom: 0, width: 1 },
-  // The hour lines are wider than the screen, and would let a right-to-left layout scroll sideways.
+  // The hour lines are wider than the screen, and would let a right-to-left layout scroll horizontally.
   content: { overflow: 'hidden' },
   hidden: { width: 0 },
   hourLabel: { paddingLeft: 0, fontFamily: undefined, fontSize: 12, fontWeight: '400' },

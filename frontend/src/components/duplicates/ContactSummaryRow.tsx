@@ -8,7 +8,7 @@ interface ContactSummaryRowProps extends Omit<ListRowProps, 'title'> {
   contact: Contact;
 }
 
-/** Shows the details that tell two similar contacts apart. */
+/** Shows the details that distinguish two similar contacts. */
 export function ContactSummaryRow({ contact, ...props }: ContactSummaryRowProps) {
   const { displayName, company, email, phone, additionalEmails, additionalPhones } = contact;
   const phones = [phone, ...additionalPhones].filter((text) => text && text !== displayName);

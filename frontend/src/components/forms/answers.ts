@@ -12,7 +12,7 @@ export function formatAnswer({ values }: Submission, field: SubmittedField, t: T
   return field.type === 'date' && value ? moment(value, 'YYYY-MM-DD').format('ll') : value;
 }
 
-/** Returns the answer that says most about a submission: its message, or else its last answer. */
+/** Returns the answer that summarizes a submission: its message, or else its last answer. */
 export function summarizeAnswers(submission: Submission, t: TFunction): string {
   const answered = submission.fields.filter(
     (field) => field.type !== 'consent' && formatAnswer(submission, field, t),

@@ -33,7 +33,7 @@ export function ImportSources({ recordType, fileHelp, sourcesHelp, children }: I
   const { uploads, uploadFile } = useImportUpload(recordType);
 
   async function pickFile() {
-    // Phones report many types for CSV and vCard, so the server judges the file by its content.
+    // Phones report many types for CSV and vCard, so the server detects the format from the content.
     const result = await files.pickFiles('document');
     return result === 'denied' ? undefined : result[0];
   }

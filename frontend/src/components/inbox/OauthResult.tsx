@@ -6,7 +6,7 @@ import { toApiError } from '../../services/apiError';
 import { api } from '../../services/generated/api';
 import { Notice } from '../common/Notice';
 
-/** Redeems the code that an OAuth 2 sign-in brought back, and reports the result. */
+/** Redeems the code that an OAuth 2 sign-in returned, and reports the result. */
 export function OauthResult() {
   const { t } = useTranslation();
   const { code, state, error: denial } = useRouteParams<'Mailbox'>() ?? {};

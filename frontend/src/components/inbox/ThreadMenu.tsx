@@ -40,7 +40,7 @@ export function ThreadMenu({ thread, ...sheetProps }: ThreadMenuProps) {
     { value: null, label: t('inbox.nobody'), leading: <Avatar name="" /> },
   ];
 
-  async function leaveAfter(action: Promise<boolean>): Promise<void> {
+  async function goBackOnSuccess(action: Promise<boolean>): Promise<void> {
     if (await action) navigation.goBack();
   }
 
@@ -79,7 +79,7 @@ export function ThreadMenu({ thread, ...sheetProps }: ThreadMenuProps) {
               <MenuRow
                 icon="check-circle-outline"
                 title={t('inbox.close')}
-                onPress={() => leaveAfter(closeThread())}
+                onPress={() => goBackOnSuccess(closeThread())}
               />
             ) : (
               <MenuRow
@@ -111,7 +111,7 @@ export function ThreadMenu({ thread, ...sheetProps }: ThreadMenuProps) {
             icon="delete-outline"
             title={t('inbox.delete')}
             isDestructive
-            onPress={() => leaveAfter(deleteRecord(thread, t('inbox.deleted')))}
+            onPress={() => goBackOnSuccess(deleteRecord(thread, t('inbox.deleted')))}
           />
         )}
       </MenuSheet>

@@ -13,7 +13,7 @@ const SPLASH_MARK_SIZE = 220;
 
 interface LoadingScreenProps {
   error?: ApiError;
-  /** Further ways out of the error. */
+  /** Additional actions for the error state. */
   children?: ReactNode;
   onRetry(): void;
 }

@@ -33,7 +33,7 @@ function publishNotification({ server }, createdAt = getTimeAfter(0)) {
   server.documents.set('/notifications/alerts', { results: [{ ...notification, recordId: 'c1' }] });
 }
 
-const settleOperations = () => jest.advanceTimersByTimeAsync(1);
+const flushOperations = () => jest.advanceTimersByTimeAsync(1);
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 11, 9) }));
 afterEach(() => jest.clearAllTimers());
@@ -137,7 +137,7 @@ describe('end of access', () => {
   it('cancels pending alerts and the background refresh on sign-out', async () => {
     const { session, device } = await createPhoneWithReminder();
     await session.signOut();
-    await settleOperations();
+    await flushOperations();
     expect([device.pending.size, device.isBackgroundRefreshEnabled]).toEqual([0, false]);
   });
 
@@ -146,7 +146,7 @@ describe('end of access', () => {
     publishNotification(phone);
     await phone.manager.refreshInBackground();
     await phone.session.signOut();
-    await settleOperations();
+    await flushOperations();
     expect(phone.device.delivered).toEqual([]);
   });
 

@@ -98,7 +98,7 @@ it("keeps a deletion that a proxy's 404 answered", async () => {
   expect(getQueue()).toMatchObject([{ action: 'delete' }]);
 });
 
-it('does not bring back an edit that was discarded while its request was pending', async () => {
+it('does not restore an edit that was discarded while its request was pending', async () => {
   environment.setConnected(false);
   const edit = await enqueueEdit('create', 'a');
   await advanceTime(10);
@@ -156,7 +156,7 @@ it('folds a correction into the refused create', async () => {
   ]);
 });
 
-it('hands a prompt refusal back to the form instead of keeping it', async () => {
+it('returns an immediate refusal to the form instead of keeping it', async () => {
   server.writeFaults.push(INVALID);
   await expect(workspace.editor.submitEdit(draftEdit('create', 'a'))).rejects.toMatchObject({
     status: 400,
