@@ -18,7 +18,7 @@ from onefold.portal.notices import email_client, is_throttled, publish_portal_ch
 
 @transaction.atomic
 def share_file(actor: Actor, contact: Contact, file: StoredFile, **values: Any) -> PortalFile:
-    """Add `file` to the contact's portal and notify the other party. `values` may set id and name."""
+    """Add `file` to `contact`'s portal and notify the other party. `values` may set id and name."""
     is_from_client = actor.contact_id is not None
     portal_file = PortalFile.objects.create(
         contact=contact, file=file, is_from_client=is_from_client, **{"name": file.name, **values}

@@ -77,7 +77,7 @@ def notify_attendees(
     notice: Notice,
     end_at: datetime | None = None,
 ) -> None:
-    """Email `contacts`, unless the meeting is over. `end_at` is the end in their last invitation."""
+    """Email `contacts`, unless the meeting is over. `end_at` is that of their last invitation."""
     recipients = [contact for contact in contacts if contact.email]
     is_over = (end_at or meeting.end_at) <= timezone.now()
     if is_over or not (recipients and meeting.sends_invitations):
