@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -28,7 +30,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // A retried test is still listed, as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: '50%',
+  // A test waits for much of its time, so one worker would finish long after the other checks.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
