@@ -13,7 +13,8 @@ from onefold.core.tenancy import get_active_organization_id
 
 def compute_digest(match_key: str) -> str:
     """The key is the organization id, which a restore preserves, unlike a server secret."""
-    return hmac.digest(get_active_organization_id().bytes, match_key.encode(), "sha256").hex()
+    # hmac.digest() would release the GIL at each call, to an import's parsing thread.
+    return hmac.new(get_active_organization_id().bytes, match_key.encode(), "sha256").hexdigest()
 
 
 def get_subscription_field(match_key: str) -> str:

@@ -1,6 +1,15 @@
+import pytest
+
 from onefold.contacts.models import Contact
 from onefold.contacts.tests.factories import ContactFactory
-from onefold.core.bulk import update_columns
+from onefold.core.bulk import copy_rows, update_columns
+
+
+@pytest.mark.parametrize("row_count", [1, 2])
+def test_copy_rows_stores_arrays_and_json(organization, row_count):
+    copy_rows([Contact(tags=["vip"], custom_values={"size": 3}) for _ in range(row_count)])
+    rows = Contact.objects.values_list("tags", "custom_values")
+    assert list(rows) == [(["vip"], {"size": 3})] * row_count
 
 
 def test_update_columns_writes_only_the_named_fields(organization):
