@@ -12,6 +12,7 @@ from django.db.models import QuerySet
 
 from onefold.core.actors import ADMIN_ROLES, Actor
 from onefold.files.content_types import HEADER_BYTES, choose_content_type
+from onefold.files.locations import open_without_location
 from onefold.files.models import MAX_NAME_LENGTH, StoredFile
 from onefold.files.rollbacks import track_write
 from onefold.providers.models import Bucket
@@ -47,14 +48,18 @@ def write_content(stored_file: StoredFile, content: bytes | IO[bytes]) -> None:
 def store_file(
     actor: Actor, name: str, content: bytes | IO[bytes], content_type: str = ""
 ) -> StoredFile:
-    """Store bytes or a seekable binary file. Raises ProviderError if the bucket fails."""
+    """Store bytes or a seekable binary file, without its GPS position.
+
+    Any stored file can later be shared or sent. Raises ProviderError if the bucket fails.
+    """
     name = clean_file_name(name)
     source = ContentFile(content) if isinstance(content, bytes) else content
     source.seek(0)
     content_type = choose_content_type(name, content_type, source.read(HEADER_BYTES))
     source.seek(0)
     stored_file = StoredFile(name=name, content_type=content_type, uploader_id=actor.user_id)
-    write_content(stored_file, source)
+    with open_without_location(source) as cleared_source:
+        write_content(stored_file, cleared_source)
     stored_file.save()
     return stored_file
 

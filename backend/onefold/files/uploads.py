@@ -9,7 +9,6 @@ from django.utils.translation import gettext as _
 from onefold.core.actors import STAFF_ROLES, Actor
 from onefold.core.errors import RequestTooLarge
 from onefold.core.rate_limits import enforce_rate_limit
-from onefold.files.locations import open_without_location
 from onefold.files.models import MAX_FILE_BYTES, StoredFile
 from onefold.files.services import store_file
 
@@ -28,5 +27,4 @@ def check_upload_size(size_bytes: int) -> None:
 
 
 def store_upload(actor: Actor, name: str, upload: "UploadedFile[Any]") -> StoredFile:
-    with open_without_location(upload) as content:
-        return store_file(actor, name, content, upload.content_type or "")
+    return store_file(actor, name, upload, upload.content_type or "")

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from onefold.contacts.models import Contact
 from onefold.core.models import Event
+from onefold.files.tests.locations import build_photo, read_gps_tags
 from onefold.inbox.mail import polling
 from onefold.inbox.models import MailboxCursor, Message
 from onefold.inbox.tests.support import (
@@ -95,6 +96,14 @@ def test_attachment_is_kept(api, email_standin):
     receive_emails(email_standin, email)
     [[file]] = list_messages(api, field="attachments")
     assert (file["name"], file["sizeBytes"]) == ("planta baja ñ.pdf", 4)
+
+
+def test_attached_photo_loses_its_location(api, visitor, email_standin):
+    email = build_raw_email()
+    email.add_attachment(build_photo(), "image", "jpeg", filename="porch.jpg")
+    receive_emails(email_standin, email)
+    [[file]] = list_messages(api, field="attachments")
+    assert read_gps_tags(visitor.get(file["url"]).getvalue()) == {}
 
 
 @pytest.mark.parametrize(("show_images", "blocked_count"), [(False, 1), (True, 0)])

@@ -1,4 +1,4 @@
-"""Overwrites a photo's GPS position in place, so that its pixels and other metadata stay intact.
+"""Clears the position in EXIF and XMP metadata.
 
 Pillow writes metadata only by encoding the image again. Every image format embeds EXIF as a TIFF
 structure, so a search for that structure also covers HEIC, raw files and embedded previews.
@@ -7,17 +7,18 @@ structure, so a search for that structure also covers HEIC, raw files and embedd
 import re
 import struct
 import zlib
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
-from itertools import islice
+from contextlib import suppress
 from mmap import mmap
-from shutil import copyfileobj
-from tempfile import TemporaryFile
-from typing import IO
 
-import filetype
+from onefold.files.locations.buffers import (
+    MAX_ENTRY_COUNT,
+    MAX_VALUE_BYTES,
+    find_matches,
+    zero_bytes,
+)
 
-TIFF_HEADER_PATTERN = re.compile(rb"II\*\0|MM\0\*")
+# Two literals are searched for faster than one alternation.
+TIFF_HEADER_PATTERNS = (re.compile(rb"II\*\0"), re.compile(rb"MM\0\*"))
 XMP_POSITION_PATTERN = re.compile(
     rb":G(?i:PS(?:Dest)?(?:Latitude|Longt?itude|Altitude))(?:=[\"']|>)([-+0-9.,/NSEW ]{1,64})"
 )
@@ -26,19 +27,6 @@ GPS_DIRECTORY_TAG = 0x8825
 ENTRY_BYTES = 12
 # The size of one value, by TIFF field type. Every other type takes one byte.
 VALUE_BYTES_BY_TYPE = {3: 2, 4: 4, 5: 8, 8: 2, 9: 4, 10: 8, 11: 4, 12: 8}
-# These bound the work that a malformed file causes.
-MAX_MATCH_COUNT = 32
-MAX_ENTRY_COUNT = 256
-MAX_VALUE_BYTES = 1024
-
-
-def find_matches(pattern: re.Pattern[bytes], content: mmap) -> list[re.Match[bytes]]:
-    return list(islice(pattern.finditer(content), MAX_MATCH_COUNT))
-
-
-def zero_bytes(content: mmap, offset: int, length: int) -> None:
-    end = min(offset + length, len(content))
-    content[offset:end] = bytes(max(0, end - offset))
 
 
 def read_directory(content: mmap, offset: int, byte_order: str) -> list[tuple[int, ...]]:
@@ -75,29 +63,15 @@ def update_png_checksums(content: mmap) -> None:
             content[end : end + 4] = zlib.crc32(content[type_offset:end]).to_bytes(4)
 
 
-def clear_location(content: mmap) -> None:
+def clear_photo_location(content: mmap) -> None:
     is_changed = False
-    for match in find_matches(TIFF_HEADER_PATTERN, content):
-        # Pixel data can resemble a header, whose offsets then lead outside the file.
-        with suppress(struct.error):
-            is_changed |= clear_gps_directory(content, match.start())
+    for pattern in TIFF_HEADER_PATTERNS:
+        for match in find_matches(pattern, content):
+            # Pixel data can resemble a header, whose offsets then lead outside the file.
+            with suppress(struct.error):
+                is_changed |= clear_gps_directory(content, match.start())
     for match in find_matches(XMP_POSITION_PATTERN, content):
         content[match.start(1) : match.end(1)] = b" " * len(match[1])
         is_changed = True
     if is_changed and content[:4] == b"\x89PNG":
         update_png_checksums(content)
-
-
-@contextmanager
-def open_without_location(source: IO[bytes]) -> Iterator[IO[bytes]]:
-    """Yield a copy without a GPS position if `source` is an image, or else `source` itself."""
-    if not filetype.is_image(source):
-        yield source
-        return
-    with TemporaryFile() as copy:
-        copyfileobj(source, copy)
-        copy.flush()
-        with mmap(copy.fileno(), 0) as content:
-            clear_location(content)
-        copy.seek(0)
-        yield copy
