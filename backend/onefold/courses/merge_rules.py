@@ -1,7 +1,8 @@
 from uuid import UUID
 
+from onefold.accounts.models import Member, MemberStatus
 from onefold.contacts.models import Contact
-from onefold.core.actors import Actor
+from onefold.core.actors import Actor, Role
 from onefold.courses.models import Certificate, Enrollment, LessonCompletion
 from onefold.courses.progress import complete_finished_enrollments
 from onefold.courses.realtime import publish_to_learners
@@ -21,8 +22,17 @@ def combine_enrollments(actor: Actor, kept: Enrollment, duplicate: Enrollment) -
     complete_finished_enrollments(actor, Enrollment.objects.filter(id=kept.id))
 
 
+def cancel_invitations_after_revocation(target: Contact, source: Contact) -> None:
+    """A pending invitation would grant access again, without anyone having chosen the address."""
+    contacts = [target, source]
+    learners = Member.objects.filter(contact__in=contacts, role=Role.LEARNER)
+    if set(learners.values_list("status", flat=True)) == {MemberStatus.REMOVED}:
+        Enrollment.objects.filter(contact__in=contacts).update(is_invitation_due=False)
+
+
 def prepare_contact_merge(actor: Actor, target: Contact, source: Contact) -> dict[UUID, UUID]:
     """Combine the progress in each course that both contacts take."""
+    cancel_invitations_after_revocation(target, source)
     enrollments = Enrollment.objects.select_for_update()
     kept_by_course = {each.course_id: each for each in enrollments.filter(contact=target)}
     new_ids = {}

@@ -31,6 +31,7 @@ def merge_contacts(
 
     That lock also blocks the commit of any new row that refers to `source`.
     """
+    prepare_guest_merge(actor, target, source)
     previous_score = target.score
     target.assign_values(combine_values(target, source, source_fields))
     target.updated_at = timezone.now()
@@ -38,7 +39,6 @@ def merge_contacts(
     target.request_ai_score()
     target.save()
 
-    prepare_guest_merge(actor, target, source)
     list_distinct_pairs(target.id, source.id).delete()
     new_ids = {source.id: target.id}
     for module in import_submodules("merge_rules"):

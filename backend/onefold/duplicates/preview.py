@@ -5,7 +5,7 @@ from django.apps import apps
 from onefold.contacts.models import Contact
 from onefold.core.serializers import Row
 from onefold.duplicates.values import combine_values, list_conflicting_fields
-from onefold.guests.services import GUEST_ROLES, is_revoked_by_merge, list_guests
+from onefold.guests.services import list_merged_guests
 
 # The records that users know by name. Rows of other models move too.
 COUNTED_MODELS = {
@@ -39,12 +39,8 @@ def count_moved_records(source: Contact) -> list[Row]:
 
 def describe_guests(target: Contact, source: Contact) -> list[Row]:
     return [
-        {"email": email, "role": role, "keeps_access": not is_revoked_by_merge(source, role)}
-        for role in GUEST_ROLES
-        for email in list_guests(role)
-        .filter(contact__in=[target, source])
-        .order_by("created_at")
-        .values_list("user__email", flat=True)
+        {"email": guest.user.email, "role": guest.role, "keeps_access": keeps_access}
+        for guest, keeps_access in list_merged_guests(target, source)
     ]
 
 

@@ -66,7 +66,7 @@ class MergeGuestSerializer(Serializer):
     email = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)
     keeps_access = serializers.BooleanField(
-        help_text="If true, the guest will also see the source's records."
+        help_text="True only if both contacts are this guest's login. Otherwise, access ends."
     )
 
 

@@ -75,20 +75,34 @@ def revoke_guest(actor: Actor, contact_id: UUID, role: Role) -> None:
         end_guest_membership(actor, member)
 
 
-def is_revoked_by_merge(source: Contact, role: Role) -> bool:
-    """A guest of `source`, a former one too, shows that its records may be another person's."""
-    return Member.objects.filter(contact=source, role=role).exists()
+def list_merged_guests(target: Contact, source: Contact) -> list[tuple[Member, bool]]:
+    """List the guests of both contacts, each with whether it keeps its access after their merge.
+
+    It does only if the other contact is the same login: that contact's main email is the guest's,
+    and no other user was ever its guest.
+    """
+    members = list(
+        Member.objects.filter(contact__in=[target, source], role__in=GUEST_ROLES)
+        .select_related("user")
+        .order_by("role", "created_at")
+    )
+
+    def is_same_login(guest: Member) -> bool:
+        other_contact = source if guest.contact_id == target.id else target
+        user_ids = {each.user_id for each in members if each.contact_id == other_contact.id}
+        return other_contact.email == guest.user.email and user_ids <= {guest.user_id}
+
+    return [(each, is_same_login(each)) for each in members if each.status != MemberStatus.REMOVED]
 
 
 def prepare_guest_merge(actor: Actor, target: Contact, source: Contact) -> None:
-    """Revoke each guest who would gain another's records when `source` merges into `target`.
-
-    Call it before the source's rows move. Two contacts that both have a guest have two users.
-    """
-    for role in GUEST_ROLES:
-        if is_revoked_by_merge(source, role):
-            revoke_guest(actor, source.id, role)
-            revoke_guest(actor, target.id, role)
+    """Revoke each guest who could gain another person's records. Call it before any change."""
+    for guest, keeps_access in list_merged_guests(target, source):
+        if keeps_access:
+            # A socket's audience holds the id of the guest's contact.
+            reauthorize_sockets(guest.user_id)
+        else:
+            end_guest_membership(actor, guest)
 
 
 def get_app_invitation_url(member: Member) -> str:

@@ -42,9 +42,9 @@ function MergeReview({ preview, isRefreshing, onChooseTarget }: MergeReviewProps
   // The rows keep their order when the user chooses the other target.
   const contacts = useRouteParams<'Merge'>().id === target.id ? [target, source] : [source, target];
   const guestNotices = preview.guests.map(({ email, role, keepsAccess }) => {
-    const outcome = keepsAccess ? 'sees' : 'loses';
+    const outcome = keepsAccess ? 'keeps' : 'loses';
     const area = role === 'learner' ? 'courses' : 'portal';
-    const message = t(`duplicates.guests.${area}.${outcome}`, { email, name: source.displayName });
+    const message = t(`duplicates.guests.${area}.${outcome}`, { email });
     return { message, keepsAccess };
   });
 
@@ -57,7 +57,7 @@ function MergeReview({ preview, isRefreshing, onChooseTarget }: MergeReviewProps
   }
 
   async function confirmMerge(): Promise<void> {
-    const warnings = guestNotices.filter((each) => each.keepsAccess).map((each) => each.message);
+    const warnings = guestNotices.filter((each) => !each.keepsAccess).map((each) => each.message);
     const question = {
       title: t('duplicates.question'),
       message: [...warnings, t('duplicates.questionMessage')].join('\n\n'),
@@ -98,8 +98,8 @@ function MergeReview({ preview, isRefreshing, onChooseTarget }: MergeReviewProps
         {guestNotices.map(({ message, keepsAccess }) => (
           <Notice
             key={message}
-            tone={keepsAccess ? 'warning' : 'info'}
-            icon={keepsAccess ? 'eye-outline' : 'lock-outline'}
+            tone={keepsAccess ? 'info' : 'warning'}
+            icon={keepsAccess ? 'account-check-outline' : 'lock-outline'}
             message={message}
           />
         ))}
