@@ -8,6 +8,7 @@ import { mailboxUrl, serverUrl } from './support/addresses';
 import { uploadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { addProvider } from './support/providers';
+import { publishTemplate } from './support/sites';
 
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const FIELD_TYPES = [
@@ -131,9 +132,7 @@ for (const [locale, direction] of [
 
       const [{ id: template }] = (await owner.get('/page-templates')).results;
       await owner.post('/booking-pages', { title: 'Intro' });
-      const site = await owner.post('/sites', { name: 'Acme', template });
-      const [draft] = (await owner.get(`/pages?siteId=${site.id}`)).results;
-      const { publicUrl } = await owner.post(`/pages/${draft.id}/publish`);
+      const publicUrl = await publishTemplate(owner, 'Acme', template);
       await checkPage(page, publicUrl);
       await checkPage(page, `${publicUrl.replace(/\/$/, '')}/missing`);
 

@@ -5,6 +5,7 @@ import { type Account, openApp } from './support/accounts';
 import { chooseFiles, SAMPLE_IMAGE } from './support/files';
 import { chooseOption, expect, getButton, getField, getText, test } from './support/fixtures';
 import { addProvider } from './support/providers';
+import { publishTemplate } from './support/sites';
 
 const ALL_DAY = [{ start: '00:00', end: '23:30' }];
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -122,9 +123,7 @@ test('each template and theme has no axe violation at 360 and 1440 wide', async 
 }) => {
   await createBookingPage(owner);
   for (const { id: template } of (await owner.get('/page-templates')).results) {
-    const site = await owner.post('/sites', { name: 'Acme', template });
-    const [draft] = (await owner.get(`/pages?siteId=${site.id}`)).results;
-    await page.goto((await owner.post(`/pages/${draft.id}/publish`)).publicUrl);
+    await page.goto(await publishTemplate(owner, 'Acme', template));
     await expect(page.locator('body')).toHaveCSS('margin', '0px');
     for (const width of [360, 1440]) {
       await page.setViewportSize({ width, height: 900 });

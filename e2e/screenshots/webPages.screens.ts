@@ -4,6 +4,7 @@ import { mailboxUrl, serverUrl } from '../support/addresses';
 import { uploadFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { addProvider } from '../support/providers';
+import { publishTemplate } from '../support/sites';
 import { captureEmail, capturePage, capturePdf } from './capturePublic';
 
 /** Each sample has the organization, its client, a title and a site template. */
@@ -38,9 +39,7 @@ for (const [language, [name, clientName, title, templateIndex]] of Object.entrie
 
       const template = (await owner.get('/page-templates')).results[templateIndex].id;
       await owner.post('/booking-pages', { title });
-      await owner.post('/sites', { name, template });
-      const [draft] = (await owner.get('/pages')).results;
-      const siteUrl = (await owner.post(`/pages/${draft.id}/publish`)).publicUrl;
+      const siteUrl = await publishTemplate(owner, name, template);
       await captureUrl(siteUrl, 'site');
       await captureUrl(`${siteUrl.replace(/\/$/, '')}/unknown`, 'site-not-found');
       await captureUrl((await owner.get('/forms')).results[0].publicUrl, 'form');

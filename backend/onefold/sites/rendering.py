@@ -54,7 +54,11 @@ def load_references(rows: Any, blocks: list[Row], name: str) -> dict[str, Any]:
 
 
 def build_sections(site_request: SiteRequest, blocks: list[Row]) -> list[Row]:
-    """Return `blocks` with their records, without those whose record is gone or turned off."""
+    """Return `blocks` with their records, without those whose record is gone or turned off.
+
+    Only a preview shows the blocks that hold made-up quotes or prices.
+    """
+    blocks = [block for block in blocks if site_request.is_preview or not block["is_sample"]]
     images = load_references(StoredFile.objects, blocks, "image_id")
     forms = load_references(Form.objects, blocks, "form_id")
     booking_pages = load_references(

@@ -15,6 +15,7 @@ def test_template_publishes_whole_and_under_50_kb(api, visitor, template_id, lan
     BookingPageFactory()
     api.patch("/organization", {"locale": language})
     api.post("/sites", {"name": "A", "template": template_id})
+    Page.objects.update(blocks=[each | {"is_sample": False} for each in Page.objects.get().blocks])
     page = api.post(f"/pages/{Page.objects.get().id}/publish").json()
     assert len(page["blocks"]) == len(PAGE_TEMPLATES[template_id].blocks)
     assert len(visitor.get(page["publicUrl"]).content) < MAX_PAGE_BYTES
@@ -31,6 +32,20 @@ def test_template_without_a_booking_page_leads_to_its_form(api):
     blocks = api.post(f"/pages/{Page.objects.get().id}/publish").json()["blocks"]
     assert "booking" not in [block["type"] for block in blocks]
     assert blocks[0]["buttonLink"] == "#form"
+
+
+def test_published_page_omits_sample_blocks(api, visitor):
+    api.post("/sites", {"name": "A", "template": "coach"})
+    page = api.post(f"/pages/{Page.objects.get().id}/publish").json()
+    html = visitor.get(page["publicUrl"]).text
+    block_types = ("hero", "testimonial", "pricing")
+    assert [name for name in block_types if f'id="{name}"' in html] == ["hero"]
+
+
+def test_preview_shows_sample_blocks(api, visitor):
+    api.post("/sites", {"name": "A", "template": "coach"})
+    url = api.get(f"/pages/{Page.objects.get().id}/preview-link").json()["url"]
+    assert 'id="testimonial"' in visitor.get(url).text
 
 
 def test_template_marks_made_up_quotes_and_prices(api):

@@ -69,7 +69,7 @@ export function usePageActions(page: Page) {
         (await confirm({
           title: t('sites.sampleTitle'),
           message: t('sites.sampleMessage'),
-          confirmLabel: t('sites.publishAnyway'),
+          confirmLabel: t('sites.publish'),
           cancelLabel: t('common.keepEditing'),
         }));
       if (isConfirmed) await runOnSavedDraft(sendPublication, t('sites.published'));
