@@ -27,9 +27,16 @@ def get_name_key(contact: Contact) -> str:
 
 
 def is_different_person(row: Contact, contact: Contact) -> bool:
-    """Tell colleagues who share a phone number apart: both their emails and names differ."""
+    """Tell two people who share a phone number apart: both their emails and names differ."""
     names = (get_name_key(row), get_name_key(contact))
     return bool(row.email and contact.email) and all(names) and names[0] != names[1]
+
+
+def has_other_first_name(row: Contact, contact: Contact) -> bool:
+    """A blank name, an initial or a prefix such as "Rob" for "Robert" is not another name."""
+    names = [fold_text(each.first_name).rstrip(".") for each in (row, contact)]
+    shorter_name, longer_name = sorted(names, key=len)
+    return not longer_name.startswith(shorter_name)
 
 
 def is_same_name_and_company(row: Contact, contact: Contact) -> bool:
@@ -76,7 +83,8 @@ class ContactIndex:
             matches = self.list_by_keys(row.emails) or [
                 contact
                 for contact in self.list_by_keys(map(get_phone_key, row.phones))
-                if not is_different_person(row, contact)
+                # A match replaces the name, and a household can share a number without emails.
+                if not (is_different_person(row, contact) or has_other_first_name(row, contact))
             ]
         else:
             matches = [

@@ -23,9 +23,26 @@ def test_email_match_precedes_phone_match(api):
     assert list_contacts(api, "firstName", "company") == [("Ana", ""), ("Ben", "Acme")]
 
 
-def test_colleagues_who_share_a_phone_number_stay_separate(api):
+def test_people_who_share_a_phone_number_stay_separate(api):
     rows = "Ana,ana@example.com,202-555-0100\nBen,ben@example.com,202-555-0100"
     assert import_file(api, f"Name,Email,Phone\n{rows}")["createdCount"] == 2
+
+
+def test_shared_phone_number_does_not_replace_another_first_name(api):
+    ContactFactory(first_name="Ana", last_name="Ruiz", phone="+12025550100")
+    import_file(api, "Name,Phone\nBen Ruiz,202-555-0100")
+    assert list_contacts(api, "displayName") == [("Ana Ruiz",), ("Ben Ruiz",)]
+
+
+def test_repeated_import_of_a_shared_phone_number_adds_nobody(api):
+    content = "Name,Phone\nAna Ruiz,202-555-0100\nBen Ruiz,202-555-0100"
+    assert [import_file(api, content)["createdCount"] for _ in range(2)] == [2, 0]
+
+
+def test_initial_matches_a_first_name_with_the_same_phone_number(api):
+    ContactFactory(first_name="A.", last_name="Ruiz", phone="+12025550100")
+    import_file(api, "Name,Phone\nAna Ruiz,202-555-0100")
+    assert list_contacts(api, "displayName") == [("Ana Ruiz",)]
 
 
 def test_new_email_is_added_after_the_existing_one(api):
