@@ -21,7 +21,8 @@ def receive_frames(token, organization_id, action=lambda: None, frame_count=1):
         return json.loads(frame["text"]) if "text" in frame else frame["code"]
 
     async def run_socket():
-        socket = ApplicationCommunicator(application, {"type": "websocket", "path": "/ws"})
+        scope = {"type": "websocket", "path": "/ws", "client": ("127.0.0.1", 50000)}
+        socket = ApplicationCommunicator(application, scope)
         await socket.send_input({"type": "websocket.connect"})
         await socket.receive_output(TIMEOUT_SECONDS)
         text = json.dumps({"token": token, "organizationId": str(organization_id)})

@@ -10,6 +10,7 @@ from onefold.accounts.authentication import load_credentials, parse_uuid
 from onefold.core.actors import Credentials
 from onefold.core.realtime import get_organization_group, get_user_group
 from onefold.core.redis_monitor import wait_for_redis_failure
+from onefold.core.refusal_logs import log_socket_refusal
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_SERVICE_RESTART = 1012
@@ -36,7 +37,13 @@ class EventConsumer(AsyncWebsocketConsumer):
 
     async def close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self.close(CLOSE_UNAUTHORIZED)
+        await self.refuse_socket(None)
+
+    async def refuse_socket(self, credentials: Credentials | None) -> None:
+        # A socket that was ready and then lost its access, as at sign-out, made no failed attempt.
+        if not self.groups:
+            log_socket_refusal(self.scope, credentials.user_id if credentials else None)
+        await self.close(CLOSE_FORBIDDEN if credentials else CLOSE_UNAUTHORIZED)
 
     async def close_after_redis_failure(self) -> None:
         """The client reconnects, which checks its access again, and fetches what it missed."""
@@ -52,7 +59,7 @@ class EventConsumer(AsyncWebsocketConsumer):
             self.token = str(frame["token"])
             self.organization_id = parse_uuid(frame.get("organizationId"))
         except (ValueError, KeyError, TypeError):
-            await self.close(CLOSE_UNAUTHORIZED)
+            await self.refuse_socket(None)
             return
         credentials = await self.authorize_or_close()
         if credentials:
@@ -71,7 +78,7 @@ class EventConsumer(AsyncWebsocketConsumer):
         )
         if credentials is None or not credentials.actors:
             self.identities = frozenset()
-            await self.close(CLOSE_FORBIDDEN if credentials else CLOSE_UNAUTHORIZED)
+            await self.refuse_socket(credentials)
             return None
         self.identities = frozenset(
             str(value)

@@ -1,7 +1,12 @@
-"""One WARNING line for each request that is denied or rate-limited, for an operator's alerts."""
+"""One WARNING line for each denied or rate-limited request or socket, for an operator's alerts."""
 
 import logging
+from collections.abc import Mapping
+from io import BytesIO
+from typing import Any
+from uuid import UUID
 
+from django.core.handlers.asgi import ASGIRequest
 from django.http import HttpRequest, HttpResponse
 
 from onefold.core.logs import Handler, get_request_fields
@@ -19,8 +24,9 @@ EVENTS_BY_CODE: dict[str | None, str | None] = {
 
 
 def log_refusal(request: HttpRequest, response: HttpResponse) -> None:
-    # Only a DRF response has `data`, and only its request has `auth`.
-    code = (getattr(response, "data", None) or {}).get("code")
+    # Only a DRF response has `data`, and only its request has `auth`. A page can set `error_code`.
+    data = getattr(response, "data", None) or {}
+    code = data.get("code", getattr(response, "error_code", None))
     if event := EVENTS_BY_CODE.get(code, EVENTS_BY_STATUS.get(response.status_code)):
         credentials = getattr(request, "auth", None)
         actors = credentials.actors if credentials else ()
@@ -32,6 +38,18 @@ def log_refusal(request: HttpRequest, response: HttpResponse) -> None:
             "organization_id": actors[0].organization.id if actors else None,
         }
         logger.warning("Request refused.", extra=get_request_fields(request, response) | fields)
+
+
+def log_socket_refusal(scope: Mapping[str, Any], user_id: UUID | None) -> None:
+    """Log a refused socket. `user_id` is None unless its token was valid."""
+    request = ASGIRequest({**scope, "method": "GET"}, BytesIO())
+    fields = {
+        "route": "/ws",
+        "event": "access_denied" if user_id else "authentication_failed",
+        "client_address": get_client_address(request),
+        "user_id": user_id,
+    }
+    logger.warning("Socket refused.", extra=fields)
 
 
 def log_refusals(get_response: Handler) -> Handler:

@@ -93,6 +93,15 @@ def render_sign_in(
     return render_page(request, "portal/sign_in.html", context, organization, status)
 
 
+def render_refusal(
+    request: HttpRequest, organization_id: UUID, status: int, error: APIException, **context: Any
+) -> HttpResponse:
+    response = render_sign_in(request, organization_id, status, error=error.detail, **context)
+    # The security log reads it.
+    response.error_code = error.get_codes()  # type: ignore[attr-defined]
+    return response
+
+
 @never_cache
 @require_http_methods(["GET", "HEAD", "POST"])
 def request_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
@@ -106,9 +115,7 @@ def request_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
     try:
         request_sign_in_link(organization, email, get_client_address(request))
     except APIException as error:
-        return render_sign_in(
-            request, organization_id, error.status_code, form=form, error=error.detail
-        )
+        return render_refusal(request, organization_id, error.status_code, error, form=form)
     return render_sign_in(request, organization_id, sent_email=email)
 
 
@@ -125,12 +132,12 @@ def verify_link(request: HttpRequest, organization_id: UUID) -> HttpResponse:
         code = normalize_code(request.POST.get("code", ""))
         session_token = complete_sign_in(user, device, code, link, is_by_link=True)
     except magic_links.InvalidSignIn as error:
-        return render_sign_in(request, organization_id, 410, error=error.detail)
+        return render_refusal(request, organization_id, 410, error)
     except TwoStepRequired:
         return render_sign_in(request, organization_id, form=TwoStepForm(), needs_code=True)
     except APIException as error:
-        context = {"form": TwoStepForm(), "needs_code": True, "error": error.detail}
-        return render_sign_in(request, organization_id, error.status_code, **context)
+        context = {"form": TwoStepForm(), "needs_code": True}
+        return render_refusal(request, organization_id, error.status_code, error, **context)
     response = redirect_to_page(organization_id)
     response.set_cookie(
         get_cookie_name(organization_id),

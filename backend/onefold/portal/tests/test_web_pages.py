@@ -63,6 +63,13 @@ def test_a_link_alone_gives_no_session_with_two_step_verification(visitor, link,
     assert not guest.user.sessions.exists()
 
 
+@pytest.mark.parametrize(("code", "expected"), [("", []), ("wrong", ["authentication_failed"])])
+def test_a_wrong_two_step_code_is_logged(visitor, link, guest, caplog, code, expected):
+    add_authenticator(guest.user)
+    submit_form(visitor, link, code=code)
+    assert [each.event for each in caplog.records if each.name == "onefold.security"] == expected
+
+
 def test_a_link_and_an_authenticator_code_sign_in(visitor, link, guest, root):
     key = add_authenticator(guest.user).key
     submit_form(visitor, link)
