@@ -18,7 +18,7 @@ from onefold.core.models import Event
 from onefold.core.realtime import publish_event
 from onefold.core.statements import reuse_statement
 from onefold.core.tenancy import find_organization_id, reuse_queryset
-from onefold.core.text import fold_text
+from onefold.core.text import fold_text, to_camel_case
 from onefold.files.models import StoredFile
 from onefold.inbox.models import (
     Channel,
@@ -200,7 +200,7 @@ def update_thread(actor: Actor, thread: Thread, values: dict[str, Any]) -> None:
         body = " · ".join(filter(None, (name, thread.subject)))
         notify_assignee(actor, thread.assignee_id, thread, body, thread.contact_id)
     if thread.kind == ThreadKind.EXTERNAL:
-        record_event(actor, "updated", thread, fields=changed_names)
+        record_event(actor, "updated", thread, fields=list(map(to_camel_case, changed_names)))
     publish_thread(thread)
 
 

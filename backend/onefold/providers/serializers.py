@@ -9,6 +9,7 @@ from rest_framework import serializers
 from onefold.core.serializers import RECORD_FIELDS, ModelSerializer, RecordSerializer
 from onefold.core.text import to_camel_case
 from onefold.providers.models import Provider, ProviderKind
+from onefold.providers.oauth import MAIL_SERVER_FIELDS
 from onefold.providers.rules import clean_text, find_errors
 from onefold.providers.services import get_webhook_url
 
@@ -38,12 +39,7 @@ class ProviderSerializer(RecordSerializer, ModelSerializer[Provider]):
             "transcription_model",
             "bucket_name",
             "region",
-            "smtp_host",
-            "smtp_port",
-            "smtp_security",
-            "imap_host",
-            "imap_port",
-            "imap_security",
+            *MAIL_SERVER_FIELDS,
             "from_address",
             "from_name",
             "sends_per_minute",

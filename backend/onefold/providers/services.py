@@ -11,6 +11,7 @@ from django.utils import timezone
 from onefold.core.actors import Actor
 from onefold.core.events import record_event
 from onefold.core.tenancy import find_organization_id, organization_scope
+from onefold.core.text import to_camel_case
 from onefold.providers.errors import NOT_CONFIGURED_MESSAGES, ProviderNotConfigured
 from onefold.providers.models import Bucket, Provider, ProviderKind, ProviderStatus
 
@@ -70,5 +71,6 @@ def save_provider(actor: Actor, provider: Provider, values: dict[str, Any]) -> P
         provider.bucket = save_bucket(provider)
     provider.save()
     verb = "created" if is_new else "updated"
-    record_event(actor, verb, provider, kind=provider.kind, fields=changed_names)
+    fields = list(map(to_camel_case, changed_names))
+    record_event(actor, verb, provider, kind=provider.kind, fields=fields)
     return provider

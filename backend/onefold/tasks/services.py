@@ -10,6 +10,7 @@ from onefold.contacts.services import record_activity
 from onefold.core.actors import Actor
 from onefold.core.events import record_event
 from onefold.core.realtime import publish_change
+from onefold.core.text import to_camel_case
 from onefold.deals.models import Deal
 from onefold.notifications.assignments import notify_assignee
 from onefold.tasks.models import Task, TaskRecurrence
@@ -94,7 +95,7 @@ def update_task(actor: Actor, task: Task, values: dict[str, Any]) -> None:
     if {"assignee", "assignee_id"} & set(changed_names):
         notify_assignee(actor, task.assignee_id, task, task.title, task.contact_id)
     if changed_names != ["done"]:
-        record_event(actor, "updated", task, fields=changed_names)
+        record_event(actor, "updated", task, fields=list(map(to_camel_case, changed_names)))
     create_successor(actor, task)
 
 

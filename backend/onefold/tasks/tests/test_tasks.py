@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from onefold.core.actors import Role
+from onefold.core.models import Event
 from onefold.deals.tests.factories import DealFactory
 from onefold.tasks.tests.factories import TaskFactory
 from tests.support import create_member, get_results, sign_in
@@ -56,3 +57,8 @@ def test_educator_lists_only_their_own_tasks(educator):
 def test_educator_cannot_link_a_deal(educator):
     body = {"title": "Call", "dealId": str(DealFactory().id)}
     assert sign_in(educator).post("/tasks", body).status_code == 400
+
+
+def test_update_event_names_fields_in_camel_case(api):
+    api.patch(f"/tasks/{TaskFactory().id}", {"dueAt": "2027-03-01T09:00:00Z"})
+    assert "dueAt" in Event.objects.get(type="task.updated").data["fields"]
