@@ -31,7 +31,7 @@ test('an admin adds a choice field, and fills it in on a contact', async ({ page
   await expect(getText(page, 'Gold')).toBeVisible();
 });
 
-test('an offline edit keeps a colleague’s other custom value', async ({ page, context, owner }) => {
+test('an offline edit keeps another member’s custom value', async ({ page, context, owner }) => {
   await createField(owner, 'Budget', 'money');
   await createField(owner, 'Area', 'text');
   const { id } = await owner.post('/contacts', { firstName: 'Ana', customValues: { area: 'Old' } });

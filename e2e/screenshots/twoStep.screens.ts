@@ -34,9 +34,9 @@ test('two-step verification', async ({ page, owner }) => {
   await getButton(page, 'Turn on').click();
   await expect(page.getByRole('switch')).toBeChecked();
   await captureScreen(page, 'two-step-on');
-  const colleagueEmail = createEmail();
-  await owner.post('/members', { email: colleagueEmail });
-  await signIn(colleagueEmail);
+  const memberEmail = createEmail();
+  await owner.post('/members', { email: memberEmail });
+  await signIn(memberEmail);
   await getText(page, 'Members').click();
   await captureScreen(page, 'two-step-members');
 
@@ -54,7 +54,7 @@ test('two-step verification', async ({ page, owner }) => {
   await getField(page, 'Recovery code').fill('aaaa-bbbb-cccc-dddd');
   await getButton(page, 'Verify').click();
   await captureScreen(page, 'two-step-sign-in-recovery');
-  await openSignInLink(colleagueEmail);
+  await openSignInLink(memberEmail);
   await expect(getButton(page, 'Set it up')).toBeVisible();
   await captureScreen(page, 'two-step-required');
   await getButton(page, 'Set it up').click();

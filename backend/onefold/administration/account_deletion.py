@@ -42,7 +42,7 @@ def cancel_account_deletion(user: User) -> None:
 
 @transaction.atomic
 def delete_account_if_due(user_id: UUID) -> None:
-    """Delete the user. Their organizations keep their records, under a colleague's name."""
+    """Delete the user. Their organizations keep their records, reassigned to an owner."""
     due_users = User.objects.filter(id=user_id, deletion_due_at__lte=timezone.now())
     user = due_users.select_for_update(skip_locked=True).first()
     if user is None:

@@ -1,4 +1,4 @@
-"""Hands a departing member's records to a colleague, in every module."""
+"""Hands a departing member's records to another member, in every module."""
 
 from contextlib import suppress
 from typing import Any

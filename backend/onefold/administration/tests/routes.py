@@ -9,7 +9,7 @@ from tests.support import create_member
 OWNER_ROLES = frozenset({Role.OWNER})
 
 
-def create_colleague():
+def create_other_member():
     return create_member(Role.MEMBER)
 
 
@@ -32,9 +32,9 @@ ROUTES = [
     Route("DELETE", "/organization/deletion-request", OWNER_ROLES),
     Route("POST", "/me/deletion-request", SIGNED_IN),
     Route("DELETE", "/me/deletion-request", SIGNED_IN),
-    *list_resource_routes("/members", create_colleague, STAFF_ROLES, ADMIN_ROLES),
-    Route("POST", "/members/{}/invitation", ADMIN_ROLES, create_colleague),
-    Route("POST", "/members/{}/ownership", OWNER_ROLES, create_colleague),
+    *list_resource_routes("/members", create_other_member, STAFF_ROLES, ADMIN_ROLES),
+    Route("POST", "/members/{}/invitation", ADMIN_ROLES, create_other_member),
+    Route("POST", "/members/{}/ownership", OWNER_ROLES, create_other_member),
     *list_read_routes("/api-keys", create_key, ADMIN_ROLES),
     Route("POST", "/api-keys", ADMIN_ROLES),
     Route("DELETE", "/api-keys/{}", ADMIN_ROLES, create_key),

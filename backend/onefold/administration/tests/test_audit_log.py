@@ -21,10 +21,11 @@ def test_revoked_key_keeps_its_name(api):
 
 
 def test_log_filters_by_actor(api):
-    colleague = create_member(Role.MEMBER)
-    sign_in(colleague).post("/tasks", {"title": "Call"})
+    other_member = create_member(Role.MEMBER)
+    sign_in(other_member).post("/tasks", {"title": "Call"})
     api.post("/tasks", {"title": "Write"})
-    assert get_results(api, "/audit-log", {"actorId": colleague.user_id}, "recordName") == ["Call"]
+    query = {"actorId": other_member.user_id}
+    assert get_results(api, "/audit-log", query, "recordName") == ["Call"]
 
 
 def test_log_filters_by_resources(api):

@@ -17,7 +17,7 @@ from tests.support import create_member, run_as_new_process, sign_in
 
 
 @pytest.fixture
-def colleague(owner):
+def other_member(owner):
     return create_member(Role.MEMBER)
 
 
@@ -30,31 +30,31 @@ def has_account(member):
     return User.objects.filter(id=member.user_id).exists()
 
 
-def test_request_shows_a_date_within_30_days(colleague):
-    client = sign_in(colleague)
+def test_request_shows_a_date_within_30_days(other_member):
+    client = sign_in(other_member)
     client.post("/me/deletion-request")
     due_at = parse_datetime(client.get("/me").json()["deletionDueAt"])
     assert timedelta(days=1) < due_at - timezone.now() <= timedelta(days=30)
 
 
 @pytest.mark.parametrize(("day_count", "is_kept"), [(27, True), (29, False)])
-def test_account_is_deleted_when_due(day_count, is_kept, colleague):
-    sign_in(colleague).post("/me/deletion-request")
+def test_account_is_deleted_when_due(day_count, is_kept, other_member):
+    sign_in(other_member).post("/me/deletion-request")
     run_deletions_after(day_count)
-    assert has_account(colleague) == is_kept
+    assert has_account(other_member) == is_kept
 
 
-def test_cancelled_request_deletes_nothing(colleague):
-    client = sign_in(colleague)
+def test_cancelled_request_deletes_nothing(other_member):
+    client = sign_in(other_member)
     client.post("/me/deletion-request")
     client.delete("/me/deletion-request")
     run_deletions_after(31)
-    assert has_account(colleague)
+    assert has_account(other_member)
 
 
-def test_deleted_users_records_go_to_the_owner(owner, colleague):
-    NoteFactory(contact__owner=colleague.user, author=colleague.user)
-    sign_in(colleague).post("/me/deletion-request")
+def test_deleted_users_records_go_to_the_owner(owner, other_member):
+    NoteFactory(contact__owner=other_member.user, author=other_member.user)
+    sign_in(other_member).post("/me/deletion-request")
     run_deletions_after(29)
     contact = Contact.objects.get()
     assert (contact.owner, contact.notes.count()) == (owner.user, 1)

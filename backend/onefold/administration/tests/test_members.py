@@ -12,7 +12,7 @@ from tests.support import create_member, get_results, sign_in
 
 
 @pytest.fixture
-def colleague(organization):
+def other_member(organization):
     return create_member(Role.MEMBER)
 
 
@@ -56,8 +56,8 @@ def test_invitation_page_links_to_the_app(visitor):
     assert "onefold://sign-in?server=" in visitor.get("/join?email=a%40b.co").text
 
 
-def test_member_cannot_be_invited_twice(api, colleague):
-    assert list(invite(api, email=colleague.user.email.upper()).json()["fields"]) == ["email"]
+def test_member_cannot_be_invited_twice(api, other_member):
+    assert list(invite(api, email=other_member.user.email.upper()).json()["fields"]) == ["email"]
 
 
 def test_guest_role_cannot_be_invited(api):
@@ -68,8 +68,8 @@ def test_admin_cannot_invite_an_owner(admin_api):
     assert invite(admin_api, "owner").status_code == 403
 
 
-def test_admin_cannot_make_an_owner(admin_api, colleague):
-    assert admin_api.patch(f"/members/{colleague.id}", {"role": "owner"}).status_code == 403
+def test_admin_cannot_make_an_owner(admin_api, other_member):
+    assert admin_api.patch(f"/members/{other_member.id}", {"role": "owner"}).status_code == 403
 
 
 @pytest.mark.parametrize("method", ["patch", "delete"])
@@ -79,63 +79,63 @@ def test_admin_cannot_change_or_remove_an_owner(method, admin_api, owner):
     assert response.status_code == 403
 
 
-def test_new_role_applies_to_the_next_request(api, colleague):
-    client = sign_in(colleague)
-    api.patch(f"/members/{colleague.id}", {"role": "admin"})
+def test_new_role_applies_to_the_next_request(api, other_member):
+    client = sign_in(other_member)
+    api.patch(f"/members/{other_member.id}", {"role": "admin"})
     assert client.get("/audit-log").status_code == 200
 
 
-def test_removed_member_stays_out_after_signing_in_again(api, colleague):
-    api.delete(f"/members/{colleague.id}")
-    client = sign_in(colleague)
+def test_removed_member_stays_out_after_signing_in_again(api, other_member):
+    api.delete(f"/members/{other_member.id}")
+    client = sign_in(other_member)
     assert get_results(client, "/me/memberships") == []
     assert client.get("/contacts").json()["code"] == "not_a_member"
 
 
-def test_removed_member_can_be_invited_again(api, colleague):
-    api.delete(f"/members/{colleague.id}")
-    assert invite(api, "educator", colleague.user.email).json()["role"] == "educator"
+def test_removed_member_can_be_invited_again(api, other_member):
+    api.delete(f"/members/{other_member.id}")
+    assert invite(api, "educator", other_member.user.email).json()["role"] == "educator"
 
 
 @pytest.mark.django_db(transaction=True)
-def test_removal_closes_the_socket(api, organization, colleague):
-    def remove_colleague():
-        api.delete(f"/members/{colleague.id}")
+def test_removal_closes_the_socket(api, organization, other_member):
+    def remove_other_member():
+        api.delete(f"/members/{other_member.id}")
 
     with pytest.MonkeyPatch.context() as patch:
         # Only the close frame is of interest, and change events would race with it.
         patch.setattr("onefold.core.realtime.publish_event", lambda *args: None)
-        frames = receive_frames(sign_in(colleague).token, organization.id, remove_colleague)
+        frames = receive_frames(sign_in(other_member).token, organization.id, remove_other_member)
     assert frames == [4403]
 
 
-def test_removal_reassigns_records_to_the_caller(api, owner, colleague):
-    task = TaskFactory(assignee=colleague.user)
-    api.delete(f"/members/{colleague.id}")
+def test_removal_reassigns_records_to_the_caller(api, owner, other_member):
+    task = TaskFactory(assignee=other_member.user)
+    api.delete(f"/members/{other_member.id}")
     assert api.get(f"/tasks/{task.id}").json()["assigneeId"] == str(owner.user_id)
 
 
-def test_removal_reassigns_deleted_records_to_the_chosen_successor(api, colleague):
-    ContactFactory(owner=colleague.user).set_deleted(True)
+def test_removal_reassigns_deleted_records_to_the_chosen_successor(api, other_member):
+    ContactFactory(owner=other_member.user).set_deleted(True)
     successor = create_member(Role.MEMBER)
-    api.delete(f"/members/{colleague.id}?successorId={successor.user_id}")
+    api.delete(f"/members/{other_member.id}?successorId={successor.user_id}")
     assert Contact.including_deleted.get().owner == successor.user
 
 
-def test_removed_member_cannot_be_the_successor(api, colleague):
-    response = api.delete(f"/members/{colleague.id}?successorId={colleague.user_id}")
+def test_removed_member_cannot_be_the_successor(api, other_member):
+    response = api.delete(f"/members/{other_member.id}?successorId={other_member.user_id}")
     assert list(response.json()["fields"]) == ["successorId"]
 
 
-def test_removal_deletes_personal_rows(api, colleague):
-    Notification.objects.create(recipient=colleague.user)
-    api.delete(f"/members/{colleague.id}")
+def test_removal_deletes_personal_rows(api, other_member):
+    Notification.objects.create(recipient=other_member.user)
+    api.delete(f"/members/{other_member.id}")
     assert not Notification.objects.exists()
 
 
-def test_leaving_hands_records_to_the_owner(owner, colleague):
-    ContactFactory(owner=colleague.user)
-    sign_in(colleague).post("/organization/leave")
+def test_leaving_hands_records_to_the_owner(owner, other_member):
+    ContactFactory(owner=other_member.user)
+    sign_in(other_member).post("/organization/leave")
     assert Contact.objects.get().owner == owner.user
 
 
@@ -148,8 +148,8 @@ def test_sole_owner_cannot_take_another_role(api, owner):
     assert api.patch(f"/members/{owner.id}", {"role": "admin"}).json()["code"] == "sole_owner"
 
 
-def test_transfer_swaps_the_owner(api, colleague):
-    api.post(f"/members/{colleague.id}/ownership")
+def test_transfer_swaps_the_owner(api, other_member):
+    api.post(f"/members/{other_member.id}/ownership")
     assert get_results(api, "/members", field="role") == ["admin", "owner"]
 
 

@@ -95,7 +95,7 @@ def test_contact_summary_uses_notes_and_deals(api, ai_standin):
     assert all(text in get_prompt(ai_standin)[1] for text in ("Needs a garden", "14 Alder Lane"))
 
 
-def test_educator_cannot_summarize_a_colleagues_meeting(owner, ai_standin):
+def test_educator_cannot_summarize_another_members_meeting(owner, ai_standin):
     meeting = MeetingFactory(transcript="We agreed.")
     educator = sign_in(create_member(Role.EDUCATOR))
     assert educator.post(f"/ai/meetings/{meeting.id}/summary").status_code == 404

@@ -15,7 +15,7 @@ def test_deal_lists_its_own_attachments(api):
     assert get_results(api, "/attachments", {"dealId": deal_id}, "name") == ["offer.pdf"]
 
 
-def test_attachment_gives_a_colleague_access(organization, visitor):
+def test_attachment_gives_another_member_access(organization, visitor):
     AttachmentFactory(file__content=b"Offer")
     (url,) = get_results(sign_in(create_member(Role.MEMBER)), "/attachments", field="url")
     assert visitor.get(url).getvalue() == b"Offer"
@@ -31,7 +31,7 @@ def test_attachment_needs_a_contact_or_a_deal(api):
     assert api.post("/attachments", {"fileId": str(StoredFileFactory().id)}).status_code == 400
 
 
-def test_colleague_can_rename_an_attachment(organization):
+def test_another_member_can_rename_an_attachment(organization):
     attachment = AttachmentFactory()
     body = {"name": "Signed offer", "fileId": str(attachment.file_id)}
     response = sign_in(create_member(Role.MEMBER)).patch(f"/attachments/{attachment.id}", body)

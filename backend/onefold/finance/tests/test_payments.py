@@ -90,7 +90,7 @@ def test_tax_shares_of_instalments_add_up_to_the_tax(api, invoice):
     assert sum(payment.tax for payment in Payment.objects.all()) == Decimal("10.00")
 
 
-def test_payment_recorded_by_a_colleague_notifies_the_invoice_owner(api):
-    colleague = create_member(Role.MEMBER)
-    post_payment(api, InvoiceFactory(status="sent", owner=colleague.user))
-    assert Notification.objects.get(kind="payment").recipient == colleague.user
+def test_payment_recorded_by_another_member_notifies_the_invoice_owner(api):
+    other_member = create_member(Role.MEMBER)
+    post_payment(api, InvoiceFactory(status="sent", owner=other_member.user))
+    assert Notification.objects.get(kind="payment").recipient == other_member.user

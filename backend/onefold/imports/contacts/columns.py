@@ -106,7 +106,7 @@ def suggest_mapping(columns: Sequence[str], sample_rows: Sequence[Sequence[str]]
         for index, column in enumerate(columns):
             cells = [row[index] for row in sample_rows if row[index]]
             is_free = field not in mapping.values() and mapping[column] is None
-            is_colleague = re.search("owner|assign|created|manager", column, re.IGNORECASE)
-            if is_free and not is_colleague and cells and all(map(pattern.fullmatch, cells)):
+            is_member_column = re.search("owner|assign|created|manager", column, re.IGNORECASE)
+            if is_free and not is_member_column and cells and all(map(pattern.fullmatch, cells)):
                 mapping[column] = field
     return mapping

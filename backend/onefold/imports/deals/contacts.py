@@ -39,8 +39,8 @@ class ContactResolver:
             for contact in self.index.contacts_by_name.get(row.sort_name, ())
             if not contact.deleted_at and not is_contradicted(row, contact)
         ]
-        colleagues = [contact for contact in namesakes if row.company and contact.company]
-        matches = colleagues or namesakes
+        with_company = [contact for contact in namesakes if row.company and contact.company]
+        matches = with_company or namesakes
         if len(matches) > 1 and not row.match_keys:
             message = _("Several contacts are called “%s”. Add an email or a phone to this row.")
             raise ValidationError(message % row.display_name)

@@ -117,7 +117,7 @@ def test_abandoned_draft_is_purged_with_its_upload(api):
     assert not StoredFile.objects.exists()
 
 
-def test_member_cannot_read_a_colleagues_upload(api):
+def test_member_cannot_read_another_members_upload(api):
     import_id = upload_file(api, FIVE_ROWS).json()["id"]
     response = sign_in(create_member(Role.MEMBER)).get(f"/contact-imports/{import_id}")
     assert response.status_code == 404

@@ -19,24 +19,24 @@ def list_targets(member):
 
 
 @RESOURCES
-def test_creating_a_record_for_a_colleague_notifies_them(api, resource, values, field):
-    colleague = create_member(Role.MEMBER)
-    record = api.post(f"/{resource}", {**values, field: str(colleague.user_id)}).json()
-    assert list_targets(colleague) == [(resource, record["id"], "Loft")]
+def test_creating_a_record_for_another_member_notifies_them(api, resource, values, field):
+    other_member = create_member(Role.MEMBER)
+    record = api.post(f"/{resource}", {**values, field: str(other_member.user_id)}).json()
+    assert list_targets(other_member) == [(resource, record["id"], "Loft")]
 
 
 @RESOURCES
-def test_reassigning_a_record_notifies_the_colleague(api, resource, values, field):
-    colleague = create_member(Role.MEMBER)
+def test_reassigning_a_record_notifies_the_assignee(api, resource, values, field):
+    other_member = create_member(Role.MEMBER)
     record = api.post(f"/{resource}", values).json()
-    api.patch(f"/{resource}/{record['id']}", {field: str(colleague.user_id)})
-    assert list_targets(colleague) == [(resource, record["id"], "Loft")]
+    api.patch(f"/{resource}/{record['id']}", {field: str(other_member.user_id)})
+    assert list_targets(other_member) == [(resource, record["id"], "Loft")]
 
 
 def test_notification_is_in_the_recipients_language(api):
-    colleague = create_member(Role.MEMBER)
-    colleague.user.language = "es"
-    colleague.user.save()
-    api.post("/tasks", {"title": "Loft", "assigneeId": str(colleague.user_id)})
-    titles = get_results(sign_in(colleague), "/notifications", field="title")
+    other_member = create_member(Role.MEMBER)
+    other_member.user.language = "es"
+    other_member.user.save()
+    api.post("/tasks", {"title": "Loft", "assigneeId": str(other_member.user_id)})
+    titles = get_results(sign_in(other_member), "/notifications", field="title")
     assert titles == ["Te han asignado una tarea"]

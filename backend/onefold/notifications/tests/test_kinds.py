@@ -37,13 +37,13 @@ def test_contact_from_another_source_adds_no_notification(organization, owner, s
     assert list_notifications() == []
 
 
-def test_meeting_created_for_a_colleague_notifies_them(actor):
-    colleague = create_member(Role.MEMBER)
-    schedule_meeting(actor, host=colleague.user)
-    assert list_notifications() == [(colleague.user_id, "assignment")]
+def test_meeting_created_for_another_member_notifies_them(actor):
+    other_member = create_member(Role.MEMBER)
+    schedule_meeting(actor, host=other_member.user)
+    assert list_notifications() == [(other_member.user_id, "assignment")]
 
 
 def test_new_host_is_notified(actor):
-    colleague = create_member(Role.MEMBER)
-    update_meeting(actor, schedule_meeting(actor), {"host": colleague.user})
-    assert list_notifications() == [(colleague.user_id, "assignment")]
+    other_member = create_member(Role.MEMBER)
+    update_meeting(actor, schedule_meeting(actor), {"host": other_member.user})
+    assert list_notifications() == [(other_member.user_id, "assignment")]

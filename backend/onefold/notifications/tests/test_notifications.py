@@ -15,7 +15,7 @@ from tests.support import create_member, get_results, run_as_new_process, sign_i
 
 
 @pytest.fixture
-def colleague(organization):
+def other_member(organization):
     return create_member(Role.MEMBER)
 
 
@@ -27,9 +27,9 @@ def run_email_task_after(minute_count):
         email_unread_notifications()
 
 
-def test_only_the_recipient_lists_a_notification(api, actor, colleague):
-    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
-    assert get_results(sign_in(colleague), "/notifications", field="title") == ["Mentioned you"]
+def test_only_the_recipient_lists_a_notification(api, actor, other_member):
+    notify_member(actor, other_member.user_id, "mention", "Mentioned you")
+    assert get_results(sign_in(other_member), "/notifications", field="title") == ["Mentioned you"]
     assert get_results(api, "/notifications") == []
 
 
@@ -42,37 +42,37 @@ def test_removed_member_is_not_notified(actor):
     assert notify_member(actor, member.user_id, "mention", "Mentioned you") is None
 
 
-def test_read_all_clears_the_unread_count(actor, colleague):
-    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
-    client = sign_in(colleague)
+def test_read_all_clears_the_unread_count(actor, other_member):
+    notify_member(actor, other_member.user_id, "mention", "Mentioned you")
+    client = sign_in(other_member)
     assert client.get("/notifications/unread-count").json() == {"count": 1}
     client.post("/notifications/read-all")
     assert client.get("/notifications/unread-count").json() == {"count": 0}
 
 
-def test_unread_notifications_are_emailed_once_in_one_digest(actor, colleague, mailoutbox):
-    notify_member(actor, colleague.user_id, "mention", "First")
-    notify_member(actor, colleague.user_id, "mention", "Second")
+def test_unread_notifications_are_emailed_once_in_one_digest(actor, other_member, mailoutbox):
+    notify_member(actor, other_member.user_id, "mention", "First")
+    notify_member(actor, other_member.user_id, "mention", "Second")
     for minute_count in (5, 16, 40):
         run_email_task_after(minute_count)
     assert [(mail.to, mail.subject) for mail in mailoutbox] == [
-        ([colleague.user.email], "2 unread notifications")
+        ([other_member.user.email], "2 unread notifications")
     ]
 
 
-def test_read_notification_is_not_emailed(actor, colleague, mailoutbox):
-    notification = notify_member(actor, colleague.user_id, "mention", "Mentioned you")
-    sign_in(colleague).post(f"/notifications/{notification.id}/read")
+def test_read_notification_is_not_emailed(actor, other_member, mailoutbox):
+    notification = notify_member(actor, other_member.user_id, "mention", "Mentioned you")
+    sign_in(other_member).post(f"/notifications/{notification.id}/read")
     run_email_task_after(16)
     assert mailoutbox == []
 
 
 @pytest.mark.parametrize(("smtp_code", "expected_count"), [(450, 1), (550, 0)])
 def test_email_is_retried_unless_its_address_is_refused_permanently(
-    actor, colleague, mailoutbox, smtp_code, expected_count
+    actor, other_member, mailoutbox, smtp_code, expected_count
 ):
-    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
-    error = SMTPRecipientsRefused({colleague.user.email: (smtp_code, b"Refused")})
+    notify_member(actor, other_member.user_id, "mention", "Mentioned you")
+    error = SMTPRecipientsRefused({other_member.user.email: (smtp_code, b"Refused")})
     with patch("django.core.mail.EmailMessage.send", side_effect=error):
         run_email_task_after(16)
     run_email_task_after(17)

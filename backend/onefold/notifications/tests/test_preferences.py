@@ -16,13 +16,13 @@ PATH = "/notification-preferences"
 
 
 @pytest.fixture
-def colleague(organization):
+def other_member(organization):
     return create_member(Role.MEMBER)
 
 
 @pytest.fixture
-def client(colleague):
-    return sign_in(colleague)
+def client(other_member):
+    return sign_in(other_member)
 
 
 def list_disabled_channels(client):
@@ -53,19 +53,19 @@ def test_preferences_belong_to_one_member(api, client):
     assert list_disabled_channels(api) == []
 
 
-def test_preferences_belong_to_one_organization(client, colleague, other_organization):
+def test_preferences_belong_to_one_organization(client, other_member, other_organization):
     with organization_scope(other_organization.id):
-        update_preference(colleague.user_id, "mention", email=False)
+        update_preference(other_member.user_id, "mention", email=False)
     assert list_disabled_channels(client) == []
 
 
 @pytest.mark.parametrize("disabled_channel", ["inApp", "email", "phone"])
 def test_disabling_a_channel_leaves_the_others(
-    actor, colleague, client, mailoutbox, disabled_channel
+    actor, other_member, client, mailoutbox, disabled_channel
 ):
     client.patch(PATH, {"kind": "mention", disabled_channel: False})
-    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
-    email_pending_notifications(colleague.user_id)
+    notify_member(actor, other_member.user_id, "mention", "Mentioned you")
+    email_pending_notifications(other_member.user_id)
     delivery_counts = {
         "inApp": len(get_results(client, "/notifications")),
         "email": len(mailoutbox),
@@ -74,25 +74,25 @@ def test_disabling_a_channel_leaves_the_others(
     assert delivery_counts == {"inApp": 1, "email": 1, "phone": 1} | {disabled_channel: 0}
 
 
-def test_unlisted_notification_is_not_counted(actor, colleague, client):
-    update_preference(colleague.user_id, "mention", in_app=False)
-    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+def test_unlisted_notification_is_not_counted(actor, other_member, client):
+    update_preference(other_member.user_id, "mention", in_app=False)
+    notify_member(actor, other_member.user_id, "mention", "Mentioned you")
     assert client.get("/notifications/unread-count").json() == {"count": 0}
 
 
-def test_reading_an_unlisted_notification_removes_its_alert(actor, colleague, client):
-    update_preference(colleague.user_id, "mention", in_app=False)
-    notification = notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+def test_reading_an_unlisted_notification_removes_its_alert(actor, other_member, client):
+    update_preference(other_member.user_id, "mention", in_app=False)
+    notification = notify_member(actor, other_member.user_id, "mention", "Mentioned you")
     assert client.post(f"/notifications/{notification.id}/read").status_code == 200
     assert get_results(client, "/notifications/alerts") == []
 
 
-def test_kind_without_a_channel_stores_nothing(actor, colleague):
-    update_preference(colleague.user_id, "mention", in_app=False, email=False, phone=False)
-    assert notify_member(actor, colleague.user_id, "mention", "Mentioned you") is None
+def test_kind_without_a_channel_stores_nothing(actor, other_member):
+    update_preference(other_member.user_id, "mention", in_app=False, email=False, phone=False)
+    assert notify_member(actor, other_member.user_id, "mention", "Mentioned you") is None
 
 
-def test_alerts_omit_old_notifications(actor, colleague, client):
-    notify_member(actor, colleague.user_id, "mention", "Mentioned you")
+def test_alerts_omit_old_notifications(actor, other_member, client):
+    notify_member(actor, other_member.user_id, "mention", "Mentioned you")
     Notification.objects.update(created_at=timezone.now() - timedelta(days=4))
     assert get_results(client, "/notifications/alerts") == []

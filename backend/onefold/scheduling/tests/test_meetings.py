@@ -144,10 +144,10 @@ def test_erasure_deletes_only_the_meetings_that_the_contact_attended_alone(api, 
     assert get_results(api, "/meetings", field="title") == ["Shared"]
 
 
-def test_educator_cannot_read_a_colleagues_meeting(meeting_url):
+def test_educator_cannot_read_another_members_meeting(meeting_url):
     assert sign_in(create_member(Role.EDUCATOR)).get(meeting_url).status_code == 404
 
 
-def test_educator_cannot_schedule_for_a_colleague(owner):
+def test_educator_cannot_schedule_for_another_member(owner):
     educator = sign_in(create_member(Role.EDUCATOR))
     assert post_meeting(educator, hostId=owner.user_id).status_code == 400

@@ -128,7 +128,7 @@ def test_linked_address_is_never_returned(api, calendar_url):
     assert "private-key" not in api.get(calendar_url).text
 
 
-def test_colleague_cannot_read_a_linked_calendar(calendar_url):
+def test_another_member_cannot_read_a_linked_calendar(calendar_url):
     assert sign_in(create_member(Role.ADMIN)).get(calendar_url).status_code == 404
 
 

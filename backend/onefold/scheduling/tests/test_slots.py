@@ -85,7 +85,7 @@ def test_cancelled_meeting_blocks_nothing(visitor, page):
     assert "10:00" in list_starts(visitor, page)
 
 
-def test_colleagues_meeting_blocks_nothing(visitor, page):
+def test_another_members_meeting_blocks_nothing(visitor, page):
     create_meeting_at("10:00", "10:30", host_id=create_member(Role.MEMBER).user_id)
     assert "10:00" in list_starts(visitor, page)
 

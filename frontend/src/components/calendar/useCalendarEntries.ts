@@ -63,14 +63,14 @@ export function useCalendarEntries(period: Period, userId: string | undefined) {
       limit: PAGE_SIZE,
     }),
   );
-  const nameColleague = (id: string | null) => !userId && getName(id);
+  const getMemberName = (id: string | null) => !userId && getName(id);
 
   const entries: CalendarEntry[] = [
     ...meetings.items.map((meeting) => ({
       ...meeting,
       kind: 'meeting' as const,
       details: joinDetails(
-        nameColleague(meeting.hostId),
+        getMemberName(meeting.hostId),
         formatList(meeting.attendeeNames),
         meeting.isBookedOnline && t('scheduling.meeting.bookedOnline'),
       ),
@@ -83,7 +83,7 @@ export function useCalendarEntries(period: Period, userId: string | undefined) {
       title: task.title,
       startAt: moment(task.dueAt).toISOString(),
       endAt: moment(task.dueAt).add(1, 'second').toISOString(),
-      details: joinDetails(t('tasks.task'), nameColleague(task.assigneeId), task.contactName),
+      details: joinDetails(t('tasks.task'), getMemberName(task.assigneeId), task.contactName),
       tone: 'warning' as const,
       onPress: () => navigation.navigate('TaskForm', { id: task.id }),
     })),
@@ -91,7 +91,7 @@ export function useCalendarEntries(period: Period, userId: string | undefined) {
       ...busyTime,
       kind: 'busy' as const,
       title: t('scheduling.calendar.busy'),
-      details: nameColleague(busyTime.userId) || t('scheduling.calendar.fromLinkedCalendar'),
+      details: getMemberName(busyTime.userId) || t('scheduling.calendar.fromLinkedCalendar'),
       tone: 'neutral' as const,
     })),
   ];

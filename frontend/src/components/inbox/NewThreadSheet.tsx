@@ -21,8 +21,8 @@ export function NewThreadSheet(props: Pick<SheetProps, 'isVisible' | 'onClose'>)
   const { runAction } = useOnlineAction();
   const [createThread] = api.useThreadsCreateMutation();
   const contactSheet = useDisclosure();
-  const colleagueSheet = useDisclosure();
-  const colleagueOptions = useMembers()
+  const memberSheet = useDisclosure();
+  const memberOptions = useMembers()
     .members.filter((member) => member.userId !== user.id)
     .map((member) => ({
       value: member.userId,
@@ -48,12 +48,12 @@ export function NewThreadSheet(props: Pick<SheetProps, 'isVisible' | 'onClose'>)
             onPress={contactSheet.open}
           />
         )}
-        {colleagueOptions.length > 0 && (
+        {memberOptions.length > 0 && (
           <MenuRow
             icon="forum-outline"
             title={t('inbox.new.colleague')}
             subtitle={t('inbox.new.colleagueHelp')}
-            onPress={colleagueSheet.open}
+            onPress={memberSheet.open}
           />
         )}
         <MenuRow
@@ -70,9 +70,9 @@ export function NewThreadSheet(props: Pick<SheetProps, 'isVisible' | 'onClose'>)
         onSelect={(contact) => navigation.navigate('NewMessage', { contactId: contact.id })}
       />
       <OptionSheet
-        {...colleagueSheet.props}
+        {...memberSheet.props}
         title={t('inbox.new.colleague')}
-        options={colleagueOptions}
+        options={memberOptions}
         onSelect={(userId) => void runAction(() => openDirectThread(userId))}
       />
     </>
