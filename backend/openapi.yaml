@@ -14381,7 +14381,8 @@ paths:
   /workflow-checks:
     post:
       operationId: workflow_checks_create
-      description: List what would keep this definition from being enabled.
+      description: List the faults of this definition, which would keep it from being
+        enabled.
       tags:
       - workflow-checks
       requestBody:
@@ -20932,7 +20933,8 @@ components:
           x-spec-enum-id: 6d6a7fba59e5c752
         keepsAccess:
           type: boolean
-          description: If true, the guest will also see the source's records.
+          description: True only if both contacts are this guest's login. Otherwise,
+            access ends.
       required:
       - email
       - keepsAccess

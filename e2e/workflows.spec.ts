@@ -26,6 +26,7 @@ test('a workflow built in the editor runs on a submission and logs each step', a
   owner,
 }) => {
   const email = await addProvider(owner, 'email');
+  await owner.patch('/organization', { address: '12 Quay Street' });
   const form = await owner.post('/forms', { name: 'Enquiry' });
   await openApp(page, owner, '/workflows');
   await getButton(page, 'Add workflow').click();
@@ -80,6 +81,7 @@ test('a described workflow can be tried on a contact without changing anything',
   owner,
 }) => {
   await Promise.all([addProvider(owner, 'ai'), addProvider(owner, 'email')]);
+  await owner.patch('/organization', { address: '12 Quay Street' });
   await owner.post('/contacts', { firstName: 'Leo', email: 'leo@example.com' });
   await openApp(page, owner, '/workflow-editor');
   await getButton(page, 'Describe it').click();
@@ -90,4 +92,20 @@ test('a described workflow can be tried on a contact without changing anything',
   await getText(page, 'Leo').click();
   await expect(getText(page, 'Call Leo')).toBeVisible();
   expect((await owner.get('/tasks')).results).toEqual([]);
+});
+
+test('a workflow that sends email is turned on once the postal address is added', async ({
+  page,
+  owner,
+}) => {
+  const steps = [{ type: 'send_email', params: { body: 'Hi' } }];
+  await owner.post('/workflows', { name: 'Welcome', trigger: { type: 'contact.created' }, steps });
+  await openApp(page, owner, '/workflows');
+  await page.getByRole('switch', { name: 'Welcome' }).click();
+  await getButton(page, 'Add').click();
+  await getField(page, 'Postal address').fill('12 Quay Street');
+  await getButton(page, 'Save').click();
+  await page.getByRole('switch', { name: 'Turned on' }).click();
+  await getButton(page, 'Save').click();
+  await expect.poll(async () => (await owner.get('/workflows')).results[0].enabled).toBe(true);
 });

@@ -101,3 +101,24 @@ test('workflow with received data', async ({ page, owner }) => {
   await getField(page, 'If {Data: item} is blank').waitFor();
   await captureScreen(page, 'workflow-data-parameter');
 });
+
+test('workflow without a postal address', async ({ page, owner }) => {
+  const trigger = { type: 'contact.created' };
+  const steps = [{ type: 'send_email', params: { subject: 'Welcome', body: 'Hi {{firstName}}' } }];
+  await owner.patch('/organization', { address: '12 Quay Street' });
+  await owner.post('/workflows', { name: 'Welcome email', enabled: true, trigger, steps });
+  await owner.post('/workflows', { name: 'Newsletter invitation', trigger, steps });
+  await owner.patch('/organization', { address: '' });
+  await owner.post('/contacts', { firstName: 'Ana', email: 'ana@example.com' });
+  await openApp(page, owner, '/notifications');
+  await getText(page, 'A workflow run failed').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'workflow-address-run');
+  await page.goto('/workflows');
+  await captureScreen(page, 'workflow-address-list');
+  await getText(page, 'Newsletter invitation').click();
+  await page.getByRole('switch', { name: 'Turned on' }).click();
+  await getButton(page, 'Save').click();
+  await getText(page, /^Add your postal address in Settings/).waitFor();
+  await captureScreen(page, 'workflow-address-editor');
+});

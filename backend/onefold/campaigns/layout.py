@@ -8,8 +8,10 @@ from django.utils import translation
 from django.utils.html import linebreaks, urlize
 
 from onefold.campaigns.links import get_contact_unsubscribe_url
+from onefold.campaigns.models import CampaignReason
 from onefold.contacts.models import Contact
 from onefold.core.colors import darken_for_contrast
+from onefold.core.errors import Conflict
 from onefold.core.models import Organization
 from onefold.inbox.models import Channel, Purpose
 from onefold.inbox.sending import MessageContent
@@ -17,6 +19,12 @@ from onefold.inbox.sending import MessageContent
 # PostgreSQL text cannot hold NUL, so no stored value can imitate a slot.
 SLOT = re.compile(r"\0(\w+)\0")
 SLOT_NAMES = ("title", "body", "text", "unsubscribe_url")
+
+
+def require_postal_address(organization: Organization) -> None:
+    if not organization.address.strip():
+        reason = CampaignReason.NO_POSTAL_ADDRESS
+        raise Conflict(str(reason.label), reason.value)
 
 
 def fill_layout(layout: str, values: dict[str, str]) -> str:
@@ -61,7 +69,11 @@ class MarketingLayout:
 def render_marketing_email(
     organization: Organization, contact: Contact, subject: str, text: str
 ) -> MessageContent:
-    """Lay out the plain `text` as an email to `contact` that belongs to no campaign."""
+    """Lay out the plain `text` as an email to `contact` that belongs to no campaign.
+
+    Raises Conflict with `no_postal_address`.
+    """
+    require_postal_address(organization)
     html_body = linebreaks(urlize(text, autoescape=True))
     unsubscribe_url = get_contact_unsubscribe_url(contact)
     return MarketingLayout(organization).render_email(subject, html_body, text, unsubscribe_url)

@@ -11,6 +11,7 @@ from rest_framework.exceptions import ValidationError
 
 from onefold.campaigns.audience import find_sample_contact, has_recipients
 from onefold.campaigns.delivery import advance_campaigns
+from onefold.campaigns.layout import require_postal_address
 from onefold.campaigns.lifecycle import set_status
 from onefold.campaigns.models import (
     MAX_NAME_LENGTH,
@@ -116,9 +117,8 @@ def check_content(campaign: Campaign) -> None:
 
 def check_sender(actor: Actor, campaign: Campaign) -> None:
     get_provider(ProviderKind(campaign.channel))
-    if campaign.channel == CampaignChannel.EMAIL and not actor.organization.address.strip():
-        reason = CampaignReason.NO_POSTAL_ADDRESS
-        raise Conflict(str(reason.label), reason.value)
+    if campaign.channel == CampaignChannel.EMAIL:
+        require_postal_address(actor.organization)
 
 
 @transaction.atomic(savepoint=False)

@@ -22,6 +22,7 @@ from onefold.core.realtime import publish_change
 from onefold.core.serializers import Row
 from onefold.core.tenancy import organization_scope
 from onefold.workflows.action_params import describe_error
+from onefold.workflows.failures import notify_of_failure
 from onefold.workflows.models import RunStatus, StepStatus, Workflow, WorkflowRun
 from onefold.workflows.steps import (
     StepOutcome,
@@ -104,6 +105,8 @@ def advance_run(run: WorkflowRun, actor: Actor | None) -> None:
             run.results[-1] = build_result(StepStatus.OK)
         execute_steps(run, actor)
     run.save()
+    if run.status == RunStatus.FAILED:
+        notify_of_failure(run, actor)
 
 
 def list_due_runs() -> QuerySet[WorkflowRun]:

@@ -5,6 +5,7 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
 
+from onefold.campaigns.layout import require_postal_address
 from onefold.core.actors import Actor
 from onefold.core.events import record_event, request_events
 from onefold.core.serializers import Row
@@ -39,6 +40,9 @@ def check_definition(actor: Actor, workflow: Workflow) -> None:
             "message": message,
         }
         raise ValidationError({"steps": {str(index): message}})
+    # Not one of the stored problems, which would outlast the address being added.
+    if workflow.enabled and any(step["type"] == "send_email" for step in workflow.steps):
+        require_postal_address(actor.organization)
 
 
 @transaction.atomic(savepoint=False)

@@ -122,7 +122,7 @@ class CheckView(TenantView):
         responses=serializers.WorkflowCheckSerializer,
     )
     def post(self, request: Request) -> Response:
-        """List what would keep this definition from being enabled."""
+        """List the faults of this definition, which would keep it from being enabled."""
         values = self.validate_body(serializers.WorkflowDefinitionSerializer)
         problems = list(iterate_problems(self.actor, values["trigger"], values["steps"]))
         return Response(serializers.WorkflowCheckSerializer({"problems": problems}).data)

@@ -230,3 +230,29 @@ it.each([
   expect(screen.getByDisplayValue('Welcome')).toBeTruthy();
   expect(screen.queryAllByText(/must show your postal address/)).toHaveLength(expectedCount);
 });
+
+describe('a workflow that sends email without a postal address', () => {
+  const catalog = { triggers: [], steps: [], conditionFields: [], mergeFields: [], recipes: [] };
+  const step = { type: 'send_email', params: {} };
+  const run = { id: 'run', status: 'failed', stopReason: '', startedAt: '2027-01-10T09:00:00Z' };
+  const options = {
+    records: { workflows: { id: 'welcome', name: 'Welcome', steps: [step] } },
+    documents: {
+      '/workflow-catalog': catalog,
+      '/actions': { results: [] },
+      '/organization': createMembership('owner').organization,
+      '/workflow-runs/run': { ...run, steps: [{ ...step, status: 'failed' }] },
+    },
+  };
+
+  it('says so in the list', async () => {
+    await openScreen('workflows', options);
+    expect(screen.getByText('Needs your postal address')).toBeTruthy();
+  });
+
+  it('leads from a failed run to the address form', async () => {
+    await openScreen('workflow-runs/run', options);
+    await pressText('Add');
+    expect(screen.getByLabelText('Postal address')).toBeTruthy();
+  });
+});

@@ -44,6 +44,7 @@ export const workflowsFeature: Feature = {
     {
       name: 'WorkflowRun',
       path: 'workflow-runs/:id',
+      resourceName: 'workflow-runs',
       roles: TEAM_ROLES,
       getComponent: () => require('../screens/workflows/RunScreen').default,
     },

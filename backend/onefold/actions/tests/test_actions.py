@@ -61,6 +61,7 @@ def test_payment_defaults_to_the_balance(actor):
 
 
 def test_workflow_email_respects_an_opt_out(organization, email_standin):
+    organization.address = "12 Quay Street"
     contact = ContactFactory(email="ana@example.com", email_subscribed=False)
     params = {"contactId": str(contact.id), "body": "Hello"}
     with pytest.raises(MessageRefused):

@@ -19,6 +19,7 @@ import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { DescribeForm } from './DescribeForm';
 import { DryRunPanel } from './DryRunPanel';
+import { hasEmailStep } from './stepList';
 import { StepsEditor } from './StepsEditor';
 import { TriggerCard } from './TriggerCard';
 import type { Catalog } from './useCatalog';
@@ -109,7 +110,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
       onSubmit={submitWorkflow}
       onDelete={record && (() => deleteRecord(record, t('workflows.deleted')))}
     >
-      {steps.value.some(({ type }) => type === 'send_email') && <MissingAddressNotice />}
+      {hasEmailStep(steps.value) && <MissingAddressNotice />}
       {record && (
         <Card>
           <ListRow
@@ -137,6 +138,8 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
           onChange={steps.onChange}
         />
       </View>
+      {/* The server refuses this change, and the first notice may be scrolled out of view. */}
+      {enabled && !record?.enabled && hasEmailStep(steps.value) && <MissingAddressNotice />}
       <Card variant="padded">
         <TextField control={control} name="name" label={t('workflows.fields.name')} />
         <SwitchField

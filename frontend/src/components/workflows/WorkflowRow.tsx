@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { workflowsResource } from '../../resources/workflows';
@@ -13,6 +14,7 @@ import { ListRow } from '../common/ListRow';
 import { Switch } from '../common/Switch';
 import { SyncStatus } from '../common/SyncStatus';
 import { Text } from '../common/Text';
+import { hasEmailStep } from './stepList';
 
 export function WorkflowRow({ workflow }: { workflow: Workflow }) {
   const { id, name, enabled, lastRunAt, failedRunCount, problems } = workflow;
@@ -22,15 +24,19 @@ export function WorkflowRow({ workflow }: { workflow: Workflow }) {
   const { updateRecord } = useRecordActions(workflowsResource);
   const openEditor = () => navigation.navigate('Workflow', { id });
   const isIncomplete = problems.length > 0;
+  const { organization } = useWorkspace();
+  const needsAddress = !organization.address && hasEmailStep(workflow.steps);
 
   function changeEnabled(value: boolean): void {
-    if (!(value && isIncomplete)) return void updateRecord(workflow, { enabled: value });
-    showMessage(t('workflows.finishFirst'));
+    const canEnable = !(isIncomplete || needsAddress);
+    if (!value || canEnable) return void updateRecord(workflow, { enabled: value });
+    showMessage(t(isIncomplete ? 'workflows.finishFirst' : 'workflows.addressFirst'));
     openEditor();
   }
 
   function getDetail(): string {
     if (isIncomplete) return t('workflows.incomplete');
+    if (needsAddress) return t('workflows.needsAddress');
     if (!lastRunAt) return t('workflows.noRuns');
     return t('workflows.lastRun', { time: formatDateTime(lastRunAt) });
   }

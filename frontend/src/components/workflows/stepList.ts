@@ -38,3 +38,7 @@ export function swapSteps(steps: WorkflowStep[], index: number, otherIndex: numb
     ...steps.slice(secondEnd),
   ];
 }
+
+export function hasEmailStep(steps: Pick<WorkflowStep, 'type'>[]): boolean {
+  return steps.some(({ type }) => type === 'send_email');
+}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MissingAddressNotice } from '../../components/campaigns/MissingAddressNotice';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -11,6 +12,7 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { RunSteps } from '../../components/workflows/RunSteps';
 import { StatusPill } from '../../components/workflows/StatusPill';
+import { hasEmailStep } from '../../components/workflows/stepList';
 import { useCatalog } from '../../components/workflows/useCatalog';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
@@ -67,6 +69,9 @@ export default function RunScreen() {
                   />
                 </Card>
                 {run.stopReason !== '' && <Notice tone="warning" message={run.stopReason} />}
+                {hasEmailStep(run.steps.filter(({ status }) => status === 'failed')) && (
+                  <MissingAddressNotice />
+                )}
                 {run.status === 'waiting' && run.dueAt && (
                   <Notice message={t('workflows.continues', { time: formatDateTime(run.dueAt) })} />
                 )}

@@ -7085,7 +7085,7 @@ export type MovedRecords = {
 export type MergeGuest = {
   email: string;
   role: "owner" | "admin" | "member" | "educator" | "client" | "learner";
-  /** If true, the guest will also see the source's records. */
+  /** True only if both contacts are this guest's login. Otherwise, access ends. */
   keepsAccess: boolean;
 };
 export type MergePreview = {
