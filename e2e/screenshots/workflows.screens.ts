@@ -112,7 +112,7 @@ test('workflow without a postal address', async ({ page, owner }) => {
   await owner.post('/contacts', { firstName: 'Ana', email: 'ana@example.com' });
   await openApp(page, owner, '/notifications');
   await getText(page, 'A workflow run failed').click();
-  await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Retry from the failed step').waitFor();
   await captureScreen(page, 'workflow-address-run');
   await page.goto('/workflows');
   await captureScreen(page, 'workflow-address-list');

@@ -240,7 +240,7 @@ describe('a workflow that sends email without a postal address', () => {
     documents: {
       '/workflow-catalog': catalog,
       '/actions': { results: [] },
-      '/organization': createMembership('owner').organization,
+      '/regions': { countries: [], currencies: [], timeZones: [] },
       '/workflow-runs/run': { ...run, steps: [{ ...step, status: 'failed' }] },
     },
   };

@@ -65,6 +65,10 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
   const isTriggerProblemShown =
     (isTriggerReached && steps.value.length > 0) || enabled || triggerState.invalid;
 
+  // The notice moves next to the switch, since the top of a long workflow is out of view there.
+  const isTurningOn = enabled && !record?.enabled;
+  const addressNotice = hasEmailStep(steps.value) && <MissingAddressNotice />;
+
   const getDefaultName = (triggerType: string) =>
     catalog.triggers.find(({ type }) => type === triggerType)?.label ?? t('workflows.new');
 
@@ -110,7 +114,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
       onSubmit={submitWorkflow}
       onDelete={record && (() => deleteRecord(record, t('workflows.deleted')))}
     >
-      {hasEmailStep(steps.value) && <MissingAddressNotice />}
+      {!isTurningOn && addressNotice}
       {record && (
         <Card>
           <ListRow
@@ -138,8 +142,7 @@ export function WorkflowEditor({ catalog, record, recipe }: WorkflowEditorProps)
           onChange={steps.onChange}
         />
       </View>
-      {/* The server refuses this change, and the first notice may be scrolled out of view. */}
-      {enabled && !record?.enabled && hasEmailStep(steps.value) && <MissingAddressNotice />}
+      {isTurningOn && addressNotice}
       <Card variant="padded">
         <TextField control={control} name="name" label={t('workflows.fields.name')} />
         <SwitchField
