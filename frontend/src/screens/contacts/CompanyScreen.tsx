@@ -61,7 +61,7 @@ export default function CompanyScreen() {
           />
           <KpiCard
             icon="chart-line"
-            tone="warning"
+            tone="success"
             value={formatAmounts(summary.openTotals)}
             label={t('contacts.company.open')}
             onPress={() => setTab('deals')}

@@ -141,7 +141,7 @@ function DealDetail({ deal, onRefresh }: { deal: Deal; onRefresh(): Promise<unkn
           <DetailRow
             icon="account-outline"
             label={t('deals.fields.ownerId')}
-            value={ownerName || t('common.notSet')}
+            value={deal.ownerId ? ownerName : t('common.notSet')}
             onPress={openForm}
           />
         </Card>
