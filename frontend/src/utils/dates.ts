@@ -68,9 +68,19 @@ export function formatDateTime(value: MomentInput): string {
   return i18n.t('common.dayAndTime', { day: formatDay(value), time: formatTime(value) });
 }
 
+function isInLastWeek(value: MomentInput): boolean {
+  const dayOffset = getDayOffset(value);
+  return dayOffset < 0 && dayOffset > -7;
+}
+
+/** Like formatDay(), but with the weekday for the rest of the last week. */
+export function formatPastDay(value: MomentInput): string {
+  const hasWeekday = isInLastWeek(value) && getDayOffset(value) < -1;
+  return hasWeekday ? moment(value).format('dddd') : formatDay(value);
+}
+
 /** A short stamp for a past instant: the time today, the weekday this week, else the date. */
 export function formatTimestamp(value: MomentInput): string {
-  const dayOffset = getDayOffset(value);
-  if (dayOffset === 0) return formatTime(value);
-  return dayOffset < 0 && dayOffset > -7 ? moment(value).format('ddd') : formatDate(value);
+  if (getDayOffset(value) === 0) return formatTime(value);
+  return isInLastWeek(value) ? moment(value).format('ddd') : formatDate(value);
 }

@@ -2,6 +2,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../contexts/LargeTextContext';
 import type { HoursRange } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { CONTROL_FONT_SCALE, spacing, TOUCH_TARGET } from '../../styles/tokens';
@@ -31,6 +32,7 @@ interface DayHoursProps {
 
 function DayHours({ name, ranges, onChange, onCopy }: DayHoursProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isOpen = ranges.length > 0;
   const nextRange = suggestRange(ranges);
   const updateRange = (range: HoursRange, values: Partial<HoursRange>) =>
@@ -66,7 +68,7 @@ function DayHours({ name, ranges, onChange, onCopy }: DayHoursProps) {
         />
       </View>
       {ranges.map((range, index) => (
-        <View key={index} style={layout.row}>
+        <View key={index} style={[layout.row, isLargeText && index > 0 && styles.laterRange]}>
           <View style={layout.fill}>
             <Columns>
               <TimeInput
@@ -124,5 +126,7 @@ const styles = StyleSheet.create({
   day: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.sm },
   openDay: { paddingBottom: spacing.lg },
   heading: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
-  remove: { marginStart: -spacing.sm, marginEnd: -spacing.md },
+  // In large text, a range's two stacked fields must be closer than two ranges are.
+  laterRange: { marginTop: spacing.lg },
+  remove: { marginTop: 6, marginStart: -spacing.sm, marginEnd: -spacing.md },
 });

@@ -29,27 +29,34 @@ export function DayEntryCard({ entry }: { entry: CalendarEntry }) {
   );
 }
 
+/** Returns one word for each line. The last line gets the remaining words, and so an ellipsis. */
+function splitIntoLines(title: string, lineCount: number): string[] {
+  const words = title.split(/\s+/);
+  if (words.length <= lineCount) return words;
+  return [...words.slice(0, lineCount - 1), words.slice(lineCount - 1).join(' ')];
+}
+
 /** A column is narrower than many words, so each word has its own line and is truncated, not split. */
 export function WeekEntryCard({ entry, height }: { entry: CalendarEntry; height: number }) {
-  const lineCount = Math.floor((height - 2 * spacing.xs) / COMPACT_LINE_HEIGHT);
+  const lineCount = Math.max(1, Math.floor((height - 2 * spacing.xs) / COMPACT_LINE_HEIGHT));
   const isCjk = CJK_CHARACTER.test(entry.title);
-  const words = isCjk ? [entry.title] : entry.title.split(/\s+/).slice(0, lineCount);
+  const lines = isCjk ? [entry.title] : splitIntoLines(entry.title, lineCount);
   return (
     <View
       accessible
       aria-label={joinDetails(entry.title, moment(entry.startAt).format('dddd'))}
       style={[styles.card, styles.weekCard]}
     >
-      {words.map((word, index) => (
+      {lines.map((line, index) => (
         <Text
           key={index}
           variant="label"
           color={entry.tone}
           numberOfLines={isCjk ? lineCount : 1}
           maxFontSizeMultiplier={1}
-          style={styles.word}
+          style={styles.line}
         >
-          {word}
+          {line}
         </Text>
       ))}
     </View>
@@ -60,5 +67,5 @@ const styles = StyleSheet.create({
   card: { flex: 1, alignSelf: 'stretch', paddingTop: spacing.xs },
   dayCard: { paddingHorizontal: spacing.sm, borderStartWidth: 3 },
   weekCard: { paddingStart: 2 },
-  word: { fontSize: 10, lineHeight: COMPACT_LINE_HEIGHT },
+  line: { fontSize: 10, lineHeight: COMPACT_LINE_HEIGHT },
 });

@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const MIN_BAR_HEIGHT = 2;
 const MAX_LABEL_COUNT = 6;
 const MAX_FONT_SCALE = 1.3;
-const CAPTION_WIDTH = 120;
+const CAPTION_WIDTH = 160;
 const CAPTION_HEIGHT = typography.label.lineHeight * MAX_FONT_SCALE;
 
 export interface Bar {

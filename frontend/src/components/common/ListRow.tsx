@@ -119,8 +119,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
+    columnGap: spacing.sm,
   },
-  wideText: { flexGrow: 1, flexBasis: '78%', gap: 1 },
+  wideText: { flexGrow: 1, flexBasis: '76%', gap: 1 },
   emphasized: { fontWeight: '700' },
 });

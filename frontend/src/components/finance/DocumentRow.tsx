@@ -27,7 +27,11 @@ export function DocumentRow({ document }: { document: FinanceDocument }) {
   return (
     <ListRow
       title={title}
-      subtitle={<SyncStatus recordId={document.id}>{details}</SyncStatus>}
+      subtitle={
+        <SyncStatus recordId={document.id} lineCount={isInvoice(document) ? 2 : 1}>
+          {details}
+        </SyncStatus>
+      }
       trailing={
         <View style={isLargeText ? [layout.wrap, styles.wrappedFigures] : styles.figures}>
           <Text variant="action">{formatMoney(amount, document.currency)}</Text>

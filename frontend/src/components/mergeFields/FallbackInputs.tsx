@@ -34,7 +34,6 @@ export function FallbackInputs({ template, onChange }: FallbackInputsProps) {
         .map((token) => (
           <OutlinedInput
             key={token.displayedText}
-            dense
             label={t('campaigns.fallbackFor', { field: token.displayedText })}
             value={token.fallback}
             autoCapitalize="none"

@@ -66,12 +66,6 @@ export function PreferenceRow({ preference, onSaved }: PreferenceRowProps) {
   );
 }
 
-const ICON_TILE_WIDTH = 40;
-
 const styles = StyleSheet.create({
-  channels: {
-    paddingStart: spacing.lg + ICON_TILE_WIDTH + spacing.md,
-    paddingEnd: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  channels: { paddingStart: spacing.lg, paddingEnd: spacing.sm, paddingBottom: spacing.md },
 });

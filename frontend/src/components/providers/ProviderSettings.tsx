@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Provider } from '../../services/generated/api';
+import { formatNumber } from '../../utils/money';
+import { formatPhone } from '../../utils/text';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
 import { Section } from '../common/Section';
@@ -17,6 +19,8 @@ export function ProviderSettings({ provider }: { provider: Provider }) {
     if (name === 'smtpSecurity' || name === 'imapSecurity') {
       return t(`providers.security.${provider[name]}`);
     }
+    if (name === 'sendsPerMinute') return formatNumber(values[name]);
+    if (field.input === 'phone') return formatPhone(values[name]);
     return hasStoredSecret(provider, field) ? t('providers.secretSaved') : values[name];
   }
 

@@ -80,7 +80,7 @@ export const PROVIDER_KINDS: Record<ProviderKind, KindDefinition> = {
   },
   sms: {
     icon: 'message-text',
-    tone: 'success',
+    tone: 'teal',
     sections: [
       {
         titleKey: 'providers.sections.account',
@@ -118,7 +118,7 @@ export const PROVIDER_KINDS: Record<ProviderKind, KindDefinition> = {
   },
   payments: {
     icon: 'credit-card',
-    tone: 'teal',
+    tone: 'success',
     sections: [
       {
         titleKey: 'providers.sections.account',

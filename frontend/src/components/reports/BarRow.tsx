@@ -31,7 +31,7 @@ export function BarRow({ label, value, caption, fraction, onPress }: BarRowProps
           <Text numberOfLines={2} style={styles.text}>
             {label}
           </Text>
-          <Text variant="heading" style={styles.text}>
+          <Text variant="heading" style={[styles.text, styles.value]}>
             {value}
           </Text>
         </View>
@@ -50,13 +50,13 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingVertical: spacing.md,
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
   content: { flex: 1, gap: 6 },
-  header: { justifyContent: 'space-between', rowGap: 0 },
+  header: { rowGap: 0 },
   text: { maxWidth: '100%' },
+  value: { marginStart: 'auto' },
   bar: { height: 8, borderRadius: radius.full },
 });
