@@ -144,3 +144,12 @@ test('an expense takes a receipt from the library when the camera is denied', as
     .poll(async () => (await owner.get('/expenses')).results)
     .toMatchObject([{ amount: '12.50', receiptId: expect.any(String) }]);
 });
+
+test('the report counts only the expenses within the chosen dates', async ({ page, owner }) => {
+  await owner.post('/expenses', { amount: '40', category: 'meals' });
+  await openApp(page, owner, '/finance/report');
+  await expect(page.getByRole('group', { name: 'Less expenses: $40.00' })).toBeVisible();
+  await getButton(page, /^Dates/).click();
+  await getButton(page, /^Last year/).click();
+  await expect(page.getByRole('group', { name: 'Less expenses: $0.00' })).toBeVisible();
+});

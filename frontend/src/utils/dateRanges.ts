@@ -28,6 +28,18 @@ const PRESETS = {
 export type RangePreset = keyof typeof PRESETS;
 export type RangeChoice = RangePreset | DateRange;
 
+export const PAST_PRESETS: RangePreset[] = [
+  'last7Days',
+  'last30Days',
+  'thisMonth',
+  'lastMonth',
+  'thisQuarter',
+  'lastQuarter',
+  'last6Months',
+  'thisYear',
+  'lastYear',
+];
+
 export function resolveRange(choice: RangeChoice): DateRange {
   if (typeof choice !== 'string') return choice;
   const [unit, firstOffset, lastOffset] = PRESETS[choice];

@@ -8,7 +8,7 @@ import type { ListState } from '../../hooks/usePagedList';
 import type { Message } from '../../services/generated/api';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { formatDay } from '../../utils/dates';
+import { formatPastDay } from '../../utils/dates';
 import { ErrorState } from '../common/ErrorState';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
@@ -46,7 +46,7 @@ export function MessageList<Item extends Pick<Message, 'id' | 'sentAt'>>(
           <View style={styles.row}>
             {!(previous && moment(item.sentAt).isSame(previous.sentAt, 'day')) && (
               <Text variant="secondary" isCentered style={styles.day}>
-                {formatDay(item.sentAt)}
+                {formatPastDay(item.sentAt)}
               </Text>
             )}
             {renderMessage(item)}
@@ -56,7 +56,7 @@ export function MessageList<Item extends Pick<Message, 'id' | 'sentAt'>>(
       ListFooterComponent={list.isLoadingMore ? <ActivityIndicator style={layout.padded} /> : null}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      style={{ marginBottom }}
+      style={[styles.list, { marginBottom }]}
       contentContainerStyle={styles.content}
       onEndReached={list.loadMore}
     />
@@ -64,6 +64,8 @@ export function MessageList<Item extends Pick<Message, 'id' | 'sentAt'>>(
 }
 
 const styles = StyleSheet.create({
+  // The margin separates the app bar from a scrolled bubble, which has the same color.
+  list: { marginTop: 2 },
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.sm },
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   day: { paddingBottom: spacing.md, paddingTop: spacing.xs },

@@ -117,7 +117,9 @@ export function OutcomesReport({ range, pipelineId }: ReportProps) {
                       value={formatNumber(count)}
                       caption={joinDetails(formatRate(share), formatTotals(totals))}
                       fraction={share}
-                      onPress={() => openDeals(label, filters)}
+                      onPress={() =>
+                        openDeals(joinDetails(t('deals.statuses.lost'), label), filters)
+                      }
                     />
                   );
                 })}

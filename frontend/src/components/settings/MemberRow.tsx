@@ -26,9 +26,7 @@ function MemberDetails({ member }: MemberRowProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="secondary" numberOfLines={1}>
-        {member.email}
-      </Text>
+      <Text variant="secondary">{member.email}</Text>
       {member.hasTwoStep && (
         <View style={styles.twoStep}>
           <Icon name="shield-check" color="success" size={14} />
@@ -63,7 +61,7 @@ export function MemberRow({ member }: MemberRowProps) {
     <>
       <ListRow
         title={isInvited ? member.email : name}
-        titleLines={isInvited ? 1 : 2}
+        titleLines={isInvited ? 0 : 2}
         subtitle={isInvited ? roleName : <MemberDetails member={member} />}
         leading={<Avatar name={member.displayName} />}
         trailing={

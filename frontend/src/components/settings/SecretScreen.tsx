@@ -8,6 +8,7 @@ import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { SecretText } from '../common/SecretText';
 import { Text } from '../common/Text';
 
 interface SecretScreenProps {
@@ -33,7 +34,7 @@ export function SecretScreen(props: SecretScreenProps) {
       <ScrollContent>
         <Notice tone="warning" message={warning} />
         <Card variant="padded">
-          <Text selectable>{secret}</Text>
+          <SecretText text={secret} />
           <Button variant="tonal" icon="content-copy" label={copyLabel} onPress={copySecret} />
         </Card>
         <Text variant="secondary">{help}</Text>

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { StepCard } from '../common/StepCard';
 import { Text } from '../common/Text';
 import { CopyButton } from './CopyButton';
-import { SecretText } from './SecretText';
+import { SecretText } from '../common/SecretText';
 
 /** Splits `key` into lines of four groups of four characters. */
 function formatKey(key: string): string {

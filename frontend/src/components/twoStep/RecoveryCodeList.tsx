@@ -4,7 +4,7 @@ import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { CopyButton } from './CopyButton';
-import { SecretText } from './SecretText';
+import { SecretText } from '../common/SecretText';
 
 export function RecoveryCodeList({ codes }: { codes: string[] }) {
   const { t } = useTranslation();

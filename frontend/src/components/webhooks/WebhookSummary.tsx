@@ -25,7 +25,7 @@ export function WebhookSummary({ webhook }: { webhook: Webhook }) {
         <ListRow
           icon="power"
           title={t('webhooks.isEnabled')}
-          trailingControl={
+          trailing={
             <Switch
               label={t('webhooks.isEnabled')}
               value={webhook.isEnabled}

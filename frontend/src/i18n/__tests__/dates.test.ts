@@ -7,6 +7,7 @@ import {
   formatDateTime,
   formatFieldDate,
   formatMonth,
+  formatPastDay,
   formatTime,
   formatWeekdayDate,
 } from '../../utils/dates';
@@ -20,6 +21,7 @@ jest.mock('expo-localization', () => ({
 const afternoon = moment().month(2).date(14).hour(15).minute(30).toDate();
 
 afterEach(() => {
+  jest.restoreAllMocks();
   getLocales.mockReturnValue([]);
   getCalendars.mockReturnValue([{}]);
 });
@@ -95,4 +97,16 @@ it.each([
 ])('orders the weekday and the date as %s does', (language, expectedText) => {
   applyLanguage(language);
   expect(formatWeekdayDate('2027-01-15', 'short')).toBe(expectedText);
+});
+
+it.each([
+  ['2031-05-10', 'Today'],
+  ['2031-05-09', 'Yesterday'],
+  ['2031-05-08', 'Thursday'],
+  ['2031-05-04', 'Sunday'],
+  ['2031-05-03', 'May 3'],
+])('on May 10, writes the past day %s as %s', (date, expected) => {
+  applyLanguage('en');
+  jest.spyOn(Date, 'now').mockReturnValue(moment('2031-05-10T12:00').valueOf());
+  expect(formatPastDay(date)).toBe(expected);
 });

@@ -1,9 +1,8 @@
-import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/common/Card';
-import { ChipRow } from '../../components/common/ChipRow';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -15,23 +14,19 @@ import { CsvSection } from '../../components/finance/CsvSection';
 import { findSummary } from '../../components/finance/documents';
 import { RevenueCard } from '../../components/finance/RevenueCard';
 import { ShareList } from '../../components/finance/ShareList';
+import { RangeChip } from '../../components/reports/RangeChip';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useRouteParams } from '../../navigation/routes';
 import { api, type CurrencySummary } from '../../services/generated/api';
-import { resolvePastRange } from '../../utils/dateRanges';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import {
+  formatRange,
+  PAST_PRESETS,
+  type RangeChoice,
+  resolvePastRange,
+} from '../../utils/dateRanges';
 import { formatMoney } from '../../utils/money';
-
-const PERIODS = {
-  recentMonths: 'last6Months',
-  thisMonth: 'thisMonth',
-  lastMonth: 'lastMonth',
-  thisQuarter: 'thisQuarter',
-  lastQuarter: 'lastQuarter',
-  thisYear: 'thisYear',
-  lastYear: 'lastYear',
-} as const;
-
-type Period = keyof typeof PERIODS;
 
 function Breakdown({ summary }: { summary: CurrencySummary }) {
   const { t } = useTranslation();
@@ -76,23 +71,22 @@ function Breakdown({ summary }: { summary: CurrencySummary }) {
 
 export default function FinanceReportScreen() {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<Period>('recentMonths');
+  const [choice, setChoice] = useState<RangeChoice>('last6Months');
   const [currency, setCurrency] = useState(useRouteParams<'FinanceReport'>()?.currency);
-  const range = resolvePastRange(PERIODS[period]);
+  const range = resolvePastRange(choice);
   const { data, error, refresh } = useCachedQuery(api.endpoints.financeSummaryRetrieve, range);
   const summaries = data?.currencies ?? [];
   const summary = findSummary(summaries, currency);
-  const dates = [range.from, range.to].map((date) => moment(date).format('ll'));
   return (
-    <Screen title={t('finance.report.title')} subtitle={dates.join(' – ')}>
-      <ChipRow
-        options={(Object.keys(PERIODS) as Period[]).map((value) => ({
-          value,
-          label: t(`finance.periods.${value}`),
-        }))}
-        value={period}
-        onChange={setPeriod}
-      />
+    <Screen title={t('finance.report.title')} subtitle={formatRange(range)}>
+      <View style={[layout.wrap, styles.filters]}>
+        <RangeChip
+          presets={PAST_PRESETS}
+          value={choice}
+          resolveRange={resolvePastRange}
+          onChange={setChoice}
+        />
+      </View>
       <ScrollContent onRefresh={refresh}>
         {summary && (
           <>
@@ -119,3 +113,7 @@ export default function FinanceReportScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

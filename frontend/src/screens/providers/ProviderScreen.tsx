@@ -88,7 +88,12 @@ function ProviderDetail({ provider, onRefresh }: ProviderDetailProps) {
           <ListRow
             leading={<IconTile icon={icon} tone={tone} />}
             title={provider.provider}
-            subtitle={checkedAt ? formatDateTime(checkedAt) : t('providers.notChecked')}
+            subtitle={
+              checkedAt
+                ? t('providers.statusSince', { time: formatDateTime(checkedAt) })
+                : t('providers.notChecked')
+            }
+            subtitleLines={0}
             trailing={<ProviderStatusPill status={status} />}
           />
         </Card>

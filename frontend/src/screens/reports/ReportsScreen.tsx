@@ -16,6 +16,7 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import {
   formatRange,
+  PAST_PRESETS,
   type RangeChoice,
   type RangePreset,
   resolvePastRange,
@@ -25,17 +26,7 @@ import {
 type Direction = 'past' | 'future';
 
 const PRESETS: Record<Direction, RangePreset[]> = {
-  past: [
-    'last7Days',
-    'last30Days',
-    'thisMonth',
-    'lastMonth',
-    'thisQuarter',
-    'lastQuarter',
-    'last6Months',
-    'thisYear',
-    'lastYear',
-  ],
+  past: PAST_PRESETS,
   future: [
     'next30Days',
     'thisMonth',

@@ -66,13 +66,15 @@ export default function ExportScreen() {
               )}
             </Card>
             {finishedJobs.length > 0 && (
-              <Section title={t('settings.export.recent')}>
+              <Section
+                title={t('settings.export.recent')}
+                description={t('settings.export.retention')}
+              >
                 <Card>
                   {finishedJobs.map((job) => (
                     <ExportRow key={job.id} job={job} />
                   ))}
                 </Card>
-                <Text variant="secondary">{t('settings.export.retention')}</Text>
               </Section>
             )}
           </ScrollContent>
