@@ -66,7 +66,7 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Tab
         onLayout={() => centerTab(value, false)}
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = mirrorOffset(nativeEvent.contentOffset.x, maxOffset);
-          setIsAtEnd(scrollOffset.current >= maxOffset - END_TOLERANCE);
+          setIsAtEnd(isOverflowing && scrollOffset.current >= maxOffset - END_TOLERANCE);
         }}
       >
         {options.map((option) => {
