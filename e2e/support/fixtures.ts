@@ -2,16 +2,21 @@ import { test as base, expect, type Locator, type Page } from '@playwright/test'
 
 import { DIRECTION_RELOAD_KEY } from '../../frontend/src/store/storageKeys';
 import { type Account, createOrganization } from './accounts';
+import { appUrl } from './addresses';
 import { removeEmailProvider } from './providers';
 
 export { expect };
 
 /** Lays the app out from right to left in any language, as if its one reload had had no effect. */
 async function forceRightToLeft(page: Page): Promise<void> {
-  await page.addInitScript((reloadKey) => {
-    localStorage.setItem('layout-direction', 'rtl');
-    localStorage.setItem(reloadKey, 'ltr');
-  }, DIRECTION_RELOAD_KEY);
+  await page.addInitScript(
+    ([origin, reloadKey]) => {
+      if (window.origin !== origin) return;
+      localStorage.setItem('layout-direction', 'rtl');
+      localStorage.setItem(reloadKey, 'ltr');
+    },
+    [appUrl, DIRECTION_RELOAD_KEY],
+  );
 }
 
 export const test = base.extend<{ owner: Account }>({
