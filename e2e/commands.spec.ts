@@ -96,3 +96,10 @@ test('a deletion asks again, and a command opens the emptied list', async ({ pag
   await expect(page).toHaveURL(/contacts$/);
   expect((await owner.get('/contacts')).results).toEqual([]);
 });
+
+test('an ambiguous time leaves the due date empty, with a question', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await enterCommand(page, 'task call back tomorrow at three or four');
+  await expect(getText(page, /The time is not clear/)).toBeVisible();
+  await expect(getText(page, 'Not set')).toBeVisible();
+});
