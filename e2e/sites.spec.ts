@@ -32,7 +32,7 @@ async function listHeadings(owner: Account, pageId: string): Promise<string[]> {
   return blocks.map(({ heading }: { heading: string }) => heading);
 }
 
-test('a page built in the app brings in a contact, a score and a meeting', async ({
+test('a page built in the app produces a contact, a score and a meeting', async ({
   page,
   browser,
   owner,

@@ -16,7 +16,7 @@ from onefold.core.models import Organization
 from onefold.inbox.models import Channel, Purpose
 from onefold.inbox.sending import MessageContent
 
-# PostgreSQL text cannot hold NUL, so no stored value can imitate a slot.
+# PostgreSQL text cannot hold NUL, so no stored value can contain a slot marker.
 SLOT = re.compile(r"\0(\w+)\0")
 SLOT_NAMES = ("title", "body", "text", "unsubscribe_url")
 

@@ -7,7 +7,7 @@ from onefold.core.serializers import Row
 from onefold.duplicates.values import combine_values, list_conflicting_fields
 from onefold.guests.services import list_merged_guests
 
-# The records that users know by name. Rows of other models move too.
+# The models that the preview lists. Rows of other models move too.
 COUNTED_MODELS = {
     "deals": "deals.Deal",
     "tasks": "tasks.Task",

@@ -18,7 +18,7 @@ from onefold.files.rollbacks import track_write
 from onefold.providers.models import Bucket
 from onefold.providers.storage import read_object, save_object
 
-# Control characters, and the direction overrides that disguise an extension.
+# Control characters, and the direction overrides that spoof an extension.
 HIDDEN_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 
 

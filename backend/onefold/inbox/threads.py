@@ -127,7 +127,7 @@ def find_replayed_message(
 
 
 def add_message(thread: Thread, message: Message, files: Sequence[StoredFile] = ()) -> None:
-    """Save `message` in `thread`, and tell the thread's readers after commit."""
+    """Save `message` in `thread`, and notify the thread's readers after commit."""
     message.thread = thread
     message.search_text = build_search_text(message)
     # A stored message is not locked, and a delivery report can have changed its status.

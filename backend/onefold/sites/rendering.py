@@ -54,7 +54,7 @@ def load_references(rows: Any, blocks: list[Row], name: str) -> dict[str, Any]:
 
 
 def build_sections(site_request: SiteRequest, blocks: list[Row]) -> list[Row]:
-    """Return `blocks` with their records, without those whose record is gone or turned off.
+    """Return `blocks` with their records, without those whose record is deleted or disabled.
 
     Only a preview shows the blocks that hold made-up quotes or prices.
     """

@@ -133,7 +133,7 @@ def test_removal_deletes_personal_rows(api, other_member):
     assert not Notification.objects.exists()
 
 
-def test_leaving_hands_records_to_the_owner(owner, other_member):
+def test_leaving_reassigns_records_to_the_owner(owner, other_member):
     ContactFactory(owner=other_member.user)
     sign_in(other_member).post("/organization/leave")
     assert Contact.objects.get().owner == owner.user

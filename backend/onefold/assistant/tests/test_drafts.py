@@ -35,7 +35,7 @@ def test_draft_records_no_event(api, ai_standin, draft_path):
     assert Event.objects.count() == event_count
 
 
-def test_draft_without_a_provider_says_to_add_one(api, draft_path):
+def test_draft_without_a_provider_returns_a_setup_error(api, draft_path):
     assert api.post(draft_path, BRIEF).json()["message"] == "Add an AI provider in Settings."
 
 

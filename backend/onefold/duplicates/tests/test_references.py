@@ -79,7 +79,7 @@ def test_merge_leaves_no_row_pointing_at_the_merged_contact(db):
             assert response.status_code == 200, response.content
         connection.check_constraints()
         assert find_columns(source_ids) == set()
-        # The rows moved, and did not vanish with their contact.
+        # The rows moved, and were not deleted with their contact.
         assert list_foreign_key_columns() - find_columns([target.id]) == {
             "duplicates.DistinctPair.contact_id",
             "duplicates.DistinctPair.other_contact_id",
