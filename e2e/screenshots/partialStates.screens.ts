@@ -54,6 +54,15 @@ test('contact tabs that fail to load', async ({ page, owner }) => {
   await captureScreen(page, 'partial/contact-messages-error');
 });
 
+test("a deal's sections that fail to load", async ({ page, owner }) => {
+  const { id } = await owner.post('/deals', { title: 'Loft' });
+  const failRequests = await holdRequests(page, /^\/(tasks|proposals|attachments)$/);
+  failRequests();
+  await openApp(page, owner, `/deals/${id}`);
+  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'partial/deal-sections-error');
+});
+
 test('a record picker that fails to load', async ({ page, owner }) => {
   const failRequests = await holdRequests(page, /^\/contacts$/);
   await openApp(page, owner, '/task-form');

@@ -3,6 +3,7 @@ import { AxiosError } from 'axios';
 
 import { createEnvironment } from '../../testing/environment';
 import { advanceTime, openLink, renderApp } from '../../testing/renderApp';
+import { dealsResource } from '../resources/deals';
 
 const COMPANY_SUMMARY = { contactCount: 7, openTotals: [], wonTotals: [] };
 
@@ -12,6 +13,7 @@ async function openWithFailure(link, pattern) {
   const { adapter, documents } = environment.server;
   const failure = { pattern };
   documents.set('/companies/summary', COMPANY_SUMMARY);
+  environment.server.saveRecord('deals', { ...dealsResource.defaults, id: 'loft', title: 'Loft' });
   environment.services.httpAdapter = async (config) => {
     if (!failure.pattern?.test(config.url)) return adapter(config);
     const response = { status: 500, data: '', headers: {}, config };
@@ -52,4 +54,10 @@ it('does not report a free day when the meetings fail to load', async () => {
   await openWithFailure('calendar', /^\/meetings$/);
   expect(screen.getByText('Couldn’t load this')).toBeTruthy();
   expect(screen.queryByText(/Nothing planned/)).toBeNull();
+});
+
+it("offers Retry when a deal's tasks fail to load", async () => {
+  await openWithFailure('deals/loft', /^\/tasks$/);
+  expect(screen.getByText('Add task')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeTruthy();
 });

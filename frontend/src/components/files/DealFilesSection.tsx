@@ -7,6 +7,7 @@ import { attachmentsResource } from '../../resources/attachments';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { SectionError } from '../common/SectionError';
 import { AttachmentRow } from './AttachmentRow';
 import { FileSourceSheet } from './FileSourceSheet';
 import { UploadRow } from './UploadRow';
@@ -14,13 +15,14 @@ import { useAttachmentUploads } from './useAttachmentUploads';
 
 export default function DealFilesSection({ deal }: SlotProps['dealSection']) {
   const { t } = useTranslation();
-  const { items } = useRecordList(attachmentsResource, { dealId: deal.id, limit: 200 });
+  const list = useRecordList(attachmentsResource, { dealId: deal.id, limit: 200 });
   const { uploads, addFiles } = useAttachmentUploads({ dealId: deal.id });
   const sourceSheet = useDisclosure();
   return (
     <Section title={t('files.title')}>
+      <SectionError lists={[list]} />
       <Card>
-        {items.map((attachment) => (
+        {list.items.map((attachment) => (
           <AttachmentRow key={attachment.id} attachment={attachment} />
         ))}
         {uploads.map((upload) => (

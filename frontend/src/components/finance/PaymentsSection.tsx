@@ -11,13 +11,14 @@ import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { SectionError } from '../common/SectionError';
 
 export function PaymentsSection({ invoiceId }: { invoiceId: string }) {
   const { t } = useTranslation();
 
   const { runConfirmed } = useConfirmedAction();
   const [destroyPayment] = usePaymentsDestroyMutation();
-  const { items } = usePagedList<Payment>('/payments', { invoiceId, limit: 200 });
+  const list = usePagedList<Payment>('/payments', { invoiceId, limit: 200 });
 
   async function removePayment({ id, kind }: Payment, amount: string): Promise<void> {
     const confirmation = {
@@ -65,10 +66,10 @@ export function PaymentsSection({ invoiceId }: { invoiceId: string }) {
     );
   }
 
-  if (items.length === 0) return null;
+  if (list.items.length === 0) return <SectionError lists={[list]} />;
   return (
     <Section title={t('finance.payment.list')}>
-      <Card>{items.map(renderPayment)}</Card>
+      <Card>{list.items.map(renderPayment)}</Card>
     </Section>
   );
 }

@@ -7,17 +7,19 @@ import { tasksResource } from '../../resources/tasks';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { SectionError } from '../common/SectionError';
 import { TaskRow } from './TaskRow';
 
 export default function DealTasksSection({ deal }: SlotProps['dealSection']) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { items } = useRecordList(tasksResource, { dealId: deal.id, limit: 200 });
+  const list = useRecordList(tasksResource, { dealId: deal.id, limit: 200 });
   const links = { dealId: deal.id, contactId: deal.contactId ?? undefined };
   return (
     <Section title={t('tasks.title')}>
+      <SectionError lists={[list]} />
       <Card>
-        {items.map((task) => (
+        {list.items.map((task) => (
           <TaskRow key={task.id} task={task} />
         ))}
         <ListRow
