@@ -32,7 +32,11 @@ export function EntryList({ dates, entries }: EntryListProps) {
         return (
           <Section key={date} title={formatWeekdayDate(date)}>
             <Card>
-              {rows.length > 0 ? rows : <ListRow title={t('scheduling.calendar.freeDay')} />}
+              {rows.length > 0 ? (
+                rows
+              ) : (
+                <ListRow title={t('scheduling.calendar.freeDay')} titleColor="secondary" />
+              )}
             </Card>
           </Section>
         );

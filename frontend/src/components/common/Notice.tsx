@@ -21,6 +21,9 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', icon, action, isBanner }: NoticeProps) {
   const backgroundColor = usePalette().tones[tone].fill;
   const isLargeText = useIsLargeText();
+  // A banner does not scroll, so in large text it omits its icon to keep the action in the row.
+  const isSingleRow = isLargeText && isBanner && action !== undefined;
+  const isWide = isLargeText && !isSingleRow;
   const defaultIcon = tone === 'error' ? 'alert-circle-outline' : 'information-outline';
   useAnnouncement(tone === 'error' && message);
   return (
@@ -29,11 +32,11 @@ export function Notice({ message, tone = 'info', icon, action, isBanner }: Notic
       aria-live={tone === 'error' ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor }, !isBanner && styles.rounded]}
     >
-      <Icon name={icon ?? defaultIcon} color={tone} size={20} />
+      {!isSingleRow && <Icon name={icon ?? defaultIcon} color={tone} size={20} />}
       <Text
         variant="action"
         color={tone}
-        style={[layout.fill, styles.message, isLargeText && styles.wideMessage]}
+        style={[layout.fill, styles.message, isWide && styles.wideMessage]}
         maxFontSizeMultiplier={CONTROL_FONT_SCALE}
       >
         {message}

@@ -22,6 +22,7 @@ export default function CertificatesScreen() {
   const search = useDebouncedValue(typedSearch.trim() || undefined);
   const url = isLearner ? '/learning/certificates' : '/certificates';
   const list = usePagedList<Certificate>(url, { search });
+  const isEmpty = !typedSearch && !search && !list.isLoading && list.items.length === 0;
   const action = isLearner
     ? {
         label: t('courses.myCourses'),
@@ -32,7 +33,8 @@ export default function CertificatesScreen() {
     <Screen
       title={t('courses.certificates')}
       headerContent={
-        !isLearner && (
+        !isLearner &&
+        !isEmpty && (
           <SearchField
             value={typedSearch}
             placeholder={t('common.search')}

@@ -28,6 +28,7 @@ export default function TagsScreen() {
   const { mergeTag, deleteTag, isRunning } = useTagActions();
   const params = { search: useDebouncedValue(search.trim()) || undefined };
   const list = usePagedList<TagUsage>('/tags/usage', params);
+  const isEmpty = !search && !params.search && !list.isLoading && list.items.length === 0;
   const otherNames = useTagNames().filter((name) => name !== tag?.name);
   const blockers = tag?.references.filter((each) => each.blocksDeletion) ?? [];
   const renderTag = (usage: TagUsage) => (
@@ -44,7 +45,9 @@ export default function TagsScreen() {
     <Screen
       title={t('tags.title')}
       headerContent={
-        <SearchField value={search} placeholder={t('tags.search')} onChange={setSearch} />
+        !isEmpty && (
+          <SearchField value={search} placeholder={t('tags.search')} onChange={setSearch} />
+        )
       }
     >
       {isRunning && <Notice isBanner icon="progress-clock" message={t('tags.updating')} />}
