@@ -7,7 +7,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { CertificateRow } from '../../components/courses/CertificateRow';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Certificate } from '../../services/generated/api';
 
@@ -22,7 +22,7 @@ export default function CertificatesScreen() {
   const search = useDebouncedValue(typedSearch.trim() || undefined);
   const url = isLearner ? '/learning/certificates' : '/certificates';
   const list = usePagedList<Certificate>(url, { search });
-  const isEmpty = !typedSearch && !search && !list.isLoading && list.items.length === 0;
+  const isEmpty = !typedSearch && !search && !list.isLoading && !hasRowsOrError(list);
   const action = isLearner
     ? {
         label: t('courses.myCourses'),

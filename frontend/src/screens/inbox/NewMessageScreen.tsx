@@ -63,7 +63,6 @@ function NewMessage({ contact }: { contact: Contact }) {
           </Section>
         ) : (
           <EmptyState
-            isCompact
             icon="message-text-outline"
             title={t('inbox.newMessage')}
             message={t('inbox.writeFirst')}

@@ -95,7 +95,6 @@ function ThreadDetail({ thread }: { thread: Thread }) {
         renderMessage={(message) => <MessageBubble message={message} thread={heading} />}
         empty={
           <EmptyState
-            isCompact
             icon="forum-outline"
             title={t('inbox.noMessages')}
             message={t('inbox.writeFirst')}

@@ -33,19 +33,7 @@ export default function ClientHubScreen() {
   const contactSheet = useDisclosure();
   const addLabel = t(showsClients ? 'portal.hub.addClient' : 'portal.hub.sendContract');
   const action = { label: addLabel, icon: 'plus', onPress: contactSheet.open } as const;
-  const listProps = {
-    onClearFilters: search !== '' && (() => setSearch('')),
-    header: (
-      <TabStrip
-        options={[
-          { value: 'clients', label: t('portal.hub.clients') },
-          { value: 'contracts', label: t('portal.contracts') },
-        ]}
-        value={view}
-        onChange={setView}
-      />
-    ),
-  };
+  const onClearFilters = search !== '' && (() => setSearch(''));
   return (
     <Screen
       title={t('portal.hub.title')}
@@ -60,9 +48,17 @@ export default function ClientHubScreen() {
         }
       }
     >
+      <TabStrip
+        options={[
+          { value: 'clients', label: t('portal.hub.clients') },
+          { value: 'contracts', label: t('portal.contracts') },
+        ]}
+        value={view}
+        onChange={setView}
+      />
       {showsClients ? (
         <PagedList
-          {...listProps}
+          onClearFilters={onClearFilters}
           list={clients}
           renderRow={renderClient}
           empty={{
@@ -74,7 +70,7 @@ export default function ClientHubScreen() {
         />
       ) : (
         <PagedList
-          {...listProps}
+          onClearFilters={onClearFilters}
           list={contracts}
           renderRow={renderContract}
           empty={{

@@ -12,7 +12,7 @@ import { TagRow } from '../../components/tags/TagRow';
 import { useTagActions } from '../../components/tags/useTagActions';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useTagNames } from '../../hooks/useTagNames';
 import { useAppNavigation } from '../../navigation/routes';
 import type { TagUsage } from '../../services/generated/api';
@@ -28,7 +28,7 @@ export default function TagsScreen() {
   const { mergeTag, deleteTag, isRunning } = useTagActions();
   const params = { search: useDebouncedValue(search.trim()) || undefined };
   const list = usePagedList<TagUsage>('/tags/usage', params);
-  const isEmpty = !search && !params.search && !list.isLoading && list.items.length === 0;
+  const isEmpty = !search && !params.search && !list.isLoading && !hasRowsOrError(list);
   const otherNames = useTagNames().filter((name) => name !== tag?.name);
   const blockers = tag?.references.filter((each) => each.blocksDeletion) ?? [];
   const renderTag = (usage: TagUsage) => (

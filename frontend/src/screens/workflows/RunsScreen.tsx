@@ -5,7 +5,7 @@ import { ChipRow } from '../../components/common/ChipRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { RunRow } from '../../components/workflows/RunRow';
-import { usePagedList } from '../../hooks/usePagedList';
+import { hasRowsOrError, usePagedList } from '../../hooks/usePagedList';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../navigation/routes';
 import { workflowsResource } from '../../resources/workflows';
@@ -21,13 +21,14 @@ export default function RunsScreen() {
   const [status, setStatus] = useState('');
   const workflow = useRecord(workflowsResource, id).data;
   const list = usePagedList<WorkflowRun>(`/workflows/${id}/runs`, status ? { status } : {});
+  const isEmpty = !status && !list.isLoading && !hasRowsOrError(list);
   const options = [
     { value: '', label: t('common.all') },
     ...STATUSES.map((value) => ({ value, label: t(`workflows.statuses.${value}`) })),
   ];
   return (
     <Screen title={t('workflows.runLog')} subtitle={workflow?.name}>
-      <ChipRow options={options} value={status} onChange={setStatus} />
+      {!isEmpty && <ChipRow options={options} value={status} onChange={setStatus} />}
       <PagedList
         list={list}
         renderRow={renderRow}
