@@ -76,7 +76,7 @@ export default function CalendarScreen() {
     }
     return (
       <>
-        {(error || isEmpty) && (
+        {(error || (isEmpty && isTimeline)) && (
           <View style={styles.notice}>
             {error ? (
               <ErrorNotice error={error} onRetry={refresh} />
