@@ -9,6 +9,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { ContactSummaryRow } from '../../components/duplicates/ContactSummaryRow';
 import { MergeEffects } from '../../components/duplicates/MergeEffects';
 
@@ -139,7 +140,11 @@ export default function MergeScreen() {
     refresh: async () => refetch(),
   };
   return (
-    <QueryScreen query={query} title={t('duplicates.mergeTitle')}>
+    <QueryScreen
+      skeleton={<SkeletonSections rowCounts={[2, 4]} />}
+      query={query}
+      title={t('duplicates.mergeTitle')}
+    >
       {(preview) => (
         <MergeReview preview={preview} isRefreshing={isFetching} onChooseTarget={setTargetId} />
       )}

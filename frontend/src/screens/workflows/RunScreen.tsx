@@ -10,6 +10,7 @@ import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
+import { SkeletonSections } from '../../components/common/SkeletonSections';
 import { RunSteps } from '../../components/workflows/RunSteps';
 import { StatusPill } from '../../components/workflows/StatusPill';
 import { hasEmailStep } from '../../components/workflows/stepList';
@@ -53,9 +54,17 @@ export default function RunScreen() {
   }
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen
+      skeleton={<SkeletonSections summaryRowCount={1} rowCounts={[4]} />}
+      query={query}
+      title={title}
+    >
       {(run) => (
-        <QueryScreen query={catalogQuery} title={title}>
+        <QueryScreen
+          skeleton={<SkeletonSections summaryRowCount={1} rowCounts={[4]} />}
+          query={catalogQuery}
+          title={title}
+        >
           {(catalog) => (
             <Screen title={title} subtitle={run.workflowName} footer={renderFooter(run)}>
               <ScrollContent onRefresh={query.refresh}>
