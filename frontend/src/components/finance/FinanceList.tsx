@@ -6,7 +6,6 @@ import { type ExpenseCategory, expensesResource } from '../../resources/expenses
 import { invoicesResource } from '../../resources/invoices';
 import { proposalsResource } from '../../resources/proposals';
 import type { Invoice, Proposal } from '../../services/generated/api';
-import type { ButtonProps } from '../common/Button';
 import { PagedList } from '../common/PagedList';
 import { renderDocumentRow } from './DocumentRow';
 import { renderExpenseRow } from './ExpenseRow';
@@ -26,14 +25,13 @@ interface FinanceListProps {
   filter: FinanceFilter | undefined;
   search: string;
   renderHeader(hasListError: boolean): ReactElement;
-  createAction: ButtonProps;
   /** Refreshes the header's data along with the list. */
   onRefresh(): Promise<unknown>;
   onClearFilters(): void;
 }
 
 export function FinanceList(props: FinanceListProps) {
-  const { tab, filter, search, renderHeader, createAction, onRefresh, onClearFilters } = props;
+  const { tab, filter, search, renderHeader, onRefresh, onClearFilters } = props;
   const { t } = useTranslation();
   const isSkipped = (name: FinanceTab) => ({ skip: tab !== name });
   const invoiceFilter =
@@ -61,7 +59,6 @@ export function FinanceList(props: FinanceListProps) {
       icon: EMPTY_ICONS[tab],
       title: t(`finance.empty.${tab}.title`),
       message: t(`finance.empty.${tab}.message`),
-      action: createAction,
     },
     onClearFilters: Boolean(filter || search) && onClearFilters,
   };

@@ -4,6 +4,7 @@ import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { getThreadTitle } from '../../resources/threads';
 import type { Thread } from '../../services/generated/api';
+import { isolateLabel } from '../../utils/bidi';
 import { CHANNEL_ICONS } from '../../utils/messages';
 import { joinDetails } from '../../utils/text';
 import { IconTile } from '../common/IconTile';
@@ -24,7 +25,9 @@ export function ThreadRow({ thread, isOnContact }: ThreadRowProps) {
   const navigation = useAppNavigation();
   const isOwn = thread.lastAuthorId === useWorkspace().user.id;
   const isNamedInTitle = thread.participantNames.length === 1;
-  const author = isOwn ? t('inbox.you') : !isNamedInTitle && thread.lastAuthorName?.split(' ')[0];
+  const author = isOwn
+    ? isolateLabel(t('inbox.you'))
+    : !isNamedInTitle && thread.lastAuthorName?.split(' ')[0];
   const text =
     thread.preview || t(thread.lastMessageStatus ? 'inbox.attachment' : 'inbox.noMessages');
   const subject = thread.channel === 'email' ? thread.subject : '';
@@ -36,7 +39,7 @@ export function ThreadRow({ thread, isOnContact }: ThreadRowProps) {
       subtitle={
         thread.lastMessageStatus === 'failed' ? (
           <Text variant="secondary" color="error" numberOfLines={1}>
-            {joinDetails(t('inbox.statuses.failed'), text)}
+            {joinDetails(isolateLabel(t('inbox.statuses.failed')), text)}
           </Text>
         ) : (
           <SyncStatus recordId={thread.id}>{preview}</SyncStatus>

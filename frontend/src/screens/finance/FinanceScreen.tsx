@@ -51,11 +51,6 @@ export default function FinanceScreen() {
   const filterSheet = useDisclosure();
   const isSearching = search !== undefined;
   const [noun, formRoute] = CREATE_ACTIONS[tab];
-  const createAction = {
-    label: t(`finance.${noun}.new`),
-    icon: 'plus',
-    onPress: () => navigation.navigate(formRoute),
-  } as const;
   const filterOptions: { value: FinanceFilter; label: string }[] =
     tab === 'expenses'
       ? EXPENSE_CATEGORIES.map((value) => ({ value, label: t(`finance.categories.${value}`) }))
@@ -117,12 +112,12 @@ export default function FinanceScreen() {
       }
       fab={{
         label: t(`finance.${noun}.name`),
-        accessibilityLabel: createAction.label,
-        onPress: createAction.onPress,
+        accessibilityLabel: t(`finance.${noun}.new`),
+        onPress: () => navigation.navigate(formRoute),
       }}
     >
       <FinanceList
-        {...{ tab, filter, renderHeader, createAction }}
+        {...{ tab, filter, renderHeader }}
         search={search?.trim() ?? ''}
         onRefresh={summaryQuery.refresh}
         onClearFilters={() => {

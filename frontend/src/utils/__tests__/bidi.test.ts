@@ -1,4 +1,4 @@
-import { resolveTextDirection } from '../bidi';
+import { isolateLabel, resolveTextDirection } from '../bidi';
 
 test.each(['+1 415 555 0100', '123@example.com', 'Call Ana.', 'Hi {الاسم}, thanks.'])(
   '%s stays left-to-right',
@@ -24,4 +24,11 @@ test('an Arabic date is separated from the Latin detail before it', () => {
 
 test('a Latin detail that starts with a number is isolated', () => {
   expect(resolveTextDirection('اليوم · 42 KB').text).toBe('اليوم\u200f · \u206642 KB\u2069');
+});
+
+test.each([
+  ['See you at 10', 'ltr'],
+  ['أراك غدًا', 'rtl'],
+])('"%s" keeps its direction after an isolated label', (text, expectedDirection) => {
+  expect(resolveTextDirection(`${isolateLabel('أنت')}: ${text}`).direction).toBe(expectedDirection);
 });
