@@ -87,6 +87,7 @@ export function QuestionEditor({ form, index, menu }: QuestionEditorProps) {
           variant="text"
           icon="plus"
           label={t('courses.addAnswer')}
+          style={styles.addButton}
           onPress={() => setOptions([...options, ''])}
         />
       )}
@@ -99,4 +100,5 @@ const styles = StyleSheet.create({
   // An icon button's own padding overlaps the card's, which leaves more width for the text.
   startButton: { marginStart: -spacing.md },
   endButton: { marginEnd: -spacing.md },
+  addButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm, marginStart: -spacing.sm },
 });

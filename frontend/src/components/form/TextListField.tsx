@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { FieldMessage } from './FieldMessage';
@@ -29,7 +30,7 @@ export function TextListField<Values extends FieldValues>(props: TextListFieldPr
             style={layout.fill}
           />
           <IconButton
-            icon="minus-circle-outline"
+            icon="close"
             label={t('common.removeItem', { label })}
             onPress={() => field.onChange(values.filter((_, position) => position !== index))}
           />
@@ -48,6 +49,6 @@ export function TextListField<Values extends FieldValues>(props: TextListFieldPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md },
   addButton: { alignSelf: 'flex-start', marginVertical: -8, marginStart: -8 },
 });

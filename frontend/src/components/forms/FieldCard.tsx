@@ -58,6 +58,7 @@ export function FieldCard({ control, index, isExpanded, menu, onPress }: FieldCa
           name={`${name}.options`}
           label={t('forms.option')}
           addLabel={t('forms.addOption')}
+          wrapsText
           onFocus={isExpanded ? undefined : onPress}
         />
       )}

@@ -3,12 +3,14 @@ import moment from 'moment';
 
 import type { Submission, SubmittedField } from '../../services/generated/api';
 import { formatList } from '../../utils/lists';
+import { formatPhone } from '../../utils/text';
 
 /** Returns the answer to `field` in the user's words, or '' where the visitor gave none. */
 export function formatAnswer({ values }: Submission, field: SubmittedField, t: TFunction): string {
   const value = values[field.key] ?? '';
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
   if (Array.isArray(value)) return formatList(value);
+  if (field.type === 'phone') return formatPhone(value);
   return field.type === 'date' && value ? moment(value, 'YYYY-MM-DD').format('ll') : value;
 }
 

@@ -67,7 +67,7 @@ export function ItemsEditor({ control, type }: ItemsEditorProps) {
                 onRemove={fields.length > 1 ? remove : undefined}
               />
             </View>
-            <TextField {...bindField('title')} label={t(`sites.items.${type}.title`)} />
+            <TextField {...bindField('title')} label={t(`sites.items.${type}.title`)} wrapsText />
             {(type === 'pricing' || type === 'testimonial') && (
               <TextField {...bindField('detail')} label={t(`sites.items.${type}.detail`)} />
             )}

@@ -72,7 +72,7 @@ function BlockForm({ page }: { page: Page }) {
       )}
       {hasPart(type, 'intro') && (
         <Card variant="padded">
-          <TextField control={control} name="heading" label={t('sites.heading')} />
+          <TextField control={control} name="heading" label={t('sites.heading')} wrapsText />
           <TextField control={control} name="text" label={t('sites.text')} multiline />
           <TextField control={control} name="eyebrow" label={t('sites.eyebrow')} />
           {type === 'booking' && (
@@ -98,7 +98,7 @@ function BlockForm({ page }: { page: Page }) {
             />
           )}
           {type === 'image' && (
-            <TextField control={control} name="text" label={t('sites.caption')} />
+            <TextField control={control} name="text" label={t('sites.caption')} wrapsText />
           )}
           {type === 'hero' && !hasImage && (
             <SelectField

@@ -34,13 +34,13 @@ export default function NewSiteScreen() {
   });
   const { field } = useController({ control: form.control, name: 'template' });
   const options: ThemeOption<Values['template']>[] = [
-    ...listTemplateOptions(data?.results ?? []),
     {
       value: '',
       label: t('sites.blank'),
       description: t('sites.blankSummary'),
       preview: { theme: 'modern', color: organization.brandColor, headline: organization.name },
     },
+    ...listTemplateOptions(data?.results ?? []),
   ];
 
   async function submitSite({ name, template }: Values) {

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LinkRow } from '../../components/common/LinkRow';
 import { Notice } from '../../components/common/Notice';
+import { Pill } from '../../components/common/Pill';
 import { QueryScreen } from '../../components/common/QueryScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -74,16 +76,19 @@ function PageEditor({ page, onRefresh }: { page: Page; onRefresh(): Promise<unkn
         style={layout.fill}
         onPress={openDraft}
       />
-      <Button
-        variant={status === 'live' ? 'tonal' : 'filled'}
-        tone="success"
-        icon={status === 'live' ? 'check' : undefined}
-        label={t(status === 'live' ? 'sites.upToDate' : 'sites.publish')}
-        isLoading={actions.isBusy}
-        disabled={status === 'live' || blocks.length === 0}
-        style={layout.fill}
-        onPress={actions.publishPage}
-      />
+      {status === 'live' ? (
+        <View style={styles.status}>
+          <Pill tone="success" icon="check" label={t('sites.upToDate')} />
+        </View>
+      ) : (
+        <Button
+          label={t('sites.publish')}
+          isLoading={actions.isBusy}
+          disabled={blocks.length === 0}
+          style={layout.fill}
+          onPress={actions.publishPage}
+        />
+      )}
     </>
   );
   return (
@@ -153,3 +158,7 @@ export default function PageEditorScreen() {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});

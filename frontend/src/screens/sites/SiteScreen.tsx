@@ -98,7 +98,7 @@ function SiteDetail({ site, onRefresh }: { site: Site; onRefresh(): Promise<unkn
             icon="account-plus-outline"
             tone="success"
             value={formatNumber(site.submissionCount)}
-            label={t('forms.submissions')}
+            label={t('sites.leads')}
           />
         </View>
         {entryPage && (
