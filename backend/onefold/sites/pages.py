@@ -5,7 +5,7 @@ from uuid import UUID
 
 from django.db import IntegrityError, transaction
 from django.db.models import Max
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.text import slugify
 from django.utils.translation import gettext as _
 from rest_framework.exceptions import ValidationError
@@ -91,7 +91,8 @@ def insert_page(actor: Actor, site: Site, values: Row) -> Page:
     if "position" not in values:
         page.position = pages.aggregate(last=Max("position", default=-1))["last"] + 1
     if "navigation_label" not in values:
-        page.navigation_label = _("Home") if page.path == HOME_PATH else page.title[:30]
+        with translation.override(actor.organization.locale):
+            page.navigation_label = _("Home") if page.path == HOME_PATH else page.title[:30]
     save_content(page)
     record_event(actor, "created", page)
     return page

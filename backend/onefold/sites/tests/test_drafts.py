@@ -27,6 +27,12 @@ def test_template_uses_the_organization_language(api):
     assert Page.objects.get().blocks[0]["heading"].startswith("Wir schaffen Marken")
 
 
+def test_home_navigation_label_uses_the_organization_language(api):
+    api.patch("/organization", {"locale": "ja"})
+    api.post("/sites", {"name": "A"}, HTTP_ACCEPT_LANGUAGE="en")
+    assert Page.objects.get().navigation_label == "ホーム"
+
+
 def test_template_without_a_booking_page_leads_to_its_form(api):
     api.post("/sites", {"name": "A", "template": "coach"})
     blocks = api.post(f"/pages/{Page.objects.get().id}/publish").json()["blocks"]

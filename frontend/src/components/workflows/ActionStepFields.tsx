@@ -55,6 +55,7 @@ export function ActionStepFields(props: ActionStepFieldsProps) {
         currencyHelp={currencySource && t(`workflows.currencyOf.${currencySource}`)}
         hiddenNames={[...dates, ...records].map(({ name }) => name)}
       />
+      {hasOwnerDefault && <Text variant="secondary">{t('workflows.ownerDefault')}</Text>}
       {dates.map(({ name, label, kind, required }) => (
         <OptionInput
           key={name}
@@ -70,7 +71,6 @@ export function ActionStepFields(props: ActionStepFieldsProps) {
           onChange={(value) => onChange(setParam(params, name, String(value)))}
         />
       ))}
-      {hasOwnerDefault && <Text variant="secondary">{t('workflows.ownerDefault')}</Text>}
       {records.length === parameters.length && (
         <Text variant="secondary">{t('workflows.noSettings')}</Text>
       )}

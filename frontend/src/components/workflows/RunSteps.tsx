@@ -27,7 +27,7 @@ export function RunSteps({ catalog, steps, isDryRun }: RunStepsProps) {
           <ListRow
             key={index}
             leading={<IconTile icon={icon} tone={step.at ? tone : 'neutral'} />}
-            title={tone === 'info' ? title : `${label}: ${title}`}
+            title={tone === 'info' ? title : t('workflows.labeledValue', { label, value: title })}
             titleLines={0}
             subtitle={
               // Separate texts, since the message can have another direction than the time.

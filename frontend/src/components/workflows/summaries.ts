@@ -30,10 +30,16 @@ export function getStepTone(type: string): Tone {
   return STEP_TONES[type] ?? 'info';
 }
 
-function listOptionTexts(catalog: Catalog, { type, params }: WorkflowTrigger): string[] {
+function listOptionTexts(
+  catalog: Catalog,
+  { type, params }: WorkflowTrigger,
+  t: TFunction,
+): string[] {
   return listOptions(catalog, type, params).map((option) => {
     const text = formatOption(option, params);
-    return text && option.kind === 'number' ? `${option.label}: ${text}` : text;
+    return text && option.kind === 'number'
+      ? t('workflows.labeledValue', { label: option.label, value: text })
+      : text;
   });
 }
 
@@ -44,7 +50,7 @@ export function summarizeTrigger(catalog: Catalog, trigger: WorkflowTrigger, t: 
     tone: 'violet',
     label: t('workflows.when'),
     title: definition?.label ?? t('workflows.chooseTrigger'),
-    description: joinDetails(...listOptionTexts(catalog, trigger)),
+    description: joinDetails(...listOptionTexts(catalog, trigger, t)),
   } satisfies Summary;
 }
 
@@ -54,6 +60,14 @@ function describeWait(params: ActionParams, t: TFunction): string {
     ? t('workflows.until', { time: formatDateTime(getParam(params, 'until')) })
     : t(`workflows.units.${unit}`, { count: Number(params.amount) || 1 });
   return params.stopOnReply ? t('workflows.stopOnReply', { period }) : period;
+}
+
+function describeCondition(catalog: Catalog, { type, params }: WorkflowStep, t: TFunction): string {
+  const { field, key, operator, value } = Object.fromEntries(
+    listOptions(catalog, type, params).map((option) => [option.name, formatOption(option, params)]),
+  );
+  const subject = [field, key].filter(Boolean).join(' ');
+  return t(value ? 'workflows.comparison' : 'workflows.predicate', { subject, operator, value });
 }
 
 function describeAction(catalog: Catalog, step: WorkflowStep): string {
@@ -89,11 +103,13 @@ export function summarizeStep(catalog: Catalog, step: WorkflowStep, t: TFunction
   const definition = [...catalog.steps, ...catalog.actions].find(({ type }) => type === step.type);
   const label = definition?.label ?? step.type;
   const style = { icon: (definition?.icon ?? 'help') as IconName, tone: getStepTone(step.type) };
-  const optionTexts = listOptionTexts(catalog, step).filter(Boolean);
   if (step.type === 'wait') return { ...style, label, title: describeWait(step.params, t) };
   if (step.type === 'condition' || step.type === 'branch') {
-    return { ...style, label, title: optionTexts.join(' ') };
+    return { ...style, label, title: describeCondition(catalog, step, t) };
   }
-  const description = joinDetails(...optionTexts, describeAction(catalog, step));
+  const description = joinDetails(
+    ...listOptionTexts(catalog, step, t),
+    describeAction(catalog, step),
+  );
   return { ...style, label: t('workflows.then'), title: label, description };
 }

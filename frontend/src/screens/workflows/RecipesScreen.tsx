@@ -26,6 +26,7 @@ export default function RecipesScreen() {
                 leading={<IconTile icon="plus" />}
                 title={t('workflows.blank')}
                 subtitle={t('workflows.blankHelp')}
+                subtitleLines={2}
                 hasChevron
                 onPress={() => navigation.replace('Workflow')}
               />

@@ -41,6 +41,7 @@ export default function RunScreen() {
     <Button
       key={name}
       variant={name === 'stop' ? 'outlined' : 'filled'}
+      tone={name === 'stop' ? 'error' : undefined}
       label={t(`workflows.runActions.${name}`)}
       disabled={isRunning}
       style={layout.fill}

@@ -42,7 +42,7 @@ h3 {
 }
 
 h1 {
-  font-size: 24px;
+  font-size: clamp(22px, 6vw, 24px);
 }
 
 h2 {

@@ -10,8 +10,8 @@
       margin: 18mm 18mm 22mm;
       color: #5a6572;
       font: 8pt "Noto Sans", sans-serif;
-      @bottom-left { content: string(document-title); }
-      @bottom-right { content: counter(page) " / " counter(pages); }
+      @bottom-{{ is_rtl|yesno:'right,left' }} { content: string(document-title); }
+      @bottom-{{ is_rtl|yesno:'left,right' }} { content: counter(page) " / " counter(pages); }
     }
     title { string-set: document-title content(); }
     head, title { display: block; height: 0; visibility: hidden; }

@@ -134,3 +134,9 @@
   font: inherit;
   font-weight: 500;
 }
+
+@media (width < 480px) {
+  .card .button {
+    width: 100%;
+  }
+}

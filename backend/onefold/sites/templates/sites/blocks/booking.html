@@ -4,7 +4,7 @@
 <p class="item-title">{{ section.booking_page.title }}</p>
 <ul class="checklist">
 <li>{% blocktranslate with minutes=section.booking_page.duration_min %}{{ minutes }} min{% endblocktranslate %}</li>
-{% if section.weekdays %}<li>{{ section.weekdays|join:", " }}</li>{% endif %}
+{% if section.weekdays %}{% translate ", " as separator %}<li>{{ section.weekdays|join:separator }}</li>{% endif %}
 <li>{% translate "Confirmed straight away" %}</li>
 </ul>
 <a class="button full" href="{{ section.booking_page.public_url }}">{{ section.button_label|default:_("Choose a time") }}</a>
