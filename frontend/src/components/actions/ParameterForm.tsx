@@ -54,7 +54,7 @@ export function ParameterForm(props: ParameterFormProps) {
       autoFocus: true,
       kind: KEYPADS[kind],
       right: kind === 'money' && currency ? <TextInput.Affix text={currency} /> : undefined,
-      multiline: kind === 'longText',
+      ...(kind === 'longText' ? { multiline: true } : { wrapsText: kind === 'text' }),
       onSubmitEditing: kind === 'longText' ? undefined : saveValue,
     };
     return mergeFields && (kind === 'text' || kind === 'longText') ? (

@@ -32,7 +32,7 @@ export function PageList({ pages }: { pages: Page[] }) {
           key={page.id}
           title={page.title}
           subtitle={
-            <SyncStatus recordId={page.id}>
+            <SyncStatus recordId={page.id} lineCount={2}>
               {page.published || page.viewCount > 0
                 ? describeCounts(page, t)
                 : t('sites.blockCount', { count: page.blocks.length })}

@@ -18,7 +18,7 @@ export function SiteRow({ site }: { site: Site }) {
     <ListRow
       title={site.name}
       subtitle={
-        <SyncStatus recordId={site.id}>
+        <SyncStatus recordId={site.id} lineCount={2}>
           {site.viewCount > 0
             ? describeCounts(site, t)
             : t('sites.pageCount', { count: site.pageCount })}
