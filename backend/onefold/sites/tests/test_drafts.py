@@ -29,7 +29,7 @@ def test_template_uses_the_organization_language(api):
 
 def test_home_navigation_label_uses_the_organization_language(api):
     api.patch("/organization", {"locale": "ja"})
-    api.post("/sites", {"name": "A"}, HTTP_ACCEPT_LANGUAGE="en")
+    api.post("/sites", {"name": "A", "template": "agency"}, HTTP_ACCEPT_LANGUAGE="en")
     assert Page.objects.get().navigation_label == "ホーム"
 
 
