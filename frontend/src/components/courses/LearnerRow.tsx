@@ -31,7 +31,7 @@ export function LearnerRow({ enrollment }: { enrollment: Enrollment }) {
         </View>
       }
       trailing={
-        <View style={!isLargeText && styles.status}>
+        <View style={[styles.status, !isLargeText && styles.trailingStatus]}>
           {hasNoAccess ? (
             <Pill tone="warning" label={t('courses.noAccess')} />
           ) : certificateId ? (
@@ -53,5 +53,6 @@ export function LearnerRow({ enrollment }: { enrollment: Enrollment }) {
 
 const styles = StyleSheet.create({
   details: { gap: spacing.xs, paddingBottom: spacing.xs },
-  status: { minWidth: 76, flexDirection: 'row', justifyContent: 'flex-end' },
+  status: { minWidth: 76, flexDirection: 'row' },
+  trailingStatus: { justifyContent: 'flex-end' },
 });
