@@ -14,7 +14,7 @@ export function applyDateLocale(language: Language, regionCode?: string | null):
   const isDayFirst = language === 'en' && !MONTH_FIRST_REGIONS.includes(regionCode ?? 'US');
   const name = isDayFirst ? 'en-gb' : LANGUAGES[language].momentLocale;
   const locale = moment.localeData(name);
-  const defaultTimeFormat = language === 'en' ? 'h:mm A' : locale.longDateFormat('LT');
+  const defaultTimeFormat = language === 'en' ? 'h:mm\u00a0A' : locale.longDateFormat('LT');
   moment.updateLocale(name, {
     week: { dow: firstWeekday ? firstWeekday - 1 : locale.firstDayOfWeek() },
     longDateFormat: {
