@@ -45,6 +45,15 @@ function MeetingRecorder({ meeting, title }: { meeting: Meeting; title: string }
     if (phase === 'finished') navigation.popTo('Meeting', { id: meeting.id });
   }, [phase, navigation, meeting.id]);
 
+  const startButton = (
+    <Button
+      icon="microphone-outline"
+      label={t('scheduling.recorder.start')}
+      isLoading={phase === 'starting'}
+      style={layout.fill}
+      onPress={startRecording}
+    />
+  );
   const controls = (
     <>
       <Button
@@ -63,7 +72,11 @@ function MeetingRecorder({ meeting, title }: { meeting: Meeting; title: string }
     </>
   );
   return (
-    <Screen title={title} subtitle={meeting.title} footer={isActive && controls}>
+    <Screen
+      title={title}
+      subtitle={meeting.title}
+      footer={isBeforeStart ? startButton : isActive && controls}
+    >
       {isBeforeStart && !canTranscribe && <NoTranscriptNotice />}
       <ScrollView contentContainerStyle={[styles.content, isActive && styles.activeContent]}>
         {phase === 'denied' && (
@@ -84,12 +97,6 @@ function MeetingRecorder({ meeting, title }: { meeting: Meeting; title: string }
                 ? 'scheduling.recorder.consentMessage'
                 : 'scheduling.recorder.consentMessageWithoutAi',
             )}
-            action={{
-              icon: 'microphone-outline',
-              label: t('scheduling.recorder.start'),
-              isLoading: phase === 'starting',
-              onPress: startRecording,
-            }}
           />
         )}
         {isActive && (
