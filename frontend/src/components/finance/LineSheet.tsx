@@ -109,13 +109,13 @@ export function LineSheet({ isVisible, line, isNew, currency, onSubmit, onClose 
             <TextField {...bindNumber('discountRate')} />
           </View>
           <SwitchField control={control} name="savesToCatalog" label={t('finance.lines.save')} />
+          <AmountLine
+            isTotal
+            label={t('finance.fields.amount')}
+            value={formatMoney(amount, currency)}
+          />
         </>
       )}
-      <AmountLine
-        isTotal
-        label={isNegative ? title : t('finance.fields.amount')}
-        value={formatMoney(amount, currency)}
-      />
       <Button
         label={t('common.done')}
         isLoading={isSubmitting}
