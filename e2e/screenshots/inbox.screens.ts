@@ -7,7 +7,7 @@ test('inbox and threads', async ({ page }) => {
   await openDemo(page);
   await openTab(page, 'Inbox');
   await captureScreen(page, 'inbox');
-  await getText(page, 'Ana Álvarez').click();
+  await getText(page, 'Can we see it again on Saturday?').click();
   await getField(page, 'Message').fill('Great news! Is 10:30 good?');
   await captureScreen(page, 'thread-sms');
   await getButton(page, 'More actions').click();
