@@ -120,7 +120,8 @@ def build_instant(day: date | None, offset: timedelta | None, now: datetime) -> 
         is_past = day == now.date() and start + DEFAULT_OFFSET < now
         return start + (END_OF_DAY_OFFSET if is_past else DEFAULT_OFFSET) if day else None
     if day:
-        return start + offset
+        # Midnight on `date.max` would overflow. The parameter's validation rejects the year.
+        return start if day == date.max else start + offset
     instant = start + offset % timedelta(days=1)
     return instant + timedelta(days=instant < now)
 

@@ -61,6 +61,13 @@ def test_ambiguous_time_keeps_the_day_of_a_date_parameter(api):
     assert "2030-03-05" in action["params"].values()
 
 
+@pytest.mark.parametrize("time_text", ["11pm", "midnight"])
+def test_date_past_the_range_is_a_field_error(api, time_text):
+    text = f"task call back on 9999-12-31 at {time_text}"
+    [action] = preview_text(api, text, HTTP_X_TIME_ZONE="America/New_York")["actions"]
+    assert list(action["errors"]) == ["dueAt"]
+
+
 def test_repeated_confirmation_runs_once(api):
     preview = preview_text(api, "task buy paper")
     assert confirm_preview(api, preview).json() == confirm_preview(api, preview).json()
