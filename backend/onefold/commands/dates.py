@@ -16,7 +16,6 @@ from onefold.commands.times import NOON_HOUR, AmbiguousTime, has_phrase, take_ti
 DEFAULT_OFFSET = timedelta(hours=9)
 END_OF_DAY_OFFSET = timedelta(hours=23, minutes=59)
 MONTH_FIRST_COUNTRIES = {"US", "PH", "JP", "CN", "TW", "KR"}
-DIGITAL_TIME = r"\d:\d\d"
 NUMERIC_DATES = [
     r"(?P<year>\d{4})[/-](?P<month>\d\d?)[/-](?P<day>\d\d?)",
     r"(?P<first>\d\d?)/(?P<second>\d\d?)(?:/(?P<year>(?:20)?\d\d))?",
@@ -133,7 +132,7 @@ def take_day_and_time(clause: Clause, context: Context) -> DateReading:
     day = take_day(clause, context)
     if day:
         day_part = find_day_part(clause, context) or day_part
-    hints = [DIGITAL_TIME, *language.data["dates"]["time_hints"]]
+    hints = [language.data["dates"]["digital_time"], *language.data["dates"]["time_hints"]]
     try:
         offset = take_time_offset(clause, day_part[0] if day_part else NOON_HOUR, language)
         if offset is None and (has_phrase(hints, original_clause) or has_phrase(hints, clause)):

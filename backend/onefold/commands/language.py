@@ -22,6 +22,8 @@ TENS = (0, 20, 30, 40, 50)
 # The expressions of [dates] that are the same in every language.
 SHARED_DATE_EXPRESSIONS = {
     "end": "{end}",
+    # A sign of a time that no `dates.time` expression read: "15:30", "Friday 15.30", "Friday 15h".
+    "digital_time": r"\d:\d\d|{day_name} {hour}(?:\.[0-5]\d|h){end}",
     # What extends a delay, as in "in 1 hour 20".
     "delay_continuation": r"(?: \w{1,3})? {minute}(?![a-z])",
     # A fraction beside a time that was not read with it, unless a unit follows: "half an hour".
