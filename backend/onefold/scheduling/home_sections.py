@@ -9,7 +9,7 @@ from onefold.scheduling.meetings import list_meeting_rows
 from onefold.scheduling.models import Meeting, MeetingStatus
 from onefold.scheduling.serializers import MeetingSerializer
 
-MEETING_COUNT = 5
+MEETING_COUNT = 6
 
 
 def list_upcoming_meetings() -> QuerySet[Meeting]:
