@@ -82,6 +82,17 @@ test('home, contacts and tasks', async ({ page }) => {
   await captureScreen(page, 'discard-dialog');
 });
 
+test('home with a meeting today', async ({ page, owner }) => {
+  const startAt = new Date().toISOString();
+  await owner.post('/home/dismiss-checklist');
+  await owner.post('/tasks', { title: 'Call Ana', assigneeId: owner.user.id, dueAt: startAt });
+  const videoUrl = 'https://meet.example.com/review';
+  await owner.post('/meetings', { title: 'Offer review', startAt, videoUrl });
+  await openApp(page, owner);
+  await getText(page, 'Offer review').waitFor();
+  await captureScreen(page, 'home-meeting');
+});
+
 test('deals', async ({ page }) => {
   await openDemo(page, '/deals');
   await openTab(page, 'Viewing');

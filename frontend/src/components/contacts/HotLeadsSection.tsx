@@ -4,6 +4,7 @@ import type { HomeSlotProps } from '../../features/types';
 import { useMergedRecords } from '../../hooks/useMergedRecords';
 import { useAppNavigation } from '../../navigation/routes';
 import { contactsResource } from '../../resources/contacts';
+import { joinDetails } from '../../utils/text';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -25,7 +26,11 @@ export default function HotLeadsSection({ home, requestedAt }: HomeSlotProps) {
     >
       <Card>
         {leads.slice(0, HOT_LEAD_COUNT).map((lead) => (
-          <ContactRow key={lead.id} contact={lead} subtitle={lead.scoreReasons[0]} />
+          <ContactRow
+            key={lead.id}
+            contact={lead}
+            subtitle={joinDetails(lead.scoreReasons[0], lead.company)}
+          />
         ))}
         {leads.length === 0 && (
           <ListRow
